@@ -1,0 +1,36 @@
+const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+
+const [nodeModulesPattern, ...otherIgnorePatterns] = transformIgnorePatterns;
+
+const sharedOptions = {
+  roots: ['<rootDir>/src', '<rootDir>/test'],
+  resolver: 'react-native-worklets/jest/resolver.js',
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
+  // These packages are published as ES modules only.
+  transformIgnorePatterns: [
+    nodeModulesPattern.replace('(?!(', '(?!(@shopify/flash-list|@noble|'),
+    ...otherIgnorePatterns,
+  ],
+  clearMocks: true,
+};
+
+module.exports = {
+  // The first render in a file includes transforming React Native when Jest's cache is cold.
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...sharedOptions,
+      displayName: 'ios',
+      preset: 'jest-expo/ios',
+      testMatch: ['<rootDir>/test/**/*.test.ts?(x)'],
+    },
+    {
+      ...sharedOptions,
+      displayName: 'android',
+      preset: 'jest-expo/android',
+      testMatch: ['<rootDir>/test/adapters/**/*.test.ts?(x)'],
+    },
+  ],
+};

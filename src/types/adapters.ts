@@ -1,0 +1,55 @@
+import type { ComponentType } from 'react';
+
+import type { PasskeyGateway } from '@/types/passkeys';
+
+/** Holds the session token in the device's encrypted storage. */
+export interface TokenStore {
+  read(): Promise<string | null>;
+  write(token: string): Promise<void>;
+  remove(): Promise<void>;
+}
+
+/** Text files in the app's private directory, for data too large for AsyncStorage. */
+export interface FileStore {
+  /** Resolves to null when `fileName` does not exist. */
+  readText(fileName: string): Promise<string | null>;
+  writeText(fileName: string, text: string): Promise<void>;
+  remove(fileName: string): Promise<void>;
+}
+
+export interface NetworkStatus {
+  /** Reports the current status and every change. Returns the unsubscribe function. */
+  subscribe(listener: (isOnline: boolean) => void): () => void;
+}
+
+export interface DatePickerProps {
+  mode: 'date' | 'time';
+  value: Date;
+  minimumDate?: Date;
+  accessibilityLabel: string;
+  onChange: (value: Date) => void;
+  /** Called when the picker closes itself, as a dialog does. The caller then unmounts it. */
+  onClose: () => void;
+}
+
+export interface ScreenOrientation {
+  allowLandscape(): Promise<void>;
+  lockPortrait(): Promise<void>;
+}
+
+/** The device capabilities that the entry point hands to the app. */
+export interface Adapters {
+  passkeys: PasskeyGateway;
+  tokenStore: TokenStore;
+  fileStore: FileStore;
+  network: NetworkStatus;
+  orientation: ScreenOrientation;
+  /** Mounted only while the user picks: inline on iOS, a dialog on Android. */
+  DatePicker: ComponentType<DatePickerProps>;
+  fetch: (request: Request, init?: RequestInit) => Promise<Response>;
+  createUuid: () => string;
+  /** Opens the system share sheet with `text`. */
+  shareText: (text: string) => Promise<void>;
+  /** Opens this app's page in the system settings. */
+  openSettings: () => Promise<void>;
+}

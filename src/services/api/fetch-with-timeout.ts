@@ -1,0 +1,35 @@
+import { ApiError, NO_RESPONSE_STATUS } from '@/services/api/api-error';
+import type { Adapters } from '@/types/adapters';
+
+const JSON_TIMEOUT_MS = 30_000;
+const UPLOAD_CHUNK_TIMEOUT_MS = 180_000;
+
+/**
+ * Sends `request` and buffers its response, so that the timeout also covers a stalled body.
+ * Throws ApiError with code `timeout` or `network_error` when no complete response arrives.
+ */
+export async function fetchWithTimeout(
+  fetch: Adapters['fetch'],
+  request: Request,
+): Promise<Response> {
+  const isUploadChunk = request.headers.has('Content-Range');
+  const timeoutMs = isUploadChunk ? UPLOAD_CHUNK_TIMEOUT_MS : JSON_TIMEOUT_MS;
+  const controller = new AbortController();
+  const abort = (): void => controller.abort();
+  const timer = setTimeout(abort, timeoutMs);
+  request.signal.addEventListener('abort', abort);
+
+  try {
+    const response = await fetch(request, { signal: controller.signal });
+    const body = await response.text();
+    return new Response(body || null, { status: response.status, headers: response.headers });
+  } catch (error) {
+    if (request.signal.aborted) throw error;
+    throw controller.signal.aborted
+      ? new ApiError(NO_RESPONSE_STATUS, 'timeout', `No response within ${timeoutMs} ms`)
+      : new ApiError(NO_RESPONSE_STATUS, 'network_error', String(error));
+  } finally {
+    clearTimeout(timer);
+    request.signal.removeEventListener('abort', abort);
+  }
+}

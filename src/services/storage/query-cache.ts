@@ -1,0 +1,92 @@
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { QueryCache, QueryClient } from '@tanstack/react-query';
+import {
+  type PersistedClient,
+  persistQueryClientRestore,
+  persistQueryClientSubscribe,
+} from '@tanstack/react-query-persist-client';
+
+import type { UserScopedService } from '@/services/account/user-scoped-service';
+import { isTransientError, isUnavailableError } from '@/services/api/api-error';
+import type { FileStore } from '@/types/adapters';
+
+const CACHE_FILE_NAME = 'query-cache.json';
+/** Increment when a response changes in a way that older cached data would break a screen. */
+const CACHE_FORMAT_VERSION = 1;
+const MAX_RETRY_COUNT = 1;
+
+/** Query options for results that are not worth keeping, such as those of a search. */
+export const TRANSIENT_QUERY = { gcTime: 60_000, meta: { isTransient: true } } as const;
+
+export function createQueryClient(): QueryClient {
+  return new QueryClient({
+    queryCache: new QueryCache({
+      onError(error, query) {
+        if (isUnavailableError(error)) query.setState({ data: undefined, dataUpdatedAt: 0 });
+      },
+    }),
+    defaultOptions: {
+      queries: {
+        gcTime: Infinity,
+        retry: (failureCount, error) => failureCount < MAX_RETRY_COUNT && isTransientError(error),
+      },
+      // Offline, a mutation fails at once with a message instead of pausing behind a spinner.
+      mutations: { networkMode: 'always', gcTime: 0 },
+      hydrate: { queries: { gcTime: Infinity } },
+    },
+  });
+}
+
+/** An Error does not survive JSON, so data whose last refetch failed is stored as a success. */
+function serializeCache(cache: PersistedClient): string {
+  const queries = cache.clientState.queries.map((query) => ({
+    ...query,
+    state: { ...query.state, status: 'success', error: null, fetchFailureReason: null },
+  }));
+  return JSON.stringify({ ...cache, clientState: { mutations: [], queries } });
+}
+
+/** Keeps the signed-in user's query results in a file. */
+export function createCachePersistence(
+  queryClient: QueryClient,
+  fileStore: FileStore,
+): UserScopedService {
+  let stopPersisting: (() => void) | undefined;
+
+  return {
+    async start(userId) {
+      let isStopped = false;
+      const persister = createAsyncStoragePersister({
+        key: CACHE_FILE_NAME,
+        serialize: serializeCache,
+        storage: {
+          getItem: fileStore.readText,
+          removeItem: fileStore.remove,
+          // Writes are throttled, so one can fall due after sign-out deleted the file.
+          setItem: async (key, text) => (isStopped ? undefined : fileStore.writeText(key, text)),
+        },
+      });
+      const options = { queryClient, persister, buster: `${CACHE_FORMAT_VERSION}:${userId}` };
+
+      // The library deletes a corrupt file and rethrows. The app then starts with an empty cache.
+      await persistQueryClientRestore({ ...options, maxAge: Infinity }).catch(() =>
+        queryClient.clear(),
+      );
+      const unsubscribe = persistQueryClientSubscribe({
+        ...options,
+        dehydrateOptions: {
+          shouldDehydrateQuery: ({ state, meta }) => state.data !== undefined && !meta?.isTransient,
+        },
+      });
+      stopPersisting = () => {
+        isStopped = true;
+        unsubscribe();
+      };
+    },
+    stop() {
+      stopPersisting?.();
+      queryClient.clear();
+    },
+    clear: () => fileStore.remove(CACHE_FILE_NAME),
+  };
+}

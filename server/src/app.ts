@@ -1,0 +1,58 @@
+import { randomUUID } from 'node:crypto';
+
+import Fastify, { type FastifyInstance } from 'fastify';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+
+import type { Config } from './config.js';
+import type { Database } from './db/client.js';
+import { createLoggerOptions } from './lib/logger.js';
+import { LIMITS } from './limits.js';
+import { healthRoutes } from './modules/health/routes.js';
+import { authenticationPlugin } from './plugins/authentication.js';
+import { errorsPlugin, sendProblem } from './plugins/errors.js';
+import { openApiPlugin } from './plugins/openapi.js';
+import { rateLimitPlugin } from './plugins/rate-limit.js';
+import { securityHeadersPlugin } from './plugins/security-headers.js';
+
+declare module 'fastify' {
+  interface FastifyInstance {
+    config: Config;
+    database: Database;
+  }
+}
+
+interface ServerDependencies {
+  config: Config;
+  database: Database;
+  /** Defaults to standard output. */
+  logStream?: { write: (line: string) => void };
+}
+
+/** Does no I/O, so the OpenAPI document can be generated without a database. */
+export async function createServer({
+  config,
+  database,
+  logStream,
+}: ServerDependencies): Promise<FastifyInstance> {
+  const app = Fastify({
+    logger: createLoggerOptions(config, logStream),
+    genReqId: () => randomUUID(),
+    bodyLimit: LIMITS.jsonBodyMaxBytes,
+    trustProxy: config.TRUST_PROXY.length > 0 && config.TRUST_PROXY,
+    frameworkErrors: sendProblem,
+  });
+  app.decorate('config', config);
+  app.decorate('database', database);
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+
+  await app.register(errorsPlugin);
+  await app.register(securityHeadersPlugin);
+  await app.register(openApiPlugin);
+  await app.register(authenticationPlugin);
+  await app.register(rateLimitPlugin);
+
+  await app.register(healthRoutes);
+
+  return app;
+}

@@ -1,0 +1,28 @@
+import { eq } from 'drizzle-orm';
+
+import type { Transaction } from '../../db/client.js';
+import { type UserRow, users } from '../../db/schema/accounts.js';
+import { ApiError } from '../../lib/api-error.js';
+
+export function requireCoachAccount(user: Pick<UserRow, 'role'>): void {
+  if (user.role !== 'coach') {
+    throw new ApiError(
+      'coach_account_required',
+      `The account's role must be coach, got ${user.role}`,
+    );
+  }
+}
+
+/**
+ * Returns the current row and holds off a role change or deletion of the account until the
+ * transaction ends. Lock a user before any team, to avoid deadlocks.
+ */
+export async function lockUser(transaction: Transaction, userId: string): Promise<UserRow> {
+  const [user] = await transaction
+    .select()
+    .from(users)
+    .where(eq(users.id, userId))
+    .for('no key update');
+  if (!user) throw new ApiError('not_found', `User ${userId} does not exist`);
+  return user;
+}

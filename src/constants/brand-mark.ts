@@ -8,6 +8,6 @@ export const BRAND_MARK = {
   strokeWidth: 8,
   marker: { cx: 27, cy: 20, r: 12 },
   runPath: 'M47 20H52A30 30 0 0 1 52 80H45M54 69L43 80L54 91',
-  passPath: 'M27 43V50M27 63V80',
+  passPath: 'M27 43V55M27 68V80',
   colors: { marker: '#34D399', line: '#F8FAFC', background: '#0F172A' },
 } as const;

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, type TextProps } from 'react-native';
+
+import { TYPOGRAPHY, type ColorName } from '@/constants/theme';
+import { useTheme } from '@/context/theme-context';
+
+export const MAX_FONT_SCALE = 2;
+
+interface AppTextProps extends TextProps {
+  variant?: keyof typeof TYPOGRAPHY;
+  color?: ColorName;
+  align?: 'center' | 'right';
+  /** Equal-width digits, for times and counts. */
+  isTabular?: boolean;
+}
+
+export function AppText({
+  variant = 'body',
+  color = 'text',
+  align,
+  isTabular = false,
+  style,
+  ...textProps
+}: AppTextProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      {...textProps}
+      style={[
+        TYPOGRAPHY[variant],
+        { color: colors[color], textAlign: align },
+        isTabular && styles.tabular,
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ tabular: { fontVariant: ['tabular-nums'] } });

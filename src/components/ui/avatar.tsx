@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { getToneAccent } from '@/components/ui/tone';
+import { RADIUS, type Accent } from '@/constants/theme';
+import { useTheme } from '@/context/theme-context';
+
+function getInitials(name: string): string {
+  const words = name.trim().split(/\s+/);
+  const outerWords = words.length > 1 ? [words[0], words.at(-1)] : words;
+  // Array.from splits by code point, so an emoji or a rare character is not cut in half.
+  return outerWords.map((word = '') => Array.from(word)[0]?.toUpperCase()).join('');
+}
+
+interface AvatarProps {
+  name: string;
+  size?: number;
+  accent?: Accent;
+}
+
+export function Avatar({ name, size = 40, accent }: AvatarProps): ReactElement {
+  const theme = useTheme();
+  const { color, tint } = accent ?? getToneAccent(theme, 'neutral');
+  return (
+    <View aria-hidden style={[styles.avatar, { width: size, height: size, backgroundColor: tint }]}>
+      <AppText
+        variant="bodyStrong"
+        allowFontScaling={false}
+        style={{ color, fontSize: size * 0.36, lineHeight: size * 0.5 }}
+      >
+        {getInitials(name)}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  avatar: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.pill },
+});

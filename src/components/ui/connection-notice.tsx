@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { Icon } from '@/components/ui/icon';
+import { SCREEN_GUTTER, SPACING } from '@/constants/theme';
+import { createThemedStyles } from '@/context/theme-context';
+import { useIsOnline } from '@/hooks/use-is-online';
+
+export function ConnectionNotice(): ReactNode {
+  const styles = useStyles();
+  if (useIsOnline()) return null;
+  return (
+    <View style={styles.banner}>
+      <Icon name="cloud-offline-outline" size={16} color="textSecondary" />
+      <AppText aria-live="polite" variant="caption" color="textSecondary" style={styles.message}>
+        Offline. Showing what’s saved on this phone.
+      </AppText>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SCREEN_GUTTER,
+    paddingVertical: 6,
+    backgroundColor: colors.muted,
+  },
+  message: { flexShrink: 1 },
+}));

@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+
+import { Badge } from '@/components/ui/badge';
+import { useTheme } from '@/context/theme-context';
+
+const MAX_DISPLAYED_COUNT = 99;
+
+export function formatBadgeCount(count: number): string {
+  return count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : String(count);
+}
+
+/** An unread count; renders nothing for zero. */
+export function CountBadge({ count }: { count: number }): ReactNode {
+  const { colors } = useTheme();
+  if (count === 0) return null;
+  return (
+    <Badge
+      label={formatBadgeCount(count)}
+      accent={{ color: colors.onPrimary, tint: colors.info }}
+    />
+  );
+}

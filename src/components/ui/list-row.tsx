@@ -1,0 +1,82 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { Icon, type IconName } from '@/components/ui/icon';
+import { IconTile } from '@/components/ui/icon-tile';
+import { Touchable } from '@/components/ui/touchable';
+import { SPACING } from '@/constants/theme';
+
+export interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  /** The setting's current value, shown at the end of the row. */
+  value?: string;
+  icon?: IconName;
+  leading?: ReactNode;
+  /** Replaces the chevron of a pressable row; `null` removes it. */
+  trailing?: ReactNode;
+  /** When defined, the row is a radio button that shows a check mark while true. */
+  isSelected?: boolean;
+  isDestructive?: boolean;
+  isDisabled?: boolean;
+  onPress?: () => void;
+}
+
+export function ListRow(props: ListRowProps): ReactElement {
+  const { title, subtitle, value, icon, isSelected, isDestructive, onPress } = props;
+  const content = (
+    <>
+      {icon && <IconTile icon={icon} tone={isDestructive ? 'error' : 'neutral'} />}
+      {props.leading}
+      <View style={styles.texts}>
+        <AppText variant="bodyStrong" color={isDestructive ? 'error' : 'text'}>
+          {title}
+        </AppText>
+        {subtitle ? (
+          <AppText variant="small" color="textSecondary">
+            {subtitle}
+          </AppText>
+        ) : null}
+      </View>
+      {value ? (
+        <AppText color="textSecondary" align="right" numberOfLines={2} style={styles.value}>
+          {value}
+        </AppText>
+      ) : null}
+      {props.trailing === undefined ? <Accessory {...props} /> : props.trailing}
+    </>
+  );
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Touchable
+      role={isSelected === undefined ? 'button' : 'radio'}
+      aria-checked={isSelected}
+      label={[title, subtitle, value].filter(Boolean).join(', ')}
+      onPress={onPress}
+      isDisabled={props.isDisabled}
+      style={styles.row}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+function Accessory({ isSelected, onPress }: ListRowProps): ReactNode {
+  if (isSelected) return <Icon name="checkmark-circle" size={24} />;
+  if (isSelected === false) return <Icon name="ellipse-outline" size={24} color="borderStrong" />;
+  return onPress && <Icon name="chevron-forward" size={18} color="borderStrong" />;
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    minHeight: 56,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+  texts: { flex: 1 },
+  value: { maxWidth: '45%' },
+});

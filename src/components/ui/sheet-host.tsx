@@ -1,0 +1,57 @@
+import { PortalProvider } from '@gorhom/portal';
+import {
+  createContext,
+  use,
+  useEffect,
+  useEffectEvent,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+
+type SetOpenSheetCount = (update: (count: number) => number) => void;
+
+const OpenSheetCountContext = createContext<SetOpenSheetCount | null>(null);
+
+/** Renders sheets above `children`, and hides `children` from TalkBack while one is open. */
+export function SheetHost({ children }: { children: ReactNode }): ReactElement {
+  const [openSheetCount, setOpenSheetCount] = useState(0);
+  return (
+    <OpenSheetCountContext value={setOpenSheetCount}>
+      <PortalProvider>
+        <View
+          collapsable={false}
+          importantForAccessibility={openSheetCount > 0 ? 'no-hide-descendants' : 'auto'}
+          style={styles.content}
+        >
+          {children}
+        </View>
+      </PortalProvider>
+    </OpenSheetCountContext>
+  );
+}
+
+/** Makes a sheet modal while `isOpen`: Android's back button calls `onClose` and stays on the screen. */
+export function useSheetModality(isOpen: boolean, onClose: () => void): void {
+  const setOpenSheetCount = use(OpenSheetCountContext);
+  if (!setOpenSheetCount) throw new Error('Sheet requires a SheetHost ancestor');
+  const handleBackPress = useEffectEvent(() => {
+    onClose();
+    return true;
+  });
+
+  useEffect(() => {
+    if (!isOpen) return;
+    Keyboard.dismiss();
+    setOpenSheetCount((count) => count + 1);
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
+    return () => {
+      Keyboard.dismiss();
+      setOpenSheetCount((count) => count - 1);
+      subscription.remove();
+    };
+  }, [isOpen, setOpenSheetCount]);
+}
+
+const styles = StyleSheet.create({ content: { flex: 1 } });

@@ -1,0 +1,172 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import { useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from '@/components/ui/app-text';
+import { IconButton } from '@/components/ui/icon-button';
+import { DURATION_MS, RADIUS, SCREEN_GUTTER, SPACING } from '@/constants/theme';
+import { createThemedStyles } from '@/context/theme-context';
+
+const FULL_HEIGHT_SNAP_POINTS = ['100%'];
+const ANIMATION_CONFIG = { duration: DURATION_MS.normal };
+
+export interface SheetProps {
+  isOpen: boolean;
+  /** Called on the close button, the backdrop, a swipe down and Android's back button. */
+  onClose: () => void;
+  title: string;
+  subtitle?: string;
+  /** `fit` sizes the sheet to its content and scrolls it; `full` is for content with its own list. */
+  height?: 'fit' | 'full';
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+export function SheetPanel({
+  isOpen,
+  onClose,
+  onHidden,
+  title,
+  subtitle,
+  height = 'fit',
+  footer,
+  children,
+}: SheetProps & { onHidden: () => void }): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const sheetRef = useRef<BottomSheet>(null);
+  const handleHidden = useEffectEvent(onHidden);
+
+  useEffect(() => {
+    if (isOpen) {
+      sheetRef.current?.snapToIndex(0);
+      return;
+    }
+    sheetRef.current?.close();
+    // BottomSheet reports no close event when it is closed before its first layout.
+    const timer = setTimeout(() => handleHidden(), DURATION_MS.slow);
+    return () => clearTimeout(timer);
+  }, [isOpen]);
+
+  const contentStyle = [
+    styles.content,
+    {
+      paddingBottom: insets.bottom + SPACING.lg,
+      paddingLeft: insets.left + SCREEN_GUTTER,
+      paddingRight: insets.right + SCREEN_GUTTER,
+    },
+  ];
+  const content = (
+    <>
+      <View style={styles.header}>
+        <View style={styles.titles}>
+          <AppText role="heading" variant="heading">
+            {title}
+          </AppText>
+          {subtitle ? (
+            <AppText variant="small" color="textSecondary">
+              {subtitle}
+            </AppText>
+          ) : null}
+        </View>
+        <IconButton icon="close" label="Close" onPress={onClose} />
+      </View>
+      {children}
+      {footer ? <View style={styles.footer}>{footer}</View> : null}
+    </>
+  );
+
+  return (
+    <KeyboardAvoidingView
+      role="dialog"
+      aria-label={title}
+      aria-modal={isOpen}
+      aria-hidden={!isOpen}
+      onAccessibilityEscape={onClose}
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}
+    >
+      <View style={styles.fill}>
+        <BottomSheet
+          ref={sheetRef}
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          animationConfigs={ANIMATION_CONFIG}
+          topInset={insets.top + SPACING.md}
+          snapPoints={height === 'full' ? FULL_HEIGHT_SNAP_POINTS : undefined}
+          enableDynamicSizing={height === 'fit'}
+          enableContentPanningGesture={height === 'fit'}
+          enablePanDownToClose
+          onClose={isOpen ? onClose : undefined}
+          backdropComponent={Backdrop}
+          backgroundComponent={Background}
+          handleComponent={Handle}
+        >
+          {height === 'full' ? (
+            <View style={[styles.fill, contentStyle]}>{content}</View>
+          ) : (
+            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+              <View style={contentStyle}>{content}</View>
+            </BottomSheetScrollView>
+          )}
+        </BottomSheet>
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+function Backdrop(props: BottomSheetBackdropProps): ReactElement {
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.55}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+    />
+  );
+}
+
+function Background({ style }: BottomSheetBackgroundProps): ReactElement {
+  return <View style={[style, useStyles().background]} />;
+}
+
+function Handle(): ReactElement {
+  return <View style={useStyles().handle} />;
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  fill: { flex: 1 },
+  closing: { pointerEvents: 'none' },
+  background: {
+    backgroundColor: colors.background,
+    borderColor: colors.border,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    borderWidth: StyleSheet.hairlineWidth,
+    pointerEvents: 'none',
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    marginVertical: SPACING.sm,
+    backgroundColor: colors.borderStrong,
+    borderRadius: RADIUS.pill,
+  },
+  content: { gap: SPACING.lg },
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  titles: { flex: 1 },
+  footer: { gap: SPACING.sm },
+}));

@@ -1,0 +1,89 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { Icon } from '@/components/ui/icon';
+import { IconButton } from '@/components/ui/icon-button';
+import { Touchable } from '@/components/ui/touchable';
+import { MIN_TOUCH_TARGET, SCREEN_GUTTER, SPACING } from '@/constants/theme';
+
+const MAX_TITLE_FONT_SCALE = 1.4;
+
+export interface TopBarProps {
+  title: string;
+  subtitle?: string;
+  onBack?: () => void;
+  /** `close` suits an editor or a form, which is dismissed rather than left. */
+  backIcon?: 'back' | 'close';
+  /** Makes the titles a button with a drop-down mark. */
+  titleAction?: { label: string; onPress: () => void };
+  action?: ReactNode;
+}
+
+export function TopBar({
+  title,
+  subtitle,
+  onBack,
+  backIcon = 'back',
+  titleAction,
+  action,
+}: TopBarProps): ReactElement {
+  const titles = (
+    <>
+      <AppText
+        role="heading"
+        variant="title"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+      >
+        {title}
+      </AppText>
+      <View style={styles.subtitleRow}>
+        {subtitle ? (
+          <AppText
+            variant="small"
+            color="textSecondary"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+            style={styles.subtitle}
+          >
+            {subtitle}
+          </AppText>
+        ) : null}
+        {titleAction && <Icon name="chevron-down" size={14} color="textSecondary" />}
+      </View>
+    </>
+  );
+  return (
+    <View style={styles.bar}>
+      {onBack && (
+        <IconButton
+          icon={backIcon === 'back' ? 'chevron-back' : 'close'}
+          label={backIcon === 'back' ? 'Back' : 'Close'}
+          onPress={onBack}
+        />
+      )}
+      {titleAction ? (
+        <Touchable {...titleAction} style={styles.titles}>
+          {titles}
+        </Touchable>
+      ) : (
+        <View style={styles.titles}>{titles}</View>
+      )}
+      {action}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SCREEN_GUTTER,
+    paddingVertical: SPACING.sm,
+  },
+  titles: { flex: 1, justifyContent: 'center', minHeight: MIN_TOUCH_TARGET },
+  subtitleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  subtitle: { flexShrink: 1 },
+});

@@ -1,0 +1,78 @@
+import { randomUUID } from 'node:crypto';
+import { mkdir, open, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+
+/** The only code that knows the layout of the media directory, which all processes share. */
+export class FileStore {
+  private readonly temporaryDirectory: string;
+
+  constructor(readonly rootDirectory: string) {
+    this.temporaryDirectory = join(rootDirectory, 'temporary');
+  }
+
+  /** The two-character prefix spreads the files over 256 directories. */
+  getRelativePath(key: string): string {
+    return `${key.slice(0, 2)}/${key}`;
+  }
+
+  getPath(key: string): string {
+    return join(this.rootDirectory, this.getRelativePath(key));
+  }
+
+  async createEmptyFile(key: string): Promise<void> {
+    await mkdir(dirname(this.getPath(key)), { recursive: true });
+    await writeFile(this.getPath(key), '');
+  }
+
+  async getSize(key: string): Promise<number> {
+    return (await stat(this.getPath(key))).size;
+  }
+
+  /** Makes the file and its directory entry survive a power failure. */
+  async flushFile(key: string): Promise<void> {
+    await flushPath(this.getPath(key));
+    await flushPath(dirname(this.getPath(key)));
+  }
+
+  async deleteFile(key: string): Promise<void> {
+    await rm(this.getPath(key), { force: true });
+  }
+
+  /** Gives `useTemporaryPath` a unique path, and deletes whatever it leaves there. */
+  async withTemporaryPath<Result>(
+    useTemporaryPath: (path: string) => Promise<Result>,
+  ): Promise<Result> {
+    await mkdir(this.temporaryDirectory, { recursive: true });
+    const path = join(this.temporaryDirectory, randomUUID());
+    try {
+      return await useTemporaryPath(path);
+    } finally {
+      await rm(path, { force: true });
+    }
+  }
+
+  /** Atomically turns a complete temporary file into the file of `key`. */
+  async commitTemporaryFile(temporaryPath: string, key: string): Promise<void> {
+    await mkdir(dirname(this.getPath(key)), { recursive: true });
+    await rename(temporaryPath, this.getPath(key));
+    await this.flushFile(key);
+  }
+
+  /** Deletes the temporary files of processes that were killed before `cutoff`. */
+  async deleteTemporaryFiles(cutoff: Date): Promise<void> {
+    await mkdir(this.temporaryDirectory, { recursive: true });
+    for (const name of await readdir(this.temporaryDirectory)) {
+      const path = join(this.temporaryDirectory, name);
+      if ((await stat(path)).mtime < cutoff) await rm(path, { force: true });
+    }
+  }
+}
+
+async function flushPath(path: string): Promise<void> {
+  const handle = await open(path, 'r');
+  try {
+    await handle.sync();
+  } finally {
+    await handle.close();
+  }
+}

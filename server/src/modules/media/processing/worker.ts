@@ -1,0 +1,3 @@
+// Entry point of the worker threads. The pool calls these exports by name.
+export { cutClip } from './cut.js';
+export { probeFile } from './probe.js';

@@ -1,13 +1,17 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, open, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
-import { dirname, join } from 'node:path';
+import { type FileHandle, mkdir, open, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
+import { dirname, join, resolve } from 'node:path';
+
+import type { Config } from '../../config.js';
 
 /** The only code that knows the layout of the media directory, which all processes share. */
 export class FileStore {
+  readonly rootDirectory: string;
   private readonly temporaryDirectory: string;
 
-  constructor(readonly rootDirectory: string) {
-    this.temporaryDirectory = join(rootDirectory, 'temporary');
+  constructor({ MEDIA_DIRECTORY }: Pick<Config, 'MEDIA_DIRECTORY'>) {
+    this.rootDirectory = resolve(MEDIA_DIRECTORY);
+    this.temporaryDirectory = join(this.rootDirectory, 'temporary');
   }
 
   /** The two-character prefix spreads the files over 256 directories. */
@@ -22,6 +26,10 @@ export class FileStore {
   async createEmptyFile(key: string): Promise<void> {
     await mkdir(dirname(this.getPath(key)), { recursive: true });
     await writeFile(this.getPath(key), '');
+  }
+
+  openForWriting(key: string): Promise<FileHandle> {
+    return open(this.getPath(key), 'r+');
   }
 
   async getSize(key: string): Promise<number> {

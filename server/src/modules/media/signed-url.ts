@@ -1,10 +1,12 @@
 import { createHmac, timingSafeEqual } from 'node:crypto';
 
-const URL_LIFETIME_SECONDS = 15 * 60;
+import { LIMITS } from '../../limits.js';
+
+const URL_LIFETIME_SECONDS = LIMITS.mediaUrlLifetimeMinutes * 60;
 // Within one interval a key keeps the same URL, so image caches hit when a list is refetched.
 const EXPIRY_INTERVAL_SECONDS = 5 * 60;
 
-export interface SignedUrl {
+interface SignedUrl {
   url: string;
   expiresAt: Date;
 }

@@ -55,6 +55,7 @@ async function copyRange(
   return {
     properties: {
       contentType: 'video/mp4',
+      sizeBytes: (await handle.stat()).size,
       durationMs: endMs - startMs,
       width: await videoTrack.getDisplayWidth(),
       height: await videoTrack.getDisplayHeight(),

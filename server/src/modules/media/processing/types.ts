@@ -1,24 +1,15 @@
-export const FAILURE_CODES = [
-  'unsupported_format',
-  'unsupported_codec',
-  'missing_track',
-  'damaged_file',
-  'too_long',
-  'source_unavailable',
-  'range_out_of_bounds',
-] as const;
+import type { MediaFailureCode } from '../../../db/schema/media.js';
 
-export type FailureCode = (typeof FAILURE_CODES)[number];
-
-export interface MediaProperties {
+interface MediaProperties {
   contentType: string;
+  sizeBytes?: number;
   durationMs?: number;
   /** Display size in pixels, after rotation. */
   width?: number;
   height?: number;
 }
 
-export type ProcessingResult = { properties: MediaProperties } | { failureCode: FailureCode };
+export type ProcessingResult = { properties: MediaProperties } | { failureCode: MediaFailureCode };
 
 export interface ProbeTask {
   kind: 'video' | 'voiceover' | 'thumbnail';

@@ -1,5 +1,8 @@
 CREATE TYPE "public"."challenge_mode" AS ENUM('register', 'login', 'add');--> statement-breakpoint
 CREATE TYPE "public"."user_role" AS ENUM('coach', 'player');--> statement-breakpoint
+CREATE TYPE "public"."media_failure_code" AS ENUM('unsupported_format', 'unsupported_codec', 'missing_track', 'damaged_file', 'too_long', 'source_unavailable', 'range_out_of_bounds');--> statement-breakpoint
+CREATE TYPE "public"."media_kind" AS ENUM('video', 'voiceover', 'thumbnail', 'cut');--> statement-breakpoint
+CREATE TYPE "public"."media_status" AS ENUM('uploading', 'processing', 'ready', 'failed');--> statement-breakpoint
 CREATE TYPE "public"."level" AS ENUM('youth', 'high_school', 'club', 'junior', 'college');--> statement-breakpoint
 CREATE TYPE "public"."sport" AS ENUM('hockey', 'lacrosse', 'soccer', 'basketball');--> statement-breakpoint
 CREATE TYPE "public"."team_role" AS ENUM('owner', 'staff', 'player');--> statement-breakpoint
@@ -39,6 +42,30 @@ CREATE TABLE "users" (
 	"role" "user_role" NOT NULL,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	CONSTRAINT "users_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "media_files" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"kind" "media_kind" NOT NULL,
+	"owner_id" uuid,
+	"status" "media_status" NOT NULL,
+	"failure_code" "media_failure_code",
+	"size_bytes" bigint NOT NULL,
+	"content_type" text,
+	"duration_ms" integer,
+	"width" integer,
+	"height" integer,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"retained_until" timestamp (3) with time zone,
+	"file_name" text,
+	"team_id" uuid,
+	"thumbnail_key" uuid,
+	"is_deleted" boolean DEFAULT false NOT NULL,
+	"source_id" uuid,
+	"start_ms" integer,
+	"end_ms" integer,
+	CONSTRAINT "media_files_failure_check" CHECK ((status = 'failed') = (failure_code is not null)),
+	CONSTRAINT "media_files_range_check" CHECK (kind <> 'cut' or coalesce(start_ms < end_ms, false))
 );
 --> statement-breakpoint
 CREATE TABLE "invite_code_failures" (
@@ -93,6 +120,10 @@ CREATE TABLE "teams" (
 --> statement-breakpoint
 ALTER TABLE "passkeys" ADD CONSTRAINT "passkeys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media_files" ADD CONSTRAINT "media_files_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media_files" ADD CONSTRAINT "media_files_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media_files" ADD CONSTRAINT "media_files_thumbnail_key_media_files_id_fk" FOREIGN KEY ("thumbnail_key") REFERENCES "public"."media_files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media_files" ADD CONSTRAINT "media_files_source_id_media_files_id_fk" FOREIGN KEY ("source_id") REFERENCES "public"."media_files"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invite_code_failures" ADD CONSTRAINT "invite_code_failures_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "join_requests" ADD CONSTRAINT "join_requests_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "join_requests" ADD CONSTRAINT "join_requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -105,6 +136,10 @@ ALTER TABLE "staff_invites" ADD CONSTRAINT "staff_invites_redeemed_by_id_users_i
 ALTER TABLE "teams" ADD CONSTRAINT "teams_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "passkeys_user_index" ON "passkeys" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "media_files_owner_index" ON "media_files" USING btree ("owner_id","kind","created_at","id");--> statement-breakpoint
+CREATE INDEX "media_files_team_index" ON "media_files" USING btree ("team_id");--> statement-breakpoint
+CREATE INDEX "media_files_thumbnail_index" ON "media_files" USING btree ("thumbnail_key");--> statement-breakpoint
+CREATE INDEX "media_files_source_index" ON "media_files" USING btree ("source_id");--> statement-breakpoint
 CREATE INDEX "invite_code_failures_user_index" ON "invite_code_failures" USING btree ("user_id","failed_at");--> statement-breakpoint
 CREATE INDEX "invite_code_failures_address_index" ON "invite_code_failures" USING btree ("address_hash","failed_at");--> statement-breakpoint
 CREATE INDEX "join_requests_user_index" ON "join_requests" USING btree ("user_id");--> statement-breakpoint

@@ -8,6 +8,7 @@ import type { Database } from './db/client.js';
 import { createLoggerOptions } from './lib/logger.js';
 import { LIMITS } from './limits.js';
 import { healthRoutes } from './modules/health/routes.js';
+import { mediaRoutes } from './modules/media/routes/media-routes.js';
 import { authenticationPlugin } from './plugins/authentication.js';
 import { errorsPlugin, sendProblem } from './plugins/errors.js';
 import { openApiPlugin } from './plugins/openapi.js';
@@ -53,6 +54,7 @@ export async function createServer({
   await app.register(rateLimitPlugin);
 
   await app.register(healthRoutes);
+  await app.register(mediaRoutes);
 
   return app;
 }

@@ -41,6 +41,11 @@ export const LIMITS = {
 
   videoMaxBytes: 2 * GIBIBYTE,
   videoMaxDurationMs: 60 * 60_000,
+  /** A 60-minute recording can measure a few frames longer. */
+  videoDurationToleranceMs: 500,
+  voiceoverMaxBytes: 32 * MEBIBYTE,
+  thumbnailMaxBytes: 5 * MEBIBYTE,
+  fileNameMaxLength: 255,
   uploadChunkMaxBytes: 16 * MEBIBYTE,
   unusedUploadRetentionDays: 7,
   mediaUrlLifetimeMinutes: 15,

@@ -1,4 +1,7 @@
 import { deleteExpiredCredentialsJob } from '../modules/accounts/cleanup-job.js';
+import { cutClipJob } from '../modules/media/jobs/cut-clip-job.js';
+import { deleteUnusedMediaJob } from '../modules/media/jobs/delete-unused-media-job.js';
+import { probeUploadJob } from '../modules/media/jobs/probe-upload-job.js';
 import type { Job } from './job.js';
 
-export const JOBS: Job[] = [deleteExpiredCredentialsJob];
+export const JOBS: Job[] = [probeUploadJob, cutClipJob, deleteUnusedMediaJob, deleteExpiredCredentialsJob];

@@ -37,6 +37,18 @@ export const STATUS_BY_ERROR_CODE = {
   // Items
   item_deleted: 410,
 
+  // Media
+  upload_not_owned: 403,
+  source_video_forbidden: 403,
+  source_video_not_found: 404,
+  source_video_failed: 409,
+  upload_offset_mismatch: 409,
+  media_not_ready: 409,
+  upload_too_large: 413,
+  upload_too_long: 413,
+  storage_quota_exceeded: 413,
+  server_storage_full: 507,
+
   // Calendar
   plan_not_linkable: 400,
   event_series_empty: 400,

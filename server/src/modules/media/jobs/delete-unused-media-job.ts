@@ -3,7 +3,6 @@ import { and, eq, inArray, isNull, lt, ne, notExists, or, type SQL } from 'drizz
 import { alias, type PgColumn } from 'drizzle-orm/pg-core';
 
 import type { Executor } from '../../../db/client.js';
-import { itemRevisions, items } from '../../../db/schema/items.js';
 import { mediaFiles } from '../../../db/schema/media.js';
 import { enqueueJob, type Job } from '../../../jobs/job.js';
 import type { MediaContext } from '../context.js';
@@ -33,11 +32,10 @@ function matchUnusedSources(executor: Executor): SQL | undefined {
 }
 
 function matchUnreferencedFiles(executor: Executor): SQL | undefined {
-  const referringColumns = [items, itemRevisions].flatMap((table) => [table.videoKey, table.voiceoverKey, table.thumbnailKey]);
   return and(
     ne(mediaFiles.kind, 'video'),
     or(isNull(mediaFiles.ownerId), isNull(mediaFiles.retainedUntil), lt(mediaFiles.retainedUntil, new Date())),
-    ...[...referringColumns, otherFiles.thumbnailKey].map((column) => isAbsentFrom(executor, column)),
+    ...[otherFiles.thumbnailKey].map((column) => isAbsentFrom(executor, column)),
   );
 }
 

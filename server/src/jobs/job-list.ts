@@ -4,4 +4,9 @@ import { deleteUnusedMediaJob } from '../modules/media/jobs/delete-unused-media-
 import { probeUploadJob } from '../modules/media/jobs/probe-upload-job.js';
 import type { Job } from './job.js';
 
-export const JOBS: Job[] = [probeUploadJob, cutClipJob, deleteUnusedMediaJob, deleteExpiredCredentialsJob];
+export const JOBS: Job[] = [
+  probeUploadJob,
+  cutClipJob,
+  deleteUnusedMediaJob,
+  deleteExpiredCredentialsJob,
+];

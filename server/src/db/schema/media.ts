@@ -1,12 +1,28 @@
 import { sql } from 'drizzle-orm';
-import { type AnyPgColumn, bigint, boolean, check, index, integer, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  type AnyPgColumn,
+  bigint,
+  boolean,
+  check,
+  index,
+  integer,
+  pgEnum,
+  pgTable,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 
 import { timestampColumn } from '../columns.js';
 import { users } from './accounts.js';
 import { teams } from './teams.js';
 
 export const mediaKindEnum = pgEnum('media_kind', ['video', 'voiceover', 'thumbnail', 'cut']);
-export const mediaStatusEnum = pgEnum('media_status', ['uploading', 'processing', 'ready', 'failed']);
+export const mediaStatusEnum = pgEnum('media_status', [
+  'uploading',
+  'processing',
+  'ready',
+  'failed',
+]);
 export const mediaFailureCodeEnum = pgEnum('media_failure_code', [
   'unsupported_format',
   'unsupported_codec',

@@ -16,17 +16,26 @@ export function parseChunkRange(contentRange: string, sizeBytes: number): ChunkR
   const [start = 0, end = 0, total] = contentRange.slice('bytes '.length).split(/[-/]/).map(Number);
   const length = end - start + 1;
   if (total !== sizeBytes || length < 1 || end >= total) {
-    throw createValidationError('content-range', `expected a range within ${sizeBytes} bytes, got ${contentRange}`);
+    throw createValidationError(
+      'content-range',
+      `expected a range within ${sizeBytes} bytes, got ${contentRange}`,
+    );
   }
   if (length > LIMITS.uploadChunkMaxBytes) {
-    throw new ApiError('payload_too_large', `A chunk must not exceed ${LIMITS.uploadChunkMaxBytes} bytes, got ${length}`);
+    throw new ApiError(
+      'payload_too_large',
+      `A chunk must not exceed ${LIMITS.uploadChunkMaxBytes} bytes, got ${length}`,
+    );
   }
   return { start, length };
 }
 
 export function checkBodyLength(actualLength: number, expectedLength: number): void {
   if (actualLength === expectedLength) return;
-  throw createValidationError('content-range', `the range has ${expectedLength} bytes, the body ${actualLength}`);
+  throw createValidationError(
+    'content-range',
+    `the range has ${expectedLength} bytes, the body ${actualLength}`,
+  );
 }
 
 /** Regroups the network's small buffers. Yields the last block only if the length is correct. */

@@ -9,14 +9,20 @@ import { signMediaUrl } from './signed-url.js';
 import { matchReadableSources } from './source-videos.js';
 import { findMediaFile } from './uploads.js';
 
-async function canReadFile(database: Database, userId: string, { id, kind, ownerId }: MediaFileRow): Promise<boolean> {
+async function canReadFile(
+  database: Database,
+  userId: string,
+  { id, kind, ownerId }: MediaFileRow,
+): Promise<boolean> {
   // A cut belongs to a clip, which may be another coach's even though the footage is the user's.
   if (kind !== 'cut' && ownerId === userId) return true;
 
   const readableSources = database
     .select({ id: mediaFiles.id })
     .from(mediaFiles)
-    .where(and(or(eq(mediaFiles.id, id), eq(mediaFiles.thumbnailKey, id)), matchReadableSources(userId)));
+    .where(
+      and(or(eq(mediaFiles.id, id), eq(mediaFiles.thumbnailKey, id)), matchReadableSources(userId)),
+    );
   const rows = await readableSources.limit(1);
   return rows.length > 0;
 }
@@ -33,7 +39,11 @@ export function requireContentType({ id, status, contentType }: MediaFileRow): s
   throw new ApiError('media_not_ready', `Media file ${id} must have status ready, got ${status}`);
 }
 
-export async function getMediaUrl({ config, database }: MediaContext, userId: string, key: string): Promise<MediaUrl> {
+export async function getMediaUrl(
+  { config, database }: MediaContext,
+  userId: string,
+  key: string,
+): Promise<MediaUrl> {
   const file = await requireMediaFile(database, key);
   if (!(await canReadFile(database, userId, file))) {
     throw new ApiError('forbidden', `The caller may not read media file ${key}`);

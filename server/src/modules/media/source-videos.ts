@@ -6,7 +6,12 @@ import { users } from '../../db/schema/accounts.js';
 import { type MediaFileRow, mediaFiles } from '../../db/schema/media.js';
 import { memberships } from '../../db/schema/teams.js';
 import { ApiError } from '../../lib/api-error.js';
-import { createKeysetCondition, createPage, type Page, type PageQuery } from '../../lib/pagination.js';
+import {
+  createKeysetCondition,
+  createPage,
+  type Page,
+  type PageQuery,
+} from '../../lib/pagination.js';
 import { requireTeamCoach } from '../teams/guards.js';
 import type { MediaContext } from './context.js';
 import { releaseMediaFiles } from './jobs/delete-unused-media-job.js';
@@ -25,7 +30,13 @@ export function matchReadableSources(userId: string): SQL | undefined {
   const ownerMembership = builder
     .select({ userId: memberships.userId })
     .from(memberships)
-    .where(and(eq(memberships.teamId, mediaFiles.teamId), eq(memberships.userId, mediaFiles.ownerId), isCoach));
+    .where(
+      and(
+        eq(memberships.teamId, mediaFiles.teamId),
+        eq(memberships.userId, mediaFiles.ownerId),
+        isCoach,
+      ),
+    );
   return and(
     eq(mediaFiles.kind, 'video'),
     eq(mediaFiles.isDeleted, false),
@@ -37,7 +48,11 @@ export function matchReadableSources(userId: string): SQL | undefined {
   );
 }
 
-async function selectSourceVideos({ config, database }: MediaContext, condition: SQL | undefined, limit: number): Promise<SourceVideo[]> {
+async function selectSourceVideos(
+  { config, database }: MediaContext,
+  condition: SQL | undefined,
+  limit: number,
+): Promise<SourceVideo[]> {
   const rows = await database
     .select({ file: mediaFiles, ownerId: users.id, ownerName: users.displayName })
     .from(mediaFiles)
@@ -49,7 +64,8 @@ async function selectSourceVideos({ config, database }: MediaContext, condition:
     ...file,
     ...owner,
     storageKey: file.id,
-    thumbnailUrl: file.thumbnailKey && signMediaUrl(config.MEDIA_SIGNING_SECRET, file.thumbnailKey).url,
+    thumbnailUrl:
+      file.thumbnailKey && signMediaUrl(config.MEDIA_SIGNING_SECRET, file.thumbnailKey).url,
   }));
 }
 
@@ -61,28 +77,54 @@ export async function createSourceAccessError(executor: Executor, id: string): P
     : new ApiError('source_video_not_found', `Source video ${id} does not exist`);
 }
 
-export async function listSourceVideos(context: MediaContext, userId: string, { cursor, limit }: PageQuery): Promise<Page<SourceVideo>> {
+export async function listSourceVideos(
+  context: MediaContext,
+  userId: string,
+  { cursor, limit }: PageQuery,
+): Promise<Page<SourceVideo>> {
   const afterCursor = createKeysetCondition(cursor, [mediaFiles.createdAt, mediaFiles.id], 'desc');
-  const videos = await selectSourceVideos(context, and(matchReadableSources(userId), afterCursor), limit + 1);
+  const videos = await selectSourceVideos(
+    context,
+    and(matchReadableSources(userId), afterCursor),
+    limit + 1,
+  );
   return createPage(videos, limit, ({ createdAt, id }) => [createdAt, id]);
 }
 
-export async function getSourceVideo(context: MediaContext, userId: string, id: string): Promise<SourceVideo> {
-  const [video] = await selectSourceVideos(context, and(eq(mediaFiles.id, id), matchReadableSources(userId)), 1);
+export async function getSourceVideo(
+  context: MediaContext,
+  userId: string,
+  id: string,
+): Promise<SourceVideo> {
+  const [video] = await selectSourceVideos(
+    context,
+    and(eq(mediaFiles.id, id), matchReadableSources(userId)),
+    1,
+  );
   if (!video) throw await createSourceAccessError(context.database, id);
   return video;
 }
 
-async function requireOwnSource(executor: Executor, userId: string, id: string): Promise<MediaFileRow> {
+async function requireOwnSource(
+  executor: Executor,
+  userId: string,
+  id: string,
+): Promise<MediaFileRow> {
   const file = await requireOwnUpload(executor, id, userId);
   if (file.kind !== 'video') throw await createSourceAccessError(executor, id);
   return file;
 }
 
-export async function updateSourceVideo(database: Database, userId: string, id: string, changes: UpdateSourceVideo): Promise<void> {
+export async function updateSourceVideo(
+  database: Database,
+  userId: string,
+  id: string,
+  changes: UpdateSourceVideo,
+): Promise<void> {
   await requireOwnSource(database, userId, id);
   if (changes.teamId) await requireTeamCoach(database, changes.teamId, userId);
-  if (Object.keys(changes).length > 0) await database.update(mediaFiles).set(changes).where(eq(mediaFiles.id, id));
+  if (Object.keys(changes).length > 0)
+    await database.update(mediaFiles).set(changes).where(eq(mediaFiles.id, id));
 }
 
 /** Cancels the upload if it is unfinished. Clips keep their own files. */

@@ -34,7 +34,10 @@ async function completeUpload(database: Database, id: string): Promise<void> {
  * The file's size is the offset, so the two cannot disagree after a crash. Starts processing when
  * the file is complete, which also covers a process that was killed after writing the last byte.
  */
-export async function syncUploadOffset({ config, database }: MediaContext, upload: MediaFileRow): Promise<number> {
+export async function syncUploadOffset(
+  { config, database }: MediaContext,
+  upload: MediaFileRow,
+): Promise<number> {
   if (upload.status !== 'uploading') return upload.sizeBytes;
   const offset = await new FileStore(config).getSize(upload.id);
   if (offset === upload.sizeBytes) await completeUpload(database, upload.id);
@@ -53,7 +56,9 @@ async function appendBlock(
   position: number,
 ): Promise<void> {
   await database.transaction(async (transaction) => {
-    await transaction.execute(sql`select pg_advisory_xact_lock(hashtextextended(${`upload:${uploadId}`}, 0))`);
+    await transaction.execute(
+      sql`select pg_advisory_xact_lock(hashtextextended(${`upload:${uploadId}`}, 0))`,
+    );
     const { size } = await handle.stat();
     if (size !== position) throw createOffsetError(size);
     await writeFully(handle, block, position);

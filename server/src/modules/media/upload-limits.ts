@@ -20,10 +20,16 @@ export function exceedsMaxDuration(durationMs: number): boolean {
 export function checkUploadLimits({ kind, sizeBytes, durationMs }: CreateUpload): void {
   const maxBytes = MAX_BYTES_BY_KIND[kind];
   if (sizeBytes > maxBytes) {
-    throw new ApiError('upload_too_large', `sizeBytes of a ${kind} must not exceed ${maxBytes}, got ${sizeBytes}`);
+    throw new ApiError(
+      'upload_too_large',
+      `sizeBytes of a ${kind} must not exceed ${maxBytes}, got ${sizeBytes}`,
+    );
   }
   if (exceedsMaxDuration(durationMs ?? 0)) {
-    throw new ApiError('upload_too_long', `durationMs must not exceed ${LIMITS.videoMaxDurationMs}, got ${durationMs}`);
+    throw new ApiError(
+      'upload_too_long',
+      `durationMs must not exceed ${LIMITS.videoMaxDurationMs}, got ${durationMs}`,
+    );
   }
 }
 
@@ -32,6 +38,12 @@ export async function getUsedBytes(executor: Executor, userId: string): Promise<
   const rows = await executor
     .select({ usedBytes: sum(mediaFiles.sizeBytes) })
     .from(mediaFiles)
-    .where(and(eq(mediaFiles.ownerId, userId), eq(mediaFiles.isDeleted, false), ne(mediaFiles.status, 'failed')));
+    .where(
+      and(
+        eq(mediaFiles.ownerId, userId),
+        eq(mediaFiles.isDeleted, false),
+        ne(mediaFiles.status, 'failed'),
+      ),
+    );
   return Number(getFirstRow(rows).usedBytes);
 }

@@ -17,17 +17,25 @@ function getRetentionEnd(): Date {
   return addDays(new Date(), LIMITS.unusedUploadRetentionDays);
 }
 
-export async function findMediaFile(executor: Executor, id: string): Promise<MediaFileRow | undefined> {
+export async function findMediaFile(
+  executor: Executor,
+  id: string,
+): Promise<MediaFileRow | undefined> {
   const [file] = await executor.select().from(mediaFiles).where(eq(mediaFiles.id, id));
   return file;
 }
 
-export async function requireOwnUpload(executor: Executor, id: string, userId: string): Promise<MediaFileRow> {
+export async function requireOwnUpload(
+  executor: Executor,
+  id: string,
+  userId: string,
+): Promise<MediaFileRow> {
   const file = await findMediaFile(executor, id);
   if (!file || file.isDeleted || file.kind === 'cut') {
     throw new ApiError('not_found', `Upload ${id} does not exist`);
   }
-  if (file.ownerId !== userId) throw new ApiError('forbidden', `Upload ${id} belongs to another user`);
+  if (file.ownerId !== userId)
+    throw new ApiError('forbidden', `Upload ${id} belongs to another user`);
   return file;
 }
 
@@ -43,24 +51,41 @@ export async function attachUpload(
     .set({ retainedUntil: null })
     .where(and(eq(mediaFiles.id, key), eq(mediaFiles.ownerId, userId)))
     .returning();
-  if (!file) throw new ApiError('upload_not_owned', `${kind}Key ${key} is not an upload of the caller`);
+  if (!file)
+    throw new ApiError('upload_not_owned', `${kind}Key ${key} is not an upload of the caller`);
   if (file.kind !== kind || file.status === 'failed' || file.status === 'uploading') {
-    throw createValidationError(`${kind}Key`, `expected a complete ${kind}, got a ${file.kind} with status ${file.status}`);
+    throw createValidationError(
+      `${kind}Key`,
+      `expected a complete ${kind}, got a ${file.kind} with status ${file.status}`,
+    );
   }
 }
 
 /** A repeated request shows that the client is still uploading, so it extends the retention. */
-async function renewUpload(transaction: Transaction, file: MediaFileRow, userId: string, input: CreateUpload): Promise<void> {
-  const isSameUpload = file.ownerId === userId && file.kind === input.kind && file.sizeBytes === input.sizeBytes;
+async function renewUpload(
+  transaction: Transaction,
+  file: MediaFileRow,
+  userId: string,
+  input: CreateUpload,
+): Promise<void> {
+  const isSameUpload =
+    file.ownerId === userId && file.kind === input.kind && file.sizeBytes === input.sizeBytes;
   if (!isSameUpload || file.isDeleted) {
     throw new ApiError('conflict', `id ${file.id} belongs to a different upload`);
   }
   if (!file.retainedUntil) return;
-  await transaction.update(mediaFiles).set({ retainedUntil: getRetentionEnd() }).where(eq(mediaFiles.id, file.id));
+  await transaction
+    .update(mediaFiles)
+    .set({ retainedUntil: getRetentionEnd() })
+    .where(eq(mediaFiles.id, file.id));
 }
 
 /** Returns the upload's id. */
-export function createUpload({ config, database }: MediaContext, userId: string, input: CreateUpload): Promise<string> {
+export function createUpload(
+  { config, database }: MediaContext,
+  userId: string,
+  input: CreateUpload,
+): Promise<string> {
   checkUploadLimits(input);
   const { id, kind, sizeBytes, durationMs, fileName, teamId, thumbnailKey } = input;
 

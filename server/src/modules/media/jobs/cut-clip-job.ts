@@ -20,14 +20,29 @@ function matchPendingCut(id: string): SQL | undefined {
   return and(eq(mediaFiles.id, id), eq(mediaFiles.status, 'processing'));
 }
 
-async function failCut(database: Database, id: string, failureCode: MediaFailureCode): Promise<void> {
-  await database.update(mediaFiles).set({ status: 'failed', failureCode }).where(matchPendingCut(id));
+async function failCut(
+  database: Database,
+  id: string,
+  failureCode: MediaFailureCode,
+): Promise<void> {
+  await database
+    .update(mediaFiles)
+    .set({ status: 'failed', failureCode })
+    .where(matchPendingCut(id));
 }
 
-function writeCut({ config, database }: MediaContext, { id, sourceId, startMs, endMs }: PendingCut): Promise<void> {
+function writeCut(
+  { config, database }: MediaContext,
+  { id, sourceId, startMs, endMs }: PendingCut,
+): Promise<void> {
   const fileStore = new FileStore(config);
   return fileStore.withTemporaryPath(async (outputPath) => {
-    const result = await cutClipInWorker({ sourcePath: fileStore.getPath(sourceId), outputPath, startMs, endMs });
+    const result = await cutClipInWorker({
+      sourcePath: fileStore.getPath(sourceId),
+      outputPath,
+      startMs,
+      endMs,
+    });
     if ('failureCode' in result) return failCut(database, id, result.failureCode);
 
     await database.transaction(async (transaction) => {
@@ -55,7 +70,8 @@ export const cutClipJob: Job<{ id: string }> = {
     if (source.status !== 'ready') return;
 
     if (cut.endMs > (source.durationMs ?? 0)) await failCut(database, id, 'range_out_of_bounds');
-    else await writeCut(context, { id, sourceId: source.id, startMs: cut.startMs, endMs: cut.endMs });
+    else
+      await writeCut(context, { id, sourceId: source.id, startMs: cut.startMs, endMs: cut.endMs });
 
     // Read again, because the source can be deleted while the cut runs.
     const currentSource = await findMediaFile(database, source.id);

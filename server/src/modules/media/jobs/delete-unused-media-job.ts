@@ -14,14 +14,21 @@ const otherFiles = alias(mediaFiles, 'other_files');
 
 function isAbsentFrom(executor: Executor, column: PgColumn, condition?: SQL): SQL {
   return notExists(
-    executor.select({ key: column }).from(column.table).where(and(eq(column, mediaFiles.id), condition)),
+    executor
+      .select({ key: column })
+      .from(column.table)
+      .where(and(eq(column, mediaFiles.id), condition)),
   );
 }
 
 function matchUnusedSources(executor: Executor): SQL | undefined {
   const isDiscarded = or(eq(mediaFiles.isDeleted, true), isNull(mediaFiles.ownerId));
   const isUnusable = inArray(mediaFiles.status, ['uploading', 'failed']);
-  const hasNoPendingCut = isAbsentFrom(executor, otherFiles.sourceId, eq(otherFiles.status, 'processing'));
+  const hasNoPendingCut = isAbsentFrom(
+    executor,
+    otherFiles.sourceId,
+    eq(otherFiles.status, 'processing'),
+  );
   return and(
     eq(mediaFiles.kind, 'video'),
     or(
@@ -34,15 +41,27 @@ function matchUnusedSources(executor: Executor): SQL | undefined {
 function matchUnreferencedFiles(executor: Executor): SQL | undefined {
   return and(
     ne(mediaFiles.kind, 'video'),
-    or(isNull(mediaFiles.ownerId), isNull(mediaFiles.retainedUntil), lt(mediaFiles.retainedUntil, new Date())),
+    or(
+      isNull(mediaFiles.ownerId),
+      isNull(mediaFiles.retainedUntil),
+      lt(mediaFiles.retainedUntil, new Date()),
+    ),
     ...[otherFiles.thumbnailKey].map((column) => isAbsentFrom(executor, column)),
   );
 }
 
 /** Returns the number of deleted files. A crash leaves their rows, so a later run repeats it. */
-function deleteBatch({ config, database }: MediaContext, condition: SQL | undefined): Promise<number> {
+function deleteBatch(
+  { config, database }: MediaContext,
+  condition: SQL | undefined,
+): Promise<number> {
   return database.transaction(async (transaction) => {
-    const rows = await transaction.select({ id: mediaFiles.id }).from(mediaFiles).where(condition).limit(BATCH_SIZE).for('update');
+    const rows = await transaction
+      .select({ id: mediaFiles.id })
+      .from(mediaFiles)
+      .where(condition)
+      .limit(BATCH_SIZE)
+      .for('update');
     const keys = rows.map(({ id }) => id);
     if (keys.length === 0) return 0;
 
@@ -76,7 +95,11 @@ export const deleteUnusedMediaJob: Job<{ keys?: string[] }> = {
 };
 
 /** Call after dropping references to `keys`. Files that something else still uses are kept. */
-export async function releaseMediaFiles(executor: Executor, keys: (string | null)[]): Promise<void> {
+export async function releaseMediaFiles(
+  executor: Executor,
+  keys: (string | null)[],
+): Promise<void> {
   const presentKeys = keys.filter((key) => key !== null);
-  if (presentKeys.length > 0) await enqueueJob(executor, deleteUnusedMediaJob, { keys: presentKeys });
+  if (presentKeys.length > 0)
+    await enqueueJob(executor, deleteUnusedMediaJob, { keys: presentKeys });
 }

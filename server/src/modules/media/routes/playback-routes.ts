@@ -19,7 +19,13 @@ export const playbackRoutes: FastifyPluginAsyncZod = async (app) => {
 
   app.get(
     '/media/:key',
-    { schema: { operationId: 'getMediaUrl', params: keyParamsSchema, response: { 200: mediaUrlSchema } } },
+    {
+      schema: {
+        operationId: 'getMediaUrl',
+        params: keyParamsSchema,
+        response: { 200: mediaUrlSchema },
+      },
+    },
     ({ user, params }) => getMediaUrl(app, user.id, params.key),
   );
 
@@ -30,7 +36,8 @@ export const playbackRoutes: FastifyPluginAsyncZod = async (app) => {
       config: { isPublic: true, rateLimit: false },
       schema: {
         operationId: 'getMediaContent',
-        description: 'The target of a signed URL. Responds with the file, or with 206 and a Range of it.',
+        description:
+          'The target of a signed URL. Responds with the file, or with 206 and a Range of it.',
         params: keyParamsSchema,
         querystring: z.object({ expires: z.coerce.number().int(), signature: z.string() }),
       },
@@ -45,7 +52,8 @@ export const playbackRoutes: FastifyPluginAsyncZod = async (app) => {
         cacheControl: false,
         contentType: false,
       });
-      if (statusCode === 404) throw new ApiError('not_found', `Media file ${key} is missing on disk`);
+      if (statusCode === 404)
+        throw new ApiError('not_found', `Media file ${key} is missing on disk`);
       if (statusCode < 400) reply.type(contentType).header('cache-control', CACHE_CONTROL);
       return reply.code(statusCode).headers(headers).send(stream);
     },

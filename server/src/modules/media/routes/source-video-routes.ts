@@ -3,7 +3,12 @@ import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { createPageSchema, pageQuerySchema } from '../../../lib/pagination.js';
 import { idParamsSchema, noContentSchema } from '../../../lib/schemas.js';
 import { sourceVideoSchema, storageUsageSchema, updateSourceVideoSchema } from '../schemas.js';
-import { deleteSourceVideo, getSourceVideo, listSourceVideos, updateSourceVideo } from '../source-videos.js';
+import {
+  deleteSourceVideo,
+  getSourceVideo,
+  listSourceVideos,
+  updateSourceVideo,
+} from '../source-videos.js';
 import { getUsedBytes } from '../upload-limits.js';
 
 export const sourceVideoRoutes: FastifyPluginAsyncZod = async (app) => {
@@ -22,13 +27,26 @@ export const sourceVideoRoutes: FastifyPluginAsyncZod = async (app) => {
 
   app.get(
     '/videos/:id',
-    { schema: { operationId: 'getSourceVideo', params: idParamsSchema, response: { 200: sourceVideoSchema } } },
+    {
+      schema: {
+        operationId: 'getSourceVideo',
+        params: idParamsSchema,
+        response: { 200: sourceVideoSchema },
+      },
+    },
     ({ user, params }) => getSourceVideo(app, user.id, params.id),
   );
 
   app.patch(
     '/videos/:id',
-    { schema: { operationId: 'updateSourceVideo', params: idParamsSchema, body: updateSourceVideoSchema, response: { 200: sourceVideoSchema } } },
+    {
+      schema: {
+        operationId: 'updateSourceVideo',
+        params: idParamsSchema,
+        body: updateSourceVideoSchema,
+        response: { 200: sourceVideoSchema },
+      },
+    },
     async ({ user, params, body }) => {
       await updateSourceVideo(app.database, user.id, params.id, body);
       return getSourceVideo(app, user.id, params.id);
@@ -37,7 +55,13 @@ export const sourceVideoRoutes: FastifyPluginAsyncZod = async (app) => {
 
   app.delete(
     '/videos/:id',
-    { schema: { operationId: 'deleteSourceVideo', params: idParamsSchema, response: { 204: noContentSchema } } },
+    {
+      schema: {
+        operationId: 'deleteSourceVideo',
+        params: idParamsSchema,
+        response: { 204: noContentSchema },
+      },
+    },
     async ({ user, params }, reply) => {
       await deleteSourceVideo(app.database, user.id, params.id);
       return reply.code(204).send();

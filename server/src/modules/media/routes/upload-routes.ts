@@ -13,7 +13,10 @@ import { createUpload, requireOwnUpload } from '../uploads.js';
 const CHUNK_CONTENT_TYPE = 'application/octet-stream';
 
 const chunkBodySchema = z
-  .custom<Readable>((body) => body instanceof Readable, `expected a body of type ${CHUNK_CONTENT_TYPE}`)
+  .custom<Readable>(
+    (body) => body instanceof Readable,
+    `expected a body of type ${CHUNK_CONTENT_TYPE}`,
+  )
   .meta({ type: 'string', format: 'binary' });
 
 function convertStorageError(error: unknown): unknown {
@@ -29,14 +32,22 @@ export const uploadRoutes: FastifyPluginAsyncZod = async (app) => {
   app.setErrorHandler((error, request) => {
     // An unread body would block the next request on this connection.
     request.raw.resume();
-    if (error === request.raw.errored) throw new ApiError('validation_failed', 'The request body was interrupted');
+    if (error === request.raw.errored)
+      throw new ApiError('validation_failed', 'The request body was interrupted');
     throw convertStorageError(error);
   });
 
   app.post(
     '/uploads',
-    { schema: { operationId: 'createUpload', body: createUploadSchema, response: { 201: z.object({ id: z.uuid() }) } } },
-    async ({ user, body }, reply) => reply.code(201).send({ id: await createUpload(app, user.id, body) }),
+    {
+      schema: {
+        operationId: 'createUpload',
+        body: createUploadSchema,
+        response: { 201: z.object({ id: z.uuid() }) },
+      },
+    },
+    async ({ user, body }, reply) =>
+      reply.code(201).send({ id: await createUpload(app, user.id, body) }),
   );
 
   app.put(
@@ -44,7 +55,8 @@ export const uploadRoutes: FastifyPluginAsyncZod = async (app) => {
     {
       schema: {
         operationId: 'appendUploadChunk',
-        description: 'The Upload-Offset header of a 204 or 409 response is where the next chunk starts.',
+        description:
+          'The Upload-Offset header of a 204 or 409 response is where the next chunk starts.',
         consumes: [CHUNK_CONTENT_TYPE],
         params: idParamsSchema,
         headers: chunkHeadersSchema.loose(),
@@ -55,7 +67,8 @@ export const uploadRoutes: FastifyPluginAsyncZod = async (app) => {
     async ({ user, params, headers, body }, reply) => {
       const upload = await requireOwnUpload(app.database, params.id, user.id);
       const range = parseChunkRange(headers['content-range'], upload.sizeBytes);
-      if (headers['content-length']) checkBodyLength(Number(headers['content-length']), range.length);
+      if (headers['content-length'])
+        checkBodyLength(Number(headers['content-length']), range.length);
       const offset = await appendChunk(app, upload, range, body);
       return reply.code(204).header('upload-offset', offset).send();
     },
@@ -72,14 +85,19 @@ export const uploadRoutes: FastifyPluginAsyncZod = async (app) => {
       },
     },
     async ({ user, params }, reply) => {
-      const offset = await syncUploadOffset(app, await requireOwnUpload(app.database, params.id, user.id));
+      const offset = await syncUploadOffset(
+        app,
+        await requireOwnUpload(app.database, params.id, user.id),
+      );
       return reply.headers({ 'upload-offset': offset, 'cache-control': 'no-store' }).send();
     },
   );
 
   app.get(
     '/uploads/:id',
-    { schema: { operationId: 'getUpload', params: idParamsSchema, response: { 200: uploadSchema } } },
+    {
+      schema: { operationId: 'getUpload', params: idParamsSchema, response: { 200: uploadSchema } },
+    },
     async ({ user, params }) => {
       const upload = await requireOwnUpload(app.database, params.id, user.id);
       return { ...upload, storageKey: upload.id };

@@ -1,0 +1,19 @@
+import { mediaPicker as expoMediaPicker } from '@/adapters/media-picker';
+import type { MediaPicker, PickedVideo } from '@/types/media-adapters';
+
+/** Expo's picker reports seconds in a browser and milliseconds on a phone. */
+function convertDuration(video: PickedVideo | null): PickedVideo | null {
+  return video && { ...video, durationMs: video.durationMs && video.durationMs * 1000 };
+}
+
+/** Expo's picker always reports the camera as granted in a browser. */
+async function isCameraDenied(): Promise<boolean> {
+  return (await navigator.permissions.query({ name: 'camera' })).state === 'denied';
+}
+
+export const mediaPicker: MediaPicker = {
+  pickVideo: async () => convertDuration(await expoMediaPicker.pickVideo()),
+  recordVideo: async () => convertDuration(await expoMediaPicker.recordVideo()),
+  isCameraDenied,
+  requestCameraPermission: async () => !(await isCameraDenied()),
+};

@@ -1,0 +1,24 @@
+import type { VideoThumbnails } from '@/types/media-adapters';
+
+function seekVideo(videoUri: string, timeMs: number): Promise<HTMLVideoElement> {
+  return new Promise((resolve, reject) => {
+    const video = document.createElement('video');
+    video.crossOrigin = 'anonymous';
+    video.onloadedmetadata = () => (video.currentTime = timeMs / 1000);
+    video.onseeked = () => resolve(video);
+    video.onerror = () => reject(new Error(`Cannot decode the video: ${video.error?.message}`));
+    video.src = videoUri;
+  });
+}
+
+export const videoThumbnails: VideoThumbnails = {
+  async createThumbnail(videoUri, timeMs) {
+    const video = await seekVideo(videoUri, timeMs);
+    const canvas = new OffscreenCanvas(video.videoWidth, video.videoHeight);
+    canvas.getContext('2d')?.drawImage(video, 0, 0);
+    // Releases the decoder; a browser allows only a limited number of them.
+    video.removeAttribute('src');
+    video.load();
+    return URL.createObjectURL(await canvas.convertToBlob({ type: 'image/jpeg' }));
+  },
+};

@@ -7,8 +7,11 @@ import type { Config } from './config.js';
 import type { Database } from './db/client.js';
 import { createLoggerOptions } from './lib/logger.js';
 import { LIMITS } from './limits.js';
+import { accountRoutes } from './modules/accounts/routes.js';
 import { healthRoutes } from './modules/health/routes.js';
+import { hubRoutes } from './modules/hub/routes.js';
 import { mediaRoutes } from './modules/media/routes/media-routes.js';
+import { teamRoutes } from './modules/teams/routes.js';
 import { authenticationPlugin } from './plugins/authentication.js';
 import { errorsPlugin, sendProblem } from './plugins/errors.js';
 import { openApiPlugin } from './plugins/openapi.js';
@@ -54,6 +57,9 @@ export async function createServer({
   await app.register(rateLimitPlugin);
 
   await app.register(healthRoutes);
+  await app.register(accountRoutes);
+  await app.register(teamRoutes);
+  await app.register(hubRoutes);
   await app.register(mediaRoutes);
 
   return app;

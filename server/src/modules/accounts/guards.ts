@@ -17,12 +17,20 @@ export function requireCoachAccount(user: Pick<UserRow, 'role'>): void {
  * Returns the current row and holds off a role change or deletion of the account until the
  * transaction ends. Lock a user before any team, to avoid deadlocks.
  */
-export async function lockUser(transaction: Transaction, userId: string): Promise<UserRow> {
+export async function lockUser(
+  transaction: Transaction,
+  userId: string,
+): Promise<UserRow | undefined> {
   const [user] = await transaction
     .select()
     .from(users)
     .where(eq(users.id, userId))
     .for('no key update');
-  if (!user) throw new ApiError('not_found', `User ${userId} does not exist`);
+  return user;
+}
+
+export async function lockSignedInUser(transaction: Transaction, userId: string): Promise<UserRow> {
+  const user = await lockUser(transaction, userId);
+  if (!user) throw new ApiError('unauthenticated', `User ${userId} has been deleted`);
   return user;
 }

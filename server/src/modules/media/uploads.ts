@@ -6,7 +6,7 @@ import { getFirstRow } from '../../db/rows.js';
 import { type MediaFileRow, mediaFiles } from '../../db/schema/media.js';
 import { ApiError, createValidationError } from '../../lib/api-error.js';
 import { LIMITS } from '../../limits.js';
-import { lockUser, requireCoachAccount } from '../accounts/guards.js';
+import { lockSignedInUser, requireCoachAccount } from '../accounts/guards.js';
 import { requireTeamCoach } from '../teams/guards.js';
 import type { MediaContext } from './context.js';
 import { FileStore } from './file-store.js';
@@ -91,7 +91,7 @@ export function createUpload(
 
   return database.transaction(async (transaction) => {
     // The lock also serializes the quota check.
-    requireCoachAccount(await lockUser(transaction, userId));
+    requireCoachAccount(await lockSignedInUser(transaction, userId));
     const existingFile = id && (await findMediaFile(transaction, id));
     if (existingFile) {
       await renewUpload(transaction, existingFile, userId, input);

@@ -1,0 +1,24 @@
+import { eq } from 'drizzle-orm';
+
+import type { Database } from '../../db/client.js';
+import { joinRequests } from '../../db/schema/teams.js';
+import type { Page, PageQuery } from '../../lib/pagination.js';
+import { isCoachRole } from '../teams/guards.js';
+import { getTeam, listTeams } from '../teams/teams.js';
+import type { Hub, TeamSummary } from './schemas.js';
+
+export async function listTeamSummaries(
+  database: Database,
+  userId: string,
+  query: PageQuery,
+): Promise<Page<TeamSummary>> {
+  return listTeams(database, userId, query);
+}
+
+export async function getHub(database: Database, teamId: string, userId: string): Promise<Hub> {
+  const team = await getTeam(database, teamId, userId);
+  const joinRequestCount = isCoachRole(team.role)
+    ? await database.$count(joinRequests, eq(joinRequests.teamId, teamId))
+    : 0;
+  return { team, joinRequestCount };
+}

@@ -1,0 +1,64 @@
+import { and, eq } from 'drizzle-orm';
+
+import type { Executor, Transaction } from '../../db/client.js';
+import { joinRequests, memberships, type TeamRole } from '../../db/schema/teams.js';
+import { ApiError } from '../../lib/api-error.js';
+import { LIMITS } from '../../limits.js';
+import { matchMembership } from './guards.js';
+import { countMembers } from './teams.js';
+
+// The steps that joins, approvals, role changes and removals share. The caller holds the team's lock.
+
+export interface Member {
+  teamId: string;
+  userId: string;
+  role: TeamRole;
+}
+
+export async function findMember(
+  executor: Executor,
+  teamId: string,
+  userId: string,
+): Promise<Member | undefined> {
+  const [member] = await executor.select().from(memberships).where(matchMembership(teamId, userId));
+  return member;
+}
+
+/** Returns whether the request existed. */
+export async function deleteJoinRequest(
+  executor: Executor,
+  teamId: string,
+  userId: string,
+): Promise<boolean> {
+  const { rowCount } = await executor
+    .delete(joinRequests)
+    .where(and(eq(joinRequests.teamId, teamId), eq(joinRequests.userId, userId)));
+  return rowCount === 1;
+}
+
+export async function requireTeamCapacity(transaction: Transaction, teamId: string): Promise<void> {
+  if ((await countMembers(transaction, teamId)) >= LIMITS.teamMemberMaxCount) {
+    throw new ApiError('team_full', `A team has at most ${LIMITS.teamMemberMaxCount} members`);
+  }
+}
+
+export async function addMember(transaction: Transaction, member: Member): Promise<void> {
+  await requireTeamCapacity(transaction, member.teamId);
+  await transaction.insert(memberships).values(member);
+  await deleteJoinRequest(transaction, member.teamId, member.userId);
+}
+
+export async function setMemberRole(
+  transaction: Transaction,
+  member: Member,
+  role: TeamRole,
+): Promise<void> {
+  await transaction
+    .update(memberships)
+    .set({ role })
+    .where(matchMembership(member.teamId, member.userId));
+}
+
+export async function deleteMember(transaction: Transaction, member: Member): Promise<void> {
+  await transaction.delete(memberships).where(matchMembership(member.teamId, member.userId));
+}

@@ -1,0 +1,147 @@
+import { randomUUID } from 'node:crypto';
+
+import { beforeAll, describe, expect, it } from 'vitest';
+
+import {
+  createCoach,
+  createPlayer,
+  createTeam,
+  createTeamWithMembers,
+} from '../../../test/builders.js';
+import { expectProblem, expectStatus } from '../../../test/client.js';
+import { setUpTestServer } from '../../../test/test-server.js';
+
+const server = setUpTestServer();
+const body = { name: 'U14 Red', sport: 'soccer', level: 'youth' };
+
+describe('POST /teams', () => {
+  it('makes the coach the owner and issues a code without look-alike characters', async () => {
+    const coach = await createCoach(server);
+    const team = expectStatus(await coach.post('/teams', { ...body, name: '  U14 Red ' }), 201);
+    expect(team).toMatchObject({
+      ...body,
+      ownerId: coach.id,
+      role: 'owner',
+      memberCount: 1,
+      requiresApproval: false,
+      timeZone: 'UTC',
+    });
+    expect(team.inviteCode).toMatch(/^[^01OILZ]{6}$/);
+  });
+
+  it('refuses a player account', async () => {
+    const player = await createPlayer(server);
+    expectProblem(await player.post('/teams', body), 403, 'coach_account_required');
+  });
+
+  it.each([
+    ['name', '   '],
+    ['name', 'x'.repeat(61)],
+    ['sport', 'chess'],
+    ['timeZone', 'Mars/Olympus'],
+    ['timeZone', '+02:00'],
+  ])('names the invalid field %s (%j)', async (path, value) => {
+    const coach = await createCoach(server);
+    const problem = expectProblem(
+      await coach.post('/teams', { ...body, [path]: value }),
+      400,
+      'validation_failed',
+    );
+    expect(problem.errors).toEqual([{ path, message: expect.any(String) }]);
+  });
+
+  it('stores a name with a NUL character and a lone surrogate', async () => {
+    const team = await createTeam(await createCoach(server), { name: 'Re\0d \ud83c' });
+    expect(team.name).toBe('Red \ufffd');
+  });
+});
+
+describe('GET /teams', () => {
+  it("lists only the caller's teams, with the caller's role and the member count", async () => {
+    const { team, staff } = await createTeamWithMembers(server);
+    const ownTeam = await createTeam(staff);
+    expect(expectStatus(await staff.get('/teams'), 200).data).toMatchObject([
+      { id: team.id, role: 'staff', memberCount: 3 },
+      { id: ownTeam.id, role: 'owner', memberCount: 1 },
+    ]);
+  });
+
+  it('pages by cursor', async () => {
+    const coach = await createCoach(server);
+    const teams = [await createTeam(coach), await createTeam(coach), await createTeam(coach)];
+    const first = expectStatus(await coach.get('/teams?limit=2'), 200);
+    const second = expectStatus(await coach.get(`/teams?limit=2&cursor=${first.nextCursor}`), 200);
+    expect([...first.data, ...second.data].map(({ id }) => id)).toEqual(teams.map(({ id }) => id));
+    expect(second.nextCursor).toBeNull();
+  });
+
+  it.each(['cursor=abc', `cursor=${btoa('[1,2]')}`, 'limit=101', 'limit=0'])(
+    'refuses %s',
+    async (query) => {
+      const coach = await createCoach(server);
+      expectProblem(await coach.get(`/teams?${query}`), 400, 'validation_failed');
+    },
+  );
+});
+
+describe('reading a team', () => {
+  let members;
+  beforeAll(async () => {
+    members = await createTeamWithMembers(server);
+  });
+
+  it('shows the invite code to staff', async () => {
+    const { team, staff } = members;
+    expect(expectStatus(await staff.get(`/teams/${team.id}`), 200).inviteCode).toBe(
+      team.inviteCode,
+    );
+  });
+
+  it.each(['/teams', '/teams/:id', '/teams/:id/hub'])(
+    'hides the invite code from a player in %s',
+    async (path) => {
+      const response = await members.player.get(path.replace(':id', members.team.id));
+      expect(response.body).toContain(members.team.id);
+      expect(response.body).not.toContain('inviteCode');
+    },
+  );
+
+  it('gives 404 for an unknown team', async () => {
+    expectProblem(await members.owner.get(`/teams/${randomUUID()}`), 404, 'not_found');
+  });
+});
+
+describe('PATCH /teams/:id', () => {
+  it('lets staff change name, level and time zone', async () => {
+    const { team, staff } = await createTeamWithMembers(server);
+    const changes = { name: 'U15 Red', level: 'club', timeZone: 'America/Toronto' };
+    expect(expectStatus(await staff.patch(`/teams/${team.id}`, changes), 200)).toMatchObject(
+      changes,
+    );
+  });
+
+  it('keeps the approval setting for the owner', async () => {
+    const { team, staff } = await createTeamWithMembers(server);
+    expectProblem(
+      await staff.patch(`/teams/${team.id}`, { requiresApproval: true }),
+      403,
+      'team_owner_required',
+    );
+  });
+
+  it('never changes the sport', async () => {
+    const coach = await createCoach(server);
+    const team = await createTeam(coach);
+    expect(expectStatus(await coach.patch(`/teams/${team.id}`, { sport: 'hockey' }), 200)).toEqual(
+      team,
+    );
+  });
+});
+
+describe('DELETE /teams/:id', () => {
+  it('removes the team for all members', async () => {
+    const { team, owner, player } = await createTeamWithMembers(server);
+    expectStatus(await owner.delete(`/teams/${team.id}`), 204);
+    expectProblem(await player.get(`/teams/${team.id}`), 404, 'not_found');
+  });
+});

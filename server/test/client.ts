@@ -1,0 +1,31 @@
+import { expect } from 'vitest';
+
+import type { TestServer } from './test-server.js';
+
+/** Sends injected requests, with the bearer token if one is given. */
+export function createClient(server: TestServer, token?: string) {
+  const authorization = token ? { authorization: `Bearer ${token}` } : {};
+  const send = (method, url, payload?, headers = {}) =>
+    server.app.inject({ method, url, payload, headers: { ...authorization, ...headers } });
+
+  return {
+    send,
+    get: (url) => send('GET', url),
+    post: (url, body?) => send('POST', url, body),
+    put: (url, body?) => send('PUT', url, body),
+    patch: (url, body?) => send('PATCH', url, body),
+    delete: (url) => send('DELETE', url),
+  };
+}
+
+/** Asserts the status, showing the body on failure, and returns the parsed body. */
+export function expectStatus(response, status) {
+  expect(response.statusCode, response.body).toBe(status);
+  return response.body === '' ? undefined : response.json();
+}
+
+export function expectProblem(response, status, code) {
+  const problem = expectStatus(response, status);
+  expect(problem.code).toBe(code);
+  return problem;
+}

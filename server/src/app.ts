@@ -9,6 +9,9 @@ import { createLoggerOptions } from './lib/logger.js';
 import { LIMITS } from './limits.js';
 import { accountRoutes } from './modules/accounts/routes.js';
 import { healthRoutes } from './modules/health/routes.js';
+import { libraryRoutes } from './modules/items/library-routes.js';
+import { itemRoutes } from './modules/items/routes.js';
+import { shareRoutes } from './modules/shares/routes.js';
 import { hubRoutes } from './modules/hub/routes.js';
 import { mediaRoutes } from './modules/media/routes/media-routes.js';
 import { teamRoutes } from './modules/teams/routes.js';
@@ -61,6 +64,9 @@ export async function createServer({
   await app.register(teamRoutes);
   await app.register(hubRoutes);
   await app.register(mediaRoutes);
+  await app.register(itemRoutes);
+  await app.register(libraryRoutes);
+  await app.register(shareRoutes);
 
   return app;
 }

@@ -23,15 +23,20 @@ export const LIMITS = {
   tagMaxCount: 20,
   tagMaxLength: 30,
   revisionMaxCount: 20,
+  elementIdMaxLength: 64,
+  searchMaxLength: 200,
+  reportDetailsMaxLength: 1000,
 
   frameMaxCount: 30,
   frameShapeMaxCount: 200,
   pathPointMaxCount: 500,
+  shapeLabelMaxLength: 120,
 
   planBlockMinCount: 1,
   planBlockMaxCount: 40,
   blockMinMinutes: 1,
   blockMaxMinutes: 120,
+  planTargetMaxMinutes: 4800,
 
   clipMinDurationMs: 1000,
   clipMaxDurationMs: 90_000,

@@ -16,6 +16,7 @@ export const STATUS_BY_ERROR_CODE = {
   passkey_invalid: 400,
   passkey_unknown: 401,
   coach_account_required: 403,
+  account_suspended: 403,
   email_taken: 409,
   passkey_already_registered: 409,
   passkey_limit_reached: 409,
@@ -35,6 +36,10 @@ export const STATUS_BY_ERROR_CODE = {
   too_many_wrong_codes: 429,
 
   // Items
+  video_consent_required: 400,
+  clip_not_publishable: 403,
+  item_taken_down: 403,
+  child_not_editable: 409,
   item_deleted: 410,
 
   // Media

@@ -4,6 +4,7 @@ import type { Database, Transaction } from '../../db/client.js';
 import { passkeyChallenges, users } from '../../db/schema/accounts.js';
 import { memberships, teams } from '../../db/schema/teams.js';
 import { ApiError } from '../../lib/api-error.js';
+import { deleteItemsOfOwner } from '../items/delete-item.js';
 import { lockSignedInUser } from './guards.js';
 
 async function deleteOwnedTeams(transaction: Transaction, userId: string): Promise<void> {
@@ -35,6 +36,7 @@ export async function deleteAccount(database: Database, userId: string): Promise
   await database.transaction(async (transaction) => {
     const user = await lockSignedInUser(transaction, userId);
     await deleteOwnedTeams(transaction, userId);
+    await deleteItemsOfOwner(transaction, userId);
     await transaction.delete(passkeyChallenges).where(eq(passkeyChallenges.email, user.email));
     await transaction.delete(users).where(eq(users.id, userId));
   });

@@ -22,6 +22,6 @@ export const hubRoutes: FastifyPluginAsyncZod = async (app) => {
   app.get(
     '/teams/:id/hub',
     { schema: { operationId: 'getHub', params: idParamsSchema, response: { 200: hubSchema } } },
-    ({ user, params }) => getHub(app.database, params.id, user.id),
+    ({ user, params }) => getHub(app, params.id, user.id),
   );
 };

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { itemSummarySchema } from '../items/schemas/summary.js';
 import { teamSchema } from '../teams/schemas.js';
 
 export const teamSummarySchema = teamSchema.extend({}).meta({ id: 'TeamSummary' });
@@ -8,6 +9,7 @@ export const hubSchema = z
   .object({
     team: teamSchema,
     joinRequestCount: z.int().describe('Always 0 for a player'),
+    recentItems: z.array(itemSummarySchema),
   })
   .meta({ id: 'Hub' });
 

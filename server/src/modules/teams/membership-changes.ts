@@ -4,7 +4,8 @@ import type { Executor, Transaction } from '../../db/client.js';
 import { joinRequests, memberships, type TeamRole } from '../../db/schema/teams.js';
 import { ApiError } from '../../lib/api-error.js';
 import { LIMITS } from '../../limits.js';
-import { matchMembership } from './guards.js';
+import { handOverSharedItems } from '../shares/hand-over.js';
+import { isCoachRole, matchMembership } from './guards.js';
 import { countMembers } from './teams.js';
 
 // The steps that joins, approvals, role changes and removals share. The caller holds the team's lock.
@@ -53,6 +54,8 @@ export async function setMemberRole(
   member: Member,
   role: TeamRole,
 ): Promise<void> {
+  if (isCoachRole(member.role) && !isCoachRole(role))
+    await handOverSharedItems(transaction, member);
   await transaction
     .update(memberships)
     .set({ role })
@@ -60,5 +63,6 @@ export async function setMemberRole(
 }
 
 export async function deleteMember(transaction: Transaction, member: Member): Promise<void> {
+  if (isCoachRole(member.role)) await handOverSharedItems(transaction, member);
   await transaction.delete(memberships).where(matchMembership(member.teamId, member.userId));
 }

@@ -1,0 +1,133 @@
+import { eq, getTableColumns, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+
+import type { Executor } from '../../db/client.js';
+import { type ItemRow, items, itemTombstones } from '../../db/schema/items.js';
+import { ApiError } from '../../lib/api-error.js';
+
+/** Each level includes the ones below it. `read` is the public's; `member` is a player's. */
+export const ACCESS_LEVEL = { none: 0, read: 1, member: 2, edit: 3, own: 4 } as const;
+
+export type AccessName = Exclude<keyof typeof ACCESS_LEVEL, 'none'>;
+export type AccessibleItem = ItemRow & { accessLevel: number };
+
+function formatLevel(name: keyof typeof ACCESS_LEVEL): SQL {
+  return sql.raw(String(ACCESS_LEVEL[name]));
+}
+
+// The expressions below refer to the row of `items` in the query that embeds them.
+
+/** An item with a staff share inherits nothing for players or the public. */
+export const hasStaffShare = sql<boolean>`exists (
+  select from shares staff_share
+  where staff_share.item_id = items.id and staff_share.audience = 'staff'
+)`;
+
+export const isPublishable = sql<boolean>`(
+  items.item_type <> 'clip' or items.video_uploader_id is not distinct from items.owner_id
+)`;
+
+export const needsVideoConsent = sql<boolean>`(
+  items.item_type = 'clip' and items.video_consent_at is null
+)`;
+
+/** The item itself, and the plans and playlists of the same owner that contain it. */
+const grantingItems = sql`(
+  select items.id as item_id, false as is_inherited
+  union all
+  select parent.id, true
+  from item_children link
+  join items parent on parent.id = link.parent_id and parent.owner_id = items.owner_id
+  where link.child_id = items.id and link.child_type = items.item_type
+)`;
+
+/** Whether a public share of the item, or of a parent, applies to this user. */
+export function isOpenToPublic(userId: string | SQLWrapper): SQL<boolean> {
+  return sql`(
+    ${isPublishable} and not ${needsVideoConsent}
+    and exists (select from users reader where reader.id = ${userId} and reader.role = 'coach')
+    and not exists (
+      select from user_blocks block
+      where block.blocker_id = ${userId} and block.blocked_id = items.owner_id
+    )
+  )`;
+}
+
+export function isReportedBy(userId: string | SQLWrapper): SQL<boolean> {
+  return sql`exists (
+    select from reports report where report.item_id = items.id and report.reporter_id = ${userId}
+  )`;
+}
+
+/**
+ * The user's `ACCESS_LEVEL` for the row of `items`: the one statement of who may do what.
+ * `userId` may be a column, to test many users against one item.
+ */
+export function selectAccessLevel(userId: string | SQLWrapper): SQL<number> {
+  return sql`(case
+    when items.owner_id = ${userId} then ${formatLevel('own')}
+    when items.taken_down_at is not null or ${isReportedBy(userId)} then ${formatLevel('none')}
+    else (
+      select coalesce(max(case
+        when membership.role in ('owner', 'staff') then ${formatLevel('edit')}
+        when granting.is_inherited and ${hasStaffShare} then null
+        when membership.role = 'player' and share.audience = 'team' then ${formatLevel('member')}
+        when share.audience = 'public' and ${isOpenToPublic(userId)} then ${formatLevel('read')}
+      end), ${formatLevel('none')})
+      from ${grantingItems} granting
+      join shares share on share.item_id = granting.item_id
+      left join memberships membership
+        on membership.team_id = share.team_id and membership.user_id = ${userId}
+    )
+  end)`;
+}
+
+/** A condition on `items`. */
+export function canReadItem(userId: string | SQLWrapper): SQL {
+  return sql`${selectAccessLevel(userId)} > ${formatLevel('none')}`;
+}
+
+/** The items that match `condition`, readable or not, each with the user's access level. */
+export function findItemsWithAccess(
+  executor: Executor,
+  userId: string,
+  condition: SQL | undefined,
+): Promise<AccessibleItem[]> {
+  return executor
+    .select({ ...getTableColumns(items), accessLevel: selectAccessLevel(userId) })
+    .from(items)
+    .where(condition);
+}
+
+export function requireAccessLevel(
+  item: { id: string; accessLevel: number },
+  required: AccessName,
+): void {
+  if (item.accessLevel < ACCESS_LEVEL[required]) {
+    throw new ApiError('forbidden', `The caller lacks ${required} access to item ${item.id}`);
+  }
+}
+
+export async function requireNoTombstone(executor: Executor, itemId: string): Promise<void> {
+  if (await executor.$count(itemTombstones, eq(itemTombstones.id, itemId))) {
+    throw new ApiError('item_deleted', `Item ${itemId} was deleted`);
+  }
+}
+
+/** Throws 410 for a deleted item and 404 for an id that never existed. */
+export async function throwMissingItem(executor: Executor, itemId: string): Promise<never> {
+  await requireNoTombstone(executor, itemId);
+  throw new ApiError('not_found', `Item ${itemId} does not exist`);
+}
+
+/** Throws 403, 404 or 410 unless the item exists and the user has the `required` access. */
+export async function requireItemAccess(
+  executor: Executor,
+  userId: string,
+  itemId: string,
+  required: AccessName,
+): Promise<AccessibleItem> {
+  const [item] = await findItemsWithAccess(executor, userId, eq(items.id, itemId));
+  if (!item) return throwMissingItem(executor, itemId);
+  requireAccessLevel(item, required);
+  return item;
+}

@@ -1,0 +1,27 @@
+import { type AnyColumn, type SQL, sql } from 'drizzle-orm';
+
+import { items } from '../../db/schema/items.js';
+import { videoStatusColumn } from './clip-media.js';
+
+/** Null when `userId` is null, as it is after that account's deletion. */
+export function selectDisplayName<Name extends string | null = string | null>(
+  userId: AnyColumn,
+): SQL<Name> {
+  // Nested, because Drizzle omits the table name of a column at the top level of a selection.
+  const condition = sql`named_user.id = ${userId}`;
+  return sql`(select named_user.display_name from users named_user where ${condition})`;
+}
+
+/** The columns that summaries and details both read. */
+export const commonColumns = {
+  id: items.id,
+  ownerId: items.ownerId,
+  ownerName: selectDisplayName<string>(items.ownerId),
+  title: items.title,
+  sport: items.sport,
+  tags: items.tags,
+  updatedAt: items.updatedAt,
+  voiceoverKey: items.voiceoverKey,
+  thumbnailKey: items.thumbnailKey,
+  videoStatus: videoStatusColumn,
+};

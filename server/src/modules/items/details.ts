@@ -1,0 +1,103 @@
+import { eq, type SQL } from 'drizzle-orm';
+
+import { items } from '../../db/schema/items.js';
+import {
+  ACCESS_LEVEL,
+  hasStaffShare,
+  requireAccessLevel,
+  selectAccessLevel,
+  throwMissingItem,
+} from './access.js';
+import { getChildReferences, matchChildren } from './children.js';
+import { createThumbnailUrl } from './clip-media.js';
+import { commonColumns, selectDisplayName } from './columns.js';
+import type { ItemContext } from './context.js';
+import type { Item, ItemChild } from './schemas/item.js';
+import { removeTeamDetails } from './versions.js';
+
+interface Detail {
+  /** A plan or playlist has no children yet. */
+  item: Item;
+  accessLevel: number;
+  isCoachesOnly: boolean;
+}
+
+async function findDetails(
+  context: ItemContext,
+  userId: string,
+  condition: SQL | undefined,
+): Promise<Detail[]> {
+  const rows = await context.database
+    .select({
+      ...commonColumns,
+      description: items.description,
+      createdAt: items.createdAt,
+      content: items.content,
+      sourceVideoId: items.sourceVideoId,
+      videoKey: items.videoKey,
+      hasCredit: items.hasCredit,
+      authorName: selectDisplayName(items.creditedUserId),
+      accessLevel: selectAccessLevel(userId),
+      isCoachesOnly: hasStaffShare,
+    })
+    .from(items)
+    .where(condition);
+
+  return rows.map(({ content, accessLevel, isCoachesOnly, hasCredit, authorName, ...row }) => {
+    const canEdit = accessLevel >= ACCESS_LEVEL.edit;
+    // Holds the fields of every type; the response schema drops those of the other types.
+    const fields = {
+      ...row,
+      canEdit,
+      credit: hasCredit ? { authorName } : null,
+      sourceVideoId: canEdit ? row.sourceVideoId : null,
+      thumbnailUrl: createThumbnailUrl(context.config, row.thumbnailKey),
+      drawings: [],
+      clips: [],
+      children: [],
+    };
+    const visibleContent =
+      accessLevel >= ACCESS_LEVEL.member ? content : removeTeamDetails(content);
+    return { item: { ...fields, ...visibleContent }, accessLevel, isCoachesOnly };
+  });
+}
+
+function getChildStatus(child: Detail | undefined): ItemChild['status'] {
+  if (!child) return 'removed';
+  if (child.accessLevel >= ACCESS_LEVEL.read) return 'readable';
+  return child.isCoachesOnly ? 'coaches_only' : 'not_shared';
+}
+
+/** The item with the children that the user may read. Throws 403, 404 or 410. */
+export async function getItem(context: ItemContext, userId: string, itemId: string): Promise<Item> {
+  const [detail] = await findDetails(context, userId, eq(items.id, itemId));
+  if (!detail) return throwMissingItem(context.database, itemId);
+  requireAccessLevel({ id: itemId, accessLevel: detail.accessLevel }, 'read');
+
+  const { item } = detail;
+  if (item.itemType === 'drawing' || item.itemType === 'clip') return item;
+
+  const references = getChildReferences(item);
+  const childDetails = await findDetails(context, userId, matchChildren(references));
+  const detailsById = new Map(childDetails.map((child) => [child.item.id, child]));
+  const children = references.map(({ childId }) => ({
+    id: childId,
+    status: getChildStatus(detailsById.get(childId)),
+  }));
+  const readableItems = children.flatMap(({ id, status }) =>
+    status === 'readable' ? (detailsById.get(id)?.item ?? []) : [],
+  );
+  const clips = readableItems.filter((child) => child.itemType === 'clip');
+
+  if (item.itemType === 'plan') {
+    const drawings = readableItems.filter((child) => child.itemType === 'drawing');
+    return { ...item, drawings, clips, children };
+  }
+  // A plan shows "Drill removed", but a deleted clip simply leaves its playlists.
+  return {
+    ...item,
+    clips,
+    clipIds: item.clipIds.filter((clipId) => detailsById.has(clipId)),
+    children: children.filter(({ status }) => status !== 'removed'),
+  };
+}

@@ -1,0 +1,35 @@
+import { z } from 'zod';
+
+import { createPageSchema, pageQuerySchema } from '../../../lib/pagination.js';
+import { createTextSchema, sportSchema } from '../../../lib/schemas.js';
+import { LIMITS } from '../../../limits.js';
+import { drawingKindSchema, itemTypeSchema } from './content.js';
+import { itemSummarySchema } from './summary.js';
+
+export const itemListQuerySchema = pageQuerySchema.extend({
+  itemType: itemTypeSchema.optional(),
+  kind: drawingKindSchema.optional(),
+  sport: sportSchema.optional(),
+  tag: createTextSchema(LIMITS.tagMaxLength).optional(),
+  search: createTextSchema(LIMITS.searchMaxLength).optional(),
+});
+
+export const itemPageSchema = createPageSchema(itemSummarySchema).meta({ id: 'ItemPage' });
+
+export const tagCountSchema = z
+  .object({ tag: z.string(), itemCount: z.int() })
+  .meta({ id: 'TagCount' });
+
+export const libraryCountsSchema = z
+  .object({
+    drills: z.int(),
+    systems: z.int(),
+    plans: z.int(),
+    clips: z.int(),
+    playlists: z.int(),
+  })
+  .meta({ id: 'LibraryCounts' });
+
+export type ItemListQuery = z.infer<typeof itemListQuerySchema>;
+export type TagCount = z.infer<typeof tagCountSchema>;
+export type LibraryCounts = z.infer<typeof libraryCountsSchema>;

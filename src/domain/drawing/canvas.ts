@@ -1,0 +1,104 @@
+import { DRAWING_PALETTES, VIDEO_SYMBOLS, type PaletteScheme, type SymbolPalette } from '@/constants/drawing-palettes';
+import type { Shape, Sport } from '@/contracts/api.gen';
+import { clamp, type Size, type Vector } from '@/domain/drawing/geometry';
+import { getSurfaceDefinition, getSurfaceExtent, type SurfaceSpec } from '@/domain/drawing/surface';
+import { createPath, traceBox, type PathElement } from '@/domain/drawing/svg-elements';
+
+/** A stored position: both coordinates run from 0 to 1, `x` along the surface's length. */
+export type ShapePoint = Pick<Shape, 'x' | 'y'>;
+
+/** `upright` puts the length on the vertical axis, with `x` = 1 at the top. */
+export type Orientation = 'upright' | 'sideways';
+
+export interface SurfaceLayer {
+  /** SVG transform from the surface's unit to canvas units. */
+  transform: string;
+  elements: PathElement[];
+}
+
+/** The space that shapes are drawn in: a playing surface or a video picture, in canvas units. */
+export interface Canvas extends Size {
+  sport: Sport;
+  orientation: Orientation;
+  palette: SymbolPalette;
+  /** Multiplies the size of markers, strokes and text. */
+  symbolScale: number;
+  /** Absent over a video picture. */
+  surfaceLayer?: SurfaceLayer;
+}
+
+interface SurfaceCanvasOptions {
+  orientation: Orientation;
+  scheme: PaletteScheme;
+  symbolScale?: number;
+}
+
+/** Every canvas has the same area, so symbols look equally large on every surface. */
+const CANVAS_AREA = 400 * 400;
+const MARKING_WIDTH = 1.3;
+const COORDINATE_PRECISION = 10_000;
+
+function getCanvasSize(aspectRatio: number): Size {
+  return { width: Math.sqrt(CANVAS_AREA * aspectRatio), height: Math.sqrt(CANVAS_AREA / aspectRatio) };
+}
+
+export function getSurfaceCanvasSize(spec: SurfaceSpec, orientation: Orientation): Size {
+  const { width, height } = getSurfaceExtent(spec);
+  return getCanvasSize(orientation === 'upright' ? height / width : width / height);
+}
+
+/** Upright in a portrait `container`; otherwise the orientation that is wider than it is tall. */
+export function selectOrientation(spec: SurfaceSpec, container: Size): Orientation {
+  const { width, height } = getSurfaceExtent(spec);
+  return container.width > container.height && width > height ? 'sideways' : 'upright';
+}
+
+export function createSurfaceCanvas(spec: SurfaceSpec, { orientation, scheme, symbolScale = 1 }: SurfaceCanvasOptions): Canvas {
+  const { surface, symbols } = DRAWING_PALETTES[spec.sport][scheme];
+  const { length, createMarkings } = getSurfaceDefinition(spec);
+  const extent = getSurfaceExtent(spec);
+  const size = getSurfaceCanvasSize(spec, orientation);
+  const scale = Math.sqrt(CANVAS_AREA / (extent.width * extent.height));
+  const rotation = orientation === 'upright' ? `translate(0 ${size.height}) rotate(-90) ` : '';
+  return {
+    ...size,
+    sport: spec.sport,
+    orientation,
+    palette: symbols,
+    symbolScale,
+    surfaceLayer: {
+      transform: `${rotation}scale(${scale}) translate(${-extent.x} ${-extent.y})`,
+      elements: [
+        // Oversized, so that a view box of another aspect ratio is still filled.
+        createPath(traceBox(-2 * length, -2 * length, 2 * length, 2 * length), { fill: surface.surround }),
+        ...createMarkings(surface, (MARKING_WIDTH * symbolScale) / scale),
+      ],
+    },
+  };
+}
+
+/** Canvas over a video picture whose width divided by its height is `aspectRatio`. */
+export function createPictureCanvas(sport: Sport, aspectRatio: number): Canvas {
+  return { ...getCanvasSize(aspectRatio), sport, orientation: 'sideways', palette: VIDEO_SYMBOLS, symbolScale: 1.6 };
+}
+
+/** Clamps to 0–1 and rounds to a precision finer than a pixel, which keeps drawings small. */
+export function normalizePoint({ x, y }: Vector): ShapePoint {
+  const normalize = (value: number): number => Math.round(clamp(value, 0, 1) * COORDINATE_PRECISION) / COORDINATE_PRECISION;
+  return { x: normalize(x), y: normalize(y) };
+}
+
+type Projection = Pick<Canvas, 'width' | 'height' | 'orientation'>;
+
+export function projectPoint({ x, y }: ShapePoint, { width, height, orientation }: Projection): Vector {
+  return orientation === 'upright' ? { x: y * width, y: (1 - x) * height } : { x: x * width, y: y * height };
+}
+
+export function unprojectPoint({ x, y }: Vector, { width, height, orientation }: Projection): ShapePoint {
+  return normalizePoint(orientation === 'upright' ? { x: 1 - y / height, y: x / width } : { x: x / width, y: y / height });
+}
+
+/** A shape's `points` in canvas units, or its position when it has none. */
+export function projectShapePoints(shape: Shape, canvas: Projection): Vector[] {
+  return (shape.points?.length ? shape.points : [shape]).map((point) => projectPoint(point, canvas));
+}

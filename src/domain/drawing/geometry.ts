@@ -1,0 +1,73 @@
+/** A position in canvas or surface units. Stored 0–1 coordinates are `ShapePoint`s. */
+export interface Vector {
+  x: number;
+  y: number;
+}
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+export type Rectangle = Vector & Size;
+
+export function clamp(value: number, minimum: number, maximum: number): number {
+  'worklet';
+  return Math.min(Math.max(value, minimum), maximum);
+}
+
+export function getDistance(from: Vector, to: Vector): number {
+  return Math.hypot(to.x - from.x, to.y - from.y);
+}
+
+export function interpolateVector(from: Vector, to: Vector, fraction: number): Vector {
+  'worklet';
+  return { x: from.x + (to.x - from.x) * fraction, y: from.y + (to.y - from.y) * fraction };
+}
+
+/** Direction from `from` to `to`, in radians. */
+export function getAngle(from: Vector, to: Vector): number {
+  return Math.atan2(to.y - from.y, to.x - from.x);
+}
+
+/** The point `forward` units from `origin` in direction `angle`, and `lateral` units to its right. */
+export function offsetVector(origin: Vector, angle: number, forward: number, lateral = 0): Vector {
+  const cosine = Math.cos(angle);
+  const sine = Math.sin(angle);
+  return {
+    x: origin.x + forward * cosine - lateral * sine,
+    y: origin.y + forward * sine + lateral * cosine,
+  };
+}
+
+export function getDistanceToSegment(point: Vector, start: Vector, end: Vector): number {
+  const deltaX = end.x - start.x;
+  const deltaY = end.y - start.y;
+  const squaredLength = deltaX * deltaX + deltaY * deltaY;
+  if (squaredLength === 0) return getDistance(point, start);
+  const fraction = ((point.x - start.x) * deltaX + (point.y - start.y) * deltaY) / squaredLength;
+  return getDistance(point, interpolateVector(start, end, clamp(fraction, 0, 1)));
+}
+
+/** Smallest rectangle containing `points`, which must not be empty, grown by `padding`. */
+export function getBounds(points: readonly Vector[], padding = 0): Rectangle {
+  let [left, top, right, bottom] = [Infinity, Infinity, -Infinity, -Infinity];
+  for (const { x, y } of points) {
+    left = Math.min(left, x);
+    top = Math.min(top, y);
+    right = Math.max(right, x);
+    bottom = Math.max(bottom, y);
+  }
+  return {
+    x: left - padding,
+    y: top - padding,
+    width: right - left + 2 * padding,
+    height: bottom - top + 2 * padding,
+  };
+}
+
+/** Largest size with the aspect ratio of `content` that fits inside `container`. */
+export function fitSize(content: Size, container: Size): Size {
+  const scale = Math.min(container.width / content.width, container.height / content.height);
+  return { width: content.width * scale, height: content.height * scale };
+}

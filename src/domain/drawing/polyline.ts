@@ -1,0 +1,92 @@
+import {
+  clamp,
+  getAngle,
+  getDistance,
+  getDistanceToSegment,
+  interpolateVector,
+  offsetVector,
+  type Vector,
+} from '@/domain/drawing/geometry';
+
+const SAMPLE_SPACING = 5;
+
+export interface Polyline {
+  points: readonly Vector[];
+  /** Arc length from the start to each point. */
+  distances: readonly number[];
+  length: number;
+}
+
+export interface PolylineSample extends Vector {
+  /** Direction of travel, in radians. */
+  angle: number;
+}
+
+export function createPolyline(points: readonly Vector[]): Polyline {
+  let length = 0;
+  const distances = points.map((point, index) => {
+    length += getDistance(points[index - 1] ?? point, point);
+    return length;
+  });
+  return { points, distances, length };
+}
+
+function sampleBezierSegment(before: Vector, start: Vector, end: Vector, after: Vector): Vector[] {
+  const length = getDistance(start, end);
+  // Handles scale with their own segment, so a short segment beside a long one cannot overshoot.
+  const startHandle = offsetVector(start, getAngle(before, end), length / 3);
+  const endHandle = offsetVector(end, getAngle(start, after), -length / 3);
+  const sampleCount = Math.max(1, Math.ceil(length / SAMPLE_SPACING));
+  return Array.from({ length: sampleCount }, (_, index) => {
+    const fraction = (index + 1) / sampleCount;
+    const middle = interpolateVector(startHandle, endHandle, fraction);
+    return interpolateVector(
+      interpolateVector(interpolateVector(start, startHandle, fraction), middle, fraction),
+      interpolateVector(middle, interpolateVector(endHandle, end, fraction), fraction),
+      fraction,
+    );
+  });
+}
+
+/** A smooth curve through every one of `controlPoints`. */
+export function createCurve(controlPoints: readonly Vector[]): Polyline {
+  if (controlPoints.length < 3) return createPolyline(controlPoints);
+  return createPolyline(
+    controlPoints.flatMap((end, index) => {
+      const start = controlPoints[index - 1];
+      if (!start) return [end];
+      const before = controlPoints[index - 2] ?? start;
+      return sampleBezierSegment(before, start, end, controlPoints[index + 1] ?? end);
+    }),
+  );
+}
+
+/** Position and direction at arc length `distance`, clamped to the ends. */
+export function samplePolyline({ points, distances }: Polyline, distance: number): PolylineSample {
+  let low = 0;
+  let high = points.length - 1;
+  while (high - low > 1) {
+    const middle = (low + high) >> 1;
+    if ((distances[middle] ?? 0) < distance) low = middle;
+    else high = middle;
+  }
+  const start = points[low] ?? { x: 0, y: 0 };
+  const end = points[high] ?? start;
+  const segmentLength = getDistance(start, end);
+  const fraction = segmentLength === 0 ? 0 : (distance - (distances[low] ?? 0)) / segmentLength;
+  return { ...interpolateVector(start, end, clamp(fraction, 0, 1)), angle: getAngle(start, end) };
+}
+
+/** The part of `polyline` from its start to arc length `length`. */
+export function truncatePolyline(polyline: Polyline, length: number): Polyline {
+  const kept = polyline.points.filter((_, index) => (polyline.distances[index] ?? 0) < length);
+  return createPolyline([...kept, samplePolyline(polyline, length)]);
+}
+
+export function getDistanceToPolyline(point: Vector, { points }: Polyline): number {
+  return points.reduce(
+    (minimum, end, index) =>
+      Math.min(minimum, getDistanceToSegment(point, points[index - 1] ?? end, end)),
+    Infinity,
+  );
+}

@@ -1,0 +1,38 @@
+import type { Drawing, Sport } from '@/contracts/api.gen';
+import type { Rectangle } from '@/domain/drawing/geometry';
+import { createBasketballCourt } from '@/domain/drawing/surfaces/basketball-court';
+import { createHockeyRink } from '@/domain/drawing/surfaces/hockey-rink';
+import { createMensLacrosseField, createWomensLacrosseField } from '@/domain/drawing/surfaces/lacrosse-fields';
+import type { MarkingsFactory } from '@/domain/drawing/surfaces/markings';
+import { createSoccerPitch } from '@/domain/drawing/surfaces/soccer-pitch';
+
+/** The fields of a drawing that select its surface. */
+export type SurfaceSpec = Pick<Drawing, 'sport' | 'surface' | 'fieldVariant'>;
+
+interface SurfaceDefinition {
+  length: number;
+  width: number;
+  /** Room outside the boundary for goals, throw-ins and waiting players. */
+  margin: number;
+  createMarkings: MarkingsFactory;
+}
+
+const SURFACES: Record<Sport, SurfaceDefinition> = {
+  hockey: { length: 200, width: 85, margin: 2, createMarkings: createHockeyRink },
+  soccer: { length: 105, width: 68, margin: 4, createMarkings: createSoccerPitch },
+  basketball: { length: 84, width: 50, margin: 4, createMarkings: createBasketballCourt },
+  lacrosse: { length: 110, width: 60, margin: 3, createMarkings: createMensLacrosseField },
+};
+
+const WOMENS_LACROSSE: SurfaceDefinition = { length: 120, width: 65, margin: 3, createMarkings: createWomensLacrosseField };
+
+export function getSurfaceDefinition({ sport, fieldVariant }: SurfaceSpec): SurfaceDefinition {
+  return sport === 'lacrosse' && fieldVariant === 'womens' ? WOMENS_LACROSSE : SURFACES[sport];
+}
+
+/** The area that shape coordinates 0–1 span, margins included, in the surface's own unit. */
+export function getSurfaceExtent(spec: SurfaceSpec): Rectangle {
+  const { length, width, margin } = getSurfaceDefinition(spec);
+  const left = spec.surface === 'half' ? -margin : -length / 2 - margin;
+  return { x: left, y: -width / 2 - margin, width: length / 2 + margin - left, height: width + 2 * margin };
+}

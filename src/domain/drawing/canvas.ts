@@ -1,11 +1,8 @@
 import { DRAWING_PALETTES, VIDEO_SYMBOLS, type PaletteScheme, type SymbolPalette } from '@/constants/drawing-palettes';
-import type { Shape, Sport } from '@/contracts/api.gen';
+import type { Point, Shape, Sport } from '@/contracts/api.gen';
 import { clamp, type Size, type Vector } from '@/domain/drawing/geometry';
 import { getSurfaceDefinition, getSurfaceExtent, type SurfaceSpec } from '@/domain/drawing/surface';
 import { createPath, traceBox, type PathElement } from '@/domain/drawing/svg-elements';
-
-/** A stored position: both coordinates run from 0 to 1, `x` along the surface's length. */
-export type ShapePoint = Pick<Shape, 'x' | 'y'>;
 
 /** `upright` puts the length on the vertical axis, with `x` = 1 at the top. */
 export type Orientation = 'upright' | 'sideways';
@@ -83,18 +80,18 @@ export function createPictureCanvas(sport: Sport, aspectRatio: number): Canvas {
 }
 
 /** Clamps to 0–1 and rounds to a precision finer than a pixel, which keeps drawings small. */
-export function normalizePoint({ x, y }: Vector): ShapePoint {
+export function normalizePoint({ x, y }: Vector): Point {
   const normalize = (value: number): number => Math.round(clamp(value, 0, 1) * COORDINATE_PRECISION) / COORDINATE_PRECISION;
   return { x: normalize(x), y: normalize(y) };
 }
 
 type Projection = Pick<Canvas, 'width' | 'height' | 'orientation'>;
 
-export function projectPoint({ x, y }: ShapePoint, { width, height, orientation }: Projection): Vector {
+export function projectPoint({ x, y }: Point, { width, height, orientation }: Projection): Vector {
   return orientation === 'upright' ? { x: y * width, y: (1 - x) * height } : { x: x * width, y: y * height };
 }
 
-export function unprojectPoint({ x, y }: Vector, { width, height, orientation }: Projection): ShapePoint {
+export function unprojectPoint({ x, y }: Vector, { width, height, orientation }: Projection): Point {
   return normalizePoint(orientation === 'upright' ? { x: 1 - y / height, y: x / width } : { x: x / width, y: y / height });
 }
 

@@ -1,4 +1,4 @@
-/** A position in canvas or surface units. Stored 0–1 coordinates are `ShapePoint`s. */
+/** A position in canvas or surface units. Stored 0–1 coordinates are `Point`s. */
 export interface Vector {
   x: number;
   y: number;

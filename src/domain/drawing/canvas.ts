@@ -69,6 +69,8 @@ export function createSurfaceCanvas(spec: SurfaceSpec, { orientation, scheme, sy
         // Oversized, so that a view box of another aspect ratio is still filled.
         createPath(traceBox(-2 * length, -2 * length, 2 * length, 2 * length), { fill: surface.surround }),
         ...createMarkings(surface, (MARKING_WIDTH * symbolScale) / scale),
+        // Fades the half that is not in use, where the view box reaches beyond the canvas.
+        createPath(traceBox(-length, -length, extent.x, length), { fill: surface.surround, fillOpacity: 0.78 }),
       ],
     },
   };

@@ -25,6 +25,25 @@ export function interpolateVector(from: Vector, to: Vector, fraction: number): V
   return { x: from.x + (to.x - from.x) * fraction, y: from.y + (to.y - from.y) * fraction };
 }
 
+export function subtractVectors(minuend: Vector, subtrahend: Vector): Vector {
+  return { x: minuend.x - subtrahend.x, y: minuend.y - subtrahend.y };
+}
+
+export function translateVector(origin: Vector, offset: Vector, factor = 1): Vector {
+  return { x: origin.x + offset.x * factor, y: origin.y + offset.y * factor };
+}
+
+/** The candidate with the lowest `getGap`, when that is at most `maximumGap`. The last one wins a tie. */
+export function findNearest<Candidate>(candidates: readonly Candidate[], getGap: (candidate: Candidate) => number, maximumGap = Infinity): Candidate | undefined {
+  let nearest: Candidate | undefined;
+  let nearestGap = maximumGap;
+  for (const candidate of candidates) {
+    const gap = getGap(candidate);
+    if (gap <= nearestGap) [nearest, nearestGap] = [candidate, gap];
+  }
+  return nearest;
+}
+
 /** Direction from `from` to `to`, in radians. */
 export function getAngle(from: Vector, to: Vector): number {
   return Math.atan2(to.y - from.y, to.x - from.x);
@@ -40,13 +59,14 @@ export function offsetVector(origin: Vector, angle: number, forward: number, lat
   };
 }
 
-export function getDistanceToSegment(point: Vector, start: Vector, end: Vector): number {
+/** The point between `start` and `end` that is nearest to `point`. */
+export function projectOntoSegment(point: Vector, start: Vector, end: Vector): Vector {
   const deltaX = end.x - start.x;
   const deltaY = end.y - start.y;
   const squaredLength = deltaX * deltaX + deltaY * deltaY;
-  if (squaredLength === 0) return getDistance(point, start);
+  if (squaredLength === 0) return start;
   const fraction = ((point.x - start.x) * deltaX + (point.y - start.y) * deltaY) / squaredLength;
-  return getDistance(point, interpolateVector(start, end, clamp(fraction, 0, 1)));
+  return interpolateVector(start, end, clamp(fraction, 0, 1));
 }
 
 /** Smallest rectangle containing `points`, which must not be empty, grown by `padding`. */

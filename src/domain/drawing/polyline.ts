@@ -2,13 +2,14 @@ import {
   clamp,
   getAngle,
   getDistance,
-  getDistanceToSegment,
+  projectOntoSegment,
   interpolateVector,
   offsetVector,
   type Vector,
 } from '@/domain/drawing/geometry';
 
 const SAMPLE_SPACING = 5;
+const MAX_END_DEVIATION = Math.PI / 5;
 
 export interface Polyline {
   points: readonly Vector[];
@@ -31,11 +32,20 @@ export function createPolyline(points: readonly Vector[]): Polyline {
   return { points, distances, length };
 }
 
-function sampleBezierSegment(before: Vector, start: Vector, end: Vector, after: Vector): Vector[] {
+/** Tangent at an open end of a curve: `otherTangent` reflected in the chord, as on a circular arc. */
+function reflectTangent(chordAngle: number, otherTangent: number): number {
+  const deviation = Math.atan2(Math.sin(otherTangent - chordAngle), Math.cos(otherTangent - chordAngle));
+  return chordAngle - clamp(deviation, -MAX_END_DEVIATION, MAX_END_DEVIATION);
+}
+
+function sampleBezierSegment(before: Vector | undefined, start: Vector, end: Vector, after: Vector | undefined): Vector[] {
   const length = getDistance(start, end);
+  const chordAngle = getAngle(start, end);
+  const startTangent = before ? getAngle(before, end) : reflectTangent(chordAngle, getAngle(start, after ?? end));
+  const endTangent = after ? getAngle(start, after) : reflectTangent(chordAngle, startTangent);
   // Handles scale with their own segment, so a short segment beside a long one cannot overshoot.
-  const startHandle = offsetVector(start, getAngle(before, end), length / 3);
-  const endHandle = offsetVector(end, getAngle(start, after), -length / 3);
+  const startHandle = offsetVector(start, startTangent, length / 3);
+  const endHandle = offsetVector(end, endTangent, -length / 3);
   const sampleCount = Math.max(1, Math.ceil(length / SAMPLE_SPACING));
   return Array.from({ length: sampleCount }, (_, index) => {
     const fraction = (index + 1) / sampleCount;
@@ -55,8 +65,7 @@ export function createCurve(controlPoints: readonly Vector[]): Polyline {
     controlPoints.flatMap((end, index) => {
       const start = controlPoints[index - 1];
       if (!start) return [end];
-      const before = controlPoints[index - 2] ?? start;
-      return sampleBezierSegment(before, start, end, controlPoints[index + 1] ?? end);
+      return sampleBezierSegment(controlPoints[index - 2], start, end, controlPoints[index + 1]);
     }),
   );
 }
@@ -83,10 +92,24 @@ export function truncatePolyline(polyline: Polyline, length: number): Polyline {
   return createPolyline([...kept, samplePolyline(polyline, length)]);
 }
 
-export function getDistanceToPolyline(point: Vector, { points }: Polyline): number {
-  return points.reduce(
-    (minimum, end, index) =>
-      Math.min(minimum, getDistanceToSegment(point, points[index - 1] ?? end, end)),
-    Infinity,
-  );
+interface NearestPoint {
+  /** Distance from the point asked about. */
+  gap: number;
+  /** Arc length from the start of the polyline. */
+  distance: number;
+}
+
+/** The point of `polyline` nearest to `point`, among those at arc length `minimumDistance` or more. */
+export function findNearestPoint(point: Vector, polyline: Polyline, minimumDistance = 0): NearestPoint {
+  let start: Vector = samplePolyline(polyline, minimumDistance);
+  let nearest = { gap: getDistance(point, start), distance: minimumDistance };
+  polyline.points.forEach((end, index) => {
+    const endDistance = polyline.distances[index] ?? 0;
+    if (endDistance <= minimumDistance) return;
+    const candidate = projectOntoSegment(point, start, end);
+    const gap = getDistance(point, candidate);
+    if (gap < nearest.gap) nearest = { gap, distance: endDistance - getDistance(candidate, end) };
+    start = end;
+  });
+  return nearest;
 }

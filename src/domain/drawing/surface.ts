@@ -1,4 +1,4 @@
-import type { Drawing, Sport } from '@/contracts/api.gen';
+import type { DrawingBody, Sport } from '@/contracts/api.gen';
 import type { Rectangle } from '@/domain/drawing/geometry';
 import { createBasketballCourt } from '@/domain/drawing/surfaces/basketball-court';
 import { createHockeyRink } from '@/domain/drawing/surfaces/hockey-rink';
@@ -7,7 +7,7 @@ import type { MarkingsFactory } from '@/domain/drawing/surfaces/markings';
 import { createSoccerPitch } from '@/domain/drawing/surfaces/soccer-pitch';
 
 /** The fields of a drawing that select its surface. */
-export type SurfaceSpec = Pick<Drawing, 'sport' | 'surface' | 'fieldVariant'>;
+export type SurfaceSpec = Pick<DrawingBody, 'sport' | 'surface' | 'fieldVariant'>;
 
 interface SurfaceDefinition {
   length: number;

@@ -7,7 +7,7 @@ import { createPath, formatPath, tracePolygon, tracePolyline, type PathElement }
 
 const STROKE_WIDTH = 2.2;
 const HEAD_LENGTH = 10;
-const WAVE_LENGTH = 14;
+const WAVE_LENGTH = 16;
 const WAVE_AMPLITUDE = 3.4;
 const ARC_SPACING = 8;
 

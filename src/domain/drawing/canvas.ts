@@ -87,7 +87,7 @@ export function normalizePoint({ x, y }: Vector): Point {
   return { x: normalize(x), y: normalize(y) };
 }
 
-type Projection = Pick<Canvas, 'width' | 'height' | 'orientation'>;
+export type Projection = Pick<Canvas, 'width' | 'height' | 'orientation'>;
 
 export function projectPoint({ x, y }: Point, { width, height, orientation }: Projection): Vector {
   return orientation === 'upright' ? { x: y * width, y: (1 - x) * height } : { x: x * width, y: y * height };
@@ -100,4 +100,9 @@ export function unprojectPoint({ x, y }: Vector, { width, height, orientation }:
 /** A shape's `points` in canvas units, or its position when it has none. */
 export function projectShapePoints(shape: Shape, canvas: Projection): Vector[] {
   return (shape.points?.length ? shape.points : [shape]).map((point) => projectPoint(point, canvas));
+}
+
+/** Converts a displacement in canvas units to one in 0–1 coordinates. */
+export function unprojectOffset({ x, y }: Vector, { width, height, orientation }: Projection): Vector {
+  return orientation === 'upright' ? { x: -y / height, y: x / width } : { x: x / width, y: y / height };
 }

@@ -1,8 +1,9 @@
 import type { PaletteScheme } from '@/constants/drawing-palettes';
 import type { Shape } from '@/contracts/api.gen';
 import { createSurfaceCanvas, getSurfaceCanvasSize, projectShapePoints, selectOrientation, type Canvas } from '@/domain/drawing/canvas';
-import { clamp, fitSize, getBounds, type Rectangle } from '@/domain/drawing/geometry';
+import { fitSize, getBounds, type Rectangle } from '@/domain/drawing/geometry';
 import type { SurfaceSpec } from '@/domain/drawing/surface';
+import { alignWindow } from '@/domain/drawing/viewport';
 
 interface ThumbnailLayout {
   canvas: Canvas;
@@ -12,12 +13,6 @@ interface ThumbnailLayout {
 const CONTENT_PADDING = 26;
 /** View box width at which symbols have their normal size; wider views enlarge them. */
 const REFERENCE_WIDTH = 320;
-
-/** Start of a window of `windowLength` around `center`: inside the canvas, or centred on it when larger. */
-function alignWindow(center: number, windowLength: number, canvasLength: number): number {
-  const slack = canvasLength - windowLength;
-  return slack < 0 ? slack / 2 : clamp(center - windowLength / 2, 0, slack);
-}
 
 /** Fills a picture of `aspectRatio` with the surface, zooming out only as far as `shapes` need. */
 export function layOutThumbnail(spec: SurfaceSpec, shapes: readonly Shape[], aspectRatio: number, scheme: PaletteScheme): ThumbnailLayout {

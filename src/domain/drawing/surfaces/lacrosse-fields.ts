@@ -4,8 +4,8 @@ import { createTurf, getSweepFlag, traceBothSigns, traceQuadrants, type Markings
 import { createPath, formatPath, traceBox, traceCircle, traceLine, tracePolyline, type PathElement } from '@/domain/drawing/svg-elements';
 
 const YARDS_PER_METER = 1 / 0.9144;
-const MENS_GOAL_X = 40;
-const WOMENS_GOAL_X = 50;
+export const MENS_GOAL_X = 40;
+export const WOMENS_GOAL_X = 50;
 const ARC_RADIUS = 10.6 * YARDS_PER_METER;
 const FAN_RADIUS = 14.6 * YARDS_PER_METER;
 /** Hash marks lie 4 m apart along the 8 m arc, whose radius is 10.6 m. */

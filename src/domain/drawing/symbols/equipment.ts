@@ -4,6 +4,8 @@ import { offsetVector, type Vector } from '@/domain/drawing/geometry';
 import { createPath, formatPath, traceCircle, traceLine, tracePolygon, tracePolyline, type PathElement } from '@/domain/drawing/svg-elements';
 
 export const BALL_RADIUS = 5.5;
+/** Distance from a player's centre to the ball they hold. */
+export const BALL_HOLD_DISTANCE = 17;
 export const CONE_RADIUS = 8;
 export const NET_RADIUS = 17;
 

@@ -1,0 +1,121 @@
+import { getArrivalTime, getLastCheckpoint, locateRunner, type Runner } from '@/domain/drawing/animation/runner';
+import { LINK_RADIUS } from '@/domain/drawing/animation/routes';
+import { findNearest, getDistance, offsetVector, subtractVectors, translateVector, type Vector } from '@/domain/drawing/geometry';
+import { findNearestPoint, samplePolyline, type Polyline } from '@/domain/drawing/polyline';
+import { BALL_HOLD_DISTANCE } from '@/domain/drawing/symbols/equipment';
+
+/** Canvas units per second. */
+const PASS_SPEED = 240;
+const SHOT_SPEED = 380;
+const CONTROL_SECONDS = 0.15;
+const ORIGIN: Vector = { x: 0, y: 0 };
+
+export interface Pass {
+  curve: Polyline;
+  isShot: boolean;
+}
+
+/** From `startTime` until the next leg starts, the ball is where `locate` says. */
+export interface BallLeg {
+  startTime: number;
+  locate: (time: number) => Vector;
+}
+
+interface Meeting {
+  runner: Runner;
+  distance: number;
+  gap: number;
+}
+
+/** The runner whose remaining route comes nearest to `position`. */
+export function findMeeting(runners: readonly Runner[], position: Vector): Meeting | undefined {
+  const meetings = runners.map((runner) => ({
+    runner,
+    ...findNearestPoint(position, runner.route, getLastCheckpoint(runner).distance),
+  }));
+  // Someone who is already there goes before someone who only runs past later.
+  return findNearest(
+    meetings.filter(({ gap }) => gap <= LINK_RADIUS),
+    ({ gap, runner, distance }) => gap + (isPassingThrough(runner, distance) ? LINK_RADIUS / 2 : 0),
+  );
+}
+
+function isPassingThrough(runner: Runner, distance: number): boolean {
+  return distance > getLastCheckpoint(runner).distance + LINK_RADIUS && distance < runner.route.length - LINK_RADIUS;
+}
+
+interface Release {
+  pass: Pass;
+  /** Arc length along the holder's route. */
+  distance: number;
+}
+
+/** The first of `passes` that starts on the holder's remaining route, or on a ball that nobody holds. */
+function findRelease(passes: readonly Pass[], position: Vector, holder: Runner | undefined): Release | undefined {
+  const releases = passes.flatMap((pass) => {
+    const start = samplePolyline(pass.curve, 0);
+    const { gap, distance } = holder
+      ? findNearestPoint(start, holder.route, getLastCheckpoint(holder).distance)
+      : { gap: getDistance(start, position), distance: 0 };
+    return gap <= LINK_RADIUS ? [{ pass, distance }] : [];
+  });
+  // Passes from one spot are played in the order they were drawn.
+  return findNearest(releases.reverse(), ({ distance }) => Math.round(distance / LINK_RADIUS));
+}
+
+function createFlightLeg(curve: Polyline, from: Vector, to: Vector, startTime: number, duration: number): BallLeg {
+  const startOffset = subtractVectors(from, samplePolyline(curve, 0));
+  const endOffset = subtractVectors(to, samplePolyline(curve, curve.length));
+  return {
+    startTime,
+    locate: (time) => {
+      const fraction = Math.min(1, (time - startTime) / duration);
+      const position = samplePolyline(curve, curve.length * fraction);
+      return translateVector(translateVector(position, startOffset, 1 - fraction), endOffset, fraction);
+    },
+  };
+}
+
+/**
+ * Follows one ball from `start` through carries and passes. Removes the passes it uses from
+ * `passes`, and adds checkpoints to `runners` so that passer, ball and receiver meet.
+ */
+export function scheduleBall(start: Vector, firstMeeting: Meeting | undefined, passes: Pass[], runners: readonly Runner[]): BallLeg[] {
+  const legs: BallLeg[] = [{ startTime: 0, locate: () => start }];
+  let position = start;
+  let meeting = firstMeeting;
+  let time = meeting ? getArrivalTime(meeting.runner, meeting.distance) : 0;
+
+  for (;;) {
+    const holder = meeting?.runner;
+    const offset = meeting ? subtractVectors(position, samplePolyline(meeting.runner.route, meeting.distance)) : ORIGIN;
+    if (meeting) {
+      const { runner, distance } = meeting;
+      runner.checkpoints.push({ time, distance });
+      legs.push({ startTime: time, locate: (now) => translateVector(locateRunner(runner, now), offset) });
+    } else {
+      const restingPosition = position;
+      legs.push({ startTime: time, locate: () => restingPosition });
+    }
+
+    const release = findRelease(passes, position, holder);
+    if (!release) return legs;
+    const { curve, isShot } = release.pass;
+    passes.splice(passes.indexOf(release.pass), 1);
+
+    const end = samplePolyline(curve, curve.length);
+    meeting = isShot ? undefined : findMeeting(runners.filter((runner) => runner !== holder), end);
+    const flightSeconds = Math.max(CONTROL_SECONDS, curve.length / (isShot ? SHOT_SPEED : PASS_SPEED));
+    const releaseTime = Math.max(
+      time + CONTROL_SECONDS,
+      holder ? getArrivalTime(holder, release.distance) : 0,
+      meeting ? getArrivalTime(meeting.runner, meeting.distance) - flightSeconds : 0,
+    );
+    holder?.checkpoints.push({ time: releaseTime, distance: release.distance });
+
+    const from = holder ? translateVector(samplePolyline(holder.route, release.distance), offset) : position;
+    position = meeting ? offsetVector(samplePolyline(meeting.runner.route, meeting.distance), end.angle, -BALL_HOLD_DISTANCE) : end;
+    legs.push(createFlightLeg(curve, from, position, releaseTime, flightSeconds));
+    time = releaseTime + flightSeconds;
+  }
+}

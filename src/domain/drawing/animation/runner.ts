@@ -1,0 +1,41 @@
+import { clamp, type Vector } from '@/domain/drawing/geometry';
+import { samplePolyline, type Polyline } from '@/domain/drawing/polyline';
+
+/** Canvas units per second. */
+export const PLAYER_SPEED = 105;
+
+interface Checkpoint {
+  time: number;
+  /** Arc length along the route. */
+  distance: number;
+}
+
+/** A player's route and the moments, in seconds, at which passes fix their position on it. */
+export interface Runner {
+  route: Polyline;
+  checkpoints: Checkpoint[];
+}
+
+const START: Checkpoint = { time: 0, distance: 0 };
+
+export function getLastCheckpoint({ checkpoints }: Runner): Checkpoint {
+  return checkpoints.at(-1) ?? START;
+}
+
+/** The earliest time at which `runner` can be at `distance`. */
+export function getArrivalTime(runner: Runner, distance: number): number {
+  const checkpoint = getLastCheckpoint(runner);
+  return checkpoint.time + Math.max(0, distance - checkpoint.distance) / PLAYER_SPEED;
+}
+
+export function locateRunner({ route, checkpoints }: Runner, time: number): Vector {
+  let previous = START;
+  for (const next of checkpoints) {
+    if (time < next.time) {
+      const fraction = clamp((time - previous.time) / (next.time - previous.time), 0, 1);
+      return samplePolyline(route, previous.distance + (next.distance - previous.distance) * fraction);
+    }
+    previous = next;
+  }
+  return samplePolyline(route, previous.distance);
+}

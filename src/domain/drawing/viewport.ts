@@ -1,0 +1,49 @@
+import { clamp, fitSize, type Rectangle, type Size, type Vector } from '@/domain/drawing/geometry';
+
+const MAX_ZOOM = 4;
+
+/** Zoom 1 shows the whole canvas. `center` is in canvas units and defaults to its middle. */
+export interface Viewport {
+  zoom: number;
+  center?: Vector;
+}
+
+export const FITTED_VIEWPORT: Viewport = { zoom: 1 };
+
+/** Start of a window of `windowLength` around `center`: inside the canvas, or centred on it when larger. */
+export function alignWindow(center: number, windowLength: number, canvasLength: number): number {
+  const slack = canvasLength - windowLength;
+  return slack < 0 ? slack / 2 : clamp(center - windowLength / 2, 0, slack);
+}
+
+/** The part of `canvas` that fills `container`, which is measured in points. */
+export function getViewBox(canvas: Size, container: Size, { zoom, center }: Viewport = FITTED_VIEWPORT): Rectangle {
+  const unitsPerPoint = canvas.width / fitSize(canvas, container).width / zoom;
+  const width = container.width * unitsPerPoint;
+  const height = container.height * unitsPerPoint;
+  return {
+    x: alignWindow(center?.x ?? canvas.width / 2, width, canvas.width),
+    y: alignWindow(center?.y ?? canvas.height / 2, height, canvas.height),
+    width,
+    height,
+  };
+}
+
+/** Converts a touch, in points from the container's corner, to canvas units. */
+export function locateTouch(touch: Vector, viewBox: Rectangle, container: Size): Vector {
+  const unitsPerPoint = viewBox.width / container.width;
+  return { x: viewBox.x + touch.x * unitsPerPoint, y: viewBox.y + touch.y * unitsPerPoint };
+}
+
+/** The viewport at `zoom` that shows the canvas position `anchor` under `touch`. */
+export function anchorViewport(canvas: Size, container: Size, zoom: number, anchor: Vector, touch: Vector): Viewport {
+  const allowedZoom = clamp(zoom, 1, MAX_ZOOM);
+  const unitsPerPoint = getViewBox(canvas, container, { zoom: allowedZoom }).width / container.width;
+  return {
+    zoom: allowedZoom,
+    center: {
+      x: anchor.x + (container.width / 2 - touch.x) * unitsPerPoint,
+      y: anchor.y + (container.height / 2 - touch.y) * unitsPerPoint,
+    },
+  };
+}

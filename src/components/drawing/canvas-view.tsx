@@ -6,7 +6,11 @@ import { SvgElementList } from '@/components/drawing/svg-element-list';
 import type { Shape } from '@/contracts/api.gen';
 import type { Canvas } from '@/domain/drawing/canvas';
 import type { Rectangle } from '@/domain/drawing/geometry';
-import { createShapeElements, getEndInset, sortByPaintOrder } from '@/domain/drawing/shape-elements';
+import {
+  createShapeElements,
+  getEndInset,
+  sortByPaintOrder,
+} from '@/domain/drawing/shape-elements';
 import { formatViewBox } from '@/domain/drawing/svg-elements';
 import { createShadeElements } from '@/domain/drawing/symbols/highlights';
 
@@ -16,7 +20,11 @@ interface ShapeViewProps {
   endInset: number;
 }
 
-const ShapeView = memo(function ShapeView({ shape, canvas, endInset }: ShapeViewProps): ReactElement {
+const ShapeView = memo(function ShapeView({
+  shape,
+  canvas,
+  endInset,
+}: ShapeViewProps): ReactElement {
   return <SvgElementList elements={createShapeElements(shape, canvas, endInset)} />;
 });
 
@@ -34,20 +42,33 @@ interface CanvasViewProps {
 }
 
 /** Draws a surface and shapes over the whole of its parent, cropping what does not fit. */
-export const CanvasView = memo(function CanvasView({ canvas, shapes, viewBox, isOverlay = false, obstacles = shapes }: CanvasViewProps): ReactElement {
+export const CanvasView = memo(function CanvasView({
+  canvas,
+  shapes,
+  viewBox,
+  isOverlay = false,
+  obstacles = shapes,
+}: CanvasViewProps): ReactElement {
   const shade = createShadeElements(shapes, canvas);
   return (
     <View style={styles.layer} aria-hidden>
       <Svg
         width="100%"
         height="100%"
-        viewBox={formatViewBox(viewBox ?? { x: 0, y: 0, width: canvas.width, height: canvas.height })}
+        viewBox={formatViewBox(
+          viewBox ?? { x: 0, y: 0, width: canvas.width, height: canvas.height },
+        )}
         preserveAspectRatio="xMidYMid slice"
       >
         {canvas.surfaceLayer && !isOverlay && <SurfaceView {...canvas.surfaceLayer} />}
         {shade.length > 0 && <SvgElementList elements={shade} />}
         {sortByPaintOrder(shapes).map((shape) => (
-          <ShapeView key={shape.id} shape={shape} canvas={canvas} endInset={getEndInset(shape, obstacles, canvas)} />
+          <ShapeView
+            key={shape.id}
+            shape={shape}
+            canvas={canvas}
+            endInset={getEndInset(shape, obstacles, canvas)}
+          />
         ))}
       </Svg>
     </View>

@@ -15,7 +15,12 @@ interface DrawingThumbnailProps {
 }
 
 /** A still picture of one frame, cropped to its shapes. */
-export const DrawingThumbnail = memo(function DrawingThumbnail({ drawing, shapes, aspectRatio = 4 / 3, style }: DrawingThumbnailProps): ReactElement {
+export const DrawingThumbnail = memo(function DrawingThumbnail({
+  drawing,
+  shapes,
+  aspectRatio = 4 / 3,
+  style,
+}: DrawingThumbnailProps): ReactElement {
   const { scheme } = useTheme();
   const { sport, surface, fieldVariant } = drawing;
   const { canvas, viewBox } = useMemo(

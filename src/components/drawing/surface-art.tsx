@@ -21,7 +21,11 @@ export function SurfaceArt({ sport, scheme, shapes = NO_SHAPES }: SurfaceArtProp
   const theme = useTheme();
   const paletteScheme = scheme ?? theme.scheme;
   const canvas = useMemo(
-    () => createSurfaceCanvas({ sport, surface: 'full' }, { orientation: 'sideways', scheme: paletteScheme, symbolScale: 1.2 }),
+    () =>
+      createSurfaceCanvas(
+        { sport, surface: 'full' },
+        { orientation: 'sideways', scheme: paletteScheme, symbolScale: 1.2 },
+      ),
     [sport, paletteScheme],
   );
   return <CanvasView canvas={canvas} shapes={shapes} />;

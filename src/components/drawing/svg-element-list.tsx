@@ -13,13 +13,23 @@ function renderElement(element: SvgElement, index: number): ReactElement {
   if (element.kind === 'text') {
     const { x, y, fontSize, fill, text } = element;
     return (
-      <Text key={index} x={x} y={y} fontSize={fontSize} fill={fill} fontFamily={FONT_FAMILY.semibold} textAnchor="middle">
+      <Text
+        key={index}
+        x={x}
+        y={y}
+        fontSize={fontSize}
+        fill={fill}
+        fontFamily={FONT_FAMILY.semibold}
+        textAnchor="middle"
+      >
         {text}
       </Text>
     );
   }
   const { kind, ...attributes } = element;
-  return <Path key={index} fill="none" strokeLinecap="round" strokeLinejoin="round" {...attributes} />;
+  return (
+    <Path key={index} fill="none" strokeLinecap="round" strokeLinejoin="round" {...attributes} />
+  );
 }
 
 export function SvgElementList({ elements, transform }: SvgElementListProps): ReactElement {

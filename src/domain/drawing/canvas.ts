@@ -1,4 +1,9 @@
-import { DRAWING_PALETTES, VIDEO_SYMBOLS, type PaletteScheme, type SymbolPalette } from '@/constants/drawing-palettes';
+import {
+  DRAWING_PALETTES,
+  VIDEO_SYMBOLS,
+  type PaletteScheme,
+  type SymbolPalette,
+} from '@/constants/drawing-palettes';
 import type { Point, Shape, Sport } from '@/contracts/api.gen';
 import { clamp, type Size, type Vector } from '@/domain/drawing/geometry';
 import { getSurfaceDefinition, getSurfaceExtent, type SurfaceSpec } from '@/domain/drawing/surface';
@@ -36,7 +41,10 @@ const MARKING_WIDTH = 1.3;
 const COORDINATE_PRECISION = 10_000;
 
 function getCanvasSize(aspectRatio: number): Size {
-  return { width: Math.sqrt(CANVAS_AREA * aspectRatio), height: Math.sqrt(CANVAS_AREA / aspectRatio) };
+  return {
+    width: Math.sqrt(CANVAS_AREA * aspectRatio),
+    height: Math.sqrt(CANVAS_AREA / aspectRatio),
+  };
 }
 
 export function getSurfaceCanvasSize(spec: SurfaceSpec, orientation: Orientation): Size {
@@ -50,7 +58,10 @@ export function selectOrientation(spec: SurfaceSpec, container: Size): Orientati
   return container.width > container.height && width > height ? 'sideways' : 'upright';
 }
 
-export function createSurfaceCanvas(spec: SurfaceSpec, { orientation, scheme, symbolScale = 1 }: SurfaceCanvasOptions): Canvas {
+export function createSurfaceCanvas(
+  spec: SurfaceSpec,
+  { orientation, scheme, symbolScale = 1 }: SurfaceCanvasOptions,
+): Canvas {
   const { surface, symbols } = DRAWING_PALETTES[spec.sport][scheme];
   const { length, createMarkings } = getSurfaceDefinition(spec);
   const extent = getSurfaceExtent(spec);
@@ -67,10 +78,15 @@ export function createSurfaceCanvas(spec: SurfaceSpec, { orientation, scheme, sy
       transform: `${rotation}scale(${scale}) translate(${-extent.x} ${-extent.y})`,
       elements: [
         // Oversized, so that a view box of another aspect ratio is still filled.
-        createPath(traceBox(-2 * length, -2 * length, 2 * length, 2 * length), { fill: surface.surround }),
+        createPath(traceBox(-2 * length, -2 * length, 2 * length, 2 * length), {
+          fill: surface.surround,
+        }),
         ...createMarkings(surface, (MARKING_WIDTH * symbolScale) / scale),
         // Fades the half that is not in use, where the view box reaches beyond the canvas.
-        createPath(traceBox(-length, -length, extent.x, length), { fill: surface.surround, fillOpacity: 0.78 }),
+        createPath(traceBox(-length, -length, extent.x, length), {
+          fill: surface.surround,
+          fillOpacity: 0.78,
+        }),
       ],
     },
   };
@@ -78,31 +94,54 @@ export function createSurfaceCanvas(spec: SurfaceSpec, { orientation, scheme, sy
 
 /** Canvas over a video picture whose width divided by its height is `aspectRatio`. */
 export function createPictureCanvas(sport: Sport, aspectRatio: number): Canvas {
-  return { ...getCanvasSize(aspectRatio), sport, orientation: 'sideways', palette: VIDEO_SYMBOLS, symbolScale: 1.6 };
+  return {
+    ...getCanvasSize(aspectRatio),
+    sport,
+    orientation: 'sideways',
+    palette: VIDEO_SYMBOLS,
+    symbolScale: 1.6,
+  };
 }
 
 /** Clamps to 0–1 and rounds to a precision finer than a pixel, which keeps drawings small. */
 export function normalizePoint({ x, y }: Vector): Point {
-  const normalize = (value: number): number => Math.round(clamp(value, 0, 1) * COORDINATE_PRECISION) / COORDINATE_PRECISION;
+  const normalize = (value: number): number =>
+    Math.round(clamp(value, 0, 1) * COORDINATE_PRECISION) / COORDINATE_PRECISION;
   return { x: normalize(x), y: normalize(y) };
 }
 
 export type Projection = Pick<Canvas, 'width' | 'height' | 'orientation'>;
 
 export function projectPoint({ x, y }: Point, { width, height, orientation }: Projection): Vector {
-  return orientation === 'upright' ? { x: y * width, y: (1 - x) * height } : { x: x * width, y: y * height };
+  return orientation === 'upright'
+    ? { x: y * width, y: (1 - x) * height }
+    : { x: x * width, y: y * height };
 }
 
-export function unprojectPoint({ x, y }: Vector, { width, height, orientation }: Projection): Point {
-  return normalizePoint(orientation === 'upright' ? { x: 1 - y / height, y: x / width } : { x: x / width, y: y / height });
+export function unprojectPoint(
+  { x, y }: Vector,
+  { width, height, orientation }: Projection,
+): Point {
+  return normalizePoint(
+    orientation === 'upright'
+      ? { x: 1 - y / height, y: x / width }
+      : { x: x / width, y: y / height },
+  );
 }
 
 /** A shape's `points` in canvas units, or its position when it has none. */
 export function projectShapePoints(shape: Shape, canvas: Projection): Vector[] {
-  return (shape.points?.length ? shape.points : [shape]).map((point) => projectPoint(point, canvas));
+  return (shape.points?.length ? shape.points : [shape]).map((point) =>
+    projectPoint(point, canvas),
+  );
 }
 
 /** Converts a displacement in canvas units to one in 0–1 coordinates. */
-export function unprojectOffset({ x, y }: Vector, { width, height, orientation }: Projection): Vector {
-  return orientation === 'upright' ? { x: -y / height, y: x / width } : { x: x / width, y: y / height };
+export function unprojectOffset(
+  { x, y }: Vector,
+  { width, height, orientation }: Projection,
+): Vector {
+  return orientation === 'upright'
+    ? { x: -y / height, y: x / width }
+    : { x: x / width, y: y / height };
 }

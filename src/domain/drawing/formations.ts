@@ -17,14 +17,23 @@ export function getFormations(spec: SurfaceSpec): Formation[] {
 }
 
 /** The formation's players and ball, with ids that `frames` do not use. */
-export function createFormationShapes(formation: Formation, spec: SurfaceSpec, frames: readonly Frame[]): Shape[] {
+export function createFormationShapes(
+  formation: Formation,
+  spec: SurfaceSpec,
+  frames: readonly Frame[],
+): Shape[] {
   const shapes: Shape[] = [];
-  const addShape = (fields: Pick<Shape, 'type' | 'style' | 'label'>, x: number, y: number): void => {
+  const addShape = (
+    fields: Pick<Shape, 'type' | 'style' | 'label'>,
+    x: number,
+    y: number,
+  ): void => {
     const id = createShapeId([...frames, { shapes }]);
     shapes.push({ id, ...fields, ...normalizePoint(locateOnSurface({ x, y }, spec)) });
   };
   for (const style of ['home', 'away'] as const) {
-    for (const [label, x, y] of formation[style] ?? []) addShape({ type: 'player', style, label }, x, y);
+    for (const [label, x, y] of formation[style] ?? [])
+      addShape({ type: 'player', style, label }, x, y);
   }
   for (const x of formation.goalieXs ?? []) addShape({ type: 'player', style: 'goalie' }, x, 0);
   if (formation.ball) addShape({ type: 'ball', style: 'default' }, ...formation.ball);

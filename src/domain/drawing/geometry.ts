@@ -34,7 +34,11 @@ export function translateVector(origin: Vector, offset: Vector, factor = 1): Vec
 }
 
 /** The candidate with the lowest `getGap`, when that is at most `maximumGap`. The last one wins a tie. */
-export function findNearest<Candidate>(candidates: readonly Candidate[], getGap: (candidate: Candidate) => number, maximumGap = Infinity): Candidate | undefined {
+export function findNearest<Candidate>(
+  candidates: readonly Candidate[],
+  getGap: (candidate: Candidate) => number,
+  maximumGap = Infinity,
+): Candidate | undefined {
   let nearest: Candidate | undefined;
   let nearestGap = maximumGap;
   for (const candidate of candidates) {

@@ -13,18 +13,42 @@ export interface LegendEntry extends ShapeSymbol {
 export const SAMPLE_SIZE: Size = { width: 44, height: 32 };
 
 const LEGEND_SYMBOLS: readonly ShapeSymbol[] = [
-  ...(['home', 'away', 'goalie', 'coach'] as const).map((style) => ({ type: 'player' as const, style })),
+  ...(['home', 'away', 'goalie', 'coach'] as const).map((style) => ({
+    type: 'player' as const,
+    style,
+  })),
   ...(['ball', 'cone', 'net'] as const).map((type) => ({ type, style: 'default' as const })),
-  ...(['run', 'carry', 'backward', 'pass', 'shot', 'screen', 'stop'] as const).map((style) => ({ type: 'arrow' as const, style })),
+  ...(['run', 'carry', 'backward', 'pass', 'shot', 'screen', 'stop'] as const).map((style) => ({
+    type: 'arrow' as const,
+    style,
+  })),
   { type: 'zone', style: 'default' },
 ];
 
 const SAMPLE_POINTS: Partial<Record<Shape['type'], readonly (readonly [number, number])[]>> = {
-  arrow: [[0.08, 0.5], [0.94, 0.5]],
-  pen: [[0.14, 0.7], [0.36, 0.25], [0.48, 0.72], [0.68, 0.38], [0.86, 0.55]],
-  zone: [[0.14, 0.16], [0.86, 0.84]],
-  circle: [[0.5, 0.5], [0.5, 0.88]],
-  spotlight: [[0.5, 0.5], [0.5, 0.88]],
+  arrow: [
+    [0.08, 0.5],
+    [0.94, 0.5],
+  ],
+  pen: [
+    [0.14, 0.7],
+    [0.36, 0.25],
+    [0.48, 0.72],
+    [0.68, 0.38],
+    [0.86, 0.55],
+  ],
+  zone: [
+    [0.14, 0.16],
+    [0.86, 0.84],
+  ],
+  circle: [
+    [0.5, 0.5],
+    [0.5, 0.88],
+  ],
+  spotlight: [
+    [0.5, 0.5],
+    [0.5, 0.88],
+  ],
 };
 
 export function isSameSymbol(first: ShapeSymbol, second: ShapeSymbol): boolean {
@@ -39,11 +63,20 @@ export function getLegendEntries(frames: readonly Frame[], sport: Sport): Legend
 }
 
 /** `symbol` as the renderer draws it, inside `SAMPLE_SIZE`. */
-export function createSampleElements({ type, style }: ShapeSymbol, { sport, palette }: Pick<Canvas, 'sport' | 'palette'>): SvgElement[] {
+export function createSampleElements(
+  { type, style }: ShapeSymbol,
+  { sport, palette }: Pick<Canvas, 'sport' | 'palette'>,
+): SvgElement[] {
   const label = type === 'text' ? 'Aa' : style === 'home' ? '1' : undefined;
   const points = SAMPLE_POINTS[type]?.map(([x, y]) => ({ x, y }));
   return createShapeElements(
     { id: 'sample', type, style, x: 0.5, y: 0.5, points, label, rotation: 270 },
-    { ...SAMPLE_SIZE, sport, palette, orientation: 'sideways', symbolScale: type === 'ball' || type === 'cone' ? 1.4 : 1 },
+    {
+      ...SAMPLE_SIZE,
+      sport,
+      palette,
+      orientation: 'sideways',
+      symbolScale: type === 'ball' || type === 'cone' ? 1.4 : 1,
+    },
   );
 }

@@ -5,9 +5,24 @@ export type ShapeSymbol = Pick<Shape, 'type' | 'style'>;
 
 export type LinePattern = 'solid' | 'dashed' | 'wave' | 'zigzag' | 'double' | 'arcs';
 
-const RUN_NAMES: Record<Sport, string> = { hockey: 'Skate', soccer: 'Run', basketball: 'Cut', lacrosse: 'Run' };
-const CARRY_NAMES: Record<Sport, string> = { hockey: 'Carry', soccer: 'Dribble', basketball: 'Dribble', lacrosse: 'Carry' };
-const SCREEN_NAMES: Record<Sport, string> = { hockey: 'Screen', soccer: 'Block', basketball: 'Screen', lacrosse: 'Pick' };
+const RUN_NAMES: Record<Sport, string> = {
+  hockey: 'Skate',
+  soccer: 'Run',
+  basketball: 'Cut',
+  lacrosse: 'Run',
+};
+const CARRY_NAMES: Record<Sport, string> = {
+  hockey: 'Carry',
+  soccer: 'Dribble',
+  basketball: 'Dribble',
+  lacrosse: 'Carry',
+};
+const SCREEN_NAMES: Record<Sport, string> = {
+  hockey: 'Screen',
+  soccer: 'Block',
+  basketball: 'Screen',
+  lacrosse: 'Pick',
+};
 const PLAYER_NAMES: Partial<Record<Shape['style'], string>> = { away: 'Opponent', coach: 'Coach' };
 
 /** Soccer reverses the other sports' convention: its runs are dashed and its passes solid. */

@@ -34,14 +34,24 @@ export function createPolyline(points: readonly Vector[]): Polyline {
 
 /** Tangent at an open end of a curve: `otherTangent` reflected in the chord, as on a circular arc. */
 function reflectTangent(chordAngle: number, otherTangent: number): number {
-  const deviation = Math.atan2(Math.sin(otherTangent - chordAngle), Math.cos(otherTangent - chordAngle));
+  const deviation = Math.atan2(
+    Math.sin(otherTangent - chordAngle),
+    Math.cos(otherTangent - chordAngle),
+  );
   return chordAngle - clamp(deviation, -MAX_END_DEVIATION, MAX_END_DEVIATION);
 }
 
-function sampleBezierSegment(before: Vector | undefined, start: Vector, end: Vector, after: Vector | undefined): Vector[] {
+function sampleBezierSegment(
+  before: Vector | undefined,
+  start: Vector,
+  end: Vector,
+  after: Vector | undefined,
+): Vector[] {
   const length = getDistance(start, end);
   const chordAngle = getAngle(start, end);
-  const startTangent = before ? getAngle(before, end) : reflectTangent(chordAngle, getAngle(start, after ?? end));
+  const startTangent = before
+    ? getAngle(before, end)
+    : reflectTangent(chordAngle, getAngle(start, after ?? end));
   const endTangent = after ? getAngle(start, after) : reflectTangent(chordAngle, startTangent);
   // Handles scale with their own segment, so a short segment beside a long one cannot overshoot.
   const startHandle = offsetVector(start, startTangent, length / 3);
@@ -100,7 +110,11 @@ interface NearestPoint {
 }
 
 /** The point of `polyline` nearest to `point`, among those at arc length `minimumDistance` or more. */
-export function findNearestPoint(point: Vector, polyline: Polyline, minimumDistance = 0): NearestPoint {
+export function findNearestPoint(
+  point: Vector,
+  polyline: Polyline,
+  minimumDistance = 0,
+): NearestPoint {
   let start: Vector = samplePolyline(polyline, minimumDistance);
   let nearest = { gap: getDistance(point, start), distance: minimumDistance };
   polyline.points.forEach((end, index) => {

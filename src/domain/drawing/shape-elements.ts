@@ -3,8 +3,17 @@ import { projectPoint, type Canvas } from '@/domain/drawing/canvas';
 import { getDistance } from '@/domain/drawing/geometry';
 import type { SvgElement } from '@/domain/drawing/svg-elements';
 import { createArrowElements } from '@/domain/drawing/symbols/arrow';
-import { createBallElements, createConeElements, createNetElements } from '@/domain/drawing/symbols/equipment';
-import { createCircleElements, createPenElements, createSpotlightElements, createZoneElements } from '@/domain/drawing/symbols/highlights';
+import {
+  createBallElements,
+  createConeElements,
+  createNetElements,
+} from '@/domain/drawing/symbols/equipment';
+import {
+  createCircleElements,
+  createPenElements,
+  createSpotlightElements,
+  createZoneElements,
+} from '@/domain/drawing/symbols/highlights';
 import { createPlayerElements, PLAYER_RADIUS } from '@/domain/drawing/symbols/player';
 import { createTextElements } from '@/domain/drawing/symbols/text';
 
@@ -23,7 +32,18 @@ const ELEMENT_FACTORIES: Record<Shape['type'], ElementFactory> = {
   spotlight: createSpotlightElements,
 };
 
-const PAINT_ORDER: readonly Shape['type'][] = ['spotlight', 'zone', 'circle', 'net', 'cone', 'pen', 'arrow', 'text', 'player', 'ball'];
+const PAINT_ORDER: readonly Shape['type'][] = [
+  'spotlight',
+  'zone',
+  'circle',
+  'net',
+  'cone',
+  'pen',
+  'arrow',
+  'text',
+  'player',
+  'ball',
+];
 
 const ARROW_CLEARANCE = 2;
 
@@ -39,7 +59,10 @@ export function getEndInset(shape: Shape, shapes: readonly Shape[], canvas: Canv
   const end = projectPoint(endPoint, canvas);
   const clearance = (PLAYER_RADIUS + ARROW_CLEARANCE) * canvas.symbolScale;
   return shapes.reduce(
-    (inset, other) => (other.type === 'player' ? Math.max(inset, clearance - getDistance(end, projectPoint(other, canvas))) : inset),
+    (inset, other) =>
+      other.type === 'player'
+        ? Math.max(inset, clearance - getDistance(end, projectPoint(other, canvas)))
+        : inset,
     0,
   );
 }

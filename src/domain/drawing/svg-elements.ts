@@ -48,7 +48,12 @@ export function createPath(subpaths: string | readonly string[], style: PathStyl
   return { kind: 'path', d: typeof subpaths === 'string' ? subpaths : subpaths.join(''), ...style };
 }
 
-export function createText(text: string, center: Vector, fontSize: number, fill: string): TextElement {
+export function createText(
+  text: string,
+  center: Vector,
+  fontSize: number,
+  fill: string,
+): TextElement {
   const y = center.y + fontSize * BASELINE_OFFSET_EM;
   return { kind: 'text', x: center.x, y, text, fontSize, fill };
 }
@@ -58,7 +63,9 @@ export function traceLine(x1: number, y1: number, x2: number, y2: number): strin
 }
 
 export function tracePolyline(points: readonly Vector[]): string {
-  return points.map(({ x, y }, index) => (index === 0 ? 'M' : 'L') + formatPath`${x} ${y}`).join('');
+  return points
+    .map(({ x, y }, index) => (index === 0 ? 'M' : 'L') + formatPath`${x} ${y}`)
+    .join('');
 }
 
 export function tracePolygon(points: readonly Vector[]): string {
@@ -76,7 +83,10 @@ export function traceBox(x1: number, y1: number, x2: number, y2: number): string
   return formatPath`M${x1} ${y1}H${x2}V${y2}H${x1}Z`;
 }
 
-export function traceRoundedRectangle({ x, y, width, height }: Rectangle, cornerRadius: number): string {
+export function traceRoundedRectangle(
+  { x, y, width, height }: Rectangle,
+  cornerRadius: number,
+): string {
   const radius = Math.min(cornerRadius, width / 2, height / 2);
   const [right, bottom] = [x + width, y + height];
   const traceCorner = (endX: number, endY: number): string =>

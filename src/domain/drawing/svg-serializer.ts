@@ -4,7 +4,11 @@ import type { Canvas } from '@/domain/drawing/canvas';
 import type { Size } from '@/domain/drawing/geometry';
 import { createSampleElements, SAMPLE_SIZE } from '@/domain/drawing/legend';
 import type { ShapeSymbol } from '@/domain/drawing/notation';
-import { createShapeElements, getEndInset, sortByPaintOrder } from '@/domain/drawing/shape-elements';
+import {
+  createShapeElements,
+  getEndInset,
+  sortByPaintOrder,
+} from '@/domain/drawing/shape-elements';
 import { formatNumber, type SvgElement } from '@/domain/drawing/svg-elements';
 import { createShadeElements } from '@/domain/drawing/symbols/highlights';
 import { escapeMarkup } from '@/domain/escape-markup';
@@ -48,13 +52,18 @@ export function serializeFrame(shapes: readonly Shape[], canvas: Canvas): string
     : '';
   const elements = [
     ...createShadeElements(shapes, canvas),
-    ...sortByPaintOrder(shapes).flatMap((shape) => createShapeElements(shape, canvas, getEndInset(shape, shapes, canvas))),
+    ...sortByPaintOrder(shapes).flatMap((shape) =>
+      createShapeElements(shape, canvas, getEndInset(shape, shapes, canvas)),
+    ),
   ];
   return serializeDocument(canvas, surface + elements.map(serializeElement).join(''));
 }
 
 /** The sample of a legend entry as an SVG document. */
 export function serializeSample(symbol: ShapeSymbol, sport: Sport, scheme: PaletteScheme): string {
-  const elements = createSampleElements(symbol, { sport, palette: DRAWING_PALETTES[sport][scheme].symbols });
+  const elements = createSampleElements(symbol, {
+    sport,
+    palette: DRAWING_PALETTES[sport][scheme].symbols,
+  });
   return serializeDocument(SAMPLE_SIZE, elements.map(serializeElement).join(''));
 }

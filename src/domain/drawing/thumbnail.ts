@@ -1,6 +1,12 @@
 import type { PaletteScheme } from '@/constants/drawing-palettes';
 import type { Shape } from '@/contracts/api.gen';
-import { createSurfaceCanvas, getSurfaceCanvasSize, projectShapePoints, selectOrientation, type Canvas } from '@/domain/drawing/canvas';
+import {
+  createSurfaceCanvas,
+  getSurfaceCanvasSize,
+  projectShapePoints,
+  selectOrientation,
+  type Canvas,
+} from '@/domain/drawing/canvas';
 import { fitSize, getBounds, type Rectangle } from '@/domain/drawing/geometry';
 import type { SurfaceSpec } from '@/domain/drawing/surface';
 import { alignWindow } from '@/domain/drawing/viewport';
@@ -15,7 +21,12 @@ const CONTENT_PADDING = 26;
 const REFERENCE_WIDTH = 320;
 
 /** Fills a picture of `aspectRatio` with the surface, zooming out only as far as `shapes` need. */
-export function layOutThumbnail(spec: SurfaceSpec, shapes: readonly Shape[], aspectRatio: number, scheme: PaletteScheme): ThumbnailLayout {
+export function layOutThumbnail(
+  spec: SurfaceSpec,
+  shapes: readonly Shape[],
+  aspectRatio: number,
+  scheme: PaletteScheme,
+): ThumbnailLayout {
   const picture = { width: aspectRatio, height: 1 };
   const orientation = selectOrientation(spec, picture);
   const size = getSurfaceCanvasSize(spec, orientation);
@@ -24,7 +35,11 @@ export function layOutThumbnail(spec: SurfaceSpec, shapes: readonly Shape[], asp
   const width = Math.max(fitSize(picture, size).width, content.width, content.height * aspectRatio);
   const height = width / aspectRatio;
   return {
-    canvas: createSurfaceCanvas(spec, { orientation, scheme, symbolScale: Math.max(1, width / REFERENCE_WIDTH) }),
+    canvas: createSurfaceCanvas(spec, {
+      orientation,
+      scheme,
+      symbolScale: Math.max(1, width / REFERENCE_WIDTH),
+    }),
     viewBox: {
       x: alignWindow(content.x + content.width / 2, width, size.width),
       y: alignWindow(content.y + content.height / 2, height, size.height),

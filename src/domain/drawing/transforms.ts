@@ -6,7 +6,10 @@ import { getSurfaceDefinition, getSurfaceExtent, type SurfaceSpec } from '@/doma
 /** Positions such as LW, RD and LCB, which change sides in a mirrored drill. */
 const SIDED_LABEL_PATTERN = /^[LR](?=(W|D|B|M|CB|CM|WB)$)/;
 
-function mapFrameShapes<F extends Frame>(frames: readonly F[], transform: (shape: Shape) => Shape): F[] {
+function mapFrameShapes<F extends Frame>(
+  frames: readonly F[],
+  transform: (shape: Shape) => Shape,
+): F[] {
   return frames.map((frame) => ({ ...frame, shapes: frame.shapes.map(transform) }));
 }
 
@@ -14,7 +17,10 @@ function mirrorShape(shape: Shape): Shape {
   const mirrored = mapShapePoints(shape, ({ x, y }) => ({ x, y: 1 - y }));
   if (shape.rotation) return rotateShape(mirrored, -2 * shape.rotation);
   if (shape.type !== 'player' || !shape.label) return mirrored;
-  return { ...mirrored, label: shape.label.replace(SIDED_LABEL_PATTERN, (side) => (side === 'L' ? 'R' : 'L')) };
+  return {
+    ...mirrored,
+    label: shape.label.replace(SIDED_LABEL_PATTERN, (side) => (side === 'L' ? 'R' : 'L')),
+  };
 }
 
 /** The same drill on the other wing. */
@@ -38,14 +44,22 @@ function convertPoint(point: Vector, from: SurfaceSpec, to: SurfaceSpec): Vector
 }
 
 /** Keeps every shape on the same spot of the surface. What a half leaves out stops at its edge. */
-export function convertFrames<F extends Frame>(frames: readonly F[], from: SurfaceSpec, to: SurfaceSpec): F[] {
-  return mapFrameShapes(frames, (shape) => mapShapePoints(shape, (point) => convertPoint(point, from, to)));
+export function convertFrames<F extends Frame>(
+  frames: readonly F[],
+  from: SurfaceSpec,
+  to: SurfaceSpec,
+): F[] {
+  return mapFrameShapes(frames, (shape) =>
+    mapShapePoints(shape, (point) => convertPoint(point, from, to)),
+  );
 }
 
 /** True when changing `spec` to a half would move a shape of `frames`. */
 export function hasShapesOutsideHalf(frames: readonly Frame[], spec: SurfaceSpec): boolean {
   const half: SurfaceSpec = { ...spec, surface: 'half' };
   return frames.some(({ shapes }) =>
-    shapes.some((shape) => [shape, ...(shape.points ?? [])].some((point) => convertPoint(point, spec, half).x < -0.001)),
+    shapes.some((shape) =>
+      [shape, ...(shape.points ?? [])].some((point) => convertPoint(point, spec, half).x < -0.001),
+    ),
   );
 }

@@ -17,7 +17,11 @@ export function alignWindow(center: number, windowLength: number, canvasLength: 
 }
 
 /** The part of `canvas` that fills `container`, which is measured in points. */
-export function getViewBox(canvas: Size, container: Size, { zoom, center }: Viewport = FITTED_VIEWPORT): Rectangle {
+export function getViewBox(
+  canvas: Size,
+  container: Size,
+  { zoom, center }: Viewport = FITTED_VIEWPORT,
+): Rectangle {
   const unitsPerPoint = canvas.width / fitSize(canvas, container).width / zoom;
   const width = container.width * unitsPerPoint;
   const height = container.height * unitsPerPoint;
@@ -36,9 +40,16 @@ export function locateTouch(touch: Vector, viewBox: Rectangle, container: Size):
 }
 
 /** The viewport at `zoom` that shows the canvas position `anchor` under `touch`. */
-export function anchorViewport(canvas: Size, container: Size, zoom: number, anchor: Vector, touch: Vector): Viewport {
+export function anchorViewport(
+  canvas: Size,
+  container: Size,
+  zoom: number,
+  anchor: Vector,
+  touch: Vector,
+): Viewport {
   const allowedZoom = clamp(zoom, 1, MAX_ZOOM);
-  const unitsPerPoint = getViewBox(canvas, container, { zoom: allowedZoom }).width / container.width;
+  const unitsPerPoint =
+    getViewBox(canvas, container, { zoom: allowedZoom }).width / container.width;
   return {
     zoom: allowedZoom,
     center: {

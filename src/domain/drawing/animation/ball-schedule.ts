@@ -1,6 +1,18 @@
-import { getArrivalTime, getLastCheckpoint, locateRunner, type Runner } from '@/domain/drawing/animation/runner';
+import {
+  getArrivalTime,
+  getLastCheckpoint,
+  locateRunner,
+  type Runner,
+} from '@/domain/drawing/animation/runner';
 import { LINK_RADIUS } from '@/domain/drawing/animation/routes';
-import { findNearest, getDistance, offsetVector, subtractVectors, translateVector, type Vector } from '@/domain/drawing/geometry';
+import {
+  findNearest,
+  getDistance,
+  offsetVector,
+  subtractVectors,
+  translateVector,
+  type Vector,
+} from '@/domain/drawing/geometry';
 import { findNearestPoint, samplePolyline, type Polyline } from '@/domain/drawing/polyline';
 import { BALL_HOLD_DISTANCE } from '@/domain/drawing/symbols/equipment';
 
@@ -41,7 +53,10 @@ export function findMeeting(runners: readonly Runner[], position: Vector): Meeti
 }
 
 function isPassingThrough(runner: Runner, distance: number): boolean {
-  return distance > getLastCheckpoint(runner).distance + LINK_RADIUS && distance < runner.route.length - LINK_RADIUS;
+  return (
+    distance > getLastCheckpoint(runner).distance + LINK_RADIUS &&
+    distance < runner.route.length - LINK_RADIUS
+  );
 }
 
 interface Release {
@@ -51,7 +66,11 @@ interface Release {
 }
 
 /** The first of `passes` that starts on the holder's remaining route, or on a ball that nobody holds. */
-function findRelease(passes: readonly Pass[], position: Vector, holder: Runner | undefined): Release | undefined {
+function findRelease(
+  passes: readonly Pass[],
+  position: Vector,
+  holder: Runner | undefined,
+): Release | undefined {
   const releases = passes.flatMap((pass) => {
     const start = samplePolyline(pass.curve, 0);
     const { gap, distance } = holder
@@ -63,7 +82,13 @@ function findRelease(passes: readonly Pass[], position: Vector, holder: Runner |
   return findNearest(releases.reverse(), ({ distance }) => Math.round(distance / LINK_RADIUS));
 }
 
-function createFlightLeg(curve: Polyline, from: Vector, to: Vector, startTime: number, duration: number): BallLeg {
+function createFlightLeg(
+  curve: Polyline,
+  from: Vector,
+  to: Vector,
+  startTime: number,
+  duration: number,
+): BallLeg {
   const startOffset = subtractVectors(from, samplePolyline(curve, 0));
   const endOffset = subtractVectors(to, samplePolyline(curve, curve.length));
   return {
@@ -71,7 +96,11 @@ function createFlightLeg(curve: Polyline, from: Vector, to: Vector, startTime: n
     locate: (time) => {
       const fraction = Math.min(1, (time - startTime) / duration);
       const position = samplePolyline(curve, curve.length * fraction);
-      return translateVector(translateVector(position, startOffset, 1 - fraction), endOffset, fraction);
+      return translateVector(
+        translateVector(position, startOffset, 1 - fraction),
+        endOffset,
+        fraction,
+      );
     },
   };
 }
@@ -80,7 +109,12 @@ function createFlightLeg(curve: Polyline, from: Vector, to: Vector, startTime: n
  * Follows one ball from `start` through carries and passes. Removes the passes it uses from
  * `passes`, and adds checkpoints to `runners` so that passer, ball and receiver meet.
  */
-export function scheduleBall(start: Vector, firstMeeting: Meeting | undefined, passes: Pass[], runners: readonly Runner[]): BallLeg[] {
+export function scheduleBall(
+  start: Vector,
+  firstMeeting: Meeting | undefined,
+  passes: Pass[],
+  runners: readonly Runner[],
+): BallLeg[] {
   const legs: BallLeg[] = [{ startTime: 0, locate: () => start }];
   let position = start;
   let meeting = firstMeeting;
@@ -88,11 +122,16 @@ export function scheduleBall(start: Vector, firstMeeting: Meeting | undefined, p
 
   for (;;) {
     const holder = meeting?.runner;
-    const offset = meeting ? subtractVectors(position, samplePolyline(meeting.runner.route, meeting.distance)) : ORIGIN;
+    const offset = meeting
+      ? subtractVectors(position, samplePolyline(meeting.runner.route, meeting.distance))
+      : ORIGIN;
     if (meeting) {
       const { runner, distance } = meeting;
       runner.checkpoints.push({ time, distance });
-      legs.push({ startTime: time, locate: (now) => translateVector(locateRunner(runner, now), offset) });
+      legs.push({
+        startTime: time,
+        locate: (now) => translateVector(locateRunner(runner, now), offset),
+      });
     } else {
       const restingPosition = position;
       legs.push({ startTime: time, locate: () => restingPosition });
@@ -104,8 +143,16 @@ export function scheduleBall(start: Vector, firstMeeting: Meeting | undefined, p
     passes.splice(passes.indexOf(release.pass), 1);
 
     const end = samplePolyline(curve, curve.length);
-    meeting = isShot ? undefined : findMeeting(runners.filter((runner) => runner !== holder), end);
-    const flightSeconds = Math.max(CONTROL_SECONDS, curve.length / (isShot ? SHOT_SPEED : PASS_SPEED));
+    meeting = isShot
+      ? undefined
+      : findMeeting(
+          runners.filter((runner) => runner !== holder),
+          end,
+        );
+    const flightSeconds = Math.max(
+      CONTROL_SECONDS,
+      curve.length / (isShot ? SHOT_SPEED : PASS_SPEED),
+    );
     const releaseTime = Math.max(
       time + CONTROL_SECONDS,
       holder ? getArrivalTime(holder, release.distance) : 0,
@@ -113,8 +160,16 @@ export function scheduleBall(start: Vector, firstMeeting: Meeting | undefined, p
     );
     holder?.checkpoints.push({ time: releaseTime, distance: release.distance });
 
-    const from = holder ? translateVector(samplePolyline(holder.route, release.distance), offset) : position;
-    position = meeting ? offsetVector(samplePolyline(meeting.runner.route, meeting.distance), end.angle, -BALL_HOLD_DISTANCE) : end;
+    const from = holder
+      ? translateVector(samplePolyline(holder.route, release.distance), offset)
+      : position;
+    position = meeting
+      ? offsetVector(
+          samplePolyline(meeting.runner.route, meeting.distance),
+          end.angle,
+          -BALL_HOLD_DISTANCE,
+        )
+      : end;
     legs.push(createFlightLeg(curve, from, position, releaseTime, flightSeconds));
     time = releaseTime + flightSeconds;
   }

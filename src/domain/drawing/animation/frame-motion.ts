@@ -1,5 +1,10 @@
 import type { Shape } from '@/contracts/api.gen';
-import { findMeeting, scheduleBall, type BallLeg, type Pass } from '@/domain/drawing/animation/ball-schedule';
+import {
+  findMeeting,
+  scheduleBall,
+  type BallLeg,
+  type Pass,
+} from '@/domain/drawing/animation/ball-schedule';
 import { createRoutes, getArrowCurve, LINK_RADIUS } from '@/domain/drawing/animation/routes';
 import { getArrivalTime, locateRunner, type Runner } from '@/domain/drawing/animation/runner';
 import { projectPoint, unprojectPoint, type Projection } from '@/domain/drawing/canvas';
@@ -19,7 +24,11 @@ export function isMovingMarker({ type }: Shape): boolean {
   return type === 'player' || type === 'ball';
 }
 
-function scheduleBalls(shapes: readonly Shape[], runners: readonly Runner[], projection: Projection): Map<string, BallLeg[]> {
+function scheduleBalls(
+  shapes: readonly Shape[],
+  runners: readonly Runner[],
+  projection: Projection,
+): Map<string, BallLeg[]> {
   const passes: Pass[] = shapes
     .filter(isBallArrow)
     .map((arrow) => ({ curve: getArrowCurve(arrow, projection), isShot: arrow.style === 'shot' }));
@@ -40,7 +49,10 @@ function scheduleBalls(shapes: readonly Shape[], runners: readonly Runner[], pro
     return { ...ball, runner: meeting?.runner };
   });
   return new Map(
-    starts.map(({ id, start, runner }) => [id, scheduleBall(start, runner && findMeeting([runner], start), passes, runners)]),
+    starts.map(({ id, start, runner }) => [
+      id,
+      scheduleBall(start, runner && findMeeting([runner], start), passes, runners),
+    ]),
   );
 }
 
@@ -50,7 +62,8 @@ function locateBall(legs: readonly BallLeg[], time: number): Vector {
 
 export function createFrameMotion(shapes: readonly Shape[], projection: Projection): FrameMotion {
   const runnersById = new Map<string, Runner>();
-  for (const [id, route] of createRoutes(shapes, projection)) runnersById.set(id, { route, checkpoints: [] });
+  for (const [id, route] of createRoutes(shapes, projection))
+    runnersById.set(id, { route, checkpoints: [] });
   const runners = [...runnersById.values()];
   const legsById = scheduleBalls(shapes, runners, projection);
 

@@ -33,7 +33,10 @@ export function locateRunner({ route, checkpoints }: Runner, time: number): Vect
   for (const next of checkpoints) {
     if (time < next.time) {
       const fraction = clamp((time - previous.time) / (next.time - previous.time), 0, 1);
-      return samplePolyline(route, previous.distance + (next.distance - previous.distance) * fraction);
+      return samplePolyline(
+        route,
+        previous.distance + (next.distance - previous.distance) * fraction,
+      );
     }
     previous = next;
   }

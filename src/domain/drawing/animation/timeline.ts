@@ -2,7 +2,15 @@ import type { Frame, Shape } from '@/contracts/api.gen';
 import { createFrameMotion, isMovingMarker } from '@/domain/drawing/animation/frame-motion';
 import { PLAYER_SPEED } from '@/domain/drawing/animation/runner';
 import { projectPoint, unprojectPoint, type Projection } from '@/domain/drawing/canvas';
-import { getAngle, getDistance, interpolateVector, offsetVector, subtractVectors, translateVector, type Vector } from '@/domain/drawing/geometry';
+import {
+  getAngle,
+  getDistance,
+  interpolateVector,
+  offsetVector,
+  subtractVectors,
+  translateVector,
+  type Vector,
+} from '@/domain/drawing/geometry';
 import { isBallArrow } from '@/domain/drawing/notation';
 import { BALL_HOLD_DISTANCE } from '@/domain/drawing/symbols/equipment';
 
@@ -37,11 +45,22 @@ export interface Timeline {
 }
 
 /** Coaches often draw passes without a ball; one then starts at the first pass. */
-function addImpliedBall(shapes: readonly Shape[], frameIndex: number, projection: Projection): readonly Shape[] {
-  const [start, next] = shapes.find(isBallArrow)?.points?.map((point) => projectPoint(point, projection)) ?? [];
+function addImpliedBall(
+  shapes: readonly Shape[],
+  frameIndex: number,
+  projection: Projection,
+): readonly Shape[] {
+  const [start, next] =
+    shapes.find(isBallArrow)?.points?.map((point) => projectPoint(point, projection)) ?? [];
   if (!start || !next || shapes.some(({ type }) => type === 'ball')) return shapes;
-  const position = unprojectPoint(offsetVector(start, getAngle(start, next), BALL_HOLD_DISTANCE), projection);
-  return [...shapes, { id: `implied-ball-${frameIndex}`, type: 'ball', style: 'default', ...position }];
+  const position = unprojectPoint(
+    offsetVector(start, getAngle(start, next), BALL_HOLD_DISTANCE),
+    projection,
+  );
+  return [
+    ...shapes,
+    { id: `implied-ball-${frameIndex}`, type: 'ball', style: 'default', ...position },
+  ];
 }
 
 /** Half linear and half smoothstep: markers start and stop gently without rushing the middle. */
@@ -50,9 +69,15 @@ function easeProgress(fraction: number): number {
 }
 
 /** Positions at equal intervals of the travel time, ending on `target` when that is within reach. */
-function sampleTravel(locate: (fraction: number) => Vector, target: Vector | undefined, seconds: number): Vector[] {
+function sampleTravel(
+  locate: (fraction: number) => Vector,
+  target: Vector | undefined,
+  seconds: number,
+): Vector[] {
   const sampleCount = Math.min(MAX_SAMPLES_PER_STEP, Math.ceil(seconds * SAMPLES_PER_SECOND));
-  const fractions = Array.from({ length: sampleCount + 1 }, (_, index) => easeProgress(index / sampleCount));
+  const fractions = Array.from({ length: sampleCount + 1 }, (_, index) =>
+    easeProgress(index / sampleCount),
+  );
   const [start, end] = [locate(0), locate(1)];
   const hasRoute = fractions.some((fraction) => getDistance(locate(fraction), start) > 0.01);
   if (!hasRoute && (!target || getDistance(start, target) < 0.01)) return [start, start];
@@ -67,7 +92,9 @@ export function createTimeline(frames: readonly Frame[], projection: Projection)
     const shapes = addImpliedBall(frame.shapes, frameIndex, projection);
     const markers = shapes.filter(isMovingMarker);
     const motion = createFrameMotion(shapes, projection);
-    const targets = new Map(frames[frameIndex + 1]?.shapes.map((shape) => [shape.id, projectPoint(shape, projection)]));
+    const targets = new Map(
+      frames[frameIndex + 1]?.shapes.map((shape) => [shape.id, projectPoint(shape, projection)]),
+    );
     const longestMove = Math.max(
       0,
       ...markers.map((marker) => {
@@ -76,13 +103,19 @@ export function createTimeline(frames: readonly Frame[], projection: Projection)
       }),
     );
     const isStill = motion.duration === 0 && longestMove < 0.01;
-    const seconds = isStill ? STILL_FRAME_SECONDS : Math.max(MIN_TRAVEL_SECONDS, motion.duration, longestMove / PLAYER_SPEED);
+    const seconds = isStill
+      ? STILL_FRAME_SECONDS
+      : Math.max(MIN_TRAVEL_SECONDS, motion.duration, longestMove / PLAYER_SPEED);
     const startTime = timeline.duration;
 
     for (const marker of markers) {
       const start = projectPoint(marker, projection);
       const locate = motion.locators.get(marker.id) ?? (() => start);
-      const positions = sampleTravel((fraction) => locate(fraction * motion.duration), targets.get(marker.id), seconds);
+      const positions = sampleTravel(
+        (fraction) => locate(fraction * motion.duration),
+        targets.get(marker.id),
+        seconds,
+      );
       const keyframes = positions.map(({ x, y }, index) => ({
         x,
         y,
@@ -92,7 +125,11 @@ export function createTimeline(frames: readonly Frame[], projection: Projection)
       const track = timeline.tracks.get(marker.id) ?? [];
       timeline.tracks.set(marker.id, [...track, { ...start, time: startTime }, ...keyframes]);
     }
-    timeline.steps.push({ startTime, markers, scenery: shapes.filter((shape) => !isMovingMarker(shape)) });
+    timeline.steps.push({
+      startTime,
+      markers,
+      scenery: shapes.filter((shape) => !isMovingMarker(shape)),
+    });
     if (!isStill || frames.length > 1) timeline.duration += seconds + 2 * PAUSE_SECONDS;
   });
   return timeline;

@@ -1,10 +1,27 @@
 import type { Shape } from '@/contracts/api.gen';
-import { projectPoint, projectShapePoints, unprojectPoint, type Canvas } from '@/domain/drawing/canvas';
+import {
+  projectPoint,
+  projectShapePoints,
+  unprojectPoint,
+  type Canvas,
+} from '@/domain/drawing/canvas';
 import { getMarkerRadius } from '@/domain/drawing/editing/hit-testing';
 import { replacePoints, rotateShape } from '@/domain/drawing/editing/shape-factory';
-import { getAngle, getBounds, interpolateVector, offsetVector, type Vector } from '@/domain/drawing/geometry';
+import {
+  getAngle,
+  getBounds,
+  interpolateVector,
+  offsetVector,
+  type Vector,
+} from '@/domain/drawing/geometry';
 import { createCurve } from '@/domain/drawing/polyline';
-import { createPath, traceCircle, tracePolyline, traceRoundedRectangle, type PathElement } from '@/domain/drawing/svg-elements';
+import {
+  createPath,
+  traceCircle,
+  tracePolyline,
+  traceRoundedRectangle,
+  type PathElement,
+} from '@/domain/drawing/svg-elements';
 import { getNetAngle } from '@/domain/drawing/symbols/equipment';
 import { getTextBox } from '@/domain/drawing/symbols/text';
 
@@ -18,7 +35,9 @@ export function getHandles(shape: Shape, canvas: Canvas): Vector[] {
   switch (shape.type) {
     case 'arrow': {
       const [start, end] = points;
-      return start && end && points.length === 2 ? [start, interpolateVector(start, end, 0.5), end] : points;
+      return start && end && points.length === 2
+        ? [start, interpolateVector(start, end, 0.5), end]
+        : points;
     }
     case 'pen': {
       const { x, y, width, height } = getBounds(points);
@@ -30,7 +49,13 @@ export function getHandles(shape: Shape, canvas: Canvas): Vector[] {
     case 'spotlight':
       return points.slice(1);
     case 'net':
-      return [offsetVector(projectPoint(shape, canvas), getNetAngle(shape, canvas), -ROTATION_HANDLE_DISTANCE)];
+      return [
+        offsetVector(
+          projectPoint(shape, canvas),
+          getNetAngle(shape, canvas),
+          -ROTATION_HANDLE_DISTANCE,
+        ),
+      ];
     default:
       return [];
   }
@@ -39,21 +64,34 @@ export function getHandles(shape: Shape, canvas: Canvas): Vector[] {
 /** Stretches `points` so that the far corner of their bounds lies at `corner`. */
 function stretchPoints(points: readonly Vector[], corner: Vector): Vector[] {
   const bounds = getBounds(points);
-  const getFactor = (target: number, length: number): number => (length < 1 ? 1 : Math.max(target, HANDLE_RADIUS) / length);
+  const getFactor = (target: number, length: number): number =>
+    length < 1 ? 1 : Math.max(target, HANDLE_RADIUS) / length;
   return points.map(({ x, y }) => ({
     x: bounds.x + (x - bounds.x) * getFactor(corner.x - bounds.x, bounds.width),
     y: bounds.y + (y - bounds.y) * getFactor(corner.y - bounds.y, bounds.height),
   }));
 }
 
-export function moveHandle(shape: Shape, handleIndex: number, position: Vector, canvas: Canvas): Shape {
+export function moveHandle(
+  shape: Shape,
+  handleIndex: number,
+  position: Vector,
+  canvas: Canvas,
+): Shape {
   const center = projectPoint(shape, canvas);
   const points = projectShapePoints(shape, canvas);
-  const reshape = (nextPoints: readonly Vector[]): Shape => replacePoints(shape, nextPoints.map((point) => unprojectPoint(point, canvas)));
+  const reshape = (nextPoints: readonly Vector[]): Shape =>
+    replacePoints(
+      shape,
+      nextPoints.map((point) => unprojectPoint(point, canvas)),
+    );
   switch (shape.type) {
     case 'net': {
       const degrees = ((getAngle(position, center) - getNetAngle(shape, canvas)) * 180) / Math.PI;
-      return rotateShape(shape, Math.round(degrees / ROTATION_STEP_DEGREES) * ROTATION_STEP_DEGREES);
+      return rotateShape(
+        shape,
+        Math.round(degrees / ROTATION_STEP_DEGREES) * ROTATION_STEP_DEGREES,
+      );
     }
     case 'pen':
       return reshape(stretchPoints(points, position));
@@ -61,7 +99,9 @@ export function moveHandle(shape: Shape, handleIndex: number, position: Vector, 
     case 'spotlight':
       return reshape([center, position]);
     default: {
-      const handles = getHandles(shape, canvas).map((handle, index) => (index === handleIndex ? position : handle));
+      const handles = getHandles(shape, canvas).map((handle, index) =>
+        index === handleIndex ? position : handle,
+      );
       // Moving an end of a straight arrow keeps it straight.
       const staysStraight = handles.length > points.length && handleIndex !== 1;
       return reshape(staysStraight ? handles.filter((_, index) => index !== 1) : handles);
@@ -79,12 +119,24 @@ function createHighlight(shape: Shape, canvas: Canvas): PathElement[] {
   }
   if (shape.type === 'text') {
     const { x, y, width, height } = getTextBox(shape, canvas);
-    const bounds = getBounds([{ x, y }, { x: x + width, y: y + height }], 3.5 * scale);
+    const bounds = getBounds(
+      [
+        { x, y },
+        { x: x + width, y: y + height },
+      ],
+      3.5 * scale,
+    );
     return [createPath(traceRoundedRectangle(bounds, 10 * scale), ringStyle)];
   }
   if (shape.type !== 'arrow' && shape.type !== 'pen') return [];
   const { points } = createCurve(projectShapePoints(shape, canvas));
-  return [createPath(tracePolyline(points), { stroke: palette.selection, strokeWidth: 13 * scale, strokeOpacity: 0.2 })];
+  return [
+    createPath(tracePolyline(points), {
+      stroke: palette.selection,
+      strokeWidth: 13 * scale,
+      strokeOpacity: 0.2,
+    }),
+  ];
 }
 
 /** The highlight and handles of a selected shape. Handles keep their size on screen at any `zoom`. */
@@ -92,7 +144,11 @@ export function createSelectionElements(shape: Shape, canvas: Canvas, zoom: numb
   const scale = canvas.symbolScale / zoom;
   const { fill, outline } = canvas.palette.home;
   const handles = getHandles(shape, canvas).map(({ x, y }) =>
-    createPath(traceCircle(x, y, HANDLE_RADIUS * scale), { fill: outline, stroke: fill, strokeWidth: 2 * scale }),
+    createPath(traceCircle(x, y, HANDLE_RADIUS * scale), {
+      fill: outline,
+      stroke: fill,
+      strokeWidth: 2 * scale,
+    }),
   );
   return [...createHighlight(shape, canvas), ...handles];
 }

@@ -1,6 +1,12 @@
 import type { Shape } from '@/contracts/api.gen';
 import { projectPoint, projectShapePoints, type Canvas } from '@/domain/drawing/canvas';
-import { findNearest, getBounds, getDistance, type Rectangle, type Vector } from '@/domain/drawing/geometry';
+import {
+  findNearest,
+  getBounds,
+  getDistance,
+  type Rectangle,
+  type Vector,
+} from '@/domain/drawing/geometry';
 import { createCurve, findNearestPoint } from '@/domain/drawing/polyline';
 import { sortByPaintOrder } from '@/domain/drawing/shape-elements';
 import { BALL_RADIUS, CONE_RADIUS, NET_RADIUS } from '@/domain/drawing/symbols/equipment';
@@ -22,7 +28,10 @@ export function getMarkerRadius({ type }: Shape, canvas: Canvas): number | undef
 }
 
 function getGapToRectangle({ x, y }: Vector, box: Rectangle): number {
-  return Math.hypot(Math.max(box.x - x, 0, x - box.x - box.width), Math.max(box.y - y, 0, y - box.y - box.height));
+  return Math.hypot(
+    Math.max(box.x - x, 0, x - box.x - box.width),
+    Math.max(box.y - y, 0, y - box.y - box.height),
+  );
 }
 
 /** Distance from `position` to the shape's edge: negative inside a marker, so the nearest centre wins. */
@@ -41,7 +50,9 @@ function getGap(shape: Shape, position: Vector, canvas: Canvas): number {
       return Math.max(0, getDistance(position, circle) - circle.radius);
     }
     default:
-      return getDistance(position, projectPoint(shape, canvas)) - (getMarkerRadius(shape, canvas) ?? 0);
+      return (
+        getDistance(position, projectPoint(shape, canvas)) - (getMarkerRadius(shape, canvas) ?? 0)
+      );
   }
 }
 
@@ -50,7 +61,12 @@ function isArea({ type }: Shape): boolean {
 }
 
 /** The shape that a touch at `position` means. An area yields to anything drawn on it. */
-export function findShapeAt(shapes: readonly Shape[], position: Vector, canvas: Canvas, tolerance: number): Shape | undefined {
+export function findShapeAt(
+  shapes: readonly Shape[],
+  position: Vector,
+  canvas: Canvas,
+  tolerance: number,
+): Shape | undefined {
   const getPriorityGap = (shape: Shape): number => {
     const gap = getGap(shape, position, canvas);
     // A marker keeps half of its touch margin against the arrows that start under it.
@@ -58,7 +74,10 @@ export function findShapeAt(shapes: readonly Shape[], position: Vector, canvas: 
   };
   const sorted = sortByPaintOrder(shapes);
   return (
-    findNearest(sorted.filter((shape) => !isArea(shape)), getPriorityGap, tolerance) ??
-    findNearest(sorted.filter(isArea), getPriorityGap, tolerance)
+    findNearest(
+      sorted.filter((shape) => !isArea(shape)),
+      getPriorityGap,
+      tolerance,
+    ) ?? findNearest(sorted.filter(isArea), getPriorityGap, tolerance)
   );
 }

@@ -7,8 +7,8 @@ export type DrawingLimit = 'frameCount' | 'shapeCount' | 'bodySize';
 const DETAILS_RESERVE_BYTES = 32 * 1024;
 
 export const LIMIT_MESSAGES: Record<DrawingLimit, string> = {
-  frameCount: `A drawing can have up to ${LIMITS.framesPerDrawing} frames.`,
-  shapeCount: `A frame can hold up to ${LIMITS.shapesPerFrame} shapes. Delete one to add another.`,
+  frameCount: `A drawing can have up to ${LIMITS.frameMaxCount} frames.`,
+  shapeCount: `A frame can hold up to ${LIMITS.frameShapeMaxCount} shapes. Delete one to add another.`,
   bodySize: 'This drawing has reached its 1 MB size limit. Delete a frame or some pen lines first.',
 };
 
@@ -17,10 +17,13 @@ function measureBytes(frames: readonly Frame[]): number {
 }
 
 /** The server limit that editing `previousFrames` into `frames` would exceed. Shrinking is always allowed. */
-export function findExceededLimit(frames: readonly Frame[], previousFrames: readonly Frame[]): DrawingLimit | null {
-  if (frames.length > LIMITS.framesPerDrawing) return 'frameCount';
-  if (frames.some(({ shapes }) => shapes.length > LIMITS.shapesPerFrame)) return 'shapeCount';
+export function findExceededLimit(
+  frames: readonly Frame[],
+  previousFrames: readonly Frame[],
+): DrawingLimit | null {
+  if (frames.length > LIMITS.frameMaxCount) return 'frameCount';
+  if (frames.some(({ shapes }) => shapes.length > LIMITS.frameShapeMaxCount)) return 'shapeCount';
   const sizeBytes = measureBytes(frames);
-  const isTooLarge = sizeBytes > LIMITS.jsonBodyBytes - DETAILS_RESERVE_BYTES;
+  const isTooLarge = sizeBytes > LIMITS.jsonBodyMaxBytes - DETAILS_RESERVE_BYTES;
   return isTooLarge && sizeBytes > measureBytes(previousFrames) ? 'bodySize' : null;
 }

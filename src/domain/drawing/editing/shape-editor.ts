@@ -4,19 +4,19 @@ import { findExceededLimit, type DrawingLimit } from '@/domain/drawing/editing/l
 const MAX_UNDO_STEPS = 100;
 
 /** A drawing, or one freeze-frame of a clip. Its other fields take part in undo as well. */
-export interface EditableDocument {
+export interface EditableContent {
   frames: readonly Frame[];
 }
 
-interface Snapshot<Document> {
-  document: Document;
+interface Snapshot<Content> {
+  content: Content;
   frameIndex: number;
 }
 
-export interface ShapeEditorState<Document> extends Snapshot<Document> {
+export interface ShapeEditorState<Content> extends Snapshot<Content> {
   selectedId: string | null;
-  past: readonly Snapshot<Document>[];
-  future: readonly Snapshot<Document>[];
+  past: readonly Snapshot<Content>[];
+  future: readonly Snapshot<Content>[];
   /** The limit that refused the latest refused edit; a new object for each refusal. */
   refusal: { limit: DrawingLimit } | null;
 }
@@ -32,55 +32,72 @@ export type ShapeAction =
   | { type: 'undo' }
   | { type: 'redo' };
 
-export type ShapeEditorAction<Document> =
-  | ShapeAction
-  | { type: 'replaceDocument'; document: Document; frameIndex?: number };
+export type ShapeEditorAction<Content> =
+  ShapeAction | { type: 'replaceContent'; content: Content; frameIndex?: number };
 
-export function createEditorState<Document>(document: Document): ShapeEditorState<Document> {
-  return { document, frameIndex: 0, selectedId: null, past: [], future: [], refusal: null };
+export function createEditorState<Content>(content: Content): ShapeEditorState<Content> {
+  return { content, frameIndex: 0, selectedId: null, past: [], future: [], refusal: null };
 }
 
-export function getCurrentShapes({ document, frameIndex }: Snapshot<EditableDocument>): readonly Shape[] {
-  return document.frames[frameIndex]?.shapes ?? [];
+export function getCurrentShapes({
+  content,
+  frameIndex,
+}: Snapshot<EditableContent>): readonly Shape[] {
+  return content.frames[frameIndex]?.shapes ?? [];
 }
 
-export function replaceShapes<Document extends EditableDocument>(document: Document, frameIndex: number, shapes: Shape[]): Document {
+export function replaceShapes<Content extends EditableContent>(
+  content: Content,
+  frameIndex: number,
+  shapes: Shape[],
+): Content {
   return {
-    ...document,
-    frames: document.frames.map((frame, index) => (index === frameIndex ? { ...frame, shapes } : frame)),
+    ...content,
+    frames: content.frames.map((frame, index) =>
+      index === frameIndex ? { ...frame, shapes } : frame,
+    ),
   };
 }
 
-function takeSnapshot<Document>({ document, frameIndex }: Snapshot<Document>): Snapshot<Document> {
-  return { document, frameIndex };
+function takeSnapshot<Content>({ content, frameIndex }: Snapshot<Content>): Snapshot<Content> {
+  return { content, frameIndex };
 }
 
-function commitEdit<Document extends EditableDocument>(
-  state: ShapeEditorState<Document>,
-  document: Document,
+function commitEdit<Content extends EditableContent>(
+  state: ShapeEditorState<Content>,
+  content: Content,
   selectedId: string | null,
   frameIndex = state.frameIndex,
-): ShapeEditorState<Document> {
-  const limit = findExceededLimit(document.frames, state.document.frames);
+): ShapeEditorState<Content> {
+  const limit = findExceededLimit(content.frames, state.content.frames);
   if (limit) return { ...state, refusal: { limit } };
   const past = [...state.past, takeSnapshot(state)].slice(-MAX_UNDO_STEPS);
-  return { ...state, document, frameIndex, selectedId, past, future: [] };
+  return { ...state, content, frameIndex, selectedId, past, future: [] };
 }
 
-function relabelShape<Document extends EditableDocument>({ document, frameIndex }: Snapshot<Document>, target: Shape, label: string): Document {
-  const frames = document.frames.map((frame, index) =>
+function relabelShape<Content extends EditableContent>(
+  { content, frameIndex }: Snapshot<Content>,
+  target: Shape,
+  label: string,
+): Content {
+  const frames = content.frames.map((frame, index) =>
     index === frameIndex || target.type === 'player'
-      ? { ...frame, shapes: frame.shapes.map((shape) => (shape.id === target.id ? { ...shape, label } : shape)) }
+      ? {
+          ...frame,
+          shapes: frame.shapes.map((shape) =>
+            shape.id === target.id ? { ...shape, label } : shape,
+          ),
+        }
       : frame,
   );
-  return { ...document, frames };
+  return { ...content, frames };
 }
 
-export function reduceShapeEditor<Document extends EditableDocument>(
-  state: ShapeEditorState<Document>,
-  action: ShapeEditorAction<Document>,
-): ShapeEditorState<Document> {
-  const { document, frameIndex, past, future } = state;
+export function reduceShapeEditor<Content extends EditableContent>(
+  state: ShapeEditorState<Content>,
+  action: ShapeEditorAction<Content>,
+): ShapeEditorState<Content> {
+  const { content, frameIndex, past, future } = state;
   const shapes = getCurrentShapes(state);
   switch (action.type) {
     case 'putShape': {
@@ -89,16 +106,16 @@ export function reduceShapeEditor<Document extends EditableDocument>(
         ? shapes.map((other) => (other.id === shape.id ? shape : other))
         : [...shapes, shape];
       const selectedId = shouldSelect || state.selectedId === shape.id ? shape.id : null;
-      return commitEdit(state, replaceShapes(document, frameIndex, nextShapes), selectedId);
+      return commitEdit(state, replaceShapes(content, frameIndex, nextShapes), selectedId);
     }
     case 'removeShape': {
       const nextShapes = shapes.filter(({ id }) => id !== action.id);
-      return commitEdit(state, replaceShapes(document, frameIndex, nextShapes), null);
+      return commitEdit(state, replaceShapes(content, frameIndex, nextShapes), null);
     }
     case 'relabelShape':
       return commitEdit(state, relabelShape(state, action.shape, action.label), state.selectedId);
-    case 'replaceDocument':
-      return commitEdit(state, action.document, null, action.frameIndex);
+    case 'replaceContent':
+      return commitEdit(state, action.content, null, action.frameIndex);
     case 'selectShape':
       return action.id === state.selectedId ? state : { ...state, selectedId: action.id };
     case 'selectFrame':
@@ -106,12 +123,24 @@ export function reduceShapeEditor<Document extends EditableDocument>(
     case 'undo': {
       const previous = past.at(-1);
       if (!previous) return state;
-      return { ...state, ...previous, selectedId: null, past: past.slice(0, -1), future: [...future, takeSnapshot(state)] };
+      return {
+        ...state,
+        ...previous,
+        selectedId: null,
+        past: past.slice(0, -1),
+        future: [...future, takeSnapshot(state)],
+      };
     }
     case 'redo': {
       const next = future.at(-1);
       if (!next) return state;
-      return { ...state, ...next, selectedId: null, past: [...past, takeSnapshot(state)], future: future.slice(0, -1) };
+      return {
+        ...state,
+        ...next,
+        selectedId: null,
+        past: [...past, takeSnapshot(state)],
+        future: future.slice(0, -1),
+      };
     }
   }
 }

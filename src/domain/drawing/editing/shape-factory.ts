@@ -14,17 +14,27 @@ export function createShapeId(frames: readonly Frame[]): string {
 }
 
 /** The lowest number that no player of the same side wears in any frame. */
-function getNextLabel({ type, style }: ShapeSymbol, frames: readonly Frame[], prefix = ''): string | undefined {
+function getNextLabel(
+  { type, style }: ShapeSymbol,
+  frames: readonly Frame[],
+  prefix = '',
+): string | undefined {
   if (type !== 'player' || (style !== 'home' && style !== 'away')) return undefined;
   const usedLabels = new Set(
-    frames.flatMap(({ shapes }) => shapes.filter((shape) => shape.style === style).map(({ label }) => label)),
+    frames.flatMap(({ shapes }) =>
+      shapes.filter((shape) => shape.style === style).map(({ label }) => label),
+    ),
   );
   let number = 1;
   while (usedLabels.has(`${prefix}${number}`)) number++;
   return `${prefix}${number}`;
 }
 
-export function createShape({ type, style }: ShapeSymbol, position: Point, frames: readonly Frame[]): Shape {
+export function createShape(
+  { type, style }: ShapeSymbol,
+  position: Point,
+  frames: readonly Frame[],
+): Shape {
   const label = getNextLabel({ type, style }, frames, style === 'away' ? 'X' : '');
   return { id: createShapeId(frames), type, style, ...position, ...(label && { label }) };
 }
@@ -36,13 +46,20 @@ export function replacePoints(shape: Shape, points: Point[]): Shape {
 
 export function mapShapePoints(shape: Shape, transform: (point: Point) => Vector): Shape {
   const mapPoint = (point: Point): Point => normalizePoint(transform(point));
-  return { ...shape, ...mapPoint(shape), ...(shape.points && { points: shape.points.map(mapPoint) }) };
+  return {
+    ...shape,
+    ...mapPoint(shape),
+    ...(shape.points && { points: shape.points.map(mapPoint) }),
+  };
 }
 
 /** Moves by `offset`, in 0–1 coordinates, and stops at the edge without distorting the shape. */
 export function moveShape(shape: Shape, offset: Vector): Shape {
   const { x, y, width, height } = getBounds([shape, ...(shape.points ?? [])]);
-  const allowedOffset = { x: clamp(offset.x, -x, 1 - x - width), y: clamp(offset.y, -y, 1 - y - height) };
+  const allowedOffset = {
+    x: clamp(offset.x, -x, 1 - x - width),
+    y: clamp(offset.y, -y, 1 - y - height),
+  };
   return mapShapePoints(shape, (point) => translateVector(point, allowedOffset));
 }
 
@@ -50,7 +67,10 @@ export function moveShape(shape: Shape, offset: Vector): Shape {
 export function duplicateShape(shape: Shape, frames: readonly Frame[]): Shape {
   const prefix = shape.label?.match(/^(\D?)\d+$/)?.[1];
   const label = prefix === undefined ? undefined : getNextLabel(shape, frames, prefix);
-  const offset = { x: DUPLICATE_OFFSET.x, y: shape.y > 0.85 ? -DUPLICATE_OFFSET.y : DUPLICATE_OFFSET.y };
+  const offset = {
+    x: DUPLICATE_OFFSET.x,
+    y: shape.y > 0.85 ? -DUPLICATE_OFFSET.y : DUPLICATE_OFFSET.y,
+  };
   return { ...moveShape(shape, offset), id: createShapeId(frames), ...(label && { label }) };
 }
 

@@ -1,5 +1,10 @@
 import { LIMITS } from '@/contracts/limits.gen';
-import { findNearest, getDistance, projectOntoSegment, type Vector } from '@/domain/drawing/geometry';
+import {
+  findNearest,
+  getDistance,
+  projectOntoSegment,
+  type Vector,
+} from '@/domain/drawing/geometry';
 import { createCurve, findNearestPoint } from '@/domain/drawing/polyline';
 
 const PEN_TOLERANCE = 0.6;
@@ -24,7 +29,9 @@ function simplifyPoints(points: readonly Vector[], tolerance: number): Vector[] 
 /** Drops the points that do not change a pen stroke, and as many more as the server's limit needs. */
 export function simplifyPenStroke(stroke: readonly Vector[], tolerance = PEN_TOLERANCE): Vector[] {
   const points = simplifyPoints(stroke, tolerance);
-  return points.length > LIMITS.pointsPerPath ? simplifyPenStroke(points, tolerance * 2) : points;
+  return points.length > LIMITS.pathPointMaxCount
+    ? simplifyPenStroke(points, tolerance * 2)
+    : points;
 }
 
 /** The fewest points of `stroke` whose smooth curve follows it, found by adding the worst fit each time. */
@@ -34,7 +41,10 @@ export function fitArrowPoints(stroke: readonly Vector[]): Vector[] {
   const getKeptPoints = (): Vector[] => candidates.filter((_, index) => keptIndexes.has(index));
   while (keptIndexes.size < MAX_ARROW_POINTS) {
     const curve = createCurve(getKeptPoints());
-    const errors = candidates.map((point, index) => ({ index, gap: findNearestPoint(point, curve).gap }));
+    const errors = candidates.map((point, index) => ({
+      index,
+      gap: findNearestPoint(point, curve).gap,
+    }));
     const worstFit = findNearest(errors, ({ gap }) => -gap, -ARROW_TOLERANCE);
     if (!worstFit) break;
     keptIndexes.add(worstFit.index);

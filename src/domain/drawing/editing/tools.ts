@@ -30,10 +30,24 @@ export function getToolGroups(sport: Sport): ToolGroup[] {
   const createArrow = (style: Shape['style']): ShapeSymbol => ({ type: 'arrow', style });
   const createPlain = (type: Shape['type']): ShapeSymbol => ({ type, style: 'default' });
   return [
-    { name: 'players', symbols: [createPlayer('home'), createPlayer('away'), createPlayer('goalie'), createPlayer('coach')] },
+    {
+      name: 'players',
+      symbols: [
+        createPlayer('home'),
+        createPlayer('away'),
+        createPlayer('goalie'),
+        createPlayer('coach'),
+      ],
+    },
     {
       name: 'arrows',
-      symbols: [createArrow('run'), createArrow('pass'), createArrow('carry'), createArrow('shot'), ...EXTRA_ARROW_STYLES[sport].map(createArrow)],
+      symbols: [
+        createArrow('run'),
+        createArrow('pass'),
+        createArrow('carry'),
+        createArrow('shot'),
+        ...EXTRA_ARROW_STYLES[sport].map(createArrow),
+      ],
     },
     { name: 'gear', symbols: [createPlain('ball'), createPlain('cone'), createPlain('net')] },
     { name: 'notes', symbols: [createPlain('pen'), createPlain('text'), createPlain('zone')] },

@@ -1,11 +1,24 @@
 import type { Frame, Shape } from '@/contracts/api.gen';
-import { projectPoint, projectShapePoints, unprojectOffset, unprojectPoint, type Canvas } from '@/domain/drawing/canvas';
+import {
+  projectPoint,
+  projectShapePoints,
+  unprojectOffset,
+  unprojectPoint,
+  type Canvas,
+} from '@/domain/drawing/canvas';
 import { getHandles, moveHandle } from '@/domain/drawing/editing/handles';
 import { findShapeAt } from '@/domain/drawing/editing/hit-testing';
 import { createShape, moveShape, replacePoints } from '@/domain/drawing/editing/shape-factory';
 import { fitArrowPoints, simplifyPenStroke } from '@/domain/drawing/editing/stroke';
 import { isStrokeSymbol, type Tool } from '@/domain/drawing/editing/tools';
-import { findNearest, getDistance, offsetVector, subtractVectors, translateVector, type Vector } from '@/domain/drawing/geometry';
+import {
+  findNearest,
+  getDistance,
+  offsetVector,
+  subtractVectors,
+  translateVector,
+  type Vector,
+} from '@/domain/drawing/geometry';
 import type { ShapeSymbol } from '@/domain/drawing/notation';
 import { createPolyline } from '@/domain/drawing/polyline';
 import { BALL_HOLD_DISTANCE } from '@/domain/drawing/symbols/equipment';
@@ -25,19 +38,26 @@ export interface TouchContext {
 }
 
 export type Drag =
-  | { kind: 'move' | 'draw'; shape: Shape }
-  | { kind: 'reshape'; shape: Shape; handleIndex: number };
+  { kind: 'move' | 'draw'; shape: Shape } | { kind: 'reshape'; shape: Shape; handleIndex: number };
 
 type TapResult = { kind: 'select'; shape: Shape | undefined } | { kind: 'create'; shape: Shape };
 
 /** The shape under a placing tool. Lines and areas do not count, so markers can be put on them. */
-function findTarget(position: Vector, { tool, shapes, selectedShape, canvas, tolerance }: TouchContext): Shape | undefined {
-  if (tool === 'select' || isStrokeSymbol(tool)) return findShapeAt(shapes, position, canvas, tolerance);
+function findTarget(
+  position: Vector,
+  { tool, shapes, selectedShape, canvas, tolerance }: TouchContext,
+): Shape | undefined {
+  if (tool === 'select' || isStrokeSymbol(tool))
+    return findShapeAt(shapes, position, canvas, tolerance);
   const candidates = shapes.filter((shape) => !isStrokeSymbol(shape) || shape === selectedShape);
   return findShapeAt(candidates, position, canvas, tolerance / 2);
 }
 
-function createShapeAt(symbol: ShapeSymbol, position: Vector, { canvas, frames }: TouchContext): Shape {
+function createShapeAt(
+  symbol: ShapeSymbol,
+  position: Vector,
+  { canvas, frames }: TouchContext,
+): Shape {
   return createShape(symbol, unprojectPoint(position, canvas), frames);
 }
 
@@ -46,10 +66,16 @@ export function resolveTap(position: Vector, context: TouchContext): TapResult {
   const target = findTarget(position, context);
   if (tool === 'select' || isStrokeSymbol(tool)) return { kind: 'select', shape: target };
   if (tool.type === 'ball' && target?.type === 'player') {
-    const besidePlayer = offsetVector(projectPoint(target, canvas), -Math.PI / 4, BALL_HOLD_DISTANCE);
+    const besidePlayer = offsetVector(
+      projectPoint(target, canvas),
+      -Math.PI / 4,
+      BALL_HOLD_DISTANCE,
+    );
     return { kind: 'create', shape: createShapeAt(tool, besidePlayer, context) };
   }
-  return target ? { kind: 'select', shape: target } : { kind: 'create', shape: createShapeAt(tool, position, context) };
+  return target
+    ? { kind: 'select', shape: target }
+    : { kind: 'create', shape: createShapeAt(tool, position, context) };
 }
 
 /** Starts an arrow on the player or the arrowhead under the finger, which links them in the animation. */
@@ -60,10 +86,17 @@ function snapArrowStart(position: Vector, { shapes, canvas }: TouchContext): Vec
   return findNearest(anchors, (anchor) => getDistance(anchor, position), SNAP_RADIUS) ?? position;
 }
 
-function findHandleDrag(position: Vector, { selectedShape, canvas, tolerance }: TouchContext): Drag | undefined {
+function findHandleDrag(
+  position: Vector,
+  { selectedShape, canvas, tolerance }: TouchContext,
+): Drag | undefined {
   if (!selectedShape) return undefined;
   const handles = getHandles(selectedShape, canvas);
-  const handle = findNearest(handles, (candidate) => getDistance(candidate, position), tolerance * 1.5);
+  const handle = findNearest(
+    handles,
+    (candidate) => getDistance(candidate, position),
+    tolerance * 1.5,
+  );
   return handle && { kind: 'reshape', shape: selectedShape, handleIndex: handles.indexOf(handle) };
 }
 
@@ -76,7 +109,8 @@ export function beginDrag(position: Vector, context: TouchContext): Drag | undef
   const target = findTarget(position, context);
   if (tool !== 'select' && isStrokeSymbol(tool)) {
     // An arrow from a selected player is still an arrow; any other selection moves.
-    if (target && target === selectedShape && target.type !== 'player') return { kind: 'move', shape: target };
+    if (target && target === selectedShape && target.type !== 'player')
+      return { kind: 'move', shape: target };
     const start = tool.type === 'arrow' ? snapArrowStart(position, context) : position;
     return { kind: 'draw', shape: createShapeAt(tool, start, context) };
   }
@@ -85,7 +119,12 @@ export function beginDrag(position: Vector, context: TouchContext): Drag | undef
   return { kind: 'move', shape: createShapeAt(tool, position, context) };
 }
 
-function getStrokePoints(shape: Shape, path: readonly Vector[], canvas: Canvas, isFinal: boolean): Vector[] {
+function getStrokePoints(
+  shape: Shape,
+  path: readonly Vector[],
+  canvas: Canvas,
+  isFinal: boolean,
+): Vector[] {
   const start = projectPoint(shape, canvas);
   if (shape.type === 'pen') return simplifyPenStroke(path);
   if (shape.type !== 'arrow') return [start, ...path.slice(-1)];
@@ -96,7 +135,12 @@ function getStrokePoints(shape: Shape, path: readonly Vector[], canvas: Canvas, 
 }
 
 /** The dragged shape after the finger has travelled along `path`, in canvas units. */
-export function previewDrag(drag: Drag, path: readonly Vector[], canvas: Canvas, isFinal = false): Shape {
+export function previewDrag(
+  drag: Drag,
+  path: readonly Vector[],
+  canvas: Canvas,
+  isFinal = false,
+): Shape {
   const { shape } = drag;
   const [start, end] = [path[0], path.at(-1)];
   if (!start || !end) return shape;
@@ -105,10 +149,18 @@ export function previewDrag(drag: Drag, path: readonly Vector[], canvas: Canvas,
       return moveShape(shape, unprojectOffset(subtractVectors(end, start), canvas));
     case 'reshape': {
       const handle = getHandles(shape, canvas)[drag.handleIndex] ?? start;
-      return moveHandle(shape, drag.handleIndex, translateVector(handle, subtractVectors(end, start)), canvas);
+      return moveHandle(
+        shape,
+        drag.handleIndex,
+        translateVector(handle, subtractVectors(end, start)),
+        canvas,
+      );
     }
     case 'draw':
-      return replacePoints(shape, getStrokePoints(shape, path, canvas, isFinal).map((point) => unprojectPoint(point, canvas)));
+      return replacePoints(
+        shape,
+        getStrokePoints(shape, path, canvas, isFinal).map((point) => unprojectPoint(point, canvas)),
+      );
   }
 }
 
@@ -116,5 +168,7 @@ export function previewDrag(drag: Drag, path: readonly Vector[], canvas: Canvas,
 export function finishDrag(drag: Drag, path: readonly Vector[], canvas: Canvas): Shape | undefined {
   const shape = previewDrag(drag, path, canvas, true);
   if (drag.kind !== 'draw' || shape.type === 'pen') return shape;
-  return createPolyline(projectShapePoints(shape, canvas)).length < MIN_STROKE_LENGTH ? undefined : shape;
+  return createPolyline(projectShapePoints(shape, canvas)).length < MIN_STROKE_LENGTH
+    ? undefined
+    : shape;
 }

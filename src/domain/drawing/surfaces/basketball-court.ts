@@ -1,5 +1,16 @@
-import { getSweepFlag, traceBothSigns, traceQuadrants, type MarkingsFactory } from '@/domain/drawing/surfaces/markings';
-import { createPath, formatPath, traceBox, traceCircle, traceLine } from '@/domain/drawing/svg-elements';
+import {
+  getSweepFlag,
+  traceBothSigns,
+  traceQuadrants,
+  type MarkingsFactory,
+} from '@/domain/drawing/surfaces/markings';
+import {
+  createPath,
+  formatPath,
+  traceBox,
+  traceCircle,
+  traceLine,
+} from '@/domain/drawing/svg-elements';
 
 const BOUNDARY = traceBox(-42, -25, 42, 25);
 const PLANK_WIDTH = 1.25;
@@ -60,7 +71,10 @@ export const createBasketballCourt: MarkingsFactory = (palette, lineWidth) => [
     { fill: palette.line },
   ),
   createPath(
-    traceBothSigns((sign) => [traceCircle(36.75 * sign, 0, 0.8), traceLine(37.55 * sign, 0, 38 * sign, 0)]),
+    traceBothSigns((sign) => [
+      traceCircle(36.75 * sign, 0, 0.8),
+      traceLine(37.55 * sign, 0, 38 * sign, 0),
+    ]),
     { stroke: palette.accentLine, strokeWidth: lineWidth * 1.3 },
   ),
   createPath(

@@ -1,5 +1,17 @@
-import { getSweepFlag, traceBothSigns, traceQuadrants, type MarkingsFactory } from '@/domain/drawing/surfaces/markings';
-import { createPath, formatPath, traceBox, traceCircle, traceLine, traceRoundedRectangle } from '@/domain/drawing/svg-elements';
+import {
+  getSweepFlag,
+  traceBothSigns,
+  traceQuadrants,
+  type MarkingsFactory,
+} from '@/domain/drawing/surfaces/markings';
+import {
+  createPath,
+  formatPath,
+  traceBox,
+  traceCircle,
+  traceLine,
+  traceRoundedRectangle,
+} from '@/domain/drawing/svg-elements';
 
 const BOARDS = traceRoundedRectangle({ x: -100, y: -42.5, width: 200, height: 85 }, 28);
 
@@ -14,7 +26,8 @@ function traceFaceOffCircle(x: number, y: number): string[] {
 
 function traceFaceOffBrackets(x: number, y: number): string[] {
   return traceQuadrants(
-    (signX, signY) => formatPath`M${x + 6 * signX} ${y + 0.75 * signY}H${x + 2 * signX}V${y + 3.75 * signY}`,
+    (signX, signY) =>
+      formatPath`M${x + 6 * signX} ${y + 0.75 * signY}H${x + 2 * signX}V${y + 3.75 * signY}`,
   );
 }
 
@@ -32,11 +45,17 @@ function traceGoal(sign: number): string {
 export const createHockeyRink: MarkingsFactory = (palette, lineWidth) => [
   createPath(BOARDS, { fill: palette.ground }),
   createPath(traceBox(-25, -42.5, 25, 42.5), { fill: palette.texture }),
-  createPath(traceBothSigns(traceCrease), { fill: palette.paint, stroke: palette.line, strokeWidth: lineWidth }),
+  createPath(traceBothSigns(traceCrease), {
+    fill: palette.paint,
+    stroke: palette.line,
+    strokeWidth: lineWidth,
+  }),
   createPath(
     [
       ...traceBothSigns((sign) => traceLine(89 * sign, -36.749, 89 * sign, 36.749)),
-      ...traceQuadrants((signX, signY) => traceLine(89 * signX, 11 * signY, 100 * signX, 14 * signY)),
+      ...traceQuadrants((signX, signY) =>
+        traceLine(89 * signX, 11 * signY, 100 * signX, 14 * signY),
+      ),
       ...traceQuadrants((signX, signY) => traceFaceOffCircle(69 * signX, 22 * signY)),
       'M-10 -42.5A10 10 0 0 0 10 -42.5',
     ],
@@ -67,7 +86,10 @@ export const createHockeyRink: MarkingsFactory = (palette, lineWidth) => [
   }),
   createPath(traceCircle(0, 0, 15), { stroke: palette.accentLine, strokeWidth: lineWidth }),
   createPath(
-    [traceCircle(0, 0, 0.9), ...traceBothSigns((sign) => traceBox(25 * sign, -42.5, 26.2 * sign, 42.5))],
+    [
+      traceCircle(0, 0, 0.9),
+      ...traceBothSigns((sign) => traceBox(25 * sign, -42.5, 26.2 * sign, 42.5)),
+    ],
     { fill: palette.accentLine },
   ),
   createPath(traceBothSigns(traceGoal), {

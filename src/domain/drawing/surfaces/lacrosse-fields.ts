@@ -1,7 +1,21 @@
 import type { SurfacePalette } from '@/constants/drawing-palettes';
 import { offsetVector, type Vector } from '@/domain/drawing/geometry';
-import { createTurf, getSweepFlag, traceBothSigns, traceQuadrants, type MarkingsFactory } from '@/domain/drawing/surfaces/markings';
-import { createPath, formatPath, traceBox, traceCircle, traceLine, tracePolyline, type PathElement } from '@/domain/drawing/svg-elements';
+import {
+  createTurf,
+  getSweepFlag,
+  traceBothSigns,
+  traceQuadrants,
+  type MarkingsFactory,
+} from '@/domain/drawing/surfaces/markings';
+import {
+  createPath,
+  formatPath,
+  traceBox,
+  traceCircle,
+  traceLine,
+  tracePolyline,
+  type PathElement,
+} from '@/domain/drawing/svg-elements';
 
 const YARDS_PER_METER = 1 / 0.9144;
 export const MENS_GOAL_X = 40;
@@ -11,15 +25,27 @@ const FAN_RADIUS = 14.6 * YARDS_PER_METER;
 /** Hash marks lie 4 m apart along the 8 m arc, whose radius is 10.6 m. */
 const HASH_MARK_ANGLES = [-3, -2, -1, 0, 1, 2, 3].map((index) => (index * 4) / 10.6);
 
-function createGoals(palette: SurfacePalette, lineWidth: number, goalX: number, creaseRadius: number): PathElement[] {
+function createGoals(
+  palette: SurfacePalette,
+  lineWidth: number,
+  goalX: number,
+  creaseRadius: number,
+): PathElement[] {
   return [
     createPath(
       traceBothSigns((sign) => traceCircle(goalX * sign, 0, creaseRadius)),
       { fill: palette.paint, stroke: palette.line, strokeWidth: lineWidth },
     ),
     createPath(
-      traceBothSigns((sign) => formatPath`M${goalX * sign} -1L${(goalX + 2.333) * sign} 0L${goalX * sign} 1Z`),
-      { fill: palette.structure, fillOpacity: 0.35, stroke: palette.structure, strokeWidth: lineWidth },
+      traceBothSigns(
+        (sign) => formatPath`M${goalX * sign} -1L${(goalX + 2.333) * sign} 0L${goalX * sign} 1Z`,
+      ),
+      {
+        fill: palette.structure,
+        fillOpacity: 0.35,
+        stroke: palette.structure,
+        strokeWidth: lineWidth,
+      },
     ),
   ];
 }
@@ -31,7 +57,10 @@ export const createMensLacrosseField: MarkingsFactory = (palette, lineWidth) => 
     [
       traceBox(-55, -30, 55, 30),
       ...[-20, 0, 20].map((x) => traceLine(x, -30, x, 30)),
-      ...traceBothSigns((sign) => [traceLine(-10, 20 * sign, 10, 20 * sign), traceLine(10 * sign, 30, 10 * sign, 32)]),
+      ...traceBothSigns((sign) => [
+        traceLine(-10, 20 * sign, 10, 20 * sign),
+        traceLine(10 * sign, 30, 10 * sign, 32),
+      ]),
       ...traceQuadrants((signX, signY) => [
         traceLine(20 * signX, 20 * signY, 55 * signX, 20 * signY),
         traceLine(0, 0, 0.8 * signX, 0.8 * signY),
@@ -44,7 +73,10 @@ export const createMensLacrosseField: MarkingsFactory = (palette, lineWidth) => 
 
 /** Converts metres from the centre of a women's goal line to field yards. */
 function locateFromGoal(sign: number, towardMidfield: number, across: number): Vector {
-  return { x: (WOMENS_GOAL_X - towardMidfield * YARDS_PER_METER) * sign, y: across * YARDS_PER_METER };
+  return {
+    x: (WOMENS_GOAL_X - towardMidfield * YARDS_PER_METER) * sign,
+    y: across * YARDS_PER_METER,
+  };
 }
 
 function traceCriticalScoringArea(sign: number): string[] {
@@ -59,7 +91,11 @@ function traceCriticalScoringArea(sign: number): string[] {
     formatPath`M${goal.x} ${-creaseY}V${-FAN_RADIUS}`,
     formatPath`A${FAN_RADIUS} ${FAN_RADIUS} 0 0 ${sweepFlag} ${goal.x} ${FAN_RADIUS}V${creaseY}`,
     ...HASH_MARK_ANGLES.map((angle) =>
-      tracePolyline([-0.45, 0.45].map((offset) => offsetVector(goal, midfieldAngle + angle, ARC_RADIUS + offset))),
+      tracePolyline(
+        [-0.45, 0.45].map((offset) =>
+          offsetVector(goal, midfieldAngle + angle, ARC_RADIUS + offset),
+        ),
+      ),
     ),
   ];
 }

@@ -13,7 +13,9 @@ export function traceBothSigns(trace: (sign: number) => string | string[]): stri
   return SIGNS.flatMap(trace);
 }
 
-export function traceQuadrants(trace: (signX: number, signY: number) => string | string[]): string[] {
+export function traceQuadrants(
+  trace: (signX: number, signY: number) => string | string[],
+): string[] {
   return traceBothSigns((signX) => traceBothSigns((signY) => trace(signX, signY)));
 }
 

@@ -1,5 +1,17 @@
-import { createTurf, getSweepFlag, traceBothSigns, traceQuadrants, type MarkingsFactory } from '@/domain/drawing/surfaces/markings';
-import { createPath, formatPath, traceBox, traceCircle, traceLine } from '@/domain/drawing/svg-elements';
+import {
+  createTurf,
+  getSweepFlag,
+  traceBothSigns,
+  traceQuadrants,
+  type MarkingsFactory,
+} from '@/domain/drawing/surfaces/markings';
+import {
+  createPath,
+  formatPath,
+  traceBox,
+  traceCircle,
+  traceLine,
+} from '@/domain/drawing/svg-elements';
 
 function traceEnd(sign: number): string[] {
   return [
@@ -37,6 +49,11 @@ export const createSoccerPitch: MarkingsFactory = (palette, lineWidth) => [
   ),
   createPath(
     traceBothSigns((sign) => formatPath`M${52.5 * sign} -3.66H${54.5 * sign}V3.66H${52.5 * sign}`),
-    { fill: palette.structure, fillOpacity: 0.25, stroke: palette.structure, strokeWidth: lineWidth * 1.2 },
+    {
+      fill: palette.structure,
+      fillOpacity: 0.25,
+      stroke: palette.structure,
+      strokeWidth: lineWidth * 1.2,
+    },
   ),
 ];

@@ -2,8 +2,19 @@ import type { Shape } from '@/contracts/api.gen';
 import { projectShapePoints, type Canvas } from '@/domain/drawing/canvas';
 import { clamp, getAngle, offsetVector, type Vector } from '@/domain/drawing/geometry';
 import { getLinePattern, type LinePattern } from '@/domain/drawing/notation';
-import { createCurve, samplePolyline, truncatePolyline, type Polyline } from '@/domain/drawing/polyline';
-import { createPath, formatPath, tracePolygon, tracePolyline, type PathElement } from '@/domain/drawing/svg-elements';
+import {
+  createCurve,
+  samplePolyline,
+  truncatePolyline,
+  type Polyline,
+} from '@/domain/drawing/polyline';
+import {
+  createPath,
+  formatPath,
+  tracePolygon,
+  tracePolyline,
+  type PathElement,
+} from '@/domain/drawing/svg-elements';
 
 const STROKE_WIDTH = 2.2;
 const HEAD_LENGTH = 10;
@@ -39,14 +50,22 @@ function traceArcChain(line: Polyline, scale: number): string[] {
   });
 }
 
-function createShaft(line: Polyline, pattern: LinePattern, stroke: string, scale: number): PathElement {
+function createShaft(
+  line: Polyline,
+  pattern: LinePattern,
+  stroke: string,
+  scale: number,
+): PathElement {
   const style = { stroke, strokeWidth: STROKE_WIDTH * scale };
   const thinStyle = { stroke, strokeWidth: STROKE_WIDTH * scale * 0.78 };
   switch (pattern) {
     case 'solid':
       return createPath(tracePolyline(line.points), style);
     case 'dashed':
-      return createPath(tracePolyline(line.points), { ...style, strokeDasharray: formatPath`${5 * scale} ${5.5 * scale}` });
+      return createPath(tracePolyline(line.points), {
+        ...style,
+        strokeDasharray: formatPath`${5 * scale} ${5.5 * scale}`,
+      });
     case 'wave':
       return createPath(traceOscillation(line, scale, 12), style);
     case 'zigzag':
@@ -75,20 +94,33 @@ export function createArrowElements(arrow: Shape, canvas: Canvas, endInset: numb
   const length = clamp(curve.length - endInset, curve.length / 3, curve.length);
   const tip = samplePolyline(curve, length);
   const angle = getAngle(samplePolyline(curve, length - HEAD_LENGTH * scale), tip);
-  const locate = (forward: number, lateral: number): Vector => offsetVector(tip, angle, forward * scale, lateral * scale);
+  const locate = (forward: number, lateral: number): Vector =>
+    offsetVector(tip, angle, forward * scale, lateral * scale);
   const createShaftUpTo = (gap: number): PathElement =>
-    createShaft(truncatePolyline(curve, length - gap * scale), getLinePattern(arrow.style, canvas.sport), color, scale);
+    createShaft(
+      truncatePolyline(curve, length - gap * scale),
+      getLinePattern(arrow.style, canvas.sport),
+      color,
+      scale,
+    );
 
   if (arrow.style === 'screen' || arrow.style === 'stop') {
     const barOffsets = arrow.style === 'stop' ? [0, -5] : [0];
-    const bars = barOffsets.map((forward) => tracePolyline([locate(forward, -7.5), locate(forward, 7.5)]));
+    const bars = barOffsets.map((forward) =>
+      tracePolyline([locate(forward, -7.5), locate(forward, 7.5)]),
+    );
     return [
       createShaftUpTo(arrow.style === 'stop' ? 5 : 0),
       createPath(bars, { stroke: color, strokeWidth: STROKE_WIDTH * scale * 1.15 }),
     ];
   }
   const halfWidth = arrow.style === 'shot' ? 5.8 : 4.4;
-  const head = [locate(-1, 0), locate(-HEAD_LENGTH, halfWidth), locate(1.5 - HEAD_LENGTH, 0), locate(-HEAD_LENGTH, -halfWidth)];
+  const head = [
+    locate(-1, 0),
+    locate(-HEAD_LENGTH, halfWidth),
+    locate(1.5 - HEAD_LENGTH, 0),
+    locate(-HEAD_LENGTH, -halfWidth),
+  ];
   return [
     createShaftUpTo(HEAD_LENGTH - 2),
     createPath(tracePolygon(head), { fill: color, stroke: color, strokeWidth: 1.4 * scale }),

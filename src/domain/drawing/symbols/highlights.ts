@@ -2,7 +2,15 @@ import type { Shape } from '@/contracts/api.gen';
 import { projectPoint, projectShapePoints, type Canvas } from '@/domain/drawing/canvas';
 import { getBounds, getDistance, type Vector } from '@/domain/drawing/geometry';
 import { createCurve } from '@/domain/drawing/polyline';
-import { createPath, formatPath, traceBox, traceCircle, tracePolyline, traceRoundedRectangle, type PathElement } from '@/domain/drawing/svg-elements';
+import {
+  createPath,
+  formatPath,
+  traceBox,
+  traceCircle,
+  tracePolyline,
+  traceRoundedRectangle,
+  type PathElement,
+} from '@/domain/drawing/svg-elements';
 
 const DEFAULT_CIRCLE_RADIUS = 36;
 
@@ -14,12 +22,20 @@ interface Circle extends Vector {
 export function getCircle(shape: Shape, canvas: Canvas): Circle {
   const center = projectPoint(shape, canvas);
   const rim = shape.points?.at(-1);
-  return { ...center, radius: rim ? getDistance(center, projectPoint(rim, canvas)) : DEFAULT_CIRCLE_RADIUS };
+  return {
+    ...center,
+    radius: rim ? getDistance(center, projectPoint(rim, canvas)) : DEFAULT_CIRCLE_RADIUS,
+  };
 }
 
 export function createPenElements(stroke: Shape, canvas: Canvas): PathElement[] {
   const { points } = createCurve(projectShapePoints(stroke, canvas));
-  return [createPath(tracePolyline(points), { stroke: canvas.palette.pen, strokeWidth: 2.4 * canvas.symbolScale })];
+  return [
+    createPath(tracePolyline(points), {
+      stroke: canvas.palette.pen,
+      strokeWidth: 2.4 * canvas.symbolScale,
+    }),
+  ];
 }
 
 /** A zone's points are two opposite corners. */
@@ -39,7 +55,12 @@ export function createZoneElements(zone: Shape, canvas: Canvas): PathElement[] {
 
 export function createCircleElements(shape: Shape, canvas: Canvas): PathElement[] {
   const { x, y, radius } = getCircle(shape, canvas);
-  return [createPath(traceCircle(x, y, radius), { stroke: canvas.palette.pen, strokeWidth: 2.4 * canvas.symbolScale })];
+  return [
+    createPath(traceCircle(x, y, radius), {
+      stroke: canvas.palette.pen,
+      strokeWidth: 2.4 * canvas.symbolScale,
+    }),
+  ];
 }
 
 export function createSpotlightElements(shape: Shape, canvas: Canvas): PathElement[] {
@@ -56,11 +77,16 @@ export function createSpotlightElements(shape: Shape, canvas: Canvas): PathEleme
 
 /** One shade for all the spotlights among `shapes`, so that none darkens another's opening. */
 export function createShadeElements(shapes: readonly Shape[], canvas: Canvas): PathElement[] {
-  const openings = shapes.filter(({ type }) => type === 'spotlight').map((shape) => getCircle(shape, canvas));
+  const openings = shapes
+    .filter(({ type }) => type === 'spotlight')
+    .map((shape) => getCircle(shape, canvas));
   if (openings.length === 0) return [];
   return [
     createPath(
-      [traceBox(0, 0, canvas.width, canvas.height), ...openings.map(({ x, y, radius }) => traceCircle(x, y, radius))],
+      [
+        traceBox(0, 0, canvas.width, canvas.height),
+        ...openings.map(({ x, y, radius }) => traceCircle(x, y, radius)),
+      ],
       { fill: canvas.palette.shadow, fillOpacity: 0.55, fillRule: 'evenodd' },
     ),
   ];

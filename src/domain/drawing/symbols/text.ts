@@ -1,14 +1,22 @@
 import type { Shape } from '@/contracts/api.gen';
 import { projectPoint, type Canvas } from '@/domain/drawing/canvas';
 import { clamp, type Rectangle } from '@/domain/drawing/geometry';
-import { createPath, createText, traceRoundedRectangle, type SvgElement } from '@/domain/drawing/svg-elements';
+import {
+  createPath,
+  createText,
+  traceRoundedRectangle,
+  type SvgElement,
+} from '@/domain/drawing/svg-elements';
 
 const FONT_SIZE = 11.5;
 const LINE_HEIGHT = 15;
 const PADDING_X = 7;
 const PADDING_Y = 3;
 const MAX_LINE_LENGTH = 24;
-const LINE_PATTERN = new RegExp(`\\S.{0,${MAX_LINE_LENGTH - 1}}(?=\\s|$)|\\S{${MAX_LINE_LENGTH}}`, 'gu');
+const LINE_PATTERN = new RegExp(
+  `\\S.{0,${MAX_LINE_LENGTH - 1}}(?=\\s|$)|\\S{${MAX_LINE_LENGTH}}`,
+  'gu',
+);
 
 /** SVG text cannot be measured before it is drawn, so widths are estimated from Inter's glyphs. */
 function estimateGlyphWidthEm(character: string): number {
@@ -25,7 +33,9 @@ function wrapText(text: string): string[] {
 /** The box behind a text shape, centred on its position and shifted to stay on the canvas. */
 export function getTextBox(shape: Shape, canvas: Canvas): Rectangle {
   const lines = wrapText(shape.label ?? '');
-  const lineWidths = lines.map((line) => Array.from(line).reduce((sum, character) => sum + estimateGlyphWidthEm(character), 0));
+  const lineWidths = lines.map((line) =>
+    Array.from(line).reduce((sum, character) => sum + estimateGlyphWidthEm(character), 0),
+  );
   const width = (Math.max(...lineWidths) * FONT_SIZE + 2 * PADDING_X) * canvas.symbolScale;
   const height = (lines.length * LINE_HEIGHT + 2 * PADDING_Y) * canvas.symbolScale;
   const center = projectPoint(shape, canvas);

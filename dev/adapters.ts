@@ -1,0 +1,48 @@
+import { Platform } from 'react-native';
+
+import { createUuid } from '@/adapters/create-uuid';
+import { DatePicker } from '@/adapters/date-picker';
+import { fileStore } from '@/adapters/file-store';
+import { network } from '@/adapters/network';
+import { openSettings } from '@/adapters/open-settings';
+import { orientation } from '@/adapters/orientation';
+import { sendRequest } from '@/adapters/send-request';
+import { shareText } from '@/adapters/share-text';
+import { tokenStore } from '@/adapters/token-store';
+import type { Adapters } from '@/types/adapters';
+
+import { BrowserDatePicker } from './stand-ins/browser-date-picker';
+import { browserFileStore } from './stand-ins/browser-file-store';
+import { browserNetwork } from './stand-ins/browser-network';
+import { openBrowserSettings } from './stand-ins/browser-open-settings';
+import { browserOrientation } from './stand-ins/browser-orientation';
+import { shareTextInBrowser } from './stand-ins/browser-share-text';
+import { browserTokenStore } from './stand-ins/browser-token-store';
+import { softwareAuthenticator } from './stand-ins/software-authenticator';
+
+/** The production adapters, except where Expo Go lacks the native module. */
+const expoGoAdapters: Adapters = {
+  passkeys: softwareAuthenticator,
+  tokenStore,
+  fileStore,
+  network,
+  orientation,
+  DatePicker,
+  fetch: sendRequest,
+  createUuid,
+  shareText,
+  openSettings,
+};
+
+const browserAdapters: Adapters = {
+  ...expoGoAdapters,
+  tokenStore: browserTokenStore,
+  fileStore: browserFileStore,
+  network: browserNetwork,
+  orientation: browserOrientation,
+  DatePicker: BrowserDatePicker,
+  shareText: shareTextInBrowser,
+  openSettings: openBrowserSettings,
+};
+
+export const devAdapters = Platform.OS === 'web' ? browserAdapters : expoGoAdapters;

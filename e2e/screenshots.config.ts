@@ -17,7 +17,12 @@ export default defineConfig(baseConfig, {
   projects: VIEWPORTS.flatMap((viewport) =>
     COLOR_SCHEMES.map((colorScheme) => ({
       name: `${colorScheme}-${viewport.width}`,
-      use: { colorScheme, viewport, deviceScaleFactor: 2, contextOptions: { reducedMotion: 'reduce' } },
+      use: {
+        colorScheme,
+        viewport,
+        deviceScaleFactor: 2,
+        contextOptions: { reducedMotion: 'reduce' },
+      },
     })),
   ),
 });

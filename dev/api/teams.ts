@@ -3,8 +3,6 @@ import { unwrap } from '@/services/api/unwrap';
 
 import type { Account } from './accounts';
 
-
-
 export function createTeam(owner: Account, fields: Partial<CreateTeamBody> = {}): Promise<Team> {
   const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
   return unwrap(

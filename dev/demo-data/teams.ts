@@ -70,13 +70,21 @@ export async function loadTeams(apiBaseUrl: string): Promise<DemoTeams> {
   const staff = await signInAccount(apiBaseUrl, DEMO_ACCOUNTS.staff);
   const player = await signInAccount(apiBaseUrl, DEMO_ACCOUNTS.player);
 
-  const soccerTeam = await createTeam(coach, { name: 'Riverside U14', sport: 'soccer', level: 'youth' });
+  const soccerTeam = await createTeam(coach, {
+    name: 'Riverside U14',
+    sport: 'soccer',
+    level: 'youth',
+  });
   await addStaff(coach, soccerTeam, staff);
   await addPlayer(soccerTeam, player);
   await setJerseyNumber(coach, soccerTeam, player, DEMO_PLAYER_JERSEY_NUMBER);
   const soccerPlayers = await addRoster(apiBaseUrl, coach, soccerTeam, SOCCER_ROSTER);
 
-  const hockeyTeam = await createTeam(coach, { name: 'Northgate Wolves', sport: 'hockey', level: 'high_school' });
+  const hockeyTeam = await createTeam(coach, {
+    name: 'Northgate Wolves',
+    sport: 'hockey',
+    level: 'high_school',
+  });
   const hockeyPlayers = await addRoster(apiBaseUrl, coach, hockeyTeam, HOCKEY_ROSTER);
 
   return { coach, staff, player, soccerTeam, hockeyTeam, soccerPlayers, hockeyPlayers };

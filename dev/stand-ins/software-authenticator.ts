@@ -66,7 +66,9 @@ function encodeClientData(type: 'webauthn.create' | 'webauthn.get', challenge: s
 
 function toPasskeyResult(credentialId: Uint8Array, response: WebAuthnJson): PasskeyResult {
   const id = encodeBase64Url(credentialId);
-  return { credential: { id, rawId: id, type: 'public-key', clientExtensionResults: {}, response } };
+  return {
+    credential: { id, rawId: id, type: 'public-key', clientExtensionResults: {}, response },
+  };
 }
 
 /**

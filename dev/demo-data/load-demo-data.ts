@@ -1,6 +1,10 @@
+import { loadLibrary } from './library';
+import { loadPlans } from './plans';
 import { loadTeams } from './teams';
 
 /** Creates a season in progress through the public API, with dates relative to today. */
 export async function loadDemoData(apiBaseUrl: string): Promise<void> {
-  await loadTeams(apiBaseUrl);
+  const teams = await loadTeams(apiBaseUrl);
+  const drawings = await loadLibrary(teams);
+  await loadPlans(teams, drawings);
 }

@@ -13,7 +13,6 @@ export default defineConfig(baseConfig, {
   testMatch: '*.ts',
   outputDir: '../test-results/screenshots',
   globalSetup: './support/global-setup.ts',
-  metadata: { needsDemoData: true },
   projects: VIEWPORTS.flatMap((viewport) =>
     COLOR_SCHEMES.map((colorScheme) => ({
       name: `${colorScheme}-${viewport.width}`,

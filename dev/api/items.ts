@@ -5,7 +5,11 @@ import { unwrap } from '@/services/api/unwrap';
 
 import type { Account } from './accounts';
 
-export function saveItem(account: Account, body: ItemBodyInput, id: string = randomUUID()): Promise<Item> {
+export function saveItem(
+  account: Account,
+  body: ItemBodyInput,
+  id: string = randomUUID(),
+): Promise<Item> {
   return unwrap(account.api.PUT('/items/{id}', { params: { path: { id } }, body }));
 }
 
@@ -15,7 +19,9 @@ export function shareItem(
   team: Team,
   audience: 'staff' | 'team' = 'team',
 ): Promise<Share> {
-  return unwrap(owner.api.POST('/shares', { body: { itemType, itemId, teamId: team.id, audience } }));
+  return unwrap(
+    owner.api.POST('/shares', { body: { itemType, itemId, teamId: team.id, audience } }),
+  );
 }
 
 export function publishItem(
@@ -23,5 +29,7 @@ export function publishItem(
   { id: itemId, itemType }: Item,
   level: Team['level'] = 'youth',
 ): Promise<Share> {
-  return unwrap(owner.api.POST('/shares', { body: { itemType, itemId, audience: 'public', level } }));
+  return unwrap(
+    owner.api.POST('/shares', { body: { itemType, itemId, audience: 'public', level } }),
+  );
 }

@@ -6,7 +6,13 @@ import { PICK_AND_ROLL, THREE_PLAYER_WEAVE } from './drawings/basketball';
 import { type Diagram, toDrawingBody } from './drawings/diagram';
 import { BREAKOUT, FULL_ICE_FLOW, POWER_PLAY, TWO_ON_ONE } from './drawings/hockey';
 import { ALLEY_DODGE, EIGHT_METER_CUTS } from './drawings/lacrosse';
-import { GIVE_AND_GO, HIGH_PRESS, NEAR_POST_CORNER, OVERLAP_AND_CROSS, RONDO } from './drawings/soccer';
+import {
+  GIVE_AND_GO,
+  HIGH_PRESS,
+  NEAR_POST_CORNER,
+  OVERLAP_AND_CROSS,
+  RONDO,
+} from './drawings/soccer';
 import type { DemoTeams } from './teams';
 
 /** The coach's drawings that the plans use. */

@@ -9,7 +9,10 @@ import type { DemoDrawings } from './library';
 import type { DemoTeams } from './teams';
 
 /** Their dates, in days from today: last -3, next +1, staff +6, hockey +2. */
-export type DemoPlans = Record<'lastPractice' | 'nextPractice' | 'staffOnly' | 'hockeyPractice', Item>;
+export type DemoPlans = Record<
+  'lastPractice' | 'nextPractice' | 'staffOnly' | 'hockeyPractice',
+  Item
+>;
 
 function formatDay(dayOffset: number): string {
   return format(addDays(new Date(), dayOffset), 'yyyy-MM-dd');
@@ -24,7 +27,10 @@ export async function loadPlans(teams: DemoTeams, drawings: DemoDrawings): Promi
   const soccerPlan = { itemType: 'plan', sport: 'soccer', targetMinutes: 75 } as const;
 
   const lastPractice = await saveItem(coach, {
-    ...soccerPlan, title: 'Finishing under pressure', date: formatDay(-3), tags: ['finishing'],
+    ...soccerPlan,
+    title: 'Finishing under pressure',
+    date: formatDay(-3),
+    tags: ['finishing'],
     blocks: [
       createBlock('Ball mastery', 10, 'A ball each. Both feet, eyes up.'),
       createBlock('Give and go', 25, 'Two lines. Keep score between them.', drawings.giveAndGo),
@@ -33,7 +39,11 @@ export async function loadPlans(teams: DemoTeams, drawings: DemoDrawings): Promi
     ],
   });
   const staffOnly = await saveItem(coach, {
-    ...soccerPlan, title: 'Cup squad assessment', date: formatDay(6), targetMinutes: 60, tags: ['selection'],
+    ...soccerPlan,
+    title: 'Cup squad assessment',
+    date: formatDay(6),
+    targetMinutes: 60,
+    tags: ['selection'],
     blocks: [
       createBlock('First touch', 15, 'Marcus notes who scans before receiving.', drawings.rondo),
       createBlock('Pressing roles', 20, 'Try Naomi and Chloé at the 9.', drawings.highPress),
@@ -41,7 +51,12 @@ export async function loadPlans(teams: DemoTeams, drawings: DemoDrawings): Promi
     ],
   });
   const hockeyPractice = await saveItem(coach, {
-    itemType: 'plan', sport: 'hockey', title: 'Breakouts and special teams', date: formatDay(2), targetMinutes: 60, tags: ['breakout'],
+    itemType: 'plan',
+    sport: 'hockey',
+    title: 'Breakouts and special teams',
+    date: formatDay(2),
+    targetMinutes: 60,
+    tags: ['breakout'],
     blocks: [
       createBlock('Flow warm-up', 10, 'Shoot at the pads to warm up Theo.', drawings.flow),
       createBlock('2-on-1s', 15, 'Defense takes away the pass.', drawings.twoOnOne),
@@ -50,13 +65,26 @@ export async function loadPlans(teams: DemoTeams, drawings: DemoDrawings): Promi
     ],
   });
   const nextPractice = await saveItem(coach, {
-    ...soccerPlan, title: 'Press high, attack wide', date: formatDay(1), tags: ['pressing', 'crossing'],
+    ...soccerPlan,
+    title: 'Press high, attack wide',
+    date: formatDay(1),
+    tags: ['pressing', 'crossing'],
     description: 'Our last session before Lakeview. They like to play out from the back.',
     blocks: [
       createBlock('Warm-up', 10, 'Jog, dynamic stretches, three short sprints.'),
       createBlock('Rondos', 12, 'Two grids. Ten passes in a row wins a point.', drawings.rondo),
-      createBlock('Pressing triggers', 18, 'Walk through it first, then go live.', drawings.highPress),
-      createBlock('Overlap and cross', 15, 'Time the runs; do not stand in the box.', drawings.overlap),
+      createBlock(
+        'Pressing triggers',
+        18,
+        'Walk through it first, then go live.',
+        drawings.highPress,
+      ),
+      createBlock(
+        'Overlap and cross',
+        15,
+        'Time the runs; do not stand in the box.',
+        drawings.overlap,
+      ),
       createBlock('Small-sided game', 15, 'Win it in their half and score for three points.'),
       createBlock('Cool-down', 5, 'Stretch, and go over the meeting time for the game.'),
     ],

@@ -28,7 +28,7 @@ export function createPlayer(displayName = 'Pat Rivera'): Promise<Account> {
   return createAccount('player', displayName);
 }
 
-/** For screenshots. The specs' database has no demo data. */
+/** All tests of a run share the demo data, so a test only reads it. */
 export function signInDemoAccount(name: DemoAccountName): Promise<Account> {
   return signInAccount(getApiBaseUrl(), DEMO_ACCOUNTS[name]);
 }

@@ -5,7 +5,6 @@ import type { AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import type { FullConfig } from '@playwright/test';
 import sirv from 'sirv';
 
 import { createDatabaseIfMissing, dropDatabase, getDatabaseName } from '../../dev/scripts/database';
@@ -67,7 +66,7 @@ async function startApiServer(databaseUrl: URL, appUrl: string): Promise<string>
 }
 
 /** Starts the real server and a static build of the app, on a database and ports of this run. */
-export default async function setUpRun(config: FullConfig): Promise<Cleanup> {
+export default async function setUpRun(): Promise<Cleanup> {
   if (process.env.E2E_USE_DEV_SERVER === '1') {
     const { apiPort, expoPort } = getDevPorts();
     setAddresses(`http://127.0.0.1:${expoPort}`, `http://127.0.0.1:${apiPort}`);
@@ -77,7 +76,7 @@ export default async function setUpRun(config: FullConfig): Promise<Cleanup> {
     const databaseUrl = await createRunDatabase();
     const appUrl = await serveWebExport();
     setAddresses(appUrl, await startApiServer(databaseUrl, appUrl));
-    if (config.metadata.needsDemoData) await loadDemoDataOnce(databaseUrl, getApiBaseUrl());
+    await loadDemoDataOnce(databaseUrl, getApiBaseUrl());
     return runCleanups;
   } catch (error) {
     await runCleanups();

@@ -1,3 +1,4 @@
+import { LIMITS } from '@/contracts/limits.gen';
 import { ApiError } from '@/services/api/api-error';
 
 const FALLBACK_MESSAGE = 'Something went wrong. Try again.';
@@ -17,6 +18,39 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   passkey_not_found:
     'This phone has no passkey for that address. Check the address, or use the device you signed up on.',
   passkey_failed: 'The passkey didn’t work. Try again.',
+
+  challenge_invalid: 'That took too long, so the sign-in expired. Try again.',
+  passkey_invalid: 'That passkey couldn’t be verified. Try again.',
+  passkey_unknown:
+    'That passkey doesn’t belong to this account. Check the address, or choose another passkey.',
+  passkey_already_registered: 'That passkey is already on your account.',
+  passkey_limit_reached: `An account holds up to ${LIMITS.passkeyMaxCount} passkeys. Remove one first.`,
+  last_passkey: 'This is your only passkey. Add another before you remove it.',
+  email_taken: 'That address already has an account. Go back and sign in.',
+  account_suspended: 'This account is suspended for breaking the community rules.',
+  coach_account_required: 'This needs a coach account. You can switch in Profile.',
+  account_coaches_team: 'You still coach a team. Leave it before you switch to a player account.',
+  account_owns_team: 'You own a team that has other members. Transfer or delete it first.',
+
+  team_membership_required: 'You’re no longer a member of this team.',
+  team_coach_required: 'Only this team’s coaches can do that.',
+  team_owner_required: 'Only the team’s owner can do that.',
+  removed_from_team: 'You were removed from this team. Ask its owner to let you back in.',
+  invite_code_not_found: 'Code not found',
+  too_many_wrong_codes: `Too many wrong codes. Try again in ${LIMITS.wrongInviteCodeWindowMinutes} minutes.`,
+  team_full: `This team has reached its limit of ${LIMITS.teamMemberMaxCount} members.`,
+  ownership_transfer_required: 'Hand the team to another coach first.',
+  member_not_coach_account: 'This member needs to switch to a coach account in their Profile first.',
+
+  item_deleted: 'This item was deleted.',
+  item_taken_down: 'This was removed from Discover and can’t be published again.',
+  child_not_editable: 'It uses a drill or clip that you can’t add here. Remove that and save again.',
+  clip_not_publishable: 'Only clips from video that you uploaded yourself can be published.',
+  video_consent_required: 'Confirm that everyone in the video agreed before you publish it.',
+
+  plan_not_linkable: 'Only a plan by one of this team’s coaches can be linked.',
+  event_series_empty: 'None of those days falls before the end date.',
+  event_series_too_long: `A series holds up to ${LIMITS.eventSeriesMaxCount} events. Choose an earlier end date.`,
 };
 
 /** Used for a code that has no message of its own. */

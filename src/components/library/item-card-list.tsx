@@ -1,0 +1,82 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
+
+import { ItemCard } from '@/components/library/item-card';
+import { CELL_PADDING, ItemGridSkeleton } from '@/components/library/item-card-grid';
+import { QueryView } from '@/components/ui/query-view';
+import { SCREEN_GUTTER, SPACING } from '@/constants/theme';
+import type { ItemSummary } from '@/contracts/api.gen';
+import type { ItemList } from '@/hooks/library/use-item-list';
+import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
+
+/** New and edited items arrive at the top, where they should be seen. */
+const VISIBLE_POSITION = { disabled: true };
+
+interface ItemCardListProps<Summary> {
+  list: ItemList<Summary>;
+  onPressItem: (item: Summary) => void;
+  emptyView: ReactElement;
+  getFootnote?: (item: Summary) => string | undefined;
+  selectedIds?: readonly string[];
+}
+
+/** A virtualised two-column list of cards with its loading, error and empty states. */
+export function ItemCardList<Summary extends ItemSummary>({
+  list,
+  onPressItem,
+  emptyView,
+  getFootnote,
+  selectedIds,
+}: ItemCardListProps<Summary>): ReactElement {
+  const refreshProps = usePullToRefresh(list.refetch);
+  const skeleton = (
+    <View style={styles.skeleton}>
+      <ItemGridSkeleton />
+    </View>
+  );
+
+  function renderItem({ item }: { item: Summary }): ReactElement {
+    return (
+      <View style={styles.cell}>
+        <ItemCard item={item} onPress={onPressItem} footnote={getFootnote?.(item)} isSelected={selectedIds?.includes(item.id)} />
+      </View>
+    );
+  }
+
+  return (
+    <QueryView query={list} skeleton={skeleton}>
+      {(items) =>
+        items.length === 0 ? (
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.empty}>
+            {emptyView}
+          </ScrollView>
+        ) : (
+          <FlashList
+            {...refreshProps}
+            data={items}
+            numColumns={2}
+            renderItem={renderItem}
+            keyExtractor={(item) => item.id}
+            getItemType={(item) => item.itemType}
+            onEndReached={list.loadMore}
+            onEndReachedThreshold={1}
+            maintainVisibleContentPosition={VISIBLE_POSITION}
+            keyboardDismissMode="on-drag"
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+            ListFooterComponent={list.isLoadingMore ? <ActivityIndicator aria-label="Loading more" style={styles.spinner} /> : null}
+          />
+        )
+      }
+    </QueryView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SCREEN_GUTTER - CELL_PADDING, paddingBottom: SPACING.lg },
+  cell: { flexGrow: 1, padding: CELL_PADDING },
+  skeleton: { paddingHorizontal: SCREEN_GUTTER, paddingTop: CELL_PADDING },
+  empty: { flexGrow: 1 },
+  spinner: { padding: SPACING.lg },
+});

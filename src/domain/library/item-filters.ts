@@ -1,0 +1,39 @@
+import type { DrawingKind, ItemSummary, ItemType, Sport } from '@/contracts/api.gen';
+
+export interface ItemFilters {
+  itemType?: ItemType;
+  kind?: DrawingKind;
+  sport?: Sport;
+  tag?: string;
+  search?: string;
+}
+
+export function hasFilters(filters: ItemFilters): boolean {
+  return Object.values(filters).some(Boolean);
+}
+
+function foldText(text: string): string {
+  return text
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase();
+}
+
+function splitWords(text: string): string[] {
+  return foldText(text)
+    .split(/[\s\-–.,:;/()]+/)
+    .filter(Boolean);
+}
+
+/** Approximates the server's filters, for local edits and for cached lists while offline. */
+export function matchesFilters(item: ItemSummary, filters: ItemFilters): boolean {
+  const { itemType, kind, sport, tag, search = '' } = filters;
+  const itemWords = search ? splitWords([item.title, ...item.tags].join(' ')) : [];
+  return (
+    (!itemType || item.itemType === itemType) &&
+    (!kind || (item.itemType === 'drawing' && item.kind === kind)) &&
+    (!sport || item.sport === sport) &&
+    (!tag || item.tags.some((itemTag) => foldText(itemTag) === foldText(tag))) &&
+    splitWords(search).every((prefix) => itemWords.some((word) => word.startsWith(prefix)))
+  );
+}

@@ -1,0 +1,43 @@
+import type { DrawingKind, Item, ItemSummary } from '@/contracts/api.gen';
+
+/** What a coach calls an item: a drawing is a drill or a system. */
+export type ItemCategory = DrawingKind | 'plan' | 'clip' | 'playlist';
+
+export const CATEGORY_LABELS: Record<ItemCategory, { singular: string; plural: string }> = {
+  drill: { singular: 'Drill', plural: 'Drills' },
+  system: { singular: 'System', plural: 'Systems' },
+  plan: { singular: 'Plan', plural: 'Plans' },
+  clip: { singular: 'Clip', plural: 'Clips' },
+  playlist: { singular: 'Playlist', plural: 'Playlists' },
+};
+
+export function getCategory(item: Item | ItemSummary): ItemCategory {
+  return item.itemType === 'drawing' ? item.kind : item.itemType;
+}
+
+export function formatCount(count: number, noun: string): string {
+  return `${count} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+function formatDuration(durationMs: number): string {
+  const seconds = Math.round(durationMs / 1000);
+  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+}
+
+function describeSize(item: ItemSummary): string {
+  switch (item.itemType) {
+    case 'drawing':
+      return formatCount(item.frameCount, 'frame');
+    case 'plan':
+      return `${item.totalMinutes} min`;
+    case 'clip':
+      return item.videoStatus === 'failed' ? 'Video failed' : formatDuration(item.durationMs);
+    case 'playlist':
+      return formatCount(item.clipCount, 'clip');
+  }
+}
+
+/** For example "Drill · 2 frames". */
+export function describeItem(item: ItemSummary): string {
+  return `${CATEGORY_LABELS[getCategory(item)].singular} · ${describeSize(item)}`;
+}

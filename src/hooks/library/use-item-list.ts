@@ -1,0 +1,75 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import { useServices } from '@/context/services-context';
+import type { ItemSummary } from '@/contracts/api.gen';
+import { hasFilters, type ItemFilters, matchesFilters } from '@/domain/library/item-filters';
+import { useLocalSummaries } from '@/hooks/library/use-local-summaries';
+import { createItemListQuery, type ItemPages } from '@/services/library/item-queries';
+import type { QueryState } from '@/types/query-state';
+
+export interface ItemListOptions {
+  /** The team whose library to list. Without one, the list is My Library. */
+  teamId?: string;
+  filters?: ItemFilters;
+}
+
+export interface ItemList<Summary = ItemSummary> extends QueryState<Summary[]> {
+  refetch: () => Promise<unknown>;
+  loadMore: () => void;
+  isLoadingMore: boolean;
+}
+
+const NO_FILTERS: ItemFilters = {};
+
+function flattenPages(list: ItemPages | undefined): ItemSummary[] | undefined {
+  return list?.pages.flatMap((page) => page.data);
+}
+
+/** A library, newest first, with local edits in place of the server's entries. */
+export function useItemList({ teamId, filters = NO_FILTERS }: ItemListOptions = {}): ItemList {
+  const { api } = useServices();
+  const { itemType, kind, sport, tag } = filters;
+  const search = filters.search?.trim() || undefined;
+  const activeFilters = useMemo(
+    () => ({ itemType, kind, sport, tag, search }),
+    [itemType, kind, sport, tag, search],
+  );
+  const query = useInfiniteQuery(createItemListQuery(api, teamId, activeFilters));
+  const { data: unfilteredPages } = useInfiniteQuery({
+    ...createItemListQuery(api, teamId, NO_FILTERS),
+    enabled: false,
+  });
+  const localSummaries = useLocalSummaries();
+  const isPaused = query.fetchStatus === 'paused';
+  const isAwaitingResponse = query.isPending && !isPaused;
+
+  const data = useMemo(() => {
+    const isMatch = (item: ItemSummary): boolean => matchesFilters(item, activeFilters);
+    // Until the server answers a filter, and offline, the cached library is filtered here.
+    const canUseResult = query.data && !(isPaused && unfilteredPages && hasFilters(activeFilters));
+    const listed = canUseResult
+      ? flattenPages(query.data)
+      : flattenPages(unfilteredPages)?.filter(isMatch);
+
+    const items = teamId
+      ? listed?.map((item) => localSummaries.get(item.id) ?? item)
+      : [
+          ...[...localSummaries.values()].filter(isMatch),
+          ...(listed ?? []).filter(({ id }) => !localSummaries.has(id)),
+        ];
+    // An empty list means "no results" only when it is known to be complete.
+    return items?.length === 0 && (!listed || isAwaitingResponse) ? undefined : items;
+  }, [query.data, unfilteredPages, localSummaries, activeFilters, teamId, isPaused, isAwaitingResponse]);
+
+  return {
+    data,
+    error: query.error,
+    fetchStatus: query.fetchStatus,
+    refetch: query.refetch,
+    isLoadingMore: query.isFetchingNextPage,
+    loadMore() {
+      if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
+    },
+  };
+}

@@ -1,0 +1,108 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { User } from '@/contracts/api.gen';
+import { zUser } from '@/contracts/zod.gen';
+import type { UserScopedService } from '@/services/account/user-scoped-service';
+import { clearLocalStores } from '@/services/storage/local-store';
+import type { TokenStore } from '@/types/adapters';
+
+export const USER_STORAGE_KEY = 'session/user';
+
+export type SessionState =
+  | { status: 'restoring' }
+  /** `expiredEmail` is set when the server ended the session and the user's drafts remain. */
+  | { status: 'signedOut'; expiredEmail: string | null }
+  | { status: 'signedIn'; user: User };
+
+export interface Session {
+  store: StoreApi<SessionState>;
+  getToken(): string | null;
+  register(...services: UserScopedService[]): void;
+  /** Resumes the stored session without a request, so that the app opens offline. */
+  restore(): Promise<void>;
+  begin(credentials: { token: string; user: User }): Promise<void>;
+  updateUser(user: User): Promise<void>;
+  /** Drops a token that the server refused, and keeps the user's local data. */
+  expire(): Promise<void>;
+  /** Drops the token and deletes the user's local data. */
+  end(): Promise<void>;
+  /** Stops the registered services without changing anything stored. */
+  suspend(): void;
+  countUnsynced(): number;
+}
+
+async function readStoredUser(): Promise<User> {
+  return zUser.parse(JSON.parse((await AsyncStorage.getItem(USER_STORAGE_KEY)) ?? 'null'));
+}
+
+export function createSession(tokenStore: TokenStore): Session {
+  const store = createStore<SessionState>(() => ({ status: 'restoring' }));
+  const services: UserScopedService[] = [];
+  let token: string | null = null;
+  let currentUser: User | null = null;
+
+  async function activate(newToken: string, user: User): Promise<void> {
+    token = newToken;
+    currentUser = user;
+    // In registration order: the query cache is restored before any service writes to it.
+    for (const service of services) await service.start(user.id);
+    if (token === newToken) store.setState({ status: 'signedIn', user }, true);
+  }
+
+  function suspend(): void {
+    token = null;
+    currentUser = null;
+    services.forEach((service) => service.stop());
+  }
+
+  return {
+    store,
+    suspend,
+    getToken: () => token,
+    register: (...newServices) => void services.push(...newServices),
+    countUnsynced: () => services.reduce((sum, { countUnsynced }) => sum + (countUnsynced?.() ?? 0), 0),
+
+    async restore() {
+      const [storedToken, user] = await Promise.all([
+        tokenStore.read().catch(() => null),
+        readStoredUser().catch(() => null),
+      ]);
+      if (storedToken && user) await activate(storedToken, user);
+      else store.setState({ status: 'signedOut', expiredEmail: user?.email ?? null }, true);
+    },
+
+    async begin({ token: newToken, user }) {
+      // The user is written first: a stored token must never pair with another user's record.
+      await AsyncStorage.setItem(USER_STORAGE_KEY, JSON.stringify(user));
+      await tokenStore.write(newToken);
+      await activate(newToken, user);
+    },
+
+    async updateUser(user) {
+      if (user.id !== currentUser?.id) return;
+      currentUser = user;
+      store.setState({ status: 'signedIn', user }, true);
+      await AsyncStorage.setItem(USER_STORAGE_KEY, JSON.stringify(user));
+    },
+
+    async expire() {
+      store.setState({ status: 'signedOut', expiredEmail: currentUser?.email ?? null }, true);
+      suspend();
+      await tokenStore.remove();
+    },
+
+    async end() {
+      // A request can expire the session while the user is signing out.
+      const { id: userId } = currentUser ?? (await readStoredUser());
+      store.setState({ status: 'signedOut', expiredEmail: null }, true);
+      suspend();
+      await Promise.all([
+        tokenStore.remove(),
+        AsyncStorage.removeItem(USER_STORAGE_KEY),
+        clearLocalStores(userId),
+        ...services.map((service) => service.clear?.(userId)),
+      ]);
+    },
+  };
+}

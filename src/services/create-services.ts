@@ -1,0 +1,58 @@
+import type { QueryClient } from '@tanstack/react-query';
+
+import { type AccountService, createAccountService } from '@/services/account/account-service';
+import { createSession, type Session } from '@/services/account/session';
+import { type Api, createApi } from '@/services/api/create-api';
+import { connectDeviceEvents } from '@/services/connect-device-events';
+import { createDraftService, type DraftService } from '@/services/library/draft-service';
+import { createCachePersistence, createQueryClient } from '@/services/storage/query-cache';
+import type { Adapters } from '@/types/adapters';
+
+export interface Services {
+  apiBaseUrl: string;
+  api: Api;
+  queryClient: QueryClient;
+  session: Session;
+  account: AccountService;
+  drafts: DraftService;
+  /** Restores the session and listens to the device. Returns the function that stops both. */
+  start(): () => void;
+}
+
+interface ServiceOptions {
+  adapters: Adapters;
+  apiBaseUrl: string;
+}
+
+export function createServices({ adapters, apiBaseUrl }: ServiceOptions): Services {
+  const queryClient = createQueryClient();
+  const session = createSession(adapters.tokenStore);
+  const api = createApi({ baseUrl: apiBaseUrl, fetch: adapters.fetch, session });
+  const account = createAccountService({ api, session, passkeys: adapters.passkeys });
+  const drafts = createDraftService({ api, queryClient, createUuid: adapters.createUuid });
+
+  session.register(createCachePersistence(queryClient, adapters.fileStore));
+  session.register(drafts);
+
+  function start(): () => void {
+    const disconnectDeviceEvents = connectDeviceEvents(adapters.network);
+    void session.restore().then(() => {
+      // The stored profile serves until this succeeds.
+      if (session.getToken()) account.refreshUser().catch(() => undefined);
+    });
+    return () => {
+      disconnectDeviceEvents();
+      session.suspend();
+    };
+  }
+
+  return {
+    apiBaseUrl,
+    api,
+    queryClient,
+    session,
+    account,
+    drafts,
+    start,
+  };
+}

@@ -1,0 +1,153 @@
+import type { QueryClient } from '@tanstack/react-query';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { Item, Revision } from '@/contracts/api.gen';
+import {
+  type LocalEdit,
+  localEditSchema,
+  type QueuedWrite,
+  queuedWriteSchema,
+} from '@/domain/library/local-edit';
+import type { UserScopedService } from '@/services/account/user-scoped-service';
+import { ApiError, isTransientError } from '@/services/api/api-error';
+import type { Api } from '@/services/api/create-api';
+import { unwrap } from '@/services/api/unwrap';
+import { cacheItem, getCachedItem } from '@/services/library/item-cache';
+import { createItemSync, type SyncGate } from '@/services/library/item-sync';
+import { createRecordStore, type RecordsById } from '@/services/storage/record-store';
+
+type EditInput = Omit<LocalEdit, 'editedAt'>;
+
+export type SyncNotice =
+  | { type: 'overwrote'; item: Item; edit: Revision }
+  | { type: 'refused'; write: QueuedWrite };
+
+/**
+ * A draft is autosaved work that only this phone shows. Saving turns it into a queued write, which
+ * is kept until the server has stored it. One item can have both, when it is edited again offline.
+ */
+export interface DraftService extends UserScopedService {
+  drafts: StoreApi<RecordsById<LocalEdit>>;
+  writes: StoreApi<RecordsById<QueuedWrite>>;
+  /** The latest outcome that the user should hear of. */
+  notice: StoreApi<SyncNotice | null>;
+  /** Rejects with StorageWriteError. */
+  saveDraft(edit: EditInput): Promise<void>;
+  /** Rejects with StorageWriteError when neither the phone nor the server could store the edit. */
+  queueWrite(edit: EditInput): Promise<void>;
+  discardDraft(itemId: string): Promise<void>;
+  /** Discards the draft and the queued write. */
+  discardAll(itemId: string): Promise<void>;
+  /** Moves the local edits of an item to a new id, which it returns. */
+  keepAsNewItem(itemId: string): Promise<string>;
+  /** Holds writes back. The gate's owner calls `sync` when its answer may have changed. */
+  addSyncGate(gate: SyncGate): void;
+  sync(): Promise<void>;
+}
+
+interface DraftDependencies {
+  api: Api;
+  queryClient: QueryClient;
+  createUuid: () => string;
+}
+
+export function createDraftService({ api, queryClient, createUuid }: DraftDependencies): DraftService {
+  const drafts = createRecordStore({ name: 'drafts', version: 1, schema: localEditSchema });
+  const writes = createRecordStore({ name: 'item-writes', version: 1, schema: queuedWriteSchema });
+  const notice = createStore<SyncNotice | null>(() => null);
+  const sync = createItemSync(writes, sendWrite);
+  let userId: string | null = null;
+
+  function stampEdit({ id, body, baseUpdatedAt }: EditInput): LocalEdit {
+    // An item that was new when its editor opened may have reached the server since.
+    const base = baseUpdatedAt ?? getCachedItem(queryClient, id)?.updatedAt ?? null;
+    return { id, body, baseUpdatedAt: base, editedAt: new Date().toISOString() };
+  }
+
+  async function sendWrite(write: QueuedWrite): Promise<void> {
+    const senderId = userId;
+    const { id, body, baseUpdatedAt } = write;
+    try {
+      const stored = await unwrap(
+        api.PUT('/items/{id}', { params: { path: { id } }, body: { ...body, baseUpdatedAt } }),
+      );
+      if (userId === senderId) await acceptWrite(write, stored);
+    } catch (error) {
+      if (!(error instanceof ApiError) || isTransientError(error)) throw error;
+      // Another save, or the end of the session, may have replaced the write meanwhile.
+      if (writes.get(id) !== write) return;
+      const refused = { ...write, refusal: { status: error.status, code: error.code } };
+      notice.setState({ type: 'refused', write: refused }, true);
+      await writes.put(refused);
+    }
+  }
+
+  async function acceptWrite(write: QueuedWrite, { overwrittenEdit, ...item }: Item): Promise<void> {
+    cacheItem(queryClient, item, item.ownerId === userId);
+    // A resend after a lost response overwrites the user's own edit, which is no conflict.
+    if (overwrittenEdit && overwrittenEdit.editorId !== userId) {
+      notice.setState({ type: 'overwrote', item, edit: overwrittenEdit }, true);
+    }
+    if (writes.get(write.id) === write) await writes.remove(write.id);
+    const draft = drafts.get(write.id);
+    if (draft) await drafts.put({ ...draft, baseUpdatedAt: item.updatedAt });
+  }
+
+  async function queueWrite(edit: EditInput): Promise<void> {
+    const replacedDraft = drafts.get(edit.id);
+    try {
+      await writes.put(stampEdit(edit));
+    } catch (storageError) {
+      // The write is still queued in memory, so the server can store what the phone cannot.
+      await sync.run();
+      if (writes.get(edit.id)) throw storageError;
+    }
+    if (replacedDraft) await drafts.remove(edit.id);
+    void sync.run();
+  }
+
+  async function discardAll(itemId: string): Promise<void> {
+    await Promise.all([drafts.remove(itemId), writes.remove(itemId)]);
+    void sync.run();
+  }
+
+  return {
+    drafts: drafts.state,
+    writes: writes.state,
+    notice,
+    queueWrite,
+    discardAll,
+    saveDraft: (edit) => drafts.put(stampEdit(edit)),
+    discardDraft: drafts.remove,
+    addSyncGate: sync.addGate,
+    sync: sync.run,
+    countUnsynced: () => new Set([...drafts.list(), ...writes.list()].map(({ id }) => id)).size,
+
+    async keepAsNewItem(itemId) {
+      const newItem = { id: createUuid(), baseUpdatedAt: null };
+      const [write, draft] = [writes.get(itemId), drafts.get(itemId)];
+      if (write) await writes.put({ ...write, ...newItem, refusal: undefined });
+      if (draft) await drafts.put({ ...draft, ...newItem });
+      await discardAll(itemId);
+      return newItem.id;
+    },
+
+    async start(startedUserId) {
+      userId = startedUserId;
+      await Promise.all([drafts.open(userId), writes.open(userId)]);
+      // The app can be killed after a save queued its write and before it removed the draft.
+      for (const { id, editedAt } of drafts.list()) {
+        if (editedAt < (writes.get(id)?.editedAt ?? editedAt)) await drafts.remove(id);
+      }
+      sync.start();
+    },
+
+    stop() {
+      userId = null;
+      sync.stop();
+      drafts.close();
+      writes.close();
+      notice.setState(null, true);
+    },
+  };
+}

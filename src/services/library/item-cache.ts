@@ -1,0 +1,49 @@
+import type { QueryClient } from '@tanstack/react-query';
+
+import type { Item, ItemSummary } from '@/contracts/api.gen';
+import { summarizeItem } from '@/domain/library/item-summary';
+import { itemKeys, type ItemPages } from '@/services/library/item-queries';
+
+export function getCachedItem(queryClient: QueryClient, itemId: string): Item | undefined {
+  return queryClient.getQueryData<Item>(itemKeys.detail(itemId));
+}
+
+/** Team queries are included because the Hub and the calendar embed item summaries. */
+export function invalidateItems(queryClient: QueryClient): void {
+  void queryClient.invalidateQueries({ queryKey: itemKeys.all });
+  void queryClient.invalidateQueries({ queryKey: ['teams'] });
+}
+
+function mapPages(
+  list: ItemPages | undefined,
+  mapItems: (items: ItemSummary[], pageIndex: number) => ItemSummary[],
+): ItemPages | undefined {
+  const pages = list?.pages.map((page, index) => ({ ...page, data: mapItems(page.data, index) }));
+  return list && pages && { ...list, pages };
+}
+
+/** Shows a stored item in the cached lists at once, so that it stays visible until they refetch. */
+export function cacheItem(queryClient: QueryClient, item: Item, isOwnItem: boolean): void {
+  const summary = summarizeItem(item);
+  // A response that is still in flight predates this version.
+  void queryClient.cancelQueries({ queryKey: itemKeys.all });
+  queryClient.setQueryData(itemKeys.detail(item.id), item);
+  queryClient.setQueriesData<ItemPages>({ queryKey: itemKeys.lists }, (list) =>
+    mapPages(list, (items) => items.map((listed) => (listed.id === item.id ? summary : listed))),
+  );
+  if (isOwnItem) {
+    queryClient.setQueryData<ItemPages>(itemKeys.list(undefined, {}), (list) =>
+      mapPages(list, (items, pageIndex) => [
+        ...(pageIndex === 0 ? [summary] : []),
+        ...items.filter(({ id }) => id !== item.id),
+      ]),
+    );
+  }
+  invalidateItems(queryClient);
+}
+
+export function removeItemFromLists(queryClient: QueryClient, itemId: string): void {
+  queryClient.setQueriesData<ItemPages>({ queryKey: itemKeys.lists }, (list) =>
+    mapPages(list, (items) => items.filter(({ id }) => id !== itemId)),
+  );
+}

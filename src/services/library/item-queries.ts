@@ -1,0 +1,56 @@
+import type {
+  InfiniteData,
+  QueryKey,
+  UseInfiniteQueryOptions,
+  UseQueryOptions,
+} from '@tanstack/react-query';
+
+import type { Item, ItemSummary } from '@/contracts/api.gen';
+import type { ItemFilters } from '@/domain/library/item-filters';
+import type { Api } from '@/services/api/create-api';
+import { unwrap } from '@/services/api/unwrap';
+import { TRANSIENT_QUERY } from '@/services/storage/query-cache';
+
+export interface ItemPage {
+  data: ItemSummary[];
+  nextCursor: string | null;
+}
+
+export type ItemPages = InfiniteData<ItemPage, string | null>;
+
+/** Any query whose key starts with `all` is refetched when an item or a share changes. */
+export const itemKeys = {
+  all: ['items'],
+  lists: ['items', 'list'],
+  list: (teamId: string | undefined, filters: ItemFilters) => ['items', 'list', { teamId, ...filters }],
+  detail: (itemId: string) => ['items', 'detail', itemId],
+  shares: (itemId: string) => ['items', 'shares', itemId],
+  revisions: (itemId: string) => ['items', 'revisions', itemId],
+};
+
+export function createItemQuery(api: Api, itemId: string): UseQueryOptions<Item> {
+  return {
+    queryKey: itemKeys.detail(itemId),
+    queryFn: ({ signal }) => unwrap(api.GET('/items/{id}', { params: { path: { id: itemId } }, signal })),
+  };
+}
+
+/** The library of `teamId`, or My Library without one. */
+export function createItemListQuery(
+  api: Api,
+  teamId: string | undefined,
+  filters: ItemFilters,
+): UseInfiniteQueryOptions<ItemPage, Error, ItemPages, QueryKey, string | null> {
+  return {
+    ...(filters.search ? TRANSIENT_QUERY : {}),
+    queryKey: itemKeys.list(teamId, filters),
+    initialPageParam: null,
+    getNextPageParam: (page) => page.nextCursor,
+    queryFn({ pageParam, signal }) {
+      const query = { ...filters, cursor: pageParam ?? undefined };
+      return teamId
+        ? unwrap(api.GET('/teams/{id}/items', { params: { path: { id: teamId }, query }, signal }))
+        : unwrap(api.GET('/items', { params: { query }, signal }));
+    },
+  };
+}

@@ -1,0 +1,19 @@
+import { act, render, renderHook } from '@testing-library/react-native';
+import type { ReactElement } from 'react';
+
+import { createTestApp, type TestAppOptions, waitUntilRestored } from './test-app';
+
+/** Renders `element` inside the app's providers, once the session is restored. */
+export async function renderScreen(element: ReactElement, options?: TestAppOptions) {
+  const app = await createTestApp(options);
+  render(element, { wrapper: app.Providers });
+  await act(() => waitUntilRestored(app.services));
+  return app;
+}
+
+export async function renderAppHook<Result>(useHook: () => Result, options?: TestAppOptions) {
+  const app = await createTestApp(options);
+  const { result, unmount } = renderHook(useHook, { wrapper: app.Providers });
+  await act(() => waitUntilRestored(app.services));
+  return { ...app, result, unmount };
+}

@@ -1,0 +1,63 @@
+import { randomUUID } from 'node:crypto';
+import { View } from 'react-native';
+
+import type { Adapters, DatePickerProps } from '@/types/adapters';
+
+import type { FakeApi } from '../fakes/fake-api';
+
+/** Pick a value with `fireEvent(screen.getByTestId('date-picker'), 'change', date)`. */
+function DatePicker(_props: DatePickerProps) {
+  return <View testID="date-picker" />;
+}
+
+/** A phone whose stores outlive the app, so that a test can restart the app on it. */
+export function createTestDevice(api: FakeApi) {
+  const files = new Map<string, string>();
+  const networkListeners = new Set<(isOnline: boolean) => void>();
+  let token: string | null = null;
+  let isOnline = true;
+
+  const adapters: Adapters = {
+    passkeys: {
+      create: jest.fn(async () => ({ credential: { id: 'test-credential' } })),
+      get: jest.fn(async () => ({ credential: { id: 'test-credential' } })),
+    },
+    tokenStore: {
+      read: async () => token,
+      write: async (newToken) => void (token = newToken),
+      remove: async () => void (token = null),
+    },
+    fileStore: {
+      readText: async (fileName) => files.get(fileName) ?? null,
+      writeText: async (fileName, text) => void files.set(fileName, text),
+      remove: async (fileName) => void files.delete(fileName),
+    },
+    network: {
+      subscribe(listener) {
+        listener(isOnline);
+        networkListeners.add(listener);
+        return () => void networkListeners.delete(listener);
+      },
+    },
+    orientation: { allowLandscape: jest.fn(async () => {}), lockPortrait: jest.fn(async () => {}) },
+    DatePicker,
+    async fetch(request) {
+      if (!isOnline) throw new TypeError('Network request failed');
+      return api.fetch(request);
+    },
+    createUuid: randomUUID,
+    shareText: jest.fn(async () => {}),
+    openSettings: jest.fn(async () => {}),
+  };
+
+  return {
+    adapters,
+    files,
+    setOnline(value: boolean) {
+      isOnline = value;
+      networkListeners.forEach((listener) => listener(value));
+    },
+  };
+}
+
+export type TestDevice = ReturnType<typeof createTestDevice>;

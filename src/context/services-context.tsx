@@ -14,7 +14,11 @@ interface ServicesProviderProps {
 }
 
 /** Runs `services` for as long as it is mounted. */
-export function ServicesProvider({ services, adapters, children }: ServicesProviderProps): ReactElement {
+export function ServicesProvider({
+  services,
+  adapters,
+  children,
+}: ServicesProviderProps): ReactElement {
   useEffect(() => services.start(), [services]);
 
   return (

@@ -68,7 +68,14 @@ export function createFakeApi() {
       return respondWithProblem(401, 'unauthenticated');
     }
     const { handler, params } = match;
-    return handler({ state, user: user!, params, query: searchParams, headers: request.headers, body });
+    return handler({
+      state,
+      user: user!,
+      params,
+      query: searchParams,
+      headers: request.headers,
+      body,
+    });
   }
 
   return {

@@ -20,10 +20,17 @@ export function storeItem(state: FakeState, user: User, body: ItemBody, id: stri
   return item;
 }
 
-export function storeShare(state: FakeState, item: Item, teamId: string, audience: 'staff' | 'team') {
+export function storeShare(
+  state: FakeState,
+  item: Item,
+  teamId: string,
+  audience: 'staff' | 'team',
+) {
   const { id: itemId, itemType, updatedAt: createdAt } = item;
   const share = { id: randomUUID(), itemId, itemType, teamId, audience, level: null, createdAt };
-  const otherShares = state.shares.filter((other) => other.itemId !== itemId || other.teamId !== teamId);
+  const otherShares = state.shares.filter(
+    (other) => other.itemId !== itemId || other.teamId !== teamId,
+  );
   state.shares = [...otherShares, share];
   return share;
 }

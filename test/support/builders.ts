@@ -1,12 +1,27 @@
 import { randomUUID } from 'node:crypto';
 
-import type { ClipBody, DrawingBody, PlanBlock, PlanBody, PlaylistBody, Team, User } from '@/contracts/api.gen';
+import type {
+  ClipBody,
+  DrawingBody,
+  PlanBlock,
+  PlanBody,
+  PlaylistBody,
+  Team,
+  User,
+} from '@/contracts/api.gen';
 
 const CREATED_AT = '2026-09-01T09:00:00.000Z';
 
 export function buildUser(overrides: Partial<User> = {}): User {
   const id = randomUUID();
-  return { id, email: `${id}@example.test`, displayName: 'Casey Coach', role: 'coach', createdAt: CREATED_AT, ...overrides };
+  return {
+    id,
+    email: `${id}@example.test`,
+    displayName: 'Casey Coach',
+    role: 'coach',
+    createdAt: CREATED_AT,
+    ...overrides,
+  };
 }
 
 export function buildTeam(overrides: Partial<Team> = {}): Team {
@@ -26,7 +41,9 @@ export function buildTeam(overrides: Partial<Team> = {}): Team {
   };
 }
 
-function buildCommonFields(title: string): Pick<DrawingBody, 'title' | 'sport' | 'description' | 'tags'> {
+function buildCommonFields(
+  title: string,
+): Pick<DrawingBody, 'title' | 'sport' | 'description' | 'tags'> {
   return { title, sport: 'soccer', description: '', tags: [] };
 }
 
@@ -46,7 +63,14 @@ export function buildPlanBlock(overrides: Partial<PlanBlock> = {}): PlanBlock {
 }
 
 export function buildPlanBody(overrides: Partial<PlanBody> = {}): PlanBody {
-  return { ...buildCommonFields('Tuesday practice'), itemType: 'plan', date: null, targetMinutes: 60, blocks: [buildPlanBlock()], ...overrides };
+  return {
+    ...buildCommonFields('Tuesday practice'),
+    itemType: 'plan',
+    date: null,
+    targetMinutes: 60,
+    blocks: [buildPlanBlock()],
+    ...overrides,
+  };
 }
 
 export function buildClipBody(overrides: Partial<ClipBody> = {}): ClipBody {

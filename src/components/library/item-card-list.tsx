@@ -39,7 +39,12 @@ export function ItemCardList<Summary extends ItemSummary>({
   function renderItem({ item }: { item: Summary }): ReactElement {
     return (
       <View style={styles.cell}>
-        <ItemCard item={item} onPress={onPressItem} footnote={getFootnote?.(item)} isSelected={selectedIds?.includes(item.id)} />
+        <ItemCard
+          item={item}
+          onPress={onPressItem}
+          footnote={getFootnote?.(item)}
+          isSelected={selectedIds?.includes(item.id)}
+        />
       </View>
     );
   }
@@ -65,7 +70,11 @@ export function ItemCardList<Summary extends ItemSummary>({
             keyboardDismissMode="on-drag"
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
-            ListFooterComponent={list.isLoadingMore ? <ActivityIndicator aria-label="Loading more" style={styles.spinner} /> : null}
+            ListFooterComponent={
+              list.isLoadingMore ? (
+                <ActivityIndicator aria-label="Loading more" style={styles.spinner} />
+              ) : null
+            }
           />
         )
       }

@@ -27,14 +27,24 @@ interface ItemCardProps<Summary> {
   isSelected?: boolean;
 }
 
-function PictureCard<Summary extends ItemSummary>({ item, onPress, footnote, isSelected }: ItemCardProps<Summary>): ReactElement {
+function PictureCard<Summary extends ItemSummary>({
+  item,
+  onPress,
+  footnote,
+  isSelected,
+}: ItemCardProps<Summary>): ReactElement {
   const status = useLocalState(item.id)?.status;
   const badge = status && SYNC_BADGES[status];
   const description = describeItem(item);
   const label = [item.title, description, footnote, badge?.label, isSelected && 'Selected'];
 
   return (
-    <Card isPadded={false} label={label.filter(Boolean).join(', ')} onPress={() => onPress(item)} style={styles.card}>
+    <Card
+      isPadded={false}
+      label={label.filter(Boolean).join(', ')}
+      onPress={() => onPress(item)}
+      style={styles.card}
+    >
       <ItemPicture item={item} />
       {badge && <Badge {...badge} style={styles.badge} />}
       <View style={styles.texts}>
@@ -60,7 +70,13 @@ export const ItemCard = memo(PictureCard) as typeof PictureCard;
 const styles = StyleSheet.create({
   card: { flexGrow: 1 },
   badge: { position: 'absolute', top: SPACING.sm, left: SPACING.sm, maxWidth: '90%' },
-  texts: { flexGrow: 1, gap: 2, paddingHorizontal: SPACING.md, paddingTop: SPACING.sm, paddingBottom: SPACING.md },
+  texts: {
+    flexGrow: 1,
+    gap: 2,
+    paddingHorizontal: SPACING.md,
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.md,
+  },
   titleRow: { flexGrow: 1, flexDirection: 'row', gap: SPACING.xs },
   title: { flex: 1, lineHeight: 20 },
 });

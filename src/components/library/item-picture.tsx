@@ -13,7 +13,11 @@ export function ItemPicture({ item }: { item: ItemSummary }): ReactElement {
   return (
     <View aria-hidden style={styles.picture}>
       {item.itemType === 'drawing' && (
-        <DrawingThumbnail drawing={item} shapes={item.firstFrame.shapes} aspectRatio={PICTURE_ASPECT_RATIO} />
+        <DrawingThumbnail
+          drawing={item}
+          shapes={item.firstFrame.shapes}
+          aspectRatio={PICTURE_ASPECT_RATIO}
+        />
       )}
       {item.itemType === 'plan' && <PlanPicture plan={item} aspectRatio={PICTURE_ASPECT_RATIO} />}
       {(item.itemType === 'clip' || item.itemType === 'playlist') && <VideoPicture item={item} />}

@@ -48,21 +48,42 @@ export function PlanPicture({ plan, aspectRatio }: PlanPictureProps): ReactEleme
       </View>
       <View style={styles.timeline}>
         {plan.blockMinutes.map((minutes, index) => (
-          <View key={index} style={[styles.block, { flex: minutes, backgroundColor: accent.color }]} />
+          <View
+            key={index}
+            style={[styles.block, { flex: minutes, backgroundColor: accent.color }]}
+          />
         ))}
       </View>
     </View>
   );
 }
 
-function Tile({ drawing, aspectRatio }: { drawing: DrawingSummary; aspectRatio: number }): ReactElement {
-  return <DrawingThumbnail drawing={drawing} shapes={drawing.firstFrame.shapes} aspectRatio={aspectRatio} />;
+function Tile({
+  drawing,
+  aspectRatio,
+}: {
+  drawing: DrawingSummary;
+  aspectRatio: number;
+}): ReactElement {
+  return (
+    <DrawingThumbnail
+      drawing={drawing}
+      shapes={drawing.firstFrame.shapes}
+      aspectRatio={aspectRatio}
+    />
+  );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   picture: { flex: 1 },
   drills: { flexDirection: 'row', gap: 2, overflow: 'hidden', backgroundColor: colors.card },
   column: { gap: 2 },
-  timeline: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 2, paddingHorizontal: SPACING.sm },
+  timeline: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 2,
+    paddingHorizontal: SPACING.sm,
+  },
   block: { height: '36%', borderRadius: RADIUS.pill },
 }));

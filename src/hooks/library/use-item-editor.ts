@@ -59,7 +59,12 @@ export function useItemEditor<Type extends ItemType>(
     if (isNew) return { body: options.createBody(), baseUpdatedAt: null, isDraft: false };
     return localState && { ...localState.edit, isDraft: localState.edit !== localState.write };
   });
-  const { data: stored, error, fetchStatus, refetch } = useQuery({
+  const {
+    data: stored,
+    error,
+    fetchStatus,
+    refetch,
+  } = useQuery({
     ...createItemQuery(api, itemId),
     enabled: !start,
   });

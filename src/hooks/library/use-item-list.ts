@@ -60,7 +60,15 @@ export function useItemList({ teamId, filters = NO_FILTERS }: ItemListOptions = 
         ];
     // An empty list means "no results" only when it is known to be complete.
     return items?.length === 0 && (!listed || isAwaitingResponse) ? undefined : items;
-  }, [query.data, unfilteredPages, localSummaries, activeFilters, teamId, isPaused, isAwaitingResponse]);
+  }, [
+    query.data,
+    unfilteredPages,
+    localSummaries,
+    activeFilters,
+    teamId,
+    isPaused,
+    isAwaitingResponse,
+  ]);
 
   return {
     data,

@@ -24,12 +24,20 @@ export function useItem(itemId: string): ItemQuery {
   const user = useCurrentUser();
   const localState = useLocalState(itemId);
   const edit = localState?.edit;
-  const { data: stored, error, fetchStatus, refetch } = useQuery({
+  const {
+    data: stored,
+    error,
+    fetchStatus,
+    refetch,
+  } = useQuery({
     ...createItemQuery(api, itemId),
     enabled: edit?.baseUpdatedAt !== null,
   });
 
-  const item = useMemo(() => (edit ? buildLocalItem(edit, user, stored) : stored), [edit, user, stored]);
+  const item = useMemo(
+    () => (edit ? buildLocalItem(edit, user, stored) : stored),
+    [edit, user, stored],
+  );
   const children = useItemChildren(itemId, item ? getChildIds(item) : []);
   const data = useMemo(() => item && attachChildren(item, children), [item, children]);
 

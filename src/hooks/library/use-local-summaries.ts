@@ -27,7 +27,9 @@ export function useLocalSummaries(): ReadonlyMap<string, ItemSummary> {
       const children = getChildIds(edit.body).flatMap(
         (id) => resolveItem(id) ?? getEmbeddedChildren(stored).filter((child) => child.id === id),
       );
-      return summarizeItem(attachChildren(buildLocalItem(edit, user, stored), groupChildren(children)));
+      return summarizeItem(
+        attachChildren(buildLocalItem(edit, user, stored), groupChildren(children)),
+      );
     });
     summaries.sort((first, second) => second.updatedAt.localeCompare(first.updatedAt));
     return new Map(summaries.map((summary) => [summary.id, summary]));

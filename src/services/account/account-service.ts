@@ -5,7 +5,8 @@ import { unwrap } from '@/services/api/unwrap';
 import type { PasskeyFailure, PasskeyGateway, PasskeyResult } from '@/types/passkeys';
 
 type LoginBody = paths['/auth/passkey/login']['post']['requestBody']['content']['application/json'];
-type RegisterBody = paths['/auth/passkey/register']['post']['requestBody']['content']['application/json'];
+type RegisterBody =
+  paths['/auth/passkey/register']['post']['requestBody']['content']['application/json'];
 
 export type NewProfile = Pick<User, 'displayName' | 'role'>;
 
@@ -41,14 +42,21 @@ interface AccountDependencies {
   passkeys: PasskeyGateway;
 }
 
-export function createAccountService({ api, session, passkeys }: AccountDependencies): AccountService {
+export function createAccountService({
+  api,
+  session,
+  passkeys,
+}: AccountDependencies): AccountService {
   return {
     async signIn(email, profile) {
       const { mode, challengeId, options } = await unwrap(
         api.POST('/auth/passkey/options', { body: { email } }),
       );
       if (mode === 'login') {
-        const body: LoginBody = { challengeId, credential: requireCredential(await passkeys.get(options)) };
+        const body: LoginBody = {
+          challengeId,
+          credential: requireCredential(await passkeys.get(options)),
+        };
         await session.begin(await unwrap(api.POST('/auth/passkey/login', { body })));
         return 'signedIn';
       }

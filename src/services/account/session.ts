@@ -61,7 +61,8 @@ export function createSession(tokenStore: TokenStore): Session {
     suspend,
     getToken: () => token,
     register: (...newServices) => void services.push(...newServices),
-    countUnsynced: () => services.reduce((sum, { countUnsynced }) => sum + (countUnsynced?.() ?? 0), 0),
+    countUnsynced: () =>
+      services.reduce((sum, { countUnsynced }) => sum + (countUnsynced?.() ?? 0), 0),
 
     async restore() {
       const [storedToken, user] = await Promise.all([

@@ -40,11 +40,13 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   too_many_wrong_codes: `Too many wrong codes. Try again in ${LIMITS.wrongInviteCodeWindowMinutes} minutes.`,
   team_full: `This team has reached its limit of ${LIMITS.teamMemberMaxCount} members.`,
   ownership_transfer_required: 'Hand the team to another coach first.',
-  member_not_coach_account: 'This member needs to switch to a coach account in their Profile first.',
+  member_not_coach_account:
+    'This member needs to switch to a coach account in their Profile first.',
 
   item_deleted: 'This item was deleted.',
   item_taken_down: 'This was removed from Discover and can’t be published again.',
-  child_not_editable: 'It uses a drill or clip that you can’t add here. Remove that and save again.',
+  child_not_editable:
+    'It uses a drill or clip that you can’t add here. Remove that and save again.',
   clip_not_publishable: 'Only clips from video that you uploaded yourself can be published.',
   video_consent_required: 'Confirm that everyone in the video agreed before you publish it.',
 

@@ -19,8 +19,7 @@ import { createRecordStore, type RecordsById } from '@/services/storage/record-s
 type EditInput = Omit<LocalEdit, 'editedAt'>;
 
 export type SyncNotice =
-  | { type: 'overwrote'; item: Item; edit: Revision }
-  | { type: 'refused'; write: QueuedWrite };
+  { type: 'overwrote'; item: Item; edit: Revision } | { type: 'refused'; write: QueuedWrite };
 
 /**
  * A draft is autosaved work that only this phone shows. Saving turns it into a queued write, which
@@ -51,7 +50,11 @@ interface DraftDependencies {
   createUuid: () => string;
 }
 
-export function createDraftService({ api, queryClient, createUuid }: DraftDependencies): DraftService {
+export function createDraftService({
+  api,
+  queryClient,
+  createUuid,
+}: DraftDependencies): DraftService {
   const drafts = createRecordStore({ name: 'drafts', version: 1, schema: localEditSchema });
   const writes = createRecordStore({ name: 'item-writes', version: 1, schema: queuedWriteSchema });
   const notice = createStore<SyncNotice | null>(() => null);
@@ -82,7 +85,10 @@ export function createDraftService({ api, queryClient, createUuid }: DraftDepend
     }
   }
 
-  async function acceptWrite(write: QueuedWrite, { overwrittenEdit, ...item }: Item): Promise<void> {
+  async function acceptWrite(
+    write: QueuedWrite,
+    { overwrittenEdit, ...item }: Item,
+  ): Promise<void> {
     cacheItem(queryClient, item, item.ownerId === userId);
     // A resend after a lost response overwrites the user's own edit, which is no conflict.
     if (overwrittenEdit && overwrittenEdit.editorId !== userId) {

@@ -5,16 +5,11 @@ import type {
   UseQueryOptions,
 } from '@tanstack/react-query';
 
-import type { Item, ItemSummary } from '@/contracts/api.gen';
+import type { Item, ItemPage } from '@/contracts/api.gen';
 import type { ItemFilters } from '@/domain/library/item-filters';
 import type { Api } from '@/services/api/create-api';
 import { unwrap } from '@/services/api/unwrap';
 import { TRANSIENT_QUERY } from '@/services/storage/query-cache';
-
-export interface ItemPage {
-  data: ItemSummary[];
-  nextCursor: string | null;
-}
 
 export type ItemPages = InfiniteData<ItemPage, string | null>;
 
@@ -22,16 +17,22 @@ export type ItemPages = InfiniteData<ItemPage, string | null>;
 export const itemKeys = {
   all: ['items'],
   lists: ['items', 'list'],
-  list: (teamId: string | undefined, filters: ItemFilters) => ['items', 'list', { teamId, ...filters }],
+  list: (teamId: string | undefined, filters: ItemFilters) => [
+    'items',
+    'list',
+    { teamId, ...filters },
+  ],
   detail: (itemId: string) => ['items', 'detail', itemId],
-  shares: (itemId: string) => ['items', 'shares', itemId],
+  tags: ['items', 'tags'],
+  sharing: (itemId: string) => ['items', 'sharing', itemId],
   revisions: (itemId: string) => ['items', 'revisions', itemId],
 };
 
 export function createItemQuery(api: Api, itemId: string): UseQueryOptions<Item> {
   return {
     queryKey: itemKeys.detail(itemId),
-    queryFn: ({ signal }) => unwrap(api.GET('/items/{id}', { params: { path: { id: itemId } }, signal })),
+    queryFn: ({ signal }) =>
+      unwrap(api.GET('/items/{id}', { params: { path: { id: itemId } }, signal })),
   };
 }
 

@@ -3,7 +3,13 @@ import { randomUUID } from 'node:crypto';
 import type { User } from '@/contracts/api.gen';
 
 import { buildUser } from '../../support/builders';
-import { type FakeRequest, type FakeRoutes, type FakeState, respond, respondWithProblem } from '../route';
+import {
+  type FakeRequest,
+  type FakeRoutes,
+  type FakeState,
+  respond,
+  respondWithProblem,
+} from '../route';
 
 function consumeChallenge(state: FakeState, challengeId: string) {
   const email = state.emailsByChallengeId.get(challengeId);

@@ -7,7 +7,14 @@ import { matchesFilters } from '@/domain/library/item-filters';
 import { summarizeItem } from '@/domain/library/item-summary';
 
 import { getAccess, presentItem, storeItem, storeShare } from '../item-store';
-import { type FakeRequest, type FakeResponse, type FakeRoutes, respond, respondWithList, respondWithProblem } from '../route';
+import {
+  type FakeRequest,
+  type FakeResponse,
+  type FakeRoutes,
+  respond,
+  respondWithList,
+  respondWithProblem,
+} from '../route';
 import { findRole, forMember, listTeams } from './teams';
 
 type AnyRequest = FakeRequest<unknown>;
@@ -22,8 +29,14 @@ function withItem(
   const item = state.items.get(itemId);
   if (!item) return respondWithProblem(404, 'not_found');
   const access = getAccess(state, item, user);
-  const isAllowed = { read: access !== 'none', edit: access === 'edit', own: item.ownerId === user.id };
-  return isAllowed[level] ? handle(presentItem(state, item, user)) : respondWithProblem(403, 'forbidden');
+  const isAllowed = {
+    read: access !== 'none',
+    edit: access === 'edit',
+    own: item.ownerId === user.id,
+  };
+  return isAllowed[level]
+    ? handle(presentItem(state, item, user))
+    : respondWithProblem(403, 'forbidden');
 }
 
 function listItems({ state, user, query }: AnyRequest, isListed: (item: Item) => boolean) {
@@ -31,7 +44,9 @@ function listItems({ state, user, query }: AnyRequest, isListed: (item: Item) =>
     .reverse()
     .filter(isListed)
     .map((item) => summarizeItem(presentItem(state, item, user)));
-  return respondWithList(summaries.filter((item) => matchesFilters(item, Object.fromEntries(query))));
+  return respondWithList(
+    summaries.filter((item) => matchesFilters(item, Object.fromEntries(query))),
+  );
 }
 
 function buildRevision(item: Item, editor: User, overwriter: User): Revision {
@@ -52,7 +67,9 @@ function saveItem(request: FakeRequest<ItemBody>) {
   if (!zItemBody.safeParse(body).success) return respondWithProblem(400, 'validation_failed');
   const store = () => presentItem(state, storeItem(state, user, body, params.id), user);
   if (!state.items.has(params.id) && !state.deletedItemIds.has(params.id)) {
-    return user.role === 'coach' ? respond(201, store()) : respondWithProblem(403, 'coach_account_required');
+    return user.role === 'coach'
+      ? respond(201, store())
+      : respondWithProblem(403, 'coach_account_required');
   }
   return withItem(request, 'edit', (previous) => {
     const revision = buildRevision(previous, state.lastEditors.get(previous.id)!, user);
@@ -64,10 +81,25 @@ function saveItem(request: FakeRequest<ItemBody>) {
 function describeSharing({ state, user }: AnyRequest, item: Item): ItemSharing {
   const coachedTeams = listTeams(state, user).filter(({ role }) => role !== 'player');
   const teams = coachedTeams.map(({ id: teamId, name: teamName, sport, level, memberCount }) => {
-    const playerCount = state.memberships.filter((member) => member.teamId === teamId && member.role === 'player').length;
-    const share = state.shares.find((candidate) => candidate.teamId === teamId && candidate.itemId === item.id) ?? null;
+    const playerCount = state.memberships.filter(
+      (member) => member.teamId === teamId && member.role === 'player',
+    ).length;
+    const share =
+      state.shares.find(
+        (candidate) => candidate.teamId === teamId && candidate.itemId === item.id,
+      ) ?? null;
     const coachCount = memberCount - playerCount;
-    return { teamId, teamName, sport, level, coachCount, playerCount, share, children: [], parents: [] };
+    return {
+      teamId,
+      teamName,
+      sport,
+      level,
+      coachCount,
+      playerCount,
+      share,
+      children: [],
+      parents: [],
+    };
   });
   return { teams, discover: null };
 }
@@ -76,14 +108,24 @@ export const libraryRoutes: FakeRoutes = {
   'GET /items': (request) => listItems(request, ({ ownerId }) => ownerId === request.user.id),
 
   'GET /items/tags'({ state, user }) {
-    const tags = [...state.items.values()].flatMap((item) => (item.ownerId === user.id ? item.tags : []));
-    return respondWithList([...new Set(tags)].map((tag) => ({ tag, itemCount: tags.filter((other) => other === tag).length })));
+    const tags = [...state.items.values()].flatMap((item) =>
+      item.ownerId === user.id ? item.tags : [],
+    );
+    return respondWithList(
+      [...new Set(tags)].map((tag) => ({
+        tag,
+        itemCount: tags.filter((other) => other === tag).length,
+      })),
+    );
   },
 
   'GET /teams/{id}/items': forMember((request, team) =>
     listItems(request, (item) =>
       request.state.shares.some(
-        ({ itemId, teamId, audience }) => itemId === item.id && teamId === team.id && (audience === 'team' || team.role !== 'player'),
+        ({ itemId, teamId, audience }) =>
+          itemId === item.id &&
+          teamId === team.id &&
+          (audience === 'team' || team.role !== 'player'),
       ),
     ),
   ),
@@ -105,9 +147,12 @@ export const libraryRoutes: FakeRoutes = {
       return respond(201, presentItem(state, storeItem(state, user, toItemBody(item)), user));
     }),
 
-  'GET /items/{id}/sharing': (request) => withItem(request, 'edit', (item) => respond(200, describeSharing(request, item))),
+  'GET /items/{id}/sharing': (request) =>
+    withItem(request, 'edit', (item) => respond(200, describeSharing(request, item))),
 
-  'POST /shares'(request: FakeRequest<{ itemId: string; teamId: string; audience: 'staff' | 'team' }>) {
+  'POST /shares'(
+    request: FakeRequest<{ itemId: string; teamId: string; audience: 'staff' | 'team' }>,
+  ) {
     const { state, user, body } = request;
     const share = (item: Item) =>
       ['owner', 'staff'].includes(findRole(state, body.teamId, user.id) ?? '')
@@ -117,7 +162,8 @@ export const libraryRoutes: FakeRoutes = {
   },
 
   'DELETE /shares/{id}'({ state, params }) {
-    if (!state.shares.some(({ id }) => id === params.id)) return respondWithProblem(404, 'not_found');
+    if (!state.shares.some(({ id }) => id === params.id))
+      return respondWithProblem(404, 'not_found');
     state.shares = state.shares.filter(({ id }) => id !== params.id);
     return respond(204);
   },

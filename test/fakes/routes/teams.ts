@@ -1,14 +1,25 @@
 import type { CreateTeamBody, Team, User } from '@/contracts/api.gen';
 
 import { buildTeam } from '../../support/builders';
-import { type FakeHandler, type FakeRequest, type FakeResponse, type FakeRoutes, type FakeState, respond, respondWithList, respondWithProblem } from '../route';
+import {
+  type FakeHandler,
+  type FakeRequest,
+  type FakeResponse,
+  type FakeRoutes,
+  type FakeState,
+  respond,
+  respondWithList,
+  respondWithProblem,
+} from '../route';
 
 export function findRole(state: FakeState, teamId: string | null, userId: string) {
-  return state.memberships.find((member) => member.teamId === teamId && member.userId === userId)?.role;
+  return state.memberships.find((member) => member.teamId === teamId && member.userId === userId)
+    ?.role;
 }
 
 export function addMember(state: FakeState, team: Team, user: User, role: Team['role']) {
-  if (!findRole(state, team.id, user.id)) state.memberships.push({ teamId: team.id, userId: user.id, role });
+  if (!findRole(state, team.id, user.id))
+    state.memberships.push({ teamId: team.id, userId: user.id, role });
 }
 
 /** Stores a team in which `user` has the role `overrides.role`, by default owner. */
@@ -23,20 +34,30 @@ export function addTeam(state: FakeState, user: User, overrides: Partial<Team> =
 function presentTeam(state: FakeState, team: Team, user: User): Team {
   const role = findRole(state, team.id, user.id)!;
   const memberCount = state.memberships.filter(({ teamId }) => teamId === team.id).length;
-  return { ...team, role, memberCount, inviteCode: role === 'player' ? undefined : team.inviteCode };
+  return {
+    ...team,
+    role,
+    memberCount,
+    inviteCode: role === 'player' ? undefined : team.inviteCode,
+  };
 }
 
 export function listTeams(state: FakeState, user: User) {
-  return state.teams.filter(({ id }) => findRole(state, id, user.id)).map((team) => presentTeam(state, team, user));
+  return state.teams
+    .filter(({ id }) => findRole(state, id, user.id))
+    .map((team) => presentTeam(state, team, user));
 }
 
 /** Wraps the handler of a route under /teams/{id} in the membership check. */
-export function forMember<Body>(handle: (request: FakeRequest<Body>, team: Team) => FakeResponse): FakeHandler {
+export function forMember<Body>(
+  handle: (request: FakeRequest<Body>, team: Team) => FakeResponse,
+): FakeHandler {
   return (request) => {
     const { state, user, params } = request;
     const team = state.teams.find(({ id }) => id === params.id);
     if (!team) return respondWithProblem(404, 'not_found');
-    if (!findRole(state, team.id, user.id)) return respondWithProblem(403, 'team_membership_required');
+    if (!findRole(state, team.id, user.id))
+      return respondWithProblem(403, 'team_membership_required');
     return handle(request as FakeRequest<Body>, presentTeam(state, team, user));
   };
 }

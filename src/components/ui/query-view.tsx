@@ -1,4 +1,3 @@
-import type { FetchStatus } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,16 +8,9 @@ import { SkeletonRows } from '@/components/ui/skeleton';
 import { SCREEN_GUTTER, SPACING } from '@/constants/theme';
 import { isUnavailableError } from '@/services/api/api-error';
 import { getErrorMessage } from '@/services/api/error-messages';
+import type { QueryState } from '@/types/query-state';
 
 const SLOW_REQUEST_THRESHOLD_MS = 15_000;
-
-/** The part of a React Query result that decides which state to show. */
-export interface QueryState<Data> {
-  data: Data | undefined;
-  error: unknown;
-  fetchStatus: FetchStatus;
-  refetch: () => unknown;
-}
 
 interface QueryViewProps<Data> {
   query: QueryState<Data>;

@@ -14,9 +14,12 @@ import { SCREEN_GUTTER, SPACING } from '@/constants/theme';
 import { createThemedStyles, useTheme } from '@/context/theme-context';
 import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
 
-interface ScreenProps extends Partial<TopBarProps> {
-  /** Fixed content under the top bar, or in its place when there is no `title`. */
+export interface ScreenProps extends Partial<TopBarProps> {
+  /** Replaces the top bar and extends under the status bar, so it applies the top inset itself. */
+  hero?: ReactNode;
+  /** Fixed content under the top bar. */
   header?: ReactNode;
+  hasOfflineNotice?: boolean;
   /** `scroll` adds the gutter and scrolls; `fixed` is a bare area for a list, canvas or video. */
   layout?: 'scroll' | 'fixed';
   /** Enables pull-to-refresh in the `scroll` layout. */
@@ -28,7 +31,9 @@ interface ScreenProps extends Partial<TopBarProps> {
 
 export function Screen({
   title,
+  hero,
   header,
+  hasOfflineNotice = true,
   layout = 'scroll',
   onRefresh,
   footer,
@@ -53,11 +58,12 @@ export function Screen({
       keyboardVerticalOffset={-bottomInset}
       style={[
         styles.screen,
-        { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
+        { paddingTop: hero ? 0 : insets.top, paddingLeft: insets.left, paddingRight: insets.right },
       ]}
     >
       {title !== undefined && <TopBar title={title} {...topBarProps} />}
-      <ConnectionNotice />
+      {hero}
+      {hasOfflineNotice && <ConnectionNotice />}
       {header}
       {isScrolling ? (
         <KeyboardAwareScrollView

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { useController, type Control } from 'react-hook-form';
+import { View } from 'react-native';
+
+import { Field } from '@/components/ui/field';
+import { FormTextField } from '@/components/ui/form-text-field';
+import { ListRow } from '@/components/ui/list-row';
+import { RowGroup } from '@/components/ui/row-group';
+import type { ProfileForm } from '@/domain/account/account-forms';
+
+const ROLE_FIELD_LABEL = 'I’m a';
+
+export function ProfileFields({ control }: { control: Control<ProfileForm> }): ReactElement {
+  const { field, fieldState } = useController({ control, name: 'role' });
+  return (
+    <>
+      <Field label={ROLE_FIELD_LABEL} error={fieldState.error?.message}>
+        <View role="radiogroup" aria-label={ROLE_FIELD_LABEL}>
+          <RowGroup>
+            <ListRow
+              icon="clipboard-outline"
+              title="Coach"
+              subtitle="Draw drills, plan practices and run teams"
+              isSelected={field.value === 'coach'}
+              onPress={() => field.onChange('coach')}
+            />
+            <ListRow
+              icon="shirt-outline"
+              title="Player"
+              subtitle="Join your team with its code"
+              isSelected={field.value === 'player'}
+              onPress={() => field.onChange('player')}
+            />
+          </RowGroup>
+        </View>
+      </Field>
+      <FormTextField
+        control={control}
+        name="displayName"
+        label="Your name"
+        hint="Your teams see this name. They never see your e-mail address."
+        autoCapitalize="words"
+        autoComplete="name"
+        autoCorrect={false}
+        returnKeyType="done"
+      />
+    </>
+  );
+}

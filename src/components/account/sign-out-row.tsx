@@ -1,0 +1,44 @@
+import { useState, type ReactElement } from 'react';
+
+import { ConfirmSheet } from '@/components/ui/confirm-sheet';
+import { ListRow } from '@/components/ui/list-row';
+import { Notice } from '@/components/ui/notice';
+import { useSignOut } from '@/hooks/account/use-sign-out';
+
+export function SignOutRow(): ReactElement {
+  const [isConfirming, setIsConfirming] = useState(false);
+  const { unsyncedCount, isPending, signOut } = useSignOut();
+  const hasUnsyncedWork = unsyncedCount > 0;
+  return (
+    <>
+      <ListRow
+        icon="log-out-outline"
+        title="Sign out"
+        trailing={null}
+        onPress={() => setIsConfirming(true)}
+      />
+      <ConfirmSheet
+        isOpen={isConfirming}
+        onClose={() => setIsConfirming(false)}
+        title="Sign out?"
+        message="Your data is removed from this phone. Everything that has synced comes back when you sign in with your passkey."
+        confirmLabel={hasUnsyncedWork ? 'Sign out and lose it' : 'Sign out'}
+        isDestructive={hasUnsyncedWork}
+        isBusy={isPending}
+        onConfirm={signOut}
+      >
+        {hasUnsyncedWork && (
+          <Notice
+            tone="warning"
+            title={
+              unsyncedCount === 1
+                ? '1 change hasn’t synced'
+                : `${unsyncedCount} changes haven’t synced`
+            }
+            message="Drafts, unsent messages and unfinished uploads are only on this phone. To keep them, save your drafts and go online first."
+          />
+        )}
+      </ConfirmSheet>
+    </>
+  );
+}

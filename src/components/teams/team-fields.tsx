@@ -1,0 +1,39 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useController, type Control } from 'react-hook-form';
+
+import { ChipSelect } from '@/components/ui/chip-select';
+import { FormTextField } from '@/components/ui/form-text-field';
+import { LEVEL_LABELS, LEVELS } from '@/constants/teams';
+import type { TeamForm } from '@/domain/teams/team-forms';
+
+const LEVEL_OPTIONS = LEVELS.map((level) => ({ value: level, label: LEVEL_LABELS[level] }));
+
+interface TeamFieldsProps {
+  control: Control<TeamForm>;
+  /** Rendered between the name and the level. */
+  children?: ReactNode;
+}
+
+export function TeamFields({ control, children }: TeamFieldsProps): ReactElement {
+  const { field, fieldState } = useController({ control, name: 'level' });
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="name"
+        label="Team name"
+        autoCapitalize="words"
+        autoCorrect={false}
+        returnKeyType="done"
+      />
+      {children}
+      <ChipSelect
+        label="Level"
+        options={LEVEL_OPTIONS}
+        value={field.value}
+        onChange={field.onChange}
+        error={fieldState.error?.message}
+      />
+    </>
+  );
+}

@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+
+import { SportTile } from '@/components/teams/sport-tile';
+import { ListRow } from '@/components/ui/list-row';
+import { RowGroup } from '@/components/ui/row-group';
+import { Sheet } from '@/components/ui/sheet';
+import { describeTeam } from '@/domain/teams/describe-team';
+import { useTeams } from '@/hooks/teams/use-teams';
+
+interface TeamSwitcherProps {
+  isOpen: boolean;
+  onClose: () => void;
+  currentTeamId: string;
+  onSelect: (teamId: string) => void;
+  onJoin: () => void;
+  /** Omitted for a player account. */
+  onCreate?: () => void;
+}
+
+export function TeamSwitcher({
+  isOpen,
+  onClose,
+  currentTeamId,
+  onSelect,
+  onJoin,
+  onCreate,
+}: TeamSwitcherProps): ReactElement {
+  const { data: teams = [] } = useTeams();
+
+  function closeAndRun(action: () => void): void {
+    onClose();
+    action();
+  }
+
+  return (
+    <Sheet isOpen={isOpen} onClose={onClose} title="Your teams">
+      <RowGroup>
+        {teams.map((team) => (
+          <ListRow
+            key={team.id}
+            leading={<SportTile sport={team.sport} />}
+            title={team.name}
+            subtitle={describeTeam(team)}
+            isSelected={team.id === currentTeamId}
+            onPress={() => closeAndRun(() => onSelect(team.id))}
+          />
+        ))}
+      </RowGroup>
+      <RowGroup>
+        {onCreate && (
+          <ListRow icon="add" title="Create a team" onPress={() => closeAndRun(onCreate)} />
+        )}
+        <ListRow icon="keypad-outline" title="Join with code" onPress={() => closeAndRun(onJoin)} />
+      </RowGroup>
+    </Sheet>
+  );
+}

@@ -1,0 +1,9 @@
+import type { ReactNode } from 'react';
+
+import { Notice } from '@/components/ui/notice';
+import { getErrorMessage } from '@/services/api/error-messages';
+
+/** A failed request in the user's words; renders nothing without an error. */
+export function ErrorNotice({ error }: { error: unknown }): ReactNode {
+  return error ? <Notice tone="error" message={getErrorMessage(error)} /> : null;
+}

@@ -1,0 +1,17 @@
+import type { LinkingOptions } from '@react-navigation/native';
+import { createURL } from 'expo-linking';
+
+import type { RootStackParams } from '@/types/routes';
+
+export function createLinkingOptions(): LinkingOptions<RootStackParams> {
+  return {
+    prefixes: [createURL('/')],
+    config: {
+      initialRouteName: 'Main',
+      screens: {
+        JoinTeam: 'join/:code?',
+        Team: 'teams/:teamId',
+      },
+    },
+  };
+}

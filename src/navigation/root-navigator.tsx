@@ -1,0 +1,41 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement, ReactNode } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import type { User } from '@/contracts/api.gen';
+import { CoachTabs } from '@/navigation/coach-tabs';
+import { EDITOR_OPTIONS } from '@/navigation/screen-options';
+import { CoachTeamRoute, PlayerMainRoute, PlayerTeamRoute } from '@/navigation/team-routes';
+import { SignInScreen } from '@/screens/account/sign-in-screen';
+import { CreateTeamScreen } from '@/screens/teams/create-team-screen';
+import { JoinTeamScreen } from '@/screens/teams/join-team-screen';
+import type { RootStackParams } from '@/types/routes';
+
+const Stack = createNativeStackNavigator<RootStackParams>();
+
+interface RootNavigatorProps {
+  user: User | null;
+  signInFooter?: ReactNode;
+}
+
+export function RootNavigator({ user, signInFooter }: RootNavigatorProps): ReactElement {
+  const isMotionReduced = useReducedMotion();
+  const isCoach = user?.role === 'coach';
+  return (
+    <Stack.Navigator
+      screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
+    >
+      {user ? (
+        // The key resets the stack when the account changes between coach and player.
+        <Stack.Group navigationKey={user.role}>
+          <Stack.Screen name="Main" component={isCoach ? CoachTabs : PlayerMainRoute} />
+          <Stack.Screen name="Team" component={isCoach ? CoachTeamRoute : PlayerTeamRoute} />
+          <Stack.Screen name="CreateTeam" component={CreateTeamScreen} options={EDITOR_OPTIONS} />
+          <Stack.Screen name="JoinTeam" component={JoinTeamScreen} />
+        </Stack.Group>
+      ) : (
+        <Stack.Screen name="SignIn">{() => <SignInScreen footer={signInFooter} />}</Stack.Screen>
+      )}
+    </Stack.Navigator>
+  );
+}

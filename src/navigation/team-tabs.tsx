@@ -1,0 +1,28 @@
+import { Fragment, type ReactElement } from 'react';
+
+import { OpenTeamContext } from '@/context/open-team-context';
+import type { Team } from '@/contracts/api.gen';
+import { useCurrentUser } from '@/hooks/account/use-current-user';
+import { Tab, useTabOptions } from '@/navigation/tab-navigator';
+import { ProfileScreen } from '@/screens/account/profile-screen';
+import { HubScreen } from '@/screens/teams/hub-screen';
+import { PlayerHomeScreen } from '@/screens/teams/player-home-screen';
+
+/** `team` is undefined for a player who has not joined one. */
+export function TeamTabs({ team }: { team: Team | undefined }): ReactElement {
+  const isCoachAccount = useCurrentUser().role === 'coach';
+  return (
+    <OpenTeamContext value={team}>
+      <Tab.Navigator screenOptions={useTabOptions()}>
+        {team ? (
+          <Tab.Group screenLayout={({ children }) => <Fragment key={team.id}>{children}</Fragment>}>
+            <Tab.Screen name="Hub" component={HubScreen} />
+          </Tab.Group>
+        ) : (
+          <Tab.Screen name="Home" component={PlayerHomeScreen} />
+        )}
+        {!isCoachAccount && <Tab.Screen name="Profile" component={ProfileScreen} />}
+      </Tab.Navigator>
+    </OpenTeamContext>
+  );
+}

@@ -1,0 +1,39 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { ProfileFields } from '@/components/account/profile-fields';
+import { Button } from '@/components/ui/button';
+import { Notice } from '@/components/ui/notice';
+import { Screen } from '@/components/ui/screen';
+import { profileFormSchema } from '@/domain/account/account-forms';
+import type { SignIn } from '@/hooks/account/use-sign-in';
+
+/** The last step of signing up. */
+export function NewProfileScreen({ signIn }: { signIn: SignIn }): ReactElement {
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(profileFormSchema),
+    defaultValues: { displayName: '' },
+  });
+  return (
+    <Screen
+      title="About you"
+      subtitle={signIn.email}
+      onBack={signIn.goBack}
+      hasOfflineNotice={false}
+      footer={
+        <>
+          {signIn.errorMessage ? <Notice tone="error" message={signIn.errorMessage} /> : null}
+          <Button
+            label="Create my passkey"
+            icon="finger-print"
+            isBusy={signIn.isPending}
+            onPress={handleSubmit(signIn.submitProfile)}
+          />
+        </>
+      }
+    >
+      <ProfileFields control={control} />
+    </Screen>
+  );
+}

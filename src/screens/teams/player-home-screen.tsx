@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+
+import { NoTeamView } from '@/components/teams/no-team-view';
+import { QueryView } from '@/components/ui/query-view';
+import { Screen } from '@/components/ui/screen';
+import { getGreeting } from '@/domain/account/greeting';
+import { useCurrentUser } from '@/hooks/account/use-current-user';
+import { useTeams } from '@/hooks/teams/use-teams';
+import { useRefetchOnFocus } from '@/hooks/use-refetch-on-focus';
+import type { TabScreenProps } from '@/types/routes';
+
+/** What a player sees until they belong to a team. */
+export function PlayerHomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement {
+  const user = useCurrentUser();
+  const teamsQuery = useTeams();
+  useRefetchOnFocus(teamsQuery.refetch);
+  return (
+    <Screen
+      title={getGreeting(new Date())}
+      subtitle={user.displayName}
+      onRefresh={teamsQuery.refetch}
+    >
+      <QueryView query={teamsQuery}>
+        {() => (
+          <NoTeamView
+            title="Find your team"
+            message="Ask your coach for the team’s code to see its calendar, chat, drills and video."
+            action={{
+              label: 'Join with code',
+              icon: 'keypad-outline',
+              onPress: () => navigation.navigate('JoinTeam'),
+            }}
+          />
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,20 @@
+import { LIMITS } from '@/contracts/limits.gen';
+
+interface Page<Row> {
+  data: Row[];
+  nextCursor: string | null;
+}
+
+/** Concatenates every page of a list that is small enough to show at once. */
+export async function fetchAllPages<Row>(
+  fetchPage: (query: { cursor?: string; limit: number }) => Promise<Page<Row>>,
+): Promise<Row[]> {
+  const rows: Row[] = [];
+  let cursor: string | undefined;
+  do {
+    const page = await fetchPage({ cursor, limit: LIMITS.pageMaxSize });
+    rows.push(...page.data);
+    cursor = page.nextCursor ?? undefined;
+  } while (cursor);
+  return rows;
+}

@@ -1,0 +1,45 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+/** The tabs of both tab bars; each navigator registers its own subset. */
+export type TabParams = {
+  Home: undefined;
+  Library: undefined;
+  Discover: undefined;
+  Profile: undefined;
+
+  Hub: undefined;
+  Calendar: undefined;
+  Chat: undefined;
+  Roster: undefined;
+  TeamLibrary: undefined;
+};
+
+export type RootStackParams = {
+  SignIn: undefined;
+  /** A coach's own tabs, or the tabs of a player's current team. */
+  Main: NavigatorScreenParams<TabParams> | undefined;
+
+  Team: { teamId: string } & Partial<NavigatorScreenParams<TabParams>>;
+  CreateTeam: undefined;
+  JoinTeam: { code?: string } | undefined;
+};
+
+export type RootScreenProps<Name extends keyof RootStackParams> = NativeStackScreenProps<
+  RootStackParams,
+  Name
+>;
+
+export type TabScreenProps<Name extends keyof TabParams> = CompositeScreenProps<
+  BottomTabScreenProps<TabParams, Name>,
+  NativeStackScreenProps<RootStackParams>
+>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation's way to type useNavigation
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends RootStackParams {}
+  }
+}

@@ -1,7 +1,11 @@
+import { notifyManager } from '@tanstack/react-query';
 import { act, render, renderHook } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 
 import { createTestApp, type TestAppOptions, waitUntilRestored } from './test-app';
+
+// React Query notifies its observers from a timer, outside any act() of the test.
+notifyManager.setNotifyFunction((notify) => act(notify));
 
 /** Renders `element` inside the app's providers, once the session is restored. */
 export async function renderScreen(element: ReactElement, options?: TestAppOptions) {

@@ -101,7 +101,7 @@ export function useItemEditor<Type extends ItemType>(
 
   useEffect(() => {
     const flush = (): void => void autosave.flush();
-    // An expiring session closes the draft store before this editor unmounts.
+    // The end of a session closes the draft store before this editor unmounts.
     const unsubscribers = [focusManager.subscribe(flush), session.store.subscribe(flush)];
     return () => {
       flush();

@@ -50,7 +50,9 @@ export function createSession(tokenStore: TokenStore): Session {
     if (token === newToken) store.setState({ status: 'signedIn', user }, true);
   }
 
-  function suspend(): void {
+  function deactivate(state: SessionState): void {
+    // Subscribers are told first, so that an open editor can still write its draft.
+    store.setState(state, true);
     token = null;
     currentUser = null;
     services.forEach((service) => service.stop());
@@ -58,7 +60,7 @@ export function createSession(tokenStore: TokenStore): Session {
 
   return {
     store,
-    suspend,
+    suspend: () => deactivate({ status: 'restoring' }),
     getToken: () => token,
     register: (...newServices) => void services.push(...newServices),
     countUnsynced: () =>
@@ -88,16 +90,14 @@ export function createSession(tokenStore: TokenStore): Session {
     },
 
     async expire() {
-      store.setState({ status: 'signedOut', expiredEmail: currentUser?.email ?? null }, true);
-      suspend();
+      deactivate({ status: 'signedOut', expiredEmail: currentUser?.email ?? null });
       await tokenStore.remove();
     },
 
     async end() {
       // A request can expire the session while the user is signing out.
       const { id: userId } = currentUser ?? (await readStoredUser());
-      store.setState({ status: 'signedOut', expiredEmail: null }, true);
-      suspend();
+      deactivate({ status: 'signedOut', expiredEmail: null });
       await Promise.all([
         tokenStore.remove(),
         AsyncStorage.removeItem(USER_STORAGE_KEY),

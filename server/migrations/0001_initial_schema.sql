@@ -1,5 +1,7 @@
 CREATE TYPE "public"."challenge_mode" AS ENUM('register', 'login', 'add');--> statement-breakpoint
 CREATE TYPE "public"."user_role" AS ENUM('coach', 'player');--> statement-breakpoint
+CREATE TYPE "public"."event_type" AS ENUM('practice', 'game', 'meeting', 'other');--> statement-breakpoint
+CREATE TYPE "public"."rsvp_status" AS ENUM('yes', 'no', 'maybe');--> statement-breakpoint
 CREATE TYPE "public"."drawing_kind" AS ENUM('drill', 'system');--> statement-breakpoint
 CREATE TYPE "public"."item_type" AS ENUM('drawing', 'plan', 'clip', 'playlist');--> statement-breakpoint
 CREATE TYPE "public"."media_failure_code" AS ENUM('unsupported_format', 'unsupported_codec', 'missing_track', 'damaged_file', 'too_long', 'source_unavailable', 'range_out_of_bounds');--> statement-breakpoint
@@ -46,6 +48,39 @@ CREATE TABLE "users" (
 	"role" "user_role" NOT NULL,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	CONSTRAINT "users_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "calendar_feeds" (
+	"team_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"token" text NOT NULL,
+	CONSTRAINT "calendar_feeds_team_id_user_id_pk" PRIMARY KEY("team_id","user_id"),
+	CONSTRAINT "calendar_feeds_token_unique" UNIQUE("token")
+);
+--> statement-breakpoint
+CREATE TABLE "events" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"team_id" uuid NOT NULL,
+	"series_id" uuid,
+	"title" text NOT NULL,
+	"type" "event_type" NOT NULL,
+	"starts_at" timestamp (3) with time zone NOT NULL,
+	"ends_at" timestamp (3) with time zone NOT NULL,
+	"location" text,
+	"notes" text,
+	"plan_id" uuid,
+	"is_cancelled" boolean DEFAULT false NOT NULL,
+	"revision" integer DEFAULT 0 NOT NULL,
+	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "events_end_after_start" CHECK (ends_at > starts_at)
+);
+--> statement-breakpoint
+CREATE TABLE "rsvps" (
+	"event_id" uuid NOT NULL,
+	"team_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"status" "rsvp_status" NOT NULL,
+	CONSTRAINT "rsvps_event_id_user_id_pk" PRIMARY KEY("event_id","user_id")
 );
 --> statement-breakpoint
 CREATE TABLE "item_children" (
@@ -226,6 +261,11 @@ CREATE TABLE "teams" (
 --> statement-breakpoint
 ALTER TABLE "passkeys" ADD CONSTRAINT "passkeys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "calendar_feeds" ADD CONSTRAINT "calendar_feeds_membership_fk" FOREIGN KEY ("team_id","user_id") REFERENCES "public"."memberships"("team_id","user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "events" ADD CONSTRAINT "events_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "events" ADD CONSTRAINT "events_plan_id_items_id_fk" FOREIGN KEY ("plan_id") REFERENCES "public"."items"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "rsvps" ADD CONSTRAINT "rsvps_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "rsvps" ADD CONSTRAINT "rsvps_membership_fk" FOREIGN KEY ("team_id","user_id") REFERENCES "public"."memberships"("team_id","user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "item_children" ADD CONSTRAINT "item_children_parent_id_items_id_fk" FOREIGN KEY ("parent_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "item_revisions" ADD CONSTRAINT "item_revisions_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "item_revisions" ADD CONSTRAINT "item_revisions_video_uploader_id_users_id_fk" FOREIGN KEY ("video_uploader_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -260,6 +300,11 @@ ALTER TABLE "staff_invites" ADD CONSTRAINT "staff_invites_redeemed_by_id_users_i
 ALTER TABLE "teams" ADD CONSTRAINT "teams_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "passkeys_user_index" ON "passkeys" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "events_team_start_index" ON "events" USING btree ("team_id","starts_at","id");--> statement-breakpoint
+CREATE INDEX "events_team_end_index" ON "events" USING btree ("team_id","ends_at");--> statement-breakpoint
+CREATE INDEX "events_series_index" ON "events" USING btree ("series_id");--> statement-breakpoint
+CREATE INDEX "events_plan_index" ON "events" USING btree ("plan_id");--> statement-breakpoint
+CREATE INDEX "rsvps_membership_index" ON "rsvps" USING btree ("team_id","user_id");--> statement-breakpoint
 CREATE INDEX "item_children_child_index" ON "item_children" USING btree ("child_id");--> statement-breakpoint
 CREATE INDEX "item_revisions_item_index" ON "item_revisions" USING btree ("item_id","updated_at");--> statement-breakpoint
 CREATE INDEX "item_revisions_updated_by_index" ON "item_revisions" USING btree ("updated_by_id");--> statement-breakpoint

@@ -8,6 +8,7 @@ import type { Database } from './db/client.js';
 import { createLoggerOptions } from './lib/logger.js';
 import { LIMITS } from './limits.js';
 import { accountRoutes } from './modules/accounts/routes.js';
+import { calendarRoutes } from './modules/calendar/routes.js';
 import { healthRoutes } from './modules/health/routes.js';
 import { libraryRoutes } from './modules/items/library-routes.js';
 import { itemRoutes } from './modules/items/routes.js';
@@ -63,6 +64,7 @@ export async function createServer({
   await app.register(accountRoutes);
   await app.register(teamRoutes);
   await app.register(hubRoutes);
+  await app.register(calendarRoutes);
   await app.register(mediaRoutes);
   await app.register(itemRoutes);
   await app.register(libraryRoutes);

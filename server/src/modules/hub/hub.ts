@@ -3,28 +3,43 @@ import { eq } from 'drizzle-orm';
 import type { Database } from '../../db/client.js';
 import { joinRequests } from '../../db/schema/teams.js';
 import type { Page, PageQuery } from '../../lib/pagination.js';
+import { listUpcomingEvents } from '../calendar/read-events.js';
 import type { ItemContext } from '../items/context.js';
 import { listTeamItems } from '../items/lists.js';
+import { getItemSummaries } from '../items/summaries.js';
 import { isCoachRole } from '../teams/guards.js';
 import { getTeam, listTeams } from '../teams/teams.js';
 import type { Hub, TeamSummary } from './schemas.js';
 
 const RECENT_ITEM_COUNT = 6;
+const UPCOMING_EVENT_COUNT = 3;
 
 export async function listTeamSummaries(
   database: Database,
   userId: string,
   query: PageQuery,
 ): Promise<Page<TeamSummary>> {
-  return listTeams(database, userId, query);
+  const page = await listTeams(database, userId, query);
+  const teamIds = page.data.map((team) => team.id);
+  const nextEvents = await listUpcomingEvents(database, teamIds, userId, 1);
+  const data = page.data.map((team) => ({
+    ...team,
+    nextEvent: nextEvents.find((event) => event.teamId === team.id) ?? null,
+  }));
+  return { ...page, data };
 }
 
 export async function getHub(context: ItemContext, teamId: string, userId: string): Promise<Hub> {
   const { database } = context;
   const team = await getTeam(database, teamId, userId);
-  const joinRequestCount = isCoachRole(team.role)
-    ? await database.$count(joinRequests, eq(joinRequests.teamId, teamId))
-    : 0;
-  const library = await listTeamItems(context, userId, team, { limit: RECENT_ITEM_COUNT });
-  return { team, joinRequestCount, recentItems: library.data };
+  const [joinRequestCount, upcomingEvents, library] = await Promise.all([
+    isCoachRole(team.role) ? database.$count(joinRequests, eq(joinRequests.teamId, teamId)) : 0,
+    listUpcomingEvents(database, [teamId], userId, UPCOMING_EVENT_COUNT),
+    listTeamItems(context, userId, team, { limit: RECENT_ITEM_COUNT }),
+  ]);
+  const planId = upcomingEvents[0]?.planId;
+  const [nextEventPlan = null] = (
+    await getItemSummaries(context, userId, planId ? [planId] : [])
+  ).values();
+  return { team, joinRequestCount, upcomingEvents, nextEventPlan, recentItems: library.data };
 }

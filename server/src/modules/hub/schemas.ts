@@ -1,14 +1,19 @@
 import { z } from 'zod';
 
+import { calendarEventSchema } from '../calendar/schemas.js';
 import { itemSummarySchema } from '../items/schemas/summary.js';
 import { teamSchema } from '../teams/schemas.js';
 
-export const teamSummarySchema = teamSchema.extend({}).meta({ id: 'TeamSummary' });
+export const teamSummarySchema = teamSchema
+  .extend({ nextEvent: calendarEventSchema.nullable() })
+  .meta({ id: 'TeamSummary' });
 
 export const hubSchema = z
   .object({
     team: teamSchema,
     joinRequestCount: z.int().describe('Always 0 for a player'),
+    upcomingEvents: z.array(calendarEventSchema),
+    nextEventPlan: itemSummarySchema.nullable().describe('Null unless the caller may read it'),
     recentItems: z.array(itemSummarySchema),
   })
   .meta({ id: 'Hub' });

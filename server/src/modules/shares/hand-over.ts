@@ -4,6 +4,7 @@ import type { PgColumn } from 'drizzle-orm/pg-core';
 
 import type { Transaction } from '../../db/client.js';
 import { getFirstRow } from '../../db/rows.js';
+import { events } from '../../db/schema/calendar.js';
 import { itemChildren, items } from '../../db/schema/items.js';
 import { shares } from '../../db/schema/shares.js';
 import { teams } from '../../db/schema/teams.js';
@@ -102,6 +103,7 @@ export async function handOverSharedItems(
   });
 
   await repointItemIds(transaction, shares.itemId, eq(shares.teamId, teamId), copyIds);
+  await repointItemIds(transaction, events.planId, eq(events.teamId, teamId), copyIds);
   await keepCoachesOnly(transaction, teamId, copyIds);
   await repointParents(
     transaction,

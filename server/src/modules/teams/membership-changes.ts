@@ -4,6 +4,7 @@ import type { Executor, Transaction } from '../../db/client.js';
 import { joinRequests, memberships, type TeamRole } from '../../db/schema/teams.js';
 import { ApiError } from '../../lib/api-error.js';
 import { LIMITS } from '../../limits.js';
+import { unlinkPlansOfOwner } from '../calendar/linked-plans.js';
 import { handOverSharedItems } from '../shares/hand-over.js';
 import { isCoachRole, matchMembership } from './guards.js';
 import { countMembers } from './teams.js';
@@ -49,13 +50,19 @@ export async function addMember(transaction: Transaction, member: Member): Promi
   await deleteJoinRequest(transaction, member.teamId, member.userId);
 }
 
+async function handOverCoachContent(transaction: Transaction, coach: Member): Promise<void> {
+  await handOverSharedItems(transaction, coach);
+  await unlinkPlansOfOwner(transaction, coach.teamId, coach.userId);
+}
+
 export async function setMemberRole(
   transaction: Transaction,
   member: Member,
   role: TeamRole,
 ): Promise<void> {
-  if (isCoachRole(member.role) && !isCoachRole(role))
-    await handOverSharedItems(transaction, member);
+  if (isCoachRole(member.role) && !isCoachRole(role)) {
+    await handOverCoachContent(transaction, member);
+  }
   await transaction
     .update(memberships)
     .set({ role })
@@ -63,6 +70,6 @@ export async function setMemberRole(
 }
 
 export async function deleteMember(transaction: Transaction, member: Member): Promise<void> {
-  if (isCoachRole(member.role)) await handOverSharedItems(transaction, member);
+  if (isCoachRole(member.role)) await handOverCoachContent(transaction, member);
   await transaction.delete(memberships).where(matchMembership(member.teamId, member.userId));
 }

@@ -1,0 +1,108 @@
+import { randomUUID } from 'node:crypto';
+
+import { and, eq, gte, type SQL } from 'drizzle-orm';
+
+import type { Database, Transaction } from '../../db/client.js';
+import { getFirstRow } from '../../db/rows.js';
+import { type EventRow, events } from '../../db/schema/calendar.js';
+import { lockTeam, requireTeamCoach } from '../teams/guards.js';
+import { applySeriesEdit, parseEventFields } from './event-fields.js';
+import { lockEventForCoach } from './guards.js';
+import { requireLinkablePlan } from './linked-plans.js';
+import { getEvent } from './read-events.js';
+import type { CalendarEvent, CreateEventBody, EventBody, EventScope } from './schemas.js';
+import { expandRecurrence } from './series.js';
+
+interface EventTarget {
+  eventId: string;
+  scope: EventScope;
+}
+
+interface EventChange {
+  previous: EventRow;
+  current: EventRow;
+}
+
+function matchScope(event: EventRow, scope: EventScope): SQL | undefined {
+  if (scope === 'this' || event.seriesId === null) return eq(events.id, event.id);
+  return and(eq(events.seriesId, event.seriesId), gte(events.startsAt, event.startsAt));
+}
+
+async function saveChanges(transaction: Transaction, changes: EventChange[]): Promise<void> {
+  for (const { current } of changes) {
+    await transaction
+      .update(events)
+      .set({ ...current, revision: current.revision + 1, updatedAt: new Date() })
+      .where(eq(events.id, current.id));
+  }
+}
+
+/** Returns the first event of a series. */
+export async function createEvent(
+  database: Database,
+  teamId: string,
+  userId: string,
+  body: CreateEventBody,
+): Promise<CalendarEvent> {
+  return database.transaction(async (transaction) => {
+    await lockTeam(transaction, teamId);
+    const { team } = await requireTeamCoach(transaction, teamId, userId);
+    const fields = parseEventFields(body, team.timeZone);
+    if (fields.planId) await requireLinkablePlan(transaction, teamId, fields.planId);
+
+    const seriesId = body.recurrence ? randomUUID() : null;
+    const occurrences = body.recurrence
+      ? expandRecurrence(fields, body.recurrence, team.timeZone)
+      : [fields];
+    const rows = occurrences.map((times) => ({
+      ...fields,
+      ...times,
+      id: randomUUID(),
+      teamId,
+      seriesId,
+    }));
+    await transaction.insert(events).values(rows);
+    return getEvent(transaction, getFirstRow(rows).id, userId);
+  });
+}
+
+export async function updateEvent(
+  database: Database,
+  { eventId, scope }: EventTarget,
+  userId: string,
+  body: EventBody,
+): Promise<CalendarEvent> {
+  return database.transaction(async (transaction) => {
+    const { event, team } = await lockEventForCoach(transaction, eventId, userId);
+    const fields = parseEventFields(body, team.timeZone);
+    if (fields.planId && fields.planId !== event.planId) {
+      await requireLinkablePlan(transaction, team.id, fields.planId);
+    }
+
+    const affectedEvents = await transaction
+      .select()
+      .from(events)
+      .where(matchScope(event, scope))
+      .orderBy(events.startsAt);
+    const changes = affectedEvents.map((previous) => ({
+      previous,
+      current:
+        previous.id === eventId
+          ? { ...previous, ...fields }
+          : applySeriesEdit(previous, event, fields, team.timeZone),
+    }));
+    await saveChanges(transaction, changes);
+    return getEvent(transaction, eventId, userId);
+  });
+}
+
+export async function deleteEvent(
+  database: Database,
+  { eventId, scope }: EventTarget,
+  userId: string,
+): Promise<void> {
+  await database.transaction(async (transaction) => {
+    const { event } = await lockEventForCoach(transaction, eventId, userId);
+    await transaction.delete(events).where(matchScope(event, scope));
+  });
+}

@@ -35,9 +35,9 @@ function createSvg({ scale, background, markerColor }: IconStyle): string {
   const offset = Math.round(50 * (1 - scale));
   return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${viewBox}">
   <rect width="100%" height="100%" fill="${background}"/>
-  <g transform="translate(${offset} ${offset}) scale(${scale})">
-    <circle cx="${marker.cx}" cy="${marker.cy}" r="${marker.r}" fill="${markerColor}"/>
-    <path d="${runPath}${passPath}" fill="none" stroke="${colors.line}" stroke-width="${strokeWidth}" stroke-linecap="round" stroke-linejoin="round"/>
+  <g transform="translate(${offset} ${offset}) scale(${scale})" fill="none" stroke-width="${strokeWidth}" stroke-linecap="round" stroke-linejoin="round">
+    <circle cx="${marker.cx}" cy="${marker.cy}" r="${marker.r}" stroke="${markerColor}"/>
+    <path d="${runPath}${passPath}" stroke="${colors.line}"/>
   </g>
 </svg>
 `;

@@ -7,11 +7,12 @@ export const SERVER_DIRECTORY = path.join(ROOT_DIRECTORY, 'server');
 
 const DEFAULT_DATABASE_URL = 'postgres://postgres@127.0.0.1:5432/drillside_dev';
 
-/** The variables of server/.env, overridden by those of this process. */
+/** The non-empty variables of server/.env, overridden by those of this process. */
 export function readEnvironment(): NodeJS.ProcessEnv {
   const filePath = path.join(SERVER_DIRECTORY, '.env');
   const fileVariables = existsSync(filePath) ? parseEnv(readFileSync(filePath, 'utf8')) : {};
-  return { ...fileVariables, ...process.env };
+  const entries = Object.entries(fileVariables).filter(([, value]) => value !== '');
+  return { ...Object.fromEntries(entries), ...process.env };
 }
 
 export function getDatabaseUrl(): URL {

@@ -1,0 +1,38 @@
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+import type { ReactElement } from 'react';
+
+import { createUuid } from '@/adapters/create-uuid';
+import { DatePicker } from '@/adapters/date-picker';
+import { fileStore } from '@/adapters/file-store';
+import { network } from '@/adapters/network';
+import { openSettings } from '@/adapters/open-settings';
+import { orientation } from '@/adapters/orientation';
+import { passkeys } from '@/adapters/passkeys';
+import { sendRequest } from '@/adapters/send-request';
+import { shareText } from '@/adapters/share-text';
+import { tokenStore } from '@/adapters/token-store';
+import { App } from '@/app';
+import type { Adapters } from '@/types/adapters';
+
+/** app.config.ts validates the address when the app is built. */
+const apiBaseUrl: string = Constants.expoConfig?.extra?.apiBaseUrl;
+
+const deviceAdapters: Adapters = {
+  passkeys,
+  tokenStore,
+  fileStore,
+  network,
+  orientation,
+  DatePicker,
+  fetch: sendRequest,
+  createUuid,
+  shareText,
+  openSettings,
+};
+
+function ProductionApp(): ReactElement {
+  return <App adapters={deviceAdapters} apiBaseUrl={apiBaseUrl} />;
+}
+
+registerRootComponent(ProductionApp);

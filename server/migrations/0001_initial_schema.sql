@@ -189,6 +189,14 @@ CREATE TABLE "user_blocks" (
 	CONSTRAINT "user_blocks_self_check" CHECK (blocker_id <> blocked_id)
 );
 --> statement-breakpoint
+CREATE TABLE "playlist_views" (
+	"playlist_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"clip_id" uuid NOT NULL,
+	"watched_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "playlist_views_playlist_id_user_id_clip_id_pk" PRIMARY KEY("playlist_id","user_id","clip_id")
+);
+--> statement-breakpoint
 CREATE TABLE "saved_copies" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -268,10 +276,16 @@ ALTER TABLE "rsvps" ADD CONSTRAINT "rsvps_event_id_events_id_fk" FOREIGN KEY ("e
 ALTER TABLE "rsvps" ADD CONSTRAINT "rsvps_membership_fk" FOREIGN KEY ("team_id","user_id") REFERENCES "public"."memberships"("team_id","user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "item_children" ADD CONSTRAINT "item_children_parent_id_items_id_fk" FOREIGN KEY ("parent_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "item_revisions" ADD CONSTRAINT "item_revisions_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "item_revisions" ADD CONSTRAINT "item_revisions_video_key_media_files_id_fk" FOREIGN KEY ("video_key") REFERENCES "public"."media_files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "item_revisions" ADD CONSTRAINT "item_revisions_voiceover_key_media_files_id_fk" FOREIGN KEY ("voiceover_key") REFERENCES "public"."media_files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "item_revisions" ADD CONSTRAINT "item_revisions_thumbnail_key_media_files_id_fk" FOREIGN KEY ("thumbnail_key") REFERENCES "public"."media_files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "item_revisions" ADD CONSTRAINT "item_revisions_video_uploader_id_users_id_fk" FOREIGN KEY ("video_uploader_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "item_revisions" ADD CONSTRAINT "item_revisions_updated_by_id_users_id_fk" FOREIGN KEY ("updated_by_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "item_revisions" ADD CONSTRAINT "item_revisions_overwritten_by_id_users_id_fk" FOREIGN KEY ("overwritten_by_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "items" ADD CONSTRAINT "items_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "items" ADD CONSTRAINT "items_video_key_media_files_id_fk" FOREIGN KEY ("video_key") REFERENCES "public"."media_files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "items" ADD CONSTRAINT "items_voiceover_key_media_files_id_fk" FOREIGN KEY ("voiceover_key") REFERENCES "public"."media_files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "items" ADD CONSTRAINT "items_thumbnail_key_media_files_id_fk" FOREIGN KEY ("thumbnail_key") REFERENCES "public"."media_files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "items" ADD CONSTRAINT "items_video_uploader_id_users_id_fk" FOREIGN KEY ("video_uploader_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "items" ADD CONSTRAINT "items_updated_by_id_users_id_fk" FOREIGN KEY ("updated_by_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "items" ADD CONSTRAINT "items_credited_user_id_users_id_fk" FOREIGN KEY ("credited_user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -283,6 +297,9 @@ ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN K
 ALTER TABLE "reports" ADD CONSTRAINT "reports_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "user_blocks" ADD CONSTRAINT "user_blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "user_blocks" ADD CONSTRAINT "user_blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "playlist_views" ADD CONSTRAINT "playlist_views_playlist_id_items_id_fk" FOREIGN KEY ("playlist_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "playlist_views" ADD CONSTRAINT "playlist_views_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "playlist_views" ADD CONSTRAINT "playlist_views_clip_id_items_id_fk" FOREIGN KEY ("clip_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "saved_copies" ADD CONSTRAINT "saved_copies_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "saved_copies" ADD CONSTRAINT "saved_copies_origin_item_id_items_id_fk" FOREIGN KEY ("origin_item_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "saved_copies" ADD CONSTRAINT "saved_copies_copy_item_id_items_id_fk" FOREIGN KEY ("copy_item_id") REFERENCES "public"."items"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -333,6 +350,8 @@ CREATE UNIQUE INDEX "reports_message_index" ON "reports" USING btree ("message_i
 CREATE INDEX "reports_reporter_index" ON "reports" USING btree ("reporter_id");--> statement-breakpoint
 CREATE INDEX "reports_author_index" ON "reports" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "user_blocks_blocked_index" ON "user_blocks" USING btree ("blocked_id");--> statement-breakpoint
+CREATE INDEX "playlist_views_user_index" ON "playlist_views" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "playlist_views_clip_index" ON "playlist_views" USING btree ("clip_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "saved_copies_origin_user_index" ON "saved_copies" USING btree ("origin_item_id","user_id");--> statement-breakpoint
 CREATE INDEX "saved_copies_user_index" ON "saved_copies" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "saved_copies_copy_index" ON "saved_copies" USING btree ("copy_item_id");--> statement-breakpoint

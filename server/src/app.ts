@@ -15,6 +15,7 @@ import { itemRoutes } from './modules/items/routes.js';
 import { shareRoutes } from './modules/shares/routes.js';
 import { hubRoutes } from './modules/hub/routes.js';
 import { mediaRoutes } from './modules/media/routes/media-routes.js';
+import { playlistRoutes } from './modules/playlists/routes.js';
 import { teamRoutes } from './modules/teams/routes.js';
 import { authenticationPlugin } from './plugins/authentication.js';
 import { errorsPlugin, sendProblem } from './plugins/errors.js';
@@ -66,6 +67,7 @@ export async function createServer({
   await app.register(hubRoutes);
   await app.register(calendarRoutes);
   await app.register(mediaRoutes);
+  await app.register(playlistRoutes);
   await app.register(itemRoutes);
   await app.register(libraryRoutes);
   await app.register(shareRoutes);

@@ -18,6 +18,7 @@ import {
 import type { ItemContent, ItemPreview } from '../../modules/items/schemas/content.js';
 import { timestampColumn } from '../columns.js';
 import { users } from './accounts.js';
+import { mediaFiles } from './media.js';
 import { sportEnum } from './teams.js';
 
 export const itemTypeEnum = pgEnum('item_type', ['drawing', 'plan', 'clip', 'playlist']);
@@ -38,9 +39,9 @@ const versionColumns = {
   tags: text().array().notNull(),
   content: jsonb().$type<ItemContent>().notNull(),
   sourceVideoId: uuid(),
-  videoKey: uuid(),
-  voiceoverKey: uuid(),
-  thumbnailKey: uuid(),
+  videoKey: uuid().references(() => mediaFiles.id),
+  voiceoverKey: uuid().references(() => mediaFiles.id),
+  thumbnailKey: uuid().references(() => mediaFiles.id),
   videoUploaderId: uuid().references(() => users.id, { onDelete: 'set null' }),
   updatedById: uuid().references(() => users.id, { onDelete: 'set null' }),
   updatedAt: timestampColumn().notNull().defaultNow(),

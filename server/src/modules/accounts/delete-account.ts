@@ -3,8 +3,10 @@ import { and, eq, ne } from 'drizzle-orm';
 import type { Database, Transaction } from '../../db/client.js';
 import { passkeyChallenges, users } from '../../db/schema/accounts.js';
 import { memberships, teams } from '../../db/schema/teams.js';
+import { enqueueJob } from '../../jobs/job.js';
 import { ApiError } from '../../lib/api-error.js';
 import { deleteItemsOfOwner } from '../items/delete-item.js';
+import { deleteUnusedMediaJob } from '../media/jobs/delete-unused-media-job.js';
 import { lockSignedInUser } from './guards.js';
 
 async function deleteOwnedTeams(transaction: Transaction, userId: string): Promise<void> {
@@ -39,5 +41,6 @@ export async function deleteAccount(database: Database, userId: string): Promise
     await deleteItemsOfOwner(transaction, userId);
     await transaction.delete(passkeyChallenges).where(eq(passkeyChallenges.email, user.email));
     await transaction.delete(users).where(eq(users.id, userId));
+    await enqueueJob(transaction, deleteUnusedMediaJob, {});
   });
 }

@@ -1,32 +1,93 @@
-import { sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
 import type { Config } from '../../config.js';
-import type { ClipMedia } from '../../db/schema/items.js';
+import type { Transaction } from '../../db/client.js';
+import { type ClipMedia, itemRevisions, type ItemRow } from '../../db/schema/items.js';
+import { ApiError, createValidationError } from '../../lib/api-error.js';
+import { createCut } from '../media/cuts.js';
 import { signMediaUrl } from '../media/signed-url.js';
+import { attachUpload } from '../media/uploads.js';
 import type { ClipBody } from './schemas/body.js';
+import type { ClipVideo } from './schemas/item.js';
 import type { VideoStatus } from './schemas/summary.js';
 
-/** The status of the video of the row of `items`. */
+type VideoColumns = Pick<ClipMedia, 'sourceVideoId' | 'videoKey' | 'videoUploaderId'>;
+
+// These two expressions refer to the row of `items` in the query that embeds them.
+
 export const videoStatusColumn = sql<VideoStatus>`(
-  case when items.video_key is null then 'processing' else 'ready' end
+  select cut.status from media_files cut where cut.id = items.video_key
+)`;
+
+export const clipVideoColumn = sql<ClipVideo>`(
+  select json_build_object(
+    'width', cut.width, 'height', cut.height,
+    'sizeBytes', cut.size_bytes, 'failureCode', cut.failure_code
+  )
+  from media_files cut where cut.id = items.video_key
 )`;
 
 export function createThumbnailUrl(config: Config, thumbnailKey: string | null): string | null {
   return thumbnailKey && signMediaUrl(config.MEDIA_SIGNING_SECRET, thumbnailKey).url;
 }
 
-/** The media columns of a clip that `userId` saves over `previous`. */
-export function resolveClipMedia(
+function hasSameVideo(body: ClipBody, { content, sourceVideoId }: ItemRow): boolean {
+  const hasSameRange =
+    content.itemType === 'clip' && content.startMs === body.startMs && content.endMs === body.endMs;
+  return hasSameRange && (body.sourceVideoId === null || body.sourceVideoId === sourceVideoId);
+}
+
+async function resolveVideo(
+  transaction: Transaction,
   userId: string,
   body: ClipBody,
-  previous: ClipMedia | undefined,
-): ClipMedia {
-  const hasSameSource = previous?.sourceVideoId === body.sourceVideoId;
+  previous: ItemRow | undefined,
+): Promise<VideoColumns> {
+  if (previous && hasSameVideo(body, previous)) {
+    const { sourceVideoId, videoKey, videoUploaderId } = previous;
+    return { sourceVideoId, videoKey, videoUploaderId };
+  }
+  if (!body.sourceVideoId) {
+    throw previous
+      ? new ApiError('source_video_forbidden', 'Changing startMs or endMs needs a source video')
+      : createValidationError('sourceVideoId', 'is required for a new clip');
+  }
+  const cut = await createCut(transaction, userId, body.sourceVideoId, body);
+  return { sourceVideoId: body.sourceVideoId, videoKey: cut.id, videoUploaderId: cut.ownerId };
+}
+
+async function resolveAttachment(
+  transaction: Transaction,
+  userId: string,
+  kind: 'voiceover' | 'thumbnail',
+  body: ClipBody,
+  previous: ItemRow | undefined,
+): Promise<string | null> {
+  const field = `${kind}Key` as const;
+  const key = body[field];
+  if (key === null || key === previous?.[field]) return key;
+
+  // An edit made offline can carry a key that a colleague has replaced since.
+  const wasUsedBefore =
+    previous &&
+    (await transaction.$count(
+      itemRevisions,
+      and(eq(itemRevisions.itemId, previous.id), eq(itemRevisions[field], key)),
+    )) > 0;
+  if (!wasUsedBefore) await attachUpload(transaction, userId, kind, key);
+  return key;
+}
+
+/** The media columns of a clip that `userId` saves over `previous`. A new range starts a cut. */
+export async function resolveClipMedia(
+  transaction: Transaction,
+  userId: string,
+  body: ClipBody,
+  previous: ItemRow | undefined,
+): Promise<ClipMedia> {
   return {
-    sourceVideoId: body.sourceVideoId,
-    voiceoverKey: body.voiceoverKey,
-    thumbnailKey: body.thumbnailKey,
-    videoKey: hasSameSource ? previous.videoKey : null,
-    videoUploaderId: hasSameSource ? previous.videoUploaderId : userId,
+    ...(await resolveVideo(transaction, userId, body, previous)),
+    voiceoverKey: await resolveAttachment(transaction, userId, 'voiceover', body, previous),
+    thumbnailKey: await resolveAttachment(transaction, userId, 'thumbnail', body, previous),
   };
 }

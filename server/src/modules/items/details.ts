@@ -9,7 +9,7 @@ import {
   throwMissingItem,
 } from './access.js';
 import { getChildReferences, matchChildren } from './children.js';
-import { createThumbnailUrl } from './clip-media.js';
+import { clipVideoColumn, createThumbnailUrl } from './clip-media.js';
 import { commonColumns, selectDisplayName } from './columns.js';
 import type { ItemContext } from './context.js';
 import type { Item, ItemChild } from './schemas/item.js';
@@ -35,6 +35,7 @@ async function findDetails(
       content: items.content,
       sourceVideoId: items.sourceVideoId,
       videoKey: items.videoKey,
+      video: clipVideoColumn,
       hasCredit: items.hasCredit,
       authorName: selectDisplayName(items.creditedUserId),
       accessLevel: selectAccessLevel(userId),

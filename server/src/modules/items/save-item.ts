@@ -33,14 +33,21 @@ function removeDuplicateTags(tags: string[]): string[] {
   return tags.filter((tag, index) => foldedTags.indexOf(foldText(tag)) === index);
 }
 
-function createVersion(userId: string, body: ItemBody, previous?: ItemRow): ItemVersion {
+async function createVersion(
+  transaction: Transaction,
+  userId: string,
+  body: ItemBody,
+  previous?: ItemRow,
+): Promise<ItemVersion> {
   return {
     title: body.title,
     sport: body.sport,
     description: body.description,
     tags: removeDuplicateTags(body.tags),
     content: itemContentSchema.parse(body),
-    ...(body.itemType === 'clip' ? resolveClipMedia(userId, body, previous) : NO_CLIP_MEDIA),
+    ...(body.itemType === 'clip'
+      ? await resolveClipMedia(transaction, userId, body, previous)
+      : NO_CLIP_MEDIA),
   };
 }
 
@@ -52,16 +59,14 @@ async function createItem(
 ): Promise<void> {
   await requireNoTombstone(transaction, id);
   requireCoachAccount(user);
-  const version = createVersion(user.id, body);
-  await transaction
-    .insert(items)
-    .values({
-      id,
-      ownerId: user.id,
-      itemType: body.itemType,
-      updatedById: user.id,
-      ...createVersionValues(version),
-    });
+  const version = await createVersion(transaction, user.id, body);
+  await transaction.insert(items).values({
+    id,
+    ownerId: user.id,
+    itemType: body.itemType,
+    updatedById: user.id,
+    ...createVersionValues(version),
+  });
   await writeChildLinks(transaction, id, version.content);
 }
 
@@ -88,7 +93,7 @@ export function saveItem(
       transaction,
       user.id,
       item,
-      createVersion(user.id, body, item),
+      await createVersion(transaction, user.id, body, item),
     );
     const isStale = body.baseUpdatedAt && body.baseUpdatedAt.getTime() !== item.updatedAt.getTime();
     return { isCreated: false, overwrittenRevisionId: isStale ? revisionId : undefined };

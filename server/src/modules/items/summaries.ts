@@ -1,6 +1,7 @@
 import { and, eq, inArray, lt, or } from 'drizzle-orm';
 
 import { itemChildren, items } from '../../db/schema/items.js';
+import { playlistViews } from '../../db/schema/playlists.js';
 import type { Page } from '../../lib/pagination.js';
 import { ACCESS_LEVEL, selectAccessLevel } from './access.js';
 import { createThumbnailUrl } from './clip-media.js';
@@ -32,6 +33,7 @@ async function findSummaries(
       thumbnailUrl: createThumbnailUrl(context.config, row.thumbnailKey),
       drawings: [],
       clipCount: 0,
+      watchedCount: 0,
       durationMs: 0,
     };
     const summary: ItemSummary = { ...fields, ...preview };
@@ -41,10 +43,11 @@ async function findSummaries(
   return summaries;
 }
 
-function addChild(parent: ItemSummary, child: ItemSummary): void {
+function addChild(parent: ItemSummary, child: ItemSummary, isWatched: boolean): void {
   if (parent.itemType === 'plan' && child.itemType === 'drawing') parent.drawings.push(child);
   if (parent.itemType === 'playlist' && child.itemType === 'clip') {
     parent.clipCount += 1;
+    if (isWatched) parent.watchedCount += 1;
     parent.durationMs += child.durationMs;
     parent.thumbnailKey ??= child.thumbnailKey;
     parent.thumbnailUrl ??= child.thumbnailUrl;
@@ -59,8 +62,20 @@ export async function getItemSummaries(
 ): Promise<Map<string, ItemSummary>> {
   if (ids.length === 0) return new Map();
   const links = await context.database
-    .select({ parentId: itemChildren.parentId, childId: itemChildren.childId })
+    .select({
+      parentId: itemChildren.parentId,
+      childId: itemChildren.childId,
+      watchedAt: playlistViews.watchedAt,
+    })
     .from(itemChildren)
+    .leftJoin(
+      playlistViews,
+      and(
+        eq(playlistViews.playlistId, itemChildren.parentId),
+        eq(playlistViews.userId, userId),
+        eq(playlistViews.clipId, itemChildren.childId),
+      ),
+    )
     .where(
       and(
         inArray(itemChildren.parentId, ids),
@@ -72,10 +87,10 @@ export async function getItemSummaries(
     ...new Set([...ids, ...links.map((link) => link.childId)]),
   ]);
 
-  for (const { parentId, childId } of links) {
+  for (const { parentId, childId, watchedAt } of links) {
     const parent = summaries.get(parentId);
     const child = summaries.get(childId);
-    if (parent && child) addChild(parent, child);
+    if (parent && child) addChild(parent, child, watchedAt !== null);
   }
   const requestedIds = new Set(ids);
   return new Map([...summaries].filter(([id]) => requestedIds.has(id)));

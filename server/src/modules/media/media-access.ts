@@ -1,8 +1,10 @@
 import { and, eq, or } from 'drizzle-orm';
 
 import type { Database } from '../../db/client.js';
+import { items } from '../../db/schema/items.js';
 import { type MediaFileRow, mediaFiles } from '../../db/schema/media.js';
 import { ApiError } from '../../lib/api-error.js';
+import { canReadItem } from '../items/access.js';
 import type { MediaContext } from './context.js';
 import type { MediaUrl } from './schemas.js';
 import { signMediaUrl } from './signed-url.js';
@@ -23,7 +25,16 @@ async function canReadFile(
     .where(
       and(or(eq(mediaFiles.id, id), eq(mediaFiles.thumbnailKey, id)), matchReadableSources(userId)),
     );
-  const rows = await readableSources.limit(1);
+  const readableItems = database
+    .select({ id: items.id })
+    .from(items)
+    .where(
+      and(
+        or(eq(items.videoKey, id), eq(items.voiceoverKey, id), eq(items.thumbnailKey, id)),
+        canReadItem(userId),
+      ),
+    );
+  const rows = await readableSources.unionAll(readableItems).limit(1);
   return rows.length > 0;
 }
 

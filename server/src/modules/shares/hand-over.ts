@@ -13,6 +13,7 @@ import { mapChildIds } from '../items/children.js';
 import { type ChildAction, type CopyIds, copyItems } from '../items/copy-items.js';
 import { lockItem } from '../items/locks.js';
 import { writeChildLinks } from '../items/versions.js';
+import { copyPlaylistViews } from '../playlists/views.js';
 
 /** In the rows that match `scope`, replaces each original's id in `column` with its copy's. */
 async function repointItemIds(
@@ -105,6 +106,7 @@ export async function handOverSharedItems(
   await repointItemIds(transaction, shares.itemId, eq(shares.teamId, teamId), copyIds);
   await repointItemIds(transaction, events.planId, eq(events.teamId, teamId), copyIds);
   await keepCoachesOnly(transaction, teamId, copyIds);
+  await copyPlaylistViews(transaction, teamId, copyIds);
   await repointParents(
     transaction,
     teamId,

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { timestampSchema } from '../../../lib/schemas.js';
+import { mediaFailureCodeSchema } from '../../media/schemas.js';
 import { clipMediaFields } from './body.js';
 import {
   clipContentSchema,
@@ -50,12 +51,25 @@ const detailFields = {
 
 const drawingSchema = drawingContentSchema.extend(detailFields).meta({ id: 'Drawing' });
 
+const clipVideoSchema = z
+  .object({
+    width: z.int().nullable(),
+    height: z.int().nullable(),
+    sizeBytes: z.int(),
+    failureCode: mediaFailureCodeSchema.nullable(),
+  })
+  .meta({
+    id: 'ClipVideo',
+    description: 'The file of videoKey. Its size is known once it is ready.',
+  });
+
 const clipSchema = clipContentSchema
   .extend({
     ...detailFields,
     ...clipMediaFields,
     videoKey: z.uuid().nullable(),
     videoStatus: videoStatusSchema,
+    video: clipVideoSchema,
     thumbnailUrl: thumbnailUrlSchema,
   })
   .meta({ id: 'Clip' });
@@ -81,6 +95,7 @@ export const itemSchema = z
   .discriminatedUnion('itemType', [drawingSchema, planSchema, clipSchema, playlistSchema])
   .meta({ id: 'Item' });
 
+export type ClipVideo = z.infer<typeof clipVideoSchema>;
 export type Item = z.infer<typeof itemSchema>;
 export type ItemChild = z.infer<typeof itemChildSchema>;
 export type Revision = z.infer<typeof revisionSchema>;

@@ -57,6 +57,7 @@ const playlistSummarySchema = z
     itemType: z.literal('playlist'),
     ...summaryFields,
     clipCount: z.int().describe('The clips that the caller may read.'),
+    watchedCount: z.int().describe('Those of them that the caller has watched.'),
     durationMs: z.int().describe('As played, with freeze-frames.'),
     thumbnailKey: z.uuid().nullable(),
     thumbnailUrl: thumbnailUrlSchema,

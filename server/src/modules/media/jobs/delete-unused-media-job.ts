@@ -3,6 +3,7 @@ import { and, eq, inArray, isNull, lt, ne, notExists, or, type SQL } from 'drizz
 import { alias, type PgColumn } from 'drizzle-orm/pg-core';
 
 import type { Executor } from '../../../db/client.js';
+import { itemRevisions, items } from '../../../db/schema/items.js';
 import { mediaFiles } from '../../../db/schema/media.js';
 import { enqueueJob, type Job } from '../../../jobs/job.js';
 import type { MediaContext } from '../context.js';
@@ -39,6 +40,11 @@ function matchUnusedSources(executor: Executor): SQL | undefined {
 }
 
 function matchUnreferencedFiles(executor: Executor): SQL | undefined {
+  const referringColumns = [items, itemRevisions].flatMap((table) => [
+    table.videoKey,
+    table.voiceoverKey,
+    table.thumbnailKey,
+  ]);
   return and(
     ne(mediaFiles.kind, 'video'),
     or(
@@ -46,7 +52,9 @@ function matchUnreferencedFiles(executor: Executor): SQL | undefined {
       isNull(mediaFiles.retainedUntil),
       lt(mediaFiles.retainedUntil, new Date()),
     ),
-    ...[otherFiles.thumbnailKey].map((column) => isAbsentFrom(executor, column)),
+    ...[...referringColumns, otherFiles.thumbnailKey].map((column) =>
+      isAbsentFrom(executor, column),
+    ),
   );
 }
 

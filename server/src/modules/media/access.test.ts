@@ -1,0 +1,190 @@
+import { randomUUID } from 'node:crypto';
+
+import { beforeAll, describe, expect, it } from 'vitest';
+
+import { addStaff, createCoach, createTeamWithMembers } from '../../../test/builders.js';
+import { createClient, expectProblem, expectStatus } from '../../../test/client.js';
+import {
+  createCutClip,
+  createUpload,
+  downloadMedia,
+  readFixture,
+  saveClip,
+  uploadThumbnail,
+  uploadVideo,
+  uploadVoiceover,
+} from '../../../test/media.js';
+import { setUpTestServer } from '../../../test/test-server.js';
+import { signMediaUrl } from './signed-url.js';
+
+const server = setUpTestServer();
+const video = readFixture('h264-gps.mp4');
+let team, owner, staff, player, outsider, privateId;
+
+beforeAll(async () => {
+  ({ team, owner, staff, player } = await createTeamWithMembers(server));
+  outsider = await createCoach(server);
+  privateId = await uploadVideo(server, owner);
+});
+
+async function createSharedClip(overrides = {}) {
+  const clip = await createCutClip(server, owner, privateId, overrides);
+  const share = { itemType: 'clip', itemId: clip.id, teamId: team.id, audience: 'team' };
+  return { clip, share: expectStatus(await owner.post('/shares', share), 201) };
+}
+
+async function getMediaStatuses(users, key) {
+  const responses = await Promise.all(users.map((user) => user.get(`/media/${key}`)));
+  return responses.map((response) => response.statusCode);
+}
+
+async function listVideoIds(user) {
+  return expectStatus(await user.get('/videos'), 200).data.map(({ id }) => id);
+}
+
+describe('a source video', () => {
+  it('is readable only by its owner, even when a clip of it is shared', async () => {
+    await createSharedClip();
+    expect(await getMediaStatuses([owner, staff, player, outsider], privateId)).toEqual([
+      200, 403, 403, 403,
+    ]);
+    expectStatus(await staff.get(`/videos/${privateId}`), 403);
+    expect(await listVideoIds(staff)).not.toContain(privateId);
+  });
+
+  it('is readable, with its thumbnail, by the coaches of the team that it is opened to', async () => {
+    const thumbnailKey = await uploadThumbnail(server, owner);
+    const id = await uploadVideo(server, owner, { thumbnailKey });
+
+    expectStatus(await owner.patch(`/videos/${id}`, { teamId: team.id }), 200);
+
+    expect(await getMediaStatuses([staff, player, outsider], id)).toEqual([200, 403, 403]);
+    expect(await getMediaStatuses([staff, player, outsider], thumbnailKey)).toEqual([
+      200, 403, 403,
+    ]);
+    expect(await listVideoIds(staff)).toContain(id);
+  });
+
+  it('is private again after its team is cleared', async () => {
+    const id = await uploadVideo(server, owner, { teamId: team.id });
+    expectStatus(await owner.patch(`/videos/${id}`, { teamId: null }), 200);
+    expectStatus(await staff.get(`/media/${id}`), 403);
+  });
+
+  it('is closed to a team that its owner has left', async () => {
+    const leaver = await addStaff(server, owner, team);
+    const id = await uploadVideo(server, leaver, { teamId: team.id });
+    expectStatus(await leaver.delete(`/teams/${team.id}/members/${leaver.id}`), 204);
+    expectStatus(await owner.get(`/media/${id}`), 403);
+  });
+
+  it('is changed and deleted only by its owner', async () => {
+    const id = await uploadVideo(server, owner, { teamId: team.id });
+    expectStatus(await staff.patch(`/videos/${id}`, { fileName: 'Mine' }), 403);
+    expectStatus(await staff.delete(`/videos/${id}`), 403);
+    expect(
+      expectStatus(await owner.patch(`/videos/${id}`, { fileName: ' Period 1 ' }), 200).fileName,
+    ).toBe('Period 1');
+  });
+
+  it('is listed newest first, page by page', async () => {
+    const coach = await createCoach(server);
+    const ids = [await uploadVideo(server, coach), await createUpload(coach, video)];
+
+    const firstPage = expectStatus(await coach.get('/videos?limit=1'), 200);
+    const secondPage = expectStatus(await coach.get(`/videos?cursor=${firstPage.nextCursor}`), 200);
+
+    expect([...firstPage.data, ...secondPage.data]).toMatchObject([
+      { id: ids[1], status: 'uploading' },
+      { id: ids[0], status: 'ready', durationMs: 6000, sizeBytes: video.length },
+    ]);
+  });
+
+  it('cannot be clipped without access', async () => {
+    expectProblem(await saveClip(outsider, privateId), 403, 'source_video_forbidden');
+  });
+
+  it.each([
+    ['start', { startMs: 0 }],
+    ['end', { endMs: 6000 }],
+    ['end while omitting the source', { endMs: 6000, sourceVideoId: null }],
+  ])("keeps an editor without access from changing a clip's %s", async (_name, changes) => {
+    const { clip } = await createSharedClip();
+    expectProblem(
+      await saveClip(staff, privateId, changes, clip.id),
+      403,
+      'source_video_forbidden',
+    );
+  });
+
+  it("is not needed to change a clip's title", async () => {
+    const { clip } = await createSharedClip();
+    const saved = expectStatus(
+      await saveClip(staff, privateId, { title: 'Renamed' }, clip.id),
+      200,
+    );
+    expect(saved).toMatchObject({ videoKey: clip.videoKey, videoStatus: 'ready' });
+  });
+});
+
+describe("a clip's files", () => {
+  it('are readable exactly while the clip is', async () => {
+    const attachments = {
+      voiceoverKey: await uploadVoiceover(server, owner),
+      voiceoverMs: 2000,
+      thumbnailKey: await uploadThumbnail(server, owner),
+    };
+    const { clip, share } = await createSharedClip(attachments);
+    const keys = [clip.videoKey, clip.voiceoverKey, clip.thumbnailKey];
+    for (const key of keys)
+      expect(await getMediaStatuses([player, outsider], key)).toEqual([200, 403]);
+
+    expectStatus(await owner.delete(`/shares/${share.id}`), 204);
+
+    for (const key of keys) expectStatus(await player.get(`/media/${key}`), 403);
+  });
+});
+
+describe('a signed URL', () => {
+  it('serves a range', async () => {
+    const response = await downloadMedia(server, owner, privateId, { range: 'bytes=100-199' });
+    expect(response.statusCode).toBe(206);
+    expect(response.rawPayload).toEqual(video.subarray(100, 200));
+    expect(response.headers['cache-control']).toMatch(/^private/);
+  });
+
+  it('answers a range past the end with 416', async () => {
+    const response = await downloadMedia(server, owner, privateId, {
+      range: `bytes=${video.length}-`,
+    });
+    expect(response.statusCode).toBe(416);
+  });
+
+  it('is refused 15 minutes after it was issued', async () => {
+    const { url } = signMediaUrl(
+      server.config.MEDIA_SIGNING_SECRET,
+      privateId,
+      new Date(Date.now() - 15 * 60_000),
+    );
+    expectStatus(await createClient(server).get(url), 403);
+  });
+
+  it('is refused with another key, expiry or signature', async () => {
+    const { url } = expectStatus(await owner.get(`/media/${privateId}`), 200);
+    const alteredUrls = [
+      url.replace(privateId, randomUUID()),
+      url.replace('expires=', 'expires=1'),
+      `${url}x`,
+    ];
+    for (const alteredUrl of alteredUrls)
+      expectStatus(await createClient(server).get(alteredUrl), 403);
+  });
+
+  it('is not issued for an unfinished upload', async () => {
+    expectProblem(
+      await owner.get(`/media/${await createUpload(owner, video)}`),
+      409,
+      'media_not_ready',
+    );
+  });
+});

@@ -1,0 +1,41 @@
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import { z } from 'zod';
+
+import { createPageSchema, pageQuerySchema } from '../../lib/pagination.js';
+import { idParamsSchema, idSchema, noContentSchema, timestampSchema } from '../../lib/schemas.js';
+import { listPlaylistViews, markClipWatched } from './views.js';
+
+const playlistViewSchema = z
+  .object({ playlistId: z.uuid(), userId: z.uuid(), clipId: z.uuid(), watchedAt: timestampSchema })
+  .meta({ id: 'PlaylistView' });
+
+export const playlistRoutes: FastifyPluginAsyncZod = async (app) => {
+  app.put(
+    '/playlists/:id/views/:clipId',
+    {
+      schema: {
+        operationId: 'markClipWatched',
+        params: idParamsSchema.extend({ clipId: idSchema }),
+        response: { 204: noContentSchema },
+      },
+    },
+    async ({ user, params }, reply) => {
+      await markClipWatched(app.database, user.id, params.id, params.clipId);
+      return reply.code(204).send();
+    },
+  );
+
+  app.get(
+    '/playlists/:id/views',
+    {
+      schema: {
+        operationId: 'listPlaylistViews',
+        description: "The caller's own marks, or for a coach of teamId those of its members.",
+        params: idParamsSchema,
+        querystring: pageQuerySchema.extend({ teamId: idSchema.optional() }),
+        response: { 200: createPageSchema(playlistViewSchema) },
+      },
+    },
+    ({ user, params, query }) => listPlaylistViews(app.database, user.id, params.id, query),
+  );
+};

@@ -64,6 +64,8 @@ export function summarizeItem(item: Item): ItemSummary {
         ...pickCommonFields(item),
         itemType: 'playlist',
         clipCount: item.clips.length,
+        // A playlist's details carry no watched marks; the next list from the server has them.
+        watchedCount: 0,
         durationMs: sum(item.clips.map(getPlayedMs)),
         thumbnailKey: item.clips[0]?.thumbnailKey ?? null,
         thumbnailUrl: item.clips[0]?.thumbnailUrl ?? null,

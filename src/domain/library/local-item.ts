@@ -4,7 +4,8 @@ import type { LocalEdit } from '@/domain/library/local-edit';
 /** A child that has not loaded yet has no entry in `children`. */
 export type ItemChildren = Pick<Plan, 'drawings' | 'clips' | 'children'>;
 
-export const NO_CHILDREN: ItemChildren = { drawings: [], clips: [], children: [] };
+export const UNCUT_VIDEO = { width: null, height: null, sizeBytes: 0, failureCode: null };
+const NO_CHILDREN: ItemChildren = { drawings: [], clips: [], children: [] };
 
 /** The item as the server would return it after storing `edit`, without its children. */
 export function buildLocalItem(edit: LocalEdit, user: User, stored: Item | undefined): Item {
@@ -31,6 +32,7 @@ export function buildLocalItem(edit: LocalEdit, user: User, stored: Item | undef
     ...fields,
     videoKey: hasSameCut ? storedClip.videoKey : null,
     videoStatus: hasSameCut ? storedClip.videoStatus : 'processing',
+    video: hasSameCut ? storedClip.video : UNCUT_VIDEO,
     thumbnailUrl: storedClip?.thumbnailKey === body.thumbnailKey ? storedClip.thumbnailUrl : null,
   };
 }

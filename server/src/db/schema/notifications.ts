@@ -1,0 +1,30 @@
+import { foreignKey, pgEnum, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+
+import { sessions } from './accounts.js';
+import { memberships } from './teams.js';
+
+export const pushPlatformEnum = pgEnum('push_platform', ['ios', 'android']);
+
+/** A token belongs to a session, so whatever ends the session also stops its notifications. */
+export const pushTokens = pgTable('push_tokens', {
+  sessionId: uuid()
+    .primaryKey()
+    .references(() => sessions.id, { onDelete: 'cascade' }),
+  token: text().notNull().unique(),
+  platform: pushPlatformEnum().notNull(),
+});
+
+export const teamMutes = pgTable(
+  'team_mutes',
+  { teamId: uuid().notNull(), userId: uuid().notNull() },
+  (table) => [
+    primaryKey({ columns: [table.teamId, table.userId] }),
+    foreignKey({
+      name: 'team_mutes_membership_fk',
+      columns: [table.teamId, table.userId],
+      foreignColumns: [memberships.teamId, memberships.userId],
+    }).onDelete('cascade'),
+  ],
+);
+
+export type PushTokenRow = typeof pushTokens.$inferSelect;

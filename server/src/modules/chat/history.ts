@@ -1,0 +1,94 @@
+import { and, asc, desc, eq, gt, lt, lte, sql } from 'drizzle-orm';
+import { z } from 'zod';
+
+import type { Database } from '../../db/client.js';
+import { users } from '../../db/schema/accounts.js';
+import { messages } from '../../db/schema/chat.js';
+import { createKeysetCondition, createPage } from '../../lib/pagination.js';
+import { isCoachRole, requireTeamMember } from '../teams/guards.js';
+import { convertToMessage, type DeliveryRow, messageColumns } from './message-rows.js';
+import { getReadSequenceNumber } from './read-cursors.js';
+import type { MessagePage, MessageQuery } from './schemas.js';
+import { getThreadPosition } from './thread-positions.js';
+import { blockerIds, isReported, isVisibleTo } from './visibility.js';
+
+const DELIVERY_BATCH_SIZE = 100;
+const sortKeySchema = z.tuple([z.int32()]);
+
+interface Deletion {
+  id: string;
+  sequenceNumber: number;
+  deletionNumber: number;
+}
+
+export async function listDeletions(
+  database: Database,
+  teamId: string,
+  afterDeletion: number,
+): Promise<Deletion[]> {
+  return database
+    .select({
+      id: messages.id,
+      sequenceNumber: messages.sequenceNumber,
+      deletionNumber: sql<number>`${messages.deletionNumber}`,
+    })
+    .from(messages)
+    .where(and(eq(messages.teamId, teamId), gt(messages.deletionNumber, afterDeletion)))
+    .orderBy(messages.deletionNumber);
+}
+
+/** The next batch of messages that this process has not yet delivered to its sockets. */
+export async function listDeliveries(
+  database: Database,
+  teamId: string,
+  after: number,
+): Promise<DeliveryRow[]> {
+  return database
+    .select({ ...messageColumns, blockerIds })
+    .from(messages)
+    .leftJoin(users, eq(users.id, messages.authorId))
+    .where(and(eq(messages.teamId, teamId), gt(messages.sequenceNumber, after)))
+    .orderBy(messages.sequenceNumber)
+    .limit(DELIVERY_BATCH_SIZE);
+}
+
+/** Without `after` or `before`, returns the newest page. */
+export async function listMessages(
+  database: Database,
+  teamId: string,
+  userId: string,
+  { after, before, afterDeletion, cursor, limit }: MessageQuery,
+): Promise<MessagePage> {
+  const { role } = await requireTeamMember(database, teamId, userId);
+  // Read before the rows, so that the page reflects everything up to the numbers it reports.
+  const position = await getThreadPosition(database, teamId);
+  const direction = after === undefined ? 'desc' : 'asc';
+
+  const rows = await database
+    .select({ ...messageColumns, isReported: isCoachRole(role) ? isReported : sql<boolean>`false` })
+    .from(messages)
+    .leftJoin(users, eq(users.id, messages.authorId))
+    .where(
+      and(
+        eq(messages.teamId, teamId),
+        lte(messages.sequenceNumber, position.sequenceNumber),
+        after === undefined ? undefined : gt(messages.sequenceNumber, after),
+        before === undefined ? undefined : lt(messages.sequenceNumber, before),
+        createKeysetCondition(cursor, [messages.sequenceNumber], direction, sortKeySchema),
+        isVisibleTo(userId),
+      ),
+    )
+    .orderBy({ asc, desc }[direction](messages.sequenceNumber))
+    .limit(limit + 1);
+  const { data, nextCursor } = createPage(rows, limit, (row) => [row.sequenceNumber]);
+  const deletions = after ? await listDeletions(database, teamId, afterDeletion) : [];
+
+  return {
+    data: (direction === 'asc' ? data : data.toReversed()).map(convertToMessage),
+    nextCursor,
+    deletedIds: deletions.filter((row) => row.sequenceNumber <= (after ?? 0)).map((row) => row.id),
+    latestSequenceNumber: position.sequenceNumber,
+    latestDeletionNumber: position.deletionNumber,
+    readSequenceNumber: await getReadSequenceNumber(database, teamId, userId),
+  };
+}

@@ -1,0 +1,74 @@
+import { and, eq, inArray, type SQL, sql } from 'drizzle-orm';
+
+import type { Executor } from '../../db/client.js';
+import { messages, readCursors } from '../../db/schema/chat.js';
+import { memberships } from '../../db/schema/teams.js';
+import { LIMITS } from '../../limits.js';
+import { getThreadPosition } from './thread-positions.js';
+import { isVisibleTo } from './visibility.js';
+
+/** A condition on `messages`, for a query that also has the reader's row of `memberships`. */
+export const isUnreadByMember: SQL = sql`
+  ${messages.teamId} = ${memberships.teamId}
+  and ${messages.sequenceNumber} > coalesce((
+    select ${readCursors.sequenceNumber} from ${readCursors}
+    where ${readCursors.teamId} = ${memberships.teamId}
+      and ${readCursors.userId} = ${memberships.userId}
+  ), 0)
+  and ${messages.authorId} is distinct from ${memberships.userId}
+  and ${messages.deletionNumber} is null
+  and ${isVisibleTo(memberships.userId)}`;
+
+/** A column for a query on `memberships`. The cap bounds its cost in a long unread thread. */
+const unreadCount = sql<number>`(
+  select count(*)::int from (
+    select from ${messages} where ${isUnreadByMember}
+    order by ${messages.sequenceNumber} limit ${LIMITS.unreadCountMax}
+  ) as unread
+)`;
+
+export async function getReadSequenceNumber(
+  executor: Executor,
+  teamId: string,
+  userId: string,
+): Promise<number> {
+  const [cursor] = await executor
+    .select()
+    .from(readCursors)
+    .where(and(eq(readCursors.teamId, teamId), eq(readCursors.userId, userId)));
+  return cursor?.sequenceNumber ?? 0;
+}
+
+/**
+ * Marks the thread read up to `sequenceNumber`, or to its end without one. The cursor never moves
+ * back, and never past the latest message.
+ */
+export async function advanceReadCursor(
+  executor: Executor,
+  teamId: string,
+  userId: string,
+  sequenceNumber = Infinity,
+): Promise<void> {
+  const position = await getThreadPosition(executor, teamId);
+  const readNumber = Math.min(sequenceNumber, position.sequenceNumber);
+  await executor
+    .insert(readCursors)
+    .values({ teamId, userId, sequenceNumber: readNumber })
+    .onConflictDoUpdate({
+      target: [readCursors.teamId, readCursors.userId],
+      set: { sequenceNumber: sql`greatest(${readCursors.sequenceNumber}, ${readNumber})` },
+    });
+}
+
+/** By team id, for the user's teams among `teamIds`. */
+export async function getUnreadCounts(
+  executor: Executor,
+  userId: string,
+  teamIds: string[],
+): Promise<Map<string, number>> {
+  const rows = await executor
+    .select({ teamId: memberships.teamId, unreadCount })
+    .from(memberships)
+    .where(and(eq(memberships.userId, userId), inArray(memberships.teamId, teamIds)));
+  return new Map(rows.map((row) => [row.teamId, row.unreadCount]));
+}

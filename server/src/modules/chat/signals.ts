@@ -1,0 +1,27 @@
+import { sql } from 'drizzle-orm';
+
+import type { Executor } from '../../db/client.js';
+import type { ThreadAdvance } from './thread-positions.js';
+
+export const CHAT_CHANNEL = 'chat';
+
+/** Matches the sockets that have every given property. */
+export type SocketFilter =
+  | { sessionId: string }
+  | { userId: string; teamId?: string }
+  | { teamId: string };
+
+/** What server processes tell each other. Signals carry numbers and ids, never message text. */
+export type ChatSignal =
+  | { type: 'advanced'; positions: ThreadAdvance[] }
+  | { type: 'revoked'; filter: SocketFilter };
+
+/** Reaches every process, this one included. Inside a transaction it is sent on commit. */
+export async function publishSignal(executor: Executor, signal: ChatSignal): Promise<void> {
+  await executor.execute(sql`select pg_notify(${CHAT_CHANNEL}, ${JSON.stringify(signal)})`);
+}
+
+/** Closes the matching chat sockets of every process when the caller's transaction commits. */
+export async function revokeSockets(executor: Executor, filter: SocketFilter): Promise<void> {
+  await publishSignal(executor, { type: 'revoked', filter });
+}

@@ -1,0 +1,135 @@
+import type { Duplex } from 'node:stream';
+
+import type { WebSocket } from '@fastify/websocket';
+
+import { getFirstRow } from '../../../db/rows.js';
+import type { JobContext } from '../../../jobs/job.js';
+import { LIMITS } from '../../../limits.js';
+import type { DeliveryRow } from '../message-rows.js';
+import type { ChatSignal, SocketFilter } from '../signals.js';
+import type { ThreadAdvance, ThreadPosition } from '../thread-positions.js';
+import { CommitAnnouncer } from './commit-announcer.js';
+import { ChatConnection, CLOSE_CODE, type SocketIdentity } from './connection.js';
+import { MessageWriter } from './message-writer.js';
+import { ChatRoom } from './room.js';
+import { SendRateLimiter } from './send-rate-limiter.js';
+import { SignalListener } from './signal-listener.js';
+import { getSocketAccess } from './socket-access.js';
+
+function matchesFilter(identity: SocketIdentity, filter: SocketFilter): boolean {
+  return Object.entries(filter).every(
+    ([key, value]) => identity[key as keyof SocketIdentity] === value,
+  );
+}
+
+/** This process's chat sockets, kept in step with the database and the other processes. */
+export class ChatGateway {
+  private readonly rooms = new Map<string, ChatRoom>();
+  private readonly rateLimiter: SendRateLimiter;
+  private readonly writer: MessageWriter;
+  private readonly announcer: CommitAnnouncer;
+  private readonly listener: SignalListener;
+  private heartbeatTimer: NodeJS.Timeout | undefined;
+
+  constructor(private readonly context: JobContext) {
+    const { config, database, logger } = context;
+    this.rateLimiter = new SendRateLimiter(config.CHAT_MESSAGES_PER_MINUTE);
+    this.announcer = new CommitAnnouncer(context);
+    this.writer = new MessageWriter(database, logger, (teamId, rows) =>
+      this.handleCommit(teamId, rows),
+    );
+    this.listener = new SignalListener({
+      databaseUrl: config.DATABASE_URL,
+      logger,
+      onSignal: (signal) => this.handleSignal(signal),
+      onListening: () => void this.reconcile(this.listConnections()),
+    });
+  }
+
+  async start(): Promise<void> {
+    this.heartbeatTimer = setInterval(() => this.runHeartbeat(), LIMITS.chatHeartbeatIntervalMs);
+    await this.listener.start();
+  }
+
+  async stop(): Promise<void> {
+    clearInterval(this.heartbeatTimer);
+    await this.writer.waitUntilIdle();
+    await Promise.all([this.announcer.flush(), this.listener.stop()]);
+  }
+
+  /** `position` is the thread as the handshake read it. */
+  addSocket(
+    identity: SocketIdentity,
+    position: ThreadPosition,
+    socket: WebSocket,
+    stream: Duplex,
+  ): void {
+    const { database, logger } = this.context;
+    const connection: ChatConnection = new ChatConnection({
+      identity,
+      socket,
+      stream,
+      rateLimiter: this.rateLimiter,
+      onMessage: (frame) => this.writer.enqueueMessage(connection, frame),
+    });
+    const room = this.rooms.get(identity.teamId) ?? new ChatRoom(database, logger, position);
+    this.rooms.set(identity.teamId, room);
+    room.connections.add(connection);
+    socket.on('close', () => {
+      room.connections.delete(connection);
+      if (room.connections.size === 0) this.rooms.delete(identity.teamId);
+    });
+    // A signal that arrived during the handshake did not find this socket.
+    void this.reconcile([connection]);
+  }
+
+  private listConnections(): ChatConnection[] {
+    return [...this.rooms.values()].flatMap((room) => [...room.connections]);
+  }
+
+  private handleCommit(teamId: string, rows: DeliveryRow[]): void {
+    this.rooms.get(teamId)?.deliverBatch(rows);
+    const firstSequenceNumber = getFirstRow(rows).sequenceNumber;
+    const lastSequenceNumber = firstSequenceNumber + rows.length - 1;
+    this.announcer.announceCommit({ teamId, firstSequenceNumber, lastSequenceNumber });
+  }
+
+  private handleSignal(signal: ChatSignal): void {
+    if (signal.type === 'advanced') {
+      this.advanceRooms(signal.positions);
+      return;
+    }
+    for (const connection of this.listConnections()) {
+      if (matchesFilter(connection.identity, signal.filter)) {
+        connection.abort(CLOSE_CODE.accessRevoked);
+      }
+    }
+  }
+
+  private advanceRooms(positions: ThreadAdvance[]): void {
+    for (const position of positions) this.rooms.get(position.teamId)?.advanceTo(position);
+  }
+
+  private runHeartbeat(): void {
+    for (const room of this.rooms.values()) room.sendHeartbeat();
+    this.rateLimiter.removeIdleAccounts(Date.now());
+    void this.listener.probeConnection();
+    void this.reconcile(this.listConnections());
+  }
+
+  /** Repairs the effect of any missed signal: closes revoked sockets, then delivers the rest. */
+  private async reconcile(connections: ChatConnection[]): Promise<void> {
+    if (connections.length === 0) return;
+    const { database, logger } = this.context;
+    try {
+      const identities = connections.map(({ identity }) => identity);
+      const { isAllowed, positions } = await getSocketAccess(database, identities);
+      for (const connection of connections) {
+        if (!isAllowed(connection.identity)) connection.abort(CLOSE_CODE.accessRevoked);
+      }
+      this.advanceRooms(positions);
+    } catch (error) {
+      logger.warn({ err: error }, 'Checking chat sockets failed; the next heartbeat retries');
+    }
+  }
+}

@@ -1,0 +1,77 @@
+import { inArray } from 'drizzle-orm';
+import { z } from 'zod';
+
+import { type PushTokenRow, pushTokens } from '../../db/schema/notifications.js';
+import type { JobContext } from '../../jobs/job.js';
+import type { PushData } from './schemas.js';
+
+const MAX_ENTRIES_PER_REQUEST = 100;
+const REQUEST_TIMEOUT_MS = 30_000;
+/** In code points. Apple and Google refuse a payload over 4 KB. */
+const MAX_MESSAGE_LENGTH = 240;
+const PLATFORM_NUMBERS = { ios: 1, android: 2 } as const;
+// How APNs and FCM report a token whose app has been removed.
+const DEAD_TOKEN_PATTERN = /unregistered|not.?registered|requested entity was not found/i;
+
+const relayResponseSchema = z.object({
+  logs: z.array(z.object({ notif_id: z.string().optional(), error: z.string() })).nullish(),
+});
+
+export interface PushNotification {
+  device: PushTokenRow;
+  title: string;
+  message: string;
+  data: PushData;
+}
+
+function truncateMessage(message: string): string {
+  const characters = [...message];
+  if (characters.length <= MAX_MESSAGE_LENGTH) return message;
+  return `${characters.slice(0, MAX_MESSAGE_LENGTH - 1).join('')}…`;
+}
+
+/** The relay masks tokens in its failure log, so each entry has one token and its own id. */
+function createEntry({ device, title, message, data }: PushNotification, appId?: string): object {
+  return {
+    notif_id: device.sessionId,
+    tokens: [device.token],
+    platform: PLATFORM_NUMBERS[device.platform],
+    title,
+    message: truncateMessage(message),
+    data,
+    // The APNs topic is the bundle identifier: the app id without its team prefix.
+    topic: device.platform === 'ios' ? appId?.slice(appId.indexOf('.') + 1) : undefined,
+  };
+}
+
+/** Posts in gorush's format, and deletes the tokens that the relay reports as dead. */
+export async function sendToRelay(
+  { config, database, logger }: JobContext,
+  relayUrl: string,
+  notifications: PushNotification[],
+): Promise<void> {
+  for (let index = 0; index < notifications.length; index += MAX_ENTRIES_PER_REQUEST) {
+    const batch = notifications.slice(index, index + MAX_ENTRIES_PER_REQUEST);
+    const entries = batch.map((notification) => createEntry(notification, config.IOS_APP_IDS[0]));
+    const response = await fetch(`${relayUrl.replace(/\/$/, '')}/api/push`, {
+      method: 'POST',
+      headers: { 'content-type': 'application/json' },
+      body: JSON.stringify({ notifications: entries }),
+      signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
+    });
+    if (!response.ok) throw new Error(`The push relay answered with status ${response.status}`);
+
+    const failures = relayResponseSchema.safeParse(await response.json()).data?.logs ?? [];
+    if (failures.length === 0) continue;
+    logger.warn({ errors: failures.map(({ error }) => error) }, 'Push delivery failed');
+    const deadTokens = batch
+      .filter(({ device }) =>
+        failures.some(
+          (failure) =>
+            failure.notif_id === device.sessionId && DEAD_TOKEN_PATTERN.test(failure.error),
+        ),
+      )
+      .map(({ device }) => device.token);
+    await database.delete(pushTokens).where(inArray(pushTokens.token, deadTokens));
+  }
+}

@@ -1,0 +1,12 @@
+/**
+ * What happened. A job turns it into notifications later, so recipients and content follow the
+ * access rules at the time of sending.
+ */
+export type PushTrigger = { teamId: string } & (
+  | { subject: 'message'; firstSequenceNumber: number; lastSequenceNumber: number }
+  | { subject: 'event'; actorId: string; eventId?: string; summary: string }
+  | { subject: 'item'; actorId: string; itemId: string }
+  | { subject: 'join' | 'join_request'; userId: string }
+);
+
+export type TriggerOf<Subject> = PushTrigger & { subject: Subject };

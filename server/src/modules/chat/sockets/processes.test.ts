@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { promisify } from 'node:util';
 
 import { sql } from 'drizzle-orm';
 import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
@@ -161,15 +162,17 @@ test('a socket that is not read is dropped instead of being buffered', async () 
   const sender = await openChat(isolatedServer, owner, team);
   const slowReader = await openChat(isolatedServer, player, team);
   slowReader.socket.pause();
+  const { server: httpServer } = isolatedServer.app;
+  const countConnections = promisify(httpServer.getConnections.bind(httpServer));
 
   // The operating system buffers several MiB before the server's own buffer starts to grow.
   const body = '語'.repeat(LIMITS.messageMaxLength);
   let sentCount = 0;
-  while (isolatedServer.app.websocketServer.clients.size === 2 && sentCount < 4000) {
+  while ((await countConnections()) === 2 && sentCount < 4000) {
     for (let index = 0; index < 100; index += 1) sender.queueMessage(body);
     sentCount += 100;
     await sender.waitForMessages(sentCount);
   }
-  expect(isolatedServer.app.websocketServer.clients.size).toBe(1);
+  expect((await countConnections())).toBe(1);
   expect(sender.socket.readyState).toBe(sender.socket.OPEN);
 });

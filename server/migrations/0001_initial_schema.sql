@@ -2,12 +2,14 @@ CREATE TYPE "public"."challenge_mode" AS ENUM('register', 'login', 'add');--> st
 CREATE TYPE "public"."user_role" AS ENUM('coach', 'player');--> statement-breakpoint
 CREATE TYPE "public"."event_type" AS ENUM('practice', 'game', 'meeting', 'other');--> statement-breakpoint
 CREATE TYPE "public"."rsvp_status" AS ENUM('yes', 'no', 'maybe');--> statement-breakpoint
+CREATE TYPE "public"."message_kind" AS ENUM('text', 'notice');--> statement-breakpoint
 CREATE TYPE "public"."drawing_kind" AS ENUM('drill', 'system');--> statement-breakpoint
 CREATE TYPE "public"."item_type" AS ENUM('drawing', 'plan', 'clip', 'playlist');--> statement-breakpoint
 CREATE TYPE "public"."media_failure_code" AS ENUM('unsupported_format', 'unsupported_codec', 'missing_track', 'damaged_file', 'too_long', 'source_unavailable', 'range_out_of_bounds');--> statement-breakpoint
 CREATE TYPE "public"."media_kind" AS ENUM('video', 'voiceover', 'thumbnail', 'cut');--> statement-breakpoint
 CREATE TYPE "public"."media_status" AS ENUM('uploading', 'processing', 'ready', 'failed');--> statement-breakpoint
 CREATE TYPE "public"."report_reason" AS ENUM('child_safety', 'harassment', 'inappropriate', 'privacy', 'copyright', 'spam', 'other');--> statement-breakpoint
+CREATE TYPE "public"."push_platform" AS ENUM('ios', 'android');--> statement-breakpoint
 CREATE TYPE "public"."audience" AS ENUM('staff', 'team', 'public');--> statement-breakpoint
 CREATE TYPE "public"."level" AS ENUM('youth', 'high_school', 'club', 'junior', 'college');--> statement-breakpoint
 CREATE TYPE "public"."sport" AS ENUM('hockey', 'lacrosse', 'soccer', 'basketball');--> statement-breakpoint
@@ -81,6 +83,33 @@ CREATE TABLE "rsvps" (
 	"user_id" uuid NOT NULL,
 	"status" "rsvp_status" NOT NULL,
 	CONSTRAINT "rsvps_event_id_user_id_pk" PRIMARY KEY("event_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "chat_threads" (
+	"team_id" uuid PRIMARY KEY NOT NULL,
+	"sequence_number" integer DEFAULT 0 NOT NULL,
+	"deletion_number" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "messages" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"team_id" uuid NOT NULL,
+	"sequence_number" integer NOT NULL,
+	"client_id" uuid NOT NULL,
+	"author_id" uuid,
+	"kind" "message_kind" DEFAULT 'text' NOT NULL,
+	"body" text NOT NULL,
+	"item_type" "item_type",
+	"item_id" uuid,
+	"sent_at" timestamp (3) with time zone DEFAULT clock_timestamp() NOT NULL,
+	"deletion_number" integer
+);
+--> statement-breakpoint
+CREATE TABLE "read_cursors" (
+	"team_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"sequence_number" integer NOT NULL,
+	CONSTRAINT "read_cursors_team_id_user_id_pk" PRIMARY KEY("team_id","user_id")
 );
 --> statement-breakpoint
 CREATE TABLE "item_children" (
@@ -189,6 +218,19 @@ CREATE TABLE "user_blocks" (
 	CONSTRAINT "user_blocks_self_check" CHECK (blocker_id <> blocked_id)
 );
 --> statement-breakpoint
+CREATE TABLE "push_tokens" (
+	"session_id" uuid PRIMARY KEY NOT NULL,
+	"token" text NOT NULL,
+	"platform" "push_platform" NOT NULL,
+	CONSTRAINT "push_tokens_token_unique" UNIQUE("token")
+);
+--> statement-breakpoint
+CREATE TABLE "team_mutes" (
+	"team_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	CONSTRAINT "team_mutes_team_id_user_id_pk" PRIMARY KEY("team_id","user_id")
+);
+--> statement-breakpoint
 CREATE TABLE "playlist_views" (
 	"playlist_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -274,6 +316,10 @@ ALTER TABLE "events" ADD CONSTRAINT "events_team_id_teams_id_fk" FOREIGN KEY ("t
 ALTER TABLE "events" ADD CONSTRAINT "events_plan_id_items_id_fk" FOREIGN KEY ("plan_id") REFERENCES "public"."items"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rsvps" ADD CONSTRAINT "rsvps_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rsvps" ADD CONSTRAINT "rsvps_membership_fk" FOREIGN KEY ("team_id","user_id") REFERENCES "public"."memberships"("team_id","user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chat_threads" ADD CONSTRAINT "chat_threads_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "read_cursors" ADD CONSTRAINT "read_cursors_membership_fk" FOREIGN KEY ("team_id","user_id") REFERENCES "public"."memberships"("team_id","user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "item_children" ADD CONSTRAINT "item_children_parent_id_items_id_fk" FOREIGN KEY ("parent_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "item_revisions" ADD CONSTRAINT "item_revisions_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "item_revisions" ADD CONSTRAINT "item_revisions_video_key_media_files_id_fk" FOREIGN KEY ("video_key") REFERENCES "public"."media_files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -297,6 +343,8 @@ ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN K
 ALTER TABLE "reports" ADD CONSTRAINT "reports_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "user_blocks" ADD CONSTRAINT "user_blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "user_blocks" ADD CONSTRAINT "user_blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "team_mutes" ADD CONSTRAINT "team_mutes_membership_fk" FOREIGN KEY ("team_id","user_id") REFERENCES "public"."memberships"("team_id","user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "playlist_views" ADD CONSTRAINT "playlist_views_playlist_id_items_id_fk" FOREIGN KEY ("playlist_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "playlist_views" ADD CONSTRAINT "playlist_views_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "playlist_views" ADD CONSTRAINT "playlist_views_clip_id_items_id_fk" FOREIGN KEY ("clip_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -322,6 +370,9 @@ CREATE INDEX "events_team_end_index" ON "events" USING btree ("team_id","ends_at
 CREATE INDEX "events_series_index" ON "events" USING btree ("series_id");--> statement-breakpoint
 CREATE INDEX "events_plan_index" ON "events" USING btree ("plan_id");--> statement-breakpoint
 CREATE INDEX "rsvps_membership_index" ON "rsvps" USING btree ("team_id","user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "messages_sequence_index" ON "messages" USING btree ("team_id","sequence_number");--> statement-breakpoint
+CREATE UNIQUE INDEX "messages_client_index" ON "messages" USING btree ("author_id","client_id","team_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "messages_deletion_index" ON "messages" USING btree ("team_id","deletion_number") WHERE deletion_number is not null;--> statement-breakpoint
 CREATE INDEX "item_children_child_index" ON "item_children" USING btree ("child_id");--> statement-breakpoint
 CREATE INDEX "item_revisions_item_index" ON "item_revisions" USING btree ("item_id","updated_at");--> statement-breakpoint
 CREATE INDEX "item_revisions_updated_by_index" ON "item_revisions" USING btree ("updated_by_id");--> statement-breakpoint

@@ -58,6 +58,9 @@ export const LIMITS = {
   eventLocationMaxLength: 200,
   eventSeriesMaxCount: 200,
   messageMaxLength: 4000,
+  unreadCountMax: 999,
+  chatFrameMaxBytes: 64 * 1024,
+  chatHeartbeatIntervalMs: 20_000,
 
   jsonBodyMaxBytes: MEBIBYTE,
   pageDefaultSize: 50,

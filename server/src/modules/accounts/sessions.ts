@@ -5,6 +5,7 @@ import type { Database, Executor } from '../../db/client.js';
 import { sessions, type UserRow, users } from '../../db/schema/accounts.js';
 import { computeSha256, generateToken } from '../../lib/tokens.js';
 import { LIMITS } from '../../limits.js';
+import { revokeSockets } from '../chat/signals.js';
 
 type SessionResolver = (token: string) => Promise<{ id: string; user: UserRow } | undefined>;
 
@@ -22,6 +23,7 @@ export async function createSession(executor: Executor, userId: string): Promise
 
 export async function deleteSession(database: Database, sessionId: string): Promise<void> {
   await database.delete(sessions).where(eq(sessions.id, sessionId));
+  await revokeSockets(database, { sessionId });
 }
 
 /** The lookup runs on every request, so its statement is built and prepared once. */

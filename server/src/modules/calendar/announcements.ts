@@ -22,7 +22,10 @@ function formatTime(time: Date, timeZone: string, reference?: Date): string {
 }
 
 /** Returns undefined for a change that does not affect where people have to be, or when. */
-function describeChange({ previous, current }: AnnouncedChange, timeZone: string): string | undefined {
+function describeChange(
+  { previous, current }: AnnouncedChange,
+  timeZone: string,
+): string | undefined {
   const subject = `${previous.title} on ${formatTime(previous.startsAt, timeZone)}`;
   if (!current || current.isCancelled) {
     return previous.isCancelled ? undefined : `${subject} is cancelled.`;

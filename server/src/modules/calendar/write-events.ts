@@ -6,6 +6,7 @@ import type { Database, Transaction } from '../../db/client.js';
 import { getFirstRow } from '../../db/rows.js';
 import { type EventRow, events } from '../../db/schema/calendar.js';
 import { lockTeam, requireTeamCoach } from '../teams/guards.js';
+import { announceEventChanges } from './announcements.js';
 import { applySeriesEdit, parseEventFields } from './event-fields.js';
 import { lockEventForCoach } from './guards.js';
 import { requireLinkablePlan } from './linked-plans.js';
@@ -92,6 +93,7 @@ export async function updateEvent(
           : applySeriesEdit(previous, event, fields, team.timeZone),
     }));
     await saveChanges(transaction, changes);
+    await announceEventChanges(transaction, team, userId, changes);
     return getEvent(transaction, eventId, userId);
   });
 }
@@ -102,7 +104,9 @@ export async function deleteEvent(
   userId: string,
 ): Promise<void> {
   await database.transaction(async (transaction) => {
-    const { event } = await lockEventForCoach(transaction, eventId, userId);
-    await transaction.delete(events).where(matchScope(event, scope));
+    const { event, team } = await lockEventForCoach(transaction, eventId, userId);
+    const deleted = await transaction.delete(events).where(matchScope(event, scope)).returning();
+    const changes = deleted.map((previous) => ({ previous }));
+    await announceEventChanges(transaction, team, userId, changes);
   });
 }

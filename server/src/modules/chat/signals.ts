@@ -7,14 +7,11 @@ export const CHAT_CHANNEL = 'chat';
 
 /** Matches the sockets that have every given property. */
 export type SocketFilter =
-  | { sessionId: string }
-  | { userId: string; teamId?: string }
-  | { teamId: string };
+  { sessionId: string } | { userId: string; teamId?: string } | { teamId: string };
 
 /** What server processes tell each other. Signals carry numbers and ids, never message text. */
 export type ChatSignal =
-  | { type: 'advanced'; positions: ThreadAdvance[] }
-  | { type: 'revoked'; filter: SocketFilter };
+  { type: 'advanced'; positions: ThreadAdvance[] } | { type: 'revoked'; filter: SocketFilter };
 
 /** Reaches every process, this one included. Inside a transaction it is sent on commit. */
 export async function publishSignal(executor: Executor, signal: ChatSignal): Promise<void> {

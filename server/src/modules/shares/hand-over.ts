@@ -5,6 +5,7 @@ import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { Transaction } from '../../db/client.js';
 import { getFirstRow } from '../../db/rows.js';
 import { events } from '../../db/schema/calendar.js';
+import { messages } from '../../db/schema/chat.js';
 import { itemChildren, items } from '../../db/schema/items.js';
 import { shares } from '../../db/schema/shares.js';
 import { teams } from '../../db/schema/teams.js';
@@ -105,6 +106,7 @@ export async function handOverSharedItems(
 
   await repointItemIds(transaction, shares.itemId, eq(shares.teamId, teamId), copyIds);
   await repointItemIds(transaction, events.planId, eq(events.teamId, teamId), copyIds);
+  await repointItemIds(transaction, messages.itemId, eq(messages.teamId, teamId), copyIds);
   await keepCoachesOnly(transaction, teamId, copyIds);
   await copyPlaylistViews(transaction, teamId, copyIds);
   await repointParents(

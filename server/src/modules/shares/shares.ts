@@ -8,6 +8,7 @@ import { type ShareRow, shares } from '../../db/schema/shares.js';
 import { ApiError, createValidationError } from '../../lib/api-error.js';
 import { requireItemAccess } from '../items/access.js';
 import { lockItem } from '../items/locks.js';
+import { enqueuePush } from '../notifications/push-job.js';
 import { lockTeam, requireTeamCoach } from '../teams/guards.js';
 import { publishItem } from './publish.js';
 import type { Share, ShareBody, TeamShareBody } from './schemas.js';
@@ -20,6 +21,13 @@ async function shareWithTeam(
   { teamId, audience }: TeamShareBody,
 ): Promise<ShareRow> {
   await requireTeamCoach(transaction, teamId, userId);
+  const isTeamShare = and(eq(shares.itemId, item.id), eq(shares.teamId, teamId));
+  const [previous] = await transaction.select().from(shares).where(isTeamShare);
+  const hasNewReaders = !previous || (previous.audience === 'staff' && audience === 'team');
+  if (hasNewReaders) {
+    await enqueuePush(transaction, { subject: 'item', teamId, actorId: userId, itemId: item.id });
+  }
+
   if (item.ownerId === userId) {
     const rows = await transaction
       .insert(shares)
@@ -29,11 +37,7 @@ async function shareWithTeam(
     return getFirstRow(rows);
   }
 
-  const [share] = await transaction
-    .update(shares)
-    .set({ audience })
-    .where(and(eq(shares.itemId, item.id), eq(shares.teamId, teamId)))
-    .returning();
+  const [share] = await transaction.update(shares).set({ audience }).where(isTeamShare).returning();
   if (!share) {
     throw new ApiError('forbidden', `Only the owner may share item ${item.id} with team ${teamId}`);
   }

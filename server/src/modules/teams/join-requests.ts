@@ -12,6 +12,7 @@ import {
   type PageQuery,
 } from '../../lib/pagination.js';
 import { lockUser } from '../accounts/guards.js';
+import { enqueuePush } from '../notifications/push-job.js';
 import { lockTeam, requireTeamCoach } from './guards.js';
 import { getMembership } from './members.js';
 import { addMember, deleteJoinRequest, requireTeamCapacity } from './membership-changes.js';
@@ -35,6 +36,7 @@ export async function createJoinRequest(
     .insert(joinRequests)
     .values({ teamId: team.id, userId })
     .returning();
+  await enqueuePush(transaction, { subject: 'join_request', teamId: team.id, userId });
   return { ...getFirstRow(rows), teamName: team.name };
 }
 

@@ -5,6 +5,9 @@ import { joinRequests, memberships, type TeamRole } from '../../db/schema/teams.
 import { ApiError } from '../../lib/api-error.js';
 import { LIMITS } from '../../limits.js';
 import { unlinkPlansOfOwner } from '../calendar/linked-plans.js';
+import { advanceReadCursor } from '../chat/read-cursors.js';
+import { revokeSockets } from '../chat/signals.js';
+import { enqueuePush } from '../notifications/push-job.js';
 import { handOverSharedItems } from '../shares/hand-over.js';
 import { isCoachRole, matchMembership } from './guards.js';
 import { countMembers } from './teams.js';
@@ -45,9 +48,13 @@ export async function requireTeamCapacity(transaction: Transaction, teamId: stri
 }
 
 export async function addMember(transaction: Transaction, member: Member): Promise<void> {
-  await requireTeamCapacity(transaction, member.teamId);
+  const { teamId, userId } = member;
+  await requireTeamCapacity(transaction, teamId);
   await transaction.insert(memberships).values(member);
-  await deleteJoinRequest(transaction, member.teamId, member.userId);
+  await deleteJoinRequest(transaction, teamId, userId);
+  // What was written before they joined is history, not unread.
+  await advanceReadCursor(transaction, teamId, userId);
+  await enqueuePush(transaction, { subject: 'join', teamId, userId });
 }
 
 async function handOverCoachContent(transaction: Transaction, coach: Member): Promise<void> {
@@ -72,4 +79,5 @@ export async function setMemberRole(
 export async function deleteMember(transaction: Transaction, member: Member): Promise<void> {
   if (isCoachRole(member.role)) await handOverCoachContent(transaction, member);
   await transaction.delete(memberships).where(matchMembership(member.teamId, member.userId));
+  await revokeSockets(transaction, { teamId: member.teamId, userId: member.userId });
 }

@@ -11,6 +11,7 @@ import {
   type PageQuery,
 } from '../../lib/pagination.js';
 import { lockSignedInUser, requireCoachAccount } from '../accounts/guards.js';
+import { revokeSockets } from '../chat/signals.js';
 import {
   isCoachRole,
   lockTeam,
@@ -131,5 +132,6 @@ export async function deleteTeam(
     await lockTeam(transaction, teamId);
     await requireTeamOwner(transaction, teamId, userId);
     await transaction.delete(teams).where(eq(teams.id, teamId));
+    await revokeSockets(transaction, { teamId });
   });
 }

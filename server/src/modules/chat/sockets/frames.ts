@@ -34,6 +34,8 @@ export function decodeFrame(text: string): MessageSendFrame | MessageErrorFrame 
     type: 'message:error',
     clientId: clientIdHolderSchema.safeParse(json).data?.clientId ?? null,
     code: isTooLong ? 'message_too_long' : 'validation_failed',
-    detail: issues.map(({ path, message }) => `${path.join('.') || '(root)'}: ${message}`).join('; '),
+    detail: issues
+      .map(({ path, message }) => `${path.join('.') || '(root)'}: ${message}`)
+      .join('; '),
   };
 }

@@ -5,12 +5,7 @@ import { sql } from 'drizzle-orm';
 import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
 
 import { createTeamWithMembers, logIn } from '../../../../test/builders.js';
-import {
-  createBodies,
-  getBodies,
-  getMessagePage,
-  openChat,
-} from '../../../../test/chat-socket.js';
+import { createBodies, getBodies, getMessagePage, openChat } from '../../../../test/chat-socket.js';
 import { expectStatus } from '../../../../test/client.js';
 import { setUpTestServer } from '../../../../test/test-server.js';
 import { LIMITS } from '../../../limits.js';
@@ -89,7 +84,10 @@ describe('two servers on one database', () => {
 
 describe('a socket on the other server closes', () => {
   test.each([
-    ['on removal', ({ owner, team, player }) => owner.delete(`/teams/${team.id}/members/${player.id}`)],
+    [
+      'on removal',
+      ({ owner, team, player }) => owner.delete(`/teams/${team.id}/members/${player.id}`),
+    ],
     ['on leaving', ({ team, player }) => player.delete(`/teams/${team.id}/members/${player.id}`)],
     ['on sign-out', ({ player }) => player.delete('/auth/session')],
     ['on account deletion', ({ player }) => player.delete('/me')],
@@ -173,6 +171,6 @@ test('a socket that is not read is dropped instead of being buffered', async () 
     sentCount += 100;
     await sender.waitForMessages(sentCount);
   }
-  expect((await countConnections())).toBe(1);
+  expect(await countConnections()).toBe(1);
   expect(sender.socket.readyState).toBe(sender.socket.OPEN);
 });

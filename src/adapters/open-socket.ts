@@ -1,0 +1,15 @@
+import type { OpenSocket } from '@/types/socket';
+
+export const openSocket: OpenSocket = (url, protocols, listener) => {
+  const socket = new WebSocket(url, protocols);
+  socket.onopen = () => listener.onOpen();
+  socket.onmessage = (event) => listener.onMessage(String(event.data));
+  socket.onclose = (event) => listener.onClose(event.code);
+  return {
+    send: (text) => socket.send(text),
+    close() {
+      socket.onopen = socket.onmessage = socket.onclose = null;
+      socket.close();
+    },
+  };
+};

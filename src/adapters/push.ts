@@ -1,0 +1,47 @@
+import * as Notifications from 'expo-notifications';
+
+import type { PushGateway, PushNotification } from '@/types/push';
+
+/** Returns undefined for a local notification, such as the practice timer's. */
+function readPushNotification(
+  { request: { content, trigger } }: Notifications.Notification,
+  isTapped: boolean,
+): PushNotification | undefined {
+  if (!trigger || !('type' in trigger) || trigger.type !== 'push') return undefined;
+  // On iOS, `content.data` is filled only for the payloads of Expo's own push service.
+  const data = trigger.payload ?? content.data;
+  return { title: content.title ?? '', body: content.body ?? '', data, isTapped };
+}
+
+export const push: PushGateway = {
+  async register() {
+    const { granted } = await Notifications.requestPermissionsAsync();
+    if (!granted) return null;
+    return String((await Notifications.getDevicePushTokenAsync()).data);
+  },
+
+  onReceive(listener) {
+    function report(notification: Notifications.Notification, isTapped: boolean): void {
+      const pushNotification = readPushNotification(notification, isTapped);
+      if (pushNotification) listener(pushNotification);
+    }
+    function reportTap(response: Notifications.NotificationResponse | null): void {
+      if (!response) return;
+      Notifications.clearLastNotificationResponse();
+      report(response.notification, true);
+    }
+
+    const subscriptions = [
+      Notifications.addNotificationReceivedListener((notification) => report(notification, false)),
+      Notifications.addNotificationResponseReceivedListener(reportTap),
+    ];
+    reportTap(Notifications.getLastNotificationResponse());
+    return () => subscriptions.forEach((subscription) => subscription.remove());
+  },
+
+  async getPermission() {
+    const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+    if (granted) return 'granted';
+    return canAskAgain ? 'undetermined' : 'denied';
+  },
+};

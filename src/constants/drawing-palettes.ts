@@ -94,6 +94,12 @@ export const VIDEO_SYMBOLS: SymbolPalette = {
   zone: '#FACC15',
 };
 
+/** Symbols for toolbar buttons, which stand on the theme's card colour instead of a surface. */
+export function getToolbarSymbols(sport: Sport, scheme: 'light' | 'dark'): SymbolPalette {
+  const { ball, ballOutline } = DRAWING_PALETTES[sport][scheme].symbols;
+  return { ...(scheme === 'light' ? ON_LIGHT_GROUND : ON_DARK_GROUND), ball, ballOutline };
+}
+
 const PRINT: DrawingPalette = {
   surface: {
     surround: '#FFFFFF',

@@ -11,7 +11,7 @@ import {
   getEndInset,
   sortByPaintOrder,
 } from '@/domain/drawing/shape-elements';
-import { formatViewBox } from '@/domain/drawing/svg-elements';
+import { formatViewBox, type SvgElement } from '@/domain/drawing/svg-elements';
 import { createShadeElements } from '@/domain/drawing/symbols/highlights';
 
 interface ShapeViewProps {
@@ -39,6 +39,8 @@ interface CanvasViewProps {
   isOverlay?: boolean;
   /** The markers that arrowheads stop short of, when they are drawn in another layer. */
   obstacles?: readonly Shape[];
+  /** Drawn above the shapes. */
+  decorations?: readonly SvgElement[];
 }
 
 /** Draws a surface and shapes over the whole of its parent, cropping what does not fit. */
@@ -48,6 +50,7 @@ export const CanvasView = memo(function CanvasView({
   viewBox,
   isOverlay = false,
   obstacles = shapes,
+  decorations,
 }: CanvasViewProps): ReactElement {
   const shade = createShadeElements(shapes, canvas);
   return (
@@ -70,6 +73,7 @@ export const CanvasView = memo(function CanvasView({
             endInset={getEndInset(shape, obstacles, canvas)}
           />
         ))}
+        {decorations && <SvgElementList elements={decorations} />}
       </Svg>
     </View>
   );

@@ -102,3 +102,22 @@ export function getDefaultLabel(style: Shape['style'], sport: Sport): string {
 export function isBallArrow({ type, style }: ShapeSymbol): boolean {
   return type === 'arrow' && (style === 'pass' || style === 'shot');
 }
+
+/** A shape in words, for screen readers and the selection bar. */
+export function describeShape(shape: Shape, sport: Sport): string {
+  return [getSymbolName(shape, sport), shape.label].filter(Boolean).join(' ');
+}
+
+/** How many of each symbol `shapes` has, for screen readers. */
+export function summarizeShapes(shapes: readonly Shape[], sport: Sport): string {
+  const counts = new Map<string, number>();
+  for (const shape of shapes) {
+    const name = getSymbolName(shape, sport);
+    counts.set(name, (counts.get(name) ?? 0) + 1);
+  }
+  return [...counts].map(([name, count]) => `${name} ×${count}`).join(', ') || 'Empty';
+}
+
+export function hasEditableLabel({ type }: ShapeSymbol): boolean {
+  return type === 'player' || type === 'text';
+}

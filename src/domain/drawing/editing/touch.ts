@@ -53,7 +53,7 @@ function findTarget(
   return findShapeAt(candidates, position, canvas, tolerance / 2);
 }
 
-function createShapeAt(
+export function createShapeAt(
   symbol: ShapeSymbol,
   position: Vector,
   { canvas, frames }: TouchContext,

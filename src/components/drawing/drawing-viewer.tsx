@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { DrawingLegend } from '@/components/drawing/drawing-legend';
+import { DrawingPlayer } from '@/components/drawing/drawing-player';
+import { RADIUS, SCREEN_GUTTER, SPACING } from '@/constants/theme';
+import { createThemedStyles } from '@/context/theme-context';
+import type { DrawingBody } from '@/contracts/api.gen';
+import { getSurfaceCanvasSize } from '@/domain/drawing/canvas';
+import { fitSize } from '@/domain/drawing/geometry';
+import type { SurfaceSpec } from '@/domain/drawing/surface';
+
+/** Leaves the controls in view under the tallest surfaces. */
+const MAX_STAGE_HEIGHT_RATIO = 0.6;
+
+interface DrawingViewerProps {
+  drawing: SurfaceSpec & Pick<DrawingBody, 'title' | 'frames'>;
+}
+
+/** A drawing to read, for a scrolling screen with the usual gutter. */
+export function DrawingViewer({ drawing }: DrawingViewerProps): ReactElement {
+  const styles = useStyles();
+  const { width, height } = useWindowDimensions();
+  const stageSize = fitSize(getSurfaceCanvasSize(drawing, 'upright'), {
+    width: width - 2 * SCREEN_GUTTER,
+    height: height * MAX_STAGE_HEIGHT_RATIO,
+  });
+  return (
+    <View style={styles.viewer}>
+      <DrawingPlayer
+        drawing={drawing}
+        orientation="upright"
+        stageHeight={Math.round(stageSize.height)}
+        hasFrameStrip
+        style={styles.player}
+      />
+      <DrawingLegend frames={drawing.frames} sport={drawing.sport} />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  viewer: { gap: SPACING.lg },
+  player: {
+    borderColor: colors.border,
+    borderRadius: RADIUS.card,
+    borderWidth: StyleSheet.hairlineWidth,
+  },
+}));

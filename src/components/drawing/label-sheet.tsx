@@ -1,0 +1,68 @@
+import { useState, type ReactElement } from 'react';
+
+import { Button } from '@/components/ui/button';
+import { Sheet } from '@/components/ui/sheet';
+import { TextField } from '@/components/ui/text-field';
+import type { Shape } from '@/contracts/api.gen';
+import { LIMITS } from '@/contracts/limits.gen';
+import type { ShapeEditor } from '@/hooks/drawing/use-shape-editor';
+
+/** The longest name that fits under a marker. */
+const PLAYER_LABEL_MAX_LENGTH = 16;
+
+interface LabelFormProps {
+  shape: Shape;
+  onChange: (label: string) => void;
+  onDone: () => void;
+}
+
+function LabelForm({ shape, onChange, onDone }: LabelFormProps): ReactElement {
+  const isPlayer = shape.type === 'player';
+  const maxLength = isPlayer ? PLAYER_LABEL_MAX_LENGTH : LIMITS.shapeLabelMaxLength;
+  return (
+    <>
+      <TextField
+        label={isPlayer ? 'Number, position or name' : 'Text'}
+        hint={`Up to ${maxLength} characters.`}
+        defaultValue={shape.label}
+        onChangeText={onChange}
+        maxLength={maxLength}
+        autoFocus
+        selectTextOnFocus={isPlayer}
+        autoCorrect={!isPlayer}
+        returnKeyType="done"
+        onSubmitEditing={onDone}
+      />
+      <Button label="Done" onPress={onDone} />
+    </>
+  );
+}
+
+/** Edits the label of `editor.labelTarget`. Dismissing the sheet keeps what was typed. */
+export function LabelSheet({ editor }: { editor: ShapeEditor }): ReactElement {
+  const { labelTarget: shape, setLabelTarget, shapes, dispatch } = editor;
+  const [typedLabel, setTypedLabel] = useState<string | null>(null);
+
+  function applyLabel(): void {
+    setLabelTarget(null);
+    setTypedLabel(null);
+    const label = typedLabel?.trim();
+    if (!shape || label === undefined || label === (shape.label ?? '')) return;
+    if (!shapes.some(({ id }) => id === shape.id))
+      dispatch({ type: 'putShape', shape: { ...shape, label } });
+    else if (shape.type === 'text' && label === '') dispatch({ type: 'removeShape', id: shape.id });
+    else dispatch({ type: 'relabelShape', shape, label });
+  }
+
+  return (
+    <Sheet
+      isOpen={shape !== null}
+      onClose={applyLabel}
+      title={shape?.type === 'player' ? 'Player label' : 'Note'}
+    >
+      {shape && (
+        <LabelForm key={shape.id} shape={shape} onChange={setTypedLabel} onDone={applyLabel} />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,53 @@
+import type { Shape } from '@/contracts/api.gen';
+import type { Canvas } from '@/domain/drawing/canvas';
+import {
+  beginDrag,
+  finishDrag,
+  previewDrag,
+  type Drag,
+  type TouchContext,
+} from '@/domain/drawing/editing/touch';
+import type { Vector } from '@/domain/drawing/geometry';
+
+/** The state of the touch in progress, which changes too often to be React state. Positions are in canvas units. */
+export class DragTracker {
+  /** The canvas position that stays under the fingers while the view is panned or pinched. */
+  anchor: Vector = { x: 0, y: 0 };
+  /** The zoom at which the current pinch began. */
+  pinchZoom = 1;
+  isCancelled = false;
+  private drag: Drag | undefined;
+  private path: Vector[] = [];
+
+  begin(position: Vector, context: TouchContext): void {
+    this.anchor = position;
+    this.isCancelled = false;
+    this.drag = beginDrag(position, context);
+    this.path = [position];
+  }
+
+  /** The dragged shape with the finger at `position`; undefined when no shape is being dragged. */
+  extend(position: Vector, canvas: Canvas): Shape | undefined {
+    if (!this.drag) return undefined;
+    this.path.push(position);
+    return previewDrag(this.drag, this.path, canvas);
+  }
+
+  /** The shape to store, if any. */
+  finish(canvas: Canvas): Shape | undefined {
+    const { drag } = this;
+    this.drag = undefined;
+    return drag && finishDrag(drag, this.path, canvas);
+  }
+
+  cancel(): void {
+    this.drag = undefined;
+    this.isCancelled = true;
+  }
+
+  beginPinch(anchor: Vector, zoom: number): void {
+    this.cancel();
+    this.anchor = anchor;
+    this.pinchZoom = zoom;
+  }
+}

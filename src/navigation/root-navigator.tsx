@@ -6,9 +6,13 @@ import type { User } from '@/contracts/api.gen';
 import { CoachTabs } from '@/navigation/coach-tabs';
 import { EDITOR_OPTIONS } from '@/navigation/screen-options';
 import { CoachTeamRoute, PlayerMainRoute, PlayerTeamRoute } from '@/navigation/team-routes';
+import { DeleteAccountScreen } from '@/screens/account/delete-account-screen';
+import { PasskeysScreen } from '@/screens/account/passkeys-screen';
 import { SignInScreen } from '@/screens/account/sign-in-screen';
+import { ReadOnlyRosterScreen } from '@/screens/roster/read-only-roster-screen';
 import { CreateTeamScreen } from '@/screens/teams/create-team-screen';
 import { JoinTeamScreen } from '@/screens/teams/join-team-screen';
+import { TeamSettingsScreen } from '@/screens/teams/team-settings-screen';
 import type { RootStackParams } from '@/types/routes';
 
 const Stack = createNativeStackNavigator<RootStackParams>();
@@ -32,6 +36,10 @@ export function RootNavigator({ user, signInFooter }: RootNavigatorProps): React
           <Stack.Screen name="Team" component={isCoach ? CoachTeamRoute : PlayerTeamRoute} />
           <Stack.Screen name="CreateTeam" component={CreateTeamScreen} options={EDITOR_OPTIONS} />
           <Stack.Screen name="JoinTeam" component={JoinTeamScreen} />
+          <Stack.Screen name="TeamSettings" component={TeamSettingsScreen} />
+          <Stack.Screen name="ReadOnlyRoster" component={ReadOnlyRosterScreen} />
+          <Stack.Screen name="Passkeys" component={PasskeysScreen} />
+          <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
         </Stack.Group>
       ) : (
         <Stack.Screen name="SignIn">{() => <SignInScreen footer={signInFooter} />}</Stack.Screen>

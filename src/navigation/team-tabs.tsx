@@ -5,6 +5,7 @@ import type { Team } from '@/contracts/api.gen';
 import { useCurrentUser } from '@/hooks/account/use-current-user';
 import { Tab, useTabOptions } from '@/navigation/tab-navigator';
 import { ProfileScreen } from '@/screens/account/profile-screen';
+import { RosterScreen } from '@/screens/roster/roster-screen';
 import { HubScreen } from '@/screens/teams/hub-screen';
 import { PlayerHomeScreen } from '@/screens/teams/player-home-screen';
 
@@ -17,6 +18,7 @@ export function TeamTabs({ team }: { team: Team | undefined }): ReactElement {
         {team ? (
           <Tab.Group screenLayout={({ children }) => <Fragment key={team.id}>{children}</Fragment>}>
             <Tab.Screen name="Hub" component={HubScreen} />
+            {isCoachAccount && <Tab.Screen name="Roster" component={RosterScreen} />}
           </Tab.Group>
         ) : (
           <Tab.Screen name="Home" component={PlayerHomeScreen} />

@@ -24,6 +24,10 @@ export type RootStackParams = {
   Team: { teamId: string } & Partial<NavigatorScreenParams<TabParams>>;
   CreateTeam: undefined;
   JoinTeam: { code?: string } | undefined;
+  TeamSettings: { teamId: string };
+  ReadOnlyRoster: { teamId: string };
+  Passkeys: undefined;
+  DeleteAccount: undefined;
 };
 
 export type RootScreenProps<Name extends keyof RootStackParams> = NativeStackScreenProps<

@@ -19,9 +19,15 @@ interface HubHeroProps {
   team: Team;
   onBack?: () => void;
   onSwitchTeam: () => void;
+  onOpenSettings: () => void;
 }
 
-export function HubHero({ team, onBack, onSwitchTeam }: HubHeroProps): ReactElement {
+export function HubHero({
+  team,
+  onBack,
+  onSwitchTeam,
+  onOpenSettings,
+}: HubHeroProps): ReactElement {
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.hero, { paddingTop: insets.top + SPACING.md }]}>
@@ -33,6 +39,12 @@ export function HubHero({ team, onBack, onSwitchTeam }: HubHeroProps): ReactElem
         ) : (
           <View />
         )}
+        <IconButton
+          variant="overlay"
+          icon="settings-outline"
+          label="Team settings"
+          onPress={onOpenSettings}
+        />
       </View>
       <Touchable label={`${team.name}, switch team`} onPress={onSwitchTeam}>
         <View style={styles.nameRow}>

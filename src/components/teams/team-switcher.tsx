@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { PendingJoinList } from '@/components/teams/pending-join-list';
 import { SportTile } from '@/components/teams/sport-tile';
 import { ListRow } from '@/components/ui/list-row';
 import { RowGroup } from '@/components/ui/row-group';
@@ -46,6 +47,7 @@ export function TeamSwitcher({
           />
         ))}
       </RowGroup>
+      <PendingJoinList />
       <RowGroup>
         {onCreate && (
           <ListRow icon="add" title="Create a team" onPress={() => closeAndRun(onCreate)} />

@@ -12,6 +12,7 @@ const CONTENT_COLORS = {
   secondary: 'text',
   ghost: 'text',
   destructive: 'onPrimary',
+  destructiveGhost: 'error',
 } as const satisfies Record<string, ColorName>;
 
 /** A button described as data, for components that lay it out themselves. */
@@ -81,5 +82,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   ghost: {},
   destructive: { backgroundColor: colors.error },
+  destructiveGhost: {},
   label: { flexShrink: 1 },
 }));

@@ -6,7 +6,7 @@ import { Notice } from '@/components/ui/notice';
 import { Sheet } from '@/components/ui/sheet';
 import type { SheetProps } from '@/components/ui/sheet-panel';
 
-interface ConfirmSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose' | 'title'> {
+export interface ConfirmSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose' | 'title'> {
   message: string;
   confirmLabel: string;
   cancelLabel?: string;

@@ -32,6 +32,6 @@ export const deleteConfirmationSchema = z.object({
     .toUpperCase()
     .refine(
       (text) => text === DELETE_CONFIRMATION_WORD,
-      `Type ${DELETE_CONFIRMATION_WORD} to confirm`,
+      `That isn’t the word ${DELETE_CONFIRMATION_WORD}`,
     ),
 });

@@ -28,15 +28,3 @@ export const joinFormSchema = z.object({
         ),
     ),
 });
-
-export const jerseyNumberSchema = z
-  .string()
-  .trim()
-  .regex(/^#?\d*$/, `Enter a number from 0 to ${LIMITS.jerseyNumberMax}`)
-  .transform((text) => (/\d/.test(text) ? Number(text.replace('#', '')) : null))
-  .pipe(
-    z
-      .number()
-      .max(LIMITS.jerseyNumberMax, `Enter a number from 0 to ${LIMITS.jerseyNumberMax}`)
-      .nullable(),
-  );

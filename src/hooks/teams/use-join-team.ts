@@ -7,11 +7,12 @@ import { unwrap } from '@/services/api/unwrap';
 
 export function useJoinTeam(): UseMutationResult<Team | PendingJoin, Error, string> {
   const { api } = useServices();
-  const { storeTeam } = useTeamCache();
+  const { storeTeam, refreshTeams } = useTeamCache();
   return useMutation({
     mutationFn: (code: string) => unwrap(api.POST('/teams/join', { body: { code } })),
     onSuccess(result) {
       if ('id' in result) storeTeam(result);
+      else void refreshTeams();
     },
   });
 }

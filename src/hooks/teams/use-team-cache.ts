@@ -1,35 +1,53 @@
 import { useQueryClient } from '@tanstack/react-query';
 
-import type { Team } from '@/contracts/api.gen';
+import type { Team, TeamSummary } from '@/contracts/api.gen';
 import { teamKeys } from '@/hooks/teams/team-keys';
 
+/** What the list shows for a team that was just created or joined, until it is refetched. */
+const EMPTY_ACTIVITY: Omit<TeamSummary, keyof Team> = { nextEvent: null, unreadCount: 0 };
+
 interface TeamCache {
+  /** Replaces the entry of `team` in the cached list, if it has one. */
+  updateListedTeam: (team: Team) => void;
   /** Shows `team` at once, then refetches everything that may have changed with it. */
   storeTeam: (team: Team) => void;
-  /** Forgets a team that the user left or deleted. */
+  /** Forgets a team that the user can no longer open. */
   removeTeam: (teamId: string) => void;
   refreshTeams: () => Promise<void>;
 }
 
 export function useTeamCache(): TeamCache {
   const queryClient = useQueryClient();
-  const refreshTeams = (): Promise<void> =>
-    queryClient.invalidateQueries({ queryKey: teamKeys.all });
+
+  function refreshTeams(): Promise<void> {
+    return queryClient.invalidateQueries({ queryKey: teamKeys.all });
+  }
+
+  function updateListedTeam(team: Team): void {
+    queryClient.setQueryData<TeamSummary[]>(teamKeys.list, (teams) =>
+      teams?.map((listed) =>
+        // A response omits `inviteCode` once the user is no longer a coach.
+        listed.id === team.id ? { ...listed, inviteCode: undefined, ...team } : listed,
+      ),
+    );
+  }
+
   return {
     refreshTeams,
+    updateListedTeam,
     storeTeam(team) {
-      queryClient.setQueryData<Team[]>(teamKeys.list, (teams = []) =>
-        teams.some(({ id }) => id === team.id)
-          ? teams.map((other) => (other.id === team.id ? { ...other, ...team } : other))
-          : [...teams, team],
+      queryClient.setQueryData<TeamSummary[]>(teamKeys.list, (teams = []) =>
+        teams.some(({ id }) => id === team.id) ? teams : [...teams, { ...EMPTY_ACTIVITY, ...team }],
       );
+      updateListedTeam(team);
       void refreshTeams();
     },
     removeTeam(teamId) {
-      queryClient.setQueryData<Team[]>(teamKeys.list, (teams) =>
+      queryClient.setQueryData<TeamSummary[]>(teamKeys.list, (teams) =>
         teams?.filter(({ id }) => id !== teamId),
       );
-      // Any cached list may hold items that only this team gave access to.
+      queryClient.removeQueries({ queryKey: [...teamKeys.all, teamId] });
+      // Any other cached list may hold items that only this team gave access to.
       void queryClient.invalidateQueries();
     },
   };

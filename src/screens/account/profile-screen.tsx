@@ -1,14 +1,18 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
+import { EditProfileForm } from '@/components/account/edit-profile-form';
 import { SignOutRow } from '@/components/account/sign-out-row';
 import { Avatar } from '@/components/ui/avatar';
 import { ListRow } from '@/components/ui/list-row';
 import { RowGroup } from '@/components/ui/row-group';
 import { Screen } from '@/components/ui/screen';
+import { Sheet } from '@/components/ui/sheet';
 import { useCurrentUser } from '@/hooks/account/use-current-user';
+import type { TabScreenProps } from '@/types/routes';
 
-export function ProfileScreen(): ReactElement {
+export function ProfileScreen({ navigation }: TabScreenProps<'Profile'>): ReactElement {
   const user = useCurrentUser();
+  const [isEditing, setIsEditing] = useState(false);
   return (
     <Screen title="Profile" subtitle={user.email}>
       <RowGroup>
@@ -16,11 +20,30 @@ export function ProfileScreen(): ReactElement {
           leading={<Avatar name={user.displayName} size={56} />}
           title={user.displayName}
           subtitle={user.role === 'coach' ? 'Coach' : 'Player'}
+          value="Edit"
+          onPress={() => setIsEditing(true)}
         />
       </RowGroup>
-      <RowGroup>
+      <RowGroup title="Account">
+        <ListRow
+          icon="key-outline"
+          title="Passkeys"
+          subtitle="How you sign in"
+          onPress={() => navigation.navigate('Passkeys')}
+        />
         <SignOutRow />
       </RowGroup>
+      <RowGroup>
+        <ListRow
+          icon="trash-outline"
+          title="Delete account"
+          isDestructive
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
+      </RowGroup>
+      <Sheet isOpen={isEditing} onClose={() => setIsEditing(false)} title="Edit profile">
+        <EditProfileForm onSaved={() => setIsEditing(false)} />
+      </Sheet>
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 
 import { NoTeamView } from '@/components/teams/no-team-view';
+import { PendingJoinList } from '@/components/teams/pending-join-list';
 import { TeamCard } from '@/components/teams/team-card';
 import { ActionMenu } from '@/components/ui/action-menu';
 import { Card } from '@/components/ui/card';
@@ -37,6 +38,7 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement
       action={<IconButton icon="add" label="Add a team" onPress={() => setIsMenuOpen(true)} />}
       onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
     >
+      <PendingJoinList />
       <QueryView query={teamsQuery} skeleton={<Skeleton height={148} radius={RADIUS.card} />}>
         {(teams) =>
           teams.length === 0 ? (

@@ -3,31 +3,58 @@ import type { ReactElement } from 'react';
 import { HubHero } from '@/components/teams/hub-hero';
 import { InviteCodeCard } from '@/components/teams/invite-code-card';
 import { ListRow } from '@/components/ui/list-row';
+import { Notice } from '@/components/ui/notice';
 import { QueryView } from '@/components/ui/query-view';
 import { RowGroup } from '@/components/ui/row-group';
 import { Screen } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
 import { SkeletonRows } from '@/components/ui/skeleton';
 import { useOpenTeam } from '@/context/open-team-context';
-import { describePlayerInvite } from '@/domain/teams/describe-team';
+import { describeMemberCount, describePlayerInvite } from '@/domain/teams/describe-team';
+import { useCurrentUser } from '@/hooks/account/use-current-user';
 import { useHub } from '@/hooks/teams/use-hub';
 import { useTeamCache } from '@/hooks/teams/use-team-cache';
 import { useRefetchOnFocus } from '@/hooks/use-refetch-on-focus';
 import { useTeamHeader } from '@/screens/teams/use-team-header';
 import type { TabScreenProps } from '@/types/routes';
 
-export function HubScreen(_props: TabScreenProps<'Hub'>): ReactElement {
+export function HubScreen({ navigation }: TabScreenProps<'Hub'>): ReactElement {
   const team = useOpenTeam();
   const hubQuery = useHub(team.id);
   const { refreshTeams } = useTeamCache();
   const { onBack, openSwitcher, switcher } = useTeamHeader();
+  const isCoachAccount = useCurrentUser().role === 'coach';
+  const joinRequestCount = hubQuery.data?.joinRequestCount ?? 0;
   useRefetchOnFocus(hubQuery.refetch);
+
+  function openRoster(): void {
+    if (isCoachAccount) navigation.navigate('Roster');
+    else navigation.navigate('ReadOnlyRoster', { teamId: team.id });
+  }
 
   return (
     <Screen
-      hero={<HubHero team={team} onBack={onBack} onSwitchTeam={openSwitcher} />}
+      hero={
+        <HubHero
+          team={team}
+          onBack={onBack}
+          onSwitchTeam={openSwitcher}
+          onOpenSettings={() => navigation.navigate('TeamSettings', { teamId: team.id })}
+        />
+      }
       onRefresh={refreshTeams}
     >
+      {joinRequestCount > 0 && (
+        <Notice
+          icon="person-add"
+          message={
+            joinRequestCount === 1
+              ? '1 person is asking to join.'
+              : `${joinRequestCount} people are asking to join.`
+          }
+          action={{ label: 'Review', onPress: openRoster }}
+        />
+      )}
       <QueryView query={hubQuery} skeleton={<SkeletonRows rowCount={3} />}>
         {() => (
           <Section title="Coming up">
@@ -41,6 +68,16 @@ export function HubScreen(_props: TabScreenProps<'Hub'>): ReactElement {
           </Section>
         )}
       </QueryView>
+      {!isCoachAccount && (
+        <RowGroup>
+          <ListRow
+            icon="people-outline"
+            title="Roster"
+            value={describeMemberCount(team.memberCount)}
+            onPress={openRoster}
+          />
+        </RowGroup>
+      )}
       {team.inviteCode ? (
         <Section title="Invite players">
           <InviteCodeCard

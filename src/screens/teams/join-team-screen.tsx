@@ -34,7 +34,7 @@ export function JoinTeamScreen({ navigation, route }: RootScreenProps<'JoinTeam'
         <EmptyView
           icon="hourglass-outline"
           title="Request sent"
-          message={`${joinTeam.data.teamName} approves new members. The team will appear here once its owner lets you in.`}
+          message={`${joinTeam.data.teamName} approves new members. The team will appear here once a coach lets you in.`}
           action={{ label: 'Done', onPress: navigation.goBack }}
         />
       </Screen>

@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 
 import { NoTeamView } from '@/components/teams/no-team-view';
+import { PendingJoinList } from '@/components/teams/pending-join-list';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
 import { getGreeting } from '@/domain/account/greeting';
 import { useCurrentUser } from '@/hooks/account/use-current-user';
+import { useTeamCache } from '@/hooks/teams/use-team-cache';
 import { useTeams } from '@/hooks/teams/use-teams';
 import { useRefetchOnFocus } from '@/hooks/use-refetch-on-focus';
 import type { TabScreenProps } from '@/types/routes';
@@ -13,13 +15,11 @@ import type { TabScreenProps } from '@/types/routes';
 export function PlayerHomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement {
   const user = useCurrentUser();
   const teamsQuery = useTeams();
+  const { refreshTeams } = useTeamCache();
   useRefetchOnFocus(teamsQuery.refetch);
   return (
-    <Screen
-      title={getGreeting(new Date())}
-      subtitle={user.displayName}
-      onRefresh={teamsQuery.refetch}
-    >
+    <Screen title={getGreeting(new Date())} subtitle={user.displayName} onRefresh={refreshTeams}>
+      <PendingJoinList />
       <QueryView query={teamsQuery}>
         {() => (
           <NoTeamView

@@ -17,6 +17,8 @@ export interface AccountService {
    */
   signIn(email: string, profile?: NewProfile): Promise<'signedIn' | 'unknownEmail'>;
   signOut(): Promise<void>;
+  /** Creates another passkey for the signed-in user. */
+  addPasskey(): Promise<void>;
   refreshUser(): Promise<void>;
 }
 
@@ -31,7 +33,7 @@ export class PasskeyError extends Error {
 }
 
 /** The credential is opaque to the app, so it takes the type of the request field it goes into. */
-export function requireCredential<Credential>(result: PasskeyResult): Credential {
+function requireCredential<Credential>(result: PasskeyResult): Credential {
   if ('failure' in result) throw new PasskeyError(result.failure);
   return result.credential as Credential;
 }
@@ -76,6 +78,14 @@ export function createAccountService({
       const headers = { Authorization: `Bearer ${session.getToken()}` };
       api.DELETE('/auth/session', { headers }).catch(() => undefined);
       await session.end();
+    },
+
+    async addPasskey() {
+      const { challengeId, options } = await unwrap(api.POST('/me/passkeys/options'));
+      const credential = requireCredential<RegisterBody['credential']>(
+        await passkeys.create(options),
+      );
+      await unwrap(api.POST('/me/passkeys', { body: { challengeId, credential } }));
     },
 
     async refreshUser() {

@@ -1,0 +1,51 @@
+import { format } from 'date-fns';
+import { useState, type ReactElement } from 'react';
+
+import { IconButton } from '@/components/ui/icon-button';
+import { ListRow } from '@/components/ui/list-row';
+import { MutationConfirmSheet } from '@/components/ui/mutation-confirm-sheet';
+import type { Passkey } from '@/contracts/api.gen';
+import { useRemovePasskey } from '@/hooks/account/use-passkeys';
+
+const DATE_FORMAT = 'd MMM yyyy';
+
+export function PasskeyRow({
+  passkey,
+  canRemove,
+}: {
+  passkey: Passkey;
+  canRemove: boolean;
+}): ReactElement {
+  const removePasskey = useRemovePasskey();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const name = passkey.name ?? `Added ${format(passkey.createdAt, `${DATE_FORMAT}, p`)}`;
+  return (
+    <>
+      <ListRow
+        icon="key-outline"
+        title={name}
+        subtitle={`Last used ${format(passkey.lastUsedAt ?? passkey.createdAt, DATE_FORMAT)}`}
+        trailing={
+          canRemove && (
+            <IconButton
+              icon="trash-outline"
+              color="error"
+              variant="plain"
+              label={`Remove passkey: ${name}`}
+              onPress={() => setIsConfirming(true)}
+            />
+          )
+        }
+      />
+      <MutationConfirmSheet
+        isOpen={isConfirming}
+        onClose={() => setIsConfirming(false)}
+        title="Remove this passkey?"
+        message={`“${name}” will no longer sign you in, on any device.`}
+        confirmLabel="Remove passkey"
+        mutation={removePasskey}
+        variables={passkey}
+      />
+    </>
+  );
+}

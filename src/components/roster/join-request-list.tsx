@@ -1,0 +1,57 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { Avatar } from '@/components/ui/avatar';
+import { IconButton } from '@/components/ui/icon-button';
+import { ListRow } from '@/components/ui/list-row';
+import { RowGroup } from '@/components/ui/row-group';
+import type { JoinRequest } from '@/contracts/api.gen';
+import { useDecideJoinRequest, useJoinRequests } from '@/hooks/roster/use-join-requests';
+import { useRefetchOnFocus } from '@/hooks/use-refetch-on-focus';
+
+/** For the team's coaches; renders nothing while nobody is waiting. */
+export function JoinRequestList({ teamId }: { teamId: string }): ReactNode {
+  const { data: requests = [], refetch } = useJoinRequests(teamId);
+  useRefetchOnFocus(refetch);
+  if (requests.length === 0) return null;
+  return (
+    <RowGroup title={`Asking to join · ${requests.length}`}>
+      {requests.map((request) => (
+        <JoinRequestRow key={request.userId} teamId={teamId} request={request} />
+      ))}
+    </RowGroup>
+  );
+}
+
+function JoinRequestRow({
+  teamId,
+  request,
+}: {
+  teamId: string;
+  request: JoinRequest;
+}): ReactElement {
+  const { mutate: decide, isPending } = useDecideJoinRequest(teamId, request);
+  const name = request.displayName;
+  return (
+    <ListRow
+      leading={<Avatar name={name} />}
+      title={name}
+      trailing={
+        <>
+          <IconButton
+            icon="close"
+            label={`Decline ${name}`}
+            isDisabled={isPending}
+            onPress={() => decide('decline')}
+          />
+          <IconButton
+            icon="checkmark"
+            variant="primary"
+            label={`Approve ${name}`}
+            isDisabled={isPending}
+            onPress={() => decide('approve')}
+          />
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,71 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useController, useForm } from 'react-hook-form';
+
+import { Button } from '@/components/ui/button';
+import { ErrorNotice } from '@/components/ui/error-notice';
+import { Field } from '@/components/ui/field';
+import { FormTextField } from '@/components/ui/form-text-field';
+import { SegmentedControl } from '@/components/ui/segmented-control';
+import { TEAM_ROLE_LABELS } from '@/constants/teams';
+import type { Membership } from '@/contracts/api.gen';
+import { memberFormSchema } from '@/domain/roster/member-form';
+import { useUpdateMember } from '@/hooks/roster/use-member-mutations';
+
+const ROLE_OPTIONS = (['player', 'staff'] as const).map((role) => ({
+  value: role,
+  label: TEAM_ROLE_LABELS[role],
+}));
+
+function describeRole(member: Membership, selectedRole: 'staff' | 'player'): string {
+  if (selectedRole === 'staff')
+    return 'Staff edit the calendar and the team library, and see staff-only plans.';
+  return member.role === 'staff'
+    ? 'The team keeps a copy of everything they shared with it.'
+    : 'Players see what is shared with the whole team, and can chat.';
+}
+
+export function MemberForm({
+  member,
+  onSaved,
+}: {
+  member: Membership;
+  onSaved: () => void;
+}): ReactElement {
+  const updateMember = useUpdateMember(member);
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(memberFormSchema),
+    defaultValues: {
+      role: member.role === 'owner' ? undefined : member.role,
+      jerseyNumber: member.jerseyNumber?.toString() ?? '',
+    },
+  });
+  const { field: role } = useController({ control, name: 'role' });
+  const submit = handleSubmit((changes) => updateMember.mutate(changes, { onSuccess: onSaved }));
+
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="jerseyNumber"
+        label="Jersey number"
+        hint="Leave it empty for no number."
+        inputMode="numeric"
+        selectTextOnFocus
+        onSubmitEditing={() => void submit()}
+      />
+      {role.value && (
+        <Field label="Role" hint={describeRole(member, role.value)}>
+          <SegmentedControl
+            label="Role"
+            options={ROLE_OPTIONS}
+            value={role.value}
+            onChange={role.onChange}
+          />
+        </Field>
+      )}
+      <ErrorNotice error={updateMember.error} />
+      <Button label="Save" isBusy={updateMember.isPending} onPress={submit} />
+    </>
+  );
+}

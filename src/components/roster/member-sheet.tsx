@@ -1,0 +1,59 @@
+import { format } from 'date-fns';
+import { useState, type ReactElement } from 'react';
+
+import { MemberForm } from '@/components/roster/member-form';
+import { Button } from '@/components/ui/button';
+import { MutationConfirmSheet } from '@/components/ui/mutation-confirm-sheet';
+import { Sheet } from '@/components/ui/sheet';
+import type { Membership } from '@/contracts/api.gen';
+import { useRemoveMember } from '@/hooks/roster/use-member-mutations';
+
+interface MemberSheetProps {
+  member: Membership;
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+/** What the owner can do with a member. */
+export function MemberSheet({ member, isOpen, onClose }: MemberSheetProps): ReactElement {
+  const removeMember = useRemoveMember();
+  const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
+  const sharedItemsNote =
+    member.role === 'staff' ? ' The team keeps a copy of everything they shared with it.' : '';
+
+  function confirmRemoval(): void {
+    onClose();
+    setIsConfirmingRemoval(true);
+  }
+
+  return (
+    <>
+      <Sheet
+        isOpen={isOpen}
+        onClose={onClose}
+        title={member.displayName}
+        subtitle={`Joined ${format(member.joinedAt, 'd MMMM yyyy')}`}
+      >
+        <MemberForm key={member.userId} member={member} onSaved={onClose} />
+        {member.role !== 'owner' && (
+          <Button
+            label="Remove from team"
+            icon="person-remove-outline"
+            variant="destructiveGhost"
+            size="compact"
+            onPress={confirmRemoval}
+          />
+        )}
+      </Sheet>
+      <MutationConfirmSheet
+        isOpen={isConfirmingRemoval}
+        onClose={() => setIsConfirmingRemoval(false)}
+        title={`Remove ${member.displayName}?`}
+        message={`They lose access at once, and no code lets them back in until you allow it in Team settings.${sharedItemsNote}`}
+        confirmLabel="Remove"
+        mutation={removeMember}
+        variables={member}
+      />
+    </>
+  );
+}

@@ -1,0 +1,48 @@
+import { format } from 'date-fns';
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/ui/button';
+import { EmptyView } from '@/components/ui/empty-view';
+import { ListRow } from '@/components/ui/list-row';
+import { QueryView } from '@/components/ui/query-view';
+import { RowGroup } from '@/components/ui/row-group';
+import { SkeletonRows } from '@/components/ui/skeleton';
+import { useAllowRemovedMember, useRemovedMembers } from '@/hooks/roster/use-removed-members';
+
+export function RemovedMemberList({ teamId }: { teamId: string }): ReactElement {
+  const removedQuery = useRemovedMembers(teamId);
+  const allowMember = useAllowRemovedMember(teamId);
+  return (
+    <QueryView query={removedQuery} skeleton={<SkeletonRows rowCount={2} />}>
+      {(members) =>
+        members.length === 0 ? (
+          <EmptyView
+            icon="people-outline"
+            title="Nobody is kept out"
+            message="People you remove are listed here until you allow them back."
+          />
+        ) : (
+          <RowGroup footnote="Someone you allow back still needs the invite code to join.">
+            {members.map((member) => (
+              <ListRow
+                key={member.userId}
+                title={member.displayName}
+                subtitle={`Removed ${format(member.removedAt, 'd MMM yyyy')}`}
+                trailing={
+                  <Button
+                    label="Allow"
+                    accessibilityLabel={`Allow ${member.displayName} back`}
+                    variant="secondary"
+                    size="compact"
+                    isBusy={allowMember.isPending && allowMember.variables.userId === member.userId}
+                    onPress={() => allowMember.mutate(member)}
+                  />
+                }
+              />
+            ))}
+          </RowGroup>
+        )
+      }
+    </QueryView>
+  );
+}

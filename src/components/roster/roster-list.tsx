@@ -1,0 +1,90 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { MemberRow } from '@/components/roster/member-row';
+import { GroupedCell } from '@/components/ui/grouped-cell';
+import { QueryView } from '@/components/ui/query-view';
+import { RowGroupTitle } from '@/components/ui/row-group';
+import { SkeletonRows } from '@/components/ui/skeleton';
+import { SCREEN_GUTTER, SPACING } from '@/constants/theme';
+import { useTheme } from '@/context/theme-context';
+import type { Membership, Team } from '@/contracts/api.gen';
+import { createRosterRows, type RosterRow } from '@/domain/roster/roster-rows';
+import { useCurrentUser } from '@/hooks/account/use-current-user';
+import { useMembers } from '@/hooks/teams/use-members';
+import { useTeamCache } from '@/hooks/teams/use-team-cache';
+import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
+import { useRefetchOnFocus } from '@/hooks/use-refetch-on-focus';
+
+interface RosterListProps {
+  team: Team;
+  header?: ReactElement;
+  footer?: ReactElement;
+  /** Omitted for a read-only roster. */
+  onSelectMember?: (member: Membership) => void;
+}
+
+export function RosterList({
+  team,
+  header,
+  footer,
+  onSelectMember,
+}: RosterListProps): ReactElement {
+  const user = useCurrentUser();
+  const accent = useTheme().sportAccents[team.sport];
+  const membersQuery = useMembers(team.id);
+  const refreshProps = usePullToRefresh(useTeamCache().refreshTeams);
+  useRefetchOnFocus(membersQuery.refetch);
+
+  function renderRow({ item: row }: { item: RosterRow }): ReactElement {
+    if (row.type === 'title') {
+      return (
+        <View style={styles.title}>
+          <RowGroupTitle title={row.title} />
+        </View>
+      );
+    }
+    return (
+      <GroupedCell isFirst={row.isFirst} isLast={row.isLast}>
+        <MemberRow
+          member={row.member}
+          isCurrentUser={row.member.userId === user.id}
+          accent={row.member.role === 'player' ? accent : undefined}
+          onPress={onSelectMember && (() => onSelectMember(row.member))}
+        />
+      </GroupedCell>
+    );
+  }
+
+  return (
+    <QueryView
+      query={membersQuery}
+      unavailableMessage="You’re no longer a member of this team."
+      skeleton={
+        <View style={styles.content}>
+          <SkeletonRows rowCount={8} />
+        </View>
+      }
+    >
+      {(members) => (
+        <FlashList
+          {...refreshProps}
+          data={createRosterRows(members)}
+          keyExtractor={(row) => row.key}
+          getItemType={(row) => row.type}
+          renderItem={renderRow}
+          ListHeaderComponent={header}
+          ListFooterComponent={footer}
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={styles.content}
+        />
+      )}
+    </QueryView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SCREEN_GUTTER, paddingBottom: SPACING.xl },
+  title: { paddingVertical: SPACING.sm },
+});

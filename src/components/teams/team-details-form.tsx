@@ -1,0 +1,37 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { TeamFields } from '@/components/teams/team-fields';
+import { Button } from '@/components/ui/button';
+import { ErrorNotice } from '@/components/ui/error-notice';
+import type { Team } from '@/contracts/api.gen';
+import { teamFormSchema } from '@/domain/teams/team-forms';
+import { useUpdateTeam } from '@/hooks/teams/use-team-mutations';
+
+export function TeamDetailsForm({
+  team,
+  onSaved,
+}: {
+  team: Team;
+  onSaved: () => void;
+}): ReactElement {
+  const updateTeam = useUpdateTeam(team);
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(teamFormSchema),
+    defaultValues: { name: team.name, sport: team.sport, level: team.level },
+  });
+  return (
+    <>
+      <TeamFields control={control} />
+      <ErrorNotice error={updateTeam.error} />
+      <Button
+        label="Save"
+        isBusy={updateTeam.isPending}
+        onPress={handleSubmit(({ name, level }) =>
+          updateTeam.mutate({ name, level }, { onSuccess: onSaved }),
+        )}
+      />
+    </>
+  );
+}

@@ -1,0 +1,38 @@
+import { rawTimeZones } from '@vvo/tzdb';
+
+import { getTimeZoneCity } from '@/domain/teams/time-zones';
+
+export interface TimeZoneOption {
+  /** The IANA name. */
+  name: string;
+  /** The other IANA names of the zone. */
+  aliases: string[];
+  city: string;
+  description: string;
+}
+
+function normalizeText(text: string): string {
+  return text.normalize('NFD').replace(/\p{M}/gu, '').replaceAll('_', ' ').toLowerCase().trim();
+}
+
+/** Matches city, country and zone names, ignoring case and accents. The zone of `firstName` leads. */
+export function searchTimeZones(search: string, firstName: string): TimeZoneOption[] {
+  const term = normalizeText(search);
+  return rawTimeZones
+    .filter(({ group, mainCities, countryName, alternativeName }) =>
+      normalizeText([...group, ...mainCities, countryName, alternativeName].join('\n')).includes(
+        term,
+      ),
+    )
+    .map(({ name, group, countryName, alternativeName }) => ({
+      name,
+      aliases: group,
+      city: getTimeZoneCity(name),
+      description: `${countryName} · ${alternativeName}`,
+    }))
+    .sort(
+      (a, b) =>
+        Number(b.aliases.includes(firstName)) - Number(a.aliases.includes(firstName)) ||
+        a.city.localeCompare(b.city),
+    );
+}

@@ -44,7 +44,7 @@ export function DrawingPlayer({
   const { frames, sport } = drawing;
   const canvas = useSurfaceCanvas(
     drawing,
-    orientation ?? (size ? selectOrientation(drawing, size) : 'upright'),
+    orientation ?? selectOrientation(drawing, size !== null && size.width > size.height),
   );
   const timeline = useMemo(() => createTimeline(frames, canvas), [frames, canvas]);
   const playback = usePlayback(timeline, isAutoPlaying);

@@ -41,7 +41,7 @@ export function FrameButton({
   ...touchableProps
 }: FrameButtonProps): ReactElement {
   const styles = useStyles();
-  const canvas = useSurfaceCanvas(drawing, selectOrientation(drawing, PICTURE_SIZE), SYMBOL_SCALE);
+  const canvas = useSurfaceCanvas(drawing, selectOrientation(drawing, true), SYMBOL_SCALE);
   const viewBox = useMemo(() => getViewBox(canvas, PICTURE_SIZE), [canvas]);
   return (
     <Touchable

@@ -51,7 +51,7 @@ export function LabelSheet({ editor }: { editor: ShapeEditor }): ReactElement {
     if (!shapes.some(({ id }) => id === shape.id))
       dispatch({ type: 'putShape', shape: { ...shape, label } });
     else if (shape.type === 'text' && label === '') dispatch({ type: 'removeShape', id: shape.id });
-    else dispatch({ type: 'relabelShape', shape, label });
+    else dispatch({ type: 'changeShape', shape, changes: { label } });
   }
 
   return (

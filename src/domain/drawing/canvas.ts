@@ -52,10 +52,10 @@ export function getSurfaceCanvasSize(spec: SurfaceSpec, orientation: Orientation
   return getCanvasSize(orientation === 'upright' ? height / width : width / height);
 }
 
-/** Upright in a portrait `container`; otherwise the orientation that is wider than it is tall. */
-export function selectOrientation(spec: SurfaceSpec, container: Size): Orientation {
+/** Upright in portrait. In landscape, whichever orientation is wider than it is tall. */
+export function selectOrientation(spec: SurfaceSpec, isLandscape: boolean): Orientation {
   const { width, height } = getSurfaceExtent(spec);
-  return container.width > container.height && width > height ? 'sideways' : 'upright';
+  return isLandscape && width > height ? 'sideways' : 'upright';
 }
 
 export function createSurfaceCanvas(

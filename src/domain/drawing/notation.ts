@@ -1,4 +1,4 @@
-import type { Shape, Sport } from '@/contracts/api.gen';
+import type { DrawingBody, Shape, Sport } from '@/contracts/api.gen';
 
 /** What a shape depicts, regardless of where it is. */
 export type ShapeSymbol = Pick<Shape, 'type' | 'style'>;
@@ -23,6 +23,7 @@ const SCREEN_NAMES: Record<Sport, string> = {
   basketball: 'Screen',
   lacrosse: 'Pick',
 };
+const SURFACE_NAMES: Record<Sport, string> = { hockey: 'ice', soccer: 'pitch', basketball: 'court', lacrosse: 'field' };
 const PLAYER_NAMES: Partial<Record<Shape['style'], string>> = { away: 'Opponent', coach: 'Coach' };
 
 /** Soccer reverses the other sports' convention: its runs are dashed and its passes solid. */
@@ -89,6 +90,10 @@ export function getSymbolName({ type, style }: ShapeSymbol, sport: Sport): strin
     case 'spotlight':
       return 'Spotlight';
   }
+}
+
+export function getSurfaceName({ sport, surface }: Pick<DrawingBody, 'sport' | 'surface'>): string {
+  return `${surface === 'full' ? 'Full' : 'Half'} ${SURFACE_NAMES[sport]}`;
 }
 
 /** What a player marker shows when it has no label of its own. */

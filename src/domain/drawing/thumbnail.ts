@@ -28,7 +28,7 @@ export function layOutThumbnail(
   scheme: PaletteScheme,
 ): ThumbnailLayout {
   const picture = { width: aspectRatio, height: 1 };
-  const orientation = selectOrientation(spec, picture);
+  const orientation = selectOrientation(spec, aspectRatio > 1);
   const size = getSurfaceCanvasSize(spec, orientation);
   const points = shapes.flatMap((shape) => projectShapePoints(shape, { ...size, orientation }));
   const content = points.length > 0 ? getBounds(points, CONTENT_PADDING) : { x: 0, y: 0, ...size };

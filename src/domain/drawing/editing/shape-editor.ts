@@ -21,12 +21,14 @@ export interface ShapeEditorState<Content> extends Snapshot<Content> {
   refusal: { limit: DrawingLimit } | null;
 }
 
+type ShapeChanges = Partial<Pick<Shape, 'label' | 'style'>>;
+
 export type ShapeAction =
   /** Adds the shape to the current frame, or replaces the one with its id. */
   | { type: 'putShape'; shape: Shape; shouldSelect?: boolean }
   | { type: 'removeShape'; id: string }
-  /** A player is relabelled in every frame; a text only in the current one. */
-  | { type: 'relabelShape'; shape: Shape; label: string }
+  /** A player changes in every frame; any other shape only in the current one. */
+  | { type: 'changeShape'; shape: Shape; changes: ShapeChanges }
   | { type: 'selectShape'; id: string | null }
   | { type: 'selectFrame'; frameIndex: number }
   | { type: 'undo' }
@@ -75,17 +77,17 @@ function commitEdit<Content extends EditableContent>(
   return { ...state, content, frameIndex, selectedId, past, future: [] };
 }
 
-function relabelShape<Content extends EditableContent>(
+function changeShape<Content extends EditableContent>(
   { content, frameIndex }: Snapshot<Content>,
   target: Shape,
-  label: string,
+  changes: ShapeChanges,
 ): Content {
   const frames = content.frames.map((frame, index) =>
     index === frameIndex || target.type === 'player'
       ? {
           ...frame,
           shapes: frame.shapes.map((shape) =>
-            shape.id === target.id ? { ...shape, label } : shape,
+            shape.id === target.id ? { ...shape, ...changes } : shape,
           ),
         }
       : frame,
@@ -112,8 +114,8 @@ export function reduceShapeEditor<Content extends EditableContent>(
       const nextShapes = shapes.filter(({ id }) => id !== action.id);
       return commitEdit(state, replaceShapes(content, frameIndex, nextShapes), null);
     }
-    case 'relabelShape':
-      return commitEdit(state, relabelShape(state, action.shape, action.label), state.selectedId);
+    case 'changeShape':
+      return commitEdit(state, changeShape(state, action.shape, action.changes), state.selectedId);
     case 'replaceContent':
       return commitEdit(state, action.content, null, action.frameIndex);
     case 'selectShape':

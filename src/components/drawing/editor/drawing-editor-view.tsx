@@ -1,0 +1,79 @@
+import { useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import { DetailsSheet } from '@/components/drawing/editor/details-sheet';
+import { EditorWorkspace } from '@/components/drawing/editor/editor-workspace';
+import { HistoryButtons } from '@/components/drawing/history-buttons';
+import { LeaveEditorMenu } from '@/components/library/leave-editor-menu';
+import { Button } from '@/components/ui/button';
+import { Screen } from '@/components/ui/screen';
+import { useShowToast } from '@/context/toast-context';
+import type { DrawingBody } from '@/contracts/api.gen';
+import { getSurfaceName } from '@/domain/drawing/notation';
+import { useDrawingEditor } from '@/hooks/drawing/use-drawing-editor';
+import type { ItemEditor } from '@/hooks/library/use-item-editor';
+import { useLandscape } from '@/hooks/use-landscape';
+
+interface DrawingEditorViewProps {
+  initialBody: DrawingBody;
+  itemEditor: ItemEditor<DrawingBody>;
+  onSaved: () => void;
+  onClose: () => void;
+}
+
+export function DrawingEditorView({ initialBody, itemEditor, onSaved, onClose }: DrawingEditorViewProps): ReactElement {
+  const showToast = useShowToast();
+  const isLandscape = useLandscape();
+  const drawingEditor = useDrawingEditor(initialBody, itemEditor);
+  const { editor, form, kind } = drawingEditor;
+  const title = useWatch({ control: form.control, name: 'title' }).trim();
+  const [openSheet, setOpenSheet] = useState<'details' | 'save' | 'leave' | null>(null);
+  const kindLabel = kind === 'drill' ? 'Drill' : 'System';
+  const closeSheet = (): void => setOpenSheet(null);
+
+  async function save(): Promise<void> {
+    const outcome = await drawingEditor.save();
+    setOpenSheet(outcome === 'invalid' ? 'save' : null);
+    if (outcome !== 'saved') return;
+    showToast(`${kindLabel} saved`);
+    onSaved();
+  }
+
+  function requestSave(): void {
+    // An untitled drawing is asked for its details, not told that they are wrong.
+    if (title) void save();
+    else setOpenSheet('save');
+  }
+
+  return (
+    <Screen
+      title={title || `${itemEditor.isNew ? 'New' : 'Untitled'} ${kind}`}
+      subtitle={`${kindLabel} · ${getSurfaceName(editor.content)}`}
+      titleAction={{ label: 'Edit details', onPress: () => setOpenSheet('details') }}
+      backIcon="close"
+      onBack={() => (drawingEditor.hasUnsavedChanges() ? setOpenSheet('leave') : onClose())}
+      action={
+        <>
+          {isLandscape && <HistoryButtons editor={editor} />}
+          <Button label="Save" size="compact" onPress={requestSave} />
+        </>
+      }
+      layout="fixed"
+    >
+      <EditorWorkspace editor={editor} isLandscape={isLandscape} />
+      <DetailsSheet
+        drawingEditor={drawingEditor}
+        isOpen={openSheet === 'details' || openSheet === 'save'}
+        onClose={closeSheet}
+        action={openSheet === 'save' ? { label: `Save ${kind}`, onPress: () => void save() } : { label: 'Done', onPress: closeSheet }}
+      />
+      <LeaveEditorMenu
+        isOpen={openSheet === 'leave'}
+        onClose={closeSheet}
+        onSave={requestSave}
+        onKeepDraft={onClose}
+        onDiscard={() => void itemEditor.discardDraft().then(onClose)}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import type { Control } from 'react-hook-form';
+
+import { FormTextField } from '@/components/ui/form-text-field';
+import type { ItemDetailsValues } from '@/domain/library/item-details';
+
+interface ItemDetailsFieldsProps {
+  control: Control<ItemDetailsValues>;
+  titlePlaceholder?: string;
+  descriptionPlaceholder?: string;
+}
+
+export function ItemDetailsFields({ control, titlePlaceholder, descriptionPlaceholder }: ItemDetailsFieldsProps): ReactElement {
+  return (
+    <>
+      <FormTextField control={control} name="title" label="Title" placeholder={titlePlaceholder} returnKeyType="done" />
+      <FormTextField control={control} name="tags" label="Tags" placeholder="warm-up, passing" hint="Put commas between tags." autoCapitalize="none" returnKeyType="done" />
+      <FormTextField control={control} name="description" label="Description" placeholder={descriptionPlaceholder} multiline />
+    </>
+  );
+}

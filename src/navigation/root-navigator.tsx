@@ -9,6 +9,7 @@ import { CoachTeamRoute, PlayerMainRoute, PlayerTeamRoute } from '@/navigation/t
 import { DeleteAccountScreen } from '@/screens/account/delete-account-screen';
 import { PasskeysScreen } from '@/screens/account/passkeys-screen';
 import { SignInScreen } from '@/screens/account/sign-in-screen';
+import { DrawingEditorScreen } from '@/screens/drawing/drawing-editor-screen';
 import { ReadOnlyRosterScreen } from '@/screens/roster/read-only-roster-screen';
 import { CreateTeamScreen } from '@/screens/teams/create-team-screen';
 import { JoinTeamScreen } from '@/screens/teams/join-team-screen';
@@ -40,6 +41,11 @@ export function RootNavigator({ user, signInFooter }: RootNavigatorProps): React
           <Stack.Screen name="ReadOnlyRoster" component={ReadOnlyRosterScreen} />
           <Stack.Screen name="Passkeys" component={PasskeysScreen} />
           <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+          <Stack.Screen
+            name="DrawingEditor"
+            component={DrawingEditorScreen}
+            options={EDITOR_OPTIONS}
+          />
         </Stack.Group>
       ) : (
         <Stack.Screen name="SignIn">{() => <SignInScreen footer={signInFooter} />}</Stack.Screen>

@@ -2,6 +2,8 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { DrawingKind, Sport } from '@/contracts/api.gen';
+
 /** The tabs of both tab bars; each navigator registers its own subset. */
 export type TabParams = {
   Home: undefined;
@@ -24,6 +26,9 @@ export type RootStackParams = {
   Team: { teamId: string } & Partial<NavigatorScreenParams<TabParams>>;
   CreateTeam: undefined;
   JoinTeam: { code?: string } | undefined;
+
+  /** Without `itemId`, a new drawing for `sport`, or else for the current team's sport. */
+  DrawingEditor: { itemId?: string; kind?: DrawingKind; sport?: Sport } | undefined;
   TeamSettings: { teamId: string };
   ReadOnlyRoster: { teamId: string };
   Passkeys: undefined;

@@ -4,11 +4,27 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui/icon-button';
 import type { ShapeEditor } from '@/hooks/drawing/use-shape-editor';
 
-export function HistoryButtons({ editor: { canUndo, canRedo, dispatch } }: { editor: ShapeEditor }): ReactElement {
+export function HistoryButtons({
+  editor: { canUndo, canRedo, dispatch },
+}: {
+  editor: ShapeEditor;
+}): ReactElement {
   return (
     <View style={styles.buttons}>
-      <IconButton icon="arrow-undo-outline" label="Undo" variant="plain" isDisabled={!canUndo} onPress={() => dispatch({ type: 'undo' })} />
-      <IconButton icon="arrow-redo-outline" label="Redo" variant="plain" isDisabled={!canRedo} onPress={() => dispatch({ type: 'redo' })} />
+      <IconButton
+        icon="arrow-undo-outline"
+        label="Undo"
+        variant="plain"
+        isDisabled={!canUndo}
+        onPress={() => dispatch({ type: 'undo' })}
+      />
+      <IconButton
+        icon="arrow-redo-outline"
+        label="Redo"
+        variant="plain"
+        isDisabled={!canRedo}
+        onPress={() => dispatch({ type: 'redo' })}
+      />
     </View>
   );
 }

@@ -10,12 +10,36 @@ interface ItemDetailsFieldsProps {
   descriptionPlaceholder?: string;
 }
 
-export function ItemDetailsFields({ control, titlePlaceholder, descriptionPlaceholder }: ItemDetailsFieldsProps): ReactElement {
+export function ItemDetailsFields({
+  control,
+  titlePlaceholder,
+  descriptionPlaceholder,
+}: ItemDetailsFieldsProps): ReactElement {
   return (
     <>
-      <FormTextField control={control} name="title" label="Title" placeholder={titlePlaceholder} returnKeyType="done" />
-      <FormTextField control={control} name="tags" label="Tags" placeholder="warm-up, passing" hint="Put commas between tags." autoCapitalize="none" returnKeyType="done" />
-      <FormTextField control={control} name="description" label="Description" placeholder={descriptionPlaceholder} multiline />
+      <FormTextField
+        control={control}
+        name="title"
+        label="Title"
+        placeholder={titlePlaceholder}
+        returnKeyType="done"
+      />
+      <FormTextField
+        control={control}
+        name="tags"
+        label="Tags"
+        placeholder="warm-up, passing"
+        hint="Put commas between tags."
+        autoCapitalize="none"
+        returnKeyType="done"
+      />
+      <FormTextField
+        control={control}
+        name="description"
+        label="Description"
+        placeholder={descriptionPlaceholder}
+        multiline
+      />
     </>
   );
 }

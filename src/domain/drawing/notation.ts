@@ -23,7 +23,12 @@ const SCREEN_NAMES: Record<Sport, string> = {
   basketball: 'Screen',
   lacrosse: 'Pick',
 };
-const SURFACE_NAMES: Record<Sport, string> = { hockey: 'ice', soccer: 'pitch', basketball: 'court', lacrosse: 'field' };
+const SURFACE_NAMES: Record<Sport, string> = {
+  hockey: 'ice',
+  soccer: 'pitch',
+  basketball: 'court',
+  lacrosse: 'field',
+};
 const PLAYER_NAMES: Partial<Record<Shape['style'], string>> = { away: 'Opponent', coach: 'Coach' };
 
 /** Soccer reverses the other sports' convention: its runs are dashed and its passes solid. */

@@ -8,20 +8,36 @@ type ItemDetails = Pick<ItemBody, 'title' | 'tags' | 'description'>;
 /** Splits a typed list at commas, semicolons and hash signs. Repeats are dropped regardless of case. */
 export function parseTags(text: string): string[] {
   const tags = text.split(/[,;\n，]|(?:^|\s)#/).map((tag) => tag.trim().replace(/\s+/g, ' '));
-  return tags.filter((tag, index) => tag !== '' && tags.findIndex((other) => other.toLowerCase() === tag.toLowerCase()) === index);
+  return tags.filter(
+    (tag, index) =>
+      tag !== '' && tags.findIndex((other) => other.toLowerCase() === tag.toLowerCase()) === index,
+  );
 }
 
 /** The details that every item has, as typed: `tags` is one comma-separated text. */
 export const itemDetailsSchema = z.object({
-  title: z.string().trim().min(1, 'Give it a title').max(LIMITS.titleMaxLength, `Up to ${LIMITS.titleMaxLength} characters`),
+  title: z
+    .string()
+    .trim()
+    .min(1, 'Give it a title')
+    .max(LIMITS.titleMaxLength, `Up to ${LIMITS.titleMaxLength} characters`),
   tags: z
     .string()
-    .refine((text) => parseTags(text).length <= LIMITS.tagMaxCount, `Up to ${LIMITS.tagMaxCount} tags`)
+    .refine(
+      (text) => parseTags(text).length <= LIMITS.tagMaxCount,
+      `Up to ${LIMITS.tagMaxCount} tags`,
+    )
     .refine(
       (text) => parseTags(text).every((tag) => tag.length <= LIMITS.tagMaxLength),
       `A tag can have up to ${LIMITS.tagMaxLength} characters. Put commas between tags.`,
     ),
-  description: z.string().trim().max(LIMITS.descriptionMaxLength, `Up to ${LIMITS.descriptionMaxLength.toLocaleString('en')} characters`),
+  description: z
+    .string()
+    .trim()
+    .max(
+      LIMITS.descriptionMaxLength,
+      `Up to ${LIMITS.descriptionMaxLength.toLocaleString('en')} characters`,
+    ),
 });
 
 export type ItemDetailsValues = z.infer<typeof itemDetailsSchema>;

@@ -3,9 +3,20 @@ import { useCallback, useEffect, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
 import type { DrawingBody, DrawingKind } from '@/contracts/api.gen';
-import { createBoard, editBoard, toBoardFields, type Board, type BoardEdit } from '@/domain/drawing/editing/board';
+import {
+  createBoard,
+  editBoard,
+  toBoardFields,
+  type Board,
+  type BoardEdit,
+} from '@/domain/drawing/editing/board';
 import { isSameBody } from '@/domain/library/item-body';
-import { itemDetailsSchema, parseDetailsValues, toDetailsValues, type ItemDetailsValues } from '@/domain/library/item-details';
+import {
+  itemDetailsSchema,
+  parseDetailsValues,
+  toDetailsValues,
+  type ItemDetailsValues,
+} from '@/domain/library/item-details';
 import { useShapeEditor, type ShapeEditor } from '@/hooks/drawing/use-shape-editor';
 import type { ItemEditor } from '@/hooks/library/use-item-editor';
 
@@ -24,17 +35,28 @@ export interface DrawingEditor {
 }
 
 /** Joins the board and the details into one body, and reports every change for autosave. */
-export function useDrawingEditor(initialBody: DrawingBody, itemEditor: ItemEditor<DrawingBody>): DrawingEditor {
+export function useDrawingEditor(
+  initialBody: DrawingBody,
+  itemEditor: ItemEditor<DrawingBody>,
+): DrawingEditor {
   const [initialBoard] = useState(() => createBoard(initialBody));
   const shapeEditor = useShapeEditor(initialBoard);
   const [kind, setKind] = useState(initialBody.kind);
-  const form = useForm({ defaultValues: toDetailsValues(initialBody), resolver: zodResolver(itemDetailsSchema) });
+  const form = useForm({
+    defaultValues: toDetailsValues(initialBody),
+    resolver: zodResolver(itemDetailsSchema),
+  });
   const { content: board, dispatch } = shapeEditor;
   const { update } = itemEditor;
   const { getValues, subscribe } = form;
 
   const getBody = useCallback(
-    (): DrawingBody => ({ itemType: 'drawing', kind, ...toBoardFields(board), ...parseDetailsValues(getValues()) }),
+    (): DrawingBody => ({
+      itemType: 'drawing',
+      kind,
+      ...toBoardFields(board),
+      ...parseDetailsValues(getValues()),
+    }),
     [board, kind, getValues],
   );
 
@@ -52,7 +74,10 @@ export function useDrawingEditor(initialBody: DrawingBody, itemEditor: ItemEdito
   }
 
   return {
-    editor: { ...shapeEditor, applyEdit: (edit) => dispatch({ type: 'replaceContent', ...editBoard(shapeEditor, edit) }) },
+    editor: {
+      ...shapeEditor,
+      applyEdit: (edit) => dispatch({ type: 'replaceContent', ...editBoard(shapeEditor, edit) }),
+    },
     form,
     kind,
     setKind,

@@ -1,7 +1,12 @@
 import { useMemo, useState } from 'react';
 
 import type { Sport } from '@/contracts/api.gen';
-import { getToolGroups, type Tool, type ToolGroup, type ToolGroupName } from '@/domain/drawing/editing/tools';
+import {
+  getToolGroups,
+  type Tool,
+  type ToolGroup,
+  type ToolGroupName,
+} from '@/domain/drawing/editing/tools';
 import type { ShapeSymbol } from '@/domain/drawing/notation';
 
 export interface Tools {
@@ -18,9 +23,12 @@ export interface Tools {
 export function useTools(sport: Sport, initialGroupName: ToolGroupName | null): Tools {
   const groups = useMemo(() => getToolGroups(sport), [sport]);
   const [activeGroupName, selectGroup] = useState(initialGroupName);
-  const [symbolsByGroup, setSymbolsByGroup] = useState<Partial<Record<ToolGroupName, ShapeSymbol>>>({});
+  const [symbolsByGroup, setSymbolsByGroup] = useState<Partial<Record<ToolGroupName, ShapeSymbol>>>(
+    {},
+  );
   const activeGroup = groups.find(({ name }) => name === activeGroupName);
-  const getGroupSymbol = ({ name, symbols }: ToolGroup): ShapeSymbol => symbolsByGroup[name] ?? symbols[0];
+  const getGroupSymbol = ({ name, symbols }: ToolGroup): ShapeSymbol =>
+    symbolsByGroup[name] ?? symbols[0];
   return {
     groups,
     activeGroup,

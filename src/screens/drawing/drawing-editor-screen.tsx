@@ -13,26 +13,53 @@ import type { RootScreenProps } from '@/types/routes';
 
 type DrawingEditorScreenProps = RootScreenProps<'DrawingEditor'>;
 
+const LIBRARY_ROUTE_NAMES = ['Main', 'ItemDetail'];
+
 function createDrawingBody(sport: Sport, kind: DrawingKind): DrawingBody {
   // Most basketball is taught in the half court.
   const surface = sport === 'basketball' ? 'half' : 'full';
-  return { itemType: 'drawing', kind, sport, surface, title: '', description: '', tags: [], frames: [{ shapes: [] }] };
+  return {
+    itemType: 'drawing',
+    kind,
+    sport,
+    surface,
+    title: '',
+    description: '',
+    tags: [],
+    frames: [{ shapes: [] }],
+  };
 }
 
-function DrawingLoader({ navigation, route, sport = 'hockey' }: DrawingEditorScreenProps & { sport?: Sport }): ReactElement {
+function DrawingLoader({
+  navigation,
+  route,
+  sport = 'hockey',
+}: DrawingEditorScreenProps & { sport?: Sport }): ReactElement {
   const { itemId, kind = 'drill' } = route.params ?? {};
-  const itemEditor = useItemEditor({ itemType: 'drawing', itemId, createBody: () => createDrawingBody(sport, kind) });
+  const itemEditor = useItemEditor({
+    itemType: 'drawing',
+    itemId,
+    createBody: () => createDrawingBody(sport, kind),
+  });
   const close = (): void => navigation.goBack();
 
   /** Returns to the Library, unless the editor was opened from a team or from another editor. */
   function leaveAfterSave(): void {
     const openers = navigation.getState().routes.slice(0, -1);
-    if (openers.every(({ name }) => name === 'Main' || name === 'ItemDetail')) navigation.popTo('Main', { screen: 'Library' });
+    if (openers.every(({ name }) => LIBRARY_ROUTE_NAMES.includes(name)))
+      navigation.popTo('Main', { screen: 'Library' });
     else close();
   }
 
   if (itemEditor.query.data) {
-    return <DrawingEditorView initialBody={itemEditor.query.data} itemEditor={itemEditor} onSaved={leaveAfterSave} onClose={close} />;
+    return (
+      <DrawingEditorView
+        initialBody={itemEditor.query.data}
+        itemEditor={itemEditor}
+        onSaved={leaveAfterSave}
+        onClose={close}
+      />
+    );
   }
   return (
     <Screen title="Edit drawing" backIcon="close" onBack={close}>
@@ -50,8 +77,16 @@ export function DrawingEditorScreen(props: DrawingEditorScreenProps): ReactEleme
   const sport = chosenSport ?? teamSport;
   if (itemId || sport) return <DrawingLoader {...props} sport={sport} />;
   return (
-    <Screen title={`New ${kind}`} subtitle="Pick a surface to draw on" backIcon="close" onBack={() => navigation.goBack()}>
-      <SportSelect value={undefined} onChange={(pickedSport) => navigation.setParams({ sport: pickedSport })} />
+    <Screen
+      title={`New ${kind}`}
+      subtitle="Pick a surface to draw on"
+      backIcon="close"
+      onBack={() => navigation.goBack()}
+    >
+      <SportSelect
+        value={undefined}
+        onChange={(pickedSport) => navigation.setParams({ sport: pickedSport })}
+      />
     </Screen>
   );
 }

@@ -22,17 +22,29 @@ interface BoardCanvasProps {
 /** What to do next, until the coach has drawn with that tool. */
 function getHint({ content: { frames }, shapes }: BoardEditor, tool: Tool): string | undefined {
   if (tool === 'select' || frames.length > 1) return undefined;
-  if (tool.type === 'player' && shapes.length === 0) return 'Tap to place players, or pick a formation in Board';
-  if (tool.type === 'arrow' && shapes.every(({ type }) => type !== 'arrow')) return 'Drag from a player to draw an arrow';
+  if (tool.type === 'player' && shapes.length === 0)
+    return 'Tap to place players, or pick a formation in Board';
+  if (tool.type === 'arrow' && shapes.every(({ type }) => type !== 'arrow'))
+    return 'Drag from a player to draw an arrow';
   return undefined;
 }
 
-export function BoardCanvas({ editor, tool, orientation, isPreviousFrameShown }: BoardCanvasProps): ReactElement {
+export function BoardCanvas({
+  editor,
+  tool,
+  orientation,
+  isPreviousFrameShown,
+}: BoardCanvasProps): ReactElement {
   const styles = useStyles();
   const [size, handleLayout] = useLayoutSize();
   const canvas = useSurfaceCanvas(editor.content, orientation);
-  const previousFrame = isPreviousFrameShown ? editor.content.frames[editor.frameIndex - 1] : undefined;
-  const faintShapes = useMemo(() => previousFrame?.shapes.filter((shape) => isMovingMarker(shape) || shape.type === 'arrow'), [previousFrame]);
+  const previousFrame = isPreviousFrameShown
+    ? editor.content.frames[editor.frameIndex - 1]
+    : undefined;
+  const faintShapes = useMemo(
+    () => previousFrame?.shapes.filter((shape) => isMovingMarker(shape) || shape.type === 'arrow'),
+    [previousFrame],
+  );
   const hint = getHint(editor, tool);
   return (
     <View onLayout={handleLayout} style={styles.area}>

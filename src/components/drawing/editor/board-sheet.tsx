@@ -27,7 +27,13 @@ interface BoardSheetProps {
   onShowPreviousFrame: (isShown: boolean) => void;
 }
 
-export function BoardSheet({ editor, isOpen, onClose, isPreviousFrameShown, onShowPreviousFrame }: BoardSheetProps): ReactElement {
+export function BoardSheet({
+  editor,
+  isOpen,
+  onClose,
+  isPreviousFrameShown,
+  onShowPreviousFrame,
+}: BoardSheetProps): ReactElement {
   const { content: board, shapes, applyEdit } = editor;
   const { sport, fieldVariant = 'mens' } = board;
   const halfWarning =
@@ -45,9 +51,14 @@ export function BoardSheet({ editor, isOpen, onClose, isPreviousFrameShown, onSh
       <Field label="Surface" hint={halfWarning}>
         <SegmentedControl
           label="Surface"
-          options={SURFACE_SIZES.map((surface) => ({ value: surface, label: getSurfaceName({ sport, surface }) }))}
+          options={SURFACE_SIZES.map((surface) => ({
+            value: surface,
+            label: getSurfaceName({ sport, surface }),
+          }))}
           value={board.surface}
-          onChange={(surface) => surface !== board.surface && applyEdit({ type: 'changeSurface', changes: { surface } })}
+          onChange={(surface) =>
+            surface !== board.surface && applyEdit({ type: 'changeSurface', changes: { surface } })
+          }
         />
       </Field>
       {sport === 'lacrosse' && (
@@ -55,7 +66,10 @@ export function BoardSheet({ editor, isOpen, onClose, isPreviousFrameShown, onSh
           label="Field markings"
           options={FIELD_VARIANT_OPTIONS}
           value={fieldVariant}
-          onChange={(variant) => variant !== fieldVariant && applyEdit({ type: 'changeSurface', changes: { fieldVariant: variant } })}
+          onChange={(variant) =>
+            variant !== fieldVariant &&
+            applyEdit({ type: 'changeSurface', changes: { fieldVariant: variant } })
+          }
         />
       )}
       <FormationPicker
@@ -64,8 +78,20 @@ export function BoardSheet({ editor, isOpen, onClose, isPreviousFrameShown, onSh
         onPick={(formation) => applyAndClose({ type: 'applyFormation', formation })}
       />
       <RowGroup>
-        <ListRow title="Mirror" subtitle="Run it on the other side, in every frame" icon="swap-horizontal-outline" trailing={null} onPress={() => applyAndClose({ type: 'mirror' })} />
-        <SwitchRow title="Show previous frame" subtitle="Faintly, while you draw" icon="layers-outline" value={isPreviousFrameShown} onChange={onShowPreviousFrame} />
+        <ListRow
+          title="Mirror"
+          subtitle="Run it on the other side, in every frame"
+          icon="swap-horizontal-outline"
+          trailing={null}
+          onPress={() => applyAndClose({ type: 'mirror' })}
+        />
+        <SwitchRow
+          title="Show previous frame"
+          subtitle="Faintly, while you draw"
+          icon="layers-outline"
+          value={isPreviousFrameShown}
+          onChange={onShowPreviousFrame}
+        />
       </RowGroup>
     </Sheet>
   );

@@ -24,7 +24,11 @@ export function ContextBar({ editor, tools, isVertical }: ContextBarProps): Reac
   const { selectedShape, content, dispatch } = editor;
   const { activeGroup } = tools;
 
-  function renderSymbols(symbols: readonly ShapeSymbol[], current: ShapeSymbol, onSelect: (symbol: ShapeSymbol) => void): ReactNode {
+  function renderSymbols(
+    symbols: readonly ShapeSymbol[],
+    current: ShapeSymbol,
+    onSelect: (symbol: ShapeSymbol) => void,
+  ): ReactNode {
     return symbols.map((symbol) => (
       <ToolButton
         key={symbol.type + symbol.style}
@@ -40,7 +44,9 @@ export function ContextBar({ editor, tools, isVertical }: ContextBarProps): Reac
 
   function renderContent(): ReactNode {
     if (selectedShape) {
-      const variants = tools.groups.flatMap(({ symbols }) => symbols).filter(({ type }) => type === selectedShape.type);
+      const variants = tools.groups
+        .flatMap(({ symbols }) => symbols)
+        .filter(({ type }) => type === selectedShape.type);
       return (
         <>
           <SelectionActions editor={editor} shape={selectedShape} />
@@ -48,7 +54,8 @@ export function ContextBar({ editor, tools, isVertical }: ContextBarProps): Reac
             <>
               <View style={isVertical ? styles.rowDivider : styles.columnDivider} />
               {renderSymbols(variants, selectedShape, ({ style }) => {
-                if (style !== selectedShape.style) dispatch({ type: 'changeShape', shape: selectedShape, changes: { style } });
+                if (style !== selectedShape.style)
+                  dispatch({ type: 'changeShape', shape: selectedShape, changes: { style } });
               })}
             </>
           )}
@@ -56,10 +63,18 @@ export function ContextBar({ editor, tools, isVertical }: ContextBarProps): Reac
       );
     }
     if (activeGroup) {
-      return renderSymbols(activeGroup.symbols, tools.getGroupSymbol(activeGroup), (symbol) => tools.selectSymbol(activeGroup, symbol));
+      return renderSymbols(activeGroup.symbols, tools.getGroupSymbol(activeGroup), (symbol) =>
+        tools.selectSymbol(activeGroup, symbol),
+      );
     }
     return (
-      <AppText variant="caption" color="textSecondary" align="center" maxFontSizeMultiplier={1.3} style={styles.hint}>
+      <AppText
+        variant="caption"
+        color="textSecondary"
+        align="center"
+        maxFontSizeMultiplier={1.3}
+        style={styles.hint}
+      >
         Drag anything to move it. Tap it to edit.
       </AppText>
     );
@@ -84,7 +99,17 @@ const useStyles = createThemedStyles(({ colors }) => ({
   column: { flexGrow: 0, width: TOOL_BAR_THICKNESS + SPACING.sm },
   content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: SPACING.xs },
   rowContent: { columnGap: 2 },
-  columnDivider: { width: 1, height: SPACING.xxl, marginHorizontal: SPACING.xs, backgroundColor: colors.border },
-  rowDivider: { width: SPACING.xxl, height: 1, marginVertical: SPACING.xs, backgroundColor: colors.border },
+  columnDivider: {
+    width: 1,
+    height: SPACING.xxl,
+    marginHorizontal: SPACING.xs,
+    backgroundColor: colors.border,
+  },
+  rowDivider: {
+    width: SPACING.xxl,
+    height: 1,
+    marginVertical: SPACING.xs,
+    backgroundColor: colors.border,
+  },
   hint: { flexShrink: 1 },
 }));

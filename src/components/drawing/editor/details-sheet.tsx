@@ -18,7 +18,11 @@ interface DetailsSheetProps {
   action: ButtonAction;
 }
 
-export function DetailsSheet({ drawingEditor: { form, kind, setKind }, action, ...sheetProps }: DetailsSheetProps): ReactElement {
+export function DetailsSheet({
+  drawingEditor: { form, kind, setKind },
+  action,
+  ...sheetProps
+}: DetailsSheetProps): ReactElement {
   return (
     <Sheet {...sheetProps} title="Details" footer={<Button {...action} />}>
       <SegmentedControl label="Kind" options={KIND_OPTIONS} value={kind} onChange={setKind} />

@@ -21,7 +21,12 @@ interface DrawingEditorViewProps {
   onClose: () => void;
 }
 
-export function DrawingEditorView({ initialBody, itemEditor, onSaved, onClose }: DrawingEditorViewProps): ReactElement {
+export function DrawingEditorView({
+  initialBody,
+  itemEditor,
+  onSaved,
+  onClose,
+}: DrawingEditorViewProps): ReactElement {
   const showToast = useShowToast();
   const isLandscape = useLandscape();
   const drawingEditor = useDrawingEditor(initialBody, itemEditor);
@@ -65,7 +70,11 @@ export function DrawingEditorView({ initialBody, itemEditor, onSaved, onClose }:
         drawingEditor={drawingEditor}
         isOpen={openSheet === 'details' || openSheet === 'save'}
         onClose={closeSheet}
-        action={openSheet === 'save' ? { label: `Save ${kind}`, onPress: () => void save() } : { label: 'Done', onPress: closeSheet }}
+        action={
+          openSheet === 'save'
+            ? { label: `Save ${kind}`, onPress: () => void save() }
+            : { label: 'Done', onPress: closeSheet }
+        }
       />
       <LeaveEditorMenu
         isOpen={openSheet === 'leave'}

@@ -43,7 +43,14 @@ export function EditorWorkspace({ editor, isLandscape }: EditorWorkspaceProps): 
         orientation={orientation}
         isAutoPlaying
         style={styles.preview}
-        renderAccessory={(frameIndex) => <Button label="Edit" variant="secondary" size="compact" onPress={() => endPreview(frameIndex)} />}
+        renderAccessory={(frameIndex) => (
+          <Button
+            label="Edit"
+            variant="secondary"
+            size="compact"
+            onPress={() => endPreview(frameIndex)}
+          />
+        )}
       />
     );
   }
@@ -51,7 +58,13 @@ export function EditorWorkspace({ editor, isLandscape }: EditorWorkspaceProps): 
   const canAnimate = board.frames.length > 1 || shapes.some(({ type }) => type === 'arrow');
   const frameBar = (
     <View style={[styles.frameBar, isLandscape ? styles.frameColumn : styles.frameRow]}>
-      <IconButton icon="play" label="Play animation" variant="primary" isDisabled={!canAnimate} onPress={() => setIsPreviewing(true)} />
+      <IconButton
+        icon="play"
+        label="Play animation"
+        variant="primary"
+        isDisabled={!canAnimate}
+        onPress={() => setIsPreviewing(true)}
+      />
       <FrameStrip editor={editor} isVertical={isLandscape} />
       {!isLandscape && (
         <View style={styles.history}>
@@ -64,10 +77,20 @@ export function EditorWorkspace({ editor, isLandscape }: EditorWorkspaceProps): 
   return (
     <View style={[styles.workspace, isLandscape && styles.landscape]}>
       {isLandscape && frameBar}
-      <BoardCanvas editor={editor} tool={tools.tool} orientation={orientation} isPreviousFrameShown={isPreviousFrameShown} />
+      <BoardCanvas
+        editor={editor}
+        tool={tools.tool}
+        orientation={orientation}
+        isPreviousFrameShown={isPreviousFrameShown}
+      />
       {!isLandscape && frameBar}
       <ContextBar editor={editor} tools={tools} isVertical={isLandscape} />
-      <Toolbar editor={editor} tools={tools} isVertical={isLandscape} onOpenBoard={() => setIsBoardSheetOpen(true)} />
+      <Toolbar
+        editor={editor}
+        tools={tools}
+        isVertical={isLandscape}
+        onOpenBoard={() => setIsBoardSheetOpen(true)}
+      />
       <BoardSheet
         editor={editor}
         isOpen={isBoardSheetOpen}

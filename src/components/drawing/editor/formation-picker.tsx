@@ -20,10 +20,24 @@ interface FormationPickerProps {
 export function FormationPicker({ spec, hint, onPick }: FormationPickerProps): ReactElement {
   return (
     <Field label="Starting formation" hint={hint}>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.list} contentContainerStyle={styles.content}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.list}
+        contentContainerStyle={styles.content}
+      >
         {getFormations(spec).map((formation) => (
-          <Touchable key={formation.name} label={formation.name} onPress={() => onPick(formation)} style={styles.option}>
-            <DrawingThumbnail drawing={spec} shapes={createFormationShapes(formation, spec, [])} style={styles.picture} />
+          <Touchable
+            key={formation.name}
+            label={formation.name}
+            onPress={() => onPick(formation)}
+            style={styles.option}
+          >
+            <DrawingThumbnail
+              drawing={spec}
+              shapes={createFormationShapes(formation, spec, [])}
+              style={styles.picture}
+            />
             <AppText variant="smallStrong" numberOfLines={2}>
               {formation.name}
             </AppText>

@@ -29,7 +29,9 @@ export function FrameStrip({ editor, isVertical }: FrameStripProps): ReactElemen
   useEffect(() => {
     const leadingFrameCount = Math.max(0, frameIndex - 1);
     scrollRef.current?.scrollTo(
-      isVertical ? { y: leadingFrameCount * FRAME_BUTTON_SIZE.height } : { x: leadingFrameCount * FRAME_BUTTON_SIZE.width },
+      isVertical
+        ? { y: leadingFrameCount * FRAME_BUTTON_SIZE.height }
+        : { x: leadingFrameCount * FRAME_BUTTON_SIZE.width },
     );
   }, [frameIndex, isVertical, scrollRef]);
 
@@ -42,8 +44,12 @@ export function FrameStrip({ editor, isVertical }: FrameStripProps): ReactElemen
         frameIndex={index}
         isCurrent={isCurrent}
         hasMenu={isCurrent}
-        accessibilityHint={isCurrent ? 'Opens the options to duplicate, move or delete it' : undefined}
-        onPress={() => (isCurrent ? setIsMenuOpen(true) : dispatch({ type: 'selectFrame', frameIndex: index }))}
+        accessibilityHint={
+          isCurrent ? 'Opens the options to duplicate, move or delete it' : undefined
+        }
+        onPress={() =>
+          isCurrent ? setIsMenuOpen(true) : dispatch({ type: 'selectFrame', frameIndex: index })
+        }
       />
     );
   }
@@ -60,7 +66,9 @@ export function FrameStrip({ editor, isVertical }: FrameStripProps): ReactElemen
         style={[styles.frames, isVertical && { width: FRAME_BUTTON_SIZE.width }]}
       >
         <Sortable.Grid
-          {...(isVertical ? { columns: 1 } : { rows: 1, rowHeight: FRAME_BUTTON_SIZE.height, autoScrollDirection: 'horizontal' })}
+          {...(isVertical
+            ? { columns: 1 }
+            : { rows: 1, rowHeight: FRAME_BUTTON_SIZE.height, autoScrollDirection: 'horizontal' })}
           data={[...board.frames]}
           keyExtractor={({ key }) => `frame-${key}`}
           renderItem={renderFrame}

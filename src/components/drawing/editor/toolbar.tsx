@@ -8,7 +8,12 @@ import type { ToolGroupName } from '@/domain/drawing/editing/tools';
 import type { BoardEditor } from '@/hooks/drawing/use-drawing-editor';
 import type { Tools } from '@/hooks/drawing/use-tools';
 
-const GROUP_LABELS: Record<ToolGroupName, string> = { players: 'Players', arrows: 'Arrows', gear: 'Gear', notes: 'Notes' };
+const GROUP_LABELS: Record<ToolGroupName, string> = {
+  players: 'Players',
+  arrows: 'Arrows',
+  gear: 'Gear',
+  notes: 'Notes',
+};
 
 interface ToolbarProps {
   editor: BoardEditor;
@@ -25,13 +30,30 @@ export function Toolbar({ editor, tools, isVertical, onOpenBoard }: ToolbarProps
 
   return (
     <View role="toolbar" aria-label="Tools" style={isVertical ? styles.column : styles.row}>
-      <ToolButton label="Select" icon={tools.activeGroup ? 'hand-left-outline' : 'hand-left'} isSelected={!tools.activeGroup} onPress={() => selectGroup(null)} style={styles.button} />
+      <ToolButton
+        label="Select"
+        icon={tools.activeGroup ? 'hand-left-outline' : 'hand-left'}
+        isSelected={!tools.activeGroup}
+        onPress={() => selectGroup(null)}
+        style={styles.button}
+      />
       {tools.groups.map((group) => (
-        <ToolButton key={group.name} label={GROUP_LABELS[group.name]} isSelected={group === tools.activeGroup} onPress={() => selectGroup(group.name)} style={styles.button}>
+        <ToolButton
+          key={group.name}
+          label={GROUP_LABELS[group.name]}
+          isSelected={group === tools.activeGroup}
+          onPress={() => selectGroup(group.name)}
+          style={styles.button}
+        >
           <SymbolSample {...tools.getGroupSymbol(group)} sport={editor.content.sport} />
         </ToolButton>
       ))}
-      <ToolButton label="Board" icon="options-outline" onPress={onOpenBoard} style={styles.button} />
+      <ToolButton
+        label="Board"
+        icon="options-outline"
+        onPress={onOpenBoard}
+        style={styles.button}
+      />
     </View>
   );
 }

@@ -7,6 +7,7 @@ import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-scre
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 
+import { SyncNotices } from '@/components/library/sync-notices';
 import { ErrorBoundary } from '@/components/ui/error-boundary';
 import { UiProvider } from '@/components/ui/ui-provider';
 import { ServicesProvider } from '@/context/services-context';
@@ -39,6 +40,7 @@ export function App({ adapters, apiBaseUrl, signInFooter }: AppProps): ReactElem
       <ErrorBoundary onError={hideSplashScreen}>
         <UiProvider>
           {(areFontsLoaded || fontError) && <AppNavigation signInFooter={signInFooter} />}
+          <SyncNotices />
         </UiProvider>
       </ErrorBoundary>
     </ServicesProvider>

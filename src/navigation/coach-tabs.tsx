@@ -2,12 +2,14 @@ import type { ReactElement } from 'react';
 
 import { Tab, useTabOptions } from '@/navigation/tab-navigator';
 import { ProfileScreen } from '@/screens/account/profile-screen';
+import { LibraryScreen } from '@/screens/library/library-screen';
 import { HomeScreen } from '@/screens/teams/home-screen';
 
 export function CoachTabs(): ReactElement {
   return (
     <Tab.Navigator screenOptions={useTabOptions()}>
       <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Library" component={LibraryScreen} />
       <Tab.Screen name="Profile" component={ProfileScreen} />
     </Tab.Navigator>
   );

@@ -9,6 +9,7 @@ export function createLinkingOptions(): LinkingOptions<RootStackParams> {
     config: {
       initialRouteName: 'Main',
       screens: {
+        ItemDetail: 'items/:itemId',
         JoinTeam: 'join/:code?',
         Team: 'teams/:teamId',
       },

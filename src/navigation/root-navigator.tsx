@@ -11,6 +11,8 @@ import { PasskeysScreen } from '@/screens/account/passkeys-screen';
 import { SignInScreen } from '@/screens/account/sign-in-screen';
 import { DrawingEditorScreen } from '@/screens/drawing/drawing-editor-screen';
 import { ReadOnlyRosterScreen } from '@/screens/roster/read-only-roster-screen';
+import { ItemDetailScreen } from '@/screens/library/item-detail-screen';
+import { ItemHistoryScreen } from '@/screens/library/item-history-screen';
 import { CreateTeamScreen } from '@/screens/teams/create-team-screen';
 import { JoinTeamScreen } from '@/screens/teams/join-team-screen';
 import { TeamSettingsScreen } from '@/screens/teams/team-settings-screen';
@@ -46,6 +48,8 @@ export function RootNavigator({ user, signInFooter }: RootNavigatorProps): React
             component={DrawingEditorScreen}
             options={EDITOR_OPTIONS}
           />
+          <Stack.Screen name="ItemDetail" component={ItemDetailScreen} />
+          <Stack.Screen name="ItemHistory" component={ItemHistoryScreen} />
         </Stack.Group>
       ) : (
         <Stack.Screen name="SignIn">{() => <SignInScreen footer={signInFooter} />}</Stack.Screen>

@@ -6,6 +6,7 @@ import { useCurrentUser } from '@/hooks/account/use-current-user';
 import { Tab, useTabOptions } from '@/navigation/tab-navigator';
 import { ProfileScreen } from '@/screens/account/profile-screen';
 import { RosterScreen } from '@/screens/roster/roster-screen';
+import { TeamLibraryScreen } from '@/screens/library/team-library-screen';
 import { HubScreen } from '@/screens/teams/hub-screen';
 import { PlayerHomeScreen } from '@/screens/teams/player-home-screen';
 
@@ -19,6 +20,7 @@ export function TeamTabs({ team }: { team: Team | undefined }): ReactElement {
           <Tab.Group screenLayout={({ children }) => <Fragment key={team.id}>{children}</Fragment>}>
             <Tab.Screen name="Hub" component={HubScreen} />
             {isCoachAccount && <Tab.Screen name="Roster" component={RosterScreen} />}
+            <Tab.Screen name="TeamLibrary" component={TeamLibraryScreen} />
           </Tab.Group>
         ) : (
           <Tab.Screen name="Home" component={PlayerHomeScreen} />

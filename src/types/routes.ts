@@ -2,12 +2,12 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { DrawingKind, Sport } from '@/contracts/api.gen';
+import type { DrawingKind, ItemType, Sport } from '@/contracts/api.gen';
 
 /** The tabs of both tab bars; each navigator registers its own subset. */
 export type TabParams = {
   Home: undefined;
-  Library: undefined;
+  Library: { category?: DrawingKind | Exclude<ItemType, 'drawing'> } | undefined;
   Discover: undefined;
   Profile: undefined;
 
@@ -26,6 +26,10 @@ export type RootStackParams = {
   Team: { teamId: string } & Partial<NavigatorScreenParams<TabParams>>;
   CreateTeam: undefined;
   JoinTeam: { code?: string } | undefined;
+
+  ItemDetail: { itemId: string };
+  ItemHistory: { itemId: string };
+  PlanBuilder: { itemId?: string; sport?: Sport };
 
   /** Without `itemId`, a new drawing for `sport`, or else for the current team's sport. */
   DrawingEditor: { itemId?: string; kind?: DrawingKind; sport?: Sport } | undefined;

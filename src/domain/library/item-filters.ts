@@ -1,4 +1,5 @@
 import type { DrawingKind, ItemSummary, ItemType, Sport } from '@/contracts/api.gen';
+import type { ItemCategory } from '@/domain/library/item-labels';
 
 export interface ItemFilters {
   itemType?: ItemType;
@@ -36,4 +37,10 @@ export function matchesFilters(item: ItemSummary, filters: ItemFilters): boolean
     (!tag || item.tags.some((itemTag) => foldText(itemTag) === foldText(tag))) &&
     splitWords(search).every((prefix) => itemWords.some((word) => word.startsWith(prefix)))
   );
+}
+
+export function toCategoryFilters(category: ItemCategory | undefined): ItemFilters {
+  return category === 'drill' || category === 'system'
+    ? { itemType: 'drawing', kind: category }
+    : { itemType: category };
 }

@@ -3,6 +3,8 @@ import type { DrawingKind, Item, ItemSummary } from '@/contracts/api.gen';
 /** What a coach calls an item: a drawing is a drill or a system. */
 export type ItemCategory = DrawingKind | 'plan' | 'clip' | 'playlist';
 
+export const CATEGORIES: readonly ItemCategory[] = ['drill', 'system', 'plan', 'clip', 'playlist'];
+
 export const CATEGORY_LABELS: Record<ItemCategory, { singular: string; plural: string }> = {
   drill: { singular: 'Drill', plural: 'Drills' },
   system: { singular: 'System', plural: 'Systems' },

@@ -4,6 +4,7 @@ import { useMemo } from 'react';
 import { useServices } from '@/context/services-context';
 import type { ItemSummary } from '@/contracts/api.gen';
 import { hasFilters, type ItemFilters, matchesFilters } from '@/domain/library/item-filters';
+import { useItemPrefetch } from '@/hooks/library/use-item-prefetch';
 import { useLocalSummaries } from '@/hooks/library/use-local-summaries';
 import { createItemListQuery, type ItemPages } from '@/services/library/item-queries';
 import type { QueryState } from '@/types/query-state';
@@ -12,6 +13,8 @@ export interface ItemListOptions {
   /** The team whose library to list. Without one, the list is My Library. */
   teamId?: string;
   filters?: ItemFilters;
+  /** Leaves out drafts that were never saved, to which nothing may refer yet. */
+  isSavedOnly?: boolean;
 }
 
 export interface ItemList<Summary = ItemSummary> extends QueryState<Summary[]> {
@@ -27,7 +30,11 @@ function flattenPages(list: ItemPages | undefined): ItemSummary[] | undefined {
 }
 
 /** A library, newest first, with local edits in place of the server's entries. */
-export function useItemList({ teamId, filters = NO_FILTERS }: ItemListOptions = {}): ItemList {
+export function useItemList({
+  teamId,
+  filters = NO_FILTERS,
+  isSavedOnly = false,
+}: ItemListOptions = {}): ItemList {
   const { api } = useServices();
   const { itemType, kind, sport, tag } = filters;
   const search = filters.search?.trim() || undefined;
@@ -40,7 +47,8 @@ export function useItemList({ teamId, filters = NO_FILTERS }: ItemListOptions = 
     ...createItemListQuery(api, teamId, NO_FILTERS),
     enabled: false,
   });
-  const localSummaries = useLocalSummaries();
+  const localSummaries = useLocalSummaries(isSavedOnly);
+  useItemPrefetch(unfilteredPages?.pages[0]?.data);
   const isPaused = query.fetchStatus === 'paused';
   const isAwaitingResponse = query.isPending && !isPaused;
 

@@ -4,13 +4,14 @@ import { useServices } from '@/context/services-context';
 import type { Item, ItemSummary } from '@/contracts/api.gen';
 import { getChildIds, getEmbeddedChildren } from '@/domain/library/item-body';
 import { summarizeItem } from '@/domain/library/item-summary';
+import { isUnsavedNewItem } from '@/domain/library/local-edit';
 import { attachChildren, buildLocalItem, groupChildren } from '@/domain/library/local-item';
 import { useCurrentUser } from '@/hooks/account/use-current-user';
 import { useLocalStates } from '@/hooks/library/use-local-states';
 import { getCachedItem } from '@/services/library/item-cache';
 
 /** List entries for every item with a local edit, by id, most recently edited first. */
-export function useLocalSummaries(): ReadonlyMap<string, ItemSummary> {
+export function useLocalSummaries(isSavedOnly: boolean): ReadonlyMap<string, ItemSummary> {
   const { queryClient } = useServices();
   const user = useCurrentUser();
   const localStates = useLocalStates();
@@ -22,7 +23,10 @@ export function useLocalSummaries(): ReadonlyMap<string, ItemSummary> {
       return edit ? buildLocalItem(edit, user, stored) : stored;
     }
 
-    const summaries = [...localStates.values()].map(({ edit }) => {
+    const states = [...localStates.values()].filter(
+      (state) => !isSavedOnly || !isUnsavedNewItem(state),
+    );
+    const summaries = states.map(({ edit }) => {
       const stored = getCachedItem(queryClient, edit.id);
       const children = getChildIds(edit.body).flatMap(
         (id) => resolveItem(id) ?? getEmbeddedChildren(stored).filter((child) => child.id === id),
@@ -33,5 +37,5 @@ export function useLocalSummaries(): ReadonlyMap<string, ItemSummary> {
     });
     summaries.sort((first, second) => second.updatedAt.localeCompare(first.updatedAt));
     return new Map(summaries.map((summary) => [summary.id, summary]));
-  }, [localStates, queryClient, user]);
+  }, [isSavedOnly, localStates, queryClient, user]);
 }

@@ -14,12 +14,15 @@ import type { Api } from '@/services/api/create-api';
 import { unwrap } from '@/services/api/unwrap';
 import { cacheItem, getCachedItem } from '@/services/library/item-cache';
 import { createItemSync, type SyncGate } from '@/services/library/item-sync';
+import { shareAddedChildren } from '@/services/library/share-added-children';
 import { createRecordStore, type RecordsById } from '@/services/storage/record-store';
 
 type EditInput = Omit<LocalEdit, 'editedAt'>;
 
 export type SyncNotice =
-  { type: 'overwrote'; item: Item; edit: Revision } | { type: 'refused'; write: QueuedWrite };
+  | { type: 'overwrote'; item: Item; edit: Revision }
+  | { type: 'sharedChildren'; item: Item; teamNames: string[] }
+  | { type: 'refused'; write: Required<QueuedWrite> };
 
 /**
  * A draft is autosaved work that only this phone shows. Saving turns it into a queued write, which
@@ -74,6 +77,7 @@ export function createDraftService({
       const stored = await unwrap(
         api.PUT('/items/{id}', { params: { path: { id } }, body: { ...body, baseUpdatedAt } }),
       );
+      if (userId === senderId) await shareChildren(stored);
       if (userId === senderId) await acceptWrite(write, stored);
     } catch (error) {
       if (!(error instanceof ApiError) || isTransientError(error)) throw error;
@@ -82,6 +86,18 @@ export function createDraftService({
       const refused = { ...write, refusal: { status: error.status, code: error.code } };
       notice.setState({ type: 'refused', write: refused }, true);
       await writes.put(refused);
+    }
+  }
+
+  async function shareChildren(parent: Item): Promise<void> {
+    const previous = getCachedItem(queryClient, parent.id);
+    try {
+      const teamNames = await shareAddedChildren(api, { parent, previous, userId });
+      if (teamNames.length > 0)
+        notice.setState({ type: 'sharedChildren', item: parent, teamNames }, true);
+    } catch (error) {
+      // The parent is stored either way, and shows a child that cannot be shared as "Not shared".
+      if (isTransientError(error)) throw error;
     }
   }
 

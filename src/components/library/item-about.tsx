@@ -1,0 +1,46 @@
+import { format } from 'date-fns';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { Avatar } from '@/components/ui/avatar';
+import { Badge } from '@/components/ui/badge';
+import { Card } from '@/components/ui/card';
+import { Divider } from '@/components/ui/divider';
+import { SPACING } from '@/constants/theme';
+import type { Item } from '@/contracts/api.gen';
+
+/** An item's description, tags and author. */
+export function ItemAbout({ item }: { item: Item }): ReactElement {
+  const { description, tags, ownerName, credit } = item;
+  const hasDescription = description.trim() !== '';
+  return (
+    <Card>
+      {hasDescription && <AppText selectable>{description}</AppText>}
+      {tags.length > 0 && (
+        <View style={styles.tags}>
+          {tags.map((tag) => (
+            <Badge key={tag} label={tag} icon="pricetag-outline" />
+          ))}
+        </View>
+      )}
+      {(hasDescription || tags.length > 0) && <Divider />}
+      <View style={styles.author}>
+        <Avatar name={ownerName} size={36} />
+        <View style={styles.authorTexts}>
+          <AppText variant="smallStrong">{ownerName}</AppText>
+          <AppText variant="small" color="textSecondary">
+            Updated {format(item.updatedAt, 'PP')}
+            {credit && ` · Original by ${credit.authorName ?? 'Deleted user'}`}
+          </AppText>
+        </View>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  author: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  authorTexts: { flex: 1 },
+});

@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+
+import { Notice } from '@/components/ui/notice';
+import { isUnsavedNewItem, type LocalState, needsNewItem } from '@/domain/library/local-edit';
+import { useKeepAsNewItem } from '@/hooks/library/use-keep-as-new-item';
+import { getCodeMessage } from '@/services/api/error-messages';
+
+interface LocalStateNoticeProps {
+  localState: LocalState;
+  onKeptAsNewItem: (itemId: string) => void;
+}
+
+/** Says why the item on this phone differs from the server's, and what to do about it. */
+export function LocalStateNotice({
+  localState,
+  onKeptAsNewItem,
+}: LocalStateNoticeProps): ReactElement {
+  const keepAsNewItem = useKeepAsNewItem();
+  const { status, write } = localState;
+
+  if (write?.refusal) {
+    const reason = getCodeMessage(write.refusal.code, write.refusal.status);
+    const keepAction = {
+      label: 'Keep as a new item',
+      onPress: () =>
+        void keepAsNewItem.mutateAsync(write.id).then(onKeptAsNewItem, () => undefined),
+    };
+    return (
+      <Notice
+        tone="error"
+        title="Not saved"
+        message={`${reason} Your changes are still on this phone.`}
+        action={needsNewItem(write) ? keepAction : undefined}
+      />
+    );
+  }
+  if (status === 'queued') {
+    return (
+      <Notice
+        icon="cloud-upload"
+        title="Waiting to sync"
+        message="Saved on this phone. It syncs by itself when it can."
+      />
+    );
+  }
+  const subject = isUnsavedNewItem(localState) ? 'This is' : 'Your latest changes are';
+  return (
+    <Notice
+      tone="warning"
+      icon="pencil"
+      title="Draft"
+      message={`${subject} only on this phone until you edit and save.`}
+    />
+  );
+}

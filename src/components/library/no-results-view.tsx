@@ -1,0 +1,14 @@
+import type { ReactElement } from 'react';
+
+import { EmptyView } from '@/components/ui/empty-view';
+
+export function NoResultsView({ onClear }: { onClear: () => void }): ReactElement {
+  return (
+    <EmptyView
+      icon="search-outline"
+      title="No results"
+      message="Nothing matches this search and these filters."
+      action={{ label: 'Clear filters', onPress: onClear }}
+    />
+  );
+}

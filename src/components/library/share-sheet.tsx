@@ -1,0 +1,82 @@
+import type { ReactElement } from 'react';
+
+import { ShareForm } from '@/components/library/share-form';
+import { EmptyView } from '@/components/ui/empty-view';
+import { QueryView } from '@/components/ui/query-view';
+import { Sheet } from '@/components/ui/sheet';
+import { SkeletonRows } from '@/components/ui/skeleton';
+import type { Item } from '@/contracts/api.gen';
+import type { LocalState } from '@/domain/library/local-edit';
+import { useItem } from '@/hooks/library/use-item';
+import { useItemSharing } from '@/hooks/library/use-item-sharing';
+import { useIsOnline } from '@/hooks/use-is-online';
+
+interface ShareSheetProps {
+  itemId: string;
+  /** The team to select first. Defaults to the current team. */
+  teamId?: string;
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+type ContentProps = Omit<ShareSheetProps, 'isOpen'>;
+
+/** Can open right after a save: it waits until the item has reached the server. */
+export function ShareSheet({ isOpen, ...contentProps }: ShareSheetProps): ReactElement {
+  return (
+    <Sheet isOpen={isOpen} onClose={contentProps.onClose} title="Share">
+      <ShareContent {...contentProps} />
+    </Sheet>
+  );
+}
+
+function ShareContent({ itemId, ...formProps }: ContentProps): ReactElement {
+  const query = useItem(itemId);
+  const isOnline = useIsOnline();
+
+  if (!isOnline) {
+    return (
+      <EmptyView
+        icon="cloud-offline-outline"
+        title="You’re offline"
+        message="Your work is safe on this phone. You can share it as soon as you’re back online."
+      />
+    );
+  }
+  if (query.localState?.edit.baseUpdatedAt === null) return <UnsyncedView {...query.localState} />;
+  return (
+    <QueryView query={query} skeleton={<SkeletonRows rowCount={3} />}>
+      {(item) => <ShareOptions item={item} {...formProps} />}
+    </QueryView>
+  );
+}
+
+function UnsyncedView({ write }: LocalState): ReactElement {
+  return write && !write.refusal ? (
+    <EmptyView
+      icon="cloud-upload-outline"
+      title="Saving…"
+      message="You can share this as soon as it has synced."
+    />
+  ) : (
+    <EmptyView
+      icon="pencil-outline"
+      title="Save it first"
+      message="Only saved work can be shared."
+    />
+  );
+}
+
+function ShareOptions({
+  item,
+  teamId,
+  onClose,
+}: Omit<ContentProps, 'itemId'> & { item: Item }): ReactElement {
+  return (
+    <QueryView query={useItemSharing(item.id)} skeleton={<SkeletonRows rowCount={3} />}>
+      {(sharing) => (
+        <ShareForm item={item} sharing={sharing} initialTeamId={teamId} onDone={onClose} />
+      )}
+    </QueryView>
+  );
+}

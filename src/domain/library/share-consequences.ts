@@ -1,0 +1,53 @@
+import type { SharedChild, TeamSharing } from '@/contracts/api.gen';
+import { formatCount } from '@/domain/library/item-labels';
+
+export type TeamAudience = 'staff' | 'team' | 'none';
+
+export function getTeamAudience({ share }: TeamSharing): TeamAudience {
+  if (!share) return 'none';
+  return share.audience === 'staff' ? 'staff' : 'team';
+}
+
+function listTitles(items: { title: string | null }[]): string {
+  return items.map(({ title }) => (title ? `“${title}”` : 'a private item')).join(', ');
+}
+
+/** For example " and its 2 drills and 1 clip". */
+function describeIncluded(children: SharedChild[]): string {
+  const clipCount = children.filter(({ itemType }) => itemType === 'clip').length;
+  const drillCount = children.length - clipCount;
+  const counts = [
+    drillCount > 0 && formatCount(drillCount, 'drill'),
+    clipCount > 0 && formatCount(clipCount, 'clip'),
+  ];
+  return children.length > 0 ? `, with its ${counts.filter(Boolean).join(' and ')}` : '';
+}
+
+/** The sentences that say what `audience` makes visible in `team`, and to whom. */
+export function describeShareConsequences(team: TeamSharing, audience: TeamAudience): string[] {
+  const { teamName, children, parents } = team;
+  const filterChildren = (...visibilities: SharedChild['visibility'][]): SharedChild[] =>
+    children.filter(({ visibility }) => visibilities.includes(visibility));
+  const coachesOnly = filterChildren('coaches_only');
+  const hidden = filterChildren('needs_own_share', 'not_publishable');
+  const hiddenSentence = hidden.length > 0 && `Not included: ${listTitles(hidden)}.`;
+  const teamParents = parents.filter((parent) => parent.audience === 'team');
+
+  const sentences = {
+    team: [
+      `Everyone on ${teamName} can see this${describeIncluded(filterChildren('visible'))}. Only coaches can edit.`,
+      coachesOnly.length > 0 && `Still for coaches only: ${listTitles(coachesOnly)}.`,
+      hiddenSentence,
+    ],
+    staff: [
+      `The coaches of ${teamName} can see and edit this${describeIncluded(filterChildren('visible', 'coaches_only'))}. Players can’t see it.`,
+      teamParents.length > 0 && `It is also hidden from players in ${listTitles(teamParents)}.`,
+      hiddenSentence,
+    ],
+    none: [
+      `This leaves the library of ${teamName}.`,
+      parents.length > 0 && `Anyone who can open ${listTitles(parents)} can still see it there.`,
+    ],
+  };
+  return sentences[audience].filter((sentence) => sentence !== false);
+}

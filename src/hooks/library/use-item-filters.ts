@@ -1,0 +1,43 @@
+import { useState } from 'react';
+import { useDebounce } from 'use-debounce';
+
+import type { Sport } from '@/contracts/api.gen';
+import { type ItemFilters, toCategoryFilters } from '@/domain/library/item-filters';
+import type { ItemCategory } from '@/domain/library/item-labels';
+
+const SEARCH_DEBOUNCE_MS = 250;
+
+export interface FilterSelection {
+  search: string;
+  category?: ItemCategory;
+  sport?: Sport;
+  tag?: string;
+}
+
+export interface ItemFilterState {
+  selection: FilterSelection;
+  /** The selection as list filters. The search text follows once typing pauses. */
+  filters: ItemFilters;
+  select: (change: Partial<FilterSelection>) => void;
+  clear: () => void;
+}
+
+/** `requested` is the initial selection, and replaces the selection whenever its identity changes. */
+export function useItemFilters(requested?: Partial<FilterSelection>): ItemFilterState {
+  const [selection, setSelection] = useState<FilterSelection>({ search: '', ...requested });
+  const [appliedRequest, setAppliedRequest] = useState(requested);
+  if (requested !== appliedRequest) {
+    setAppliedRequest(requested);
+    if (requested) setSelection({ search: '', ...requested });
+  }
+  const [debouncedSearch] = useDebounce(selection.search.trim(), SEARCH_DEBOUNCE_MS);
+  const { category, sport, tag } = selection;
+  const search = (selection.search && debouncedSearch) || undefined;
+
+  return {
+    selection,
+    filters: { ...toCategoryFilters(category), sport, tag, search },
+    select: (change) => setSelection((current) => ({ ...current, ...change })),
+    clear: () => setSelection({ search: '' }),
+  };
+}

@@ -1,0 +1,41 @@
+import {
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import { useServices } from '@/context/services-context';
+import type { ItemSharing, ShareBodyInput } from '@/contracts/api.gen';
+import { unwrap } from '@/services/api/unwrap';
+import { invalidateItems } from '@/services/library/item-cache';
+import { itemKeys } from '@/services/library/item-queries';
+import { TRANSIENT_QUERY } from '@/services/storage/query-cache';
+
+/** What a share reveals must be current when the coach confirms it, so it is never cached. */
+export function useItemSharing(itemId: string): UseQueryResult<ItemSharing> {
+  const { api } = useServices();
+  return useQuery({
+    ...TRANSIENT_QUERY,
+    gcTime: 0,
+    queryKey: itemKeys.sharing(itemId),
+    queryFn: ({ signal }) =>
+      unwrap(api.GET('/items/{id}/sharing', { params: { path: { id: itemId } }, signal })),
+  });
+}
+
+export type ShareChange = { save: ShareBodyInput } | { removeShareId: string };
+
+export function useChangeShare(): UseMutationResult<void, Error, ShareChange> {
+  const { api, queryClient } = useServices();
+  return useMutation({
+    async mutationFn(change) {
+      if ('save' in change) await unwrap(api.POST('/shares', { body: change.save }));
+      else
+        await unwrap(
+          api.DELETE('/shares/{id}', { params: { path: { id: change.removeShareId } } }),
+        );
+    },
+    onSuccess: () => invalidateItems(queryClient),
+  });
+}

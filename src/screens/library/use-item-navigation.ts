@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
+
+import type { MenuAction } from '@/components/ui/action-menu';
+import type { Item } from '@/contracts/api.gen';
+import { useCurrentTeam } from '@/hooks/teams/use-current-team';
+
+interface ItemNavigation {
+  /** Stable, so that cards can be memoised. */
+  openItem: (item: Pick<Item, 'id'>) => void;
+  editItem: (item: Item) => void;
+  createActions: MenuAction[];
+}
+
+/** The screens that show, edit and create each type of item. */
+export function useItemNavigation(): ItemNavigation {
+  const navigation = useNavigation();
+  const sport = useCurrentTeam()?.sport;
+
+  return {
+    openItem: useCallback(
+      ({ id }) => navigation.navigate('ItemDetail', { itemId: id }),
+      [navigation],
+    ),
+
+    editItem({ id: itemId, itemType }) {
+      if (itemType === 'drawing') navigation.navigate('DrawingEditor', { itemId });
+      if (itemType === 'plan') navigation.navigate('PlanBuilder', { itemId });
+    },
+
+    createActions: [
+      {
+        label: 'Drill',
+        subtitle: 'Draw an exercise, frame by frame',
+        icon: 'brush-outline',
+        onPress: () => navigation.navigate('DrawingEditor', { kind: 'drill', sport }),
+      },
+      {
+        label: 'System',
+        subtitle: 'Draw how the team plays together',
+        icon: 'git-network-outline',
+        onPress: () => navigation.navigate('DrawingEditor', { kind: 'system', sport }),
+      },
+      {
+        label: 'Practice plan',
+        subtitle: 'Timed blocks with drills and notes',
+        icon: 'clipboard-outline',
+        onPress: () => navigation.navigate('PlanBuilder', { sport }),
+      },
+    ],
+  };
+}

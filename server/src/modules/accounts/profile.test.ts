@@ -1,0 +1,208 @@
+import { sql } from 'drizzle-orm';
+import { describe, expect, it } from 'vitest';
+
+import { createAuthenticator } from '../../../test/authenticator.js';
+import {
+  addPlayer,
+  createCoach,
+  createPlayer,
+  createStaffCode,
+  createTeam,
+  createTeamWithMembers,
+  createUser,
+  logIn,
+  requestSignInOptions,
+} from '../../../test/builders.js';
+import { createEvent, createPlan } from '../../../test/calendar-builders.js';
+import { createClient, expectProblem, expectStatus } from '../../../test/client.js';
+import { setUpTestServer } from '../../../test/test-server.js';
+import { LIMITS } from '../../limits.js';
+
+const server = setUpTestServer({
+  IOS_APP_IDS: 'ABCDE12345.app.drillside',
+  ANDROID_PACKAGE_NAME: 'app.drillside',
+  ANDROID_CERTIFICATE_FINGERPRINTS: 'AA:BB, CC:DD',
+});
+
+async function addPasskey(user, authenticator = createAuthenticator(), challengeOwner = user) {
+  const { challengeId, options } = expectStatus(
+    await challengeOwner.post('/me/passkeys/options'),
+    200,
+  );
+  return user.post('/me/passkeys', {
+    challengeId,
+    credential: authenticator.createCredential(options),
+    passkeyName: 'Tablet',
+  });
+}
+
+const listPasskeys = async (user) => expectStatus(await user.get('/me/passkeys'), 200).data;
+
+async function findTablesMentioning(text) {
+  const { rows } = await server.database.execute(
+    sql`select tablename from pg_tables where schemaname = 'public'`,
+  );
+  const names = [];
+  for (const { tablename } of rows) {
+    const { rowCount } = await server.database.execute(
+      sql`select from ${sql.identifier(tablename)} record where strpos(record::text, ${text}) > 0`,
+    );
+    if (rowCount > 0) names.push(tablename);
+  }
+  return names;
+}
+
+describe('PATCH /me', () => {
+  it('changes the display name', async () => {
+    const coach = await createCoach(server);
+    expectStatus(await coach.patch('/me', { displayName: ' Zoë ' }), 200);
+    expect(expectStatus(await coach.get('/me'), 200)).toMatchObject({
+      displayName: 'Zoë',
+      role: 'coach',
+    });
+  });
+
+  it('keeps the team role when a player account becomes a coach account', async () => {
+    const { team, player } = await createTeamWithMembers(server);
+    expect(expectStatus(await player.patch('/me', { role: 'coach' }), 200).role).toBe('coach');
+    expect(expectStatus(await player.get(`/teams/${team.id}`), 200).role).toBe('player');
+  });
+
+  it("refuses the player role for a team's staff", async () => {
+    const { staff } = await createTeamWithMembers(server);
+    expectProblem(await staff.patch('/me', { role: 'player' }), 409, 'account_coaches_team');
+  });
+
+  it('allows either a switch to player or a simultaneous new team, never both', async () => {
+    const coach = await createCoach(server);
+    const responses = await Promise.all([
+      coach.patch('/me', { role: 'player' }),
+      coach.post('/teams', { name: 'Red', sport: 'hockey', level: 'club' }),
+    ]);
+    expect(responses.filter((response) => response.statusCode < 300)).toHaveLength(1);
+  });
+});
+
+describe('passkeys', () => {
+  it('signs in with an added passkey', async () => {
+    const coach = await createCoach(server);
+    const authenticator = createAuthenticator();
+    expect(expectStatus(await addPasskey(coach, authenticator), 201).name).toBe('Tablet');
+    expectStatus(await logIn(server, { email: coach.email, authenticator }), 200);
+  });
+
+  it("refuses another user's challenge", async () => {
+    const [coach, other] = [await createCoach(server), await createCoach(server)];
+    expectProblem(await addPasskey(coach, createAuthenticator(), other), 400, 'challenge_invalid');
+  });
+
+  it('refuses a passkey that the account already has', async () => {
+    const coach = await createCoach(server);
+    expectProblem(await addPasskey(coach, coach.authenticator), 409, 'passkey_already_registered');
+  });
+
+  it('refuses a passkey over the limit', async () => {
+    const coach = await createCoach(server);
+    for (let count = 1; count < LIMITS.passkeyMaxCount; count += 1) await addPasskey(coach);
+    expectProblem(await coach.post('/me/passkeys/options'), 409, 'passkey_limit_reached');
+  });
+
+  it('no longer signs in with a removed passkey', async () => {
+    const coach = await createCoach(server);
+    const [first] = await listPasskeys(coach);
+    await addPasskey(coach);
+    expectStatus(await coach.delete(`/me/passkeys/${first.id}`), 204);
+    expectProblem(await logIn(server, coach), 401, 'passkey_unknown');
+  });
+
+  it('keeps the last passkey when two are removed simultaneously', async () => {
+    const coach = await createCoach(server);
+    await addPasskey(coach);
+    const responses = await Promise.all(
+      (await listPasskeys(coach)).map(({ id }) => coach.delete(`/me/passkeys/${id}`)),
+    );
+    expectProblem(
+      responses.find((response) => response.statusCode !== 204),
+      409,
+      'last_passkey',
+    );
+    expect(await listPasskeys(coach)).toHaveLength(1);
+  });
+
+  it("does not remove another user's passkey", async () => {
+    const [coach, other] = [await createCoach(server), await createCoach(server)];
+    const { id } = expectStatus(await addPasskey(other), 201);
+    expectProblem(await coach.delete(`/me/passkeys/${id}`), 404, 'not_found');
+  });
+});
+
+describe('DELETE /me', () => {
+  it('is refused while an owned team has other members, and deletes nothing', async () => {
+    const coach = await createCoach(server);
+    await createTeam(coach);
+    await addPlayer(server, await createTeam(coach));
+    expectProblem(await coach.delete('/me'), 409, 'account_owns_team');
+    expect(expectStatus(await coach.get('/teams'), 200).data).toHaveLength(2);
+  });
+
+  it('lets the same address start again with an empty account', async () => {
+    const coach = await createCoach(server);
+    await createTeam(coach);
+    expectStatus(await coach.delete('/me'), 204);
+    expectProblem(await coach.get('/me'), 401, 'unauthenticated');
+    const newCoach = await createUser(server, coach);
+    expect(expectStatus(await newCoach.get('/teams'), 200).data).toEqual([]);
+  });
+
+  it('leaves no row that mentions the user', async () => {
+    const { team, owner, staff } = await createTeamWithMembers(server);
+    const plan = await createPlan(staff, { teamId: team.id, audience: 'team' });
+    const event = await createEvent(staff, team, { planId: plan.id });
+    await staff.put(`/events/${event.id}/rsvp`, { status: 'yes' });
+    await staff.post(`/teams/${team.id}/calendar-feed`);
+    await staff.post('/teams/join', { code: 'ZZZZZZ' });
+    await createStaffCode(staff, await createTeam(staff));
+    await requestSignInOptions(server, staff.email);
+    expect(await findTablesMentioning(staff.id)).toContain('rsvps');
+
+    expectStatus(await staff.delete('/me'), 204);
+    expect(await findTablesMentioning(staff.id)).toEqual([]);
+    expect(await findTablesMentioning(staff.email)).toEqual([]);
+    expect(expectStatus(await owner.get(`/events/${event.id}`), 200).planId).toBeNull();
+  });
+
+  it('allows either the deletion or a simultaneous join of the owned team, never both', async () => {
+    const [coach, player] = [await createCoach(server), await createPlayer(server)];
+    const team = await createTeam(coach);
+    const responses = await Promise.all([
+      coach.delete('/me'),
+      player.post('/teams/join', { code: team.inviteCode }),
+    ]);
+    expect([
+      [204, 404],
+      [409, 200],
+    ]).toContainEqual(responses.map((response) => response.statusCode));
+  });
+});
+
+describe('domain association files', () => {
+  it('names the iOS app', async () => {
+    const response = await createClient(server).get('/.well-known/apple-app-site-association');
+    expect(expectStatus(response, 200)).toEqual({
+      webcredentials: { apps: ['ABCDE12345.app.drillside'] },
+    });
+  });
+
+  it('names the Android app and its certificates', async () => {
+    const [statement] = expectStatus(
+      await createClient(server).get('/.well-known/assetlinks.json'),
+      200,
+    );
+    expect(statement.relation).toContain('delegate_permission/common.get_login_creds');
+    expect(statement.target).toEqual({
+      namespace: 'android_app',
+      package_name: 'app.drillside',
+      sha256_cert_fingerprints: ['AA:BB', 'CC:DD'],
+    });
+  });
+});

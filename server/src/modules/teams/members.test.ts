@@ -1,0 +1,139 @@
+import { randomUUID } from 'node:crypto';
+
+import { beforeEach, describe, expect, it } from 'vitest';
+
+import { addStaff, createTeamWithMembers } from '../../../test/builders.js';
+import { expectProblem, expectStatus } from '../../../test/client.js';
+import { setUpTestServer } from '../../../test/test-server.js';
+
+const server = setUpTestServer();
+let team, owner, staff, player;
+
+beforeEach(async () => {
+  ({ team, owner, staff, player } = await createTeamWithMembers(server));
+});
+
+const getMemberPath = (user) => `/teams/${team.id}/members/${user.id}`;
+const transferTo = (user) => owner.post(`/teams/${team.id}/transfer`, { userId: user.id });
+
+async function getRoles() {
+  const { data } = expectStatus(await player.get(`/teams/${team.id}/members`), 200);
+  return Object.fromEntries(data.map(({ userId, role }) => [userId, role]));
+}
+
+describe('GET /teams/:id/members', () => {
+  it('lists every member with their role', async () => {
+    expect(await getRoles()).toEqual({
+      [owner.id]: 'owner',
+      [staff.id]: 'staff',
+      [player.id]: 'player',
+    });
+  });
+
+  it('shows display names and no e-mail address', async () => {
+    const { body } = await owner.get(`/teams/${team.id}/members`);
+    expect(body).toContain(player.displayName);
+    expect(body).not.toContain(player.email);
+  });
+});
+
+describe('PATCH /teams/:id/members/:userId', () => {
+  it.each([0, 99, null])('sets the jersey number to %j', async (jerseyNumber) => {
+    await owner.patch(getMemberPath(player), { jerseyNumber: 7 });
+    expectStatus(await owner.patch(getMemberPath(player), { jerseyNumber }), 200);
+    const { data } = expectStatus(await player.get(`/teams/${team.id}/members`), 200);
+    expect(data.find(({ userId }) => userId === player.id).jerseyNumber).toBe(jerseyNumber);
+  });
+
+  it.each([{ jerseyNumber: -1 }, { jerseyNumber: 100 }, { jerseyNumber: 1.5 }, { role: 'owner' }])(
+    'refuses %j',
+    async (body) => {
+      expectProblem(await owner.patch(getMemberPath(staff), body), 400, 'validation_failed');
+    },
+  );
+
+  it('changes the role and keeps the jersey number', async () => {
+    await owner.patch(getMemberPath(staff), { jerseyNumber: 4 });
+    expect(
+      expectStatus(await owner.patch(getMemberPath(staff), { role: 'player' }), 200).jerseyNumber,
+    ).toBe(4);
+    expect((await getRoles())[staff.id]).toBe('player');
+  });
+
+  it('promotes a player only once they have a coach account', async () => {
+    expectProblem(
+      await owner.patch(getMemberPath(player), { role: 'staff' }),
+      409,
+      'member_not_coach_account',
+    );
+    await player.patch('/me', { role: 'coach' });
+    expectStatus(await owner.patch(getMemberPath(player), { role: 'staff' }), 200);
+  });
+
+  it("does not change the owner's role", async () => {
+    expectProblem(
+      await owner.patch(getMemberPath(owner), { role: 'staff' }),
+      409,
+      'ownership_transfer_required',
+    );
+  });
+
+  it('gives 404 for a user outside the team', async () => {
+    expectProblem(await owner.patch(getMemberPath({ id: randomUUID() }), {}), 404, 'not_found');
+  });
+});
+
+describe('DELETE /teams/:id/members/:userId', () => {
+  it('lets a member leave and join again', async () => {
+    expectStatus(await player.delete(getMemberPath(player)), 204);
+    expectStatus(await player.get(`/teams/${team.id}`), 403);
+    expectStatus(await player.post('/teams/join', { code: team.inviteCode }), 200);
+  });
+
+  it('does not let the owner leave', async () => {
+    expectProblem(await owner.delete(getMemberPath(owner)), 409, 'ownership_transfer_required');
+  });
+});
+
+describe('POST /teams/:id/transfer', () => {
+  it('makes the former owner staff', async () => {
+    expect(expectStatus(await transferTo(staff), 200)).toMatchObject({
+      ownerId: staff.id,
+      role: 'staff',
+    });
+    expect(await getRoles()).toMatchObject({ [owner.id]: 'staff', [staff.id]: 'owner' });
+  });
+
+  it('changes nothing for a transfer to the owner', async () => {
+    expect(expectStatus(await transferTo(owner), 200)).toMatchObject({
+      ownerId: owner.id,
+      role: 'owner',
+    });
+  });
+
+  it('refuses a player account', async () => {
+    expectProblem(await transferTo(player), 409, 'member_not_coach_account');
+  });
+
+  it('accepts one of two simultaneous transfers', async () => {
+    const responses = await Promise.all(
+      [staff, await addStaff(server, owner, team)].map(transferTo),
+    );
+    expect(responses.map((response) => response.statusCode).sort()).toEqual([200, 403]);
+  });
+
+  it.each([
+    ['leaves', () => staff.delete(getMemberPath(staff))],
+    ['deletes their account', () => staff.delete('/me')],
+  ])(
+    'leaves the team with an owner when the recipient %s at the same time',
+    async (_action, depart) => {
+      const responses = await Promise.all([transferTo(staff), depart()]);
+      expect([
+        [200, 409],
+        [404, 204],
+      ]).toContainEqual(responses.map((response) => response.statusCode));
+      expect(Object.values(await getRoles())).toContain('owner');
+    },
+  );
+});

@@ -1,0 +1,75 @@
+import { subMinutes } from 'date-fns';
+import { beforeAll, beforeEach, expect, it } from 'vitest';
+
+import { createCoach, createPlayer, createTeam } from '../../../test/builders.js';
+import { expectProblem, expectStatus } from '../../../test/client.js';
+import { setUpTestServer } from '../../../test/test-server.js';
+import { inviteCodeFailures } from '../../db/schema/teams.js';
+
+const server = setUpTestServer({
+  WRONG_INVITE_CODES_PER_ACCOUNT: '3',
+  WRONG_INVITE_CODES_PER_ADDRESS: '5',
+});
+let team, peer;
+
+beforeAll(async () => {
+  team = await createTeam(await createCoach(server));
+  peer = await server.startPeer();
+});
+beforeEach(async () => {
+  await server.database.delete(inviteCodeFailures);
+});
+
+function join(user, code, { target = server, remoteAddress = '192.0.2.1' } = {}) {
+  const headers = { authorization: `Bearer ${user.token}` };
+  return target.app.inject({
+    method: 'POST',
+    url: '/teams/join',
+    payload: { code },
+    headers,
+    remoteAddress,
+  });
+}
+
+/** Alternates between the two servers. Returns how many attempts were answered with 404. */
+async function sendWrongCodes(users) {
+  const responses = await Promise.all(
+    users.map((user, index) => join(user, 'ZZZZZZ', { target: index % 2 ? peer : server })),
+  );
+  return responses.filter((response) => response.statusCode === 404).length;
+}
+
+it('holds the account limit under simultaneous attempts on two servers', async () => {
+  expect(await sendWrongCodes(Array(6).fill(await createPlayer(server)))).toBe(3);
+});
+
+it('holds the address limit under simultaneous attempts on two servers', async () => {
+  const players = await Promise.all(Array.from({ length: 7 }, () => createPlayer(server)));
+  expect(await sendWrongCodes(players)).toBe(5);
+});
+
+it('refuses even the right code over the limit, and says when to retry', async () => {
+  const player = await createPlayer(server);
+  await sendWrongCodes(Array(3).fill(player));
+  const response = await join(player, team.inviteCode, { remoteAddress: '192.0.2.2' });
+  expectProblem(response, 429, 'too_many_wrong_codes');
+  expect(Number(response.headers['retry-after'])).toBeGreaterThan(0);
+});
+
+it('limits no other address', async () => {
+  await sendWrongCodes([
+    ...Array(3).fill(await createPlayer(server)),
+    ...Array(3).fill(await createPlayer(server)),
+  ]);
+  expectStatus(
+    await join(await createPlayer(server), team.inviteCode, { remoteAddress: '192.0.2.2' }),
+    200,
+  );
+});
+
+it('stops counting a wrong code after 15 minutes', async () => {
+  const player = await createPlayer(server);
+  await sendWrongCodes(Array(3).fill(player));
+  await server.database.update(inviteCodeFailures).set({ failedAt: subMinutes(new Date(), 15) });
+  expectStatus(await join(player, team.inviteCode), 200);
+});

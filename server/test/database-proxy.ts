@@ -1,0 +1,41 @@
+import { once } from 'node:events';
+import { connect, createServer } from 'node:net';
+import { pipeline } from 'node:stream';
+
+/** A loopback TCP proxy in front of the test database, through which a test cuts connections. */
+export async function startDatabaseProxy(databaseUrl) {
+  const target = new URL(databaseUrl);
+  const sockets = new Set();
+  let shouldCut = (_chunk) => false;
+
+  const listener = createServer((client) => {
+    sockets.add(client);
+    client.on('data', (chunk) => shouldCut(chunk) && client.destroy());
+    pipeline(client, connect(Number(target.port || 5432), target.hostname), client, () =>
+      sockets.delete(client),
+    );
+  });
+  await once(listener.listen(0, '127.0.0.1'), 'listening');
+  const url = new URL(databaseUrl);
+  url.host = `127.0.0.1:${listener.address().port}`;
+
+  return {
+    url: url.href,
+    /** Cuts each connection that sends `text`, until `restore` is called. */
+    cutOnText(text) {
+      shouldCut = (chunk) => chunk.includes(text);
+    },
+    /** Cuts every connection, and each new one until `restore` is called. */
+    cutAll() {
+      shouldCut = () => true;
+      for (const socket of sockets) socket.destroy();
+    },
+    restore() {
+      shouldCut = () => false;
+    },
+    stop() {
+      listener.close();
+      for (const socket of sockets) socket.destroy();
+    },
+  };
+}

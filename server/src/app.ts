@@ -11,10 +11,13 @@ import { accountRoutes } from './modules/accounts/routes.js';
 import { calendarRoutes } from './modules/calendar/routes.js';
 import { chatRoutes } from './modules/chat/routes.js';
 import { chatSocketRoutes } from './modules/chat/sockets/routes.js';
+import { discoverRoutes } from './modules/discover/routes.js';
 import { healthRoutes } from './modules/health/routes.js';
 import { libraryRoutes } from './modules/items/library-routes.js';
 import { itemRoutes } from './modules/items/routes.js';
 import { notificationRoutes } from './modules/notifications/routes.js';
+import { moderationRoutes } from './modules/moderation/routes.js';
+import { policyRoutes } from './modules/policies/routes.js';
 import { shareRoutes } from './modules/shares/routes.js';
 import { hubRoutes } from './modules/hub/routes.js';
 import { mediaRoutes } from './modules/media/routes/media-routes.js';
@@ -77,6 +80,9 @@ export async function createServer({
   await app.register(itemRoutes);
   await app.register(libraryRoutes);
   await app.register(shareRoutes);
+  await app.register(discoverRoutes);
+  await app.register(moderationRoutes);
+  await app.register(policyRoutes);
 
   return app;
 }

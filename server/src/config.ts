@@ -31,6 +31,7 @@ export const configSchema = databaseConfigSchema.extend({
       ),
     )
     .default([]),
+  SUPPORT_EMAIL: z.email().optional(),
   PUSH_RELAY_URL: z.url({ protocol: /^https?$/ }).optional(),
   IOS_APP_IDS: commaSeparatedList.default([]),
   ANDROID_PACKAGE_NAME: z.string().optional(),

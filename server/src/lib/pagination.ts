@@ -38,7 +38,7 @@ export function createPage<Row>(
   };
 }
 
-function decodeCursor(cursor: string, sortKeySchema: z.ZodType<unknown[]>): unknown[] {
+export function decodeCursor<SortKey>(cursor: string, sortKeySchema: z.ZodType<SortKey>): SortKey {
   try {
     return sortKeySchema.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
   } catch {

@@ -10,6 +10,7 @@ export const users = pgTable('users', {
   email: text().notNull().unique(),
   displayName: text().notNull(),
   role: userRoleEnum().notNull(),
+  suspendedAt: timestampColumn(),
   createdAt: timestampColumn().notNull().defaultNow(),
 });
 

@@ -9,6 +9,7 @@ import { ApiError } from '../../lib/api-error.js';
 import { consumeChallenge, storeChallenge } from './challenges.js';
 import { insertPasskey, listCredentials } from './passkeys.js';
 import type { LoginBody, RegisterBody, Session, SignInOptions } from './schemas.js';
+import { lockUser } from './guards.js';
 import { createSession } from './sessions.js';
 import {
   generateCreationOptions,
@@ -81,6 +82,10 @@ export async function logInUser(
   const { user, passkey } = row;
   const counter = await verifyAuthentication(config, challenge, body.credential, passkey);
   return database.transaction(async (transaction) => {
+    // Read under the lock, so that a concurrent suspension cannot miss the new session.
+    if ((await lockUser(transaction, user.id))?.suspendedAt) {
+      throw new ApiError('account_suspended', `The operator suspended account ${user.id}`);
+    }
     await transaction
       .update(passkeys)
       .set({ counter, lastUsedAt: new Date() })

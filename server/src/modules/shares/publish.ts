@@ -1,4 +1,4 @@
-import { and, eq, inArray, isNull, ne, not, or } from 'drizzle-orm';
+import { and, eq, inArray, isNull, not, or } from 'drizzle-orm';
 
 import type { Executor, Transaction } from '../../db/client.js';
 import { getFirstRow } from '../../db/rows.js';
@@ -58,10 +58,7 @@ export async function publishItem(
       .where(inArray(items.id, clipIds));
   }
 
-  const saveCount = transaction.$count(
-    savedCopies,
-    and(eq(savedCopies.originItemId, item.id), ne(savedCopies.userId, owner.id)),
-  );
+  const saveCount = transaction.$count(savedCopies, eq(savedCopies.originItemId, item.id));
   const rows = await transaction
     .insert(shares)
     .values({ itemId: item.id, audience: 'public', level, saveCount })

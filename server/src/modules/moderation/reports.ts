@@ -1,0 +1,72 @@
+import { and, eq } from 'drizzle-orm';
+
+import type { Database } from '../../db/client.js';
+import { getFirstRow } from '../../db/rows.js';
+import { messages } from '../../db/schema/chat.js';
+import { reports } from '../../db/schema/moderation.js';
+import { ApiError, createValidationError } from '../../lib/api-error.js';
+import { requireItemAccess } from '../items/access.js';
+import { requireTeamMember } from '../teams/guards.js';
+import type { Report, ReportBody } from './schemas.js';
+
+type ReportTarget = Pick<
+  typeof reports.$inferInsert,
+  'itemId' | 'messageId' | 'authorId' | 'excerpt'
+>;
+
+async function getItemTarget(
+  database: Database,
+  userId: string,
+  itemId: string,
+): Promise<ReportTarget> {
+  const { ownerId, title, description } = await requireItemAccess(database, userId, itemId, 'read');
+  return { itemId, authorId: ownerId, excerpt: `${title}\n${description}`.trim() };
+}
+
+async function getMessageTarget(
+  database: Database,
+  userId: string,
+  messageId: string,
+): Promise<ReportTarget> {
+  const [message] = await database.select().from(messages).where(eq(messages.id, messageId));
+  if (!message) throw new ApiError('not_found', `Message ${messageId} does not exist`);
+  await requireTeamMember(database, message.teamId, userId);
+  return { messageId, authorId: message.authorId, excerpt: message.body };
+}
+
+/** A user has one report per target, so a repeated request returns the first. */
+export async function createReport(
+  database: Database,
+  reporterId: string,
+  body: ReportBody,
+): Promise<Report> {
+  const { targetType, targetId, reason, details } = body;
+  const targetColumn = targetType === 'item' ? reports.itemId : reports.messageId;
+  const isSameReport = and(eq(targetColumn, targetId), eq(reports.reporterId, reporterId));
+
+  // An item that the user has reported is hidden from them, so its access check would now fail.
+  if ((await database.$count(reports, isSameReport)) === 0) {
+    const getTarget = targetType === 'item' ? getItemTarget : getMessageTarget;
+    const target = await getTarget(database, reporterId, targetId);
+    if (target.authorId === reporterId) {
+      throw createValidationError('targetId', `expected another user's ${targetType}`);
+    }
+    await database
+      .insert(reports)
+      .values({ ...target, reporterId, reason, details })
+      .onConflictDoNothing();
+  }
+  return getFirstRow(await database.select().from(reports).where(isSameReport));
+}
+
+/** Undoes a report, which shows the content to the reporter again. */
+export async function withdrawReport(
+  database: Database,
+  reporterId: string,
+  reportId: string,
+): Promise<void> {
+  const { rowCount } = await database
+    .delete(reports)
+    .where(and(eq(reports.id, reportId), eq(reports.reporterId, reporterId)));
+  if (rowCount === 0) throw new ApiError('not_found', `The caller has no report ${reportId}`);
+}

@@ -1,0 +1,49 @@
+import { addStaff, createTeam } from '../../dev/api/teams';
+import { createCoach, createEmail, expect, signInDemoAccount, test } from '../support/fixtures';
+import { captureScreen } from '../support/screenshot';
+
+test('signing up', async ({ openApp }) => {
+  const page = await openApp();
+  const emailField = page.getByRole('textbox', { name: 'E-mail address' });
+  await emailField.waitFor();
+  await captureScreen(page, 'sign-in');
+  await emailField.fill(createEmail());
+  await page.getByRole('button', { name: 'Continue with a passkey' }).click();
+  await page.getByRole('dialog').waitFor();
+  await captureScreen(page, 'confirm-address');
+  await page.getByRole('button', { name: 'Create an account' }).click();
+  await page.getByRole('radio', { name: 'Player' }).click();
+  await page.getByRole('button', { name: 'Create my passkey' }).click();
+  await captureScreen(page, 'new-profile');
+  await page.getByRole('textbox', { name: 'Your name' }).fill('Pat Rivera');
+  await page.getByRole('button', { name: 'Create my passkey' }).click();
+  await page.getByRole('button', { name: 'Join with code' }).waitFor();
+  await captureScreen(page, 'player-home');
+});
+
+test('profile', async ({ openApp }) => {
+  const page = await openApp(await signInDemoAccount('coach'));
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await captureScreen(page, 'profile');
+  await page.getByRole('button', { name: 'Edit' }).click();
+  await captureScreen(page, 'edit-profile');
+  await page.getByRole('button', { name: 'Close' }).click();
+  await page.getByRole('button', { name: 'Passkeys' }).click();
+  await page.getByText('This is your only way in').waitFor();
+  await captureScreen(page, 'passkeys');
+});
+
+test('deleting an account', async ({ openApp }) => {
+  const owner = await createCoach();
+  await addStaff(owner, await createTeam(owner), await createCoach('Robin Adeyemi'));
+  const page = await openApp(owner);
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await page.getByRole('button', { name: 'Delete account' }).click();
+  await captureScreen(page, 'delete-blocked');
+  await page.getByRole('button', { name: 'Transfer ownership' }).click();
+  await page.getByRole('radio', { name: 'Robin Adeyemi' }).click();
+  await captureScreen(page, 'transfer');
+  await page.getByRole('button', { name: 'Make Robin Adeyemi the owner' }).click();
+  await expect(page.getByRole('button', { name: 'Delete my account' })).toBeVisible();
+  await captureScreen(page, 'delete');
+});

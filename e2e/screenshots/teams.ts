@@ -1,0 +1,84 @@
+import { unwrap } from '@/services/api/unwrap';
+
+import { addPlayer, createTeam } from '../../dev/api/teams';
+import { createCoach, createPlayer, signInDemoAccount, test } from '../support/fixtures';
+import { goOffline } from '../support/network';
+import { captureScreen } from '../support/screenshot';
+
+test('a new coach', async ({ openApp }) => {
+  const page = await openApp(await createCoach());
+  await page.getByRole('button', { name: 'Join with code' }).waitFor();
+  await captureScreen(page, 'home-empty');
+  await page.getByRole('button', { name: 'Join with code' }).click();
+  await page.getByRole('textbox', { name: 'Invite code' }).fill('ZZZZZZ');
+  await page.getByRole('button', { name: 'Join team' }).click();
+  await page.getByText('Code not found').waitFor();
+  await captureScreen(page, 'join');
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: 'Create your first team' }).click();
+  await page.getByRole('textbox', { name: 'Team name' }).fill('U14 Red');
+  await page.getByRole('radio', { name: 'Basketball' }).click();
+  await captureScreen(page, 'create');
+  await page.getByRole('button', { name: 'Create team' }).click();
+  await page.getByText('No upcoming events').waitFor();
+  await captureScreen(page, 'hub-empty');
+});
+
+test('an owner', async ({ openApp }) => {
+  const page = await openApp(await signInDemoAccount('coach'));
+  const teamCard = page.getByRole('button', { name: /^Riverside U14,/ });
+  await teamCard.waitFor();
+  await captureScreen(page, 'home');
+  await teamCard.click();
+  await page.getByRole('heading', { name: 'Coming up' }).waitFor();
+  await captureScreen(page, 'hub');
+  await page.getByRole('button', { name: 'switch team' }).click();
+  await captureScreen(page, 'switcher');
+  await page.getByRole('button', { name: 'Close' }).click();
+  await page.getByRole('button', { name: 'Team settings' }).click();
+  await captureScreen(page, 'settings');
+  await page.getByRole('button', { name: 'Time zone' }).click();
+  await page.getByRole('searchbox').fill('canada');
+  await captureScreen(page, 'time-zone');
+  await page.getByRole('button', { name: 'Close' }).click();
+  await page.getByRole('button', { name: 'Delete team' }).click();
+  await captureScreen(page, 'delete');
+});
+
+test('the roster', async ({ openApp }) => {
+  const page = await openApp(await signInDemoAccount('coach'));
+  await page.getByRole('button', { name: /^Riverside U14,/ }).click();
+  await page.getByRole('tab', { name: 'Roster' }).click();
+  const playerRow = page.getByRole('button', { name: ', Player, #' }).first();
+  await playerRow.waitFor();
+  await captureScreen(page, 'roster');
+  await playerRow.click();
+  await captureScreen(page, 'member');
+  await page.getByRole('button', { name: 'Close' }).click();
+  await page.getByRole('button', { name: 'Invite', exact: true }).click();
+  await captureScreen(page, 'invite');
+});
+
+test('a player', async ({ openApp }) => {
+  const page = await openApp(await signInDemoAccount('player'));
+  await page.getByRole('heading', { name: 'Coming up' }).waitFor();
+  await captureScreen(page, 'player-hub');
+  await goOffline(page);
+  await page.getByRole('button', { name: 'Team settings' }).click();
+  await captureScreen(page, 'player-settings-offline');
+});
+
+test('long names and a join request', async ({ openApp }) => {
+  const owner = await createCoach('Maximiliana Featherstonehaugh-Cholmondel');
+  const name = 'Saint Bartholomew’s Under-16 Girls Lacrosse Development Side';
+  const team = await createTeam(owner, { name, sport: 'lacrosse' });
+  const params = { path: { id: team.id } };
+  await unwrap(owner.api.PATCH('/teams/{id}', { params, body: { requiresApproval: true } }));
+  await addPlayer(team, await createPlayer('Oluwadamilola Abayomi-Vandenberghe'));
+  const page = await openApp(owner, `/teams/${team.id}`);
+  await page.getByRole('button', { name: 'Review' }).waitFor();
+  await captureScreen(page, 'long-hub');
+  await page.getByRole('button', { name: 'Review' }).click();
+  await page.getByRole('button', { name: 'Approve' }).waitFor();
+  await captureScreen(page, 'long-roster');
+});

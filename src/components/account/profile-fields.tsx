@@ -20,7 +20,7 @@ export function ProfileFields({ control }: { control: Control<ProfileForm> }): R
             <ListRow
               icon="clipboard-outline"
               title="Coach"
-              subtitle="Draw drills, plan practices and run teams"
+              subtitle="Plan practices and run teams"
               isSelected={field.value === 'coach'}
               onPress={() => field.onChange('coach')}
             />

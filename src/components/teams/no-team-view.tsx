@@ -1,14 +1,16 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { SurfaceArt } from '@/components/drawing/surface-art';
 import { EmptyView } from '@/components/ui/empty-view';
 import { SPORTS } from '@/constants/teams';
 import { RADIUS, SPACING } from '@/constants/theme';
+import { createThemedStyles } from '@/context/theme-context';
 
 type NoTeamViewProps = Omit<ComponentProps<typeof EmptyView>, 'icon' | 'illustration'>;
 
 export function NoTeamView(props: NoTeamViewProps): ReactElement {
+  const styles = useStyles();
   return (
     <EmptyView
       {...props}
@@ -25,7 +27,14 @@ export function NoTeamView(props: NoTeamViewProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, width: 232 },
-  surface: { width: 112, height: 64, overflow: 'hidden', borderRadius: RADIUS.control },
-});
+  surface: {
+    borderColor: colors.border,
+    borderWidth: 1,
+    width: 112,
+    height: 64,
+    overflow: 'hidden',
+    borderRadius: RADIUS.control,
+  },
+}));

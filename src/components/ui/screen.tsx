@@ -74,7 +74,10 @@ export function Screen({
           }
           contentContainerStyle={[
             styles.scrollContent,
-            { paddingBottom: SPACING.xl + (hasFooter ? 0 : bottomInset) },
+            {
+              paddingTop: hero ? SPACING.lg : SPACING.sm,
+              paddingBottom: SPACING.xl + (hasFooter ? 0 : bottomInset),
+            },
           ]}
         >
           {children}
@@ -104,7 +107,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexGrow: 1,
     gap: SPACING.lg,
     paddingHorizontal: SCREEN_GUTTER,
-    paddingTop: SPACING.sm,
   },
   fixedContent: { flex: 1 },
   footer: {

@@ -4,7 +4,14 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -43,6 +50,16 @@ export function SheetPanel({
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheet>(null);
   const handleHidden = useEffectEvent(onHidden);
+  // BottomSheet calls the `onClose` that it had when the animation began, so the event goes through
+  // state, where `isOpen` tells a swipe by the user from the end of a requested close.
+  const [closeEventCount, setCloseEventCount] = useState(0);
+  const handleCloseEvent = useEffectEvent(() => {
+    if (isOpen) onClose();
+  });
+
+  useEffect(() => {
+    if (closeEventCount > 0) handleCloseEvent();
+  }, [closeEventCount]);
 
   useEffect(() => {
     if (isOpen) {
@@ -106,7 +123,7 @@ export function SheetPanel({
           enableDynamicSizing={height === 'fit'}
           enableContentPanningGesture={height === 'fit'}
           enablePanDownToClose
-          onClose={isOpen ? onClose : undefined}
+          onClose={() => setCloseEventCount((count) => count + 1)}
           backdropComponent={Backdrop}
           backgroundComponent={Background}
           handleComponent={Handle}

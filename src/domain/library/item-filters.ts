@@ -1,4 +1,5 @@
 import type { DrawingKind, ItemSummary, ItemType, Sport } from '@/contracts/api.gen';
+import { foldText } from '@/domain/fold-text';
 import type { ItemCategory } from '@/domain/library/item-labels';
 
 export interface ItemFilters {
@@ -11,13 +12,6 @@ export interface ItemFilters {
 
 export function hasFilters(filters: ItemFilters): boolean {
   return Object.values(filters).some(Boolean);
-}
-
-function foldText(text: string): string {
-  return text
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
 }
 
 function splitWords(text: string): string[] {

@@ -1,5 +1,6 @@
 import { rawTimeZones } from '@vvo/tzdb';
 
+import { foldText } from '@/domain/fold-text';
 import { getTimeZoneCity } from '@/domain/teams/time-zones';
 
 export interface TimeZoneOption {
@@ -12,7 +13,7 @@ export interface TimeZoneOption {
 }
 
 function normalizeText(text: string): string {
-  return text.normalize('NFD').replace(/\p{M}/gu, '').replaceAll('_', ' ').toLowerCase().trim();
+  return foldText(text).replaceAll('_', ' ').trim();
 }
 
 /** Matches city, country and zone names, ignoring case and accents. The zone of `firstName` leads. */

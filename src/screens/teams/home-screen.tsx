@@ -1,71 +1,74 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 
-import { NoTeamView } from '@/components/teams/no-team-view';
+import { ItemCardGrid, ItemGridSkeleton } from '@/components/library/item-card-grid';
+import { LibraryCountStrip } from '@/components/library/library-count-strip';
 import { PendingJoinList } from '@/components/teams/pending-join-list';
-import { TeamCard } from '@/components/teams/team-card';
+import { TeamList } from '@/components/teams/team-list';
 import { ActionMenu } from '@/components/ui/action-menu';
-import { Card } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
+import { ListRow } from '@/components/ui/list-row';
 import { QueryView } from '@/components/ui/query-view';
+import { RowGroup } from '@/components/ui/row-group';
 import { Screen } from '@/components/ui/screen';
-import { Skeleton } from '@/components/ui/skeleton';
-import { RADIUS } from '@/constants/theme';
+import { Section } from '@/components/ui/section';
 import { getGreeting } from '@/domain/account/greeting';
 import { useCurrentUser } from '@/hooks/account/use-current-user';
-import { useTeams } from '@/hooks/teams/use-teams';
-import { useRefetchOnFocus } from '@/hooks/use-refetch-on-focus';
+import { useItemList } from '@/hooks/library/use-item-list';
+import { useRefreshHome } from '@/hooks/teams/use-refresh-home';
+import { useItemNavigation } from '@/screens/library/use-item-navigation';
 import type { TabScreenProps } from '@/types/routes';
+
+const RECENT_ITEM_COUNT = 4;
 
 export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement {
   const user = useCurrentUser();
-  const queryClient = useQueryClient();
-  const teamsQuery = useTeams();
+  const itemList = useItemList();
+  const refreshHome = useRefreshHome();
+  const { openItem, createActions } = useItemNavigation();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  useRefetchOnFocus(teamsQuery.refetch);
-
   const createTeam = (): void => navigation.navigate('CreateTeam');
-  const joinAction = {
-    label: 'Join with code',
-    icon: 'keypad-outline',
-    onPress: () => navigation.navigate('JoinTeam'),
-  } as const;
+  const joinTeam = (): void => navigation.navigate('JoinTeam');
 
   return (
     <Screen
       title={getGreeting(new Date())}
       subtitle={user.displayName}
       action={<IconButton icon="add" label="Add a team" onPress={() => setIsMenuOpen(true)} />}
-      onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
+      onRefresh={refreshHome}
     >
       <PendingJoinList />
-      <QueryView query={teamsQuery} skeleton={<Skeleton height={148} radius={RADIUS.card} />}>
-        {(teams) =>
-          teams.length === 0 ? (
-            <Card isPadded={false}>
-              <NoTeamView
-                title="Bring your team together"
-                message="One place for your calendar, chat, drills, plans and video."
-                action={{ label: 'Create your first team', onPress: createTeam }}
-                secondaryAction={joinAction}
-              />
-            </Card>
-          ) : (
-            teams.map((team) => (
-              <TeamCard
-                key={team.id}
-                team={team}
-                onPress={() => navigation.navigate('Team', { teamId: team.id })}
-              />
-            ))
-          )
-        }
-      </QueryView>
+      <TeamList
+        onOpenTeam={(teamId) => navigation.navigate('Team', { teamId })}
+        onCreate={createTeam}
+        onJoin={joinTeam}
+      />
+      <Section
+        title="My Library"
+        action={{ label: 'See all', onPress: () => navigation.navigate('Library', {}) }}
+      >
+        <LibraryCountStrip onSelect={(category) => navigation.navigate('Library', { category })} />
+        <QueryView query={itemList} skeleton={<ItemGridSkeleton cardCount={2} />}>
+          {(items) =>
+            items.length > 0 ? (
+              <ItemCardGrid items={items.slice(0, RECENT_ITEM_COUNT)} onOpenItem={openItem} />
+            ) : (
+              <RowGroup title="Start something">
+                {createActions.map(({ label, ...rowProps }) => (
+                  <ListRow key={label} title={label} {...rowProps} />
+                ))}
+              </RowGroup>
+            )
+          }
+        </QueryView>
+      </Section>
       <ActionMenu
         isOpen={isMenuOpen}
         onClose={() => setIsMenuOpen(false)}
         title="Add a team"
-        actions={[{ label: 'Create a team', icon: 'add', onPress: createTeam }, joinAction]}
+        actions={[
+          { label: 'Create a team', icon: 'add', onPress: createTeam },
+          { label: 'Join with code', icon: 'keypad-outline', onPress: joinTeam },
+        ]}
       />
     </Screen>
   );

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { HubHero } from '@/components/teams/hub-hero';
+import { HubLibrary } from '@/components/teams/hub-library';
 import { InviteCodeCard } from '@/components/teams/invite-code-card';
 import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
@@ -15,6 +16,7 @@ import { useCurrentUser } from '@/hooks/account/use-current-user';
 import { useHub } from '@/hooks/teams/use-hub';
 import { useTeamCache } from '@/hooks/teams/use-team-cache';
 import { useRefetchOnFocus } from '@/hooks/use-refetch-on-focus';
+import { useItemNavigation } from '@/screens/library/use-item-navigation';
 import { useTeamHeader } from '@/screens/teams/use-team-header';
 import type { TabScreenProps } from '@/types/routes';
 
@@ -23,6 +25,7 @@ export function HubScreen({ navigation }: TabScreenProps<'Hub'>): ReactElement {
   const hubQuery = useHub(team.id);
   const { refreshTeams } = useTeamCache();
   const { onBack, openSwitcher, switcher } = useTeamHeader();
+  const { openItem } = useItemNavigation();
   const isCoachAccount = useCurrentUser().role === 'coach';
   const joinRequestCount = hubQuery.data?.joinRequestCount ?? 0;
   useRefetchOnFocus(hubQuery.refetch);
@@ -31,6 +34,14 @@ export function HubScreen({ navigation }: TabScreenProps<'Hub'>): ReactElement {
     if (isCoachAccount) navigation.navigate('Roster');
     else navigation.navigate('ReadOnlyRoster', { teamId: team.id });
   }
+
+  // Inviting players is the first thing to do in a new team, and the last thereafter.
+  const isNewTeam = team.memberCount === 1;
+  const inviteSection = team.inviteCode ? (
+    <Section title="Invite players">
+      <InviteCodeCard team={team} code={team.inviteCode} description={describePlayerInvite(team)} />
+    </Section>
+  ) : null;
 
   return (
     <Screen
@@ -55,6 +66,7 @@ export function HubScreen({ navigation }: TabScreenProps<'Hub'>): ReactElement {
           action={{ label: 'Review', onPress: openRoster }}
         />
       )}
+      {isNewTeam && inviteSection}
       <QueryView query={hubQuery} skeleton={<SkeletonRows rowCount={3} />}>
         {() => (
           <Section title="Coming up">
@@ -68,6 +80,13 @@ export function HubScreen({ navigation }: TabScreenProps<'Hub'>): ReactElement {
           </Section>
         )}
       </QueryView>
+      {hubQuery.data && (
+        <HubLibrary
+          items={hubQuery.data.recentItems}
+          onOpenItem={openItem}
+          onOpenLibrary={() => navigation.navigate('TeamLibrary')}
+        />
+      )}
       {!isCoachAccount && (
         <RowGroup>
           <ListRow
@@ -78,15 +97,7 @@ export function HubScreen({ navigation }: TabScreenProps<'Hub'>): ReactElement {
           />
         </RowGroup>
       )}
-      {team.inviteCode ? (
-        <Section title="Invite players">
-          <InviteCodeCard
-            team={team}
-            code={team.inviteCode}
-            description={describePlayerInvite(team)}
-          />
-        </Section>
-      ) : null}
+      {!isNewTeam && inviteSection}
       {switcher}
     </Screen>
   );

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+
+import { ItemCardGrid } from '@/components/library/item-card-grid';
+import { ListRow } from '@/components/ui/list-row';
+import { RowGroup } from '@/components/ui/row-group';
+import { Section } from '@/components/ui/section';
+import type { ItemSummary } from '@/contracts/api.gen';
+
+interface HubLibraryProps {
+  items: readonly ItemSummary[];
+  onOpenItem: (item: ItemSummary) => void;
+  onOpenLibrary: () => void;
+}
+
+export function HubLibrary({ items, onOpenItem, onOpenLibrary }: HubLibraryProps): ReactElement {
+  if (items.length === 0) {
+    return (
+      <Section title="New in the library">
+        <RowGroup>
+          <ListRow
+            icon="albums-outline"
+            title="Nothing shared yet"
+            subtitle="Drills, plans and video that coaches share appear here."
+            onPress={onOpenLibrary}
+          />
+        </RowGroup>
+      </Section>
+    );
+  }
+  return (
+    <Section title="New in the library" action={{ label: 'See all', onPress: onOpenLibrary }}>
+      <ItemCardGrid items={items} onOpenItem={onOpenItem} />
+    </Section>
+  );
+}

@@ -5,13 +5,18 @@ import type { ReactElement } from 'react';
 import { createUuid } from '@/adapters/create-uuid';
 import { DatePicker } from '@/adapters/date-picker';
 import { fileStore } from '@/adapters/file-store';
+import { keepAwake } from '@/adapters/keep-awake';
+import { mediaFileStore } from '@/adapters/media-file-store';
+import { mediaPicker } from '@/adapters/media-picker';
 import { network } from '@/adapters/network';
+import { networkType } from '@/adapters/network-type';
 import { openSettings } from '@/adapters/open-settings';
 import { orientation } from '@/adapters/orientation';
 import { passkeys } from '@/adapters/passkeys';
 import { sendRequest } from '@/adapters/send-request';
 import { shareText } from '@/adapters/share-text';
 import { tokenStore } from '@/adapters/token-store';
+import { videoThumbnails } from '@/adapters/video-thumbnails';
 import { App } from '@/app';
 import type { Adapters } from '@/types/adapters';
 
@@ -29,6 +34,11 @@ const deviceAdapters: Adapters = {
   createUuid,
   shareText,
   openSettings,
+  mediaPicker,
+  mediaFileStore,
+  videoThumbnails,
+  keepAwake,
+  networkType,
 };
 
 function ProductionApp(): ReactElement {

@@ -3,21 +3,29 @@ import { Platform } from 'react-native';
 import { createUuid } from '@/adapters/create-uuid';
 import { DatePicker } from '@/adapters/date-picker';
 import { fileStore } from '@/adapters/file-store';
+import { keepAwake } from '@/adapters/keep-awake';
+import { mediaFileStore } from '@/adapters/media-file-store';
+import { mediaPicker } from '@/adapters/media-picker';
 import { network } from '@/adapters/network';
+import { networkType } from '@/adapters/network-type';
 import { openSettings } from '@/adapters/open-settings';
 import { orientation } from '@/adapters/orientation';
 import { sendRequest } from '@/adapters/send-request';
 import { shareText } from '@/adapters/share-text';
 import { tokenStore } from '@/adapters/token-store';
+import { videoThumbnails } from '@/adapters/video-thumbnails';
 import type { Adapters } from '@/types/adapters';
 
 import { BrowserDatePicker } from './stand-ins/browser-date-picker';
 import { browserFileStore } from './stand-ins/browser-file-store';
+import { browserMediaFileStore } from './stand-ins/browser-media-file-store';
+import { browserMediaPicker } from './stand-ins/browser-media-picker';
 import { browserNetwork } from './stand-ins/browser-network';
 import { openBrowserSettings } from './stand-ins/browser-open-settings';
 import { browserOrientation } from './stand-ins/browser-orientation';
 import { shareTextInBrowser } from './stand-ins/browser-share-text';
 import { browserTokenStore } from './stand-ins/browser-token-store';
+import { browserVideoThumbnails } from './stand-ins/browser-video-thumbnails';
 import { softwareAuthenticator } from './stand-ins/software-authenticator';
 
 /** The production adapters, except where Expo Go lacks the native module. */
@@ -32,6 +40,11 @@ const expoGoAdapters: Adapters = {
   createUuid,
   shareText,
   openSettings,
+  mediaPicker,
+  mediaFileStore,
+  videoThumbnails,
+  keepAwake,
+  networkType,
 };
 
 const browserAdapters: Adapters = {
@@ -43,6 +56,9 @@ const browserAdapters: Adapters = {
   DatePicker: BrowserDatePicker,
   shareText: shareTextInBrowser,
   openSettings: openBrowserSettings,
+  mediaPicker: browserMediaPicker,
+  mediaFileStore: browserMediaFileStore,
+  videoThumbnails: browserVideoThumbnails,
 };
 
 export const devAdapters = Platform.OS === 'web' ? browserAdapters : expoGoAdapters;

@@ -10,6 +10,7 @@ import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { SyncNotices } from '@/components/library/sync-notices';
 import { ErrorBoundary } from '@/components/ui/error-boundary';
 import { UiProvider } from '@/components/ui/ui-provider';
+import { UploadNotices } from '@/components/video/upload-notices';
 import { ServicesProvider } from '@/context/services-context';
 import { AppNavigation } from '@/navigation/app-navigation';
 import { createServices } from '@/services/create-services';
@@ -41,6 +42,7 @@ export function App({ adapters, apiBaseUrl, signInFooter }: AppProps): ReactElem
         <UiProvider>
           {(areFontsLoaded || fontError) && <AppNavigation signInFooter={signInFooter} />}
           <SyncNotices />
+          <UploadNotices />
         </UiProvider>
       </ErrorBoundary>
     </ServicesProvider>

@@ -12,6 +12,7 @@ export function createLinkingOptions(): LinkingOptions<RootStackParams> {
         ItemDetail: 'items/:itemId',
         JoinTeam: 'join/:code?',
         Team: 'teams/:teamId',
+        Videos: 'videos',
       },
     },
   };

@@ -16,6 +16,7 @@ import { ItemHistoryScreen } from '@/screens/library/item-history-screen';
 import { CreateTeamScreen } from '@/screens/teams/create-team-screen';
 import { JoinTeamScreen } from '@/screens/teams/join-team-screen';
 import { TeamSettingsScreen } from '@/screens/teams/team-settings-screen';
+import { VideosScreen } from '@/screens/video/videos-screen';
 import type { RootStackParams } from '@/types/routes';
 
 const Stack = createNativeStackNavigator<RootStackParams>();
@@ -50,6 +51,7 @@ export function RootNavigator({ user, signInFooter }: RootNavigatorProps): React
           />
           <Stack.Screen name="ItemDetail" component={ItemDetailScreen} />
           <Stack.Screen name="ItemHistory" component={ItemHistoryScreen} />
+          <Stack.Screen name="Videos" component={VideosScreen} />
         </Stack.Group>
       ) : (
         <Stack.Screen name="SignIn">{() => <SignInScreen footer={signInFooter} />}</Stack.Screen>

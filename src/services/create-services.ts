@@ -6,6 +6,12 @@ import { type Api, createApi } from '@/services/api/create-api';
 import { connectDeviceEvents } from '@/services/connect-device-events';
 import { createDraftService, type DraftService } from '@/services/library/draft-service';
 import { createCachePersistence, createQueryClient } from '@/services/storage/query-cache';
+import { createClipUploadSync } from '@/services/video/clip-upload-sync';
+import {
+  createMediaSourceService,
+  type MediaSourceService,
+} from '@/services/video/media-source-service';
+import { createUploadQueue, type UploadQueue } from '@/services/video/upload-queue';
 import type { Adapters } from '@/types/adapters';
 
 export interface Services {
@@ -15,6 +21,8 @@ export interface Services {
   session: Session;
   account: AccountService;
   drafts: DraftService;
+  uploads: UploadQueue;
+  mediaSources: MediaSourceService;
   /** Restores the session and listens to the device. Returns the function that stops both. */
   start(): () => void;
 }
@@ -30,9 +38,16 @@ export function createServices({ adapters, apiBaseUrl }: ServiceOptions): Servic
   const api = createApi({ baseUrl: apiBaseUrl, fetch: adapters.fetch, session });
   const account = createAccountService({ api, session, passkeys: adapters.passkeys });
   const drafts = createDraftService({ api, queryClient, createUuid: adapters.createUuid });
+  const uploads = createUploadQueue({ api, queryClient, adapters });
+  const mediaSources = createMediaSourceService({
+    api,
+    apiBaseUrl,
+    uploads,
+    fileStore: adapters.mediaFileStore,
+  });
 
   session.register(createCachePersistence(queryClient, adapters.fileStore));
-  session.register(drafts);
+  session.register(uploads, drafts, createClipUploadSync(uploads, drafts), mediaSources);
 
   function start(): () => void {
     const disconnectDeviceEvents = connectDeviceEvents(adapters.network);
@@ -53,6 +68,8 @@ export function createServices({ adapters, apiBaseUrl }: ServiceOptions): Servic
     session,
     account,
     drafts,
+    uploads,
+    mediaSources,
     start,
   };
 }

@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import type { MediaAdapters } from '@/types/media-adapters';
 import type { PasskeyGateway } from '@/types/passkeys';
 
 /** Holds the session token in the device's encrypted storage. */
@@ -38,7 +39,7 @@ export interface ScreenOrientation {
 }
 
 /** The device capabilities that the entry point hands to the app. */
-export interface Adapters {
+export interface Adapters extends MediaAdapters {
   passkeys: PasskeyGateway;
   tokenStore: TokenStore;
   fileStore: FileStore;

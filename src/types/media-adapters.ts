@@ -56,3 +56,11 @@ export interface NetworkType {
   /** Calls `listener` with the current value, then on every change. Returns the unsubscriber. */
   subscribe(listener: (isCellular: boolean) => void): () => void;
 }
+
+export interface MediaAdapters {
+  mediaPicker: MediaPicker;
+  mediaFileStore: MediaFileStore;
+  videoThumbnails: VideoThumbnails;
+  keepAwake: KeepAwake;
+  networkType: NetworkType;
+}

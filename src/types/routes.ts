@@ -27,6 +27,8 @@ export type RootStackParams = {
   CreateTeam: undefined;
   JoinTeam: { code?: string } | undefined;
 
+  Videos: undefined;
+
   ItemDetail: { itemId: string };
   ItemHistory: { itemId: string };
   PlanBuilder: { itemId?: string; sport?: Sport };

@@ -13,6 +13,7 @@ import {
 import { accountRoutes } from './routes/account';
 import { libraryRoutes } from './routes/library';
 import { teamRoutes } from './routes/teams';
+import { videoRoutes } from './routes/video';
 
 export const FAKE_API_URL = 'https://api.drillside.test';
 
@@ -20,6 +21,7 @@ const ROUTES: FakeRoutes = {
   ...accountRoutes,
   ...teamRoutes,
   ...libraryRoutes,
+  ...videoRoutes,
 };
 
 export type FakeApi = ReturnType<typeof createFakeApi>;
@@ -50,6 +52,7 @@ export function createFakeApi() {
     lastEditors: new Map(),
     deletedItemIds: new Set(),
     shares: [],
+    mediaFiles: new Map(),
   };
   const overrides: FakeRoutes = {};
   const requests: { route: string; path: string; body: unknown }[] = [];

@@ -1,4 +1,15 @@
-import type { ErrorCode, Item, Problem, Share, Team, User } from '@/contracts/api.gen';
+import type {
+  ErrorCode,
+  Item,
+  Problem,
+  Share,
+  SourceVideo,
+  Team,
+  UploadKind,
+  User,
+} from '@/contracts/api.gen';
+
+export type FakeMediaFile = SourceVideo & { kind: UploadKind; content: Buffer };
 
 /** The data of the in-memory API. Tests read and write it directly. */
 export interface FakeState {
@@ -12,6 +23,7 @@ export interface FakeState {
   lastEditors: Map<string, User>;
   deletedItemIds: Set<string>;
   shares: Share[];
+  mediaFiles: Map<string, FakeMediaFile>;
 }
 
 export interface FakeRequest<Body> {

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { Adapters, DatePickerProps } from '@/types/adapters';
 
 import type { FakeApi } from '../fakes/fake-api';
+import { createTestMediaAdapters } from './test-media-adapters';
 
 /** Pick a value with `fireEvent(screen.getByTestId('date-picker'), 'change', date)`. */
 function DatePicker(_props: DatePickerProps) {
@@ -17,7 +18,10 @@ export function createTestDevice(api: FakeApi) {
   let token: string | null = null;
   let isOnline = true;
 
+  const { mediaAdapters, ...mediaControls } = createTestMediaAdapters();
+
   const adapters: Adapters = {
+    ...mediaAdapters,
     passkeys: {
       create: jest.fn(async () => ({ credential: { id: 'test-credential' } })),
       get: jest.fn(async () => ({ credential: { id: 'test-credential' } })),
@@ -53,6 +57,7 @@ export function createTestDevice(api: FakeApi) {
   return {
     adapters,
     files,
+    ...mediaControls,
     setOnline(value: boolean) {
       isOnline = value;
       networkListeners.forEach((listener) => listener(value));

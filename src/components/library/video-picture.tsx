@@ -5,26 +5,20 @@ import { StyleSheet, View } from 'react-native';
 import { SurfaceArt } from '@/components/drawing/surface-art';
 import { Icon } from '@/components/ui/icon';
 import { RADIUS } from '@/constants/theme';
-import { useServices } from '@/context/services-context';
 import { createThemedStyles } from '@/context/theme-context';
 import type { ClipSummary, PlaylistSummary } from '@/contracts/api.gen';
+import { useThumbnailSource } from '@/hooks/video/use-thumbnail-source';
 
 /** The thumbnail of a clip or playlist. The sport's surface shows until it has loaded. */
 export function VideoPicture({ item }: { item: ClipSummary | PlaylistSummary }): ReactElement {
   const styles = useStyles();
-  const { apiBaseUrl } = useServices();
-  const { thumbnailKey, thumbnailUrl } = item;
+  const source = useThumbnailSource(item);
 
   return (
     <View style={styles.picture}>
       <SurfaceArt sport={item.sport} scheme="dark" />
-      {thumbnailKey && thumbnailUrl && (
-        // The signed URL changes with every response, so the image is cached by its storage key.
-        <Image
-          source={{ uri: apiBaseUrl + thumbnailUrl, cacheKey: thumbnailKey }}
-          recyclingKey={thumbnailKey}
-          style={StyleSheet.absoluteFill}
-        />
+      {source && (
+        <Image source={source} recyclingKey={source.cacheKey} style={StyleSheet.absoluteFill} />
       )}
       <View style={styles.symbol}>
         <Icon name={item.itemType === 'clip' ? 'play' : 'albums'} size={18} color="onScrim" />

@@ -7,6 +7,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { RowGroup } from '@/components/ui/row-group';
 import { Screen } from '@/components/ui/screen';
 import { Sheet } from '@/components/ui/sheet';
+import { DownloadsRow, VideoStorageRow } from '@/components/video/storage-rows';
 import { useCurrentUser } from '@/hooks/account/use-current-user';
 import type { TabScreenProps } from '@/types/routes';
 
@@ -23,6 +24,10 @@ export function ProfileScreen({ navigation }: TabScreenProps<'Profile'>): ReactE
           value="Edit"
           onPress={() => setIsEditing(true)}
         />
+      </RowGroup>
+      <RowGroup title="Storage">
+        {user.role === 'coach' && <VideoStorageRow onPress={() => navigation.navigate('Videos')} />}
+        <DownloadsRow />
       </RowGroup>
       <RowGroup title="Account">
         <ListRow

@@ -47,6 +47,12 @@ export function useItemNavigation(): ItemNavigation {
         icon: 'clipboard-outline',
         onPress: () => navigation.navigate('PlanBuilder', { sport }),
       },
+      {
+        label: 'Video clip',
+        subtitle: 'Import a game or practice and cut it',
+        icon: 'film-outline',
+        onPress: () => navigation.navigate('Videos'),
+      },
     ],
   };
 }

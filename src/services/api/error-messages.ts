@@ -1,8 +1,12 @@
 import { LIMITS } from '@/contracts/limits.gen';
+import { formatBytes } from '@/domain/video/format-media';
 import { ApiError } from '@/services/api/api-error';
 
 const FALLBACK_MESSAGE = 'Something went wrong. Try again.';
 const UNAVAILABLE_MESSAGE = 'This is no longer available.';
+const SPLIT_VIDEO_ADVICE = 'Trim it in your gallery and import one period at a time.';
+const VIDEO_TOO_LONG_MESSAGE = `This video is over the ${LIMITS.videoMaxDurationMs / 60_000}-minute limit. ${SPLIT_VIDEO_ADVICE}`;
+const SOURCE_FAILED_MESSAGE = 'The video that this clip comes from didn’t finish uploading.';
 
 /** Keyed by the `code` of the server's problem documents and of the app's own errors. */
 const MESSAGES_BY_CODE: Record<string, string> = {
@@ -49,6 +53,31 @@ const MESSAGES_BY_CODE: Record<string, string> = {
     'It uses a drill or clip that you can’t add here. Remove that and save again.',
   clip_not_publishable: 'Only clips from video that you uploaded yourself can be published.',
   video_consent_required: 'Confirm that everyone in the video agreed before you publish it.',
+
+  upload_too_large: `This video is over the ${formatBytes(LIMITS.videoMaxBytes)} limit. ${SPLIT_VIDEO_ADVICE}`,
+  upload_too_long: VIDEO_TOO_LONG_MESSAGE,
+  too_long: VIDEO_TOO_LONG_MESSAGE,
+  storage_quota_exceeded:
+    'Your video storage is full. Delete a video you’ve finished clipping, then try again.',
+  unsupported_format: 'This file isn’t a video that Drillside can read. Choose an MP4 or MOV.',
+  unsupported_codec:
+    'This video is in a format that some phones can’t play. Export it as H.264 and import that.',
+  missing_track: 'This file has sound but no picture. Choose a video.',
+  damaged_file:
+    'This video is damaged or incomplete. Copy it from the camera again, then import it.',
+  local_file_unreadable:
+    'The video is no longer on this phone. Delete it here and import it again.',
+  download_failed:
+    'The download stopped. Check your connection and your phone’s free space, then try again.',
+  media_not_ready: 'This video isn’t ready yet. Try again in a moment.',
+  upload_not_owned:
+    'Its voiceover or picture didn’t upload. Check your video storage and save it again.',
+  source_video_forbidden:
+    'You need access to the full video to change where this clip starts or ends.',
+  source_video_not_found: 'The video that this clip comes from was deleted.',
+  source_video_failed: SOURCE_FAILED_MESSAGE,
+  source_unavailable: SOURCE_FAILED_MESSAGE,
+  range_out_of_bounds: 'This clip runs past the end of its video. Move its end earlier.',
 
   plan_not_linkable: 'Only a plan by one of this team’s coaches can be linked.',
   event_series_empty: 'None of those days falls before the end date.',

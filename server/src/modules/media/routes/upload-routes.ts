@@ -77,6 +77,7 @@ export const uploadRoutes: FastifyPluginAsyncZod = async (app) => {
   app.head(
     '/uploads/:id',
     {
+      config: { swagger: { exposeHeadRoute: true } },
       schema: {
         operationId: 'getUploadOffset',
         description: 'The Upload-Offset header is the number of bytes stored.',

@@ -1,4 +1,4 @@
-import { mediaPicker as expoMediaPicker } from '@/adapters/media-picker';
+import { mediaPicker } from '@/adapters/media-picker';
 import type { MediaPicker, PickedVideo } from '@/types/media-adapters';
 
 /** Expo's picker reports seconds in a browser and milliseconds on a phone. */
@@ -11,9 +11,9 @@ async function isCameraDenied(): Promise<boolean> {
   return (await navigator.permissions.query({ name: 'camera' })).state === 'denied';
 }
 
-export const mediaPicker: MediaPicker = {
-  pickVideo: async () => convertDuration(await expoMediaPicker.pickVideo()),
-  recordVideo: async () => convertDuration(await expoMediaPicker.recordVideo()),
+export const browserMediaPicker: MediaPicker = {
+  pickVideo: async () => convertDuration(await mediaPicker.pickVideo()),
+  recordVideo: async () => convertDuration(await mediaPicker.recordVideo()),
   isCameraDenied,
   requestCameraPermission: async () => !(await isCameraDenied()),
 };

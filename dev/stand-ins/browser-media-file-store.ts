@@ -34,7 +34,7 @@ async function deleteFile(path: string): Promise<void> {
   await (await caches.open(CACHE_NAME)).delete(KEY_PREFIX + path);
 }
 
-export const mediaFileStore: MediaFileStore = {
+export const browserMediaFileStore: MediaFileStore = {
   deleteFile,
   getSize: async (uri) => (await fetchBlob(uri)).size,
   discardFile: async (uri) => URL.revokeObjectURL(uri),

@@ -11,7 +11,7 @@ function seekVideo(videoUri: string, timeMs: number): Promise<HTMLVideoElement> 
   });
 }
 
-export const videoThumbnails: VideoThumbnails = {
+export const browserVideoThumbnails: VideoThumbnails = {
   async createThumbnail(videoUri, timeMs) {
     const video = await seekVideo(videoUri, timeMs);
     const canvas = new OffscreenCanvas(video.videoWidth, video.videoHeight);

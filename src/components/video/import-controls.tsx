@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { Notice } from '@/components/ui/notice';
+import { PermissionNotice } from '@/components/ui/permission-notice';
+import { SPACING } from '@/constants/theme';
+import type { VideoImport } from '@/hooks/video/use-video-import';
+
+export function ImportControls({ videoImport }: { videoImport: VideoImport }): ReactElement {
+  const { start, isPreparing, isCameraDenied, errorMessage, dismissError } = videoImport;
+
+  function renderNotice(): ReactElement | null {
+    if (isPreparing) {
+      return (
+        <Notice
+          icon="hourglass-outline"
+          title="Preparing video"
+          message="A long video can take a few minutes. Keep Drillside open."
+        />
+      );
+    }
+    if (errorMessage) {
+      return (
+        <Notice
+          tone="error"
+          title="Can’t import this video"
+          message={errorMessage}
+          action={{ label: 'Dismiss', onPress: dismissError }}
+        />
+      );
+    }
+    return isCameraDenied ? (
+      <PermissionNotice
+        title="Camera is off"
+        message="Allow the camera to record here. You can still import from your gallery."
+      />
+    ) : null;
+  }
+
+  return (
+    <>
+      {renderNotice()}
+      <View style={styles.buttons}>
+        <Button
+          label="Record"
+          icon="videocam-outline"
+          variant="secondary"
+          isDisabled={isPreparing || isCameraDenied}
+          onPress={() => start('camera')}
+          style={styles.button}
+        />
+        <Button
+          label="Import video"
+          icon="images-outline"
+          isBusy={isPreparing}
+          onPress={() => start('gallery')}
+          style={styles.button}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  button: { flexGrow: 1 },
+});

@@ -1,0 +1,62 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ComponentProps, ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { EmptyView } from '@/components/ui/empty-view';
+import { QueryView } from '@/components/ui/query-view';
+import { Skeleton } from '@/components/ui/skeleton';
+import { VideoCard } from '@/components/video/video-card';
+import { THUMBNAIL_HEIGHT } from '@/components/video/video-thumbnail';
+import { RADIUS, SCREEN_GUTTER, SPACING } from '@/constants/theme';
+import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
+import type { SourceVideoList } from '@/hooks/video/use-source-videos';
+
+/** An imported video arrives at the top, where it should be seen. */
+const VISIBLE_POSITION = { disabled: true };
+
+interface VideoListProps extends Omit<ComponentProps<typeof VideoCard>, 'video'> {
+  list: SourceVideoList;
+}
+
+export function VideoList({ list, ...cardProps }: VideoListProps): ReactElement {
+  const refreshProps = usePullToRefresh(list.refetch);
+  const skeleton = (
+    <View style={[styles.content, styles.skeleton]}>
+      {[0, 1, 2].map((index) => (
+        <Skeleton key={index} height={THUMBNAIL_HEIGHT + 2 * SPACING.md} radius={RADIUS.card} />
+      ))}
+    </View>
+  );
+
+  return (
+    <QueryView query={list} skeleton={skeleton}>
+      {(videos) =>
+        videos.length === 0 ? (
+          <ScrollView contentContainerStyle={styles.empty}>
+            <EmptyView
+              icon="film-outline"
+              title="Import your first video"
+              message="Bring in a game or practice of up to 60 minutes and 2 GB, then cut it into clips for your team."
+            />
+          </ScrollView>
+        ) : (
+          <FlashList
+            {...refreshProps}
+            data={videos}
+            renderItem={({ item }) => <VideoCard video={item} {...cardProps} />}
+            keyExtractor={(video) => video.id}
+            onEndReached={list.loadMore}
+            maintainVisibleContentPosition={VISIBLE_POSITION}
+            contentContainerStyle={styles.content}
+          />
+        )
+      }
+    </QueryView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SCREEN_GUTTER, paddingTop: SPACING.xs },
+  skeleton: { gap: SPACING.md },
+  empty: { flexGrow: 1 },
+});

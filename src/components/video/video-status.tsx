@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+
+import { Notice } from '@/components/ui/notice';
+import { UploadProgress } from '@/components/video/upload-progress';
+import { useServices } from '@/context/services-context';
+import { zMediaFailureCode } from '@/contracts/zod.gen';
+import type { VideoEntry } from '@/domain/video/video-entry';
+import { getCodeMessage } from '@/services/api/error-messages';
+
+interface VideoStatusProps {
+  video: VideoEntry;
+  onDelete: () => void;
+}
+
+/** What stands between a video and being ready. */
+export function VideoStatus({ video, onDelete }: VideoStatusProps): ReactElement | null {
+  const { uploads } = useServices();
+  const { id, status, upload, failureCode } = video;
+
+  if (status === 'ready') return null;
+  if (status === 'processing') {
+    return <Notice icon="hourglass-outline" message="Uploaded. Checking that it plays…" />;
+  }
+  if (status === 'failed') {
+    // The same file would fail the server's check again; any other cause can pass.
+    const canRetry = upload && !zMediaFailureCode.safeParse(failureCode).success;
+    const retry = { label: 'Try again', onPress: () => uploads.resume(id) };
+    return (
+      <Notice
+        tone="error"
+        title="Upload failed"
+        message={getCodeMessage(failureCode ?? '')}
+        action={canRetry ? retry : undefined}
+      />
+    );
+  }
+  if (upload) return <UploadProgress upload={upload} onCancel={onDelete} />;
+  return (
+    <Notice
+      tone="neutral"
+      icon="cloud-upload-outline"
+      message="Still uploading from another phone. It continues while Drillside is open there."
+    />
+  );
+}

@@ -1,0 +1,26 @@
+const BYTE_UNITS = ['KB', 'MB', 'GB', 'TB'];
+
+/** Binary units, as the limits are: 2 GiB reads "2 GB". */
+export function formatBytes(byteCount: number): string {
+  let value = Math.ceil(byteCount / 1024);
+  let unitIndex = 0;
+  while (value >= 1000 && unitIndex < BYTE_UNITS.length - 1) {
+    value /= 1024;
+    unitIndex += 1;
+  }
+  return `${Number(value.toFixed(value < 10 ? 1 : 0))} ${BYTE_UNITS[unitIndex]}`;
+}
+
+/** Minutes and seconds, as in "0:20" and "60:00". */
+export function formatVideoTime(timeMs: number): string {
+  const seconds = Math.floor(timeMs / 1000);
+  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+}
+
+export function formatTimeLeft(remainingSeconds: number): string {
+  if (remainingSeconds < 60) return 'under 1 min left';
+  const minutes = Math.round(remainingSeconds / 60);
+  return minutes < 60
+    ? `${minutes} min left`
+    : `${Math.floor(minutes / 60)} h ${minutes % 60} min left`;
+}

@@ -1,0 +1,125 @@
+import type { MediaUrl } from '@/contracts/api.gen';
+import type { UserScopedService } from '@/services/account/user-scoped-service';
+import { ApiError, isUnavailableError, NO_RESPONSE_STATUS } from '@/services/api/api-error';
+import type { Api } from '@/services/api/create-api';
+import { unwrap } from '@/services/api/unwrap';
+import { createDownloadCache, type DownloadCache } from '@/services/video/download-cache';
+import type { UploadQueue } from '@/services/video/upload-queue';
+import type { MediaFileStore } from '@/types/media-adapters';
+
+/** A new URL is valid for at least 10 minutes. Counting from its arrival needs no correct clock. */
+const URL_REUSE_MS = 5 * 60_000;
+
+interface DownloadRequest {
+  signal?: AbortSignal;
+  onProgress?: (receivedBytes: number, totalBytes: number) => void;
+}
+
+export interface MediaSourceService extends UserScopedService {
+  /** The downloaded files and their sizes, by storage key. */
+  downloads: DownloadCache['files'];
+  /** The phone's own copy of `key` when there is one, otherwise a signed URL. */
+  getUri(key: string): Promise<string>;
+  /** Makes the next `getUri` request a new URL. Call it when a player fails to load one. */
+  forgetUrl(key: string): void;
+  /** The total size of `keys`, including those that are already downloaded. */
+  getTotalBytes(keys: string[]): Promise<number>;
+  /** Files that were complete before a failure or an abort stay, so a repeat continues. */
+  download(keys: string[], request?: DownloadRequest): Promise<void>;
+  removeDownloads(keys: string[]): Promise<void>;
+}
+
+interface MediaSourceDependencies {
+  api: Api;
+  apiBaseUrl: string;
+  uploads: UploadQueue;
+  fileStore: MediaFileStore;
+}
+
+export function createMediaSourceService({
+  api,
+  apiBaseUrl,
+  uploads,
+  fileStore,
+}: MediaSourceDependencies): MediaSourceService {
+  const cache = createDownloadCache(fileStore);
+  const signedUrls = new Map<string, { mediaUrl: MediaUrl; receivedAt: number }>();
+
+  async function getMediaUrl(key: string): Promise<MediaUrl> {
+    const signed = signedUrls.get(key);
+    if (signed && Date.now() - signed.receivedAt < URL_REUSE_MS) return signed.mediaUrl;
+    try {
+      const response = await unwrap(api.GET('/media/{key}', { params: { path: { key } } }));
+      const mediaUrl = { ...response, url: apiBaseUrl + response.url };
+      signedUrls.set(key, { mediaUrl, receivedAt: Date.now() });
+      return mediaUrl;
+    } catch (error) {
+      if (isUnavailableError(error)) await cache.remove(key);
+      throw error;
+    }
+  }
+
+  /** Evicts the downloads that the server now refuses. Stops at the first request with no answer. */
+  async function checkAccess(keys: string[]): Promise<void> {
+    for (const key of keys) {
+      try {
+        if (cache.files.getState()[key]) await getMediaUrl(key);
+      } catch (error) {
+        if (!isUnavailableError(error)) return;
+      }
+    }
+  }
+
+  async function getSize(key: string): Promise<number> {
+    return (cache.files.getState()[key] ?? (await getMediaUrl(key))).sizeBytes;
+  }
+
+  async function getTotalBytes(keys: string[]): Promise<number> {
+    const sizes = await Promise.all([...new Set(keys)].map(getSize));
+    return sizes.reduce((total, size) => total + size, 0);
+  }
+
+  return {
+    downloads: cache.files,
+    getTotalBytes,
+    forgetUrl: (key) => void signedUrls.delete(key),
+    removeDownloads: async (keys) => void (await Promise.all(keys.map(cache.remove))),
+
+    async getUri(key) {
+      const localUri = (await uploads.getLocalUri(key)) ?? (await cache.getUri(key));
+      if (!localUri) return (await getMediaUrl(key)).url;
+      void checkAccess([key]);
+      return localUri;
+    },
+
+    async download(keys, { signal, onProgress } = {}) {
+      const totalBytes = await getTotalBytes(keys);
+      let completedBytes = 0;
+      for (const key of new Set(keys)) {
+        if (!cache.files.getState()[key]) {
+          const reportProgress = (bytes: number): void =>
+            onProgress?.(completedBytes + bytes, totalBytes);
+          await cache
+            .add(key, await getMediaUrl(key), { signal, onProgress: reportProgress })
+            .catch((error: unknown) => {
+              throw signal?.aborted
+                ? error
+                : new ApiError(NO_RESPONSE_STATUS, 'download_failed', String(error));
+            });
+        }
+        completedBytes += await getSize(key);
+        onProgress?.(completedBytes, totalBytes);
+      }
+    },
+
+    async start(userId) {
+      await cache.start(userId);
+      void checkAccess(Object.keys(cache.files.getState()));
+    },
+    stop() {
+      cache.stop();
+      signedUrls.clear();
+    },
+    clear: cache.clear,
+  };
+}

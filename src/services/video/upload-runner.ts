@@ -1,0 +1,124 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import {
+  type Connection,
+  type LocalUpload,
+  planUploadSteps,
+  type UploadActivity,
+  type UploadStep,
+} from '@/domain/video/local-upload';
+import { ApiError, isTransientError } from '@/services/api/api-error';
+import type { RecordsById, RecordStore } from '@/services/storage/record-store';
+import type { UploadSteps } from '@/services/video/upload-steps';
+import type { NetworkType } from '@/types/media-adapters';
+
+const POLL_INTERVAL_MS = 500;
+const FIRST_RETRY_DELAY_MS = 1_000;
+const MAX_RETRY_DELAY_MS = 30_000;
+
+export interface UploadRunner {
+  connection: StoreApi<Connection>;
+  activities: StoreApi<RecordsById<UploadActivity>>;
+  /** Returns the function that aborts every step and stops the runner. */
+  start(): () => void;
+}
+
+interface RunningStep {
+  step: UploadStep;
+  controller: AbortController;
+  timer?: ReturnType<typeof setTimeout>;
+}
+
+/** Keeps the running steps equal to `planUploadSteps`, as the records and the connection change. */
+export function createUploadRunner(
+  uploads: RecordStore<LocalUpload>,
+  steps: UploadSteps,
+  networkType: NetworkType,
+): UploadRunner {
+  const connection = createStore<Connection>(() => ({ isOnline: false, isCellular: false }));
+  const activities = createStore<RecordsById<UploadActivity>>(() => ({}));
+  const runningSteps = new Map<string, RunningStep>();
+
+  async function runStep(id: string, running: RunningStep, retryDelayMs: number): Promise<void> {
+    const {
+      step,
+      controller: { signal },
+    } = running;
+    let nextRetryDelayMs = retryDelayMs;
+
+    function update(changes: Partial<LocalUpload>): void {
+      const current = uploads.get(id);
+      // When the phone's storage is full, the upload continues from the record in memory.
+      if (current && !signal.aborted)
+        uploads.put({ ...current, ...changes }).catch(() => undefined);
+    }
+    function reportRate(bytesPerSecond: number): void {
+      nextRetryDelayMs = FIRST_RETRY_DELAY_MS;
+      if (!signal.aborted) activities.setState({ [id]: { step, bytesPerSecond } });
+    }
+    function repeatStep(delayMs: number, followingDelayMs: number): void {
+      if (!signal.aborted)
+        running.timer = setTimeout(() => void runStep(id, running, followingDelayMs), delayMs);
+    }
+
+    const upload = uploads.get(id);
+    if (!upload) return;
+    try {
+      await steps[step](upload, { signal, update, reportRate });
+      repeatStep(POLL_INTERVAL_MS, FIRST_RETRY_DELAY_MS);
+    } catch (error) {
+      if (signal.aborted) return;
+      const code = error instanceof ApiError ? error.code : 'local_file_unreadable';
+      if (!isTransientError(error) && step !== 'delete')
+        return update({ status: 'failed', failureCode: code });
+      activities.setState({ [id]: { step, retryCode: code } });
+      repeatStep(nextRetryDelayMs, Math.min(nextRetryDelayMs * 2, MAX_RETRY_DELAY_MS));
+    }
+  }
+
+  function abortStep({ controller, timer }: RunningStep, id: string): void {
+    controller.abort();
+    clearTimeout(timer);
+    runningSteps.delete(id);
+    activities.setState({ [id]: undefined });
+  }
+
+  function applyPlan(): void {
+    const plan = planUploadSteps(uploads.list(), connection.getState());
+    runningSteps.forEach((running, id) => {
+      if (plan.get(id) !== running.step) abortStep(running, id);
+    });
+    plan.forEach((step, id) => {
+      if (runningSteps.has(id)) return;
+      const running = { step, controller: new AbortController() };
+      runningSteps.set(id, running);
+      activities.setState({ [id]: { step } });
+      void runStep(id, running, FIRST_RETRY_DELAY_MS);
+    });
+  }
+
+  /** A request that was open while the app was suspended would hang until its timeout. */
+  function restartSteps(isFocused: boolean): void {
+    if (!isFocused) return;
+    runningSteps.forEach(abortStep);
+    applyPlan();
+  }
+
+  function start(): () => void {
+    const unsubscribers = [
+      networkType.subscribe((isCellular) => connection.setState({ isCellular })),
+      onlineManager.subscribe((isOnline) => connection.setState({ isOnline })),
+      focusManager.subscribe(restartSteps),
+      connection.subscribe(applyPlan),
+      uploads.state.subscribe(applyPlan),
+    ];
+    connection.setState({ isOnline: onlineManager.isOnline() });
+    return () => {
+      unsubscribers.forEach((unsubscribe) => unsubscribe());
+      runningSteps.forEach(abortStep);
+    };
+  }
+
+  return { connection, activities, start };
+}

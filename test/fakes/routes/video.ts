@@ -1,0 +1,117 @@
+import type { MediaUrl, SourceVideo, StorageUsage, Upload, User } from '@/contracts/api.gen';
+import { LIMITS } from '@/contracts/limits.gen';
+
+import {
+  type FakeMediaFile,
+  type FakeRequest,
+  type FakeRoutes,
+  type FakeState,
+  respond,
+  respondWithList,
+  respondWithProblem,
+} from '../route';
+
+/** Stores a ready source video unless `fields` says otherwise. */
+export function storeMediaFile(
+  state: FakeState,
+  owner: User,
+  fields: Partial<FakeMediaFile> & { id: string },
+) {
+  const file: FakeMediaFile = {
+    kind: 'video',
+    storageKey: fields.id,
+    status: 'ready',
+    failureCode: null,
+    sizeBytes: 1024,
+    durationMs: 600_000,
+    width: 1280,
+    height: 720,
+    ownerId: owner.id,
+    ownerName: owner.displayName,
+    fileName: 'Game.mp4',
+    teamId: null,
+    thumbnailKey: null,
+    thumbnailUrl: null,
+    createdAt: new Date().toISOString(),
+    content: Buffer.alloc(0),
+    ...fields,
+  };
+  state.mediaFiles.set(file.id, file);
+  return file;
+}
+
+function toSourceVideo({ kind: _kind, content: _content, ...video }: FakeMediaFile): SourceVideo {
+  return video;
+}
+
+function withFile<Body>(
+  handle: (file: FakeMediaFile, request: FakeRequest<Body>) => ReturnType<typeof respond>,
+) {
+  return (request: FakeRequest<Body>) => {
+    const file = request.state.mediaFiles.get(request.params.id);
+    return file ? handle(file, request) : respondWithProblem(404, 'not_found');
+  };
+}
+
+function getOffsetHeaders({ content }: FakeMediaFile) {
+  return { 'Upload-Offset': String(content.length) };
+}
+
+export const videoRoutes: FakeRoutes = {
+  'POST /uploads': ({
+    state,
+    user,
+    body,
+  }: FakeRequest<Partial<FakeMediaFile> & { id: string }>) => {
+    if (!state.mediaFiles.has(body.id))
+      storeMediaFile(state, user, { ...body, status: 'uploading' });
+    return respond(201, { id: body.id });
+  },
+
+  'HEAD /uploads/{id}': withFile((file) => ({ status: 200, headers: getOffsetHeaders(file) })),
+
+  'PUT /uploads/{id}': withFile<Uint8Array>((file, { headers, body }) => {
+    if (!headers.get('Content-Range')?.startsWith(`bytes ${file.content.length}-`)) {
+      return {
+        ...respondWithProblem(409, 'upload_offset_mismatch'),
+        headers: getOffsetHeaders(file),
+      };
+    }
+    file.content = Buffer.concat([file.content, body]);
+    if (file.content.length === file.sizeBytes) file.status = 'ready';
+    return { status: 204, headers: getOffsetHeaders(file) };
+  }),
+
+  'GET /uploads/{id}': withFile((file) => respond<Upload>(200, toSourceVideo(file))),
+
+  'GET /videos': ({ state }) =>
+    respondWithList(
+      [...state.mediaFiles.values()].filter(({ kind }) => kind === 'video').map(toSourceVideo),
+    ),
+
+  'GET /videos/{id}': withFile((file) => respond(200, toSourceVideo(file))),
+
+  'PATCH /videos/{id}': withFile<Partial<SourceVideo>>((file, { body }) =>
+    respond(200, toSourceVideo(Object.assign(file, body))),
+  ),
+
+  'DELETE /videos/{id}': withFile(({ id }, { state }) => {
+    state.mediaFiles.delete(id);
+    return respond(204);
+  }),
+
+  'GET /me/storage': ({ state }) =>
+    respond<StorageUsage>(200, {
+      usedBytes: [...state.mediaFiles.values()].reduce((sum, { sizeBytes }) => sum + sizeBytes, 0),
+      quotaBytes: LIMITS.storageQuotaBytes,
+    }),
+
+  'GET /media/{id}': withFile(({ id, sizeBytes }) =>
+    respond<MediaUrl>(200, {
+      url: `/media/${id}/content`,
+      expiresAt: new Date().toISOString(),
+      contentType: 'video/mp4',
+      sizeBytes,
+    }),
+  ),
+};

@@ -6,7 +6,6 @@ import { items } from '../../db/schema/items.js';
 // number, drops emoji, and cannot know that "2v1" is the same drill.
 
 const MAX_TOKEN_LENGTH = 64;
-const MAX_QUERY_WORDS = 12;
 
 /** Letters that Unicode normalisation does not decompose. */
 const LETTER_FOLDINGS: Record<string, string> = {
@@ -58,20 +57,23 @@ export function createSearchVector(texts: string[]): SQL {
   return sql`array_to_tsvector(${sql.param([...new Set(tokens.map(truncateToken))])}::text[])`;
 }
 
+/** Tokens hold no quote or backslash, so quoting them is enough to keep them literal. */
+function formatPrefix(token: string): string {
+  return `'${truncateToken(token)}':*`;
+}
+
+/** Matches all of `terms`, or their tokens written as one word: "warm up" also finds "warmup". */
+function formatConjunction(terms: string[], tokens: string[]): string {
+  const conjunction = terms.join(' & ');
+  return terms.length === 1 ? conjunction : `(${conjunction} | ${formatPrefix(tokens.join(''))})`;
+}
+
 /** A condition on `items`: every word of `search` is a prefix of a word of the item. */
 export function matchSearch(search: string | undefined): SQL | undefined {
   if (!search) return undefined;
   const words = splitWords(foldText(search).replace(MATCHUP_PATTERN, ' $1v$2 '));
   if (words.length === 0) return sql`false`;
 
-  // Tokens hold no quote or backslash, so quoting them is enough to keep them literal.
-  const formatPrefix = (token: string): string => `'${truncateToken(token)}':*`;
-  const query = words
-    .slice(0, MAX_QUERY_WORDS)
-    .map((parts) => {
-      const separate = parts.map(formatPrefix).join(' & ');
-      return parts.length === 1 ? separate : `(${separate} | ${formatPrefix(parts.join(''))})`;
-    })
-    .join(' & ');
-  return sql`${items.searchVector} @@ ${query}::tsquery`;
+  const terms = words.map((tokens) => formatConjunction(tokens.map(formatPrefix), tokens));
+  return sql`${items.searchVector} @@ ${formatConjunction(terms, words.flat())}::tsquery`;
 }

@@ -1,0 +1,134 @@
+import { beforeAll, describe, expect, it } from 'vitest';
+
+import { createTeamWithMembers } from '../../../test/builders.js';
+import { expectStatus } from '../../../test/client.js';
+import {
+  createDrawing,
+  editItem,
+  getItem,
+  getPage,
+  shareItem,
+} from '../../../test/item-builders.js';
+import { setUpTestServer } from '../../../test/test-server.js';
+
+const server = setUpTestServer();
+let team, owner, staff;
+
+beforeAll(async () => {
+  ({ team, owner, staff } = await createTeamWithMembers(server));
+});
+
+async function createSharedDrawing() {
+  const drawing = await createDrawing(owner, { title: 'First' });
+  await shareItem(owner, drawing, team, 'staff');
+  return drawing;
+}
+
+async function listRevisions(user, { id }) {
+  return (await getPage(user, `/items/${id}/revisions`)).data;
+}
+
+describe('the last write wins', () => {
+  it('names the editor whose version a stale save replaced', async () => {
+    const drawing = await createSharedDrawing();
+    await editItem(staff, drawing, { title: 'By staff' });
+
+    const saved = await editItem(owner, drawing, {
+      title: 'By owner',
+      baseUpdatedAt: drawing.updatedAt,
+    });
+
+    expect(saved).toMatchObject({
+      title: 'By owner',
+      overwrittenEdit: { title: 'By staff', editorId: staff.id, editorName: 'Sam Staff' },
+    });
+  });
+
+  it('reports nothing when the base was current', async () => {
+    const drawing = await createSharedDrawing();
+
+    const saved = await editItem(staff, drawing, {
+      title: 'Second',
+      baseUpdatedAt: drawing.updatedAt,
+    });
+
+    expect(saved).not.toHaveProperty('overwrittenEdit');
+  });
+
+  it('treats a retried request as no change', async () => {
+    const drawing = await createSharedDrawing();
+    const changes = { title: 'Second', baseUpdatedAt: drawing.updatedAt };
+    const saved = await editItem(owner, drawing, changes);
+
+    expect(await editItem(owner, drawing, changes)).toEqual(saved);
+    expect(await listRevisions(owner, drawing)).toHaveLength(1);
+  });
+
+  it('loses none of several concurrent versions', async () => {
+    const drawing = await createSharedDrawing();
+
+    await Promise.all(['A', 'B', 'C'].map((title) => editItem(owner, drawing, { title })));
+
+    const versions = [await getItem(owner, drawing), ...(await listRevisions(owner, drawing))];
+    expect(versions.map((version) => version.title).sort()).toEqual(['A', 'B', 'C', 'First']);
+  });
+});
+
+describe('revisions', () => {
+  it('show the owner who overwrote whose version', async () => {
+    const drawing = await createSharedDrawing();
+    await editItem(staff, drawing, { title: 'Second' });
+
+    expect(await listRevisions(owner, drawing)).toMatchObject([
+      {
+        title: 'First',
+        editorName: 'Casey Coach',
+        editedAt: drawing.updatedAt,
+        overwrittenByName: 'Sam Staff',
+      },
+    ]);
+  });
+
+  it('show another editor only their own versions', async () => {
+    const drawing = await createSharedDrawing();
+    await editItem(staff, drawing, { title: 'By staff' });
+    await editItem(owner, drawing, { title: 'By owner' });
+
+    expect(await listRevisions(staff, drawing)).toMatchObject([{ title: 'By staff' }]);
+  });
+
+  it('keep the last 20, newest first', async () => {
+    const drawing = await createSharedDrawing();
+    for (let index = 1; index <= 22; index += 1)
+      await editItem(owner, drawing, { title: String(index) });
+
+    const titles = (await listRevisions(owner, drawing)).map((revision) => revision.title);
+
+    expect(titles).toEqual(Array.from({ length: 20 }, (_, index) => String(21 - index)));
+  });
+
+  it('restore as a new version, which keeps the replaced one', async () => {
+    const drawing = await createSharedDrawing();
+    await editItem(owner, drawing, { title: 'Second', frames: [{ shapes: [] }] });
+    const [revision] = await listRevisions(owner, drawing);
+
+    const restored = expectStatus(
+      await owner.post(`/items/${drawing.id}/revisions/${revision.id}/restore`),
+      200,
+    );
+
+    expect(restored).toMatchObject({ title: 'First', frames: drawing.frames });
+    expect(await listRevisions(owner, drawing)).toMatchObject([
+      { title: 'Second' },
+      { title: 'First' },
+    ]);
+  });
+
+  it('cannot be restored by an editor who did not write them', async () => {
+    const drawing = await createSharedDrawing();
+    await editItem(owner, drawing, { title: 'Second' });
+    const [revision] = await listRevisions(owner, drawing);
+
+    expectStatus(await staff.post(`/items/${drawing.id}/revisions/${revision.id}/restore`), 404);
+  });
+});

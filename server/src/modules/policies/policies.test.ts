@@ -1,0 +1,34 @@
+import { expect, it } from 'vitest';
+
+import { createClient, expectStatus } from '../../../test/client.js';
+import { getPage } from '../../../test/item-builders.js';
+import { setUpTestServer } from '../../../test/test-server.js';
+
+const server = setUpTestServer({ SUPPORT_EMAIL: "o'neil@example.test" });
+
+it('gives the policies and the support address without a token', async () => {
+  const { supportEmail, policies } = await getPage(createClient(server), '/policies');
+
+  expect(supportEmail).toBe("o'neil@example.test");
+  expect(policies.map((policy) => policy.id)).toEqual([
+    'community-rules',
+    'privacy',
+    'delete-account',
+  ]);
+});
+
+it.each([
+  ['community-rules', 'Community rules'],
+  ['privacy', 'Your data'],
+  ['delete-account', 'Delete your account'],
+])('serves %s as a web page with the escaped support address', async (id, title) => {
+  const response = await createClient(server).get(`/policies/${id}`);
+
+  expect(response.headers['content-type']).toBe('text/html; charset=utf-8');
+  expect(response.body).toContain(`<h1>${title}</h1>`);
+  expect(response.body).toContain('href="mailto:o&#39;neil@example.test"');
+});
+
+it('answers 404 for an unknown page', async () => {
+  expectStatus(await createClient(server).get('/policies/unknown'), 404);
+});

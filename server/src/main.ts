@@ -4,6 +4,7 @@ import { createServer } from './app.js';
 import { exitWithError } from './cli/exit-with-error.js';
 import { configSchema, parseEnvironment } from './config.js';
 import { createDatabase } from './db/client.js';
+import { requireMigratedDatabase } from './db/migrate.js';
 import { startJobRunner } from './jobs/runner.js';
 
 const SHUTDOWN_TIMEOUT_MS = 20_000;
@@ -11,6 +12,7 @@ const SHUTDOWN_TIMEOUT_MS = 20_000;
 async function startServer(): Promise<void> {
   const config = parseEnvironment(configSchema, process.env);
   const database = createDatabase(config.DATABASE_URL, config.DATABASE_POOL_SIZE);
+  await requireMigratedDatabase(database);
   const app = await createServer({ config, database });
   const stopJobRunner = await startJobRunner({ config, database, logger: app.log });
 

@@ -59,7 +59,7 @@ export class TestServer {
 
   private writeLogLine(line) {
     this.logLines.push(line);
-    if (JSON.parse(line).level >= this.app?.log.levels.values.error) console.error(line);
+    if (this.config.LOG_LEVEL === 'error') console.error(line);
   }
 }
 

@@ -17,6 +17,8 @@ function ignoreConnectionError(): void {}
 export function createDatabase(connectionString: string, poolSize: number): Database {
   const pool = new pg.Pool({
     connectionString,
+    // One connection outlives the idle timeout, and with it any session-level advisory lock.
+    min: 1,
     max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,

@@ -1,11 +1,15 @@
 import { fileURLToPath } from 'node:url';
 
+import { sql } from 'drizzle-orm';
+import { readMigrationFiles } from 'drizzle-orm/migrator';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import { runMigrations } from 'graphile-worker';
 
-import { createDatabase } from './client.js';
+import { createDatabase, type Database } from './client.js';
+import { getSqlState } from './errors.js';
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
+const UNDEFINED_TABLE_SQL_STATE = '42P01';
 
 /** Applies the pending migrations of the application and of the job queue. */
 export async function migrateDatabase(databaseUrl: string): Promise<void> {
@@ -15,5 +19,23 @@ export async function migrateDatabase(databaseUrl: string): Promise<void> {
     await runMigrations({ pgPool: database.$client });
   } finally {
     await database.$client.end();
+  }
+}
+
+async function countAppliedMigrations(database: Database): Promise<number> {
+  try {
+    return await database.$count(sql`drizzle.__drizzle_migrations`);
+  } catch (error) {
+    if (getSqlState(error) === UNDEFINED_TABLE_SQL_STATE) return 0;
+    throw error;
+  }
+}
+
+/** Accepts a newer schema, so that old processes can restart during a rolling update. */
+export async function requireMigratedDatabase(database: Database): Promise<void> {
+  const migrationCount = readMigrationFiles({ migrationsFolder: MIGRATIONS_DIRECTORY }).length;
+  const pendingCount = migrationCount - (await countAppliedMigrations(database));
+  if (pendingCount > 0) {
+    throw new Error(`The database has ${pendingCount} pending migration(s); run "npm run migrate"`);
   }
 }

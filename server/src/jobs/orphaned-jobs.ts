@@ -1,16 +1,18 @@
 import { sql } from 'drizzle-orm';
 import type { WorkerEvents } from 'graphile-worker';
 
-import type { Database } from '../db/client.js';
+import { createDatabase, type Database } from '../db/client.js';
 import type { JobContext } from './job.js';
 
-const RECOVERY_INTERVAL_MS = 30_000;
+const RECOVERY_INTERVAL_MS = 10_000;
 
-async function unlockOrphanedJobs(database: Database): Promise<void> {
-  await database.execute(sql`
+async function unlockOrphanedJobs(connection: Database, ownPoolId: string): Promise<void> {
+  // Acquired every time, because the connection may have been replaced.
+  await connection.execute(sql`select pg_advisory_lock(hashtextextended(${ownPoolId}, 0))`);
+  await connection.execute(sql`
     select graphile_worker.force_unlock_workers(array(
       select locked_by from graphile_worker.jobs
-      where locked_by is not null and pg_try_advisory_xact_lock(hashtextextended(locked_by, 0))
+      where locked_by <> ${ownPoolId} and pg_try_advisory_xact_lock(hashtextextended(locked_by, 0))
     ))`);
 }
 
@@ -20,20 +22,24 @@ async function unlockOrphanedJobs(database: Database): Promise<void> {
  * jobs of a pool without that lock are unlocked. Returns a function that stops the recovery.
  */
 export function startOrphanedJobRecovery(
-  { database, logger }: JobContext,
+  { config, logger }: JobContext,
   events: WorkerEvents,
-): () => void {
-  const logFailure = (error: unknown): void => logger.warn({ err: error }, 'Job recovery failed');
+): () => Promise<void> {
+  const connection = createDatabase(config.DATABASE_URL, 1);
+  let timer: NodeJS.Timeout | undefined;
 
-  events.on('pool:listen:success', ({ workerPool, client }) => {
-    client
-      .query('select pg_advisory_lock(hashtextextended($1, 0))', [workerPool.id])
-      .then(() => unlockOrphanedJobs(database))
-      .catch(logFailure);
+  events.once('pool:create', ({ workerPool }) => {
+    const recoverJobs = (): void => {
+      unlockOrphanedJobs(connection, workerPool.id).catch((error: unknown) =>
+        logger.warn({ err: error }, 'Job recovery failed'),
+      );
+    };
+    recoverJobs();
+    timer = setInterval(recoverJobs, RECOVERY_INTERVAL_MS);
   });
-  const timer = setInterval(
-    () => void unlockOrphanedJobs(database).catch(logFailure),
-    RECOVERY_INTERVAL_MS,
-  );
-  return () => clearInterval(timer);
+
+  return async () => {
+    clearInterval(timer);
+    await connection.$client.end();
+  };
 }

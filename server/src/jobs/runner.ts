@@ -61,8 +61,8 @@ export async function startJobRunner(context: JobContext): Promise<() => Promise
   });
 
   return async () => {
-    stopRecovery();
     await runner.stop();
+    await stopRecovery();
     await pgPool.end();
   };
 }

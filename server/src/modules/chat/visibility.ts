@@ -23,4 +23,7 @@ export const blockerIds = sql<string[]>`
 
 export const isReported = sql<boolean>`
   ${messages.deletionNumber} is null
-  and exists (select from ${reports} where ${reports.messageId} = ${messages.id})`;
+  and exists (
+    select from ${reports}
+    where ${reports.messageId} = ${messages.id} and ${reports.resolvedAt} is null
+  )`;

@@ -5,6 +5,7 @@ import { sessions, users } from '../../../db/schema/accounts.js';
 import { items } from '../../../db/schema/items.js';
 import { shares } from '../../../db/schema/shares.js';
 import { idSchema } from '../../../lib/schemas.js';
+import { revokeSockets } from '../../chat/signals.js';
 
 /** `account` is a user id, as in a report, or an e-mail address, as in a support request. */
 export async function getUserId(database: Database, account: string): Promise<string> {
@@ -22,6 +23,7 @@ export async function suspendAccount(database: Database, userId: string): Promis
   await database.transaction(async (transaction) => {
     await transaction.update(users).set({ suspendedAt: new Date() }).where(eq(users.id, userId));
     await transaction.delete(sessions).where(eq(sessions.userId, userId));
+    await revokeSockets(transaction, { userId });
     const ownItemIds = transaction
       .select({ id: items.id })
       .from(items)

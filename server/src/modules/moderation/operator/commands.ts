@@ -2,7 +2,13 @@ import { idSchema } from '../../../lib/schemas.js';
 import { deleteAccount } from '../../accounts/delete-account.js';
 import type { ItemContext } from '../../items/context.js';
 import { getUserId, reinstateAccount, suspendAccount } from './accounts.js';
-import { describeItem, purgeItem, reinstateItem, takeDownItem } from './content.js';
+import {
+  describeItem,
+  purgeItem,
+  reinstateItem,
+  takeDownItem,
+  takeDownMessage,
+} from './content.js';
 import { dismissReport, listOpenReports } from './review.js';
 
 interface Command {
@@ -48,6 +54,12 @@ const COMMANDS: Command[] = [
     parameter: 'item-id',
     summary: 'Delete an item and all its copies',
     run: async ({ database }, id) => ({ deletedItemCount: await purgeItem(database, id) }),
+  },
+  {
+    name: 'take-down-message',
+    parameter: 'message-id',
+    summary: 'Erase a chat message',
+    run: ({ database }, id) => takeDownMessage(database, id),
   },
   {
     name: 'suspend',

@@ -1,11 +1,13 @@
 import { arrayContains, eq, inArray, sql } from 'drizzle-orm';
 
 import type { Database, Executor } from '../../../db/client.js';
+import { messages } from '../../../db/schema/chat.js';
 import { type ItemRow, items } from '../../../db/schema/items.js';
 import { reports } from '../../../db/schema/moderation.js';
 import { shares } from '../../../db/schema/shares.js';
-import type { ItemContext } from '../../items/context.js';
+import { eraseMessage } from '../../chat/delete-message.js';
 import { throwMissingItem } from '../../items/access.js';
+import type { ItemContext } from '../../items/context.js';
 import { deleteItems } from '../../items/delete-item.js';
 import { lockItem } from '../../items/locks.js';
 import { pickVersion } from '../../items/versions.js';
@@ -62,5 +64,15 @@ export function purgeItem(database: Database, itemId: string): Promise<number> {
       sql`(${eq(reports.itemId, itemId)} or ${inArray(reports.itemId, purgedIds)})`,
     );
     return deleteItems(transaction, isItemOrCopy);
+  });
+}
+
+export async function takeDownMessage(database: Database, messageId: string): Promise<void> {
+  await database.transaction(async (transaction) => {
+    if ((await transaction.$count(messages, eq(messages.id, messageId))) === 0) {
+      throw new Error(`Message ${messageId} does not exist`);
+    }
+    await eraseMessage(transaction, messageId);
+    await resolveReports(transaction, eq(reports.messageId, messageId));
   });
 }

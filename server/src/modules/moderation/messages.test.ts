@@ -1,0 +1,84 @@
+import { randomUUID } from 'node:crypto';
+
+import { describe, expect, it } from 'vitest';
+
+import { createCoach, createTeamWithMembers } from '../../../test/builders.js';
+import { expectStatus } from '../../../test/client.js';
+import { setUpTestServer } from '../../../test/test-server.js';
+import { getBodies, getMessagePage, openChat, postMessages } from '../../../test/chat-socket.js';
+import { runOperatorCommand } from './operator/commands.js';
+
+const server = setUpTestServer();
+
+function reportMessage(user, id) {
+  return user.post('/reports', { targetType: 'message', targetId: id, reason: 'harassment' });
+}
+
+async function createReportedMessage() {
+  const members = await createTeamWithMembers(server);
+  const [{ id: messageId }] = await postMessages(server, members.staff, members.team, ['Rude']);
+  const report = expectStatus(await reportMessage(members.player, messageId), 201);
+  return { ...members, messageId, report };
+}
+
+describe('a reported message', () => {
+  it('disappears for the reporter', async () => {
+    const { team, player } = await createReportedMessage();
+
+    expect(getBodies((await getMessagePage(player, team)).data)).not.toContain('Rude');
+  });
+
+  it("is flagged to the team's coaches until the report is dismissed", async () => {
+    const { team, owner, report } = await createReportedMessage();
+    expect((await getMessagePage(owner, team)).data).toMatchObject([
+      { body: 'Rude', isReported: true },
+    ]);
+
+    await runOperatorCommand(server, ['dismiss', report.id]);
+
+    expect((await getMessagePage(owner, team)).data).toMatchObject([{ isReported: false }]);
+  });
+
+  it('reaches the operator although its author deletes it', async () => {
+    const { staff, messageId } = await createReportedMessage();
+
+    expectStatus(await staff.delete(`/messages/${messageId}`), 204);
+
+    expect(JSON.parse(await runOperatorCommand(server, ['reports']))).toContainEqual(
+      expect.objectContaining({ messageId, authorId: staff.id, excerpt: 'Rude' }),
+    );
+  });
+
+  it('is erased for everyone by take-down-message, which closes the report', async () => {
+    const { team, owner, messageId } = await createReportedMessage();
+
+    await runOperatorCommand(server, ['take-down-message', messageId]);
+
+    expect(getBodies((await getMessagePage(owner, team)).data)).not.toContain('Rude');
+    expect(await runOperatorCommand(server, ['reports'])).not.toContain(messageId);
+  });
+});
+
+it('refuses a report from outside the team, and one of an unknown message', async () => {
+  const { player, messageId } = await createReportedMessage();
+
+  expectStatus(await reportMessage(await createCoach(server), messageId), 403);
+  expectStatus(await reportMessage(player, randomUUID()), 404);
+});
+
+it("hides a blocked user's messages", async () => {
+  const { team, owner, staff } = await createReportedMessage();
+
+  await owner.put(`/me/blocks/${staff.id}`);
+
+  expect(getBodies((await getMessagePage(owner, team)).data)).not.toContain('Rude');
+});
+
+it("closes a suspended user's chat socket", async () => {
+  const { team, staff } = await createTeamWithMembers(server);
+  const chat = await openChat(server, staff, team);
+
+  await runOperatorCommand(server, ['suspend', staff.id]);
+
+  expect(await chat.closeCode).toBeGreaterThanOrEqual(4000);
+});

@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import { expectStatus } from './client.js';
 
 /** 4 March 2098 is a Tuesday; North America's clocks go forward on the 9th. */
@@ -19,19 +17,4 @@ export async function createEvent(coach, team, overrides = {}) {
 
 export async function listEvents(user, team, query = '') {
   return expectStatus(await user.get(`/teams/${team.id}/events?${query}`), 200).data;
-}
-
-export async function createPlan(coach, share?) {
-  const blocks = [{ id: 'warm-up', name: 'Warm-up', minutes: 10 }];
-  const body = {
-    itemType: 'plan',
-    title: 'Pressing day',
-    sport: 'soccer',
-    targetMinutes: 60,
-    blocks,
-  };
-  const plan = expectStatus(await coach.put(`/items/${randomUUID()}`, body), 201);
-  if (share)
-    expectStatus(await coach.post('/shares', { itemType: 'plan', itemId: plan.id, ...share }), 201);
-  return plan;
 }

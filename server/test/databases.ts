@@ -15,7 +15,7 @@ export function getDatabaseUrl(name) {
   return url.href;
 }
 
-export async function runAdminQuery(text, values = []) {
+async function runAdminQuery(text, values = []) {
   const client = new pg.Client(getDatabaseUrl('postgres'));
   await client.connect();
   try {

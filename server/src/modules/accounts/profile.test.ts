@@ -13,8 +13,9 @@ import {
   logIn,
   requestSignInOptions,
 } from '../../../test/builders.js';
-import { createEvent, createPlan } from '../../../test/calendar-builders.js';
+import { createEvent } from '../../../test/calendar-builders.js';
 import { createClient, expectProblem, expectStatus } from '../../../test/client.js';
+import { createPlan, shareItem } from '../../../test/item-builders.js';
 import { setUpTestServer } from '../../../test/test-server.js';
 import { LIMITS } from '../../limits.js';
 
@@ -156,7 +157,8 @@ describe('DELETE /me', () => {
 
   it('leaves no row that mentions the user', async () => {
     const { team, owner, staff } = await createTeamWithMembers(server);
-    const plan = await createPlan(staff, { teamId: team.id, audience: 'team' });
+    const plan = await createPlan(staff);
+    await shareItem(staff, plan, team);
     const event = await createEvent(staff, team, { planId: plan.id });
     await staff.put(`/events/${event.id}/rsvp`, { status: 'yes' });
     await staff.post(`/teams/${team.id}/calendar-feed`);

@@ -27,7 +27,7 @@ export function parseEventFields(body: EventBody, timeZone: string): EventFields
   };
 }
 
-export function hasMoved(previous: EventTimes, current: EventTimes): boolean {
+function hasMoved(previous: EventTimes, current: EventTimes): boolean {
   return !isEqual(previous.startsAt, current.startsAt) || !isEqual(previous.endsAt, current.endsAt);
 }
 

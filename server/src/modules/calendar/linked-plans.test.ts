@@ -3,8 +3,9 @@ import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
 
 import { createCoach, createTeam, createTeamWithMembers } from '../../../test/builders.js';
-import { createEvent, createPlan, EVENT_BODY } from '../../../test/calendar-builders.js';
+import { createEvent, EVENT_BODY } from '../../../test/calendar-builders.js';
 import { expectProblem, expectStatus } from '../../../test/client.js';
+import { createPlan, shareItem } from '../../../test/item-builders.js';
 import { setUpTestServer } from '../../../test/test-server.js';
 
 const server = setUpTestServer();
@@ -22,7 +23,8 @@ const leaveTeam = async (user) =>
 
 describe('a linked plan', () => {
   const linkPlan = async (coach, audience?) => {
-    const plan = await createPlan(coach, audience && { teamId: team.id, audience });
+    const plan = await createPlan(coach, [], { title: 'Pressing day' });
+    if (audience) await shareItem(coach, plan, team, audience);
     return createEvent(coach, team, { planId: plan.id });
   };
 

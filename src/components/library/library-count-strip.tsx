@@ -5,47 +5,45 @@ import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
 import { Touchable } from '@/components/ui/touchable';
 import { SPACING } from '@/constants/theme';
-import { useLibraryCounts } from '@/hooks/library/use-library-counts';
+import type { LibraryCounts } from '@/contracts/api.gen';
+import { CATEGORIES, CATEGORY_LABELS, type ItemCategory } from '@/domain/library/item-labels';
 
 const MAX_STRIP_FONT_SCALE = 1.2;
 
-const CATEGORIES = [
-  { category: 'drill', countName: 'drills', label: 'Drills' },
-  { category: 'system', countName: 'systems', label: 'Systems' },
-  { category: 'plan', countName: 'plans', label: 'Plans' },
-  { category: 'clip', countName: 'clips', label: 'Clips' },
-  { category: 'playlist', countName: 'playlists', label: 'Playlists' },
-] as const;
-
 interface LibraryCountStripProps {
-  onSelect: (category: (typeof CATEGORIES)[number]['category']) => void;
+  /** Undefined until they have loaded. */
+  counts: LibraryCounts | undefined;
+  onSelect: (category: ItemCategory) => void;
 }
 
-export function LibraryCountStrip({ onSelect }: LibraryCountStripProps): ReactElement {
-  const { data: counts } = useLibraryCounts();
+export function LibraryCountStrip({ counts, onSelect }: LibraryCountStripProps): ReactElement {
   return (
     <Card isPadded={false} style={styles.strip}>
-      {CATEGORIES.map(({ category, countName, label }) => (
-        <Touchable
-          key={category}
-          label={counts ? `${label}: ${counts[countName]}` : label}
-          onPress={() => onSelect(category)}
-          style={styles.cell}
-        >
-          <AppText variant="title" isTabular maxFontSizeMultiplier={MAX_STRIP_FONT_SCALE}>
-            {counts?.[countName] ?? '–'}
-          </AppText>
-          <AppText
-            variant="caption"
-            color="textSecondary"
-            numberOfLines={1}
-            adjustsFontSizeToFit
-            maxFontSizeMultiplier={MAX_STRIP_FONT_SCALE}
+      {CATEGORIES.map((category) => {
+        const label = CATEGORY_LABELS[category].plural;
+        const count = counts?.[`${category}s`];
+        return (
+          <Touchable
+            key={category}
+            label={count === undefined ? label : `${label}: ${count}`}
+            onPress={() => onSelect(category)}
+            style={styles.cell}
           >
-            {label}
-          </AppText>
-        </Touchable>
-      ))}
+            <AppText variant="title" isTabular maxFontSizeMultiplier={MAX_STRIP_FONT_SCALE}>
+              {count ?? '–'}
+            </AppText>
+            <AppText
+              variant="caption"
+              color="textSecondary"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={MAX_STRIP_FONT_SCALE}
+            >
+              {label}
+            </AppText>
+          </Touchable>
+        );
+      })}
     </Card>
   );
 }

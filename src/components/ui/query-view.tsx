@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -64,15 +65,11 @@ export function QueryView<Data>({
       />
     );
   }
-  return <PendingView onRetry={retry.onPress}>{skeleton}</PendingView>;
+  return <PendingView>{skeleton}</PendingView>;
 }
 
-interface PendingViewProps {
-  onRetry: () => void;
-  children: ReactNode;
-}
-
-function PendingView({ onRetry, children }: PendingViewProps): ReactElement {
+function PendingView({ children }: { children: ReactNode }): ReactElement {
+  const queryClient = useQueryClient();
   const [isSlow, setIsSlow] = useState(false);
 
   useEffect(() => {
@@ -83,7 +80,11 @@ function PendingView({ onRetry, children }: PendingViewProps): ReactElement {
 
   function retry(): void {
     setIsSlow(false);
-    onRetry();
+    // A refetch would join the stalled request; a reset cancels it and sends a new one.
+    void queryClient.resetQueries({
+      type: 'active',
+      predicate: ({ state }) => state.data === undefined,
+    });
   }
 
   return (

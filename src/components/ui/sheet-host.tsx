@@ -1,14 +1,8 @@
 import { PortalProvider } from '@gorhom/portal';
-import {
-  createContext,
-  use,
-  useEffect,
-  useEffectEvent,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
-import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { createContext, use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { useBackButton } from '@/hooks/use-back-button';
 
 type SetOpenSheetCount = (update: (count: number) => number) => void;
 
@@ -36,20 +30,15 @@ export function SheetHost({ children }: { children: ReactNode }): ReactElement {
 export function useSheetModality(isOpen: boolean, onClose: () => void): void {
   const setOpenSheetCount = use(OpenSheetCountContext);
   if (!setOpenSheetCount) throw new Error('Sheet requires a SheetHost ancestor');
-  const handleBackPress = useEffectEvent(() => {
-    onClose();
-    return true;
-  });
+  useBackButton(isOpen, onClose);
 
   useEffect(() => {
     if (!isOpen) return;
     Keyboard.dismiss();
     setOpenSheetCount((count) => count + 1);
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
     return () => {
       Keyboard.dismiss();
       setOpenSheetCount((count) => count - 1);
-      subscription.remove();
     };
   }, [isOpen, setOpenSheetCount]);
 }

@@ -1,5 +1,5 @@
 import { Portal } from '@gorhom/portal';
-import { useState, type ReactNode } from 'react';
+import { useId, useState, type ReactNode } from 'react';
 
 import { useSheetModality } from '@/components/ui/sheet-host';
 import { SheetPanel, type SheetProps } from '@/components/ui/sheet-panel';
@@ -11,6 +11,8 @@ import { ThemeProvider, useTheme } from '@/context/theme-context';
  * a value from outside arrives one render late, which moves the cursor.
  */
 export function Sheet(props: SheetProps): ReactNode {
+  // The portal host renders its contents as an array, so without a key two sheets would swap state.
+  const key = useId();
   const { scheme } = useTheme();
   // The closing animation shows the last open content, whose data the caller may have cleared.
   const [openProps, setOpenProps] = useState<SheetProps | null>(null);
@@ -20,7 +22,7 @@ export function Sheet(props: SheetProps): ReactNode {
   if (!openProps) return null;
   return (
     <Portal>
-      <ThemeProvider scheme={scheme}>
+      <ThemeProvider key={key} scheme={scheme}>
         <SheetPanel {...openProps} isOpen={props.isOpen} onHidden={() => setOpenProps(null)} />
       </ThemeProvider>
     </Portal>

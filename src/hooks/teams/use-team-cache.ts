@@ -1,4 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
+import { useCallback } from 'react';
 
 import type { Team, TeamSummary } from '@/contracts/api.gen';
 import { teamKeys } from '@/hooks/teams/team-keys';
@@ -19,9 +20,10 @@ interface TeamCache {
 export function useTeamCache(): TeamCache {
   const queryClient = useQueryClient();
 
-  function refreshTeams(): Promise<void> {
-    return queryClient.invalidateQueries({ queryKey: teamKeys.all });
-  }
+  const refreshTeams = useCallback(
+    () => queryClient.invalidateQueries({ queryKey: teamKeys.all }),
+    [queryClient],
+  );
 
   function updateListedTeam(team: Team): void {
     queryClient.setQueryData<TeamSummary[]>(teamKeys.list, (teams) =>

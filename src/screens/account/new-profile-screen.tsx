@@ -8,6 +8,7 @@ import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { profileFormSchema } from '@/domain/account/account-forms';
 import type { SignIn } from '@/hooks/account/use-sign-in';
+import { useBackButton } from '@/hooks/use-back-button';
 
 /** The last step of signing up. */
 export function NewProfileScreen({ signIn }: { signIn: SignIn }): ReactElement {
@@ -15,6 +16,7 @@ export function NewProfileScreen({ signIn }: { signIn: SignIn }): ReactElement {
     resolver: zodResolver(profileFormSchema),
     defaultValues: { displayName: '' },
   });
+  useBackButton(true, signIn.goBack);
   return (
     <Screen
       title="About you"

@@ -14,7 +14,9 @@ import { Section } from '@/components/ui/section';
 import { getGreeting } from '@/domain/account/greeting';
 import { useCurrentUser } from '@/hooks/account/use-current-user';
 import { useItemList } from '@/hooks/library/use-item-list';
-import { useRefreshHome } from '@/hooks/teams/use-refresh-home';
+import { useLibraryCounts } from '@/hooks/library/use-library-counts';
+import { useTeamCache } from '@/hooks/teams/use-team-cache';
+import { useRefetchOnFocus } from '@/hooks/use-refetch-on-focus';
 import { useItemNavigation } from '@/screens/library/use-item-navigation';
 import type { TabScreenProps } from '@/types/routes';
 
@@ -23,18 +25,20 @@ const RECENT_ITEM_COUNT = 4;
 export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement {
   const user = useCurrentUser();
   const itemList = useItemList();
-  const refreshHome = useRefreshHome();
+  const countsQuery = useLibraryCounts();
+  const { refreshTeams } = useTeamCache();
   const { openItem, createActions } = useItemNavigation();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const createTeam = (): void => navigation.navigate('CreateTeam');
   const joinTeam = (): void => navigation.navigate('JoinTeam');
+  useRefetchOnFocus(refreshTeams);
 
   return (
     <Screen
       title={getGreeting(new Date())}
       subtitle={user.displayName}
       action={<IconButton icon="add" label="Add a team" onPress={() => setIsMenuOpen(true)} />}
-      onRefresh={refreshHome}
+      onRefresh={() => Promise.all([refreshTeams(), itemList.refetch(), countsQuery.refetch()])}
     >
       <PendingJoinList />
       <TeamList
@@ -46,7 +50,10 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement
         title="My Library"
         action={{ label: 'See all', onPress: () => navigation.navigate('Library', {}) }}
       >
-        <LibraryCountStrip onSelect={(category) => navigation.navigate('Library', { category })} />
+        <LibraryCountStrip
+          counts={countsQuery.data}
+          onSelect={(category) => navigation.navigate('Library', { category })}
+        />
         <QueryView query={itemList} skeleton={<ItemGridSkeleton cardCount={2} />}>
           {(items) =>
             items.length > 0 ? (

@@ -16,7 +16,7 @@ export function PlayerHomeScreen({ navigation }: TabScreenProps<'Home'>): ReactE
   const user = useCurrentUser();
   const teamsQuery = useTeams();
   const { refreshTeams } = useTeamCache();
-  useRefetchOnFocus(teamsQuery.refetch);
+  useRefetchOnFocus(refreshTeams);
   return (
     <Screen title={getGreeting(new Date())} subtitle={user.displayName} onRefresh={refreshTeams}>
       <PendingJoinList />

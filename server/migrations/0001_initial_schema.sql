@@ -173,6 +173,20 @@ CREATE TABLE "items" (
 	CONSTRAINT "items_kind_check" CHECK ((item_type = 'drawing') = (kind is not null))
 );
 --> statement-breakpoint
+CREATE TABLE "listings" (
+	"item_id" uuid PRIMARY KEY NOT NULL,
+	"share_id" uuid NOT NULL,
+	"level" "level" NOT NULL,
+	"published_at" timestamp (3) with time zone NOT NULL,
+	"save_count" integer NOT NULL,
+	"item_type" "item_type" NOT NULL,
+	"kind" "drawing_kind",
+	"sport" "sport" NOT NULL,
+	"folded_tags" text[] NOT NULL,
+	"search_vector" "tsvector" NOT NULL,
+	CONSTRAINT "listings_share_id_unique" UNIQUE("share_id")
+);
+--> statement-breakpoint
 CREATE TABLE "media_files" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"kind" "media_kind" NOT NULL,
@@ -254,7 +268,6 @@ CREATE TABLE "shares" (
 	"team_id" uuid,
 	"audience" "audience" NOT NULL,
 	"level" "level",
-	"save_count" integer DEFAULT 0 NOT NULL,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	CONSTRAINT "shares_team_check" CHECK ((audience = 'public') = (team_id is null)),
 	CONSTRAINT "shares_level_check" CHECK ((audience = 'public') = (level is not null))
@@ -336,6 +349,7 @@ ALTER TABLE "items" ADD CONSTRAINT "items_thumbnail_key_media_files_id_fk" FOREI
 ALTER TABLE "items" ADD CONSTRAINT "items_video_uploader_id_users_id_fk" FOREIGN KEY ("video_uploader_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "items" ADD CONSTRAINT "items_updated_by_id_users_id_fk" FOREIGN KEY ("updated_by_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "items" ADD CONSTRAINT "items_credited_user_id_users_id_fk" FOREIGN KEY ("credited_user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "listings" ADD CONSTRAINT "listings_share_id_shares_id_fk" FOREIGN KEY ("share_id") REFERENCES "public"."shares"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media_files" ADD CONSTRAINT "media_files_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media_files" ADD CONSTRAINT "media_files_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media_files" ADD CONSTRAINT "media_files_thumbnail_key_media_files_id_fk" FOREIGN KEY ("thumbnail_key") REFERENCES "public"."media_files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -393,6 +407,10 @@ CREATE INDEX "items_source_video_index" ON "items" USING btree ("source_video_id
 CREATE INDEX "items_video_key_index" ON "items" USING btree ("video_key") WHERE "items"."video_key" is not null;--> statement-breakpoint
 CREATE INDEX "items_voiceover_key_index" ON "items" USING btree ("voiceover_key") WHERE "items"."voiceover_key" is not null;--> statement-breakpoint
 CREATE INDEX "items_thumbnail_key_index" ON "items" USING btree ("thumbnail_key") WHERE "items"."thumbnail_key" is not null;--> statement-breakpoint
+CREATE INDEX "listings_newest_index" ON "listings" USING btree ("published_at","item_id");--> statement-breakpoint
+CREATE INDEX "listings_most_saved_index" ON "listings" USING btree ("save_count","published_at","item_id");--> statement-breakpoint
+CREATE INDEX "listings_filter_index" ON "listings" USING btree ("sport","item_type","level");--> statement-breakpoint
+CREATE INDEX "listings_search_index" ON "listings" USING gin ("search_vector");--> statement-breakpoint
 CREATE INDEX "media_files_owner_index" ON "media_files" USING btree ("owner_id","kind","created_at","id");--> statement-breakpoint
 CREATE INDEX "media_files_team_index" ON "media_files" USING btree ("team_id");--> statement-breakpoint
 CREATE INDEX "media_files_thumbnail_index" ON "media_files" USING btree ("thumbnail_key");--> statement-breakpoint
@@ -411,8 +429,6 @@ CREATE INDEX "saved_copies_saved_at_index" ON "saved_copies" USING btree ("saved
 CREATE UNIQUE INDEX "shares_item_team_index" ON "shares" USING btree ("item_id","team_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "shares_item_public_index" ON "shares" USING btree ("item_id") WHERE team_id is null;--> statement-breakpoint
 CREATE INDEX "shares_team_library_index" ON "shares" USING btree ("team_id","created_at","item_id") WHERE team_id is not null;--> statement-breakpoint
-CREATE INDEX "shares_newest_index" ON "shares" USING btree ("created_at","item_id") WHERE team_id is null;--> statement-breakpoint
-CREATE INDEX "shares_most_saved_index" ON "shares" USING btree ("save_count","created_at","item_id") WHERE team_id is null;--> statement-breakpoint
 CREATE INDEX "invite_code_failures_user_index" ON "invite_code_failures" USING btree ("user_id","failed_at");--> statement-breakpoint
 CREATE INDEX "invite_code_failures_address_index" ON "invite_code_failures" USING btree ("address_hash","failed_at");--> statement-breakpoint
 CREATE INDEX "join_requests_user_index" ON "join_requests" USING btree ("user_id");--> statement-breakpoint

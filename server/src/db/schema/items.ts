@@ -24,7 +24,7 @@ import { sportEnum } from './teams.js';
 export const itemTypeEnum = pgEnum('item_type', ['drawing', 'plan', 'clip', 'playlist']);
 export const drawingKindEnum = pgEnum('drawing_kind', ['drill', 'system']);
 
-const tsvector = customType<{ data: string }>({ dataType: () => 'tsvector' });
+export const tsvector = customType<{ data: string }>({ dataType: () => 'tsvector' });
 
 /** For a column that is null in most rows. */
 function createSparseIndex(name: string, column: ExtraConfigColumn): IndexBuilder {

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { check, index, integer, pgEnum, pgTable, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { check, index, pgEnum, pgTable, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 
 import { timestampColumn } from '../columns.js';
 import { users } from './accounts.js';
@@ -19,8 +19,6 @@ export const shares = pgTable(
     teamId: uuid().references(() => teams.id, { onDelete: 'cascade' }),
     audience: audienceEnum().notNull(),
     level: levelEnum(),
-    /** Of the public share: how many other coaches saved the item. Stored for the feed's index. */
-    saveCount: integer().notNull().default(0),
     createdAt: timestampColumn().notNull().defaultNow(),
   },
   (table) => [
@@ -31,12 +29,6 @@ export const shares = pgTable(
     index('shares_team_library_index')
       .on(table.teamId, table.createdAt, table.itemId)
       .where(sql`team_id is not null`),
-    index('shares_newest_index')
-      .on(table.createdAt, table.itemId)
-      .where(sql`team_id is null`),
-    index('shares_most_saved_index')
-      .on(table.saveCount, table.createdAt, table.itemId)
-      .where(sql`team_id is null`),
     check('shares_team_check', sql`(audience = 'public') = (team_id is null)`),
     check('shares_level_check', sql`(audience = 'public') = (level is not null)`),
   ],

@@ -5,6 +5,7 @@ import { expectProblem, expectStatus } from '../../../test/client.js';
 import {
   createDrawing,
   createPlan,
+  editItem,
   getPage,
   listAllIds,
   listTitles,
@@ -119,6 +120,16 @@ it('drops an unpublished item', async () => {
 
   expect(await listTitles(reader, '/discover', { tag: 'unpublished' })).toEqual([]);
   expectStatus(await reader.get(`/discover/${drawing.id}`), 403);
+});
+
+it('finds a published item by its edited title and sport', async () => {
+  const [drawing] = await publishDrawings('edited', 1);
+
+  await editItem(author, drawing, { title: 'Breakout', sport: 'hockey' });
+
+  expect(await listTitles(reader, '/discover', { search: 'breakout', sport: 'hockey' })).toEqual([
+    'Breakout',
+  ]);
 });
 
 it('keeps the position of an item whose level changes', async () => {

@@ -2,7 +2,8 @@ import { and, eq, gt, inArray, not, type SQL, sql } from 'drizzle-orm';
 import { z } from 'zod';
 
 import type { Database } from '../../db/client.js';
-import { savedCopies, shares } from '../../db/schema/shares.js';
+import { listings } from '../../db/schema/listings.js';
+import { savedCopies } from '../../db/schema/shares.js';
 import {
   createKeysetCondition,
   createPage,
@@ -11,7 +12,7 @@ import {
 } from '../../lib/pagination.js';
 import { idSchema, timestampSchema } from '../../lib/schemas.js';
 import type { ItemContext } from '../items/context.js';
-import { matchItemFilters } from '../items/lists.js';
+import { matchItemFilters } from '../items/filters.js';
 import { getItemSummaries } from '../items/summaries.js';
 import { findPublications, type PublicationRow } from './publications.js';
 import type { DiscoverQuery, DiscoverSummary } from './schemas.js';
@@ -19,7 +20,7 @@ import type { DiscoverQuery, DiscoverSummary } from './schemas.js';
 const mostSavedCursorSchema = z.tuple([timestampSchema, z.int32(), z.iso.datetime(), idSchema]);
 
 function matchFilters(query: DiscoverQuery): SQL | undefined {
-  return and(matchItemFilters(query), query.level && eq(shares.level, query.level));
+  return and(matchItemFilters(listings, query), query.level && eq(listings.level, query.level));
 }
 
 async function findNewest(
@@ -30,7 +31,7 @@ async function findNewest(
   const rows = await findPublications(database, userId, {
     condition: and(
       matchFilters(query),
-      createKeysetCondition(query.cursor, [shares.createdAt, shares.itemId], 'desc'),
+      createKeysetCondition(query.cursor, [listings.publishedAt, listings.itemId], 'desc'),
     ),
     limit: query.limit + 1,
   });
@@ -59,17 +60,17 @@ async function findMostSaved(
     : [new Date()];
   const isLaterSave = gt(savedCopies.savedAt, rankedAt);
   const isSavedLater = inArray(
-    shares.itemId,
+    listings.itemId,
     database.select({ id: savedCopies.originItemId }).from(savedCopies).where(isLaterSave),
   );
   const laterSaveCount = database.$count(
     savedCopies,
-    and(eq(savedCopies.originItemId, shares.itemId), isLaterSave),
+    and(eq(savedCopies.originItemId, listings.itemId), isLaterSave),
   );
 
   const findRanked = (subset: SQL, rank: SQL<number>): Promise<PublicationRow[]> => {
     const isAfterCursor = query.cursor
-      ? sql`${[rank, shares.createdAt, shares.itemId]} < ${lastSortKey}`
+      ? sql`${[rank, listings.publishedAt, listings.itemId]} < ${lastSortKey}`
       : undefined;
     return findPublications(database, userId, {
       condition: and(subset, matchFilters(query), isAfterCursor),
@@ -78,10 +79,10 @@ async function findMostSaved(
     });
   };
   // The stored count, which is indexed, still holds for all but the few items saved since.
-  const unchangedRows = await findRanked(not(isSavedLater), sql`${shares.saveCount}`);
+  const unchangedRows = await findRanked(not(isSavedLater), sql`${listings.saveCount}`);
   const changedRows = await findRanked(
     isSavedLater,
-    sql`(${shares.saveCount} - ${laterSaveCount})::int`,
+    sql`(${listings.saveCount} - ${laterSaveCount})::int`,
   );
 
   const rows = [...unchangedRows, ...changedRows].sort(compareRanks);

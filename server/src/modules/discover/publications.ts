@@ -1,8 +1,8 @@
-import { and, desc, eq, isNull, not, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, not, type SQL, sql } from 'drizzle-orm';
 
 import type { Executor } from '../../db/client.js';
 import { items } from '../../db/schema/items.js';
-import { shares } from '../../db/schema/shares.js';
+import { listings } from '../../db/schema/listings.js';
 import { ApiError } from '../../lib/api-error.js';
 import { isOpenToPublic, isReportedBy } from '../items/access.js';
 import type { Publication } from './schemas.js';
@@ -25,21 +25,20 @@ export function findPublications(
 ): Promise<PublicationRow[]> {
   return executor
     .select({
-      id: shares.itemId,
-      // A check constraint gives every public share a level.
-      level: sql<Publication['level']>`${shares.level}`,
-      saveCount: shares.saveCount,
-      publishedAt: shares.createdAt,
+      id: listings.itemId,
+      level: listings.level,
+      saveCount: listings.saveCount,
+      publishedAt: listings.publishedAt,
       isStarter: sql<boolean>`${items.ownerId} = ${STARTER_AUTHOR_ID}`,
       savedItemId: sql<string | null>`case when items.owner_id = ${userId} then items.id else (
         select copy_item_id from saved_copies where origin_item_id = items.id and user_id = ${userId}
       ) end`,
       rank: rank ?? sql<number>`0`,
     })
-    .from(shares)
-    .innerJoin(items, eq(items.id, shares.itemId))
-    .where(and(isNull(shares.teamId), isOpenToPublic(userId), not(isReportedBy(userId)), condition))
-    .orderBy(...(rank ? [desc(rank)] : []), desc(shares.createdAt), desc(shares.itemId))
+    .from(listings)
+    .innerJoin(items, eq(items.id, listings.itemId))
+    .where(and(isOpenToPublic(userId), not(isReportedBy(userId)), condition))
+    .orderBy(...(rank ? [desc(rank)] : []), desc(listings.publishedAt), desc(listings.itemId))
     .limit(limit);
 }
 
@@ -49,7 +48,7 @@ export async function requirePublication(
   itemId: string,
 ): Promise<Publication> {
   const [publication] = await findPublications(executor, userId, {
-    condition: eq(shares.itemId, itemId),
+    condition: eq(listings.itemId, itemId),
     limit: 1,
   });
   if (!publication)

@@ -1,7 +1,8 @@
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
 import type { Database, Transaction } from '../../db/client.js';
-import { savedCopies, shares } from '../../db/schema/shares.js';
+import { listings } from '../../db/schema/listings.js';
+import { savedCopies } from '../../db/schema/shares.js';
 import { ACCESS_LEVEL, requireItemAccess } from '../items/access.js';
 import { copyItem } from '../items/copy-items.js';
 import { lockItem } from '../items/locks.js';
@@ -19,9 +20,9 @@ async function recordFirstSave(
 ): Promise<void> {
   await transaction.insert(savedCopies).values({ ...values, savedAt: new Date() });
   await transaction
-    .update(shares)
-    .set({ saveCount: sql`${shares.saveCount} + 1` })
-    .where(and(eq(shares.itemId, values.originItemId), isNull(shares.teamId)));
+    .update(listings)
+    .set({ saveCount: sql`${listings.saveCount} + 1` })
+    .where(eq(listings.itemId, values.originItemId));
 }
 
 /** Gives the user a deep copy of a published item, unless their library already holds it. */

@@ -1,4 +1,4 @@
-import { and, arrayContains, count, desc, eq, type SQL, sql } from 'drizzle-orm';
+import { and, count, desc, eq, sql } from 'drizzle-orm';
 
 import type { Database } from '../../db/client.js';
 import { items } from '../../db/schema/items.js';
@@ -8,26 +8,10 @@ import { createKeysetCondition, createPage, type Page } from '../../lib/paginati
 import { isCoachRole } from '../teams/guards.js';
 import { canReadItem } from './access.js';
 import type { ItemContext } from './context.js';
+import { matchItemFilters } from './filters.js';
 import type { ItemListQuery, LibraryCounts, TagCount } from './schemas/lists.js';
 import type { ItemSummary } from './schemas/summary.js';
-import { foldText, matchSearch } from './search.js';
 import { summarizePage } from './summaries.js';
-
-export function matchItemFilters({
-  itemType,
-  kind,
-  sport,
-  tag,
-  search,
-}: ItemListQuery): SQL | undefined {
-  return and(
-    itemType && eq(items.itemType, itemType),
-    kind && eq(items.kind, kind),
-    sport && eq(items.sport, sport),
-    tag ? arrayContains(items.foldedTags, [foldText(tag)]) : undefined,
-    matchSearch(search),
-  );
-}
 
 /** My Library, most recently edited first. */
 export async function listOwnItems(
@@ -41,7 +25,7 @@ export async function listOwnItems(
     .where(
       and(
         eq(items.ownerId, userId),
-        matchItemFilters(query),
+        matchItemFilters(items, query),
         createKeysetCondition(query.cursor, [items.updatedAt, items.id], 'desc'),
       ),
     )
@@ -69,7 +53,7 @@ export async function listTeamItems(
       and(
         eq(shares.teamId, team.id),
         isCoachRole(team.role) ? undefined : eq(shares.audience, 'team'),
-        matchItemFilters(query),
+        matchItemFilters(items, query),
         canReadItem(userId),
         createKeysetCondition(query.cursor, [shares.createdAt, shares.itemId], 'desc'),
       ),

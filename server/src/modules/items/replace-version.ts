@@ -5,12 +5,18 @@ import { and, desc, eq, inArray, lt } from 'drizzle-orm';
 import type { Transaction } from '../../db/client.js';
 import { getFirstRow } from '../../db/rows.js';
 import { itemRevisions, type ItemRow, items, type ItemVersion } from '../../db/schema/items.js';
+import { listings } from '../../db/schema/listings.js';
 import { ApiError } from '../../lib/api-error.js';
 import { LIMITS } from '../../limits.js';
 import { ACCESS_LEVEL, selectAccessLevel } from './access.js';
 import { getChildReferences, matchChildren } from './children.js';
 import type { ItemContent } from './schemas/content.js';
-import { createVersionValues, pickVersion, writeChildLinks } from './versions.js';
+import {
+  createVersionValues,
+  pickListingColumns,
+  pickVersion,
+  writeChildLinks,
+} from './versions.js';
 
 /** A parent passes access to its owner's children, so adding one must not widen the editor's. */
 async function requireEditableNewChildren(
@@ -83,10 +89,15 @@ export async function replaceVersion(
 
   // Another video may show other people, who have not agreed to its publication.
   const videoConsentAt = version.sourceVideoId === item.sourceVideoId ? item.videoConsentAt : null;
+  const values = createVersionValues(version);
   await transaction
     .update(items)
-    .set({ ...createVersionValues(version), videoConsentAt, updatedById: editorId, updatedAt })
+    .set({ ...values, videoConsentAt, updatedById: editorId, updatedAt })
     .where(eq(items.id, item.id));
+  await transaction
+    .update(listings)
+    .set(pickListingColumns(values))
+    .where(eq(listings.itemId, item.id));
   await writeChildLinks(transaction, item.id, version.content);
   return getFirstRow(revisions).id;
 }

@@ -1,6 +1,4 @@
-import { sql, type SQL } from 'drizzle-orm';
-
-import { items } from '../../db/schema/items.js';
+import { type AnyColumn, type SQL, sql } from 'drizzle-orm';
 
 // Text is tokenised here and not by PostgreSQL's parser, which reads "2-on-1" as a negative
 // number, drops emoji, and cannot know that "2v1" is the same drill.
@@ -68,12 +66,11 @@ function formatConjunction(terms: string[], tokens: string[]): string {
   return terms.length === 1 ? conjunction : `(${conjunction} | ${formatPrefix(tokens.join(''))})`;
 }
 
-/** A condition on `items`: every word of `search` is a prefix of a word of the item. */
-export function matchSearch(search: string | undefined): SQL | undefined {
-  if (!search) return undefined;
+/** Holds when every word of `search` is a prefix of a word of the item. */
+export function matchSearch(searchVector: AnyColumn, search: string): SQL {
   const words = splitWords(foldText(search).replace(MATCHUP_PATTERN, ' $1v$2 '));
   if (words.length === 0) return sql`false`;
 
   const terms = words.map((tokens) => formatConjunction(tokens.map(formatPrefix), tokens));
-  return sql`${items.searchVector} @@ ${formatConjunction(terms, words.flat())}::tsquery`;
+  return sql`${searchVector} @@ ${formatConjunction(terms, words.flat())}::tsquery`;
 }

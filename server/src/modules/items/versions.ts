@@ -52,6 +52,16 @@ export function createVersionValues(version: ItemVersion): VersionValues {
   };
 }
 
+/** The part of those values that a published item also has in `listings`. */
+export function pickListingColumns({
+  kind,
+  sport,
+  foldedTags,
+  searchVector,
+}: VersionValues): Pick<VersionValues, 'kind' | 'sport' | 'foldedTags' | 'searchVector'> {
+  return { kind, sport, foldedTags, searchVector };
+}
+
 /** Brings `itemChildren` in line with the content just written for this item. */
 export async function writeChildLinks(
   transaction: Transaction,

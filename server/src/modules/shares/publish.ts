@@ -4,11 +4,13 @@ import type { Executor, Transaction } from '../../db/client.js';
 import { getFirstRow } from '../../db/rows.js';
 import type { UserRow } from '../../db/schema/accounts.js';
 import { type ItemRow, items } from '../../db/schema/items.js';
+import { listings } from '../../db/schema/listings.js';
 import { savedCopies, type ShareRow, shares } from '../../db/schema/shares.js';
 import { ApiError } from '../../lib/api-error.js';
 import { requireCoachAccount } from '../accounts/guards.js';
 import { hasStaffShare, isPublishable, needsVideoConsent } from '../items/access.js';
 import { getChildReferences, matchChildren } from '../items/children.js';
+import { createVersionValues, pickListingColumns } from '../items/versions.js';
 import type { PublicShareBody } from './schemas.js';
 
 /** The clips that publishing `item` would make public, and that have no consent yet. */
@@ -58,15 +60,27 @@ export async function publishItem(
       .where(inArray(items.id, clipIds));
   }
 
-  const saveCount = transaction.$count(savedCopies, eq(savedCopies.originItemId, item.id));
   const rows = await transaction
     .insert(shares)
-    .values({ itemId: item.id, audience: 'public', level, saveCount })
+    .values({ itemId: item.id, audience: 'public', level })
     .onConflictDoUpdate({
       target: shares.itemId,
       targetWhere: isNull(shares.teamId),
       set: { level },
     })
     .returning();
-  return getFirstRow(rows);
+  const share = getFirstRow(rows);
+  await transaction
+    .insert(listings)
+    .values({
+      itemId: item.id,
+      shareId: share.id,
+      level,
+      publishedAt: share.createdAt,
+      saveCount: transaction.$count(savedCopies, eq(savedCopies.originItemId, item.id)),
+      itemType: item.itemType,
+      ...pickListingColumns(createVersionValues(item)),
+    })
+    .onConflictDoUpdate({ target: listings.itemId, set: { level } });
+  return share;
 }

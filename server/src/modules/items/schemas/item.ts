@@ -9,6 +9,7 @@ import {
   planContentSchema,
   playlistContentSchema,
 } from './content.js';
+import { storedFrameSchema } from './shape.js';
 import { summaryFields, thumbnailUrlSchema, videoStatusSchema } from './summary.js';
 
 const editorNameSchema = z.string().nullable().describe('Null when the account was deleted.');
@@ -49,7 +50,9 @@ const detailFields = {
     .describe('After a save with a stale baseUpdatedAt: the version that it replaced.'),
 };
 
-const drawingSchema = drawingContentSchema.extend(detailFields).meta({ id: 'Drawing' });
+const drawingSchema = drawingContentSchema
+  .extend({ ...detailFields, frames: z.array(storedFrameSchema) })
+  .meta({ id: 'Drawing' });
 
 const clipVideoSchema = z
   .object({

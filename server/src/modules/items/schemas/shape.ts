@@ -48,3 +48,11 @@ const shapeSchema = z
 export const shapesSchema = z.array(shapeSchema).max(LIMITS.frameShapeMaxCount);
 
 export const frameSchema = z.object({ shapes: shapesSchema }).meta({ id: 'Frame' });
+
+/**
+ * A Frame in a response. It was validated when it was saved, and checking every point again would
+ * take most of a list request's time.
+ */
+export const storedFrameSchema = z
+  .custom<z.infer<typeof frameSchema>>()
+  .meta({ $ref: '#/components/schemas/Frame' });

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { sportSchema, timestampSchema } from '../../../lib/schemas.js';
 import { drawingContentSchema, planContentSchema } from './content.js';
-import { frameSchema } from './shape.js';
+import { storedFrameSchema } from './shape.js';
 
 export const videoStatusSchema = z
   .enum(['processing', 'ready', 'failed'])
@@ -26,7 +26,7 @@ export const summaryFields = {
 
 const drawingSummarySchema = drawingContentSchema
   .omit({ frames: true })
-  .extend({ ...summaryFields, firstFrame: frameSchema, frameCount: z.int() })
+  .extend({ ...summaryFields, firstFrame: storedFrameSchema, frameCount: z.int() })
   .meta({ id: 'DrawingSummary' });
 
 const planSummarySchema = planContentSchema

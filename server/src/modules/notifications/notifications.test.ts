@@ -1,0 +1,220 @@
+import { randomUUID } from 'node:crypto';
+
+import { addDays, addHours } from 'date-fns';
+import Fastify from 'fastify';
+import { afterAll, beforeEach, describe, expect, test } from 'vitest';
+
+import { addPlayer, createCoach, createPlayer, createTeamWithMembers } from '../../../test/builders.js';
+import { openChat, postMessages } from '../../../test/chat-socket.js';
+import { expectStatus } from '../../../test/client.js';
+import { setUpTestServer } from '../../../test/test-server.js';
+import { userBlocks } from '../../db/schema/moderation.js';
+import { sendPushJob } from './push-job.js';
+import { sendToRelay } from './relay.js';
+
+let requests = [];
+let answerRequest;
+
+// A stand-in for gorush.
+const relay = Fastify().post('/api/push', (request, reply) => {
+  requests.push(request.body.notifications);
+  return answerRequest(request.body.notifications, reply);
+});
+
+const server = setUpTestServer(async () => ({
+  PUSH_RELAY_URL: await relay.listen({ host: '127.0.0.1', port: 0 }),
+  IOS_APP_IDS: 'TEAM123456.app.example.drillside',
+}));
+
+beforeEach(() => {
+  answerRequest = () => ({ counts: 1, logs: [], success: 'ok' });
+});
+
+afterAll(() => relay.close());
+
+function getJobContext() {
+  return { config: server.config, database: server.database, logger: server.app.log };
+}
+
+async function registerToken(user, token, platform = 'android') {
+  expectStatus(await user.put('/me/push-token', { token, platform }), 204);
+}
+
+/** Each member's token is their role. The notifications of their joins are already sent. */
+async function createRegisteredTeam() {
+  const members = await createTeamWithMembers(server);
+  await server.runJobs();
+  for (const role of ['owner', 'staff', 'player']) await registerToken(members[role], role);
+  requests = [];
+  return members;
+}
+
+async function listSentEntries() {
+  await server.runJobs();
+  return requests.flat();
+}
+
+async function listNotifiedTokens() {
+  return (await listSentEntries()).flatMap((entry) => entry.tokens).sort();
+}
+
+/** The socket enqueues this job shortly after the commit; running it here avoids that race. */
+async function runMessageJob(team, lastSequenceNumber = 1) {
+  const trigger = { teamId: team.id, firstSequenceNumber: 1, lastSequenceNumber };
+  await sendPushJob.run(getJobContext(), { subject: 'message', ...trigger });
+  return requests.flat();
+}
+
+describe('messages', () => {
+  let quietServer;
+
+  async function postWithoutJob(user, team, bodies) {
+    quietServer ??= await server.startPeer({ PUSH_RELAY_URL: '' });
+    return postMessages(quietServer, user, team, bodies);
+  }
+
+  test("notify the other members in gorush's format", async () => {
+    const { team, owner, player } = await createRegisteredTeam();
+    await registerToken(player, 'player', 'ios');
+    await (await openChat(server, owner, team)).sendMessage('Bring water');
+
+    await expect.poll(listNotifiedTokens).toEqual(['player', 'staff']);
+    expect(requests.flat()).toContainEqual({
+      notif_id: expect.any(String),
+      tokens: ['player'],
+      platform: 1,
+      topic: 'app.example.drillside',
+      title: team.name,
+      message: `${owner.displayName}: Bring water`,
+      data: { subject: 'message', teamId: team.id },
+    });
+  });
+
+  test.each([
+    ['muted the team', ({ team, player }) => player.put(`/teams/${team.id}/notification-settings`, { isMuted: true })],
+    ['has read it', ({ team, player }) => player.put(`/teams/${team.id}/read-cursor`, { sequenceNumber: 1 })],
+    ['signed out', ({ player }) => player.delete('/auth/session')],
+    ['was removed', ({ team, owner, player }) => owner.delete(`/teams/${team.id}/members/${player.id}`)],
+    ['blocked the author', ({ owner, player }) => server.database.insert(userBlocks).values({ blockerId: player.id, blockedId: owner.id })],
+    ['gave their phone to another user', async () => registerToken(await createPlayer(server), 'player')],
+  ])('do not notify a member who %s', async (_name, prepare) => {
+    const members = await createRegisteredTeam();
+    await postWithoutJob(members.owner, members.team, ['Hello']);
+    await prepare(members);
+    expect(await runMessageJob(members.team)).toMatchObject([{ tokens: ['staff'] }]);
+  });
+
+  test('a burst notifies once, with the newest message that still exists, shortened', async () => {
+    const { team, owner } = await createRegisteredTeam();
+    const acks = await postWithoutJob(owner, team, ['First', 'x'.repeat(4000), 'Deleted']);
+    await owner.delete(`/messages/${acks[2].id}`);
+    const message = expect.stringMatching(/: x{200,240}…$/);
+    expect(await runMessageJob(team, 3)).toMatchObject([{ message }, { message }]);
+  });
+});
+
+describe('shared items', () => {
+  async function createDrill(owner, team) {
+    const itemId = randomUUID();
+    const frames = [{ shapes: [] }];
+    const body = { itemType: 'drawing', kind: 'drill', surface: 'full', title: 'Rondo', sport: 'soccer', frames };
+    expectStatus(await owner.put(`/items/${itemId}`, body), 201);
+    return async (audience) =>
+      expectStatus(await owner.post('/shares', { itemType: 'drawing', itemId, teamId: team.id, audience }), 201);
+  }
+
+  test.each([
+    ['team', ['player', 'staff']],
+    ['staff', ['staff']],
+  ])('a share with %s notifies %j, and repeating it nobody', async (audience, expectedTokens) => {
+    const { team, owner } = await createRegisteredTeam();
+    const share = await createDrill(owner, team);
+    await share(audience);
+    await share(audience);
+    expect(await listNotifiedTokens()).toEqual(expectedTokens);
+  });
+
+  test('a share that is narrowed before the job runs does not reach players', async () => {
+    const { team, owner } = await createRegisteredTeam();
+    const share = await createDrill(owner, team);
+    await share('team');
+    await share('staff');
+    expect(await listNotifiedTokens()).toEqual(['staff']);
+  });
+});
+
+test('a cancelled event notifies the other members, however distant it is', async () => {
+  const { team, owner } = await createRegisteredTeam();
+  const startsAt = addDays(new Date(), 30);
+  const body = { title: 'Final', type: 'game', startsAt, endsAt: addHours(startsAt, 2) };
+  const event = expectStatus(await owner.post(`/teams/${team.id}/events`, body), 201);
+  await owner.put(`/events/${event.id}`, { ...body, isCancelled: true });
+  expect(await listNotifiedTokens()).toEqual(['player', 'staff']);
+  expect(requests[0][0].data).toEqual({ subject: 'event', teamId: team.id, eventId: event.id });
+});
+
+test('a join notifies the coaches', async () => {
+  const { team } = await createRegisteredTeam();
+  await addPlayer(server, team, 'Robin');
+  expect(await listNotifiedTokens()).toEqual(['owner', 'staff']);
+  expect(requests[0][0].message).toBe('Robin joined the team');
+});
+
+test('a join request notifies the coaches', async () => {
+  const { team, owner } = await createRegisteredTeam();
+  await owner.patch(`/teams/${team.id}`, { requiresApproval: true });
+  await (await createPlayer(server, 'Robin')).post('/teams/join', { code: team.inviteCode });
+  const message = 'Robin asked to join the team';
+  expect(await listSentEntries()).toMatchObject([{ message }, { message }]);
+});
+
+describe('the relay', () => {
+  function sendMany(count) {
+    const device = { sessionId: randomUUID(), token: 'token', platform: 'android' };
+    const notifications = Array(count).fill({ device, title: 'Team', message: 'Hello', data: {} });
+    return sendToRelay(getJobContext(), server.config.PUSH_RELAY_URL, notifications);
+  }
+
+  test('gets at most 100 entries a request', async () => {
+    requests = [];
+    await sendMany(150);
+    expect(requests.map((entries) => entries.length)).toEqual([100, 50]);
+  });
+
+  test('fails the job with an error status, so that it is retried', async () => {
+    answerRequest = (_entries, reply) => reply.code(503).send();
+    await expect(sendMany(1)).rejects.toThrow('status 503');
+  });
+
+  test('removes a token that it reports as unregistered, and no other', async () => {
+    const { team } = await createRegisteredTeam();
+    answerRequest = (entries) => ({
+      logs: entries.map(({ notif_id, tokens }) => ({
+        notif_id,
+        error: tokens[0] === 'staff' ? 'Unregistered' : 'TooManyRequests',
+      })),
+    });
+    await addPlayer(server, team);
+    await server.runJobs();
+    requests = [];
+    await addPlayer(server, team);
+    expect(await listNotifiedTokens()).toEqual(['owner']);
+  });
+});
+
+describe('settings', () => {
+  test('a team can be muted and unmuted', async () => {
+    const { team, player } = await createTeamWithMembers(server);
+    const url = `/teams/${team.id}/notification-settings`;
+    for (const isMuted of [true, true, false]) {
+      expectStatus(await player.put(url, { isMuted }), 200);
+      expect(expectStatus(await player.get(url), 200)).toEqual({ isMuted });
+    }
+  });
+
+  test('an outsider cannot mute a team', async () => {
+    const { team } = await createTeamWithMembers(server);
+    const url = `/teams/${team.id}/notification-settings`;
+    expectStatus(await (await createCoach(server)).put(url, { isMuted: true }), 403);
+  });
+});

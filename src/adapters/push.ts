@@ -2,6 +2,9 @@ import * as Notifications from 'expo-notifications';
 
 import type { PushGateway, PushNotification } from '@/types/push';
 
+/** The `defaultChannel` of the expo-notifications plugin in app.json. */
+const CHANNEL_ID = 'team';
+
 /** Returns undefined for a local notification, such as the practice timer's. */
 function readPushNotification(
   { request: { content, trigger } }: Notifications.Notification,
@@ -15,6 +18,11 @@ function readPushNotification(
 
 export const push: PushGateway = {
   async register() {
+    // Android shows no permission prompt for an app without a channel. On iOS this does nothing.
+    await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+      name: 'Team updates',
+      importance: Notifications.AndroidImportance.HIGH,
+    });
     const { granted } = await Notifications.requestPermissionsAsync();
     if (!granted) return null;
     return String((await Notifications.getDevicePushTokenAsync()).data);

@@ -1,0 +1,85 @@
+import { useState, type ReactElement } from 'react';
+
+import { ActionMenu } from '@/components/ui/action-menu';
+import { ConfirmSheet } from '@/components/ui/confirm-sheet';
+import type { Team } from '@/contracts/api.gen';
+import type { ChatRow } from '@/domain/chat/chat-rows';
+import { formatDayLabel, formatMessageTime } from '@/domain/chat/message-text';
+import { isTeamCoach } from '@/domain/teams/roles';
+import { useMessageActions } from '@/hooks/chat/use-message-actions';
+import { getCodeMessage, getErrorMessage } from '@/services/api/error-messages';
+
+interface MessageMenuProps {
+  team: Team;
+  row: ChatRow;
+  isOpen: boolean;
+  onClose: () => void;
+  onOpenCalendar: () => void;
+}
+
+function describeDelivery({ status, errorCode, sentAt }: ChatRow): string {
+  if (errorCode) return getCodeMessage(errorCode);
+  if (status === 'pending') return 'It will be sent as soon as you’re connected.';
+  return `${formatDayLabel(sentAt, new Date())} at ${formatMessageTime(sentAt)}`;
+}
+
+export function MessageMenu({ team, row, onOpenCalendar, ...menuProps }: MessageMenuProps): ReactElement {
+  const { copyText, retryMessage, discardMessage, deletion } = useMessageActions(team.id);
+  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+  const closeConfirmation = (): void => setIsConfirmingDeletion(false);
+  const isRefused = row.status === 'refused';
+  const title = row.isOwn ? 'Your message' : `${row.authorName}’s message`;
+
+  return (
+    <>
+      <ActionMenu
+        {...menuProps}
+        title={row.kind === 'notice' ? 'Schedule change' : title}
+        subtitle={describeDelivery(row)}
+        actions={[
+          row.kind === 'notice' && {
+            label: 'Open the calendar',
+            icon: 'calendar-outline',
+            onPress: onOpenCalendar,
+          },
+          isRefused && {
+            label: 'Try again',
+            icon: 'refresh',
+            onPress: () => retryMessage(row.clientId),
+          },
+          row.body !== '' && {
+            label: 'Copy text',
+            icon: 'copy-outline',
+            onPress: () => copyText(row.body),
+          },
+          row.status !== 'sent' && {
+            label: 'Discard',
+            icon: 'trash-outline',
+            isDestructive: true,
+            onPress: () => discardMessage(row.clientId),
+          },
+          row.isStored &&
+            (row.isOwn || isTeamCoach(team)) && {
+              label: 'Delete',
+              icon: 'trash-outline',
+              isDestructive: true,
+              onPress() {
+                deletion.reset();
+                setIsConfirmingDeletion(true);
+              },
+            },
+        ]}
+      />
+      <ConfirmSheet
+        isOpen={isConfirmingDeletion}
+        onClose={closeConfirmation}
+        title={row.isOwn ? 'Delete your message?' : `Delete ${title}?`}
+        message="It will be removed for everyone on the team."
+        confirmLabel="Delete message"
+        isBusy={deletion.isPending}
+        error={deletion.error ? getErrorMessage(deletion.error) : undefined}
+        onConfirm={() => deletion.mutate(row.id, { onSuccess: closeConfirmation })}
+      />
+    </>
+  );
+}

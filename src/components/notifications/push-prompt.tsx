@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { Button } from '@/components/ui/button';
+import { IconButton } from '@/components/ui/icon-button';
+import { RADIUS, SCREEN_GUTTER, SPACING } from '@/constants/theme';
+import { createThemedStyles } from '@/context/theme-context';
+import { usePushPrompt } from '@/hooks/notifications/use-push-prompt';
+
+export function PushPrompt(): ReactNode {
+  const styles = useStyles();
+  const { isVisible, accept, dismiss } = usePushPrompt();
+  if (!isVisible) return null;
+  return (
+    <View style={styles.prompt}>
+      <AppText variant="small" style={styles.message}>
+        Get notified of messages and schedule changes.
+      </AppText>
+      <Button
+        label="Turn on"
+        accessibilityLabel="Turn on notifications"
+        size="compact"
+        onPress={accept}
+      />
+      <IconButton icon="close" label="Not now" variant="plain" size={36} onPress={dismiss} />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  prompt: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    marginHorizontal: SCREEN_GUTTER,
+    marginBottom: SPACING.sm,
+    padding: SPACING.sm,
+    paddingLeft: SPACING.md,
+    backgroundColor: colors.infoTint,
+    borderRadius: RADIUS.control,
+  },
+  message: { flex: 1 },
+}));

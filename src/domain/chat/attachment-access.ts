@@ -1,0 +1,11 @@
+import type { TeamSharing } from '@/contracts/api.gen';
+
+/** Says who in the team could not open a card of the item. Undefined when everybody can. */
+export function describeExcludedReaders({ share, parents }: TeamSharing): string | undefined {
+  // An item's own share overrides what it inherits from a plan or playlist.
+  const audiences = (share ? [share] : parents).map(({ audience }) => audience);
+  if (audiences.includes('team')) return undefined;
+  return audiences.includes('staff')
+    ? 'This is for coaches only, so players can’t open it.'
+    : 'This isn’t shared with the team yet, so they can’t open it.';
+}

@@ -1,0 +1,96 @@
+import type { Message, MessagePage } from '@/contracts/api.gen';
+
+/** The newest messages of a team's chat, as far back as they have been loaded. */
+export interface Thread {
+  /** Oldest first. Numbers can be missing: the server leaves out what this reader has hidden. */
+  messages: Message[];
+  /** Every message up to this number has been received. */
+  sequenceNumber: number;
+  /** Every deletion up to this number has been applied. */
+  deletionNumber: number;
+  readSequenceNumber: number;
+  hasOlderMessages: boolean;
+}
+
+export function createThread(newestPage: MessagePage): Thread {
+  return {
+    messages: newestPage.data,
+    sequenceNumber: newestPage.latestSequenceNumber,
+    deletionNumber: newestPage.latestDeletionNumber,
+    readSequenceNumber: newestPage.readSequenceNumber,
+    hasOlderMessages: newestPage.nextCursor !== null,
+  };
+}
+
+/** Appends the next message. Any other is left out: it is a duplicate, or it follows a gap. */
+export function appendMessage(thread: Thread, message: Message): Thread {
+  if (message.sequenceNumber !== thread.sequenceNumber + 1) return thread;
+  return {
+    ...thread,
+    messages: [...thread.messages, message],
+    sequenceNumber: message.sequenceNumber,
+  };
+}
+
+export function markMessagesDeleted(thread: Thread, messageIds: readonly string[]): Thread {
+  const deletedIds = new Set(messageIds);
+  const messages = thread.messages.map((message) =>
+    deletedIds.has(message.id) && !message.isDeleted
+      ? { ...message, body: '', itemRef: null, isDeleted: true, isReported: false }
+      : message,
+  );
+  return { ...thread, messages };
+}
+
+export function applyDeletion(thread: Thread, messageId: string, deletionNumber: number): Thread {
+  const isNextDeletion = deletionNumber === thread.deletionNumber + 1;
+  return {
+    ...markMessagesDeleted(thread, [messageId]),
+    deletionNumber: isNextDeletion ? deletionNumber : thread.deletionNumber,
+  };
+}
+
+/**
+ * Replaces the messages after `after` with the last page of the server's history, and keeps what
+ * the socket delivered while that page was in transit.
+ */
+export function mergeCatchUpPage(thread: Thread, after: number, page: MessagePage): Thread {
+  const messages = [
+    ...thread.messages.filter((message) => message.sequenceNumber <= after),
+    ...page.data,
+    ...thread.messages.filter((message) => message.sequenceNumber > page.latestSequenceNumber),
+  ];
+  const knownDeletedIds = thread.messages.filter(({ isDeleted }) => isDeleted).map(({ id }) => id);
+  return markMessagesDeleted(
+    {
+      messages,
+      sequenceNumber: Math.max(thread.sequenceNumber, page.latestSequenceNumber),
+      deletionNumber: Math.max(thread.deletionNumber, page.latestDeletionNumber),
+      readSequenceNumber: Math.max(thread.readSequenceNumber, page.readSequenceNumber),
+      hasOlderMessages: thread.hasOlderMessages,
+    },
+    [...knownDeletedIds, ...page.deletedIds],
+  );
+}
+
+/** Prepends the page that was requested with `before`, unless the thread has changed its start. */
+export function prependOlderPage(thread: Thread, before: number, page: MessagePage): Thread {
+  if (thread.messages[0]?.sequenceNumber !== before) return thread;
+  return {
+    ...thread,
+    messages: [...page.data, ...thread.messages],
+    hasOlderMessages: page.nextCursor !== null,
+  };
+}
+
+export function trimThread(thread: Thread, messageCount: number): Thread {
+  if (thread.messages.length <= messageCount) return thread;
+  return { ...thread, messages: thread.messages.slice(-messageCount), hasOlderMessages: true };
+}
+
+export function listUnreadMessages(thread: Thread, userId: string): Message[] {
+  return thread.messages.filter(
+    ({ sequenceNumber, authorId, isDeleted }) =>
+      sequenceNumber > thread.readSequenceNumber && authorId !== userId && !isDeleted,
+  );
+}

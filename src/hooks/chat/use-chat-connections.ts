@@ -1,0 +1,14 @@
+import { useEffect } from 'react';
+
+import { useServices } from '@/context/services-context';
+import { useTeams } from '@/hooks/teams/use-teams';
+
+/** Connects all of the user's teams, so that badges are live and queued messages leave anywhere. */
+export function useChatConnections(): void {
+  const { chat } = useServices();
+  const { data: teams } = useTeams();
+
+  useEffect(() => {
+    if (teams) chat.setTeams(teams.map(({ id }) => id));
+  }, [chat, teams]);
+}

@@ -1,0 +1,34 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { setStringAsync } from 'expo-clipboard';
+
+import { useServices } from '@/context/services-context';
+import { useShowToast } from '@/context/toast-context';
+import { useTeamChat } from '@/hooks/chat/use-team-chat';
+import { getErrorMessage } from '@/services/api/error-messages';
+
+interface MessageActions {
+  copyText: (text: string) => void;
+  retryMessage: (clientId: string) => void;
+  discardMessage: (clientId: string) => void;
+  deletion: UseMutationResult<void, Error, string>;
+}
+
+export function useMessageActions(teamId: string): MessageActions {
+  const { outbox } = useServices().chat;
+  const teamChat = useTeamChat(teamId);
+  const showToast = useShowToast();
+
+  function showError(error: unknown): void {
+    showToast(getErrorMessage(error), { tone: 'error' });
+  }
+
+  return {
+    copyText: (text) => void setStringAsync(text).then(() => showToast('Copied'), showError),
+    retryMessage: (clientId) => void teamChat.retryMessage(clientId).catch(showError),
+    discardMessage: (clientId) => void outbox.remove(clientId),
+    deletion: useMutation({
+      mutationFn: teamChat.deleteMessage,
+      onSuccess: () => showToast('Message deleted'),
+    }),
+  };
+}

@@ -1,0 +1,38 @@
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+
+import { useServices } from '@/context/services-context';
+import { useShowToast } from '@/context/toast-context';
+import { getErrorMessage } from '@/services/api/error-messages';
+import { unwrap } from '@/services/api/unwrap';
+
+const PATH = '/teams/{id}/notification-settings';
+
+interface TeamMute {
+  isMuted: boolean;
+  setMuted: (isMuted: boolean) => void;
+}
+
+export function useTeamMute(teamId: string): TeamMute {
+  const { api } = useServices();
+  const queryClient = useQueryClient();
+  const showToast = useShowToast();
+  const params = { path: { id: teamId } };
+  const queryKey = ['notification-settings', teamId];
+
+  const { data: settings } = useQuery({
+    queryKey,
+    queryFn: ({ signal }) => unwrap(api.GET(PATH, { params, signal })),
+  });
+  const update = useMutation({
+    scope: { id: `mute/${teamId}` },
+    mutationFn: (isMuted: boolean) => unwrap(api.PUT(PATH, { params, body: { isMuted } })),
+    onMutate: () => queryClient.cancelQueries({ queryKey }),
+    onSuccess: (saved) => queryClient.setQueryData(queryKey, saved),
+    onError: (error) => showToast(getErrorMessage(error), { tone: 'error' }),
+  });
+
+  return {
+    isMuted: update.isPending ? update.variables : (settings?.isMuted ?? false),
+    setMuted: update.mutate,
+  };
+}

@@ -1,0 +1,105 @@
+import type { MessageSendFrameInput, ServerFrame } from '@/contracts/api.gen';
+import { LIMITS } from '@/contracts/limits.gen';
+import { zServerFrame } from '@/contracts/zod.gen';
+import type { OpenSocket, Socket } from '@/types/socket';
+
+/** For the handshake, and for the first frame after a send. */
+const RESPONSE_TIMEOUT_MS = 8000;
+const HEARTBEAT_TIMEOUT_MS = 2.5 * LIMITS.chatHeartbeatIntervalMs;
+const MIN_RETRY_DELAY_MS = 500;
+const MAX_RETRY_DELAY_MS = 8000;
+
+interface ChatSocketOptions {
+  url: string;
+  getToken: () => string | null;
+  openSocket: OpenSocket;
+  onOpen: () => void;
+  onFrame: (frame: ServerFrame) => void;
+  /** The server closed or refused the socket, or it timed out. A retry is scheduled. */
+  onDrop: () => void;
+}
+
+export interface ChatSocket {
+  /** Connects at once, unless the socket is open or opening. */
+  connect(): void;
+  disconnect(): void;
+  /** Does nothing unless the socket is open; `onOpen` is the moment to resend. */
+  sendFrame(frame: MessageSendFrameInput): void;
+}
+
+/** Returns undefined for a frame that this version of the app does not know. */
+function parseFrame(text: string): ServerFrame | undefined {
+  try {
+    return zServerFrame.parse(JSON.parse(text));
+  } catch {
+    return undefined;
+  }
+}
+
+/** The jitter keeps all phones from reconnecting together after a server restart. */
+function getRetryDelayMs(failureCount: number): number {
+  const ceilingMs = Math.min(MIN_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS);
+  return ceilingMs * (0.5 + Math.random() / 2);
+}
+
+/** One team's socket, which replaces itself when it closes or goes silent. */
+export function createChatSocket(options: ChatSocketOptions): ChatSocket {
+  let socket: Socket | undefined;
+  let isOpen = false;
+  let isAwaitingResponse = false;
+  let failureCount = 0;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  function restartTimer(callback: () => void, delayMs: number): void {
+    clearTimeout(timer);
+    timer = setTimeout(callback, delayMs);
+  }
+
+  function disconnect(): void {
+    clearTimeout(timer);
+    socket?.close();
+    socket = undefined;
+    isOpen = false;
+  }
+
+  function handleDrop(): void {
+    disconnect();
+    restartTimer(connect, getRetryDelayMs(failureCount));
+    failureCount += 1;
+    options.onDrop();
+  }
+
+  function awaitHeartbeat(): void {
+    isAwaitingResponse = false;
+    restartTimer(handleDrop, HEARTBEAT_TIMEOUT_MS);
+  }
+
+  function connect(): void {
+    const token = options.getToken();
+    if (socket || !token) return;
+    restartTimer(handleDrop, RESPONSE_TIMEOUT_MS);
+    socket = options.openSocket(options.url, ['bearer', token], {
+      onOpen() {
+        isOpen = true;
+        awaitHeartbeat();
+        options.onOpen();
+      },
+      onMessage(text) {
+        failureCount = 0;
+        awaitHeartbeat();
+        const frame = parseFrame(text);
+        if (frame) options.onFrame(frame);
+      },
+      onClose: handleDrop,
+    });
+  }
+
+  function sendFrame(frame: MessageSendFrameInput): void {
+    if (!isOpen) return;
+    if (!isAwaitingResponse) restartTimer(handleDrop, RESPONSE_TIMEOUT_MS);
+    isAwaitingResponse = true;
+    socket?.send(JSON.stringify(frame));
+  }
+
+  return { connect, disconnect, sendFrame };
+}

@@ -1,0 +1,116 @@
+import type { QueryClient, QueryFunctionContext } from '@tanstack/react-query';
+
+import type { MessagePage, operations } from '@/contracts/api.gen';
+import { LIMITS } from '@/contracts/limits.gen';
+import {
+  createThread,
+  mergeCatchUpPage,
+  prependOlderPage,
+  type Thread,
+} from '@/domain/chat/thread';
+import type { Api } from '@/services/api/create-api';
+import { unwrap } from '@/services/api/unwrap';
+
+/** A catch-up reads these again, because names, report flags and cards change without a frame. */
+export const RECENT_MESSAGE_COUNT = 50;
+
+type MessageQuery = operations['listMessages']['parameters']['query'];
+
+/** A team's thread in the query cache, and the requests that keep it current. */
+export interface ThreadCache {
+  queryOptions: {
+    queryKey: string[];
+    queryFn: (context: Pick<QueryFunctionContext, 'signal'>) => Promise<Thread>;
+  };
+  get(): Thread | undefined;
+  update(change: (thread: Thread) => Thread): void;
+  /** Fetches what was missed. Never rejects: the query holds the error. */
+  catchUp(): Promise<void>;
+  loadOlderMessages(): Promise<void>;
+  markRead(): void;
+}
+
+export function getThreadKey(teamId: string): string[] {
+  return ['chat', teamId];
+}
+
+export function createThreadCache(api: Api, queryClient: QueryClient, teamId: string): ThreadCache {
+  const queryKey = getThreadKey(teamId);
+  const path = { id: teamId };
+  let runningCatchUp: Promise<void> | undefined;
+  let isCatchUpRequested = false;
+
+  function get(): Thread | undefined {
+    return queryClient.getQueryData<Thread>(queryKey);
+  }
+
+  function update(change: (thread: Thread) => Thread): void {
+    queryClient.setQueryData<Thread>(queryKey, (thread) => thread && change(thread));
+  }
+
+  function fetchPage(query: MessageQuery, signal?: AbortSignal): Promise<MessagePage> {
+    const params = { path, query: { limit: LIMITS.pageMaxSize, ...query } };
+    return unwrap(api.GET('/teams/{id}/messages', { params, signal }));
+  }
+
+  function saveReadCursor(sequenceNumber: number): void {
+    // If this fails, the next catch-up finds the server's cursor behind and saves it again.
+    api
+      .PUT('/teams/{id}/read-cursor', { params: { path }, body: { sequenceNumber } })
+      .catch(() => undefined);
+  }
+
+  async function fetchThread(signal: AbortSignal): Promise<Thread> {
+    const known = get();
+    if (!known) return createThread(await fetchPage({}, signal));
+
+    const after = Math.max(0, known.sequenceNumber - RECENT_MESSAGE_COUNT);
+    const page = await fetchPage({ after, afterDeletion: known.deletionNumber }, signal);
+    // A server behind the phone has been restored from a backup, which voids the phone's numbers.
+    if (page.latestSequenceNumber < known.sequenceNumber) {
+      return createThread(await fetchPage({}, signal));
+    }
+    const readSequenceNumber = Math.max(known.readSequenceNumber, page.readSequenceNumber);
+    if (readSequenceNumber > page.readSequenceNumber) saveReadCursor(readSequenceNumber);
+    if (page.nextCursor === null) return mergeCatchUpPage(get() ?? known, after, page);
+    // After a long absence, start again from the newest page; scrolling up loads the rest.
+    return { ...createThread(await fetchPage({}, signal)), readSequenceNumber };
+  }
+
+  const queryOptions: ThreadCache['queryOptions'] = {
+    queryKey,
+    queryFn: ({ signal }) => fetchThread(signal),
+  };
+
+  /** A request that began earlier can have missed the cause, so each call gets a later one. */
+  async function runCatchUps(): Promise<void> {
+    while (isCatchUpRequested) {
+      isCatchUpRequested = false;
+      if (queryClient.isFetching({ queryKey }) > 0) await queryClient.prefetchQuery(queryOptions);
+      await queryClient.prefetchQuery(queryOptions);
+    }
+    runningCatchUp = undefined;
+  }
+
+  return {
+    queryOptions,
+    get,
+    update,
+    catchUp() {
+      isCatchUpRequested = true;
+      return (runningCatchUp ??= runCatchUps());
+    },
+    async loadOlderMessages() {
+      const before = get()?.messages[0]?.sequenceNumber;
+      if (before === undefined) return;
+      const page = await fetchPage({ before });
+      update((thread) => prependOlderPage(thread, before, page));
+    },
+    markRead() {
+      const { sequenceNumber = 0, readSequenceNumber = 0 } = get() ?? {};
+      if (readSequenceNumber >= sequenceNumber) return;
+      update((thread) => ({ ...thread, readSequenceNumber: sequenceNumber }));
+      saveReadCursor(sequenceNumber);
+    },
+  };
+}

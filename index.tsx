@@ -11,8 +11,10 @@ import { mediaPicker } from '@/adapters/media-picker';
 import { network } from '@/adapters/network';
 import { networkType } from '@/adapters/network-type';
 import { openSettings } from '@/adapters/open-settings';
+import { openSocket } from '@/adapters/open-socket';
 import { orientation } from '@/adapters/orientation';
 import { passkeys } from '@/adapters/passkeys';
+import { push } from '@/adapters/push';
 import { sendRequest } from '@/adapters/send-request';
 import { shareText } from '@/adapters/share-text';
 import { tokenStore } from '@/adapters/token-store';
@@ -31,6 +33,8 @@ const deviceAdapters: Adapters = {
   orientation,
   DatePicker,
   fetch: sendRequest,
+  openSocket,
+  push,
   createUuid,
   shareText,
   openSettings,

@@ -9,6 +9,7 @@ import { mediaPicker } from '@/adapters/media-picker';
 import { network } from '@/adapters/network';
 import { networkType } from '@/adapters/network-type';
 import { openSettings } from '@/adapters/open-settings';
+import { openSocket } from '@/adapters/open-socket';
 import { orientation } from '@/adapters/orientation';
 import { sendRequest } from '@/adapters/send-request';
 import { shareText } from '@/adapters/share-text';
@@ -26,6 +27,7 @@ import { browserOrientation } from './stand-ins/browser-orientation';
 import { shareTextInBrowser } from './stand-ins/browser-share-text';
 import { browserTokenStore } from './stand-ins/browser-token-store';
 import { browserVideoThumbnails } from './stand-ins/browser-video-thumbnails';
+import { fakePush } from './stand-ins/fake-push';
 import { softwareAuthenticator } from './stand-ins/software-authenticator';
 
 /** The production adapters, except where Expo Go lacks the native module. */
@@ -37,6 +39,8 @@ const expoGoAdapters: Adapters = {
   orientation,
   DatePicker,
   fetch: sendRequest,
+  openSocket,
+  push: fakePush,
   createUuid,
   shareText,
   openSettings,

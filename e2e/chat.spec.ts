@@ -53,13 +53,23 @@ test('a coach attaches and shares a drill, and the player sees a badge and the c
 }) => {
   const { coach, player, team } = await createMembers();
   const frames = [{ shapes: [] }];
-  await saveItem(coach, { itemType: 'drawing', kind: 'drill', sport: 'soccer', surface: 'half', title: 'Rondo', frames });
+  await saveItem(coach, {
+    itemType: 'drawing',
+    kind: 'drill',
+    sport: 'soccer',
+    surface: 'half',
+    title: 'Rondo',
+    frames,
+  });
   const playerPage = await openApp(player);
   const coachPage = await openApp(coach, `/teams/${team.id}`);
 
   await openChat(coachPage);
   await coachPage.getByRole('button', { name: 'Attach from the library' }).click();
-  await coachPage.getByRole('dialog').getByRole('button', { name: /^Rondo/ }).click();
+  await coachPage
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Rondo/ })
+    .click();
   await coachPage.getByRole('button', { name: 'Share with the team' }).click();
   const shareSheet = coachPage.getByRole('dialog', { name: 'Share' });
   await shareSheet.getByRole('radio', { name: /^Whole team/ }).click();
@@ -74,7 +84,11 @@ test('a coach attaches and shares a drill, and the player sees a badge and the c
 
 test('a long thread opens at its end, follows new messages and pages back', async ({ openApp }) => {
   const { coach, player, team } = await createMembers();
-  await postMessages(coach, team, Array.from({ length: 250 }, (_, index) => `Line ${index + 1}`));
+  await postMessages(
+    coach,
+    team,
+    Array.from({ length: 250 }, (_, index) => `Line ${index + 1}`),
+  );
   const page = await openApp(player);
   await openChat(page);
   await expect(getMessage(page, /Line 250,/)).toBeInViewport();

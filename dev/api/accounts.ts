@@ -11,6 +11,7 @@ export type AccountProfile = Pick<User, 'email' | 'displayName' | 'role'>;
 /** A signed-in user, with a client that sends their token. */
 export interface Account extends User {
   token: string;
+  apiBaseUrl: string;
   api: Client<paths>;
 }
 
@@ -36,5 +37,5 @@ async function createSession(api: Client<paths>, profile: AccountProfile): Promi
 export async function signInAccount(baseUrl: string, profile: AccountProfile): Promise<Account> {
   const { token, user } = await createSession(createClient<paths>({ baseUrl }), profile);
   const api = createClient<paths>({ baseUrl, headers: { authorization: `Bearer ${token}` } });
-  return { ...user, token, api };
+  return { ...user, token, apiBaseUrl: baseUrl, api };
 }

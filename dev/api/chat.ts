@@ -20,7 +20,12 @@ export async function postMessages(
   await once(socket, 'open');
 
   const itemRef = item && { itemType: item.itemType, itemId: item.id };
-  const frames = bodies.map((body) => ({ type: 'message:send', clientId: randomUUID(), body, itemRef }));
+  const frames = bodies.map((body) => ({
+    type: 'message:send',
+    clientId: randomUUID(),
+    body,
+    itemRef,
+  }));
   frames.forEach((frame) => socket.send(JSON.stringify(frame)));
   try {
     for await (const [data] of on(socket, 'message', { close: ['close'] })) {

@@ -24,7 +24,11 @@ export async function loadChat(
     ['Imogen Park', 'Did anyone pick up a pair of orange keeper gloves?'],
     [staff, 'They’re in the ball bag. I’ll bring them next time.'],
     ['Imogen Park', 'Thank you!!'],
-    [coach, 'Here’s the plan for our next practice. Look at the drills before you come.', plans.nextPractice],
+    [
+      coach,
+      'Here’s the plan for our next practice. Look at the drills before you come.',
+      plans.nextPractice,
+    ],
     [player, 'Are we working on the overlap again?'],
     [coach, 'Yes, on both sides this time. Lakeview leave a lot of room out wide.'],
     [staff, 'Bring both kits and a full water bottle.'],
@@ -32,7 +36,11 @@ export async function loadChat(
     ['Amara Nwosu', 'Coming straight from there!'],
   ];
   const hockeyLines: Line[] = [
-    [coach, 'Learn this breakout before we’re on the ice. Wingers, watch where you stop.', drawings.breakout],
+    [
+      coach,
+      'Learn this breakout before we’re on the ice. Wingers, watch where you stop.',
+      drawings.breakout,
+    ],
     ['Felix Gagnon', 'Does the centre swing low every time?'],
     [coach, 'Every time. Low and slow until the D has the puck.'],
     ['Theo Virtanen', 'Got it, coach 🏒'],
@@ -44,12 +52,16 @@ export async function loadChat(
   ] as const) {
     for (const [author, body, item] of lines) {
       const account =
-        typeof author === 'string' ? players.find((member) => member.displayName === author) : author;
+        typeof author === 'string'
+          ? players.find((member) => member.displayName === author)
+          : author;
       if (!account) throw new Error(`No demo player is named ${author}`);
       const { sequenceNumber } = await postMessages(account, team, [body], item);
       // Whoever writes has read what came before.
       const params = { path: { id: team.id } };
-      await unwrap(account.api.PUT('/teams/{id}/read-cursor', { params, body: { sequenceNumber } }));
+      await unwrap(
+        account.api.PUT('/teams/{id}/read-cursor', { params, body: { sequenceNumber } }),
+      );
     }
   }
 }

@@ -1,3 +1,4 @@
+import { loadChat } from './chat';
 import { loadLibrary } from './library';
 import { loadPlans } from './plans';
 import { loadTeams } from './teams';
@@ -6,5 +7,6 @@ import { loadTeams } from './teams';
 export async function loadDemoData(apiBaseUrl: string): Promise<void> {
   const teams = await loadTeams(apiBaseUrl);
   const drawings = await loadLibrary(teams);
-  await loadPlans(teams, drawings);
+  const plans = await loadPlans(teams, drawings);
+  await loadChat(teams, drawings, plans);
 }

@@ -31,7 +31,11 @@ test('states', async ({ openApp }) => {
   const frames = [{ shapes: [] }];
   const drill = { itemType: 'drawing', kind: 'drill', sport: 'soccer', surface: 'half' } as const;
   await saveItem(coach, { ...drill, title: 'Corner routine', frames });
-  const privateDrill = await saveItem(await createCoach('Other'), { ...drill, title: 'Private', frames });
+  const privateDrill = await saveItem(await createCoach('Other'), {
+    ...drill,
+    title: 'Private',
+    frames,
+  });
 
   const page = await openApp(coach, `/teams/${team.id}`);
   await page.getByRole('tab', { name: 'Chat' }).click();
@@ -43,17 +47,29 @@ test('states', async ({ openApp }) => {
   const deleted = await postMessages(player, team, ['Wrong chat']);
   await unwrap(player.api.DELETE('/messages/{id}', { params: { path: { id: deleted.id } } }));
   const startsAt = addHours(new Date(), 30).toISOString();
-  const body = { title: 'Practice', type: 'practice', startsAt, endsAt: addHours(startsAt, 1).toISOString() } as const;
-  const event = await unwrap(coach.api.POST('/teams/{id}/events', { params: { path: { id: team.id } }, body }));
+  const body = {
+    title: 'Practice',
+    type: 'practice',
+    startsAt,
+    endsAt: addHours(startsAt, 1).toISOString(),
+  } as const;
+  const event = await unwrap(
+    coach.api.POST('/teams/{id}/events', { params: { path: { id: team.id } }, body }),
+  );
   await unwrap(coach.api.DELETE('/events/{id}', { params: { path: { id: event.id } } }));
   await postMessages(player, team, [''], privateDrill);
-  await postMessages(player, team, ['Map: https://maps.example.com/riverside-park/north-field-entrance']);
+  await postMessages(player, team, [
+    'Map: https://maps.example.com/riverside-park/north-field-entrance',
+  ]);
   await expect(page.getByRole('tab', { name: 'Chat, 2 unread' })).toBeVisible();
   await captureScreen(page, 'hub');
 
   await page.getByRole('tab', { name: 'Chat' }).click();
   await page.getByRole('button', { name: 'Attach from the library' }).click();
-  await page.getByRole('dialog').getByRole('button', { name: /^Corner routine/ }).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Corner routine/ })
+    .click();
   await expect(page.getByRole('button', { name: 'Share with the team' })).toBeVisible();
   await captureScreen(page, 'attachment');
   await page.getByRole('button', { name: 'Remove the attachment' }).click();

@@ -6,6 +6,7 @@ import { useTheme } from '@/context/theme-context';
 import { useSession } from '@/hooks/account/use-session';
 import { createLinkingOptions } from '@/navigation/linking';
 import { RootNavigator } from '@/navigation/root-navigator';
+import { TeamActivity } from '@/navigation/team-activity';
 
 function useNavigationTheme(): Theme {
   const { colors, scheme } = useTheme();
@@ -31,6 +32,7 @@ export function AppNavigation({ signInFooter }: { signInFooter?: ReactNode }): R
         user={session.status === 'signedIn' ? session.user : null}
         signInFooter={signInFooter}
       />
+      {session.status === 'signedIn' && <TeamActivity />}
     </NavigationContainer>
   );
 }

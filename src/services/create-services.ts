@@ -3,6 +3,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import { type AccountService, createAccountService } from '@/services/account/account-service';
 import { createSession, type Session } from '@/services/account/session';
 import { type Api, createApi } from '@/services/api/create-api';
+import { type ChatService, createChatService } from '@/services/chat/chat-service';
 import { connectDeviceEvents } from '@/services/connect-device-events';
 import { createDraftService, type DraftService } from '@/services/library/draft-service';
 import { createCachePersistence, createQueryClient } from '@/services/storage/query-cache';
@@ -21,6 +22,7 @@ export interface Services {
   session: Session;
   account: AccountService;
   drafts: DraftService;
+  chat: ChatService;
   uploads: UploadQueue;
   mediaSources: MediaSourceService;
   /** Restores the session and listens to the device. Returns the function that stops both. */
@@ -45,9 +47,11 @@ export function createServices({ adapters, apiBaseUrl }: ServiceOptions): Servic
     uploads,
     fileStore: adapters.mediaFileStore,
   });
+  const chat = createChatService({ api, queryClient, adapters, apiBaseUrl, session });
 
   session.register(createCachePersistence(queryClient, adapters.fileStore));
   session.register(uploads, drafts, createClipUploadSync(uploads, drafts), mediaSources);
+  session.register(chat);
 
   function start(): () => void {
     const disconnectDeviceEvents = connectDeviceEvents(adapters.network);
@@ -68,6 +72,7 @@ export function createServices({ adapters, apiBaseUrl }: ServiceOptions): Servic
     session,
     account,
     drafts,
+    chat,
     uploads,
     mediaSources,
     start,

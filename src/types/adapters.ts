@@ -2,6 +2,8 @@ import type { ComponentType } from 'react';
 
 import type { MediaAdapters } from '@/types/media-adapters';
 import type { PasskeyGateway } from '@/types/passkeys';
+import type { PushGateway } from '@/types/push';
+import type { OpenSocket } from '@/types/socket';
 
 /** Holds the session token in the device's encrypted storage. */
 export interface TokenStore {
@@ -48,6 +50,8 @@ export interface Adapters extends MediaAdapters {
   /** Mounted only while the user picks: inline on iOS, a dialog on Android. */
   DatePicker: ComponentType<DatePickerProps>;
   fetch: (request: Request, init?: RequestInit) => Promise<Response>;
+  openSocket: OpenSocket;
+  push: PushGateway;
   createUuid: () => string;
   /** Opens the system share sheet with `text`. */
   shareText: (text: string) => Promise<void>;

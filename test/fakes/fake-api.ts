@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { User } from '@/contracts/api.gen';
 
+import { createFakeChat } from './fake-socket';
 import {
   type FakeHandler,
   type FakeRequest,
@@ -11,6 +12,7 @@ import {
   respondWithProblem,
 } from './route';
 import { accountRoutes } from './routes/account';
+import { chatRoutes } from './routes/chat';
 import { libraryRoutes } from './routes/library';
 import { teamRoutes } from './routes/teams';
 import { videoRoutes } from './routes/video';
@@ -21,6 +23,7 @@ const ROUTES: FakeRoutes = {
   ...accountRoutes,
   ...teamRoutes,
   ...libraryRoutes,
+  ...chatRoutes,
   ...videoRoutes,
 };
 
@@ -52,6 +55,7 @@ export function createFakeApi() {
     lastEditors: new Map(),
     deletedItemIds: new Set(),
     shares: [],
+    chat: createFakeChat(() => state),
     mediaFiles: new Map(),
   };
   const overrides: FakeRoutes = {};

@@ -1,6 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Message, MessageErrorFrame, MessageSendFrame, ServerFrame, User } from '@/contracts/api.gen';
+import type {
+  Message,
+  MessageErrorFrame,
+  MessageSendFrame,
+  ServerFrame,
+  User,
+} from '@/contracts/api.gen';
 import type { OpenSocket, SocketListener } from '@/types/socket';
 
 import type { FakeState } from './route';
@@ -33,7 +39,9 @@ export function createFakeChat(getState: () => FakeState) {
   }
 
   function broadcastFrame(teamId: string, frame: ServerFrame) {
-    sockets.forEach((socketTeamId, listener) => socketTeamId === teamId && sendFrame(listener, frame));
+    sockets.forEach(
+      (socketTeamId, listener) => socketTeamId === teamId && sendFrame(listener, frame),
+    );
   }
 
   function storeMessage(teamId: string, author: User, fields: Partial<Message>) {

@@ -9,6 +9,8 @@ import type {
   User,
 } from '@/contracts/api.gen';
 
+import type { FakeChat } from './fake-socket';
+
 export type FakeMediaFile = SourceVideo & { kind: UploadKind; content: Buffer };
 
 /** The data of the in-memory API. Tests read and write it directly. */
@@ -23,6 +25,7 @@ export interface FakeState {
   lastEditors: Map<string, User>;
   deletedItemIds: Set<string>;
   shares: Share[];
+  chat: FakeChat;
   mediaFiles: Map<string, FakeMediaFile>;
 }
 

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { Adapters, DatePickerProps } from '@/types/adapters';
 
 import type { FakeApi } from '../fakes/fake-api';
+import { createFakePush } from '../fakes/fake-push';
 import { createTestMediaAdapters } from './test-media-adapters';
 
 /** Pick a value with `fireEvent(screen.getByTestId('date-picker'), 'change', date)`. */
@@ -15,6 +16,7 @@ function DatePicker(_props: DatePickerProps) {
 export function createTestDevice(api: FakeApi) {
   const files = new Map<string, string>();
   const networkListeners = new Set<(isOnline: boolean) => void>();
+  const push = createFakePush();
   let token: string | null = null;
   let isOnline = true;
 
@@ -49,6 +51,8 @@ export function createTestDevice(api: FakeApi) {
       if (!isOnline) throw new TypeError('Network request failed');
       return api.fetch(request);
     },
+    openSocket: api.state.chat.openSocket,
+    push: push.gateway,
     createUuid: randomUUID,
     shareText: jest.fn(async () => {}),
     openSettings: jest.fn(async () => {}),
@@ -57,6 +61,7 @@ export function createTestDevice(api: FakeApi) {
   return {
     adapters,
     files,
+    push: push.phone,
     ...mediaControls,
     setOnline(value: boolean) {
       isOnline = value;

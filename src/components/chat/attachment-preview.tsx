@@ -33,7 +33,12 @@ function ShareOffer({ item, team }: AttachmentProps): ReactElement {
           action={{ label: 'Share with the team', onPress: () => setIsSharing(true) }}
         />
       ) : null}
-      <ShareSheet itemId={item.id} teamId={team.id} isOpen={isSharing} onClose={() => setIsSharing(false)} />
+      <ShareSheet
+        itemId={item.id}
+        teamId={team.id}
+        isOpen={isSharing}
+        onClose={() => setIsSharing(false)}
+      />
     </>
   );
 }

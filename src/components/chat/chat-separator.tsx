@@ -31,7 +31,12 @@ export function ChatSeparator({ label, isHighlighted = false }: ChatSeparatorPro
 }
 
 const styles = StyleSheet.create({
-  separator: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingTop: SPACING.lg },
+  separator: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingTop: SPACING.lg,
+  },
   line: { flex: 1, height: StyleSheet.hairlineWidth },
   label: { flexShrink: 1 },
-}); 
+});

@@ -16,7 +16,13 @@ export function ChatSkeleton(): ReactElement {
   return (
     <View style={styles.container}>
       {BUBBLES.map(({ width, height, alignSelf }, index) => (
-        <Skeleton key={index} width={width} height={height} radius={RADIUS.card} style={{ alignSelf }} />
+        <Skeleton
+          key={index}
+          width={width}
+          height={height}
+          radius={RADIUS.card}
+          style={{ alignSelf }}
+        />
       ))}
     </View>
   );

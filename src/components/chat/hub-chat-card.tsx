@@ -32,10 +32,16 @@ export function HubChatCard({ teamId, onPress }: HubChatCardProps): ReactElement
   const latestMessage = useThreadValue(teamId, describeLatestMessage);
   const title = unreadCount > 0 ? describeUnreadCount(unreadCount) : 'Team chat';
   return (
-    <Card label={[title, latestMessage].filter(Boolean).join(', ')} onPress={onPress} style={styles.card}>
+    <Card
+      label={[title, latestMessage].filter(Boolean).join(', ')}
+      onPress={onPress}
+      style={styles.card}
+    >
       <IconTile icon="chatbubbles" tone={unreadCount > 0 ? 'info' : 'neutral'} />
       <View style={styles.texts}>
-        <AppText variant="bodyStrong" isTabular>{title}</AppText>
+        <AppText variant="bodyStrong" isTabular>
+          {title}
+        </AppText>
         {latestMessage !== undefined && (
           <AppText variant="small" color="textSecondary" numberOfLines={2}>
             {latestMessage}

@@ -37,7 +37,10 @@ export function MessageCard({ itemRef, onOpenItem }: MessageCardProps): ReactEle
   }
   return (
     <Card style={[styles.card, styles.missing]}>
-      <Icon name={isUnavailable ? 'eye-off-outline' : 'cloud-offline-outline'} color="textSecondary" />
+      <Icon
+        name={isUnavailable ? 'eye-off-outline' : 'cloud-offline-outline'}
+        color="textSecondary"
+      />
       <AppText variant="small" color="textSecondary" style={styles.explanation}>
         {isUnavailable
           ? `This ${itemRef.itemType} was removed or isn’t shared with you.`

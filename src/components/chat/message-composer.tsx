@@ -26,7 +26,11 @@ export function MessageComposer({ team, onSend }: MessageComposerProps): ReactEl
   return (
     <>
       {attachment && (
-        <AttachmentPreview item={attachment} team={team} onRemove={() => composer.setAttachment(null)} />
+        <AttachmentPreview
+          item={attachment}
+          team={team}
+          onRemove={() => composer.setAttachment(null)}
+        />
       )}
       {excessLength > 0 && (
         <FieldError message={`Too long by ${formatCount(excessLength, 'character')}.`} />

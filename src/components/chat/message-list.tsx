@@ -73,10 +73,15 @@ export function MessageList({
           hasOlderMessages ? (
             <View style={styles.header}>
               {olderMessages.isPending ? (
-                <ActivityIndicator aria-label="Loading earlier messages" color={colors.textSecondary} />
+                <ActivityIndicator
+                  aria-label="Loading earlier messages"
+                  color={colors.textSecondary}
+                />
               ) : (
                 <Button
-                  label={olderMessages.isError ? 'Couldn’t load. Try again' : 'Show earlier messages'}
+                  label={
+                    olderMessages.isError ? 'Couldn’t load. Try again' : 'Show earlier messages'
+                  }
                   variant="ghost"
                   size="compact"
                   onPress={loadOlderMessages}

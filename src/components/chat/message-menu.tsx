@@ -23,7 +23,12 @@ function describeDelivery({ status, errorCode, sentAt }: ChatRow): string {
   return `${formatDayLabel(sentAt, new Date())} at ${formatMessageTime(sentAt)}`;
 }
 
-export function MessageMenu({ team, row, onOpenCalendar, ...menuProps }: MessageMenuProps): ReactElement {
+export function MessageMenu({
+  team,
+  row,
+  onOpenCalendar,
+  ...menuProps
+}: MessageMenuProps): ReactElement {
   const { copyText, retryMessage, discardMessage, deletion } = useMessageActions(team.id);
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   const closeConfirmation = (): void => setIsConfirmingDeletion(false);

@@ -69,7 +69,12 @@ export const MessageRow = memo(function MessageRow({
           </View>
           <View style={[styles.column, row.isOwn ? styles.ownColumn : styles.otherColumn]}>
             {showsAuthor && (
-              <AppText variant="caption" color="textSecondary" numberOfLines={1} style={styles.author}>
+              <AppText
+                variant="caption"
+                color="textSecondary"
+                numberOfLines={1}
+                style={styles.author}
+              >
                 {row.authorName}
               </AppText>
             )}

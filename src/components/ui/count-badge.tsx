@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Badge } from '@/components/ui/badge';
+import type { IconName } from '@/components/ui/icon';
 import { useTheme } from '@/context/theme-context';
 
 const MAX_DISPLAYED_COUNT = 99;
@@ -10,11 +11,12 @@ export function formatBadgeCount(count: number): string {
 }
 
 /** An unread count; renders nothing for zero. */
-export function CountBadge({ count }: { count: number }): ReactNode {
+export function CountBadge({ count, icon }: { count: number; icon?: IconName }): ReactNode {
   const { colors } = useTheme();
   if (count === 0) return null;
   return (
     <Badge
+      icon={icon}
       label={formatBadgeCount(count)}
       accent={{ color: colors.onPrimary, tint: colors.info }}
     />

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { HubChatCard } from '@/components/chat/hub-chat-card';
 import { HubHero } from '@/components/teams/hub-hero';
 import { HubLibrary } from '@/components/teams/hub-library';
 import { InviteCodeCard } from '@/components/teams/invite-code-card';
@@ -80,6 +81,7 @@ export function HubScreen({ navigation }: TabScreenProps<'Hub'>): ReactElement {
           </Section>
         )}
       </QueryView>
+      <HubChatCard teamId={team.id} onPress={() => navigation.navigate('Chat')} />
       {hubQuery.data && (
         <HubLibrary
           items={hubQuery.data.recentItems}

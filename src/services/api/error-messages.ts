@@ -14,6 +14,7 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   timeout: 'This is taking too long. Check your connection and try again.',
   storage_full:
     'Your phone’s storage is full, so this couldn’t be saved. Free up space and try again.',
+  message_too_long: 'This message is too long.',
 
   passkey_cancelled:
     'The passkey prompt was closed. Try again, or choose the device that holds your passkey.',

@@ -8,7 +8,12 @@ import {
   type OutgoingMessage,
   selectTeamQueue,
 } from '@/domain/chat/outgoing-message';
-import { appendMessage, applyDeletion, markMessagesDeleted, trimThread } from '@/domain/chat/thread';
+import {
+  appendMessage,
+  applyDeletion,
+  markMessagesDeleted,
+  trimThread,
+} from '@/domain/chat/thread';
 import { isUnavailableError } from '@/services/api/api-error';
 import type { Api } from '@/services/api/create-api';
 import { unwrap } from '@/services/api/unwrap';
@@ -106,7 +111,9 @@ export function createTeamChat(options: TeamChatOptions): TeamChat {
     removeDeliveredMessages();
     const hasNewNotice = thread
       .get()
-      ?.messages.some(({ kind, sequenceNumber }) => kind === 'notice' && sequenceNumber > knownNumber);
+      ?.messages.some(
+        ({ kind, sequenceNumber }) => kind === 'notice' && sequenceNumber > knownNumber,
+      );
     const error = queryClient.getQueryState(thread.queryOptions.queryKey)?.error;
     if (hasNewNotice || isUnavailableError(error)) onTeamChange();
   }

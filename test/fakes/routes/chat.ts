@@ -22,10 +22,12 @@ export const chatRoutes: FakeRoutes = {
     });
   }),
 
-  'PUT /teams/{id}/read-cursor': forMember<{ sequenceNumber: number }>(({ state, user, body }, team) => {
-    state.chat.readCursors.set(`${team.id}/${user.id}`, body.sequenceNumber);
-    return respond(204);
-  }),
+  'PUT /teams/{id}/read-cursor': forMember<{ sequenceNumber: number }>(
+    ({ state, user, body }, team) => {
+      state.chat.readCursors.set(`${team.id}/${user.id}`, body.sequenceNumber);
+      return respond(204);
+    },
+  ),
 
   'DELETE /messages/{id}'({ state, params }: FakeRequest<unknown>) {
     state.chat.deleteMessage(params.id);

@@ -36,7 +36,10 @@ async function createPractice(startsAt = TOMORROW, recurrence?) {
     team,
     player,
     update: async (changes, scope = 'this') =>
-      expectStatus(await owner.put(`/events/${event.id}?scope=${scope}`, { ...body, ...changes }), 200),
+      expectStatus(
+        await owner.put(`/events/${event.id}?scope=${scope}`, { ...body, ...changes }),
+        200,
+      ),
     remove: async () => expectStatus(await owner.delete(`/events/${event.id}`), 204),
     listNotices: async () => getBodies((await getMessagePage(player, team)).data),
   };

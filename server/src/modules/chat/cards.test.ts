@@ -14,7 +14,14 @@ async function postCard() {
   const members = await createTeamWithMembers(server);
   const itemRef = { itemType: 'drawing', itemId: randomUUID() };
   const frames = [{ shapes: [] }];
-  const drill = { itemType: 'drawing', kind: 'drill', surface: 'full', title: 'Rondo', sport: 'soccer', frames };
+  const drill = {
+    itemType: 'drawing',
+    kind: 'drill',
+    surface: 'full',
+    title: 'Rondo',
+    sport: 'soccer',
+    frames,
+  };
   expectStatus(await members.staff.put(`/items/${itemRef.itemId}`, drill), 201);
   await (await openChat(server, members.staff, members.team)).sendMessage('', { itemRef });
   return { ...members, itemRef };

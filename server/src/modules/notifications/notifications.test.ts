@@ -4,7 +4,12 @@ import { addDays, addHours } from 'date-fns';
 import Fastify from 'fastify';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 
-import { addPlayer, createCoach, createPlayer, createTeamWithMembers } from '../../../test/builders.js';
+import {
+  addPlayer,
+  createCoach,
+  createPlayer,
+  createTeamWithMembers,
+} from '../../../test/builders.js';
 import { openChat, postMessages } from '../../../test/chat-socket.js';
 import { expectStatus } from '../../../test/client.js';
 import { setUpTestServer } from '../../../test/test-server.js';
@@ -91,12 +96,29 @@ describe('messages', () => {
   });
 
   test.each([
-    ['muted the team', ({ team, player }) => player.put(`/teams/${team.id}/notification-settings`, { isMuted: true })],
-    ['has read it', ({ team, player }) => player.put(`/teams/${team.id}/read-cursor`, { sequenceNumber: 1 })],
+    [
+      'muted the team',
+      ({ team, player }) =>
+        player.put(`/teams/${team.id}/notification-settings`, { isMuted: true }),
+    ],
+    [
+      'has read it',
+      ({ team, player }) => player.put(`/teams/${team.id}/read-cursor`, { sequenceNumber: 1 }),
+    ],
     ['signed out', ({ player }) => player.delete('/auth/session')],
-    ['was removed', ({ team, owner, player }) => owner.delete(`/teams/${team.id}/members/${player.id}`)],
-    ['blocked the author', ({ owner, player }) => server.database.insert(userBlocks).values({ blockerId: player.id, blockedId: owner.id })],
-    ['gave their phone to another user', async () => registerToken(await createPlayer(server), 'player')],
+    [
+      'was removed',
+      ({ team, owner, player }) => owner.delete(`/teams/${team.id}/members/${player.id}`),
+    ],
+    [
+      'blocked the author',
+      ({ owner, player }) =>
+        server.database.insert(userBlocks).values({ blockerId: player.id, blockedId: owner.id }),
+    ],
+    [
+      'gave their phone to another user',
+      async () => registerToken(await createPlayer(server), 'player'),
+    ],
   ])('do not notify a member who %s', async (_name, prepare) => {
     const members = await createRegisteredTeam();
     await postWithoutJob(members.owner, members.team, ['Hello']);
@@ -117,10 +139,20 @@ describe('shared items', () => {
   async function createDrill(owner, team) {
     const itemId = randomUUID();
     const frames = [{ shapes: [] }];
-    const body = { itemType: 'drawing', kind: 'drill', surface: 'full', title: 'Rondo', sport: 'soccer', frames };
+    const body = {
+      itemType: 'drawing',
+      kind: 'drill',
+      surface: 'full',
+      title: 'Rondo',
+      sport: 'soccer',
+      frames,
+    };
     expectStatus(await owner.put(`/items/${itemId}`, body), 201);
     return async (audience) =>
-      expectStatus(await owner.post('/shares', { itemType: 'drawing', itemId, teamId: team.id, audience }), 201);
+      expectStatus(
+        await owner.post('/shares', { itemType: 'drawing', itemId, teamId: team.id, audience }),
+        201,
+      );
   }
 
   test.each([

@@ -1,0 +1,201 @@
+import { randomUUID } from 'node:crypto';
+
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import type { Item, ItemBody } from '@/contracts/api.gen';
+
+import { storeItem, storeShare } from '../../fakes/item-store';
+import { respond, respondWithProblem } from '../../fakes/route';
+import { libraryRoutes } from '../../fakes/routes/library';
+import { addMember, addTeam } from '../../fakes/routes/teams';
+import { buildClipBody, buildDrawingBody, buildPlanBlock, buildPlanBody, buildPlaylistBody, buildUser } from '../../support/builders';
+import { startTestApp, type TestApp } from '../../support/test-app';
+
+const SAVE_ROUTE = 'PUT /items/{id}';
+
+function buildEdit(body: ItemBody = buildDrawingBody(), stored?: Item) {
+  return { id: stored?.id ?? randomUUID(), body, baseUpdatedAt: stored?.updatedAt ?? null };
+}
+
+async function saveAndSync({ services: { drafts } }: TestApp, edit) {
+  await drafts.queueWrite(edit);
+  await drafts.sync();
+}
+
+function listSavedIds({ api }: TestApp) {
+  return api.listRequests(SAVE_ROUTE).map(({ path }) => path.replace('/items/', ''));
+}
+
+/** Stores `body` as the item of a colleague who shares it with the user's team. */
+function storeColleagueItem({ api, user }: TestApp, body: ItemBody) {
+  const colleague = buildUser({ displayName: 'Sam Staff' });
+  const team = addTeam(api.state, user);
+  addMember(api.state, team, colleague, 'staff');
+  const item = storeItem(api.state, colleague, body);
+  return { colleague, team, item, share: storeShare(api.state, item, team.id, 'team') };
+}
+
+afterEach(() => jest.useRealTimers());
+
+test('a draft is never sent', async () => {
+  const app = await startTestApp();
+
+  await app.services.drafts.saveDraft(buildEdit());
+  await app.services.drafts.sync();
+
+  expect(listSavedIds(app)).toEqual([]);
+});
+
+test('a draft that breaks a limit survives a restart', async () => {
+  const { api, device, services } = await startTestApp();
+  const edit = buildEdit(buildPlanBody({ title: '', blocks: [buildPlanBlock({ minutes: 0 })] }));
+  await services.drafts.saveDraft(edit);
+
+  const restarted = await startTestApp({ api, device });
+
+  expect(restarted.services.drafts.drafts.getState()[edit.id]).toMatchObject(edit);
+});
+
+test('a draft with a broken structure is dropped, and the others load', async () => {
+  const { api, device, services } = await startTestApp();
+  const validEdit = buildEdit();
+  await services.drafts.saveDraft(validEdit);
+  await services.drafts.saveDraft(buildEdit(buildDrawingBody({ frames: 'none' as never })));
+
+  const restarted = await startTestApp({ api, device });
+
+  expect(Object.keys(restarted.services.drafts.drafts.getState())).toEqual([validEdit.id]);
+});
+
+test('after an offline restart, reconnecting sends the drill before its plan', async () => {
+  const { api, device, services, stop } = await startTestApp();
+  device.setOnline(false);
+  const drill = buildEdit();
+  const plan = buildEdit(buildPlanBody({ blocks: [buildPlanBlock({ drawingId: drill.id })] }));
+  await services.drafts.queueWrite(plan);
+  await services.drafts.queueWrite(drill);
+  stop();
+  const restarted = await startTestApp({ api, device });
+
+  device.setOnline(true);
+  await restarted.services.drafts.sync();
+
+  expect(listSavedIds(restarted)).toEqual([drill.id, plan.id]);
+  expect(restarted.services.session.countUnsynced()).toBe(0);
+});
+
+test('sends the saved version and keeps a later draft of the same item', async () => {
+  const { api, device, services } = await startTestApp();
+  const edit = buildEdit();
+  device.setOnline(false);
+  await services.drafts.queueWrite(edit);
+  await services.drafts.saveDraft({ ...edit, body: buildDrawingBody({ title: 'Half done' }) });
+
+  device.setOnline(true);
+  await services.drafts.sync();
+
+  expect(api.state.items.get(edit.id)?.title).toBe('Rondo');
+  expect(services.drafts.drafts.getState()[edit.id]?.body.title).toBe('Half done');
+});
+
+test('a save made while an earlier one is in flight is sent too', async () => {
+  const app = await startTestApp();
+  const edit = buildEdit();
+  const restoreRoute = app.api.override(SAVE_ROUTE, async (request) => {
+    restoreRoute();
+    await app.services.drafts.queueWrite({ ...edit, body: buildDrawingBody({ title: 'Newer' }) });
+    return libraryRoutes[SAVE_ROUTE]!(request);
+  });
+
+  await saveAndSync(app, edit);
+
+  expect(app.api.state.items.get(edit.id)?.title).toBe('Newer');
+});
+
+test('retries by itself after a server error', async () => {
+  const app = await startTestApp();
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+  const restoreRoute = app.api.override(SAVE_ROUTE, () => respondWithProblem(503, 'service_unavailable'));
+  await saveAndSync(app, buildEdit());
+
+  restoreRoute();
+  await jest.advanceTimersByTimeAsync(60_000);
+
+  expect(app.api.state.items.size).toBe(1);
+});
+
+test('a gate holds back a clip and its playlist, but not other items', async () => {
+  const app = await startTestApp();
+  const [clip, drill] = [buildEdit(buildClipBody()), buildEdit()];
+  app.services.drafts.addSyncGate(({ itemType }) => itemType !== 'clip');
+
+  for (const edit of [clip, buildEdit(buildPlaylistBody({ clipIds: [clip.id] })), drill]) {
+    await saveAndSync(app, edit);
+  }
+
+  expect(listSavedIds(app)).toEqual([drill.id]);
+});
+
+test('names the colleague whose edit a save replaced', async () => {
+  const app = await startTestApp();
+  const { colleague, item } = storeColleagueItem(app, buildDrawingBody());
+  storeItem(app.api.state, colleague, buildDrawingBody({ title: 'Sam’s version' }), item.id);
+
+  await saveAndSync(app, buildEdit(buildDrawingBody(), item));
+
+  expect(app.services.drafts.notice.getState()).toMatchObject({ type: 'overwrote', edit: { editorName: 'Sam Staff' } });
+});
+
+test('replacing the user’s own earlier save is no conflict', async () => {
+  const app = await startTestApp();
+  const edit = buildEdit(buildDrawingBody(), storeItem(app.api.state, app.user, buildDrawingBody()));
+
+  await saveAndSync(app, edit);
+  await saveAndSync(app, edit);
+
+  expect(app.services.drafts.notice.getState()).toBeNull();
+});
+
+test('a refused write is kept and not sent again', async () => {
+  const app = await startTestApp();
+  const edit = buildEdit();
+  app.api.state.deletedItemIds.add(edit.id);
+
+  await saveAndSync(app, edit);
+  await app.services.drafts.sync();
+
+  expect(listSavedIds(app)).toEqual([edit.id]);
+  expect(app.services.drafts.writes.getState()[edit.id]?.refusal?.status).toBe(410);
+});
+
+test('a write survives a session that expires while it is sent', async () => {
+  const app = await startTestApp();
+  app.api.state.userIdsByToken.clear();
+  await saveAndSync(app, buildEdit());
+
+  await app.services.account.signIn(app.user.email);
+  await app.services.drafts.sync();
+
+  expect(app.api.state.items.size).toBe(1);
+});
+
+test('with full storage, a save still succeeds through the server', async () => {
+  const app = await startTestApp();
+  jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('database or disk is full'));
+
+  await app.services.drafts.queueWrite(buildEdit());
+
+  expect(app.api.state.items.size).toBe(1);
+});
+
+test('shares a drill that the user added to a colleague’s plan', async () => {
+  const app = await startTestApp();
+  const { team, item: plan, share } = storeColleagueItem(app, buildPlanBody());
+  const drill = storeItem(app.api.state, app.user, buildDrawingBody());
+  const children = [{ id: drill.id, itemType: 'drawing', visibility: 'needs_own_share' }];
+  app.api.override('GET /items/{id}/sharing', () => respond(200, { teams: [{ teamId: team.id, teamName: team.name, share, children }] }));
+
+  await saveAndSync(app, buildEdit(buildPlanBody({ blocks: [buildPlanBlock({ drawingId: drill.id })] }), plan));
+
+  expect(app.api.state.shares).toContainEqual(expect.objectContaining({ itemId: drill.id, teamId: team.id, audience: 'team' }));
+});

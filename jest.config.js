@@ -8,9 +8,9 @@ const sharedOptions = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
   setupFiles: ['react-native-gesture-handler/jestSetup.js'],
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
-  // These packages are published as ES modules only.
+  // These packages are published as ES modules, or with worklets that Babel has to compile.
   transformIgnorePatterns: [
-    nodeModulesPattern.replace('(?!(', '(?!(@shopify/flash-list|@noble|'),
+    nodeModulesPattern.replace('(?!(', '(?!(@gorhom|@shopify/flash-list|@noble|'),
     ...otherIgnorePatterns,
   ],
   clearMocks: true,

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { timeoutManager } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
 import { UiProvider } from '@/components/ui/ui-provider';
@@ -12,6 +13,14 @@ import type { Adapters } from '@/types/adapters';
 import { createFakeApi, FAKE_API_URL, type FakeApi } from '../fakes/fake-api';
 import { buildUser } from './builders';
 import { createTestDevice, type TestDevice } from './test-adapters';
+
+// React Query's garbage collection timers would keep Jest alive after the last test.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
+  clearInterval: (timer) => clearInterval(timer),
+});
 
 export interface TestAppOptions {
   api?: FakeApi;

@@ -60,9 +60,10 @@ export function ItemBrowser({
         />
       )}
       <ItemCardList
+        // Each set of results starts at its top.
+        key={JSON.stringify(filterState.filters)}
         {...listProps}
         list={list}
-        getFootnote={teamId ? (item) => item.ownerName : undefined}
         emptyView={isFiltered ? <NoResultsView onClear={filterState.clear} /> : emptyView}
       />
     </>

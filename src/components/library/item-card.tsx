@@ -1,13 +1,13 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ItemPicture } from '@/components/library/item-picture';
-import { AppText } from '@/components/ui/app-text';
+import { AppText, MAX_FONT_SCALE } from '@/components/ui/app-text';
 import { Badge } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
 import { Icon, type IconName } from '@/components/ui/icon';
 import type { Tone } from '@/components/ui/tone';
-import { SPACING } from '@/constants/theme';
+import { SPACING, TYPOGRAPHY } from '@/constants/theme';
 import type { ItemSummary } from '@/contracts/api.gen';
 import { describeItem } from '@/domain/library/item-labels';
 import type { SyncStatus } from '@/domain/library/local-edit';
@@ -18,6 +18,9 @@ const SYNC_BADGES: Record<SyncStatus, { label: string; icon: IconName; tone: Ton
   queued: { label: 'Waiting to sync', icon: 'cloud-upload-outline', tone: 'info' },
   refused: { label: 'Not saved', icon: 'alert-circle', tone: 'error' },
 };
+
+const TITLE_LINE_COUNT = 2;
+const TITLE_LINE_HEIGHT = 20;
 
 interface ItemCardProps<Summary> {
   item: Summary;
@@ -36,7 +39,12 @@ function PictureCard<Summary extends ItemSummary>({
   const status = useLocalState(item.id)?.status;
   const badge = status && SYNC_BADGES[status];
   const description = describeItem(item);
-  const label = [item.title, description, footnote, badge?.label, isSelected && 'Selected'];
+  const captions = footnote ? [description, footnote] : [description];
+  // Cards are equally tall whatever their title: FlashList's grid overlaps rows of uneven cards.
+  const textHeight =
+    (TITLE_LINE_COUNT * TITLE_LINE_HEIGHT + captions.length * TYPOGRAPHY.caption.lineHeight) *
+    Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const label = [item.title, ...captions, badge?.label, isSelected && 'Selected'];
 
   return (
     <Card
@@ -47,14 +55,14 @@ function PictureCard<Summary extends ItemSummary>({
     >
       <ItemPicture item={item} />
       {badge && <Badge {...badge} style={styles.badge} />}
-      <View style={styles.texts}>
+      <View style={[styles.texts, { minHeight: textHeight }]}>
         <View style={styles.titleRow}>
-          <AppText variant="bodyStrong" numberOfLines={2} style={styles.title}>
+          <AppText variant="bodyStrong" numberOfLines={TITLE_LINE_COUNT} style={styles.title}>
             {item.title}
           </AppText>
-          {isSelected && <Icon name="checkmark-circle" size={22} color="success" />}
+          {isSelected && <Icon name="checkmark-circle" size={TITLE_LINE_HEIGHT} color="success" />}
         </View>
-        {[description, footnote].filter(Boolean).map((line, index) => (
+        {captions.map((line, index) => (
           <AppText key={index} variant="caption" color="textSecondary" isTabular numberOfLines={1}>
             {line}
           </AppText>
@@ -70,13 +78,7 @@ export const ItemCard = memo(PictureCard) as typeof PictureCard;
 const styles = StyleSheet.create({
   card: { flexGrow: 1 },
   badge: { position: 'absolute', top: SPACING.sm, left: SPACING.sm, maxWidth: '90%' },
-  texts: {
-    flexGrow: 1,
-    gap: 2,
-    paddingHorizontal: SPACING.md,
-    paddingTop: SPACING.sm,
-    paddingBottom: SPACING.md,
-  },
-  titleRow: { flexGrow: 1, flexDirection: 'row', gap: SPACING.xs },
-  title: { flex: 1, lineHeight: 20 },
+  texts: { marginHorizontal: SPACING.md, marginVertical: SPACING.sm },
+  titleRow: { flexDirection: 'row', gap: SPACING.xs },
+  title: { flex: 1, lineHeight: TITLE_LINE_HEIGHT },
 });

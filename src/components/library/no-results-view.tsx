@@ -7,7 +7,7 @@ export function NoResultsView({ onClear }: { onClear: () => void }): ReactElemen
     <EmptyView
       icon="search-outline"
       title="No results"
-      message="Nothing matches this search and these filters."
+      message="Try other words or fewer filters."
       action={{ label: 'Clear filters', onPress: onClear }}
     />
   );

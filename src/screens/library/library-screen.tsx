@@ -33,7 +33,7 @@ export function LibraryScreen({ route }: TabScreenProps<'Library'>): ReactElemen
             illustration={<LibraryIllustration sport={sport ?? 'soccer'} />}
             title="Your library is empty"
             message="Create or discover your first drill."
-            action={{ label: 'Create your first item', icon: 'add', onPress: openMenu }}
+            action={{ label: 'Start creating', icon: 'add', onPress: openMenu }}
           />
         }
       />

@@ -5,7 +5,11 @@ const [nodeModulesPattern, ...otherIgnorePatterns] = transformIgnorePatterns;
 const sharedOptions = {
   roots: ['<rootDir>/src', '<rootDir>/test'],
   resolver: 'react-native-worklets/jest/resolver.js',
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
+    // The entry that Metro uses. Worklets in the CommonJS build capture all of React Native.
+    '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+  },
   setupFiles: ['react-native-gesture-handler/jestSetup.js'],
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
   // These packages are published as ES modules, or with worklets that Babel has to compile.

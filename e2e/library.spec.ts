@@ -6,7 +6,9 @@ import { buildDrawingBody, buildPlanBody } from '../test/support/builders';
 import { createCoach, createPlayer, expect, test } from './support/fixtures';
 import { getItemCard, openLibraryTab } from './support/library';
 
-test('acceptance check 5: a plan shared to staff only is not listed for a player', async ({ openApp }) => {
+test('acceptance check 5: a plan shared to staff only is not listed for a player', async ({
+  openApp,
+}) => {
   const coach = await createCoach();
   const team = await createTeam(coach);
   await shareItem(coach, await saveItem(coach, buildPlanBody({ title: 'Team practice' })), team);
@@ -43,12 +45,15 @@ test('a player reads a shared drill and is offered no way to change it', async (
   await expect(page.getByRole('button', { name: /^(Edit|Share|More actions)$/ })).toHaveCount(0);
 });
 
-test('a coach restores an earlier version, duplicates it and deletes the copy', async ({ openApp }) => {
+test('a coach restores an earlier version, duplicates it and deletes the copy', async ({
+  openApp,
+}) => {
   const coach = await createCoach();
   const { id } = await saveItem(coach, buildDrawingBody({ title: 'Rondo' }));
   await saveItem(coach, buildDrawingBody({ title: 'Mistake' }), id);
   const page = await openApp(coach, `/items/${id}`);
-  const listTitles = async () => (await unwrap(coach.api.GET('/items'))).data.map(({ title }) => title);
+  const listTitles = async () =>
+    (await unwrap(coach.api.GET('/items'))).data.map(({ title }) => title);
   async function chooseAction(name: string) {
     await page.getByRole('button', { name: 'More actions' }).click();
     await page.getByRole('button', { name }).click();
@@ -64,7 +69,10 @@ test('a coach restores an earlier version, duplicates it and deletes the copy', 
   expect(await listTitles()).toHaveLength(2);
 
   await chooseAction('Delete');
-  await page.getByRole('dialog', { name: /^Delete/ }).getByRole('button', { name: 'Delete' }).click();
+  await page
+    .getByRole('dialog', { name: /^Delete/ })
+    .getByRole('button', { name: 'Delete' })
+    .click();
   await expect(page.getByRole('heading', { name: 'Rondo', exact: true })).toBeVisible();
   expect(await listTitles()).toEqual(['Rondo']);
 });

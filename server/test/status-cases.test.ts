@@ -9,7 +9,9 @@ import { setUpTestServer } from './test-server.js';
 const server = setUpTestServer();
 
 const createCaller: CreateCaller = async (role) => {
-  const client = role ? await createUser(server, { role, displayName: role }) : createClient(server);
+  const client = role
+    ? await createUser(server, { role, displayName: role })
+    : createClient(server);
   return async (method, path, body) => {
     const response = await client.send(method, path, body);
     return { status: response.statusCode, body: JSON.parse(response.body || '{}') };

@@ -7,8 +7,13 @@ const api = createFakeApi();
 const createCaller: CreateCaller = async (role) => {
   const token = role && api.createToken(buildUser({ role }));
   return async (method, path, body) => {
-    const headers = { ...(token && { Authorization: `Bearer ${token}` }), ...(body && { 'Content-Type': 'application/json' }) };
-    const response = await api.fetch(new Request(FAKE_API_URL + path, { method, headers, body: JSON.stringify(body) }));
+    const headers = {
+      ...(token && { Authorization: `Bearer ${token}` }),
+      ...(body && { 'Content-Type': 'application/json' }),
+    };
+    const response = await api.fetch(
+      new Request(FAKE_API_URL + path, { method, headers, body: JSON.stringify(body) }),
+    );
     return { status: response.status, body: JSON.parse((await response.text()) || '{}') };
   };
 };

@@ -3,21 +3,44 @@ import { randomUUID } from 'node:crypto';
 // This file runs under Jest against the in-memory API and under Vitest against the real server,
 // so it imports nothing from either.
 
-type Send = (method: string, path: string, body?: object) => Promise<{ status: number; body: Record<string, string> }>;
+type Send = (
+  method: string,
+  path: string,
+  body?: object,
+) => Promise<{ status: number; body: Record<string, string> }>;
 
 /** Returns a client for a new account with `role`, or one without a session. */
 export type CreateCaller = (role?: 'coach' | 'player') => Promise<Send>;
 
 const TEAM = { name: 'U14 Red', sport: 'soccer', level: 'youth' };
-const DRILL = { itemType: 'drawing', kind: 'drill', surface: 'half', title: 'Rondo', sport: 'soccer', description: '', tags: [], frames: [{ shapes: [] }] };
+const DRILL = {
+  itemType: 'drawing',
+  kind: 'drill',
+  surface: 'half',
+  title: 'Rondo',
+  sport: 'soccer',
+  description: '',
+  tags: [],
+  frames: [{ shapes: [] }],
+};
 
 /** A team with its owner and a player, an outsider, and the owner's drills in each state. */
 export async function createScenario(createCaller: CreateCaller) {
-  const [owner, player, outsider, anonymous] = [await createCaller('coach'), await createCaller('player'), await createCaller('coach'), await createCaller()];
+  const [owner, player, outsider, anonymous] = [
+    await createCaller('coach'),
+    await createCaller('player'),
+    await createCaller('coach'),
+    await createCaller(),
+  ];
   const { body: team } = await owner('POST', '/teams', TEAM);
   await player('POST', '/teams/join', { code: team.inviteCode });
 
-  const buildShare = (itemId: string, audience = 'team') => ({ itemType: 'drawing', itemId, teamId: team.id, audience });
+  const buildShare = (itemId: string, audience = 'team') => ({
+    itemType: 'drawing',
+    itemId,
+    teamId: team.id,
+    audience,
+  });
 
   async function createDrill(audience?: string) {
     const id = randomUUID();
@@ -29,12 +52,28 @@ export async function createScenario(createCaller: CreateCaller) {
   const deletedDrill = await createDrill();
   await owner('DELETE', deletedDrill.path);
   const [teamDrill, staffDrill] = [await createDrill('team'), await createDrill('staff')];
-  return { owner, player, outsider, anonymous, team, teamDrill, staffDrill, deletedDrill, createDrill, buildShare };
+  return {
+    owner,
+    player,
+    outsider,
+    anonymous,
+    team,
+    teamDrill,
+    staffDrill,
+    deletedDrill,
+    createDrill,
+    buildShare,
+  };
 }
 
 type Scenario = Awaited<ReturnType<typeof createScenario>>;
 
-type StatusCase = [name: string, status: number, code: string | undefined, run: (scenario: Scenario) => ReturnType<Send>];
+type StatusCase = [
+  name: string,
+  status: number,
+  code: string | undefined,
+  run: (scenario: Scenario) => ReturnType<Send>,
+];
 
 const NO_CODE = undefined;
 

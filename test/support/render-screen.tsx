@@ -1,8 +1,11 @@
 import { notifyManager } from '@tanstack/react-query';
-import { act, render, renderHook } from '@testing-library/react-native';
+import { act, configure, render, renderHook } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 
 import { createTestApp, type TestAppOptions, waitUntilRestored } from './test-app';
+
+// The default of one second is too short for a first render on a busy machine.
+configure({ asyncUtilTimeout: 20_000 });
 
 // React Query notifies its observers from a timer, outside any act() of the test.
 notifyManager.setNotifyFunction((notify) => act(notify));

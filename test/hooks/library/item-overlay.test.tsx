@@ -55,7 +55,9 @@ test('a new drill never leaves the list while it syncs', async () => {
 test('a draft replaces the entry of its item', async () => {
   const { services, stored, renderedTitles } = await renderOfflineList();
 
-  await act(() => services.drafts.saveDraft(buildEdit(buildDrawingBody({ title: 'Renamed' }), stored.id)));
+  await act(() =>
+    services.drafts.saveDraft(buildEdit(buildDrawingBody({ title: 'Renamed' }), stored.id)),
+  );
 
   expect(renderedTitles.at(-1)).toEqual(['Renamed']);
 });
@@ -86,5 +88,7 @@ test('an offline plan includes an offline drill and a cached one', async () => {
     await services.drafts.queueWrite(buildEdit(buildPlanBody({ blocks }), planId));
   });
 
-  expect(result.current.plan.data).toMatchObject({ drawings: [{ title: 'Overlap' }, { title: 'Rondo' }] });
+  expect(result.current.plan.data).toMatchObject({
+    drawings: [{ title: 'Overlap' }, { title: 'Rondo' }],
+  });
 });

@@ -35,7 +35,8 @@ test('reports a failed connection as network_error', async () => {
 test('aborts a request that gets no response', async () => {
   jest.useFakeTimers();
   const { getMe } = createClient(
-    (_request, { signal }) => new Promise((_resolve, reject) => signal.addEventListener('abort', reject)),
+    (_request, { signal }) =>
+      new Promise((_resolve, reject) => signal.addEventListener('abort', reject)),
   );
 
   const outcome = getMe().catch((error) => error.code);

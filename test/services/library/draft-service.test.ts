@@ -8,7 +8,14 @@ import { storeItem, storeShare } from '../../fakes/item-store';
 import { respond, respondWithProblem } from '../../fakes/route';
 import { libraryRoutes } from '../../fakes/routes/library';
 import { addMember, addTeam } from '../../fakes/routes/teams';
-import { buildClipBody, buildDrawingBody, buildPlanBlock, buildPlanBody, buildPlaylistBody, buildUser } from '../../support/builders';
+import {
+  buildClipBody,
+  buildDrawingBody,
+  buildPlanBlock,
+  buildPlanBody,
+  buildPlaylistBody,
+  buildUser,
+} from '../../support/builders';
 import { startTestApp, type TestApp } from '../../support/test-app';
 
 const SAVE_ROUTE = 'PUT /items/{id}';
@@ -115,7 +122,9 @@ test('a save made while an earlier one is in flight is sent too', async () => {
 test('retries by itself after a server error', async () => {
   const app = await startTestApp();
   jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
-  const restoreRoute = app.api.override(SAVE_ROUTE, () => respondWithProblem(503, 'service_unavailable'));
+  const restoreRoute = app.api.override(SAVE_ROUTE, () =>
+    respondWithProblem(503, 'service_unavailable'),
+  );
   await saveAndSync(app, buildEdit());
 
   restoreRoute();
@@ -143,12 +152,18 @@ test('names the colleague whose edit a save replaced', async () => {
 
   await saveAndSync(app, buildEdit(buildDrawingBody(), item));
 
-  expect(app.services.drafts.notice.getState()).toMatchObject({ type: 'overwrote', edit: { editorName: 'Sam Staff' } });
+  expect(app.services.drafts.notice.getState()).toMatchObject({
+    type: 'overwrote',
+    edit: { editorName: 'Sam Staff' },
+  });
 });
 
 test('replacing the user’s own earlier save is no conflict', async () => {
   const app = await startTestApp();
-  const edit = buildEdit(buildDrawingBody(), storeItem(app.api.state, app.user, buildDrawingBody()));
+  const edit = buildEdit(
+    buildDrawingBody(),
+    storeItem(app.api.state, app.user, buildDrawingBody()),
+  );
 
   await saveAndSync(app, edit);
   await saveAndSync(app, edit);
@@ -193,9 +208,16 @@ test('shares a drill that the user added to a colleague’s plan', async () => {
   const { team, item: plan, share } = storeColleagueItem(app, buildPlanBody());
   const drill = storeItem(app.api.state, app.user, buildDrawingBody());
   const children = [{ id: drill.id, itemType: 'drawing', visibility: 'needs_own_share' }];
-  app.api.override('GET /items/{id}/sharing', () => respond(200, { teams: [{ teamId: team.id, teamName: team.name, share, children }] }));
+  app.api.override('GET /items/{id}/sharing', () =>
+    respond(200, { teams: [{ teamId: team.id, teamName: team.name, share, children }] }),
+  );
 
-  await saveAndSync(app, buildEdit(buildPlanBody({ blocks: [buildPlanBlock({ drawingId: drill.id })] }), plan));
+  await saveAndSync(
+    app,
+    buildEdit(buildPlanBody({ blocks: [buildPlanBlock({ drawingId: drill.id })] }), plan),
+  );
 
-  expect(app.api.state.shares).toContainEqual(expect.objectContaining({ itemId: drill.id, teamId: team.id, audience: 'team' }));
+  expect(app.api.state.shares).toContainEqual(
+    expect.objectContaining({ itemId: drill.id, teamId: team.id, audience: 'team' }),
+  );
 });

@@ -1,7 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { z } from 'zod';
 
-import { clearLocalStores, openLocalStore, StorageWriteError } from '@/services/storage/local-store';
+import {
+  clearLocalStores,
+  openLocalStore,
+  StorageWriteError,
+} from '@/services/storage/local-store';
 
 const DEFINITION = { name: 'notes', version: 2, schema: z.object({ text: z.string() }) };
 const NOTE = { text: 'Bring cones' };
@@ -31,5 +35,7 @@ test('clearing one user leaves the records of another', async () => {
 test('rejects a refused write with StorageWriteError', async () => {
   jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('database or disk is full'));
 
-  await expect(openLocalStore(DEFINITION, 'ann').write('first', NOTE)).rejects.toThrow(StorageWriteError);
+  await expect(openLocalStore(DEFINITION, 'ann').write('first', NOTE)).rejects.toThrow(
+    StorageWriteError,
+  );
 });

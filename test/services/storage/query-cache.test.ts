@@ -1,5 +1,9 @@
 import { ApiError } from '@/services/api/api-error';
-import { createCachePersistence, createQueryClient, TRANSIENT_QUERY } from '@/services/storage/query-cache';
+import {
+  createCachePersistence,
+  createQueryClient,
+  TRANSIENT_QUERY,
+} from '@/services/storage/query-cache';
 
 import { createFakeApi } from '../../fakes/fake-api';
 import { createTestDevice } from '../../support/test-adapters';
@@ -60,7 +64,12 @@ test.each([403, 404, 410])('evicts data after a %i', async (status) => {
 test('does not persist a transient query', async () => {
   const { queryClient } = await startCache();
 
-  await queryClient.prefetchQuery({ ...TRANSIENT_QUERY, gcTime: Infinity, queryKey, queryFn: () => TEAMS });
+  await queryClient.prefetchQuery({
+    ...TRANSIENT_QUERY,
+    gcTime: Infinity,
+    queryKey,
+    queryFn: () => TEAMS,
+  });
 
   expect(await readAfterRestart()).toBeUndefined();
 });

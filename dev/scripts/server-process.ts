@@ -26,6 +26,7 @@ function spawnTsx(args: string[], settings: ServerSettings): ChildProcess {
     env: {
       LOG_LEVEL: 'warn',
       MEDIA_SIGNING_SECRET: 'drillside-development-signing-secret',
+      SUPPORT_EMAIL: 'support@example.com',
       // The demo data and the tests register all their accounts from one address.
       SIGN_IN_REQUESTS_PER_MINUTE: '10000',
       ...readEnvironment(),

@@ -7,7 +7,7 @@ import { ApiError } from '../../lib/api-error.js';
 /** Each level includes the ones below it. `read` is the public's; `member` is a player's. */
 export const ACCESS_LEVEL = { none: 0, read: 1, member: 2, edit: 3, own: 4 } as const;
 
-export type AccessName = Exclude<keyof typeof ACCESS_LEVEL, 'none'>;
+type AccessName = Exclude<keyof typeof ACCESS_LEVEL, 'none'>;
 export type AccessibleItem = ItemRow & { accessLevel: number };
 
 function formatLevel(name: keyof typeof ACCESS_LEVEL): SQL {

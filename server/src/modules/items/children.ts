@@ -3,7 +3,7 @@ import { and, eq, inArray, or, type SQL } from 'drizzle-orm';
 import { itemChildren, items } from '../../db/schema/items.js';
 import type { ItemContent } from './schemas/content.js';
 
-export interface ChildReference {
+interface ChildReference {
   childId: string;
   childType: 'drawing' | 'clip';
 }

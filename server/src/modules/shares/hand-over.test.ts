@@ -1,6 +1,8 @@
 import { describe, expect, it } from 'vitest';
 
 import { createTeam, createTeamWithMembers } from '../../../test/builders.js';
+import { createEvent, listEvents } from '../../../test/calendar-builders.js';
+import { getMessagePage, openChat } from '../../../test/chat-socket.js';
 import { expectStatus } from '../../../test/client.js';
 import {
   createDrawing,
@@ -81,6 +83,24 @@ describe('when a coach departs', () => {
     expect(copies).toHaveLength(1);
     expect((await getItem(player, plan)).children).toEqual([
       { id: copies[0].id, status: 'readable' },
+    ]);
+  });
+
+  it("the team's events and chat cards point at the copy", async () => {
+    const members = await createTeamWithMembers(server);
+    const { team, staff, player } = members;
+    const plan = await createPlan(staff);
+    await shareItem(staff, plan, team);
+    await createEvent(staff, team, { planId: plan.id });
+    const chat = await openChat(server, staff, team);
+    await chat.sendMessage('Tonight', { itemRef: { itemType: 'plan', itemId: plan.id } });
+
+    await removeStaff(members);
+
+    const [copy] = await listLibrary(player, team);
+    expect(await listEvents(player, team)).toMatchObject([{ planId: copy.id }]);
+    expect((await getMessagePage(player, team)).data).toMatchObject([
+      { itemRef: { itemId: copy.id } },
     ]);
   });
 

@@ -81,7 +81,6 @@ type DrawingContent = z.infer<typeof drawingContentSchema>;
 type PlanContent = z.infer<typeof planContentSchema>;
 export type ClipContent = z.infer<typeof clipContentSchema>;
 export type ItemContent = z.infer<typeof itemContentSchema>;
-export type ItemType = ItemContent['itemType'];
 
 /** The part of the content that a list card needs. */
 export type ItemPreview =

@@ -4,11 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { PermissionNotice } from '@/components/ui/permission-notice';
+import { MobileDataSheet } from '@/components/video/mobile-data-sheet';
 import { SPACING } from '@/constants/theme';
-import type { VideoImport } from '@/hooks/video/use-video-import';
+import { useVideoImport } from '@/hooks/video/use-video-import';
 
-export function ImportControls({ videoImport }: { videoImport: VideoImport }): ReactElement {
-  const { start, isPreparing, isCameraDenied, errorMessage, dismissError } = videoImport;
+export function ImportControls(): ReactElement {
+  const { start, isPreparing, isCameraDenied, errorMessage, cellularUpload, dismiss } = useVideoImport();
 
   function renderNotice(): ReactElement | null {
     if (isPreparing) {
@@ -26,7 +27,7 @@ export function ImportControls({ videoImport }: { videoImport: VideoImport }): R
           tone="error"
           title="Can’t import this video"
           message={errorMessage}
-          action={{ label: 'Dismiss', onPress: dismissError }}
+          action={{ label: 'Dismiss', onPress: dismiss }}
         />
       );
     }
@@ -58,6 +59,7 @@ export function ImportControls({ videoImport }: { videoImport: VideoImport }): R
           style={styles.button}
         />
       </View>
+      <MobileDataSheet upload={cellularUpload} onClose={dismiss} />
     </>
   );
 }

@@ -2,9 +2,10 @@ import { useEffect } from 'react';
 
 import { useServices } from '@/context/services-context';
 import { useShowToast } from '@/context/toast-context';
+import { isWaitingForWifi } from '@/domain/video/local-upload';
 import { listRecords } from '@/services/storage/record-store';
 
-/** Says how a video's upload ended, on whichever screen the coach is by then. */
+/** Says when a video's upload ends or stops for Wi-Fi, on whichever screen the coach is by then. */
 export function UploadNotices(): null {
   const { uploads } = useServices();
   const showToast = useShowToast();
@@ -24,5 +25,19 @@ export function UploadNotices(): null {
       }),
     [uploads, showToast],
   );
+
+  useEffect(
+    () =>
+      uploads.connection.subscribe((connection, previousConnection) => {
+        const waitingUploads = listRecords(uploads.records.getState()).filter(
+          (upload) => upload.status === 'queued' && isWaitingForWifi(upload, connection),
+        );
+        if (previousConnection.isCellular || waitingUploads.length === 0) return;
+        const onPress = (): void => waitingUploads.forEach(({ id }) => uploads.allowCellular(id));
+        showToast('Your upload is waiting for Wi-Fi', { tone: 'info', action: { label: 'Use mobile data', onPress } });
+      }),
+    [uploads, showToast],
+  );
+
   return null;
 }

@@ -1,6 +1,7 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 
 import { useAdapters, useServices } from '@/context/services-context';
+import type { LocalUpload } from '@/domain/video/local-upload';
 import { getErrorMessage } from '@/services/api/error-messages';
 import { TRANSIENT_QUERY } from '@/services/storage/query-cache';
 import { importVideo } from '@/services/video/import-video';
@@ -8,19 +9,21 @@ import type { PickedVideo } from '@/types/media-adapters';
 
 const CAMERA_DENIED_KEY = ['camera-denied'];
 
-export type VideoOrigin = 'gallery' | 'camera';
+type VideoOrigin = 'gallery' | 'camera';
 
-export interface VideoImport {
+interface VideoImport {
   start(origin: VideoOrigin): void;
   /** True from opening the picker until the video is queued, which includes the system's export. */
   isPreparing: boolean;
   isCameraDenied: boolean;
   errorMessage: string | null;
-  dismissError(): void;
+  /** The last import, while the coach has yet to say whether it may use mobile data. */
+  cellularUpload: LocalUpload | undefined;
+  /** Clears `errorMessage` and `cellularUpload`. */
+  dismiss(): void;
 }
 
-/** `onQueued` receives the id of a video that has joined the upload queue. */
-export function useVideoImport(onQueued: (id: string) => void): VideoImport {
+export function useVideoImport(): VideoImport {
   const adapters = useAdapters();
   const { queryClient, uploads } = useServices();
   const { mediaPicker } = adapters;
@@ -30,8 +33,7 @@ export function useVideoImport(onQueued: (id: string) => void): VideoImport {
     queryKey: CAMERA_DENIED_KEY,
     queryFn: () => mediaPicker.isCameraDenied(),
     networkMode: 'always',
-    meta: TRANSIENT_QUERY.meta,
-    gcTime: 0,
+    ...TRANSIENT_QUERY,
   });
 
   async function recordVideo(): Promise<PickedVideo | null> {
@@ -40,10 +42,12 @@ export function useVideoImport(onQueued: (id: string) => void): VideoImport {
     return null;
   }
 
-  const { mutate, isPending, error, reset } = useMutation({
+  const { mutate, data, isPending, error, reset } = useMutation({
     async mutationFn(origin: VideoOrigin) {
       const video = await (origin === 'camera' ? recordVideo() : mediaPicker.pickVideo());
-      if (video) onQueued(await importVideo(uploads, adapters, video));
+      if (!video) return undefined;
+      const id = await importVideo(uploads, adapters, video);
+      return uploads.connection.getState().isCellular ? uploads.records.getState()[id] : undefined;
     },
   });
 
@@ -52,6 +56,7 @@ export function useVideoImport(onQueued: (id: string) => void): VideoImport {
     isPreparing: isPending,
     isCameraDenied,
     errorMessage: error && getErrorMessage(error),
-    dismissError: reset,
+    cellularUpload: data,
+    dismiss: reset,
   };
 }

@@ -2,22 +2,18 @@ import { useCallback, useState, type ReactElement } from 'react';
 
 import { Screen } from '@/components/ui/screen';
 import { ImportControls } from '@/components/video/import-controls';
-import { MobileDataSheet } from '@/components/video/mobile-data-sheet';
 import { VideoList } from '@/components/video/video-list';
 import { type VideoSheetName, VideoSheets } from '@/components/video/video-sheets';
 import type { VideoEntry } from '@/domain/video/video-entry';
 import { useCurrentUser } from '@/hooks/account/use-current-user';
 import { useSourceVideos } from '@/hooks/video/use-source-videos';
 import { useStorageUsage } from '@/hooks/video/use-storage-usage';
-import { useVideoImport } from '@/hooks/video/use-video-import';
 import type { RootScreenProps } from '@/types/routes';
 
 export function VideosScreen({ navigation }: RootScreenProps<'Videos'>): ReactElement {
   const user = useCurrentUser();
   const list = useSourceVideos();
   const storageUsage = useStorageUsage();
-  const [importedId, setImportedId] = useState<string | null>(null);
-  const videoImport = useVideoImport(setImportedId);
   // The selection outlives its sheet, and its row, so that the sheet can animate out.
   const [selectedVideo, setSelectedVideo] = useState<VideoEntry | null>(null);
   const [openSheet, setOpenSheet] = useState<VideoSheetName | null>(null);
@@ -40,7 +36,7 @@ export function VideosScreen({ navigation }: RootScreenProps<'Videos'>): ReactEl
       subtitle={storageUsage ?? 'Games and practices to clip'}
       onBack={navigation.goBack}
       layout="fixed"
-      footer={<ImportControls videoImport={videoImport} />}
+      footer={<ImportControls />}
     >
       <VideoList list={list} onPress={openVideo} onOpenSheet={openVideoSheet} />
       {selectedVideo && (
@@ -51,7 +47,6 @@ export function VideosScreen({ navigation }: RootScreenProps<'Videos'>): ReactEl
           onChange={setOpenSheet}
         />
       )}
-      {importedId && <MobileDataSheet uploadId={importedId} onClose={() => setImportedId(null)} />}
     </Screen>
   );
 }

@@ -35,10 +35,10 @@ export async function fetchUploadOffset(
 /** Returns the server's offset, which after a 409 is not the end of `chunk`. */
 export async function sendChunk(
   api: Api,
-  { id, sizeBytes }: LocalUpload,
+  { id, sizeBytes }: Pick<LocalUpload, 'id' | 'sizeBytes'>,
   offset: number,
   chunk: Uint8Array<ArrayBuffer>,
-  signal: AbortSignal,
+  signal?: AbortSignal,
 ): Promise<number> {
   const contentRange = `bytes ${offset}-${offset + chunk.length - 1}/${sizeBytes}`;
   const request = api.PUT('/uploads/{id}', {
@@ -54,7 +54,7 @@ export async function sendChunk(
   return readOffset(response);
 }
 
-export function fetchUpload(api: Api, id: string, signal: AbortSignal): Promise<Upload> {
+export function fetchUpload(api: Api, id: string, signal?: AbortSignal): Promise<Upload> {
   return unwrap(api.GET('/uploads/{id}', { params: { path: { id } }, signal }));
 }
 

@@ -1,0 +1,67 @@
+import { readFileSync } from 'node:fs';
+
+import { addStaff, createTeam } from '../../dev/api/teams';
+import { uploadFile } from '../../dev/api/video';
+import { createCoach, expect, test } from '../support/fixtures';
+import { captureScreen } from '../support/screenshot';
+import { createPaddedVideo, GAME_VIDEO_PATH, pickVideo, readServerFixture, stallUploads } from '../support/video';
+
+test('video import', async ({ openApp }) => {
+  const page = await openApp(await createCoach(), '/videos');
+  await expect(page.getByText('Import your first video')).toBeVisible();
+  await captureScreen(page, 'videos-empty');
+
+  await pickVideo(page, 'Tournament.mp4', readServerFixture('61-minutes.mp4'));
+  await expect(page.getByText('Can’t import this video')).toBeVisible();
+  await captureScreen(page, 'import-refused');
+
+  await pickVideo(page, 'Camcorder copy.mp4', readFileSync(GAME_VIDEO_PATH).subarray(0, 300_000));
+  await expect(page.getByText('Upload failed')).toBeVisible();
+  await stallUploads(page);
+  await pickVideo(page, 'Lakeview away, second half.mp4', createPaddedVideo());
+  await expect(page.getByText('2 MB of 5.5 MB')).toBeVisible();
+  await captureScreen(page, 'videos-uploading');
+
+  await page.getByRole('button', { name: 'Cancel upload' }).click();
+  await captureScreen(page, 'cancel-upload');
+});
+
+test('video list', async ({ openApp }) => {
+  const [coach, staff] = await Promise.all([createCoach(), createCoach('Sam Okafor')]);
+  const team = await createTeam(coach, { name: 'Riverside U14' });
+  await addStaff(coach, team, staff);
+  await uploadFile(staff, 'video', GAME_VIDEO_PATH, { fileName: 'Tuesday practice', teamId: team.id });
+  const page = await openApp(coach, '/videos');
+  await pickVideo(page, 'Lakeview away, first half.mp4', readFileSync(GAME_VIDEO_PATH));
+  await expect(page.getByText('Video uploaded')).toBeVisible();
+
+  const openMenu = () => page.getByRole('button', { name: /^Options for/ }).click();
+  await openMenu();
+  await captureScreen(page, 'video-menu');
+  await page.getByRole('button', { name: 'Share with coaches' }).click();
+  await captureScreen(page, 'video-access');
+  await page.getByRole('radio', { name: 'Riverside U14 coaches' }).click();
+  await expect(page.getByText('Shared with Riverside U14 coaches')).toBeVisible();
+  await captureScreen(page, 'videos');
+  await openMenu();
+  await page.getByRole('button', { name: 'Rename' }).click();
+  await captureScreen(page, 'video-rename');
+});
+
+test('video import without the camera, on mobile data', async ({ openApp }) => {
+  const page = await openApp(await createCoach());
+  // Granting an empty list denies every other permission.
+  await page.context().grantPermissions([]);
+  await page.addInitScript(() => {
+    const connection = Object.assign(new EventTarget(), { type: 'cellular', effectiveType: '4g' });
+    Object.defineProperty(navigator, 'connection', { value: connection });
+  });
+  await page.goto('/videos');
+
+  await pickVideo(page, 'Lakeview away, first half.mp4', createPaddedVideo());
+  await expect(page.getByText('Upload over mobile data?')).toBeVisible();
+  await captureScreen(page, 'mobile-data');
+  await page.getByRole('button', { name: 'Wait for Wi-Fi' }).click();
+  await expect(page.getByText('Camera is off')).toBeVisible();
+  await captureScreen(page, 'videos-waiting');
+});

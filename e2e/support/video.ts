@@ -1,0 +1,39 @@
+import { randomBytes } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import type { Page } from '@playwright/test';
+
+import { ROOT_DIRECTORY } from '../../dev/scripts/settings';
+
+/** Ten minutes of H.264 whose picture shows its own time. */
+export const GAME_VIDEO_PATH = path.join(ROOT_DIRECTORY, 'e2e/fixtures/game-10-minutes.mp4');
+
+export function readServerFixture(name: string) {
+  return readFileSync(path.join(ROOT_DIRECTORY, 'server/test/fixtures', name));
+}
+
+/** The game video with an MP4 `free` box appended, so that its upload takes several chunks. */
+export function createPaddedVideo(paddingBytes = 5 * 1024 ** 2) {
+  const box = randomBytes(paddingBytes);
+  box.writeUInt32BE(paddingBytes);
+  box.write('free', 4);
+  return Buffer.concat([readFileSync(GAME_VIDEO_PATH), box]);
+}
+
+/** Imports `buffer` from the gallery, on the Videos screen. */
+export async function pickVideo(page: Page, name: string, buffer: Buffer) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: 'Import video' }).click();
+  await (await fileChooser).setFiles({ name, mimeType: 'video/mp4', buffer });
+}
+
+/** Leaves every chunk after a file's first unanswered, until the returned function is called. */
+export async function stallUploads(page: Page) {
+  const pattern = '**/uploads/*';
+  await page.route(pattern, async (route) => {
+    const contentRange = route.request().headers()['content-range'];
+    if (!contentRange || contentRange.startsWith('bytes 0-')) await route.fallback();
+  });
+  return () => page.unroute(pattern);
+}

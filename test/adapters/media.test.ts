@@ -1,0 +1,52 @@
+import { File } from 'expo-file-system';
+import * as ImagePicker from 'expo-image-picker';
+
+import { mediaFileStore } from '@/adapters/media-file-store';
+import { mediaPicker } from '@/adapters/media-picker';
+
+jest.mock('expo-image-picker', () => ({
+  ...jest.requireActual('expo-image-picker'),
+  launchImageLibraryAsync: jest.fn(),
+}));
+
+afterEach(() => jest.restoreAllMocks());
+
+test('the picker asks for H.264 at 720p, from iCloud if necessary', async () => {
+  const launch = jest.mocked(ImagePicker.launchImageLibraryAsync);
+  launch.mockResolvedValueOnce({ canceled: false, assets: [{ uri: 'file:///cache/a.mp4', duration: 5000 }] } as never);
+
+  expect(await mediaPicker.pickVideo()).toEqual({ uri: 'file:///cache/a.mp4', fileName: null, durationMs: 5000 });
+  expect(launch).toHaveBeenCalledWith({
+    mediaTypes: ['videos'],
+    videoExportPreset: ImagePicker.VideoExportPreset.H264_1280x720,
+    shouldDownloadFromNetwork: true,
+  });
+});
+
+test('a cancelled picker gives null', async () => {
+  jest.mocked(ImagePicker.launchImageLibraryAsync).mockResolvedValueOnce({ canceled: true, assets: null });
+
+  expect(await mediaPicker.pickVideo()).toBeNull();
+});
+
+test('the file store moves a file in and reads a range of it', async () => {
+  const pickedFile = new File('file:///cache/picked.mp4');
+  pickedFile.create({ intermediates: true });
+  pickedFile.write(new Uint8Array([1, 2, 3, 4, 5]));
+
+  await mediaFileStore.moveFile(pickedFile.uri, 'user/uploads/a.mp4');
+
+  expect([...(await mediaFileStore.readBytes('user/uploads/a.mp4', 1, 3))]).toEqual([2, 3, 4]);
+  expect(await mediaFileStore.listFiles('user/uploads')).toEqual([{ name: 'a.mp4', sizeBytes: 5 }]);
+});
+
+test('an interrupted download leaves no file in the store', async () => {
+  jest.spyOn(File, 'downloadFileAsync').mockImplementationOnce(async (_url, destination) => {
+    destination.create({ intermediates: true });
+    throw new Error('Connection reset');
+  });
+
+  await expect(mediaFileStore.downloadFile('https://api.test/a', 'user/downloads/a.mp4', {})).rejects.toThrow('Connection reset');
+
+  expect(await mediaFileStore.getUri('user/downloads/a.mp4')).toBeNull();
+});

@@ -1,0 +1,104 @@
+import { randomUUID } from 'node:crypto';
+
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { UploadNotices } from '@/components/video/upload-notices';
+import { VideosScreen } from '@/screens/video/videos-screen';
+
+import { createFakeApi } from '../../fakes/fake-api';
+import { storeMediaFile, videoRoutes } from '../../fakes/routes/video';
+import { buildUser } from '../../support/builders';
+import { renderScreen } from '../../support/render-screen';
+
+function renderVideos(options = {}) {
+  const navigation = { goBack: jest.fn(), navigate: jest.fn() };
+  return renderScreen(<><VideosScreen navigation={navigation} route={{}} /><UploadNotices /></>, options);
+}
+
+async function press(name) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
+}
+
+function importFromGallery({ adapters, device }) {
+  const uri = device.createTemporaryFile(new Uint8Array(2048));
+  jest.mocked(adapters.mediaPicker.pickVideo).mockResolvedValueOnce({ uri, fileName: 'Final.mp4', durationMs: 600_000 });
+  return press('Import video');
+}
+
+/** Never answers a chunk of the video, but accepts its thumbnail. */
+function stallChunks({ api }) {
+  return api.override('PUT /uploads/{id}', (request) =>
+    request.body.length === 2048 ? new Promise(() => {}) : videoRoutes['PUT /uploads/{id}'](request),
+  );
+}
+
+it('disables only Record when the camera is refused', async () => {
+  const app = await renderVideos();
+  jest.mocked(app.adapters.mediaPicker.requestCameraPermission).mockResolvedValue(false);
+
+  await press('Record');
+
+  expect(await screen.findByText('Camera is off')).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Import video' })).toBeEnabled());
+  expect(screen.getByRole('button', { name: 'Record' })).toBeDisabled();
+  expect(app.adapters.mediaPicker.recordVideo).not.toHaveBeenCalled();
+});
+
+it('shows "Preparing video" while the picker exports', async () => {
+  const { adapters } = await renderVideos();
+  jest.mocked(adapters.mediaPicker.pickVideo).mockReturnValueOnce(new Promise(() => {}));
+
+  await press('Import video');
+
+  expect(await screen.findByText('Preparing video')).toBeOnTheScreen();
+});
+
+it('asks before it uses mobile data', async () => {
+  const app = await renderVideos();
+  act(() => app.device.setCellular(true));
+  await importFromGallery(app);
+  await press('Wait for Wi-Fi');
+  expect(await screen.findByText('Waiting for Wi-Fi')).toBeOnTheScreen();
+
+  await press('Use mobile data');
+
+  expect(await screen.findByText('Video uploaded')).toBeOnTheScreen();
+});
+
+it('says so when an upload stops because Wi-Fi was lost', async () => {
+  const app = await renderVideos();
+  stallChunks(app);
+  await importFromGallery(app);
+  await screen.findByText('Uploading');
+
+  act(() => app.device.setCellular(true));
+
+  expect(await screen.findByText('Your upload is waiting for Wi-Fi')).toBeOnTheScreen();
+});
+
+it('pauses and resumes an upload', async () => {
+  const app = await renderVideos();
+  const release = stallChunks(app);
+  await importFromGallery(app);
+  await press('Pause upload');
+  release();
+  expect(screen.getByText('Paused')).toBeOnTheScreen();
+
+  await press('Resume upload');
+
+  expect(await screen.findByText('Video uploaded')).toBeOnTheScreen();
+});
+
+it('renames a video', async () => {
+  const [api, user] = [createFakeApi(), buildUser()];
+  storeMediaFile(api.state, user, { id: randomUUID(), fileName: 'IMG_0412.MOV' });
+  await renderVideos({ api, user });
+  await press('Options for IMG_0412');
+  await press('Rename');
+
+  fireEvent.changeText(await screen.findByLabelText('Name'), 'Cup final');
+  await press('Save');
+
+  expect(await screen.findByRole('button', { name: 'Options for Cup final' })).toBeOnTheScreen();
+});

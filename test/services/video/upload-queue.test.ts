@@ -1,0 +1,208 @@
+import { randomBytes, randomUUID } from 'node:crypto';
+
+import { waitFor } from '@testing-library/react-native';
+
+import { LIMITS } from '@/contracts/limits.gen';
+import { importVideo } from '@/services/video/import-video';
+
+import { respond, respondWithProblem } from '../../fakes/route';
+import { videoRoutes } from '../../fakes/routes/video';
+import { buildClipBody } from '../../support/builders';
+import { startTestApp } from '../../support/test-app';
+
+const CHUNK_BYTES = 2 * 1024 ** 2;
+const CHUNK_ROUTE = 'PUT /uploads/{id}';
+const content = new Uint8Array(randomBytes(CHUNK_BYTES + 1000));
+
+function addVideo({ services, device }, bytes = content) {
+  return services.uploads.addFile('video', device.createTemporaryFile(bytes));
+}
+
+function waitForRecord({ services }, id, expected) {
+  return waitFor(() => expect(services.uploads.records.getState()[id]).toMatchObject(expected), { timeout: 10_000 });
+}
+
+/** Accepts a file's first chunk and never answers a later one. Returns the function that undoes it. */
+function stallAfterFirstChunk({ api }) {
+  return api.override(CHUNK_ROUTE, (request) =>
+    request.headers.get('Content-Range').startsWith('bytes 0-') ? videoRoutes[CHUNK_ROUTE](request) : new Promise(() => {}),
+  );
+}
+
+function expectStoredContent({ api }, id) {
+  expect(api.state.mediaFiles.get(id).content.equals(content)).toBe(true);
+}
+
+describe('a video upload', () => {
+  it("resumes from the server's offset after a restart", async () => {
+    const app = await startTestApp();
+    const release = stallAfterFirstChunk(app);
+    const id = await addVideo(app);
+    await waitForRecord(app, id, { uploadedBytes: CHUNK_BYTES });
+    app.stop();
+    release();
+    app.api.requests.length = 0;
+
+    await waitForRecord(await startTestApp({ api: app.api, device: app.device }), id, { status: 'ready' });
+
+    expect(app.api.listRequests(CHUNK_ROUTE)).toHaveLength(1);
+    expectStoredContent(app, id);
+  });
+
+  it('retries after a server error', async () => {
+    const app = await startTestApp();
+    const restore = app.api.override(CHUNK_ROUTE, () => {
+      restore();
+      return respondWithProblem(503, 'service_unavailable');
+    });
+
+    const id = await addVideo(app);
+
+    await waitForRecord(app, id, { status: 'ready' });
+    expectStoredContent(app, id);
+  });
+
+  it('continues from the offset of a 409', async () => {
+    const app = await startTestApp();
+    const restore = app.api.override(CHUNK_ROUTE, (request) => {
+      restore();
+      app.api.state.mediaFiles.get(request.params.id).content = Buffer.from(content.subarray(0, 700));
+      return videoRoutes[CHUNK_ROUTE](request);
+    });
+
+    const id = await addVideo(app);
+
+    await waitForRecord(app, id, { status: 'ready' });
+    expectStoredContent(app, id);
+  });
+
+  it('keeps the screen awake only while it transfers', async () => {
+    const app = await startTestApp();
+    const { activate, deactivate } = app.adapters.keepAwake;
+    stallAfterFirstChunk(app);
+    const id = await addVideo(app);
+    await waitForRecord(app, id, { uploadedBytes: CHUNK_BYTES });
+    expect(activate).toHaveBeenCalledTimes(1);
+    expect(deactivate).not.toHaveBeenCalled();
+
+    app.services.uploads.pause(id);
+
+    expect(deactivate).toHaveBeenCalledTimes(1);
+  });
+
+  it('keeps its file when the server refuses it, so that a retry succeeds', async () => {
+    const app = await startTestApp();
+    const restore = app.api.override('POST /uploads', () => respondWithProblem(413, 'storage_quota_exceeded'));
+    const id = await addVideo(app);
+    await waitForRecord(app, id, { status: 'failed', failureCode: 'storage_quota_exceeded' });
+
+    restore();
+    app.services.uploads.resume(id);
+
+    await waitForRecord(app, id, { status: 'ready' });
+  });
+
+  it('fails when its local file is shorter than recorded', async () => {
+    const app = await startTestApp();
+    jest.mocked(app.adapters.mediaFileStore.getSize).mockResolvedValueOnce(content.length + 1);
+    await waitForRecord(app, await addVideo(app), { failureCode: 'local_file_unreadable' });
+  });
+
+  it('is deleted from the server on reconnecting when it was cancelled offline', async () => {
+    const app = await startTestApp();
+    stallAfterFirstChunk(app);
+    const id = await addVideo(app);
+    await waitForRecord(app, id, { uploadedBytes: CHUNK_BYTES });
+    app.device.setOnline(false);
+
+    await app.services.uploads.deleteVideo(id);
+    expect(app.device.mediaFiles.size).toBe(0);
+    app.device.setOnline(true);
+
+    await waitFor(() => expect(app.api.state.mediaFiles.size).toBe(0));
+  });
+
+  it('counts as unsynced work, and signing out deletes its file', async () => {
+    const app = await startTestApp();
+    app.device.setOnline(false);
+    await addVideo(app);
+    expect(app.services.session.countUnsynced()).toBe(1);
+
+    await app.services.session.end();
+
+    expect(app.device.mediaFiles.size).toBe(0);
+  });
+});
+
+describe('importVideo', () => {
+  function importFile({ services, adapters, device }, durationMs = 600_000) {
+    const uri = device.createTemporaryFile(new Uint8Array(10));
+    return importVideo(services.uploads, adapters, { uri, fileName: 'Game.mov', durationMs });
+  }
+
+  it('registers the video with its uploaded thumbnail', async () => {
+    const app = await startTestApp();
+    const id = await importFile(app);
+    await waitForRecord(app, id, { status: 'ready' });
+
+    const { mediaFiles } = app.api.state;
+    expect(mediaFiles.get(mediaFiles.get(id).thumbnailKey)).toMatchObject({ kind: 'thumbnail', status: 'ready' });
+  });
+
+  it('refuses a video over 2 GB before any request, and discards its copy', async () => {
+    const app = await startTestApp();
+    jest.mocked(app.adapters.mediaFileStore.getSize).mockResolvedValueOnce(LIMITS.videoMaxBytes + 1);
+
+    await expect(importFile(app)).rejects.toMatchObject({ code: 'upload_too_large' });
+
+    expect(app.api.listRequests('POST /uploads')).toEqual([]);
+    expect(app.device.mediaFiles.size).toBe(0);
+  });
+
+  it("reports a full phone's storage", async () => {
+    const app = await startTestApp();
+    jest.mocked(app.adapters.mediaFileStore.moveFile).mockRejectedValue(new Error('ENOSPC'));
+    await expect(importFile(app)).rejects.toMatchObject({ code: 'storage_full' });
+  });
+});
+
+describe('a clip with local media', () => {
+  async function buildEdit(app) {
+    const sourceVideoId = await addVideo(app);
+    const voiceoverKey = await app.services.uploads.addFile('voiceover', app.device.createTemporaryFile(new Uint8Array(10), 'm4a'));
+    return { id: randomUUID(), baseUpdatedAt: null, body: buildClipBody({ sourceVideoId, voiceoverKey, voiceoverMs: 1000 }) };
+  }
+
+  it('is sent after its voiceover, while its source still waits for Wi-Fi', async () => {
+    const app = await startTestApp();
+    app.device.setOnline(false);
+    app.device.setCellular(true);
+    const edit = await buildEdit(app);
+    const statusesAtSave = new Promise((resolve) => {
+      app.api.override('PUT /items/{id}', ({ state: { mediaFiles } }) => {
+        resolve([edit.body.voiceoverKey, edit.body.sourceVideoId].map((key) => mediaFiles.get(key)?.status));
+        return respond(400);
+      });
+    });
+    await app.services.drafts.queueWrite(edit);
+
+    app.device.setOnline(true);
+
+    expect(await statusesAtSave).toEqual(['ready', 'uploading']);
+  });
+
+  it("keeps a draft's files across a restart and deletes the others", async () => {
+    const app = await startTestApp();
+    const [draft, discarded] = [await buildEdit(app), await buildEdit(app)];
+    await app.services.drafts.saveDraft(draft);
+    await waitForRecord(app, discarded.body.sourceVideoId, { status: 'ready' });
+    app.stop();
+
+    await startTestApp({ api: app.api, device: app.device });
+
+    expect([...app.device.mediaFiles.keys()]).toEqual([
+      expect.stringContaining(`${draft.body.sourceVideoId}.mp4`),
+      expect.stringContaining(`${draft.body.voiceoverKey}.m4a`),
+    ]);
+  });
+});

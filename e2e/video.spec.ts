@@ -5,9 +5,17 @@ import { uploadFile } from '../dev/api/video';
 import { getApiBaseUrl } from './support/addresses';
 import { createCoach, expect, test } from './support/fixtures';
 import { goOffline, goOnline } from './support/network';
-import { createPaddedVideo, GAME_VIDEO_PATH, pickVideo, readServerFixture, stallUploads } from './support/video';
+import {
+  createPaddedVideo,
+  GAME_VIDEO_PATH,
+  pickVideo,
+  readServerFixture,
+  stallUploads,
+} from './support/video';
 
-test('an import resumes after a lost connection and a restart, and arrives intact', async ({ openApp }) => {
+test('an import resumes after a lost connection and a restart, and arrives intact', async ({
+  openApp,
+}) => {
   const coach = await createCoach();
   const video = createPaddedVideo();
   const page = await openApp(coach);
@@ -30,7 +38,9 @@ test('an import resumes after a lost connection and a restart, and arrives intac
   await expect(page.getByText('10:00')).toBeVisible();
   const [stored] = (await unwrap(coach.api.GET('/videos'))).data;
   expect(stored).toMatchObject({ status: 'ready', thumbnailKey: expect.any(String) });
-  const { url } = await unwrap(coach.api.GET('/media/{key}', { params: { path: { key: stored!.storageKey } } }));
+  const { url } = await unwrap(
+    coach.api.GET('/media/{key}', { params: { path: { key: stored!.storageKey } } }),
+  );
   const response = await fetch(getApiBaseUrl() + url);
   expect(Buffer.from(await response.arrayBuffer()).equals(video)).toBe(true);
 });
@@ -60,7 +70,10 @@ test('a coach opens a video to the staff, and then deletes it', async ({ openApp
 
   await page.getByRole('button', { name: 'Options for Final' }).click();
   await page.getByRole('button', { name: 'Delete video' }).click();
-  await page.getByRole('dialog', { name: 'Delete this video?' }).getByRole('button', { name: 'Delete video' }).click();
+  await page
+    .getByRole('dialog', { name: 'Delete this video?' })
+    .getByRole('button', { name: 'Delete video' })
+    .click();
 
   await expect(page.getByText('Import your first video')).toBeVisible();
   expect((await unwrap(staff.api.GET('/videos'))).data).toEqual([]);

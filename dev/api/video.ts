@@ -25,7 +25,12 @@ async function waitUntilReady(id: string, getStatus: () => Promise<string>): Pro
 }
 
 /** Uploads a file that fits one chunk and waits for its probe. Returns its storage key. */
-export async function uploadFile({ api }: Account, kind: UploadKind, path: string, fields: VideoFields = {}): Promise<string> {
+export async function uploadFile(
+  { api }: Account,
+  kind: UploadKind,
+  path: string,
+  fields: VideoFields = {},
+): Promise<string> {
   const content = new Uint8Array(await readFile(path));
   const sizeBytes = content.length;
   const { id } = await unwrap(api.POST('/uploads', { body: { kind, sizeBytes, ...fields } }));

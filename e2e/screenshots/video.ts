@@ -4,7 +4,13 @@ import { addStaff, createTeam } from '../../dev/api/teams';
 import { uploadFile } from '../../dev/api/video';
 import { createCoach, expect, test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshot';
-import { createPaddedVideo, GAME_VIDEO_PATH, pickVideo, readServerFixture, stallUploads } from '../support/video';
+import {
+  createPaddedVideo,
+  GAME_VIDEO_PATH,
+  pickVideo,
+  readServerFixture,
+  stallUploads,
+} from '../support/video';
 
 test('video import', async ({ openApp }) => {
   const page = await openApp(await createCoach(), '/videos');
@@ -30,7 +36,10 @@ test('video list', async ({ openApp }) => {
   const [coach, staff] = await Promise.all([createCoach(), createCoach('Sam Okafor')]);
   const team = await createTeam(coach, { name: 'Riverside U14' });
   await addStaff(coach, team, staff);
-  await uploadFile(staff, 'video', GAME_VIDEO_PATH, { fileName: 'Tuesday practice', teamId: team.id });
+  await uploadFile(staff, 'video', GAME_VIDEO_PATH, {
+    fileName: 'Tuesday practice',
+    teamId: team.id,
+  });
   const page = await openApp(coach, '/videos');
   await pickVideo(page, 'Lakeview away, first half.mp4', readFileSync(GAME_VIDEO_PATH));
   await expect(page.getByText('Video uploaded')).toBeVisible();

@@ -13,9 +13,16 @@ afterEach(() => jest.restoreAllMocks());
 
 test('the picker asks for H.264 at 720p, from iCloud if necessary', async () => {
   const launch = jest.mocked(ImagePicker.launchImageLibraryAsync);
-  launch.mockResolvedValueOnce({ canceled: false, assets: [{ uri: 'file:///cache/a.mp4', duration: 5000 }] } as never);
+  launch.mockResolvedValueOnce({
+    canceled: false,
+    assets: [{ uri: 'file:///cache/a.mp4', duration: 5000 }],
+  } as never);
 
-  expect(await mediaPicker.pickVideo()).toEqual({ uri: 'file:///cache/a.mp4', fileName: null, durationMs: 5000 });
+  expect(await mediaPicker.pickVideo()).toEqual({
+    uri: 'file:///cache/a.mp4',
+    fileName: null,
+    durationMs: 5000,
+  });
   expect(launch).toHaveBeenCalledWith({
     mediaTypes: ['videos'],
     videoExportPreset: ImagePicker.VideoExportPreset.H264_1280x720,
@@ -24,7 +31,9 @@ test('the picker asks for H.264 at 720p, from iCloud if necessary', async () => 
 });
 
 test('a cancelled picker gives null', async () => {
-  jest.mocked(ImagePicker.launchImageLibraryAsync).mockResolvedValueOnce({ canceled: true, assets: null });
+  jest
+    .mocked(ImagePicker.launchImageLibraryAsync)
+    .mockResolvedValueOnce({ canceled: true, assets: null });
 
   expect(await mediaPicker.pickVideo()).toBeNull();
 });
@@ -46,7 +55,9 @@ test('an interrupted download leaves no file in the store', async () => {
     throw new Error('Connection reset');
   });
 
-  await expect(mediaFileStore.downloadFile('https://api.test/a', 'user/downloads/a.mp4', {})).rejects.toThrow('Connection reset');
+  await expect(
+    mediaFileStore.downloadFile('https://api.test/a', 'user/downloads/a.mp4', {}),
+  ).rejects.toThrow('Connection reset');
 
   expect(await mediaFileStore.getUri('user/downloads/a.mp4')).toBeNull();
 });

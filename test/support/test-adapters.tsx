@@ -47,9 +47,12 @@ export function createTestDevice(api: FakeApi) {
     },
     orientation: { allowLandscape: jest.fn(async () => {}), lockPortrait: jest.fn(async () => {}) },
     DatePicker,
-    async fetch(request) {
+    async fetch(request, init) {
       if (!isOnline) throw new TypeError('Network request failed');
-      return api.fetch(request);
+      return new Promise((resolve, reject) => {
+        init?.signal?.addEventListener('abort', () => reject(new Error('Request aborted')));
+        api.fetch(request).then(resolve, reject);
+      });
     },
     openSocket: api.state.chat.openSocket,
     push: push.gateway,

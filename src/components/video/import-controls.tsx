@@ -9,7 +9,8 @@ import { SPACING } from '@/constants/theme';
 import { useVideoImport } from '@/hooks/video/use-video-import';
 
 export function ImportControls(): ReactElement {
-  const { start, isPreparing, isCameraDenied, errorMessage, cellularUpload, dismiss } = useVideoImport();
+  const { start, isPreparing, isCameraDenied, errorMessage, cellularUpload, dismiss } =
+    useVideoImport();
 
   function renderNotice(): ReactElement | null {
     if (isPreparing) {

@@ -34,7 +34,10 @@ export function UploadNotices(): null {
         );
         if (previousConnection.isCellular || waitingUploads.length === 0) return;
         const onPress = (): void => waitingUploads.forEach(({ id }) => uploads.allowCellular(id));
-        showToast('Your upload is waiting for Wi-Fi', { tone: 'info', action: { label: 'Use mobile data', onPress } });
+        showToast('Your upload is waiting for Wi-Fi', {
+          tone: 'info',
+          action: { label: 'Use mobile data', onPress },
+        });
       }),
     [uploads, showToast],
   );

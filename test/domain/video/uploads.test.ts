@@ -10,8 +10,21 @@ const OFFLINE = { isOnline: false, isCellular: false };
 const GIBIBYTE = 1024 ** 3;
 
 function buildUpload(id, overrides = {}) {
-  const defaults = { kind: 'video', status: 'queued', isRegistered: true, allowsCellular: false, thumbnailKey: null };
-  return { id, createdAt: id, sizeBytes: GIBIBYTE, uploadedBytes: GIBIBYTE / 4, ...defaults, ...overrides };
+  const defaults = {
+    kind: 'video',
+    status: 'queued',
+    isRegistered: true,
+    allowsCellular: false,
+    thumbnailKey: null,
+  };
+  return {
+    id,
+    createdAt: id,
+    sizeBytes: GIBIBYTE,
+    uploadedBytes: GIBIBYTE / 4,
+    ...defaults,
+    ...overrides,
+  };
 }
 
 function getPlan(uploads, connection = WIFI) {
@@ -20,16 +33,25 @@ function getPlan(uploads, connection = WIFI) {
 
 describe('planUploadSteps', () => {
   it('transfers the oldest video that is not paused, and a voiceover beside it', () => {
-    const uploads = [buildUpload('3'), buildUpload('2'), buildUpload('1', { status: 'paused' }), buildUpload('4', { kind: 'voiceover' })];
+    const uploads = [
+      buildUpload('3'),
+      buildUpload('2'),
+      buildUpload('1', { status: 'paused' }),
+      buildUpload('4', { kind: 'voiceover' }),
+    ];
     expect(getPlan(uploads)).toEqual({ 2: 'transfer', 4: 'transfer' });
   });
 
   it('transfers over mobile data only a video that the coach allowed', () => {
-    expect(getPlan([buildUpload('1'), buildUpload('2', { allowsCellular: true })], CELLULAR)).toEqual({ 2: 'transfer' });
+    expect(
+      getPlan([buildUpload('1'), buildUpload('2', { allowsCellular: true })], CELLULAR),
+    ).toEqual({ 2: 'transfer' });
   });
 
   it('registers a paused video, so that its clips can sync', () => {
-    expect(getPlan([buildUpload('1', { status: 'paused', isRegistered: false })])).toEqual({ 1: 'register' });
+    expect(getPlan([buildUpload('1', { status: 'paused', isRegistered: false })])).toEqual({
+      1: 'register',
+    });
   });
 
   it('holds a voiceover until its clip is saved', () => {
@@ -49,7 +71,10 @@ it.each([
   [undefined, CELLULAR, 'Waiting for Wi-Fi'],
   [undefined, OFFLINE, 'Waiting for a connection'],
 ])('describes activity %j on connection %j', (activity, connection, state) => {
-  expect(describeUpload(buildUpload('1'), activity, connection)).toEqual({ state, amount: '256 MB of 1 GB' });
+  expect(describeUpload(buildUpload('1'), activity, connection)).toEqual({
+    state,
+    amount: '256 MB of 1 GB',
+  });
 });
 
 it.each([
@@ -60,7 +85,13 @@ it.each([
   expect(findExceededLimit(sizeBytes, durationMs)).toBe(expected);
 });
 
-it.each([[0, '0 KB'], [20, '1 KB'], [1023 * 1024, '1 MB'], [1.25 * GIBIBYTE, '1.3 GB'], [100 * GIBIBYTE, '100 GB']])('formats %i bytes as %s', (byteCount, expected) => {
+it.each([
+  [0, '0 KB'],
+  [20, '1 KB'],
+  [1023 * 1024, '1 MB'],
+  [1.25 * GIBIBYTE, '1.3 GB'],
+  [100 * GIBIBYTE, '100 GB'],
+])('formats %i bytes as %s', (byteCount, expected) => {
   expect(formatBytes(byteCount)).toBe(expected);
 });
 
@@ -71,5 +102,7 @@ it.each([
   ['3F2504E0-4F89-41D3-9A0C-0305E82C3301.mov', 'Video, Sep 5, 2:30 PM'],
   [null, 'Video, Sep 5, 2:30 PM'],
 ])('titles file %j as %s', (fileName, expected) => {
-  expect(getVideoTitle({ fileName, createdAt: new Date(2026, 8, 5, 14, 30).toISOString() })).toBe(expected);
+  expect(getVideoTitle({ fileName, createdAt: new Date(2026, 8, 5, 14, 30).toISOString() })).toBe(
+    expected,
+  );
 });

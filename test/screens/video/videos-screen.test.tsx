@@ -12,7 +12,13 @@ import { renderScreen } from '../../support/render-screen';
 
 function renderVideos(options = {}) {
   const navigation = { goBack: jest.fn(), navigate: jest.fn() };
-  return renderScreen(<><VideosScreen navigation={navigation} route={{}} /><UploadNotices /></>, options);
+  return renderScreen(
+    <>
+      <VideosScreen navigation={navigation} route={{}} />
+      <UploadNotices />
+    </>,
+    options,
+  );
 }
 
 async function press(name) {
@@ -22,14 +28,18 @@ async function press(name) {
 
 function importFromGallery({ adapters, device }) {
   const uri = device.createTemporaryFile(new Uint8Array(2048));
-  jest.mocked(adapters.mediaPicker.pickVideo).mockResolvedValueOnce({ uri, fileName: 'Final.mp4', durationMs: 600_000 });
+  jest
+    .mocked(adapters.mediaPicker.pickVideo)
+    .mockResolvedValueOnce({ uri, fileName: 'Final.mp4', durationMs: 600_000 });
   return press('Import video');
 }
 
 /** Never answers a chunk of the video, but accepts its thumbnail. */
 function stallChunks({ api }) {
   return api.override('PUT /uploads/{id}', (request) =>
-    request.body.length === 2048 ? new Promise(() => {}) : videoRoutes['PUT /uploads/{id}'](request),
+    request.body.length === 2048
+      ? new Promise(() => {})
+      : videoRoutes['PUT /uploads/{id}'](request),
   );
 }
 

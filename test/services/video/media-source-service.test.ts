@@ -11,7 +11,9 @@ const URL_ROUTE = 'GET /media/{id}';
 
 async function startWithFiles(...sizes) {
   const app = await startTestApp();
-  const keys = sizes.map((sizeBytes) => storeMediaFile(app.api.state, app.user, { id: randomUUID(), sizeBytes }).id);
+  const keys = sizes.map(
+    (sizeBytes) => storeMediaFile(app.api.state, app.user, { id: randomUUID(), sizeBytes }).id,
+  );
   return { ...app, keys, mediaSources: app.services.mediaSources };
 }
 
@@ -42,7 +44,10 @@ it('requests a new URL after a player gave up on the old one', async () => {
 it('plays the local file of a video that has not been uploaded', async () => {
   const { device, services, mediaSources } = await startWithFiles();
   device.setOnline(false);
-  const id = await services.uploads.addFile('video', device.createTemporaryFile(new Uint8Array(1), 'mov'));
+  const id = await services.uploads.addFile(
+    'video',
+    device.createTemporaryFile(new Uint8Array(1), 'mov'),
+  );
 
   expect(await mediaSources.getUri(id)).toMatch(/^file:.*\.mov$/);
 });
@@ -65,13 +70,18 @@ it('reports progress over all files and downloads only the missing ones', async 
 
   await mediaSources.download(keys, { onProgress });
 
-  expect(onProgress.mock.calls).toEqual([[100, 400], [400, 400]]);
+  expect(onProgress.mock.calls).toEqual([
+    [100, 400],
+    [400, 400],
+  ]);
   expect(adapters.mediaFileStore.downloadFile).toHaveBeenCalledTimes(2);
 });
 
 it('does not list a download that failed', async () => {
   const { adapters, keys, mediaSources } = await startWithFiles(100);
-  jest.mocked(adapters.mediaFileStore.downloadFile).mockRejectedValueOnce(new Error('Connection reset'));
+  jest
+    .mocked(adapters.mediaFileStore.downloadFile)
+    .mockRejectedValueOnce(new Error('Connection reset'));
 
   await expect(mediaSources.download(keys)).rejects.toMatchObject({ code: 'download_failed' });
 

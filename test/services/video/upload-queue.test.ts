@@ -19,13 +19,17 @@ function addVideo({ services, device }, bytes = content) {
 }
 
 function waitForRecord({ services }, id, expected) {
-  return waitFor(() => expect(services.uploads.records.getState()[id]).toMatchObject(expected), { timeout: 10_000 });
+  return waitFor(() => expect(services.uploads.records.getState()[id]).toMatchObject(expected), {
+    timeout: 10_000,
+  });
 }
 
 /** Accepts a file's first chunk and never answers a later one. Returns the function that undoes it. */
 function stallAfterFirstChunk({ api }) {
   return api.override(CHUNK_ROUTE, (request) =>
-    request.headers.get('Content-Range').startsWith('bytes 0-') ? videoRoutes[CHUNK_ROUTE](request) : new Promise(() => {}),
+    request.headers.get('Content-Range').startsWith('bytes 0-')
+      ? videoRoutes[CHUNK_ROUTE](request)
+      : new Promise(() => {}),
   );
 }
 
@@ -43,7 +47,9 @@ describe('a video upload', () => {
     release();
     app.api.requests.length = 0;
 
-    await waitForRecord(await startTestApp({ api: app.api, device: app.device }), id, { status: 'ready' });
+    await waitForRecord(await startTestApp({ api: app.api, device: app.device }), id, {
+      status: 'ready',
+    });
 
     expect(app.api.listRequests(CHUNK_ROUTE)).toHaveLength(1);
     expectStoredContent(app, id);
@@ -66,7 +72,9 @@ describe('a video upload', () => {
     const app = await startTestApp();
     const restore = app.api.override(CHUNK_ROUTE, (request) => {
       restore();
-      app.api.state.mediaFiles.get(request.params.id).content = Buffer.from(content.subarray(0, 700));
+      app.api.state.mediaFiles.get(request.params.id).content = Buffer.from(
+        content.subarray(0, 700),
+      );
       return videoRoutes[CHUNK_ROUTE](request);
     });
 
@@ -92,7 +100,9 @@ describe('a video upload', () => {
 
   it('keeps its file when the server refuses it, so that a retry succeeds', async () => {
     const app = await startTestApp();
-    const restore = app.api.override('POST /uploads', () => respondWithProblem(413, 'storage_quota_exceeded'));
+    const restore = app.api.override('POST /uploads', () =>
+      respondWithProblem(413, 'storage_quota_exceeded'),
+    );
     const id = await addVideo(app);
     await waitForRecord(app, id, { status: 'failed', failureCode: 'storage_quota_exceeded' });
 
@@ -146,12 +156,17 @@ describe('importVideo', () => {
     await waitForRecord(app, id, { status: 'ready' });
 
     const { mediaFiles } = app.api.state;
-    expect(mediaFiles.get(mediaFiles.get(id).thumbnailKey)).toMatchObject({ kind: 'thumbnail', status: 'ready' });
+    expect(mediaFiles.get(mediaFiles.get(id).thumbnailKey)).toMatchObject({
+      kind: 'thumbnail',
+      status: 'ready',
+    });
   });
 
   it('refuses a video over 2 GB before any request, and discards its copy', async () => {
     const app = await startTestApp();
-    jest.mocked(app.adapters.mediaFileStore.getSize).mockResolvedValueOnce(LIMITS.videoMaxBytes + 1);
+    jest
+      .mocked(app.adapters.mediaFileStore.getSize)
+      .mockResolvedValueOnce(LIMITS.videoMaxBytes + 1);
 
     await expect(importFile(app)).rejects.toMatchObject({ code: 'upload_too_large' });
 
@@ -169,8 +184,15 @@ describe('importVideo', () => {
 describe('a clip with local media', () => {
   async function buildEdit(app) {
     const sourceVideoId = await addVideo(app);
-    const voiceoverKey = await app.services.uploads.addFile('voiceover', app.device.createTemporaryFile(new Uint8Array(10), 'm4a'));
-    return { id: randomUUID(), baseUpdatedAt: null, body: buildClipBody({ sourceVideoId, voiceoverKey, voiceoverMs: 1000 }) };
+    const voiceoverKey = await app.services.uploads.addFile(
+      'voiceover',
+      app.device.createTemporaryFile(new Uint8Array(10), 'm4a'),
+    );
+    return {
+      id: randomUUID(),
+      baseUpdatedAt: null,
+      body: buildClipBody({ sourceVideoId, voiceoverKey, voiceoverMs: 1000 }),
+    };
   }
 
   it('is sent after its voiceover, while its source still waits for Wi-Fi', async () => {
@@ -180,7 +202,11 @@ describe('a clip with local media', () => {
     const edit = await buildEdit(app);
     const statusesAtSave = new Promise((resolve) => {
       app.api.override('PUT /items/{id}', ({ state: { mediaFiles } }) => {
-        resolve([edit.body.voiceoverKey, edit.body.sourceVideoId].map((key) => mediaFiles.get(key)?.status));
+        resolve(
+          [edit.body.voiceoverKey, edit.body.sourceVideoId].map(
+            (key) => mediaFiles.get(key)?.status,
+          ),
+        );
         return respond(400);
       });
     });

@@ -13,6 +13,7 @@ import { DrawingEditorScreen } from '@/screens/drawing/drawing-editor-screen';
 import { ReadOnlyRosterScreen } from '@/screens/roster/read-only-roster-screen';
 import { ItemDetailScreen } from '@/screens/library/item-detail-screen';
 import { ItemHistoryScreen } from '@/screens/library/item-history-screen';
+import { PlanBuilderScreen } from '@/screens/plans/plan-builder-screen';
 import { CreateTeamScreen } from '@/screens/teams/create-team-screen';
 import { JoinTeamScreen } from '@/screens/teams/join-team-screen';
 import { TeamSettingsScreen } from '@/screens/teams/team-settings-screen';
@@ -49,6 +50,7 @@ export function RootNavigator({ user, signInFooter }: RootNavigatorProps): React
             component={DrawingEditorScreen}
             options={EDITOR_OPTIONS}
           />
+          <Stack.Screen name="PlanBuilder" component={PlanBuilderScreen} options={EDITOR_OPTIONS} />
           <Stack.Screen name="ItemDetail" component={ItemDetailScreen} />
           <Stack.Screen name="ItemHistory" component={ItemHistoryScreen} />
           <Stack.Screen name="Videos" component={VideosScreen} />

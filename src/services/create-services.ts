@@ -6,6 +6,7 @@ import { type Api, createApi } from '@/services/api/create-api';
 import { type ChatService, createChatService } from '@/services/chat/chat-service';
 import { connectDeviceEvents } from '@/services/connect-device-events';
 import { createDraftService, type DraftService } from '@/services/library/draft-service';
+import { createPlanLinkService, type PlanLinkService } from '@/services/plans/plan-link-service';
 import { createCachePersistence, createQueryClient } from '@/services/storage/query-cache';
 import { createClipUploadSync } from '@/services/video/clip-upload-sync';
 import {
@@ -22,6 +23,7 @@ export interface Services {
   session: Session;
   account: AccountService;
   drafts: DraftService;
+  planLinks: PlanLinkService;
   chat: ChatService;
   uploads: UploadQueue;
   mediaSources: MediaSourceService;
@@ -40,6 +42,7 @@ export function createServices({ adapters, apiBaseUrl }: ServiceOptions): Servic
   const api = createApi({ baseUrl: apiBaseUrl, fetch: adapters.fetch, session });
   const account = createAccountService({ api, session, passkeys: adapters.passkeys });
   const drafts = createDraftService({ api, queryClient, createUuid: adapters.createUuid });
+  const planLinks = createPlanLinkService({ api, queryClient, drafts });
   const uploads = createUploadQueue({ api, queryClient, adapters });
   const mediaSources = createMediaSourceService({
     api,
@@ -52,6 +55,7 @@ export function createServices({ adapters, apiBaseUrl }: ServiceOptions): Servic
   session.register(createCachePersistence(queryClient, adapters.fileStore));
   session.register(uploads, drafts, createClipUploadSync(uploads, drafts), mediaSources);
   session.register(chat);
+  session.register(planLinks);
 
   function start(): () => void {
     const disconnectDeviceEvents = connectDeviceEvents(adapters.network);
@@ -72,6 +76,7 @@ export function createServices({ adapters, apiBaseUrl }: ServiceOptions): Servic
     session,
     account,
     drafts,
+    planLinks,
     chat,
     uploads,
     mediaSources,

@@ -2,7 +2,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { DrawingKind, ItemType, Sport } from '@/contracts/api.gen';
+import type { CalendarEvent, DrawingKind, ItemType, Sport } from '@/contracts/api.gen';
 
 /** The tabs of both tab bars; each navigator registers its own subset. */
 export type TabParams = {
@@ -29,9 +29,19 @@ export type RootStackParams = {
 
   Videos: undefined;
 
-  ItemDetail: { itemId: string };
+  /** `eventId` is the event that a plan is opened from. */
+  ItemDetail: { itemId: string; eventId?: string };
   ItemHistory: { itemId: string };
-  PlanBuilder: { itemId?: string; sport?: Sport };
+  PlanBuilder: {
+    itemId?: string;
+    sport?: Sport;
+    /** The event that the plan `itemId` is opened from. */
+    eventId?: string;
+    /** A new plan is made for this event and linked to it. */
+    newPlanEvent?: CalendarEvent;
+    /** A new plan starts with this plan's blocks. */
+    sourcePlanId?: string;
+  };
 
   /** Without `itemId`, a new drawing for `sport`, or else for the current team's sport. */
   DrawingEditor: { itemId?: string; kind?: DrawingKind; sport?: Sport } | undefined;

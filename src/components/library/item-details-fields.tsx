@@ -6,24 +6,29 @@ import type { ItemDetailsValues } from '@/domain/library/item-details';
 
 interface ItemDetailsFieldsProps {
   control: Control<ItemDetailsValues>;
+  /** False when the editor shows the title field elsewhere. */
+  hasTitle?: boolean;
   titlePlaceholder?: string;
   descriptionPlaceholder?: string;
 }
 
 export function ItemDetailsFields({
   control,
+  hasTitle = true,
   titlePlaceholder,
   descriptionPlaceholder,
 }: ItemDetailsFieldsProps): ReactElement {
   return (
     <>
-      <FormTextField
-        control={control}
-        name="title"
-        label="Title"
-        placeholder={titlePlaceholder}
-        returnKeyType="done"
-      />
+      {hasTitle && (
+        <FormTextField
+          control={control}
+          name="title"
+          label="Title"
+          placeholder={titlePlaceholder}
+          returnKeyType="done"
+        />
+      )}
       <FormTextField
         control={control}
         name="tags"

@@ -5,7 +5,7 @@ import { useServices } from '@/context/services-context';
 import { useShowToast } from '@/context/toast-context';
 import { needsNewItem, type QueuedWrite } from '@/domain/library/local-edit';
 import { useKeepAsNewItem } from '@/hooks/library/use-keep-as-new-item';
-import { getCodeMessage } from '@/services/api/error-messages';
+import { getCodeMessage, getErrorMessage } from '@/services/api/error-messages';
 import type { SyncNotice } from '@/services/library/draft-service';
 
 function describeNotice(notice: SyncNotice): string {
@@ -21,7 +21,7 @@ function describeNotice(notice: SyncNotice): string {
 
 /** Tells the user what happened to a save that synced in the background. */
 export function SyncNotices(): ReactElement {
-  const { drafts } = useServices();
+  const { drafts, planLinks } = useServices();
   const showToast = useShowToast();
   const keepAsNewItem = useKeepAsNewItem();
   const [refused, setRefused] = useState<{ write: QueuedWrite; message: string } | null>(null);
@@ -36,6 +36,18 @@ export function SyncNotices(): ReactElement {
         else showToast(message, { tone: 'error' });
       }),
     [drafts, showToast],
+  );
+
+  useEffect(
+    () =>
+      planLinks.refusal.subscribe((refusal) => {
+        if (!refusal) return;
+        const reason = getErrorMessage(refusal.error);
+        showToast(`Your plan is saved, but not linked to “${refusal.event.title}”. ${reason}`, {
+          tone: 'error',
+        });
+      }),
+    [planLinks, showToast],
   );
 
   return (

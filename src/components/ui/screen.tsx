@@ -1,9 +1,10 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { use, useState, type ReactElement, type ReactNode } from 'react';
+import { use, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
   KeyboardStickyView,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -24,6 +25,8 @@ export interface ScreenProps extends Partial<TopBarProps> {
   layout?: 'scroll' | 'fixed';
   /** Enables pull-to-refresh in the `scroll` layout. */
   onRefresh?: () => Promise<unknown>;
+  /** The scroll view of the `scroll` layout. */
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
   /** Pinned to the bottom, and above the keyboard while it is open. */
   footer?: ReactNode;
   children?: ReactNode;
@@ -36,6 +39,7 @@ export function Screen({
   hasOfflineNotice = true,
   layout = 'scroll',
   onRefresh,
+  scrollRef,
   footer,
   children,
   ...topBarProps
@@ -67,6 +71,7 @@ export function Screen({
       {header}
       {isScrolling ? (
         <KeyboardAwareScrollView
+          ref={scrollRef}
           bottomOffset={(hasFooter ? footerHeight : 0) + SPACING.xxl}
           keyboardShouldPersistTaps="handled"
           refreshControl={

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type Ref } from 'react';
 import { TextInput, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
@@ -18,6 +18,7 @@ interface StepperProps {
   step?: number;
   unit?: string;
   isInvalid?: boolean;
+  ref?: Ref<TextInput>;
 }
 
 export function Stepper({
@@ -29,6 +30,7 @@ export function Stepper({
   step = 1,
   unit,
   isInvalid = false,
+  ref,
 }: StepperProps): ReactElement {
   const { scheme } = useTheme();
   const styles = useStyles();
@@ -54,6 +56,7 @@ export function Stepper({
         onPress={() => stepTo((Math.ceil(value / step) - 1) * step)}
       />
       <TextInput
+        ref={ref}
         aria-label={label}
         inputMode="numeric"
         keyboardAppearance={scheme}

@@ -1,6 +1,6 @@
 import { hashKey } from '@tanstack/react-query';
 
-import type { Item, ItemBody, ItemType } from '@/contracts/api.gen';
+import type { Item, ItemBody, ItemType, PlanBlock } from '@/contracts/api.gen';
 import { zItemBody } from '@/contracts/zod.gen';
 
 export type BodyOf<Type extends ItemType> = Extract<ItemBody, { itemType: Type }>;
@@ -10,12 +10,15 @@ export function toItemBody(item: Item): ItemBody {
   return zItemBody.parse(item);
 }
 
+export function getBlockChildIds({ drawingId, clipId }: PlanBlock): string[] {
+  return [drawingId, clipId].filter((id) => typeof id === 'string');
+}
+
 /** The distinct ids of the drawings and clips that a plan or playlist refers to, in order. */
 export function getChildIds(body: ItemBody | Item): string[] {
   if (body.itemType === 'playlist') return [...new Set(body.clipIds)];
   if (body.itemType !== 'plan') return [];
-  const ids = body.blocks.flatMap(({ drawingId, clipId }) => [drawingId, clipId]);
-  return [...new Set(ids.filter((id) => typeof id === 'string'))];
+  return [...new Set(body.blocks.flatMap(getBlockChildIds))];
 }
 
 export function getEmbeddedChildren(item: Item | undefined): Item[] {

@@ -25,7 +25,7 @@ export function ItemDetailScreen({
   route,
   navigation,
 }: RootScreenProps<'ItemDetail'>): ReactElement {
-  const { itemId } = route.params;
+  const { itemId, eventId } = route.params;
   const query = useItem(itemId);
   const { data: item, localState } = query;
   const { editItem } = useItemNavigation();
@@ -86,7 +86,7 @@ export function ItemDetailScreen({
                 onKeptAsNewItem={(id) => navigation.replace('ItemDetail', { itemId: id })}
               />
             )}
-            <ItemViewer item={loadedItem} onOpenItem={openItem} />
+            <ItemViewer item={loadedItem} eventId={eventId} onOpenItem={openItem} />
             <ItemAbout item={loadedItem} />
           </>
         )}

@@ -1,4 +1,4 @@
-import { and, eq, gt, inArray, lt, type SQL, sql } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNotNull, lt, type SQL, sql } from 'drizzle-orm';
 
 import type { Database, Executor } from '../../db/client.js';
 import { events, rsvps } from '../../db/schema/calendar.js';
@@ -10,6 +10,9 @@ import { requireTeamMember } from '../teams/guards.js';
 import { createEventNotFoundError } from './guards.js';
 import type { CalendarEvent, EventRangeQuery } from './schemas.js';
 import { formatLocalDateTime, parseDateTime } from './wall-clock.js';
+
+/** How far back planned events are listed, so that a new plan can start from the last one. */
+const PLANNED_EVENT_HISTORY_MS = 90 * 24 * 60 * 60 * 1000;
 
 const sortColumns = [events.startsAt, events.id];
 
@@ -116,4 +119,25 @@ export async function listUpcomingEvents(
     inArray(events.id, eventIds),
     teamIds.length * countPerTeam,
   );
+}
+
+/** Across the user's teams: recent and coming events, not cancelled, whose plan they may read. */
+export async function listPlannedEvents(
+  database: Database,
+  userId: string,
+  { cursor, limit }: Pick<EventRangeQuery, 'cursor' | 'limit'>,
+): Promise<Page<CalendarEvent>> {
+  const teamIds = database
+    .select({ id: memberships.teamId })
+    .from(memberships)
+    .where(eq(memberships.userId, userId));
+  const condition = and(
+    inArray(events.teamId, teamIds),
+    gt(events.endsAt, new Date(Date.now() - PLANNED_EVENT_HISTORY_MS)),
+    eq(events.isCancelled, false),
+    isNotNull(items.id),
+    createKeysetCondition(cursor, sortColumns, 'asc'),
+  );
+  const rows = await selectEvents(database, userId, condition, limit + 1);
+  return createPage(rows, limit, (event) => [event.startsAt, event.id]);
 }

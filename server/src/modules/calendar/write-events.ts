@@ -98,6 +98,21 @@ export async function updateEvent(
   });
 }
 
+/** Changes only the plan, so a link that was queued offline overwrites no other field. */
+export async function linkPlan(
+  database: Database,
+  eventId: string,
+  userId: string,
+  planId: string,
+): Promise<CalendarEvent> {
+  return database.transaction(async (transaction) => {
+    const { event, team } = await lockEventForCoach(transaction, eventId, userId);
+    await requireLinkablePlan(transaction, team.id, planId);
+    await saveChanges(transaction, [{ previous: event, current: { ...event, planId } }]);
+    return getEvent(transaction, eventId, userId);
+  });
+}
+
 export async function deleteEvent(
   database: Database,
   { eventId, scope }: EventTarget,

@@ -1,0 +1,136 @@
+import { type ReactElement, useRef, useState } from 'react';
+import { Keyboard, StyleSheet, type TextInput, View } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { useAnimatedRef } from 'react-native-reanimated';
+import { useStore } from 'zustand';
+
+import { LeaveEditorMenu } from '@/components/library/leave-editor-menu';
+import { ShareSheet } from '@/components/library/share-sheet';
+import { EventCard, StickyTotal } from '@/components/plans/builder/live-summaries';
+import { PlanBlocks } from '@/components/plans/builder/plan-blocks';
+import { PlanDetailsSheet } from '@/components/plans/builder/plan-details-sheet';
+import { PlanFields } from '@/components/plans/builder/plan-fields';
+import { Button } from '@/components/ui/button';
+import { Screen } from '@/components/ui/screen';
+import { SPORT_LABELS } from '@/constants/teams';
+import { SPACING } from '@/constants/theme';
+import { useShowToast } from '@/context/toast-context';
+import type { CalendarEvent, PlanBody } from '@/contracts/api.gen';
+import type { ItemEditor } from '@/hooks/library/use-item-editor';
+import { usePlanBuilder } from '@/hooks/plans/use-plan-builder';
+import { useCurrentTeam } from '@/hooks/teams/use-current-team';
+import { useIsOnline } from '@/hooks/use-is-online';
+
+type OpenSheet = 'details' | 'leave' | 'share' | 'shareAndLeave';
+
+interface PlanBuilderViewProps {
+  initialBody: PlanBody;
+  itemEditor: ItemEditor<PlanBody>;
+  event: CalendarEvent | undefined;
+  onSaved: () => void;
+  onClose: () => void;
+}
+
+export function PlanBuilderView({
+  initialBody,
+  itemEditor,
+  event,
+  onSaved,
+  onClose,
+}: PlanBuilderViewProps): ReactElement {
+  const showToast = useShowToast();
+  const isOnline = useIsOnline();
+  const currentTeam = useCurrentTeam();
+  const { store, form, save, hasUnsavedChanges } = usePlanBuilder(initialBody, itemEditor);
+  const sport = useStore(store, (state) => state.sport);
+  const scrollRef = useAnimatedRef<KeyboardAwareScrollViewRef>();
+  const targetInputRef = useRef<TextInput>(null);
+  const [openSheet, setOpenSheet] = useState<OpenSheet | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
+  const { itemId: planId, isNew } = itemEditor;
+  const teamId = event?.teamId ?? currentTeam?.id;
+
+  /** An invalid title or block takes the focus by itself. */
+  async function trySave(): Promise<boolean> {
+    const outcome = await save();
+    if (outcome === 'details') setOpenSheet('details');
+    if (outcome === 'target') targetInputRef.current?.focus();
+    if (outcome === 'saved') Keyboard.dismiss();
+    return outcome === 'saved';
+  }
+
+  async function saveAndLeave(): Promise<void> {
+    if (!(await trySave())) return;
+    showToast('Plan saved');
+    // Linking a plan to an event gives nobody access to it.
+    if (isNew && event && isOnline) setOpenSheet('shareAndLeave');
+    else onSaved();
+  }
+
+  async function saveAndShare(): Promise<void> {
+    if (await trySave()) setOpenSheet('share');
+  }
+
+  return (
+    <Screen
+      title={isNew ? 'New plan' : 'Edit plan'}
+      subtitle={SPORT_LABELS[sport]}
+      backIcon="close"
+      onBack={() => (hasUnsavedChanges() ? setOpenSheet('leave') : onClose())}
+      action={
+        <Button
+          label="Details"
+          accessibilityLabel="Details: sport, tags and description"
+          variant="secondary"
+          size="compact"
+          onPress={() => setOpenSheet('details')}
+        />
+      }
+      header={<StickyTotal store={store} />}
+      scrollRef={scrollRef}
+      footer={
+        <View style={styles.actions}>
+          <Button
+            label="Share"
+            icon="share-outline"
+            variant="secondary"
+            onPress={() => void saveAndShare()}
+            style={styles.action}
+          />
+          <Button label="Save" onPress={() => void saveAndLeave()} style={styles.action} />
+        </View>
+      }
+    >
+      {event && <EventCard store={store} event={event} />}
+      <PlanFields store={store} control={form.control} targetInputRef={targetInputRef} />
+      <PlanBlocks {...{ planId, teamId, store, event }} scrollableRef={scrollRef} />
+      <PlanDetailsSheet
+        store={store}
+        form={form}
+        isOpen={openSheet === 'details'}
+        onClose={closeSheet}
+      />
+      <ShareSheet
+        itemId={planId}
+        teamId={teamId}
+        isOpen={openSheet === 'share' || openSheet === 'shareAndLeave'}
+        onClose={() => {
+          closeSheet();
+          if (openSheet === 'shareAndLeave') onSaved();
+        }}
+      />
+      <LeaveEditorMenu
+        isOpen={openSheet === 'leave'}
+        onClose={closeSheet}
+        onSave={() => void saveAndLeave()}
+        onKeepDraft={onClose}
+        onDiscard={() => void itemEditor.discardDraft().then(onClose)}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', gap: SPACING.md },
+  action: { flex: 1 },
+});

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+
+import { ItemDetailsFields } from '@/components/library/item-details-fields';
+import { Button } from '@/components/ui/button';
+import { ChipSelect } from '@/components/ui/chip-select';
+import { Sheet } from '@/components/ui/sheet';
+import { SPORT_LABELS, SPORTS } from '@/constants/teams';
+import { useTheme } from '@/context/theme-context';
+import type { PlanBuilder } from '@/hooks/plans/use-plan-builder';
+
+interface PlanDetailsSheetProps extends Pick<PlanBuilder, 'store' | 'form'> {
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+export function PlanDetailsSheet({
+  store,
+  form,
+  ...sheetProps
+}: PlanDetailsSheetProps): ReactElement {
+  const { sportAccents } = useTheme();
+  const sport = useStore(store, (state) => state.sport);
+  return (
+    <Sheet
+      {...sheetProps}
+      title="Details"
+      footer={<Button label="Done" onPress={sheetProps.onClose} />}
+    >
+      <ChipSelect
+        label="Sport"
+        options={SPORTS.map((value) => ({
+          value,
+          label: SPORT_LABELS[value],
+          accent: sportAccents[value],
+        }))}
+        value={sport}
+        onChange={(value) => store.setState({ sport: value })}
+      />
+      <ItemDetailsFields
+        control={form.control}
+        hasTitle={false}
+        descriptionPlaceholder="The focus of the practice, equipment to bring"
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,46 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { MIN_TOUCH_TARGET, SPACING } from '@/constants/theme';
+import { createThemedStyles } from '@/context/theme-context';
+
+const MAX_TIME_FONT_SCALE = 1.2;
+
+interface TimelineRowProps {
+  time: string;
+  /** Sits on the line, under the time. */
+  handle?: ReactNode;
+  /** The last row ends the line. */
+  isLast?: boolean;
+  children: ReactNode;
+}
+
+export function TimelineRow({ time, handle, isLast, children }: TimelineRowProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.row}>
+      <View style={styles.rail}>
+        <AppText
+          variant="smallStrong"
+          align="center"
+          isTabular
+          maxFontSizeMultiplier={MAX_TIME_FONT_SCALE}
+        >
+          {time}
+        </AppText>
+        {handle}
+        {!isLast && <View style={styles.line} />}
+      </View>
+      <View style={[styles.content, !isLast && styles.spaced]}>{children}</View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  row: { flexDirection: 'row', gap: SPACING.xs },
+  rail: { alignItems: 'center', width: MIN_TOUCH_TARGET, paddingTop: SPACING.xs },
+  line: { flex: 1, width: 2, marginTop: SPACING.xs, backgroundColor: colors.border },
+  content: { flex: 1 },
+  spaced: { paddingBottom: SPACING.md },
+}));

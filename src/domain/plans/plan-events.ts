@@ -1,0 +1,60 @@
+import { format, parseISO } from 'date-fns';
+import { millisecondsInDay } from 'date-fns/constants';
+
+import type { CalendarEvent, PlanBlock } from '@/contracts/api.gen';
+import { formatClockTime } from '@/domain/plans/plan-timing';
+
+const OFFLINE_WINDOW_MS = 7 * millisecondsInDay;
+
+function hasEnded(event: CalendarEvent, nowMs: number): boolean {
+  return Date.parse(event.endsAt) <= nowMs;
+}
+
+/** The event `eventId` if it has this plan, else the plan's next one. `events` is in start order. */
+export function findPlanEvent(
+  events: readonly CalendarEvent[],
+  { planId, eventId }: { planId: string; eventId?: string },
+  nowMs: number,
+): CalendarEvent | undefined {
+  const linkedEvents = events.filter((event) => event.planId === planId);
+  return (
+    linkedEvents.find(({ id }) => id === eventId) ??
+    linkedEvents.find((event) => !hasEnded(event, nowMs))
+  );
+}
+
+/** The team's last practice before `event`. `events` is in start order. */
+export function findPreviousPractice(
+  events: readonly CalendarEvent[],
+  event: Pick<CalendarEvent, 'teamId' | 'startsAt'>,
+): CalendarEvent | undefined {
+  return events
+    .filter(({ teamId, type }) => teamId === event.teamId && type === 'practice')
+    .filter(({ startsAt }) => Date.parse(startsAt) < Date.parse(event.startsAt))
+    .at(-1);
+}
+
+/** The distinct plans of the events that run at any time in the next 7 days. */
+export function listUpcomingPlanIds(events: readonly CalendarEvent[], nowMs: number): string[] {
+  const planIds = events
+    .filter((event) => !hasEnded(event, nowMs))
+    .filter(({ startsAt }) => Date.parse(startsAt) <= nowMs + OFFLINE_WINDOW_MS)
+    .flatMap(({ planId }) => planId ?? []);
+  return [...new Set(planIds)];
+}
+
+/** How many more players than have said yes the block needs; 0 without an event. */
+export function getPlayerShortage(block: PlanBlock, event: CalendarEvent | undefined): number {
+  return event ? Math.max(0, (block.playerCount ?? 0) - event.rsvpCounts.yes) : 0;
+}
+
+/** For example "Tue 12 Jan · 6:00 PM – 7:15 PM", in the team's zone. */
+export function describeEventTime(event: CalendarEvent): string {
+  const { localStartsAt, startsAt, endsAt, timeZone } = event;
+  const day = format(parseISO(localStartsAt), 'EEE d MMM');
+  return `${day} · ${formatClockTime(startsAt, timeZone)} – ${formatClockTime(endsAt, timeZone)}`;
+}
+
+export function countFlaggedBlocks(blocks: readonly PlanBlock[], event: CalendarEvent): number {
+  return blocks.filter((block) => getPlayerShortage(block, event) > 0).length;
+}

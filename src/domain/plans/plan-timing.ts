@@ -1,0 +1,39 @@
+import { millisecondsInMinute, minutesInHour } from 'date-fns/constants';
+
+import type { CalendarEvent, PlanBlock } from '@/contracts/api.gen';
+
+export function getTotalMinutes(blocks: readonly Pick<PlanBlock, 'minutes'>[]): number {
+  return blocks.reduce((total, { minutes }) => total + minutes, 0);
+}
+
+/** The minutes from the start of the plan to the start of the block at `index`. */
+export function getStartOffset(blocks: readonly PlanBlock[], index: number): number {
+  return getTotalMinutes(blocks.slice(0, index));
+}
+
+/** Without `timeZone`, in the device's zone. */
+export function formatClockTime(instant: number | string, timeZone?: string): string {
+  return (
+    new Date(instant)
+      .toLocaleTimeString(undefined, { hour: 'numeric', minute: '2-digit', timeZone })
+      // ICU puts a no-break space before AM and PM, which would stop a narrow column from wrapping.
+      .replace(/\s/g, ' ')
+  );
+}
+
+/** The clock time in the team's zone for a plan with an event; otherwise elapsed `h:mm`. */
+export function formatStartTime(offsetMinutes: number, event: CalendarEvent | undefined): string {
+  if (event) {
+    const startsAtMs = Date.parse(event.startsAt) + offsetMinutes * millisecondsInMinute;
+    return formatClockTime(startsAtMs, event.timeZone);
+  }
+  const minutes = String(offsetMinutes % minutesInHour).padStart(2, '0');
+  return `${Math.floor(offsetMinutes / minutesInHour)}:${minutes}`;
+}
+
+export function describeTimeBalance(totalMinutes: number, targetMinutes: number): string {
+  if (totalMinutes === targetMinutes) return 'Right on target';
+  return totalMinutes > targetMinutes
+    ? `${totalMinutes - targetMinutes} min over`
+    : `${targetMinutes - totalMinutes} min to spare`;
+}

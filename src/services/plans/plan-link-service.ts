@@ -1,0 +1,123 @@
+import { focusManager, onlineManager, type QueryClient } from '@tanstack/react-query';
+import { z } from 'zod';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { CalendarEvent } from '@/contracts/api.gen';
+import { zCalendarEvent } from '@/contracts/zod.gen';
+import type { UserScopedService } from '@/services/account/user-scoped-service';
+import { ApiError, isTransientError } from '@/services/api/api-error';
+import type { Api } from '@/services/api/create-api';
+import { unwrap } from '@/services/api/unwrap';
+import type { DraftService } from '@/services/library/draft-service';
+import { getCachedItem, invalidateItems } from '@/services/library/item-cache';
+import { PLANNED_EVENTS_KEY } from '@/services/plans/planned-events';
+import { createRecordStore, type RecordsById } from '@/services/storage/record-store';
+
+const RETRY_DELAY_MS = 15_000;
+
+/** `id` is the plan's. `isPlanStored` is set once the plan has reached the server. */
+const planLinkSchema = z.object({
+  id: z.string(),
+  event: zCalendarEvent,
+  isPlanStored: z.boolean(),
+});
+
+export type PlanLink = z.infer<typeof planLinkSchema>;
+
+/** Links a new plan to its event once the server has the plan, also after a restart. */
+export interface PlanLinkService extends UserScopedService {
+  /** The links that the server does not have yet, by plan id. */
+  links: StoreApi<RecordsById<PlanLink>>;
+  /** The latest link that the server refused. */
+  refusal: StoreApi<{ event: CalendarEvent; error: ApiError } | null>;
+  requestLink(planId: string, event: CalendarEvent): Promise<void>;
+}
+
+interface PlanLinkDependencies {
+  api: Api;
+  queryClient: QueryClient;
+  drafts: DraftService;
+}
+
+export function createPlanLinkService({
+  api,
+  queryClient,
+  drafts,
+}: PlanLinkDependencies): PlanLinkService {
+  const links = createRecordStore({ name: 'plan-links', version: 1, schema: planLinkSchema });
+  const refusal: PlanLinkService['refusal'] = createStore(() => null);
+  let unsubscribers: (() => void)[] = [];
+  let lastRun = Promise.resolve();
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+
+  /** True when the builder was closed with neither a save nor a draft. */
+  function isAbandoned({ id, isPlanStored }: PlanLink): boolean {
+    const localEdit = drafts.drafts.getState()[id] ?? drafts.writes.getState()[id];
+    return !isPlanStored && !localEdit && !getCachedItem(queryClient, id);
+  }
+
+  function cacheLinkedEvent(event: CalendarEvent): void {
+    queryClient.setQueryData<CalendarEvent[]>(PLANNED_EVENTS_KEY, (events = []) =>
+      [...events.filter(({ id }) => id !== event.id), event].sort((first, second) =>
+        first.startsAt.localeCompare(second.startsAt),
+      ),
+    );
+    invalidateItems(queryClient);
+  }
+
+  async function sendLink({ id: planId, event }: PlanLink): Promise<void> {
+    try {
+      const params = { path: { id: event.id } };
+      const linked = await unwrap(api.PUT('/events/{id}/plan', { params, body: { planId } }));
+      // The session may have ended meanwhile.
+      if (links.get(planId)) cacheLinkedEvent(linked);
+    } catch (error) {
+      if (!(error instanceof ApiError) || isTransientError(error)) throw error;
+      if (links.get(planId)) refusal.setState({ event, error }, true);
+    }
+    await links.remove(planId);
+  }
+
+  async function sendReadyLinks(): Promise<void> {
+    clearTimeout(retryTimer);
+    for (const link of links.list()) {
+      const isPlanStored = link.isPlanStored || getCachedItem(queryClient, link.id) !== undefined;
+      if (!isPlanStored) continue;
+      if (!link.isPlanStored) await links.put({ ...link, isPlanStored });
+      if (onlineManager.isOnline()) await sendLink(link);
+    }
+  }
+
+  /** Runs are chained, so one link is never in flight twice. */
+  function sync(): void {
+    lastRun = lastRun.then(sendReadyLinks).catch(() => {
+      if (unsubscribers.length > 0) retryTimer = setTimeout(sync, RETRY_DELAY_MS);
+    });
+  }
+
+  return {
+    links: links.state,
+    refusal,
+    // A link that the phone could not store is still sent from memory.
+    requestLink: (id, event) =>
+      links.put({ id, event, isPlanStored: false }).catch(() => undefined),
+
+    async start(userId) {
+      await links.open(userId);
+      for (const link of links.list().filter(isAbandoned)) await links.remove(link.id);
+      unsubscribers = [
+        drafts.writes.subscribe(sync),
+        onlineManager.subscribe(sync),
+        focusManager.subscribe(sync),
+      ];
+      sync();
+    },
+
+    stop() {
+      unsubscribers.splice(0).forEach((unsubscribe) => unsubscribe());
+      clearTimeout(retryTimer);
+      links.close();
+      refusal.setState(null, true);
+    },
+  };
+}

@@ -4,6 +4,7 @@ import type { Item, ItemBody, ItemSharing, Revision, User } from '@/contracts/ap
 import { zItemBody } from '@/contracts/zod.gen';
 import { toItemBody } from '@/domain/library/item-body';
 import { matchesFilters } from '@/domain/library/item-filters';
+import { getCategory } from '@/domain/library/item-labels';
 import { summarizeItem } from '@/domain/library/item-summary';
 
 import { getAccess, presentItem, storeItem, storeShare } from '../item-store';
@@ -106,6 +107,14 @@ function describeSharing({ state, user }: AnyRequest, item: Item): ItemSharing {
 
 export const libraryRoutes: FakeRoutes = {
   'GET /items': (request) => listItems(request, ({ ownerId }) => ownerId === request.user.id),
+
+  'GET /items/counts'({ state, user }) {
+    const counts = { drills: 0, systems: 0, plans: 0, clips: 0, playlists: 0 };
+    for (const item of state.items.values()) {
+      if (item.ownerId === user.id) counts[`${getCategory(item)}s`] += 1;
+    }
+    return respond(200, counts);
+  },
 
   'GET /items/tags'({ state, user }) {
     const tags = [...state.items.values()].flatMap((item) =>

@@ -1,4 +1,4 @@
-import type { CreateTeamBody, Team, User } from '@/contracts/api.gen';
+import type { CreateTeamBody, Hub, Membership, Team, TeamSummary, User } from '@/contracts/api.gen';
 
 import { buildTeam } from '../../support/builders';
 import {
@@ -63,7 +63,7 @@ export function forMember<Body>(
 }
 
 export const teamRoutes: FakeRoutes = {
-  'GET /teams': ({ state, user }) => respondWithList(listTeams(state, user)),
+  'GET /teams': ({ state, user }) => respondWithList<TeamSummary>(listTeams(state, user).map((team) => ({ ...team, nextEvent: null, unreadCount: 0 }))),
 
   'POST /teams'({ state, user, body }: FakeRequest<CreateTeamBody>) {
     if (!body.name.trim()) return respondWithProblem(400, 'validation_failed');
@@ -79,4 +79,23 @@ export const teamRoutes: FakeRoutes = {
   },
 
   'GET /teams/{id}': forMember((_request, team) => respond(200, team)),
+
+  'GET /teams/{id}/hub': forMember((_request, team) =>
+    respond<Hub>(200, { team, joinRequestCount: 0, unreadCount: 0, upcomingEvents: [], nextEventPlan: null, recentItems: [] }),
+  ),
+
+  'GET /teams/{id}/members': forMember(({ state }, team) =>
+    respondWithList<Membership>(
+      state.memberships
+        .filter(({ teamId }) => teamId === team.id)
+        .map((member) => {
+          const { displayName, role, createdAt } = state.users.find(({ id }) => id === member.userId)!;
+          return { ...member, displayName, accountRole: role, jerseyNumber: null, joinedAt: createdAt };
+        }),
+    ),
+  ),
+
+  'GET /teams/{id}/join-requests': forMember(() => respondWithList([])),
+
+  'GET /me/join-requests': () => respondWithList([]),
 };

@@ -1,0 +1,15 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { SignOutRow } from '@/components/account/sign-out-row';
+
+import { renderScreen } from '../../support/render-screen';
+
+test('warns of unsynced work before signing out', async () => {
+  const { services } = await renderScreen(<SignOutRow />);
+  services.session.register({ start: async () => {}, stop: () => {}, countUnsynced: () => 2 });
+
+  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Sign out' })));
+
+  expect(screen.getByText('2 changes haven’t synced')).toBeOnTheScreen();
+  expect(services.session.getToken()).not.toBeNull();
+});

@@ -3,6 +3,7 @@ import { unwrap } from '@/services/api/unwrap';
 import { addPlayer, addStaff, createTeam } from '../dev/api/teams';
 import { signUp } from './support/account';
 import { createCoach, createEmail, createPlayer, expect, test } from './support/fixtures';
+import { dragTouch, getPoint } from './support/touch';
 
 test('acceptance check 1: a new coach creates a team with an empty calendar and a code', async ({
   openApp,
@@ -79,4 +80,23 @@ test('an owner transfers the team and then leaves it', async ({ openApp }) => {
 
   await expect(page.getByRole('button', { name: 'Create your first team' })).toBeVisible();
   expect((await unwrap(staff.api.GET('/teams'))).data).toMatchObject([{ role: 'owner' }]);
+});
+
+test('the team switcher closes on a tap outside it and on a swipe down', async ({ openApp }) => {
+  const owner = await createCoach();
+  const page = await openApp(owner, `/teams/${(await createTeam(owner)).id}`);
+  const switchButton = page.getByRole('button', { name: 'switch team' });
+  const title = page.getByRole('heading', { name: 'Your teams' });
+
+  // Hovering waits until the sheet has stopped moving.
+  await switchButton.click();
+  await title.hover();
+  await page.touchscreen.tap(195, 200);
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+
+  await switchButton.click();
+  await title.hover();
+  const start = await getPoint(title);
+  await dragTouch(page, [start, { x: start.x, y: 830 }]);
+  await expect(page.getByRole('dialog')).toHaveCount(0);
 });

@@ -39,7 +39,7 @@ export function RootNavigator({ user, signInFooter }: RootNavigatorProps): React
         <Stack.Group navigationKey={user.role}>
           <Stack.Screen name="Main" component={isCoach ? CoachTabs : PlayerMainRoute} />
           <Stack.Screen name="Team" component={isCoach ? CoachTeamRoute : PlayerTeamRoute} />
-          <Stack.Screen name="CreateTeam" component={CreateTeamScreen} options={EDITOR_OPTIONS} />
+          <Stack.Screen name="CreateTeam" component={CreateTeamScreen} />
           <Stack.Screen name="JoinTeam" component={JoinTeamScreen} />
           <Stack.Screen name="TeamSettings" component={TeamSettingsScreen} />
           <Stack.Screen name="ReadOnlyRoster" component={ReadOnlyRosterScreen} />

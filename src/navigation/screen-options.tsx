@@ -4,9 +4,8 @@ import type { ReactElement } from 'react';
 import { LightStatusBar } from '@/components/ui/light-status-bar';
 import { ThemeProvider } from '@/context/theme-context';
 
-/** For editors and forms. The back swipe is off because it competes with drawing and dragging. */
+/** For editors, where the back swipe would compete with drawing and dragging. */
 export const EDITOR_OPTIONS: NativeStackNavigationOptions = {
-  animation: 'slide_from_bottom',
   gestureEnabled: false,
 };
 

@@ -22,4 +22,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
+// The test renderer has no native views, and a sheet warns when it finds no handle for its list.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
+
 beforeEach(() => AsyncStorage.clear());

@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { Avatar } from '@/components/ui/avatar';
 import { IconButton } from '@/components/ui/icon-button';
 import { ListRow } from '@/components/ui/list-row';
 import { RowGroup } from '@/components/ui/row-group';
@@ -33,7 +32,6 @@ function JoinRequestRow({
   const name = request.displayName;
   return (
     <ListRow
-      leading={<Avatar name={name} />}
       title={name}
       trailing={
         <>

@@ -6,6 +6,8 @@ import { RowGroup } from '@/components/ui/row-group';
 import { Section } from '@/components/ui/section';
 import type { ItemSummary } from '@/contracts/api.gen';
 
+const VISIBLE_ITEM_COUNT = 4;
+
 interface HubLibraryProps {
   items: readonly ItemSummary[];
   onOpenItem: (item: ItemSummary) => void;
@@ -29,7 +31,7 @@ export function HubLibrary({ items, onOpenItem, onOpenLibrary }: HubLibraryProps
   }
   return (
     <Section title="New in the library" action={{ label: 'See all', onPress: onOpenLibrary }}>
-      <ItemCardGrid items={items} onOpenItem={onOpenItem} />
+      <ItemCardGrid items={items.slice(0, VISIBLE_ITEM_COUNT)} onOpenItem={onOpenItem} />
     </Section>
   );
 }

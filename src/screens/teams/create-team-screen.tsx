@@ -29,8 +29,7 @@ export function CreateTeamScreen({ navigation }: RootScreenProps<'CreateTeam'>):
   return (
     <Screen
       title="Create a team"
-      subtitle="You’ll get a code to invite your players"
-      backIcon="close"
+      subtitle="Then invite your players"
       onBack={navigation.goBack}
       footer={
         <>

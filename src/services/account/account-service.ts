@@ -22,7 +22,7 @@ export interface AccountService {
   refreshUser(): Promise<void>;
 }
 
-export class PasskeyError extends Error {
+class PasskeyError extends Error {
   override readonly name = 'PasskeyError';
   readonly code: `passkey_${PasskeyFailure}`;
 

@@ -12,7 +12,11 @@ test('recovers from a render error on "Start again"', async () => {
     if (shouldThrow) throw new Error('Render failed');
     return <Text>Home</Text>;
   }
-  render(<ErrorBoundary onError={jest.fn()}><Content /></ErrorBoundary>);
+  render(
+    <ErrorBoundary onError={jest.fn()}>
+      <Content />
+    </ErrorBoundary>,
+  );
 
   shouldThrow = false;
   fireEvent.press(await screen.findByRole('button', { name: 'Start again' }));

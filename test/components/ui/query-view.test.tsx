@@ -9,7 +9,13 @@ import type { QueryState } from '@/types/query-state';
 import { renderScreen } from '../../support/render-screen';
 
 function renderState(state: Partial<QueryState<string>>) {
-  const query = { data: undefined, error: null, fetchStatus: 'idle' as const, refetch: jest.fn(), ...state };
+  const query = {
+    data: undefined,
+    error: null,
+    fetchStatus: 'idle' as const,
+    refetch: jest.fn(),
+    ...state,
+  };
   return renderScreen(<QueryView query={query}>{(data) => <Text>{data}</Text>}</QueryView>);
 }
 
@@ -41,7 +47,10 @@ test('refetches on Retry after an error', async () => {
 
 test('offers Retry after 15 s, which replaces the stalled request', async () => {
   jest.useFakeTimers();
-  const queryFn = jest.fn().mockReturnValueOnce(new Promise(() => {})).mockResolvedValue('Rondo');
+  const queryFn = jest
+    .fn()
+    .mockReturnValueOnce(new Promise(() => {}))
+    .mockResolvedValue('Rondo');
   function SlowScreen() {
     const query = useQuery<string>({ queryKey: ['slow'], queryFn });
     return <QueryView query={query}>{(data) => <Text>{data}</Text>}</QueryView>;

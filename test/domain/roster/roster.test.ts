@@ -2,8 +2,20 @@ import type { Membership } from '@/contracts/api.gen';
 import { memberFormSchema } from '@/domain/roster/member-form';
 import { createRosterRows } from '@/domain/roster/roster-rows';
 
-function buildMember(displayName: string, role: Membership['role'], jerseyNumber: number | null = null): Membership {
-  return { teamId: 'team', userId: displayName, displayName, role, accountRole: 'coach', jerseyNumber, joinedAt: '' };
+function buildMember(
+  displayName: string,
+  role: Membership['role'],
+  jerseyNumber: number | null = null,
+): Membership {
+  return {
+    teamId: 'team',
+    userId: displayName,
+    displayName,
+    role,
+    accountRole: 'coach',
+    jerseyNumber,
+    joinedAt: '',
+  };
 }
 
 test('lists the owner, the staff, and then players by number with unnumbered ones last', () => {
@@ -14,13 +26,28 @@ test('lists the owner, the staff, and then players by number with unnumbered one
     buildMember('Di', 'player', 0),
     buildMember('Ed', 'owner'),
   ]);
-  expect(rows.map((row) => (row.type === 'title' ? row.title : row.key))).toEqual(['Coaches · 2', 'Ed', 'Cy', 'Players · 3', 'Di', 'Bo', 'Ada']);
+  expect(rows.map((row) => (row.type === 'title' ? row.title : row.key))).toEqual([
+    'Coaches · 2',
+    'Ed',
+    'Cy',
+    'Players · 3',
+    'Di',
+    'Bo',
+    'Ada',
+  ]);
 });
 
-test.each([['7', 7], [' #07 ', 7], ['0', 0], ['', null]])('reads the jersey number %j as %j', (jerseyNumber, expected) => {
+test.each([
+  ['7', 7],
+  [' #07 ', 7],
+  ['0', 0],
+  ['', null],
+])('reads the jersey number %j as %j', (jerseyNumber, expected) => {
   expect(memberFormSchema.parse({ jerseyNumber }).jerseyNumber).toBe(expected);
 });
 
 test.each(['100', '-1', '7.5', 'seven'])('refuses the jersey number %j', (jerseyNumber) => {
-  expect(memberFormSchema.safeParse({ jerseyNumber }).error?.issues).toMatchObject([{ message: 'Enter a number from 0 to 99' }]);
+  expect(memberFormSchema.safeParse({ jerseyNumber }).error?.issues).toMatchObject([
+    { message: 'Enter a number from 0 to 99' },
+  ]);
 });

@@ -6,10 +6,16 @@ test.each(['abc234', ' ABC 234\n', 'abc-234', 'ABC–234.'])('reads the invite c
 });
 
 test('names the length of an incomplete invite code', () => {
-  expect(joinFormSchema.safeParse({ code: 'ABC' }).error?.issues).toMatchObject([{ message: 'A code has 6 letters and numbers' }]);
+  expect(joinFormSchema.safeParse({ code: 'ABC' }).error?.issues).toMatchObject([
+    { message: 'A code has 6 letters and numbers' },
+  ]);
 });
 
-test.each([['new york', 'America/New_York'], ['MONTRÉAL ', 'America/Toronto'], ['sweden', 'Europe/Stockholm']])('finds the time zone for %j', (search, name) => {
+test.each([
+  ['new york', 'America/New_York'],
+  ['MONTRÉAL ', 'America/Toronto'],
+  ['sweden', 'Europe/Stockholm'],
+])('finds the time zone for %j', (search, name) => {
   expect(searchTimeZones(search, 'UTC')).toMatchObject([{ name }]);
 });
 

@@ -63,7 +63,10 @@ export function forMember<Body>(
 }
 
 export const teamRoutes: FakeRoutes = {
-  'GET /teams': ({ state, user }) => respondWithList<TeamSummary>(listTeams(state, user).map((team) => ({ ...team, nextEvent: null, unreadCount: 0 }))),
+  'GET /teams': ({ state, user }) =>
+    respondWithList<TeamSummary>(
+      listTeams(state, user).map((team) => ({ ...team, nextEvent: null, unreadCount: 0 })),
+    ),
 
   'POST /teams'({ state, user, body }: FakeRequest<CreateTeamBody>) {
     if (!body.name.trim()) return respondWithProblem(400, 'validation_failed');
@@ -81,7 +84,14 @@ export const teamRoutes: FakeRoutes = {
   'GET /teams/{id}': forMember((_request, team) => respond(200, team)),
 
   'GET /teams/{id}/hub': forMember((_request, team) =>
-    respond<Hub>(200, { team, joinRequestCount: 0, unreadCount: 0, upcomingEvents: [], nextEventPlan: null, recentItems: [] }),
+    respond<Hub>(200, {
+      team,
+      joinRequestCount: 0,
+      unreadCount: 0,
+      upcomingEvents: [],
+      nextEventPlan: null,
+      recentItems: [],
+    }),
   ),
 
   'GET /teams/{id}/members': forMember(({ state }, team) =>
@@ -89,8 +99,16 @@ export const teamRoutes: FakeRoutes = {
       state.memberships
         .filter(({ teamId }) => teamId === team.id)
         .map((member) => {
-          const { displayName, role, createdAt } = state.users.find(({ id }) => id === member.userId)!;
-          return { ...member, displayName, accountRole: role, jerseyNumber: null, joinedAt: createdAt };
+          const { displayName, role, createdAt } = state.users.find(
+            ({ id }) => id === member.userId,
+          )!;
+          return {
+            ...member,
+            displayName,
+            accountRole: role,
+            jerseyNumber: null,
+            joinedAt: createdAt,
+          };
         }),
     ),
   ),

@@ -85,14 +85,18 @@ describe('Profile', () => {
     await pressButton(/Edit$/);
     await typeText('Your name', '  Casey Morgan ');
     await pressButton('Save');
-    expect(await screen.findByRole('button', { name: 'Casey Morgan, Coach, Edit' })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('button', { name: 'Casey Morgan, Coach, Edit' }),
+    ).toBeOnTheScreen();
   });
 
   test('offers to remove a passkey only once there is a second', async () => {
     const { api } = await renderProfile();
     const passkeys = [{ id: 'a', name: 'Phone', createdAt: '2026-09-01T09:00:00Z' }];
     api.override('GET /me/passkeys', () => respondWithList(passkeys));
-    api.override('POST /me/passkeys/options', () => respond(200, { challengeId: 'c', options: {} }));
+    api.override('POST /me/passkeys/options', () =>
+      respond(200, { challengeId: 'c', options: {} }),
+    );
     api.override('POST /me/passkeys', () => {
       passkeys.push({ ...passkeys[0]!, id: 'b', name: 'Tablet' });
       return respond(201, passkeys[1]);

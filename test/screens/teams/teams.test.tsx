@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { Team } from '@/contracts/api.gen';
 
@@ -32,7 +32,7 @@ describe('Create Team', () => {
     await renderApp();
     await pressButton('Create your first team');
     await typeText('Team name', 'U14 Red');
-    await pressButton('Close');
+    await pressButton('Back');
     await pressButton('Keep editing');
     expect(await screen.findByLabelText('Team name')).toHaveDisplayValue('U14 Red');
   });
@@ -63,6 +63,20 @@ describe('Hub', () => {
     expect(await screen.findByRole('button', { name: 'Wolves, switch team' })).toBeOnTheScreen();
   });
 
+  test('reopens in the team that a player chose last', async () => {
+    const { api, device } = await renderHub('player');
+    await pressButton('U14 Red, switch team');
+    fireEvent.press(await screen.findByRole('radio', { name: /^Wolves/ }));
+    await waitFor(() => expect([...device.files.values()].join()).toContain('current-team-id'), {
+      timeout: 10_000,
+    });
+    screen.unmount();
+    device.setOnline(false);
+
+    await renderApp({ api, device });
+    expect(await screen.findByRole('button', { name: 'Wolves, switch team' })).toBeOnTheScreen();
+  });
+
   test('moves a removed player to their other team', async () => {
     const { api, team } = await renderHub('player');
     await pressButton(/^Profile/);
@@ -73,7 +87,13 @@ describe('Hub', () => {
 });
 
 describe('Team Settings', () => {
-  const ACTIONS = ['Time zone', 'New invite code', 'Transfer ownership', 'Delete team', 'Leave team'];
+  const ACTIONS = [
+    'Time zone',
+    'New invite code',
+    'Transfer ownership',
+    'Delete team',
+    'Leave team',
+  ];
 
   test.each([
     ['owner', ['Time zone', 'New invite code', 'Transfer ownership', 'Delete team']],
@@ -83,12 +103,16 @@ describe('Team Settings', () => {
     await renderHub(role);
     await pressButton('Team settings');
     await screen.findByText('Time zone');
-    expect(ACTIONS.filter((name) => screen.queryByRole('button', { name }))).toEqual(expectedActions);
+    expect(ACTIONS.filter((name) => screen.queryByRole('button', { name }))).toEqual(
+      expectedActions,
+    );
   });
 
   test('shows a failed action in its confirmation sheet', async () => {
     const { api } = await renderHub('owner');
-    api.override('POST /teams/{id}/invite-code', () => respondWithProblem(503, 'service_unavailable'));
+    api.override('POST /teams/{id}/invite-code', () =>
+      respondWithProblem(503, 'service_unavailable'),
+    );
     await pressButton('Team settings');
     await pressButton(/^New invite code/);
     await pressButton('Replace code');
@@ -99,7 +123,9 @@ describe('Team Settings', () => {
 describe('Roster', () => {
   test('gives the owner a staff code', async () => {
     const { api } = await renderHub('owner');
-    api.override('POST /teams/{id}/staff-invites', () => respond(201, { code: 'STAFF2', expiresAt: '2027-01-18T12:00:00Z' }));
+    api.override('POST /teams/{id}/staff-invites', () =>
+      respond(201, { code: 'STAFF2', expiresAt: '2027-01-18T12:00:00Z' }),
+    );
     await pressButton(/^Roster/);
     await pressButton('Invite');
     fireEvent.press(await screen.findByRole('radio', { name: 'Staff coach' }));

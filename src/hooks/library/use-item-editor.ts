@@ -127,8 +127,9 @@ export function useItemEditor<Type extends ItemType>(
     update: autosave,
     async save(body) {
       autosave.cancel();
-      lastSavedBody.current = body;
-      return reportOutcome(drafts.queueWrite({ id: itemId, body, baseUpdatedAt }));
+      const isSaved = await reportOutcome(drafts.queueWrite({ id: itemId, body, baseUpdatedAt }));
+      if (isSaved) lastSavedBody.current = body;
+      return isSaved;
     },
     async discardDraft() {
       autosave.cancel();

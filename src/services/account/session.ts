@@ -46,8 +46,12 @@ export function createSession(tokenStore: TokenStore): Session {
     token = newToken;
     currentUser = user;
     // In registration order: the query cache is restored before any service writes to it.
-    for (const service of services) await service.start(user.id);
-    if (token === newToken) store.setState({ status: 'signedIn', user }, true);
+    for (const service of services) {
+      await service.start(user.id);
+      // A service that started earlier may already have had the token refused.
+      if (token !== newToken) return service.stop();
+    }
+    store.setState({ status: 'signedIn', user }, true);
   }
 
   function deactivate(state: SessionState): void {

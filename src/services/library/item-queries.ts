@@ -9,7 +9,7 @@ import type { Item, ItemPage } from '@/contracts/api.gen';
 import type { ItemFilters } from '@/domain/library/item-filters';
 import type { Api } from '@/services/api/create-api';
 import { unwrap } from '@/services/api/unwrap';
-import { TRANSIENT_QUERY } from '@/services/storage/query-cache';
+import { LONG_LIST_QUERY, TRANSIENT_QUERY } from '@/services/storage/query-cache';
 
 export type ItemPages = InfiniteData<ItemPage, string | null>;
 
@@ -43,7 +43,7 @@ export function createItemListQuery(
   filters: ItemFilters,
 ): UseInfiniteQueryOptions<ItemPage, Error, ItemPages, QueryKey, string | null> {
   return {
-    ...(filters.search ? TRANSIENT_QUERY : {}),
+    ...(filters.search ? TRANSIENT_QUERY : LONG_LIST_QUERY),
     queryKey: itemKeys.list(teamId, filters),
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,

@@ -1,5 +1,5 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryCache, QueryClient } from '@tanstack/react-query';
+import { type InfiniteData, QueryCache, QueryClient } from '@tanstack/react-query';
 import {
   type PersistedClient,
   persistQueryClientRestore,
@@ -13,10 +13,14 @@ import type { FileStore } from '@/types/adapters';
 const CACHE_FILE_NAME = 'query-cache.json';
 /** Increment when a response changes in a way that older cached data would break a screen. */
 const CACHE_FORMAT_VERSION = 1;
+const PERSISTED_PAGE_COUNT = 4;
 const MAX_RETRY_COUNT = 1;
 
 /** Query options for results that are not worth keeping, such as those of a search. */
 export const TRANSIENT_QUERY = { gcTime: 60_000, meta: { isTransient: true } } as const;
+
+/** Options for an infinite query of which only the first pages are worth keeping. */
+export const LONG_LIST_QUERY = { meta: { isLongList: true } } as const;
 
 export function createQueryClient(): QueryClient {
   return new QueryClient({
@@ -37,11 +41,26 @@ export function createQueryClient(): QueryClient {
   });
 }
 
+function keepFirstPages({ pages, pageParams }: InfiniteData<unknown>): InfiniteData<unknown> {
+  return {
+    pages: pages.slice(0, PERSISTED_PAGE_COUNT),
+    pageParams: pageParams.slice(0, PERSISTED_PAGE_COUNT),
+  };
+}
+
 /** An Error does not survive JSON, so data whose last refetch failed is stored as a success. */
 function serializeCache(cache: PersistedClient): string {
   const queries = cache.clientState.queries.map((query) => ({
     ...query,
-    state: { ...query.state, status: 'success', error: null, fetchFailureReason: null },
+    state: {
+      ...query.state,
+      data: query.meta?.isLongList
+        ? keepFirstPages(query.state.data as InfiniteData<unknown>)
+        : query.state.data,
+      status: 'success',
+      error: null,
+      fetchFailureReason: null,
+    },
   }));
   return JSON.stringify({ ...cache, clientState: { mutations: [], queries } });
 }

@@ -3,7 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { waitFor } from '@testing-library/react-native';
 
 import { buildDrawingBody, buildUser } from '../../support/builders';
-import { startTestApp } from '../../support/test-app';
+import { createTestApp, startTestApp } from '../../support/test-app';
 
 async function startWithDraft() {
   const app = await startTestApp();
@@ -39,6 +39,17 @@ test('an expired session signs out and remembers the address', async () => {
     status: 'signedOut',
     expiredEmail: app.user.email,
   });
+});
+
+test('no service keeps running when the session expires while services start', async () => {
+  const { session } = (await createTestApp()).services;
+  const laterService = { start: jest.fn(async () => {}), stop: jest.fn() };
+  session.register({ start: session.expire, stop: jest.fn() }, laterService);
+
+  await session.restore();
+
+  expect(laterService.start).not.toHaveBeenCalled();
+  expect(session.store.getState().status).toBe('signedOut');
 });
 
 test('drafts return when the user of an expired session signs in again', async () => {

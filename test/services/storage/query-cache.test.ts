@@ -2,6 +2,7 @@ import { ApiError } from '@/services/api/api-error';
 import {
   createCachePersistence,
   createQueryClient,
+  LONG_LIST_QUERY,
   TRANSIENT_QUERY,
 } from '@/services/storage/query-cache';
 
@@ -72,6 +73,24 @@ test('does not persist a transient query', async () => {
   });
 
   expect(await readAfterRestart()).toBeUndefined();
+});
+
+test('persists only the first pages of a long list', async () => {
+  const { queryClient } = await startCache();
+
+  await queryClient.prefetchInfiniteQuery({
+    ...LONG_LIST_QUERY,
+    queryKey,
+    queryFn: ({ pageParam }) => `page ${pageParam}`,
+    initialPageParam: 1,
+    getNextPageParam: (_page, pages) => pages.length + 1,
+    pages: 6,
+  });
+
+  expect(await readAfterRestart()).toEqual({
+    pages: ['page 1', 'page 2', 'page 3', 'page 4'],
+    pageParams: [1, 2, 3, 4],
+  });
 });
 
 test('does not restore the cache of another user', async () => {

@@ -1,0 +1,36 @@
+import { mediaPlayers } from '@/adapters/media-players';
+import type { MediaPlayers, VideoFrame } from '@/types/playback-adapters';
+
+import { browserVideoThumbnails } from './browser-video-thumbnails';
+
+async function captureFrame(videoUri: string, timeMs: number): Promise<VideoFrame> {
+  const image = new Image();
+  image.src = await browserVideoThumbnails.createThumbnail(videoUri, timeMs);
+  await image.decode();
+  return { source: { uri: image.src }, width: image.naturalWidth, height: image.naturalHeight };
+}
+
+/** The web players drop the promise of `play()`, which rejects when a pause follows it closely. */
+function ignoreInterruptedPlay(event: PromiseRejectionEvent): void {
+  if (event.reason instanceof DOMException && event.reason.message.includes('play() request')) {
+    event.preventDefault();
+    event.stopImmediatePropagation();
+  }
+}
+
+/** Expo's own players, except that the web one cannot capture frames. */
+export const browserMediaPlayers: MediaPlayers = {
+  ...mediaPlayers,
+  openVideo(uri) {
+    window.addEventListener('unhandledrejection', ignoreInterruptedPlay, { capture: true });
+    return {
+      ...mediaPlayers.openVideo(uri),
+      async captureFrames(timesMs) {
+        const frames: VideoFrame[] = [];
+        // One at a time: a browser opens only six connections to a host.
+        for (const timeMs of timesMs) frames.push(await captureFrame(uri, timeMs));
+        return frames;
+      },
+    };
+  },
+};

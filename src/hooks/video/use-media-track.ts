@@ -1,0 +1,55 @@
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+
+import { useMediaUri } from '@/hooks/video/use-media-uri';
+import type { MediaTrack } from '@/types/playback-adapters';
+
+/** A player that fails again this soon after a renewal has a problem other than an expired URL. */
+const MIN_RENEWAL_INTERVAL_MS = 30_000;
+
+export interface OpenTrack {
+  track: MediaTrack;
+  detach: () => void;
+}
+
+export interface MediaTrackState {
+  uri: string | undefined;
+  /** The request for the URL failed, or the player did, even with a new URL. */
+  hasFailed: boolean;
+  error: unknown;
+  retry: () => void;
+}
+
+/** Keeps the file of `key` open in a player, and reopens it when its URL expires. */
+export function useMediaTrack(
+  key: string | null,
+  openTrack: (uri: string) => OpenTrack,
+): MediaTrackState {
+  const { query, renew } = useMediaUri(key);
+  // A renewal can return the same URI, so each answer is identified by its time.
+  const { data: uri, dataUpdatedAt, error, isFetching } = query;
+  const [failedAnswerAt, setFailedAnswerAt] = useState<number | null>(null);
+  const lastRenewalAt = useRef(-Infinity);
+
+  const handleError = useEffectEvent(() => {
+    setFailedAnswerAt(dataUpdatedAt);
+    if (Date.now() - lastRenewalAt.current < MIN_RENEWAL_INTERVAL_MS) return;
+    lastRenewalAt.current = Date.now();
+    renew();
+  });
+
+  useEffect(() => {
+    if (!uri) return;
+    const { track, detach } = openTrack(uri);
+    const unsubscribe = track.subscribe(() => {
+      if (track.getStatus() === 'error') handleError();
+    });
+    return () => {
+      unsubscribe();
+      detach();
+      track.release();
+    };
+  }, [uri, dataUpdatedAt, openTrack]);
+
+  const hasFailed = !isFetching && (error !== null || failedAnswerAt === dataUpdatedAt);
+  return { uri, hasFailed, error, retry: renew };
+}

@@ -8,6 +8,7 @@ import { fileStore } from '@/adapters/file-store';
 import { keepAwake } from '@/adapters/keep-awake';
 import { mediaFileStore } from '@/adapters/media-file-store';
 import { mediaPicker } from '@/adapters/media-picker';
+import { mediaPlayers } from '@/adapters/media-players';
 import { network } from '@/adapters/network';
 import { networkType } from '@/adapters/network-type';
 import { openSettings } from '@/adapters/open-settings';
@@ -18,6 +19,7 @@ import { push } from '@/adapters/push';
 import { sendRequest } from '@/adapters/send-request';
 import { shareText } from '@/adapters/share-text';
 import { tokenStore } from '@/adapters/token-store';
+import { useVoiceRecorder } from '@/adapters/use-voice-recorder';
 import { videoThumbnails } from '@/adapters/video-thumbnails';
 import { App } from '@/app';
 import type { Adapters } from '@/types/adapters';
@@ -41,6 +43,8 @@ const deviceAdapters: Adapters = {
   mediaPicker,
   mediaFileStore,
   videoThumbnails,
+  mediaPlayers,
+  useVoiceRecorder,
   keepAwake,
   networkType,
 };

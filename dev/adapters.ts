@@ -6,6 +6,7 @@ import { fileStore } from '@/adapters/file-store';
 import { keepAwake } from '@/adapters/keep-awake';
 import { mediaFileStore } from '@/adapters/media-file-store';
 import { mediaPicker } from '@/adapters/media-picker';
+import { mediaPlayers } from '@/adapters/media-players';
 import { network } from '@/adapters/network';
 import { networkType } from '@/adapters/network-type';
 import { openSettings } from '@/adapters/open-settings';
@@ -14,6 +15,7 @@ import { orientation } from '@/adapters/orientation';
 import { sendRequest } from '@/adapters/send-request';
 import { shareText } from '@/adapters/share-text';
 import { tokenStore } from '@/adapters/token-store';
+import { useVoiceRecorder } from '@/adapters/use-voice-recorder';
 import { videoThumbnails } from '@/adapters/video-thumbnails';
 import type { Adapters } from '@/types/adapters';
 
@@ -21,6 +23,7 @@ import { BrowserDatePicker } from './stand-ins/browser-date-picker';
 import { browserFileStore } from './stand-ins/browser-file-store';
 import { browserMediaFileStore } from './stand-ins/browser-media-file-store';
 import { browserMediaPicker } from './stand-ins/browser-media-picker';
+import { browserMediaPlayers } from './stand-ins/browser-media-players';
 import { browserNetwork } from './stand-ins/browser-network';
 import { openBrowserSettings } from './stand-ins/browser-open-settings';
 import { browserOrientation } from './stand-ins/browser-orientation';
@@ -47,6 +50,8 @@ const expoGoAdapters: Adapters = {
   mediaPicker,
   mediaFileStore,
   videoThumbnails,
+  mediaPlayers,
+  useVoiceRecorder,
   keepAwake,
   networkType,
 };
@@ -63,6 +68,7 @@ const browserAdapters: Adapters = {
   mediaPicker: browserMediaPicker,
   mediaFileStore: browserMediaFileStore,
   videoThumbnails: browserVideoThumbnails,
+  mediaPlayers: browserMediaPlayers,
 };
 
 export const devAdapters = Platform.OS === 'web' ? browserAdapters : expoGoAdapters;

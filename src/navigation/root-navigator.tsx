@@ -4,7 +4,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import type { User } from '@/contracts/api.gen';
 import { CoachTabs } from '@/navigation/coach-tabs';
-import { EDITOR_OPTIONS } from '@/navigation/screen-options';
+import { DarkLayout, EDITOR_OPTIONS } from '@/navigation/screen-options';
 import { CoachTeamRoute, PlayerMainRoute, PlayerTeamRoute } from '@/navigation/team-routes';
 import { DeleteAccountScreen } from '@/screens/account/delete-account-screen';
 import { PasskeysScreen } from '@/screens/account/passkeys-screen';
@@ -17,6 +17,7 @@ import { PlanBuilderScreen } from '@/screens/plans/plan-builder-screen';
 import { CreateTeamScreen } from '@/screens/teams/create-team-screen';
 import { JoinTeamScreen } from '@/screens/teams/join-team-screen';
 import { TeamSettingsScreen } from '@/screens/teams/team-settings-screen';
+import { ClipViewerScreen } from '@/screens/video/clip-viewer-screen';
 import { VideosScreen } from '@/screens/video/videos-screen';
 import type { RootStackParams } from '@/types/routes';
 
@@ -54,6 +55,12 @@ export function RootNavigator({ user, signInFooter }: RootNavigatorProps): React
           <Stack.Screen name="ItemDetail" component={ItemDetailScreen} />
           <Stack.Screen name="ItemHistory" component={ItemHistoryScreen} />
           <Stack.Screen name="Videos" component={VideosScreen} />
+          <Stack.Screen
+            name="ClipViewer"
+            component={ClipViewerScreen}
+            options={EDITOR_OPTIONS}
+            layout={DarkLayout}
+          />
         </Stack.Group>
       ) : (
         <Stack.Screen name="SignIn">{() => <SignInScreen footer={signInFooter} />}</Stack.Screen>

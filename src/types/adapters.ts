@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 
 import type { MediaAdapters } from '@/types/media-adapters';
 import type { PasskeyGateway } from '@/types/passkeys';
+import type { PlaybackAdapters } from '@/types/playback-adapters';
 import type { PushGateway } from '@/types/push';
 import type { OpenSocket } from '@/types/socket';
 
@@ -41,7 +42,7 @@ export interface ScreenOrientation {
 }
 
 /** The device capabilities that the entry point hands to the app. */
-export interface Adapters extends MediaAdapters {
+export interface Adapters extends MediaAdapters, PlaybackAdapters {
   passkeys: PasskeyGateway;
   tokenStore: TokenStore;
   fileStore: FileStore;

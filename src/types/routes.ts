@@ -28,6 +28,7 @@ export type RootStackParams = {
   JoinTeam: { code?: string } | undefined;
 
   Videos: undefined;
+  ClipViewer: { itemId: string };
 
   /** `eventId` is the event that a plan is opened from. */
   ItemDetail: { itemId: string; eventId?: string };

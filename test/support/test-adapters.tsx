@@ -6,6 +6,7 @@ import type { Adapters, DatePickerProps } from '@/types/adapters';
 import type { FakeApi } from '../fakes/fake-api';
 import { createFakePush } from '../fakes/fake-push';
 import { createTestMediaAdapters } from './test-media-adapters';
+import { createTestPlaybackAdapters } from './test-playback-adapters';
 
 /** Pick a value with `fireEvent(screen.getByTestId('date-picker'), 'change', date)`. */
 function DatePicker(_props: DatePickerProps) {
@@ -21,9 +22,13 @@ export function createTestDevice(api: FakeApi) {
   let isOnline = true;
 
   const { mediaAdapters, ...mediaControls } = createTestMediaAdapters();
+  const { playbackAdapters, ...playbackControls } = createTestPlaybackAdapters(
+    mediaControls.createTemporaryFile,
+  );
 
   const adapters: Adapters = {
     ...mediaAdapters,
+    ...playbackAdapters,
     passkeys: {
       create: jest.fn(async () => ({ credential: { id: 'test-credential' } })),
       get: jest.fn(async () => ({ credential: { id: 'test-credential' } })),
@@ -66,6 +71,7 @@ export function createTestDevice(api: FakeApi) {
     files,
     push: push.phone,
     ...mediaControls,
+    ...playbackControls,
     setOnline(value: boolean) {
       isOnline = value;
       networkListeners.forEach((listener) => listener(value));

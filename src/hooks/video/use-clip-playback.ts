@@ -53,7 +53,10 @@ export function useClipPlayback({
   const openVoice = useCallback(
     (uri: string): OpenTrack => {
       const track = mediaPlayers.openAudio(uri);
-      return { track, detach: playback.attachVoice({ track, gameVolume: GAME_VOLUME_UNDER_VOICE }) };
+      return {
+        track,
+        detach: playback.attachVoice({ track, gameVolume: GAME_VOLUME_UNDER_VOICE }),
+      };
     },
     [mediaPlayers, playback],
   );

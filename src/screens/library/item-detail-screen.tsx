@@ -86,7 +86,12 @@ export function ItemDetailScreen({
                 onKeptAsNewItem={(id) => navigation.replace('ItemDetail', { itemId: id })}
               />
             )}
-            <ItemViewer item={loadedItem} eventId={eventId} onOpenItem={openItem} />
+            <ItemViewer
+              item={loadedItem}
+              eventId={eventId}
+              onOpenItem={openItem}
+              onFullScreen={() => navigation.navigate('ClipViewer', { itemId })}
+            />
             <ItemAbout item={loadedItem} />
           </>
         )}

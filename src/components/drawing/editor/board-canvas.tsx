@@ -47,7 +47,7 @@ export function BoardCanvas({
   );
   const hint = getHint(editor, tool);
   return (
-    <View onLayout={handleLayout} style={styles.area}>
+    <View testID="board-canvas" onLayout={handleLayout} style={styles.area}>
       {size && <ShapeCanvas {...{ editor, canvas, tool, size, faintShapes }} />}
       {hint && (
         <View style={styles.hint}>

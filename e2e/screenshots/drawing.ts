@@ -1,0 +1,78 @@
+import { createTeam } from '../../dev/api/teams';
+import { dragOnDrawing, getDrawingArea, openNewDrill, pickTool, tapDrawing } from '../support/drawing';
+import { createCoach, test } from '../support/fixtures';
+import { captureScreen } from '../support/screenshot';
+import { getPoint, pinchTouch } from '../support/touch';
+
+test('editor', async ({ openApp }) => {
+  const coach = await createCoach('Dana Whitfield');
+  await createTeam(coach, { sport: 'soccer' });
+  const page = await openApp(coach);
+  await openNewDrill(page);
+  await captureScreen(page, 'editor-empty');
+
+  await tapDrawing(page, [0.3, 0.6], [0.7, 0.5], [0.3, 0.35]);
+  await pickTool(page, 'Opponent');
+  await tapDrawing(page, [0.5, 0.42], [0.55, 0.25]);
+  await pickTool(page, 'Keeper');
+  await tapDrawing(page, [0.5, 0.07]);
+  await pickTool(page, 'Gear');
+  await tapDrawing(page, [0.3, 0.6]);
+  await pickTool(page, 'Arrows', 'Pass');
+  await dragOnDrawing(page, [0.3, 0.6], [0.7, 0.5]);
+  await pickTool(page, 'Dribble');
+  await dragOnDrawing(page, [0.7, 0.5], [0.78, 0.42], [0.8, 0.32], [0.76, 0.22]);
+  await pickTool(page, 'Run');
+  await dragOnDrawing(page, [0.3, 0.35], [0.28, 0.27], [0.32, 0.2], [0.42, 0.16]);
+  await captureScreen(page, 'editor-arrows');
+  await tapDrawing(page, [0.28, 0.27]);
+  await captureScreen(page, 'editor-selection');
+
+  await page.getByRole('button', { name: 'Next frame' }).tap();
+  await pickTool(page, 'Pass');
+  await dragOnDrawing(page, [0.76, 0.22], [0.42, 0.16]);
+  await pickTool(page, 'Notes', 'Text');
+  await tapDrawing(page, [0.5, 0.7]);
+  await page.getByRole('textbox', { name: 'Text' }).fill('Cut it back early');
+  await captureScreen(page, 'editor-note');
+  await page.getByRole('button', { name: 'Done' }).tap();
+  await captureScreen(page, 'editor-second-frame');
+
+  const portraitSize = page.viewportSize()!;
+  await page.setViewportSize({ width: portraitSize.height, height: portraitSize.width });
+  await pickTool(page, 'Arrows');
+  await captureScreen(page, 'editor-landscape');
+  await page.setViewportSize(portraitSize);
+
+  await pinchTouch(page, await getPoint(getDrawingArea(page), 0.5, 0.2), 2);
+  await captureScreen(page, 'editor-zoomed');
+  await page.getByRole('button', { name: 'Play animation' }).tap();
+  await page.getByRole('slider').tap();
+  await captureScreen(page, 'editor-preview');
+  await page.getByRole('button', { name: 'Edit', exact: true }).tap();
+
+  await page.getByRole('button', { name: 'Save', exact: true }).tap();
+  await page.getByRole('textbox', { name: 'Title' }).fill('Wide overload');
+  await captureScreen(page, 'editor-details');
+  await page.getByRole('button', { name: 'Save drill' }).tap();
+  await page.getByRole('button', { name: /Wide overload/ }).tap();
+  await captureScreen(page, 'viewer');
+});
+
+for (const [sport, formation] of [
+  ['Hockey', 'Power play 1-3-1'],
+  ['Basketball', 'Against 2-3 zone'],
+  ['Lacrosse', 'Face-off'],
+]) {
+  test(`${sport} formation`, async ({ openApp }) => {
+    const page = await openApp(await createCoach('Dana Whitfield'));
+    await openNewDrill(page);
+    await captureScreen(page, 'editor-sport');
+    await pickTool(page, sport);
+    await page.getByRole('button', { name: 'Board' }).tap();
+    await captureScreen(page, `board-${sport.toLowerCase()}`);
+    await page.getByRole('button', { name: formation }).tap();
+    await pickTool(page, 'Arrows');
+    await captureScreen(page, `editor-${sport.toLowerCase()}`);
+  });
+}

@@ -1,0 +1,154 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Gesture, State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { DrawingEditorView } from '@/components/drawing/editor/drawing-editor-view';
+import type { DrawingBody, Shape } from '@/contracts/api.gen';
+import { LIMITS } from '@/contracts/limits.gen';
+import { getSurfaceCanvasSize } from '@/domain/drawing/canvas';
+import { createShapeElements } from '@/domain/drawing/shape-elements';
+
+import { renderScreen } from '../../support/render-screen';
+import { buildPlayer } from '../../support/shapes';
+
+// Every render of a shape calls createShapeElements once.
+jest.mock('@/domain/drawing/shape-elements', () => {
+  const actual = jest.requireActual('@/domain/drawing/shape-elements');
+  return { ...actual, createShapeElements: jest.fn(actual.createShapeElements) };
+});
+
+const SPEC = { sport: 'soccer', surface: 'full' } as const;
+const CANVAS_SIZE = getSurfaceCanvasSize(SPEC, 'upright');
+const CENTER = { x: CANVAS_SIZE.width / 2, y: CANVAS_SIZE.height / 2 };
+const striker = buildPlayer('striker', 0.5, 0.5, { label: '9' });
+const crowd = Array.from({ length: LIMITS.frameShapeMaxCount - 1 }, (_, index) => buildPlayer(`p${index}`, 0.1, index / 200));
+
+async function renderEditor(shapes: Shape[], title = 'Rondo') {
+  const body: DrawingBody = { itemType: 'drawing', kind: 'drill', ...SPEC, title, tags: [], description: '', frames: [{ shapes }] };
+  const itemEditor = {
+    itemId: 'item',
+    isNew: false,
+    hasDraft: false,
+    errorMessage: null,
+    query: { data: body, error: null, fetchStatus: 'idle', refetch: jest.fn() } as const,
+    update: jest.fn(),
+    save: jest.fn(async () => true),
+    discardDraft: jest.fn(async () => {}),
+  };
+  const onClose = jest.fn();
+  await renderScreen(
+    <NavigationContainer>
+      <DrawingEditorView initialBody={body} itemEditor={itemEditor} onSaved={jest.fn()} onClose={onClose} />
+    </NavigationContainer>,
+  );
+  fireEvent(screen.getByTestId('board-canvas'), 'layout', { nativeEvent: { layout: CANVAS_SIZE } });
+  const getShapes = (): Shape[] => itemEditor.update.mock.lastCall[0].frames[0].shapes;
+  return { itemEditor, onClose, getShapes };
+}
+
+/** Plays a drag event by event, so that React renders between them as it does under a finger. */
+function beginDragFromCenter() {
+  const sendEvent = (name: 'onBegin' | 'onUpdate' | 'onTouchesDown' | 'onEnd' | 'onFinalize', event: object) => {
+    const { handlers } = getByGestureTestId('canvas-pan') as ReturnType<typeof Gesture.Pan>;
+    act(() => handlers[name]?.(event as never, true as never));
+  };
+  sendEvent('onBegin', CENTER);
+  for (const offset of [10, 20, CANVAS_SIZE.width / 4]) sendEvent('onUpdate', { x: CENTER.x + offset, y: CENTER.y });
+  return {
+    addSecondFinger: () => sendEvent('onTouchesDown', { numberOfTouches: 2 }),
+    liftFinger: () => {
+      sendEvent('onEnd', {});
+      sendEvent('onFinalize', {});
+    },
+  };
+}
+
+function tapCenter() {
+  act(() => fireGestureHandler(getByGestureTestId('canvas-tap'), [{ state: State.END, ...CENTER }]));
+}
+
+function runAccessibilityAction(actionName: string) {
+  fireEvent(screen.getByLabelText(/^Drawing area/), 'accessibilityAction', { nativeEvent: { actionName } });
+}
+
+test('dragging a marker in a 200-shape frame renders no other shape', async () => {
+  await renderEditor([...crowd, striker]);
+  jest.mocked(createShapeElements).mockClear();
+  beginDragFromCenter().liftFinger();
+  const renderedIds = jest.mocked(createShapeElements).mock.calls.map(([{ id }]) => id);
+  expect(new Set(renderedIds)).toEqual(new Set(['striker']));
+});
+
+test('a drag is one undo step', async () => {
+  const { getShapes } = await renderEditor([striker]);
+  beginDragFromCenter().liftFinger();
+  expect(getShapes()).toEqual([{ ...striker, y: 0.75 }]);
+  fireEvent.press(screen.getByRole('button', { name: 'Undo' }));
+  expect(getShapes()).toEqual([striker]);
+  expect(screen.getByRole('button', { name: 'Undo' })).toBeDisabled();
+});
+
+test('a second finger cancels a stroke', async () => {
+  const { getShapes } = await renderEditor([]);
+  fireEvent.press(screen.getByRole('radio', { name: 'Arrows' }));
+  const drag = beginDragFromCenter();
+  drag.addSecondFinger();
+  drag.liftFinger();
+  expect(getShapes()).toEqual([]);
+});
+
+test('a full frame refuses another shape and names the limit', async () => {
+  await renderEditor([...crowd, buildPlayer('last', 0.9, 0.9)]);
+  fireEvent.press(screen.getByRole('radio', { name: 'Players' }));
+  tapCenter();
+  expect(screen.getByText(/up to 200 shapes/)).toBeOnTheScreen();
+});
+
+test('a screen reader can select a player and draw an arrow from them', async () => {
+  const { getShapes } = await renderEditor([striker]);
+  fireEvent.press(screen.getByRole('radio', { name: 'Arrows' }));
+  runAccessibilityAction('Select next shape');
+  runAccessibilityAction('Add run');
+  expect(getShapes()[1]).toMatchObject({ type: 'arrow', style: 'run', x: 0.5, y: 0.5 });
+});
+
+test('a screen reader can move the selected shape', async () => {
+  const { getShapes } = await renderEditor([striker]);
+  runAccessibilityAction('Select next shape');
+  runAccessibilityAction('Move up');
+  expect(getShapes()[0].x).toBeGreaterThan(0.5);
+});
+
+test('dismissing the note sheet keeps the typed text', async () => {
+  const { getShapes } = await renderEditor([]);
+  fireEvent.press(screen.getByRole('radio', { name: 'Notes' }));
+  fireEvent.press(screen.getByRole('radio', { name: 'Text' }));
+  tapCenter();
+  fireEvent.changeText(screen.getByLabelText('Text'), ' Head up ');
+  fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+  expect(getShapes()).toMatchObject([{ type: 'text', label: 'Head up' }]);
+});
+
+test('saving without a title asks for one', async () => {
+  const { itemEditor } = await renderEditor([striker], '');
+  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Save drill' }));
+  expect(await screen.findByText('Give it a title')).toBeOnTheScreen();
+  expect(itemEditor.save).not.toHaveBeenCalled();
+});
+
+test('details reach the draft as they are typed', async () => {
+  const { itemEditor } = await renderEditor([striker]);
+  fireEvent.press(screen.getByRole('button', { name: 'Edit details' }));
+  fireEvent.changeText(screen.getByLabelText('Tags'), 'warm-up, passing');
+  await waitFor(() => expect(itemEditor.update.mock.lastCall[0].tags).toEqual(['warm-up', 'passing']));
+});
+
+test('closing with changes asks what to do with them', async () => {
+  const { onClose } = await renderEditor([]);
+  tapCenter();
+  fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+  expect(screen.getByText('Unsaved changes')).toBeOnTheScreen();
+  expect(onClose).not.toHaveBeenCalled();
+});

@@ -2,6 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Gesture, State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
 
 import { DrawingEditorView } from '@/components/drawing/editor/drawing-editor-view';
 import type { DrawingBody, Shape } from '@/contracts/api.gen';
@@ -17,6 +18,9 @@ jest.mock('@/domain/drawing/shape-elements', () => {
   const actual = jest.requireActual('@/domain/drawing/shape-elements');
   return { ...actual, createShapeElements: jest.fn(actual.createShapeElements) };
 });
+
+// Jest's ScrollView has no native tag, which Reanimated reports for the frame strip.
+configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 
 const SPEC = { sport: 'soccer', surface: 'full' } as const;
 const CANVAS_SIZE = getSurfaceCanvasSize(SPEC, 'upright');

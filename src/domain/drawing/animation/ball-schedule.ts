@@ -39,23 +39,22 @@ interface Meeting {
   gap: number;
 }
 
-/** The runner whose remaining route comes nearest to `position`. */
-export function findMeeting(runners: readonly Runner[], position: Vector): Meeting | undefined {
-  const meetings = runners.map((runner) => ({
-    runner,
-    ...findNearestPoint(position, runner.route, getLastCheckpoint(runner).distance),
-  }));
-  // Someone who is already there goes before someone who only runs past later.
-  return findNearest(
-    meetings.filter(({ gap }) => gap <= LINK_RADIUS),
-    ({ gap, runner, distance }) => gap + (isPassingThrough(runner, distance) ? LINK_RADIUS / 2 : 0),
-  );
+function planMeeting(runner: Runner, position: Vector): Meeting {
+  const { distance } = getLastCheckpoint(runner);
+  const gap = getDistance(position, samplePolyline(runner.route, distance));
+  if (gap <= LINK_RADIUS) return { runner, distance, gap };
+  return { runner, ...findNearestPoint(position, runner.route, distance) };
 }
 
-function isPassingThrough(runner: Runner, distance: number): boolean {
-  return (
-    distance > getLastCheckpoint(runner).distance + LINK_RADIUS &&
-    distance < runner.route.length - LINK_RADIUS
+function isPassingThrough({ runner, distance }: Meeting): boolean {
+  return distance > getLastCheckpoint(runner).distance && distance < runner.route.length - LINK_RADIUS;
+}
+
+/** The runner who takes a ball at `position`. One who stands or stops there goes before one who runs past. */
+export function findMeeting(runners: readonly Runner[], position: Vector): Meeting | undefined {
+  return findNearest(
+    runners.map((runner) => planMeeting(runner, position)).filter(({ gap }) => gap <= LINK_RADIUS),
+    (meeting) => meeting.gap + (isPassingThrough(meeting) ? LINK_RADIUS : 0),
   );
 }
 

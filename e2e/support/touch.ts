@@ -6,6 +6,8 @@ export interface Point {
 }
 
 const MOVE_COUNT = 12;
+/** Chromium takes a finger that lifts while moving for a fling, and then swallows the next tap. */
+const REST_BEFORE_LIFT_MS = 120;
 
 function interpolate(start: Point, end: Point, fraction: number): Point {
   return { x: start.x + (end.x - start.x) * fraction, y: start.y + (end.y - start.y) * fraction };
@@ -34,6 +36,7 @@ async function dispatchTouches(page: Page, steps: Point[][], holdMs = 0): Promis
     if (index === 0 && holdMs > 0) await page.waitForTimeout(holdMs);
     await page.evaluate(() => new Promise(requestAnimationFrame));
   }
+  await page.waitForTimeout(REST_BEFORE_LIFT_MS);
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await session.detach();
 }

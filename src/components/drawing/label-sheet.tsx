@@ -1,8 +1,10 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import type { TextInput } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { TextField } from '@/components/ui/text-field';
+import { DURATION_MS } from '@/constants/theme';
 import type { Shape } from '@/contracts/api.gen';
 import { LIMITS } from '@/contracts/limits.gen';
 import type { ShapeEditor } from '@/hooks/drawing/use-shape-editor';
@@ -19,6 +21,14 @@ interface LabelFormProps {
 function LabelForm({ shape, onChange, onDone }: LabelFormProps): ReactElement {
   const isPlayer = shape.type === 'player';
   const maxLength = isPlayer ? PLAYER_LABEL_MAX_LENGTH : LIMITS.shapeLabelMaxLength;
+  const inputRef = useRef<TextInput>(null);
+
+  useEffect(() => {
+    // Focusing an input that is still off screen scrolls the sheet out of position.
+    const timer = setTimeout(() => inputRef.current?.focus(), DURATION_MS.slow);
+    return () => clearTimeout(timer);
+  }, []);
+
   return (
     <>
       <TextField
@@ -27,7 +37,7 @@ function LabelForm({ shape, onChange, onDone }: LabelFormProps): ReactElement {
         defaultValue={shape.label}
         onChangeText={onChange}
         maxLength={maxLength}
-        autoFocus
+        ref={inputRef}
         selectTextOnFocus={isPlayer}
         autoCorrect={!isPlayer}
         returnKeyType="done"

@@ -21,6 +21,7 @@ interface ToolButtonProps {
   /** `outlined` marks the choice more strongly, for the row that holds the active tool. */
   selectionStyle?: 'filled' | 'outlined';
   isDestructive?: boolean;
+  isLabelHidden?: boolean;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
@@ -32,6 +33,7 @@ export function ToolButton({
   isSelected,
   selectionStyle = 'filled',
   isDestructive = false,
+  isLabelHidden = false,
   style,
   children,
 }: ToolButtonProps): ReactElement {
@@ -49,7 +51,7 @@ export function ToolButton({
       <View style={styles.symbol}>
         {children ?? (icon && <Icon name={icon} size={22} color={color} />)}
       </View>
-      <AppText
+      {!isLabelHidden && (<AppText
         variant="caption"
         color={color}
         numberOfLines={1}
@@ -58,7 +60,7 @@ export function ToolButton({
         style={styles.label}
       >
         {label}
-      </AppText>
+      </AppText>)}
     </Touchable>
   );
 }

@@ -85,7 +85,7 @@ export function createSurfaceCanvas(
         // Fades the half that is not in use, where the view box reaches beyond the canvas.
         createPath(traceBox(-length, -length, extent.x, length), {
           fill: surface.surround,
-          fillOpacity: 0.78,
+          fillOpacity: 0.7,
         }),
       ],
     },

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SymbolSample } from '@/components/drawing/symbol-sample';
-import { TOOL_BAR_THICKNESS, ToolButton } from '@/components/drawing/tool-button';
+import { ToolButton } from '@/components/drawing/tool-button';
 import { SPACING } from '@/constants/theme';
 import type { ToolGroupName } from '@/domain/drawing/editing/tools';
 import type { BoardEditor } from '@/hooks/drawing/use-drawing-editor';
@@ -28,6 +28,9 @@ export function Toolbar({ editor, tools, isVertical, onOpenBoard }: ToolbarProps
     tools.selectGroup(name);
   }
 
+  // Six labelled buttons do not fit the height of a phone in landscape.
+  const layoutProps = { isLabelHidden: isVertical, style: styles.button };
+
   return (
     <View role="toolbar" aria-label="Tools" style={isVertical ? styles.column : styles.row}>
       <ToolButton
@@ -35,7 +38,7 @@ export function Toolbar({ editor, tools, isVertical, onOpenBoard }: ToolbarProps
         icon={tools.activeGroup ? 'hand-left-outline' : 'hand-left'}
         isSelected={!tools.activeGroup}
         onPress={() => selectGroup(null)}
-        style={styles.button}
+        {...layoutProps}
       />
       {tools.groups.map((group) => (
         <ToolButton
@@ -43,7 +46,7 @@ export function Toolbar({ editor, tools, isVertical, onOpenBoard }: ToolbarProps
           label={GROUP_LABELS[group.name]}
           isSelected={group === tools.activeGroup}
           onPress={() => selectGroup(group.name)}
-          style={styles.button}
+          {...layoutProps}
         >
           <SymbolSample {...tools.getGroupSymbol(group)} sport={editor.content.sport} />
         </ToolButton>
@@ -52,7 +55,7 @@ export function Toolbar({ editor, tools, isVertical, onOpenBoard }: ToolbarProps
         label="Board"
         icon="options-outline"
         onPress={onOpenBoard}
-        style={styles.button}
+        {...layoutProps}
       />
     </View>
   );
@@ -60,6 +63,6 @@ export function Toolbar({ editor, tools, isVertical, onOpenBoard }: ToolbarProps
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', padding: SPACING.xs },
-  column: { width: TOOL_BAR_THICKNESS, paddingRight: SPACING.xs },
+  column: { paddingRight: SPACING.xs, paddingBottom: SPACING.xs },
   button: { flex: 1 },
 });

@@ -1,12 +1,14 @@
 import {
   getArrivalTime,
   getLastCheckpoint,
-  locateRunner,
+  getCoveredDistance,
   type Runner,
 } from '@/domain/drawing/animation/runner';
 import { LINK_RADIUS } from '@/domain/drawing/animation/routes';
 import {
+  clamp,
   findNearest,
+  interpolateVector,
   getDistance,
   offsetVector,
   subtractVectors,
@@ -20,7 +22,7 @@ import { BALL_HOLD_DISTANCE } from '@/domain/drawing/symbols/equipment';
 const PASS_SPEED = 240;
 const SHOT_SPEED = 380;
 const CONTROL_SECONDS = 0.15;
-const ORIGIN: Vector = { x: 0, y: 0 };
+const SWING_DISTANCE = 30;
 
 export interface Pass {
   curve: Polyline;
@@ -81,6 +83,17 @@ function findRelease(
   return findNearest(releases.reverse(), ({ distance }) => Math.round(distance / LINK_RADIUS));
 }
 
+/** A ball taken at `takenAt`, when its holder is at `distance`. It swings in front of them as they run. */
+function locateHeldBall(meeting: Meeting, takenAt: Vector, distance: number): Vector {
+  const { route } = meeting.runner;
+  const initialOffset = subtractVectors(takenAt, samplePolyline(route, meeting.distance));
+  // A chord instead of the tangent keeps the ball from jumping at a sharp turn.
+  const chordEnd = clamp(distance + BALL_HOLD_DISTANCE / 2, BALL_HOLD_DISTANCE, route.length);
+  const leadOffset = subtractVectors(samplePolyline(route, chordEnd), samplePolyline(route, chordEnd - BALL_HOLD_DISTANCE));
+  const swing = clamp((distance - meeting.distance) / SWING_DISTANCE, 0, 1);
+  return translateVector(samplePolyline(route, distance), interpolateVector(initialOffset, leadOffset, swing));
+}
+
 function createFlightLeg(
   curve: Polyline,
   from: Vector,
@@ -121,20 +134,12 @@ export function scheduleBall(
 
   for (;;) {
     const holder = meeting?.runner;
-    const offset = meeting
-      ? subtractVectors(position, samplePolyline(meeting.runner.route, meeting.distance))
-      : ORIGIN;
-    if (meeting) {
-      const { runner, distance } = meeting;
-      runner.checkpoints.push({ time, distance });
-      legs.push({
-        startTime: time,
-        locate: (now) => translateVector(locateRunner(runner, now), offset),
-      });
-    } else {
-      const restingPosition = position;
-      legs.push({ startTime: time, locate: () => restingPosition });
-    }
+    const [hold, takenAt] = [meeting, position];
+    hold?.runner.checkpoints.push({ time, distance: hold.distance });
+    legs.push({
+      startTime: time,
+      locate: (now) => (hold ? locateHeldBall(hold, takenAt, getCoveredDistance(hold.runner, now)) : takenAt),
+    });
 
     const release = findRelease(passes, position, holder);
     if (!release) return legs;
@@ -159,9 +164,7 @@ export function scheduleBall(
     );
     holder?.checkpoints.push({ time: releaseTime, distance: release.distance });
 
-    const from = holder
-      ? translateVector(samplePolyline(holder.route, release.distance), offset)
-      : position;
+    const from = hold ? locateHeldBall(hold, takenAt, release.distance) : takenAt;
     position = meeting
       ? offsetVector(
           samplePolyline(meeting.runner.route, meeting.distance),

@@ -6,7 +6,7 @@ import {
   type Pass,
 } from '@/domain/drawing/animation/ball-schedule';
 import { createRoutes, getArrowCurve, LINK_RADIUS } from '@/domain/drawing/animation/routes';
-import { getArrivalTime, locateRunner, type Runner } from '@/domain/drawing/animation/runner';
+import { getArrivalTime, getCoveredDistance, type Runner } from '@/domain/drawing/animation/runner';
 import { projectPoint, unprojectPoint, type Projection } from '@/domain/drawing/canvas';
 import { getDistance, type Vector } from '@/domain/drawing/geometry';
 import { isBallArrow } from '@/domain/drawing/notation';
@@ -75,7 +75,7 @@ export function createFrameMotion(shapes: readonly Shape[], projection: Projecti
   const locators: FrameMotion['locators'] = new Map();
   for (const [id, runner] of runnersById) {
     runner.checkpoints.push({ time: duration, distance: runner.route.length });
-    locators.set(id, (time) => locateRunner(runner, time));
+    locators.set(id, (time) => samplePolyline(runner.route, getCoveredDistance(runner, time)));
   }
   for (const [id, legs] of legsById) locators.set(id, (time) => locateBall(legs, time));
   return { duration, locators };

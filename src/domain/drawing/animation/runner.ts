@@ -1,5 +1,5 @@
-import { clamp, type Vector } from '@/domain/drawing/geometry';
-import { samplePolyline, type Polyline } from '@/domain/drawing/polyline';
+import { clamp } from '@/domain/drawing/geometry';
+import type { Polyline } from '@/domain/drawing/polyline';
 
 /** Canvas units per second. */
 export const PLAYER_SPEED = 105;
@@ -28,17 +28,15 @@ export function getArrivalTime(runner: Runner, distance: number): number {
   return checkpoint.time + Math.max(0, distance - checkpoint.distance) / PLAYER_SPEED;
 }
 
-export function locateRunner({ route, checkpoints }: Runner, time: number): Vector {
+/** Arc length that `runner` has covered at `time`. */
+export function getCoveredDistance({ checkpoints }: Runner, time: number): number {
   let previous = START;
   for (const next of checkpoints) {
     if (time < next.time) {
       const fraction = clamp((time - previous.time) / (next.time - previous.time), 0, 1);
-      return samplePolyline(
-        route,
-        previous.distance + (next.distance - previous.distance) * fraction,
-      );
+      return previous.distance + (next.distance - previous.distance) * fraction;
     }
     previous = next;
   }
-  return samplePolyline(route, previous.distance);
+  return previous.distance;
 }

@@ -7,7 +7,9 @@ import type { Vector } from '@/domain/drawing/geometry';
 import { anchorViewport, locateTouch } from '@/domain/drawing/viewport';
 import type { CanvasTouch } from '@/hooks/drawing/use-canvas-touch';
 
-const DRAG_THRESHOLD_POINTS = 6;
+const DRAG_THRESHOLD_POINTS = 8;
+/** A slow press, as with a cold or gloved hand, is still a tap. */
+const MAX_TAP_DURATION_MS = 2000;
 
 interface CanvasGesture {
   gesture: ComposedGesture;
@@ -30,6 +32,7 @@ export function useCanvasGesture(touch: CanvasTouch): CanvasGesture {
       .withTestId('canvas-tap')
       .runOnJS(true)
       .maxDistance(DRAG_THRESHOLD_POINTS)
+      .maxDuration(MAX_TAP_DURATION_MS)
       .onEnd((event, hasSucceeded) => {
         if (hasSucceeded && !tracker.isCancelled) tapAt(locate(event));
       });
@@ -52,7 +55,7 @@ export function useCanvasGesture(touch: CanvasTouch): CanvasGesture {
       })
       .onEnd((_event, hasSucceeded) => {
         const shape = tracker.finish(canvas);
-        if (shape && hasSucceeded) editor.dispatch({ type: 'putShape', shape });
+        if (shape && hasSucceeded) editor.dispatch({ type: 'putShape', shape, shouldSelect: context.tool === 'select' });
       })
       .onFinalize(() => setDraggedShape(undefined));
 

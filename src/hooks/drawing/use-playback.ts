@@ -1,9 +1,10 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import {
   useAnimatedReaction,
   useFrameCallback,
   useReducedMotion,
   useSharedValue,
+  type FrameInfo,
   type SharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -36,11 +37,17 @@ export function usePlayback({ duration, steps }: Timeline, isAutoPlaying: boolea
   const isPlaying = isPlayRequested && duration > 0;
   const startTimes = useMemo(() => steps.map(({ startTime }) => startTime), [steps]);
 
-  const clock = useFrameCallback(({ timeSincePreviousFrame }) => {
-    if (duration === 0) return;
-    const elapsedSeconds = Math.min(timeSincePreviousFrame ?? 0, MAX_FRAME_INTERVAL_MS) / 1000;
-    time.set((time.get() + elapsedSeconds * speed) % duration);
-  }, false);
+  // A new callback restarts the frame clock, which would drop one display frame at every step.
+  const advanceTime = useCallback(
+    ({ timeSincePreviousFrame }: FrameInfo) => {
+      'worklet';
+      if (duration === 0) return;
+      const elapsedSeconds = Math.min(timeSincePreviousFrame ?? 0, MAX_FRAME_INTERVAL_MS) / 1000;
+      time.set((time.get() + elapsedSeconds * speed) % duration);
+    },
+    [duration, speed, time],
+  );
+  const clock = useFrameCallback(advanceTime, false);
   useEffect(() => clock.setActive(isPlaying), [clock, isPlaying]);
 
   useAnimatedReaction(

@@ -5,7 +5,13 @@ import { createTeam } from '../dev/api/teams';
 import { toDrawingBody } from '../dev/demo-data/drawings/diagram';
 import { GIVE_AND_GO } from '../dev/demo-data/drawings/soccer';
 import { unwrap } from '../src/services/api/unwrap';
-import { dragOnDrawing, getDrawingArea, openNewDrill, pickTool, tapDrawing } from './support/drawing';
+import {
+  dragOnDrawing,
+  getDrawingArea,
+  openNewDrill,
+  pickTool,
+  tapDrawing,
+} from './support/drawing';
 import { createCoach, expect, test } from './support/fixtures';
 import { dragTouch, getPoint, pinchTouch } from './support/touch';
 
@@ -20,7 +26,9 @@ async function openLibraryItem(page: Page, title: string) {
   await page.getByRole('button', { name: title }).tap();
 }
 
-test('acceptance check 2: a drill with 3 players, a pass and 2 frames survives a restart', async ({ openApp }) => {
+test('acceptance check 2: a drill with 3 players, a pass and 2 frames survives a restart', async ({
+  openApp,
+}) => {
   const coach = await createSoccerCoach();
   const page = await openApp(coach);
   await openNewDrill(page);
@@ -32,7 +40,9 @@ test('acceptance check 2: a drill with 3 players, a pass and 2 frames survives a
   await page.getByRole('textbox', { name: 'Title' }).fill('Triangle passing');
   await page.getByRole('button', { name: 'Save drill' }).tap();
   await expect(page.getByRole('heading', { name: 'My Library' })).toBeVisible();
-  await expect.poll(async () => (await unwrap(coach.api.GET('/items'))).data).toMatchObject([{ frameCount: 2 }]);
+  await expect
+    .poll(async () => (await unwrap(coach.api.GET('/items'))).data)
+    .toMatchObject([{ frameCount: 2 }]);
 
   await page.reload();
 
@@ -70,7 +80,9 @@ test('a frame is reordered by a long press and a drag', async ({ openApp }) => {
   await openNewDrill(page);
   await page.getByRole('button', { name: 'Next frame' }).tap();
   await tapDrawing(page, [0.5, 0.5]);
-  const [first, second] = [1, 2].map((number) => page.getByRole('tab', { name: `Frame ${number}` }));
+  const [first, second] = [1, 2].map((number) =>
+    page.getByRole('tab', { name: `Frame ${number}` }),
+  );
 
   await dragTouch(page, [await getPoint(second), await getPoint(first, 0.2)], { holdMs: 600 });
 

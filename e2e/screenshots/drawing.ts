@@ -1,5 +1,11 @@
 import { createTeam } from '../../dev/api/teams';
-import { dragOnDrawing, getDrawingArea, openNewDrill, pickTool, tapDrawing } from '../support/drawing';
+import {
+  dragOnDrawing,
+  getDrawingArea,
+  openNewDrill,
+  pickTool,
+  tapDrawing,
+} from '../support/drawing';
 import { createCoach, test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshot';
 import { getPoint, pinchTouch } from '../support/touch';

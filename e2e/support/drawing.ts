@@ -31,6 +31,9 @@ export async function dragOnDrawing(page: Page, ...positions: Position[]): Promi
   const [start, end] = [await getPoint(area, 0, 0), await getPoint(area, 1, 1)];
   await dragTouch(
     page,
-    positions.map(([x, y]) => ({ x: start.x + (end.x - start.x) * x, y: start.y + (end.y - start.y) * y })),
+    positions.map(([x, y]) => ({
+      x: start.x + (end.x - start.x) * x,
+      y: start.y + (end.y - start.y) * y,
+    })),
   );
 }

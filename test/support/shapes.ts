@@ -20,24 +20,40 @@ export function buildBall(x: number, y: number, id = 'ball'): Shape {
 
 export function buildArrow(style: Shape['style'], ...path: [number, number][]): Shape {
   const points = path.map(([x, y]) => ({ x, y }));
-  return { id: `${style}-${path.join()}`, type: 'arrow', style, x: path[0][0], y: path[0][1], points };
+  return {
+    id: `${style}-${path.join()}`,
+    type: 'arrow',
+    style,
+    x: path[0][0],
+    y: path[0][1],
+    points,
+  };
 }
 
 const coordinateArbitrary = fc.integer({ min: 0, max: 10_000 }).map((value) => value / 10_000);
 
-export const pointArbitrary: fc.Arbitrary<Point> = fc.record({ x: coordinateArbitrary, y: coordinateArbitrary });
+export const pointArbitrary: fc.Arbitrary<Point> = fc.record({
+  x: coordinateArbitrary,
+  y: coordinateArbitrary,
+});
 
 /** Any shape that the server accepts, including combinations that the editor never makes. */
 export const shapeArbitrary: fc.Arbitrary<Shape> = fc
   .record(
     {
       id: fc.constantFrom(...'abcdefghijkl'),
-      type: fc.oneof(fc.constantFrom('player', 'ball', 'arrow'), fc.constantFrom(...zShapeType.options)),
+      type: fc.oneof(
+        fc.constantFrom('player', 'ball', 'arrow'),
+        fc.constantFrom(...zShapeType.options),
+      ),
       style: fc.constantFrom(...zShapeStyle.options),
       x: coordinateArbitrary,
       y: coordinateArbitrary,
       points: fc.array(pointArbitrary, { maxLength: 4 }),
-      label: fc.oneof(fc.constantFrom('LW', 'RD', '7'), fc.string({ unit: 'grapheme', maxLength: 30 })),
+      label: fc.oneof(
+        fc.constantFrom('LW', 'RD', '7'),
+        fc.string({ unit: 'grapheme', maxLength: 30 }),
+      ),
       rotation: fc.integer({ min: 0, max: 359 }),
     },
     { requiredKeys: ['id', 'type', 'style', 'x', 'y'] },
@@ -45,7 +61,9 @@ export const shapeArbitrary: fc.Arbitrary<Shape> = fc
   .map((shape) => ({ ...shape }));
 
 export const framesArbitrary: fc.Arbitrary<Frame[]> = fc.array(
-  fc.uniqueArray(shapeArbitrary, { selector: ({ id }) => id, maxLength: 10 }).map((shapes) => ({ shapes })),
+  fc
+    .uniqueArray(shapeArbitrary, { selector: ({ id }) => id, maxLength: 10 })
+    .map((shapes) => ({ shapes })),
   { minLength: 1, maxLength: 3 },
 );
 

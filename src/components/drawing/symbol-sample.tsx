@@ -29,7 +29,13 @@ export const SymbolSample = memo(function SymbolSample({
   return (
     <View
       aria-hidden
-      style={hasGround && { backgroundColor: surface.texture, borderRadius: RADIUS.small, boxShadow: `inset 0 0 0 1px ${surface.structure}33` }}
+      style={
+        hasGround && {
+          backgroundColor: surface.texture,
+          borderRadius: RADIUS.small,
+          boxShadow: `inset 0 0 0 1px ${surface.structure}33`,
+        }
+      }
     >
       <Svg
         {...SAMPLE_SIZE}

@@ -51,16 +51,18 @@ export function ToolButton({
       <View style={styles.symbol}>
         {children ?? (icon && <Icon name={icon} size={22} color={color} />)}
       </View>
-      {!isLabelHidden && (<AppText
-        variant="caption"
-        color={color}
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        maxFontSizeMultiplier={1.15}
-        style={styles.label}
-      >
-        {label}
-      </AppText>)}
+      {!isLabelHidden && (
+        <AppText
+          variant="caption"
+          color={color}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={1.15}
+          style={styles.label}
+        >
+          {label}
+        </AppText>
+      )}
     </Touchable>
   );
 }

@@ -53,6 +53,11 @@ export function getAngle(from: Vector, to: Vector): number {
   return Math.atan2(to.y - from.y, to.x - from.x);
 }
 
+/** The same direction between −π and π. */
+export function normalizeAngle(angle: number): number {
+  return Math.atan2(Math.sin(angle), Math.cos(angle));
+}
+
 /** The point `forward` units from `origin` in direction `angle`, and `lateral` units to its right. */
 export function offsetVector(origin: Vector, angle: number, forward: number, lateral = 0): Vector {
   const cosine = Math.cos(angle);

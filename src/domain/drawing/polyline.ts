@@ -4,6 +4,7 @@ import {
   getDistance,
   projectOntoSegment,
   interpolateVector,
+  normalizeAngle,
   offsetVector,
   type Vector,
 } from '@/domain/drawing/geometry';
@@ -34,10 +35,7 @@ export function createPolyline(points: readonly Vector[]): Polyline {
 
 /** Tangent at an open end of a curve: `otherTangent` reflected in the chord, as on a circular arc. */
 function reflectTangent(chordAngle: number, otherTangent: number): number {
-  const deviation = Math.atan2(
-    Math.sin(otherTangent - chordAngle),
-    Math.cos(otherTangent - chordAngle),
-  );
+  const deviation = normalizeAngle(otherTangent - chordAngle);
   return chordAngle - clamp(deviation, -MAX_END_DEVIATION, MAX_END_DEVIATION);
 }
 

@@ -55,7 +55,8 @@ export function useCanvasGesture(touch: CanvasTouch): CanvasGesture {
       })
       .onEnd((_event, hasSucceeded) => {
         const shape = tracker.finish(canvas);
-        if (shape && hasSucceeded) editor.dispatch({ type: 'putShape', shape, shouldSelect: context.tool === 'select' });
+        if (shape && hasSucceeded)
+          editor.dispatch({ type: 'putShape', shape, shouldSelect: context.tool === 'select' });
       })
       .onFinalize(() => setDraggedShape(undefined));
 

@@ -26,10 +26,20 @@ const SPEC = { sport: 'soccer', surface: 'full' } as const;
 const CANVAS_SIZE = getSurfaceCanvasSize(SPEC, 'upright');
 const CENTER = { x: CANVAS_SIZE.width / 2, y: CANVAS_SIZE.height / 2 };
 const striker = buildPlayer('striker', 0.5, 0.5, { label: '9' });
-const crowd = Array.from({ length: LIMITS.frameShapeMaxCount - 1 }, (_, index) => buildPlayer(`p${index}`, 0.1, index / 200));
+const crowd = Array.from({ length: LIMITS.frameShapeMaxCount - 1 }, (_, index) =>
+  buildPlayer(`p${index}`, 0.1, index / 200),
+);
 
 async function renderEditor(shapes: Shape[], title = 'Rondo') {
-  const body: DrawingBody = { itemType: 'drawing', kind: 'drill', ...SPEC, title, tags: [], description: '', frames: [{ shapes }] };
+  const body: DrawingBody = {
+    itemType: 'drawing',
+    kind: 'drill',
+    ...SPEC,
+    title,
+    tags: [],
+    description: '',
+    frames: [{ shapes }],
+  };
   const itemEditor = {
     itemId: 'item',
     isNew: false,
@@ -43,7 +53,12 @@ async function renderEditor(shapes: Shape[], title = 'Rondo') {
   const onClose = jest.fn();
   await renderScreen(
     <NavigationContainer>
-      <DrawingEditorView initialBody={body} itemEditor={itemEditor} onSaved={jest.fn()} onClose={onClose} />
+      <DrawingEditorView
+        initialBody={body}
+        itemEditor={itemEditor}
+        onSaved={jest.fn()}
+        onClose={onClose}
+      />
     </NavigationContainer>,
   );
   fireEvent(screen.getByTestId('board-canvas'), 'layout', { nativeEvent: { layout: CANVAS_SIZE } });
@@ -53,12 +68,16 @@ async function renderEditor(shapes: Shape[], title = 'Rondo') {
 
 /** Plays a drag event by event, so that React renders between them as it does under a finger. */
 function beginDragFromCenter() {
-  const sendEvent = (name: 'onBegin' | 'onUpdate' | 'onTouchesDown' | 'onEnd' | 'onFinalize', event: object) => {
+  const sendEvent = (
+    name: 'onBegin' | 'onUpdate' | 'onTouchesDown' | 'onEnd' | 'onFinalize',
+    event: object,
+  ) => {
     const { handlers } = getByGestureTestId('canvas-pan') as ReturnType<typeof Gesture.Pan>;
     act(() => handlers[name]?.(event as never, true as never));
   };
   sendEvent('onBegin', CENTER);
-  for (const offset of [10, 20, CANVAS_SIZE.width / 4]) sendEvent('onUpdate', { x: CENTER.x + offset, y: CENTER.y });
+  for (const offset of [10, 20, CANVAS_SIZE.width / 4])
+    sendEvent('onUpdate', { x: CENTER.x + offset, y: CENTER.y });
   return {
     addSecondFinger: () => sendEvent('onTouchesDown', { numberOfTouches: 2 }),
     liftFinger: () => {
@@ -69,7 +88,9 @@ function beginDragFromCenter() {
 }
 
 async function tapCenter() {
-  await act(async () => fireGestureHandler(getByGestureTestId('canvas-tap'), [{ state: State.END, ...CENTER }]));
+  await act(async () =>
+    fireGestureHandler(getByGestureTestId('canvas-tap'), [{ state: State.END, ...CENTER }]),
+  );
 }
 
 /** Gesture handlers receive the new tool in a microtask, hence the asynchronous act(). */
@@ -78,7 +99,9 @@ async function pickTool(name: string) {
 }
 
 function runAccessibilityAction(actionName: string) {
-  fireEvent(screen.getByLabelText(/^Drawing area/), 'accessibilityAction', { nativeEvent: { actionName } });
+  fireEvent(screen.getByLabelText(/^Drawing area/), 'accessibilityAction', {
+    nativeEvent: { actionName },
+  });
 }
 
 test('dragging a marker in a 200-shape frame renders no other shape', async () => {
@@ -152,7 +175,9 @@ test('details reach the draft as they are typed', async () => {
   const { itemEditor } = await renderEditor([striker]);
   fireEvent.press(screen.getByRole('button', { name: 'Edit details' }));
   fireEvent.changeText(screen.getByLabelText('Tags'), 'warm-up, passing');
-  await waitFor(() => expect(itemEditor.update.mock.lastCall[0].tags).toEqual(['warm-up', 'passing']));
+  await waitFor(() =>
+    expect(itemEditor.update.mock.lastCall[0].tags).toEqual(['warm-up', 'passing']),
+  );
 });
 
 test('closing with changes asks what to do with them', async () => {

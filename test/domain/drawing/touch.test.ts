@@ -11,7 +11,13 @@ import { getDistance, type Vector } from '@/domain/drawing/geometry';
 import { createCurve, findNearestPoint } from '@/domain/drawing/polyline';
 import { anchorViewport, getViewBox, locateTouch } from '@/domain/drawing/viewport';
 
-import { buildArrow, buildPlayer, framesArbitrary, PROPERTY_OPTIONS, SQUARE_CANVAS } from '../../support/shapes';
+import {
+  buildArrow,
+  buildPlayer,
+  framesArbitrary,
+  PROPERTY_OPTIONS,
+  SQUARE_CANVAS,
+} from '../../support/shapes';
 
 const HOME: Tool = { type: 'player', style: 'home' };
 const RUN: Tool = { type: 'arrow', style: 'run' };
@@ -19,7 +25,14 @@ const player = buildPlayer('a', 0.25, 0.25, { label: '1' });
 const arrow = buildArrow('run', [0.25, 0.25], [0.75, 0.25]);
 
 function buildContext(tool: Tool, shapes: Shape[] = [], selectedShape?: Shape) {
-  return { canvas: SQUARE_CANVAS, tool, frames: [{ shapes }], shapes, selectedShape, tolerance: 16 };
+  return {
+    canvas: SQUARE_CANVAS,
+    tool,
+    frames: [{ shapes }],
+    shapes,
+    selectedShape,
+    tolerance: 16,
+  };
 }
 
 function dragAlong(path: Vector[], context: ReturnType<typeof buildContext>) {
@@ -29,16 +42,28 @@ function dragAlong(path: Vector[], context: ReturnType<typeof buildContext>) {
 
 describe('a tap', () => {
   test('numbers a new player with the lowest number that is free on their side', () => {
-    const shapes = [player, buildPlayer('b', 0.9, 0.9, { label: '3' }), buildPlayer('c', 0.1, 0.9, { style: 'away', label: '2' })];
-    expect(resolveTap({ x: 200, y: 200 }, buildContext(HOME, shapes))).toMatchObject({ kind: 'create', shape: { label: '2', x: 0.5, y: 0.5 } });
+    const shapes = [
+      player,
+      buildPlayer('b', 0.9, 0.9, { label: '3' }),
+      buildPlayer('c', 0.1, 0.9, { style: 'away', label: '2' }),
+    ];
+    expect(resolveTap({ x: 200, y: 200 }, buildContext(HOME, shapes))).toMatchObject({
+      kind: 'create',
+      shape: { label: '2', x: 0.5, y: 0.5 },
+    });
   });
 
   test('on a player selects them instead of stacking another', () => {
-    expect(resolveTap({ x: 105, y: 100 }, buildContext(HOME, [player]))).toEqual({ kind: 'select', shape: player });
+    expect(resolveTap({ x: 105, y: 100 }, buildContext(HOME, [player]))).toEqual({
+      kind: 'select',
+      shape: player,
+    });
   });
 
   test('on a player prefers them to the arrow that starts there', () => {
-    expect(resolveTap({ x: 114, y: 100 }, buildContext('select', [player, arrow])).shape).toBe(player);
+    expect(resolveTap({ x: 114, y: 100 }, buildContext('select', [player, arrow])).shape).toBe(
+      player,
+    );
   });
 
   test('inside a zone prefers the arrow drawn over it', () => {
@@ -47,60 +72,119 @@ describe('a tap', () => {
   });
 
   test('with the ball tool on a player puts the ball beside them', () => {
-    const { shape } = resolveTap({ x: 100, y: 100 }, buildContext({ type: 'ball', style: 'default' }, [player]));
+    const { shape } = resolveTap(
+      { x: 100, y: 100 },
+      buildContext({ type: 'ball', style: 'default' }, [player]),
+    );
     expect(getDistance(shape!, player) * 400).toBeCloseTo(17, 1);
   });
 });
 
 describe('a drag', () => {
   test('starts an arrow on the centre of the player under the finger', () => {
-    const shape = dragAlong([{ x: 108, y: 92 }, { x: 300, y: 100 }], buildContext(RUN, [player]));
+    const shape = dragAlong(
+      [
+        { x: 108, y: 92 },
+        { x: 300, y: 100 },
+      ],
+      buildContext(RUN, [player]),
+    );
     expect(shape?.points).toEqual(arrow.points);
   });
 
   test('turns a shaky straight stroke into a straight arrow', () => {
-    const path = Array.from({ length: 60 }, (_, index) => ({ x: 50 + index * 5, y: 200 + (index % 3) }));
+    const path = Array.from({ length: 60 }, (_, index) => ({
+      x: 50 + index * 5,
+      y: 200 + (index % 3),
+    }));
     expect(dragAlong(path, buildContext(RUN))?.points).toHaveLength(2);
   });
 
   test('fits a curved arrow that stays under the finger’s path', () => {
-    const path = Array.from({ length: 80 }, (_, index) => ({ x: 40 + index * 4, y: 200 + 80 * Math.sin(index / 12) }));
-    const curve = createCurve(projectShapePoints(dragAlong(path, buildContext(RUN))!, SQUARE_CANVAS));
+    const path = Array.from({ length: 80 }, (_, index) => ({
+      x: 40 + index * 4,
+      y: 200 + 80 * Math.sin(index / 12),
+    }));
+    const curve = createCurve(
+      projectShapePoints(dragAlong(path, buildContext(RUN))!, SQUARE_CANVAS),
+    );
     expect(Math.max(...path.map((point) => findNearestPoint(point, curve).gap))).toBeLessThan(8);
   });
 
   test('keeps a long scribble within the limit of points', () => {
-    const path = Array.from({ length: 3000 }, (_, index) => ({ x: 200 + (index / 16) * Math.cos(index / 4), y: 200 + (index / 16) * Math.sin(index / 4) }));
-    expect(dragAlong(path, buildContext({ type: 'pen', style: 'default' }))?.points?.length).toBeLessThanOrEqual(LIMITS.pathPointMaxCount);
+    const path = Array.from({ length: 3000 }, (_, index) => ({
+      x: 200 + (index / 16) * Math.cos(index / 4),
+      y: 200 + (index / 16) * Math.sin(index / 4),
+    }));
+    expect(
+      dragAlong(path, buildContext({ type: 'pen', style: 'default' }))?.points?.length,
+    ).toBeLessThanOrEqual(LIMITS.pathPointMaxCount);
   });
 
   test('that is only a slip of the finger draws no arrow', () => {
-    expect(dragAlong([{ x: 200, y: 200 }, { x: 207, y: 200 }], buildContext(RUN))).toBeUndefined();
+    expect(
+      dragAlong(
+        [
+          { x: 200, y: 200 },
+          { x: 207, y: 200 },
+        ],
+        buildContext(RUN),
+      ),
+    ).toBeUndefined();
   });
 
   test('bends a selected straight arrow at its middle', () => {
-    const shape = dragAlong([{ x: 200, y: 100 }, { x: 200, y: 200 }], buildContext('select', [arrow], arrow));
+    const shape = dragAlong(
+      [
+        { x: 200, y: 100 },
+        { x: 200, y: 200 },
+      ],
+      buildContext('select', [arrow], arrow),
+    );
     expect(shape?.points?.[1]).toEqual({ x: 0.5, y: 0.5 });
   });
 
   test('stops a moved arrow at the edge without shortening it', () => {
-    const shape = dragAlong([{ x: 150, y: 100 }, { x: 400, y: 100 }], buildContext('select', [arrow]));
+    const shape = dragAlong(
+      [
+        { x: 150, y: 100 },
+        { x: 400, y: 100 },
+      ],
+      buildContext('select', [arrow]),
+    );
     expect(shape?.points?.map(({ x }) => x)).toEqual([0.5, 1]);
   });
 
   test('of a net’s handle turns its mouth toward the finger', () => {
     const net = buildPlayer('net', 0.5, 0.5, { type: 'net', style: 'default' });
-    expect(dragAlong([{ x: 162, y: 200 }, { x: 200, y: 120 }], buildContext('select', [net], net))?.rotation).toBe(90);
+    expect(
+      dragAlong(
+        [
+          { x: 162, y: 200 },
+          { x: 200, y: 120 },
+        ],
+        buildContext('select', [net], net),
+      )?.rotation,
+    ).toBe(90);
   });
 
   test('with any tool, even off the canvas, gives a shape that the server accepts', () => {
-    const tools: Tool[] = ['select', { type: 'spotlight', style: 'default' }, ...getToolGroups('hockey').flatMap(({ symbols }) => symbols)];
+    const tools: Tool[] = [
+      'select',
+      { type: 'spotlight', style: 'default' },
+      ...getToolGroups('hockey').flatMap(({ symbols }) => symbols),
+    ];
     const coordinate = fc.integer({ min: -100, max: 500 });
     const pathArbitrary = fc.array(fc.record({ x: coordinate, y: coordinate }), { minLength: 1 });
     fc.assert(
-      fc.property(framesArbitrary, fc.constantFrom(...tools), pathArbitrary, ([{ shapes }], tool, path) => {
-        zShape.optional().parse(dragAlong(path, buildContext(tool, shapes, shapes[0])));
-      }),
+      fc.property(
+        framesArbitrary,
+        fc.constantFrom(...tools),
+        pathArbitrary,
+        ([{ shapes }], tool, path) => {
+          zShape.optional().parse(dragAlong(path, buildContext(tool, shapes, shapes[0])));
+        },
+      ),
       PROPERTY_OPTIONS,
     );
   });
@@ -115,6 +199,10 @@ test('a pinch keeps the spot between the fingers in place', () => {
   const container = { width: 300, height: 500 };
   const touch = { x: 120, y: 260 };
   const anchor = locateTouch(touch, getViewBox(SQUARE_CANVAS, container), container);
-  const viewBox = getViewBox(SQUARE_CANVAS, container, anchorViewport(SQUARE_CANVAS, container, 3, anchor, touch));
+  const viewBox = getViewBox(
+    SQUARE_CANVAS,
+    container,
+    anchorViewport(SQUARE_CANVAS, container, 3, anchor, touch),
+  );
   expect(getDistance(locateTouch(touch, viewBox, container), anchor)).toBeCloseTo(0);
 });

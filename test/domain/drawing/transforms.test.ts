@@ -3,15 +3,30 @@ import fc from 'fast-check';
 import type { Frame } from '@/contracts/api.gen';
 import { advanceShapes } from '@/domain/drawing/animation/frame-motion';
 import { normalizePoint } from '@/domain/drawing/canvas';
-import { convertFrames, hasShapesOutsideHalf, locateOnSurface, mirrorFrames } from '@/domain/drawing/transforms';
+import {
+  convertFrames,
+  hasShapesOutsideHalf,
+  locateOnSurface,
+  mirrorFrames,
+} from '@/domain/drawing/transforms';
 
-import { buildArrow, buildPlayer, framesArbitrary, pointArbitrary, PROPERTY_OPTIONS, SQUARE_CANVAS, SURFACE_SPECS } from '../../support/shapes';
+import {
+  buildArrow,
+  buildPlayer,
+  framesArbitrary,
+  pointArbitrary,
+  PROPERTY_OPTIONS,
+  SQUARE_CANVAS,
+  SURFACE_SPECS,
+} from '../../support/shapes';
 
 const FULL_RINK = { sport: 'hockey', surface: 'full' } as const;
 const HALF_RINK = { sport: 'hockey', surface: 'half' } as const;
 
 function listPoints(frames: Frame[]) {
-  return frames.flatMap(({ shapes }) => shapes.flatMap((shape) => [shape, ...(shape.points ?? [])]));
+  return frames.flatMap(({ shapes }) =>
+    shapes.flatMap((shape) => [shape, ...(shape.points ?? [])]),
+  );
 }
 
 describe('mirroring', () => {
@@ -27,7 +42,10 @@ describe('mirroring', () => {
   test('reflects every point in the long axis', () => {
     fc.assert(
       fc.property(framesArbitrary, (frames) => {
-        const expectedPoints = listPoints(frames).map(({ x, y }) => ({ x, y: expect.closeTo(1 - y, 6) }));
+        const expectedPoints = listPoints(frames).map(({ x, y }) => ({
+          x,
+          y: expect.closeTo(1 - y, 6),
+        }));
         expect(listPoints(mirrorFrames(frames))).toMatchObject(expectedPoints);
       }),
       PROPERTY_OPTIONS,
@@ -37,7 +55,10 @@ describe('mirroring', () => {
   test('commutes with advancing to the next frame', () => {
     fc.assert(
       fc.property(pointArbitrary, pointArbitrary, pointArbitrary, (start, bend, end) => {
-        const shapes = [buildPlayer('a', start.x, start.y), buildArrow('run', [start.x, start.y], [bend.x, bend.y], [end.x, end.y])];
+        const shapes = [
+          buildPlayer('a', start.x, start.y),
+          buildArrow('run', [start.x, start.y], [bend.x, bend.y], [end.x, end.y]),
+        ];
         const [mirrored] = mirrorFrames([{ shapes }]);
         const [expected] = mirrorFrames([{ shapes: advanceShapes(shapes, SQUARE_CANVAS) }]);
         expect(advanceShapes(mirrored.shapes, SQUARE_CANVAS)).toEqual(expected.shapes);
@@ -46,8 +67,15 @@ describe('mirroring', () => {
     );
   });
 
-  test.each([['LW', 'RW'], ['RCB', 'LCB'], ['LSM', 'LSM'], ['Rosa', 'Rosa']])('turns the label %s into %s', (label, expectedLabel) => {
-    expect(mirrorFrames([{ shapes: [buildPlayer('a', 0.5, 0.2, { label })] }])[0].shapes[0].label).toBe(expectedLabel);
+  test.each([
+    ['LW', 'RW'],
+    ['RCB', 'LCB'],
+    ['LSM', 'LSM'],
+    ['Rosa', 'Rosa'],
+  ])('turns the label %s into %s', (label, expectedLabel) => {
+    expect(
+      mirrorFrames([{ shapes: [buildPlayer('a', 0.5, 0.2, { label })] }])[0].shapes[0].label,
+    ).toBe(expectedLabel);
   });
 
   test('turns a net the other way', () => {
@@ -60,7 +88,11 @@ describe('changing the surface', () => {
   test('keeps a player on the face-off spot', () => {
     const spot = { x: 69, y: -22 };
     const { x, y } = locateOnSurface(spot, FULL_RINK);
-    const [{ shapes }] = convertFrames([{ shapes: [buildPlayer('a', x, y)] }], FULL_RINK, HALF_RINK);
+    const [{ shapes }] = convertFrames(
+      [{ shapes: [buildPlayer('a', x, y)] }],
+      FULL_RINK,
+      HALF_RINK,
+    );
     expect(shapes[0]).toMatchObject(normalizePoint({ x: 71 / 104, y: 22.5 / 89 }));
   });
 
@@ -69,8 +101,13 @@ describe('changing the surface', () => {
     fc.assert(
       fc.property(framesArbitrary, fc.constantFrom(...halves), (frames, half) => {
         const full = { ...half, surface: 'full' } as const;
-        const expectedPoints = listPoints(frames).map(({ x, y }) => ({ x: expect.closeTo(x, 3), y }));
-        expect(listPoints(convertFrames(convertFrames(frames, half, full), full, half))).toMatchObject(expectedPoints);
+        const expectedPoints = listPoints(frames).map(({ x, y }) => ({
+          x: expect.closeTo(x, 3),
+          y,
+        }));
+        expect(
+          listPoints(convertFrames(convertFrames(frames, half, full), full, half)),
+        ).toMatchObject(expectedPoints);
       }),
       PROPERTY_OPTIONS,
     );
@@ -79,11 +116,20 @@ describe('changing the surface', () => {
   test('keeps a goalie in the crease of the women’s field', () => {
     const mens = { sport: 'lacrosse', surface: 'full' } as const;
     const womens = { ...mens, fieldVariant: 'womens' } as const;
-    const [{ shapes }] = convertFrames([{ shapes: [buildPlayer('a', 98 / 116, 0.5)] }], mens, womens);
+    const [{ shapes }] = convertFrames(
+      [{ shapes: [buildPlayer('a', 98 / 116, 0.5)] }],
+      mens,
+      womens,
+    );
     expect(shapes[0].x).toBeCloseTo(113 / 126, 3);
   });
 
-  test.each([[0.2, true], [0.8, false]])('reports whether x = %d is outside the half', (x, isOutside) => {
-    expect(hasShapesOutsideHalf([{ shapes: [buildPlayer('a', x, 0.5)] }], FULL_RINK)).toBe(isOutside);
+  test.each([
+    [0.2, true],
+    [0.8, false],
+  ])('reports whether x = %d is outside the half', (x, isOutside) => {
+    expect(hasShapesOutsideHalf([{ shapes: [buildPlayer('a', x, 0.5)] }], FULL_RINK)).toBe(
+      isOutside,
+    );
   });
 });

@@ -51,12 +51,7 @@ export function Toolbar({ editor, tools, isVertical, onOpenBoard }: ToolbarProps
           <SymbolSample {...tools.getGroupSymbol(group)} sport={editor.content.sport} />
         </ToolButton>
       ))}
-      <ToolButton
-        label="Board"
-        icon="options-outline"
-        onPress={onOpenBoard}
-        {...layoutProps}
-      />
+      <ToolButton label="Board" icon="options-outline" onPress={onOpenBoard} {...layoutProps} />
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import { findMeeting, locateHeldBall, type Meeting } from '@/domain/drawing/animation/possession';
 import {
   getArrivalTime,
   getLastCheckpoint,
@@ -6,9 +7,7 @@ import {
 } from '@/domain/drawing/animation/runner';
 import { LINK_RADIUS } from '@/domain/drawing/animation/routes';
 import {
-  clamp,
   findNearest,
-  interpolateVector,
   getDistance,
   offsetVector,
   subtractVectors,
@@ -19,10 +18,9 @@ import { findNearestPoint, samplePolyline, type Polyline } from '@/domain/drawin
 import { BALL_HOLD_DISTANCE } from '@/domain/drawing/symbols/equipment';
 
 /** Canvas units per second. */
-const PASS_SPEED = 240;
-const SHOT_SPEED = 380;
-const CONTROL_SECONDS = 0.15;
-const SWING_DISTANCE = 30;
+const PASS_SPEED = 190;
+const SHOT_SPEED = 320;
+const CONTROL_SECONDS = 0.2;
 
 export interface Pass {
   curve: Polyline;
@@ -33,31 +31,6 @@ export interface Pass {
 export interface BallLeg {
   startTime: number;
   locate: (time: number) => Vector;
-}
-
-interface Meeting {
-  runner: Runner;
-  distance: number;
-  gap: number;
-}
-
-function planMeeting(runner: Runner, position: Vector): Meeting {
-  const { distance } = getLastCheckpoint(runner);
-  const gap = getDistance(position, samplePolyline(runner.route, distance));
-  if (gap <= LINK_RADIUS) return { runner, distance, gap };
-  return { runner, ...findNearestPoint(position, runner.route, distance) };
-}
-
-function isPassingThrough({ runner, distance }: Meeting): boolean {
-  return distance > getLastCheckpoint(runner).distance && distance < runner.route.length - LINK_RADIUS;
-}
-
-/** The runner who takes a ball at `position`. One who stands or stops there goes before one who runs past. */
-export function findMeeting(runners: readonly Runner[], position: Vector): Meeting | undefined {
-  return findNearest(
-    runners.map((runner) => planMeeting(runner, position)).filter(({ gap }) => gap <= LINK_RADIUS),
-    (meeting) => meeting.gap + (isPassingThrough(meeting) ? LINK_RADIUS : 0),
-  );
 }
 
 interface Release {
@@ -83,17 +56,6 @@ function findRelease(
   return findNearest(releases.reverse(), ({ distance }) => Math.round(distance / LINK_RADIUS));
 }
 
-/** A ball taken at `takenAt`, when its holder is at `distance`. It swings in front of them as they run. */
-function locateHeldBall(meeting: Meeting, takenAt: Vector, distance: number): Vector {
-  const { route } = meeting.runner;
-  const initialOffset = subtractVectors(takenAt, samplePolyline(route, meeting.distance));
-  // A chord instead of the tangent keeps the ball from jumping at a sharp turn.
-  const chordEnd = clamp(distance + BALL_HOLD_DISTANCE / 2, BALL_HOLD_DISTANCE, route.length);
-  const leadOffset = subtractVectors(samplePolyline(route, chordEnd), samplePolyline(route, chordEnd - BALL_HOLD_DISTANCE));
-  const swing = clamp((distance - meeting.distance) / SWING_DISTANCE, 0, 1);
-  return translateVector(samplePolyline(route, distance), interpolateVector(initialOffset, leadOffset, swing));
-}
-
 function createFlightLeg(
   curve: Polyline,
   from: Vector,
@@ -109,9 +71,9 @@ function createFlightLeg(
       const fraction = Math.min(1, (time - startTime) / duration);
       const position = samplePolyline(curve, curve.length * fraction);
       return translateVector(
-        translateVector(position, startOffset, 1 - fraction),
+        translateVector(position, startOffset, (1 - fraction) ** 3),
         endOffset,
-        fraction,
+        fraction ** 3,
       );
     },
   };
@@ -138,7 +100,8 @@ export function scheduleBall(
     hold?.runner.checkpoints.push({ time, distance: hold.distance });
     legs.push({
       startTime: time,
-      locate: (now) => (hold ? locateHeldBall(hold, takenAt, getCoveredDistance(hold.runner, now)) : takenAt),
+      locate: (now) =>
+        hold ? locateHeldBall(hold, takenAt, getCoveredDistance(hold.runner, now)) : takenAt,
     });
 
     const release = findRelease(passes, position, holder);

@@ -1,10 +1,6 @@
 import type { Shape } from '@/contracts/api.gen';
-import {
-  findMeeting,
-  scheduleBall,
-  type BallLeg,
-  type Pass,
-} from '@/domain/drawing/animation/ball-schedule';
+import { scheduleBall, type BallLeg, type Pass } from '@/domain/drawing/animation/ball-schedule';
+import { findMeeting } from '@/domain/drawing/animation/possession';
 import { createRoutes, getArrowCurve, LINK_RADIUS } from '@/domain/drawing/animation/routes';
 import { getArrivalTime, getCoveredDistance, type Runner } from '@/domain/drawing/animation/runner';
 import { projectPoint, unprojectPoint, type Projection } from '@/domain/drawing/canvas';

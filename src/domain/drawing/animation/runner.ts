@@ -2,7 +2,7 @@ import { clamp } from '@/domain/drawing/geometry';
 import type { Polyline } from '@/domain/drawing/polyline';
 
 /** Canvas units per second. */
-export const PLAYER_SPEED = 105;
+export const PLAYER_SPEED = 80;
 
 interface Checkpoint {
   time: number;

@@ -17,9 +17,9 @@ import { BALL_HOLD_DISTANCE } from '@/domain/drawing/symbols/equipment';
 const SAMPLES_PER_SECOND = 30;
 /** Bounds the memory of a frame with very long routes. */
 const MAX_SAMPLES_PER_STEP = 240;
-const MIN_TRAVEL_SECONDS = 0.8;
+const MIN_TRAVEL_SECONDS = 1;
 /** Stillness before and after each frame's movement. */
-const PAUSE_SECONDS = 0.35;
+const PAUSE_SECONDS = 0.4;
 const STILL_FRAME_SECONDS = 0.7;
 /** A marker that the next frame has this near to its arrow's end drifts there on the way. */
 const MAX_DRIFT = 45;

@@ -1,6 +1,12 @@
 import type { Shape } from '@/contracts/api.gen';
 import { projectPoint, projectShapePoints, type Canvas } from '@/domain/drawing/canvas';
-import { getAngle, getBounds, getDistance, offsetVector, type Vector } from '@/domain/drawing/geometry';
+import {
+  getAngle,
+  getBounds,
+  getDistance,
+  offsetVector,
+  type Vector,
+} from '@/domain/drawing/geometry';
 import { createCurve } from '@/domain/drawing/polyline';
 import {
   createPath,
@@ -104,7 +110,9 @@ export function createShadeElements(shapes: readonly Shape[], canvas: Canvas): P
         traceBox(0, 0, canvas.width, canvas.height),
         ...openings.map(({ x, y, radius }) => traceCircle(x, y, radius)),
         // The even-odd rule would shade the overlap of two openings again.
-        ...openings.flatMap((first, index) => openings.slice(0, index).map((second) => traceIntersection(first, second))),
+        ...openings.flatMap((first, index) =>
+          openings.slice(0, index).map((second) => traceIntersection(first, second)),
+        ),
       ],
       { fill: canvas.palette.shadow, fillOpacity: 0.55, fillRule: 'evenodd' },
     ),

@@ -14,7 +14,7 @@ import {
 export const PLAYER_RADIUS = 12;
 /** Longer labels, such as names, go under the marker. */
 const MAX_INNER_LABEL_LENGTH = 3;
-const FONT_SIZES_BY_LABEL_LENGTH = [13, 13, 11, 7.5];
+const FONT_SIZES_BY_LABEL_LENGTH = [13, 13, 10, 7.5];
 
 /** Roles differ in outline or fill as well as colour, so they survive a black-and-white print. */
 function traceBody(style: Shape['style'], center: Vector, radius: number): string {

@@ -1,0 +1,71 @@
+import { LINK_RADIUS } from '@/domain/drawing/animation/routes';
+import { getLastCheckpoint, type Runner } from '@/domain/drawing/animation/runner';
+import {
+  clamp,
+  findNearest,
+  getAngle,
+  getDistance,
+  normalizeAngle,
+  offsetVector,
+  subtractVectors,
+  type Vector,
+} from '@/domain/drawing/geometry';
+import { findNearestPoint, samplePolyline, type Polyline } from '@/domain/drawing/polyline';
+import { BALL_HOLD_DISTANCE } from '@/domain/drawing/symbols/equipment';
+
+const SWING_DISTANCE = 30;
+const ORIGIN: Vector = { x: 0, y: 0 };
+
+/** Where on their route a runner takes a ball, and how far from the route it lies. */
+export interface Meeting {
+  runner: Runner;
+  distance: number;
+  gap: number;
+}
+
+function planMeeting(runner: Runner, position: Vector): Meeting {
+  const { distance } = getLastCheckpoint(runner);
+  const gap = getDistance(position, samplePolyline(runner.route, distance));
+  if (gap <= LINK_RADIUS) return { runner, distance, gap };
+  return { runner, ...findNearestPoint(position, runner.route, distance) };
+}
+
+function isPassingThrough({ runner, distance }: Meeting): boolean {
+  return (
+    distance > getLastCheckpoint(runner).distance && distance < runner.route.length - LINK_RADIUS
+  );
+}
+
+/** The runner who takes a ball at `position`. One who stands or stops there goes before one who runs past. */
+export function findMeeting(runners: readonly Runner[], position: Vector): Meeting | undefined {
+  return findNearest(
+    runners.map((runner) => planMeeting(runner, position)).filter(({ gap }) => gap <= LINK_RADIUS),
+    (meeting) => meeting.gap + (isPassingThrough(meeting) ? LINK_RADIUS : 0),
+  );
+}
+
+/** From a runner at `distance` to the spot in front of them. As a chord, it does not jump at a sharp turn. */
+function getLeadOffset(route: Polyline, distance: number): Vector {
+  const chordEnd = clamp(distance + BALL_HOLD_DISTANCE / 2, BALL_HOLD_DISTANCE, route.length);
+  return subtractVectors(
+    samplePolyline(route, chordEnd),
+    samplePolyline(route, chordEnd - BALL_HOLD_DISTANCE),
+  );
+}
+
+/** A ball taken at `takenAt`, when its holder is at `distance`. It swings around to their front as they run. */
+export function locateHeldBall(meeting: Meeting, takenAt: Vector, distance: number): Vector {
+  const { route } = meeting.runner;
+  const initialOffset = subtractVectors(takenAt, samplePolyline(route, meeting.distance));
+  const initialLead = getLeadOffset(route, meeting.distance);
+  const lead = getLeadOffset(route, distance);
+  const swingAngle = normalizeAngle(
+    getAngle(ORIGIN, initialOffset) - getAngle(ORIGIN, initialLead),
+  );
+  const swing = clamp((distance - meeting.distance) / SWING_DISTANCE, 0, 1);
+  // The offset, expressed relative to the lead, turns from `swingAngle` to 0.
+  const angle = getAngle(ORIGIN, lead) + swingAngle * (1 - swing);
+  const radius =
+    getDistance(ORIGIN, initialOffset) * (1 - swing) + getDistance(ORIGIN, lead) * swing;
+  return offsetVector(samplePolyline(route, distance), angle, radius);
+}

@@ -1,3 +1,5 @@
+import type { Route } from '@playwright/test';
+
 import { unwrap } from '@/services/api/unwrap';
 
 import { addPlayer, createTeam } from '../../dev/api/teams';
@@ -81,4 +83,39 @@ test('long names and a join request', async ({ openApp }) => {
   await page.getByRole('button', { name: 'Review' }).click();
   await page.getByRole('button', { name: 'Approve' }).waitFor();
   await captureScreen(page, 'long-roster');
+});
+
+test('a staff coach', async ({ openApp }) => {
+  const page = await openApp(await signInDemoAccount('staff'));
+  await page.getByRole('button', { name: /^Riverside U14,/ }).click();
+  await page.getByRole('button', { name: 'Team settings' }).click();
+  await captureScreen(page, 'staff-settings');
+  await page.getByRole('button', { name: 'Riverside U14, Soccer' }).click();
+  await captureScreen(page, 'staff-edit-team');
+});
+
+test('waiting for approval', async ({ openApp }) => {
+  const owner = await createCoach();
+  const team = await createTeam(owner);
+  const params = { path: { id: team.id } };
+  await unwrap(owner.api.PATCH('/teams/{id}', { params, body: { requiresApproval: true } }));
+  const page = await openApp(await createPlayer(), `/join/${team.inviteCode}`);
+  await page.getByRole('button', { name: 'Join team' }).click();
+  await page.getByText('Request sent').waitFor();
+  await captureScreen(page, 'request-sent');
+  await page.getByRole('button', { name: 'Done' }).click();
+  await page.getByText('Waiting for a coach').waitFor();
+  await captureScreen(page, 'request-pending');
+});
+
+test('a roster that fails to load', async ({ openApp }) => {
+  const owner = await createCoach();
+  const page = await openApp(owner, `/teams/${(await createTeam(owner)).id}`);
+  const request = new Promise<Route>((resolve) => void page.route('**/members?*', resolve));
+  await page.getByRole('tab', { name: 'Roster' }).click();
+  await captureScreen(page, 'roster-loading');
+  await page.route('**/members?*', (route) => route.abort());
+  await (await request).abort();
+  await page.getByRole('button', { name: 'Retry' }).waitFor();
+  await captureScreen(page, 'roster-error');
 });

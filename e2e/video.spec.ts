@@ -13,7 +13,7 @@ import {
   stallUploads,
 } from './support/video';
 
-test('an import resumes after a lost connection and a restart, and arrives intact', async ({
+test('an import resumes after a restart and a lost connection, and arrives intact', async ({
   openApp,
 }) => {
   const coach = await createCoach();
@@ -26,8 +26,9 @@ test('an import resumes after a lost connection and a restart, and arrives intac
 
   await pickVideo(page, 'Lakeview, first half.mp4', video);
   await expect(page.getByText('2 MB of 5.5 MB')).toBeVisible();
-  await goOffline(page);
   await page.reload();
+  await expect(page.getByText('2 MB of 5.5 MB')).toBeVisible();
+  await goOffline(page);
   await expect(page.getByText('Waiting for a connection')).toBeVisible();
   await releaseUploads();
   const resumedChunk = page.waitForRequest((request) => request.method() === 'PUT');

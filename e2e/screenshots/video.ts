@@ -23,6 +23,7 @@ test('video import', async ({ openApp }) => {
 
   await pickVideo(page, 'Camcorder copy.mp4', readFileSync(GAME_VIDEO_PATH).subarray(0, 300_000));
   await expect(page.getByText('Upload failed')).toBeVisible();
+  await page.reload();
   await stallUploads(page);
   await pickVideo(page, 'Lakeview away, second half.mp4', createPaddedVideo());
   await expect(page.getByText('2 MB of 5.5 MB')).toBeVisible();
@@ -43,6 +44,7 @@ test('video list', async ({ openApp }) => {
   const page = await openApp(coach, '/videos');
   await pickVideo(page, 'Lakeview away, first half.mp4', readFileSync(GAME_VIDEO_PATH));
   await expect(page.getByText('Video uploaded')).toBeVisible();
+  await page.reload();
 
   const openMenu = () => page.getByRole('button', { name: /^Options for/ }).click();
   await openMenu();
@@ -52,9 +54,14 @@ test('video list', async ({ openApp }) => {
   await page.getByRole('radio', { name: 'Riverside U14 coaches' }).click();
   await expect(page.getByText('Shared with Riverside U14 coaches')).toBeVisible();
   await captureScreen(page, 'videos');
+  await page.reload();
   await openMenu();
   await page.getByRole('button', { name: 'Rename' }).click();
   await captureScreen(page, 'video-rename');
+  await page.goto('/');
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await expect(page.getByText(/of 100 GB used/)).toBeVisible();
+  await captureScreen(page, 'profile-storage');
 });
 
 test('video import without the camera, on mobile data', async ({ openApp }) => {

@@ -51,7 +51,7 @@ export function DeleteVideoSheet({ video, isOpen, onClose }: DeleteVideoSheetPro
       {...labels}
       isOpen={isOpen}
       onClose={close}
-      message={`“${getVideoTitle(video)}” ${consequence} A video that you recorded in Drillside isn’t in your gallery.`}
+      message={`“${getVideoTitle(video)}” ${consequence} If you recorded it here, this is the only copy.`}
       isBusy={isPending}
       error={error ? getErrorMessage(error) : undefined}
       onConfirm={() => mutate(undefined, { onSuccess: finishDeletion })}

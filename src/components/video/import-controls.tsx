@@ -53,7 +53,7 @@ export function ImportControls(): ReactElement {
           style={styles.button}
         />
         <Button
-          label="Import video"
+          label="Import" accessibilityLabel="Import video"
           icon="images-outline"
           isBusy={isPreparing}
           onPress={() => start('gallery')}

@@ -39,7 +39,6 @@ export function RenameVideoSheet({ video, isOpen, onClose }: RenameVideoSheetPro
         name="fileName"
         label="Name"
         maxLength={LIMITS.fileNameMaxLength}
-        autoFocus
         selectTextOnFocus
         returnKeyType="done"
         onSubmitEditing={save}

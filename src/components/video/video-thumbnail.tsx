@@ -35,6 +35,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'center',
     width: THUMBNAIL_WIDTH,
     height: THUMBNAIL_HEIGHT,
+    paddingBottom: SPACING.lg,
     overflow: 'hidden',
     backgroundColor: colors.muted,
     borderRadius: RADIUS.small,

@@ -5,7 +5,7 @@ CREATE TYPE "public"."rsvp_status" AS ENUM('yes', 'no', 'maybe');--> statement-b
 CREATE TYPE "public"."message_kind" AS ENUM('text', 'notice');--> statement-breakpoint
 CREATE TYPE "public"."drawing_kind" AS ENUM('drill', 'system');--> statement-breakpoint
 CREATE TYPE "public"."item_type" AS ENUM('drawing', 'plan', 'clip', 'playlist');--> statement-breakpoint
-CREATE TYPE "public"."media_failure_code" AS ENUM('unsupported_format', 'unsupported_codec', 'missing_track', 'damaged_file', 'too_long', 'source_unavailable', 'range_out_of_bounds');--> statement-breakpoint
+CREATE TYPE "public"."media_failure_code" AS ENUM('unsupported_format', 'unsupported_codec', 'missing_track', 'damaged_file', 'too_long', 'source_unavailable', 'range_out_of_bounds', 'quota_reached');--> statement-breakpoint
 CREATE TYPE "public"."media_kind" AS ENUM('video', 'voiceover', 'thumbnail', 'cut');--> statement-breakpoint
 CREATE TYPE "public"."media_status" AS ENUM('uploading', 'processing', 'ready', 'failed');--> statement-breakpoint
 CREATE TYPE "public"."report_reason" AS ENUM('child_safety', 'harassment', 'inappropriate', 'privacy', 'copyright', 'spam', 'other');--> statement-breakpoint

@@ -53,7 +53,8 @@ export function ImportControls(): ReactElement {
           style={styles.button}
         />
         <Button
-          label="Import" accessibilityLabel="Import video"
+          label="Import"
+          accessibilityLabel="Import video"
           icon="images-outline"
           isBusy={isPreparing}
           onPress={() => start('gallery')}

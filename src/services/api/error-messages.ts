@@ -78,6 +78,8 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   source_video_not_found: 'The video that this clip comes from was deleted.',
   source_video_failed: SOURCE_FAILED_MESSAGE,
   source_unavailable: SOURCE_FAILED_MESSAGE,
+  quota_reached:
+    'Video storage is full. Delete a video you’ve finished clipping, then save this clip again.',
   range_out_of_bounds: 'This clip runs past the end of its video. Move its end earlier.',
 
   plan_not_linkable: 'Only a plan by one of this team’s coaches can be linked.',

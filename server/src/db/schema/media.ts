@@ -31,6 +31,7 @@ export const mediaFailureCodeEnum = pgEnum('media_failure_code', [
   'too_long',
   'source_unavailable',
   'range_out_of_bounds',
+  'quota_reached',
 ]);
 
 /** One row for each file in the media directory. `id` is both the upload id and the storage key. */

@@ -6,7 +6,7 @@ import { type ClipMedia, itemRevisions, type ItemRow } from '../../db/schema/ite
 import { ApiError, createValidationError } from '../../lib/api-error.js';
 import { createCut } from '../media/cuts.js';
 import { signMediaUrl } from '../media/signed-url.js';
-import { attachUpload } from '../media/uploads.js';
+import { attachUpload, findMediaFile } from '../media/uploads.js';
 import type { ClipBody } from './schemas/body.js';
 import type { ClipVideo } from './schemas/item.js';
 import type { VideoStatus } from './schemas/summary.js';
@@ -37,13 +37,22 @@ function hasSameVideo(body: ClipBody, { content, sourceVideoId }: ItemRow): bool
   return hasSameRange && (body.sourceVideoId === null || body.sourceVideoId === sourceVideoId);
 }
 
+/** Saving again repeats a cut that failed only for lack of space. */
+async function isCutRetryable(
+  transaction: Transaction,
+  { sourceVideoId, videoKey }: ItemRow,
+): Promise<boolean> {
+  if (!sourceVideoId || !videoKey) return false;
+  return (await findMediaFile(transaction, videoKey))?.failureCode === 'quota_reached';
+}
+
 async function resolveVideo(
   transaction: Transaction,
   userId: string,
   body: ClipBody,
   previous: ItemRow | undefined,
 ): Promise<VideoColumns> {
-  if (previous && hasSameVideo(body, previous)) {
+  if (previous && hasSameVideo(body, previous) && !(await isCutRetryable(transaction, previous))) {
     const { sourceVideoId, videoKey, videoUploaderId } = previous;
     return { sourceVideoId, videoKey, videoUploaderId };
   }

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { beforeAll, describe, expect, it } from 'vitest';
 
-import { createTeamWithMembers } from '../../../test/builders.js';
+import { createCoach, createTeamWithMembers } from '../../../test/builders.js';
 import { expectProblem, expectStatus } from '../../../test/client.js';
 import {
   createCutClip,
@@ -141,5 +141,24 @@ describe("a clip of a colleague's video", () => {
     };
 
     expect((await staff.post('/shares', share)).json().code).toBe('clip_not_publishable');
+  });
+});
+
+describe('an account over its quota', () => {
+  const fullServer = setUpTestServer({ STORAGE_QUOTA_BYTES: String(video.length) });
+
+  it('gets no further cut until it frees space and saves again', async () => {
+    const coach = await createCoach(fullServer);
+    const videoId = await uploadVideo(fullServer, coach);
+    const firstClip = await createCutClip(fullServer, coach, videoId);
+    const { id, video: failedVideo } = await createCutClip(fullServer, coach, videoId);
+    expect(failedVideo.failureCode).toBe('quota_reached');
+    await coach.delete(`/items/${firstClip.id}`);
+    await fullServer.runJobs();
+
+    await saveClip(coach, videoId, {}, id);
+    await fullServer.runJobs();
+
+    expect(expectStatus(await coach.get(`/items/${id}`), 200).videoStatus).toBe('ready');
   });
 });

@@ -6,6 +6,7 @@ import type { Job } from '../../../jobs/job.js';
 import type { MediaContext } from '../context.js';
 import { FileStore } from '../file-store.js';
 import { cutClipInWorker } from '../processing/worker-pool.js';
+import { getUsedBytes } from '../upload-limits.js';
 import { findMediaFile } from '../uploads.js';
 import { releaseMediaFiles } from './delete-unused-media-job.js';
 
@@ -29,6 +30,14 @@ async function failCut(
     .update(mediaFiles)
     .set({ status: 'failed', failureCode })
     .where(matchPendingCut(id));
+}
+
+/** A cut's size is unknown beforehand, so the last one may pass the quota. */
+async function isOverQuota(
+  { config, database }: MediaContext,
+  ownerId: string | null,
+): Promise<boolean> {
+  return ownerId !== null && (await getUsedBytes(database, ownerId)) > config.STORAGE_QUOTA_BYTES;
 }
 
 function writeCut(
@@ -69,9 +78,10 @@ export const cutClipJob: Job<{ id: string }> = {
     if (!source || source.status === 'failed') return failCut(database, id, 'source_unavailable');
     if (source.status !== 'ready') return;
 
-    if (cut.endMs > (source.durationMs ?? 0)) await failCut(database, id, 'range_out_of_bounds');
-    else
-      await writeCut(context, { id, sourceId: source.id, startMs: cut.startMs, endMs: cut.endMs });
+    const { startMs, endMs } = cut;
+    if (endMs > (source.durationMs ?? 0)) await failCut(database, id, 'range_out_of_bounds');
+    else if (await isOverQuota(context, cut.ownerId)) await failCut(database, id, 'quota_reached');
+    else await writeCut(context, { id, sourceId: source.id, startMs, endMs });
 
     // Read again, because the source can be deleted while the cut runs.
     const currentSource = await findMediaFile(database, source.id);

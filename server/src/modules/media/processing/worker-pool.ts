@@ -20,6 +20,10 @@ const pool = new Piscina<ProbeTask | CutTask, ProcessingResult>({
   resourceLimits: { maxOldGenerationSizeMb: 512 },
 });
 
+// An idle thread that crashes emits 'error', which would end the process without a listener. The
+// pool replaces the thread, and no task is affected.
+pool.on('error', () => undefined);
+
 function isOutOfMemoryError(error: unknown): boolean {
   return error instanceof Error && 'code' in error && error.code === 'ERR_WORKER_OUT_OF_MEMORY';
 }

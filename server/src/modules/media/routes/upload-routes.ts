@@ -24,6 +24,7 @@ function convertStorageError(error: unknown): unknown {
   if (code === 'ENOSPC' || code === 'EDQUOT') {
     return new ApiError('server_storage_full', `MEDIA_DIRECTORY has no free space (${code})`);
   }
+  if (code === 'ENOENT') return new ApiError('not_found', "The upload's file was deleted");
   return error;
 }
 

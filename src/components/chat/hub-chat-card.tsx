@@ -6,6 +6,7 @@ import { Card } from '@/components/ui/card';
 import { formatBadgeCount } from '@/components/ui/count-badge';
 import { Icon } from '@/components/ui/icon';
 import { IconTile } from '@/components/ui/icon-tile';
+import { Section } from '@/components/ui/section';
 import { summarizeMessage } from '@/domain/chat/message-text';
 import type { Thread } from '@/domain/chat/thread';
 import { useThreadValue } from '@/hooks/chat/use-thread-value';
@@ -30,8 +31,9 @@ function describeUnreadCount(count: number): string {
 export function HubChatCard({ teamId, onPress }: HubChatCardProps): ReactElement {
   const unreadCount = useUnreadCount(teamId);
   const latestMessage = useThreadValue(teamId, describeLatestMessage);
-  const title = unreadCount > 0 ? describeUnreadCount(unreadCount) : 'Team chat';
+  const title = unreadCount > 0 ? describeUnreadCount(unreadCount) : 'No unread messages';
   return (
+    <Section title="Team chat">
     <Card
       label={[title, latestMessage].filter(Boolean).join(', ')}
       onPress={onPress}
@@ -49,7 +51,7 @@ export function HubChatCard({ teamId, onPress }: HubChatCardProps): ReactElement
         )}
       </View>
       <Icon name="chevron-forward" size={18} color="borderStrong" />
-    </Card>
+    </Card></Section>
   );
 }
 

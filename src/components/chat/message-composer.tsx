@@ -46,6 +46,7 @@ export function MessageComposer({ team, onSend }: MessageComposerProps): ReactEl
         />
         <TextBox
           multiline
+          numberOfLines={composer.text === '' ? 1 : undefined}
           label="Message"
           placeholder="Message the team"
           value={composer.text}

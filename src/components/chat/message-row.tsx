@@ -11,7 +11,6 @@ import { Badge } from '@/components/ui/badge';
 import { RADIUS, SCREEN_GUTTER, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/context/theme-context';
 import type { ChatRow } from '@/domain/chat/chat-rows';
-import { formatDayLabel } from '@/domain/chat/message-text';
 import { getCodeMessage } from '@/services/api/error-messages';
 
 const AVATAR_SIZE = 32;
@@ -58,7 +57,7 @@ export const MessageRow = memo(function MessageRow({
   const showsAuthor = !row.isOwn && row.startsGroup;
   return (
     <View style={styles.row}>
-      {row.startsDay && <ChatSeparator label={formatDayLabel(row.sentAt, new Date())} />}
+      {row.dayLabel !== undefined && <ChatSeparator label={row.dayLabel} />}
       {row.startsUnread && <ChatSeparator label="New messages" isHighlighted />}
       {row.kind === 'notice' && !row.isDeleted ? (
         <NoticeRow row={row} onPress={() => onOpenMenu(row.rowKey)} />

@@ -1,6 +1,7 @@
 import { differenceInMinutes, isSameDay } from 'date-fns';
 
 import type { Message, User } from '@/contracts/api.gen';
+import { formatDayLabel } from '@/domain/chat/message-text';
 import {
   type DeliveryStatus,
   getDeliveryStatus,
@@ -21,7 +22,8 @@ export type ChatRow = ChatEntry & {
   /** Stays the same when an outgoing message is stored. */
   rowKey: string;
   isOwn: boolean;
-  startsDay: boolean;
+  /** Set on the first row of a day. */
+  dayLabel: string | undefined;
   startsGroup: boolean;
   startsUnread: boolean;
 };
@@ -59,8 +61,7 @@ function continuesGroup(previous: ChatEntry, entry: ChatEntry): boolean {
 export function buildChatRows(
   messages: Message[],
   queue: OutgoingMessage[],
-  user: User,
-  firstUnreadId?: string,
+  { user, today, firstUnreadId }: { user: User; today: Date; firstUnreadId?: string },
 ): ChatRow[] {
   const storedKeys = new Set(messages.map(getRowKey));
   const entries: ChatEntry[] = [
@@ -77,7 +78,7 @@ export function buildChatRows(
       ...entry,
       rowKey: getRowKey(entry),
       isOwn: entry.authorId === user.id,
-      startsDay,
+      dayLabel: startsDay ? formatDayLabel(entry.sentAt, today) : undefined,
       startsUnread,
       startsGroup: !previous || startsDay || startsUnread || !continuesGroup(previous, entry),
     };

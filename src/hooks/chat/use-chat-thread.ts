@@ -5,6 +5,7 @@ import {
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { startOfToday } from 'date-fns';
 import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 
@@ -28,6 +29,8 @@ export function useChatThread(teamId: string, isScreenFocused: boolean): ChatThr
   const teamChat = useTeamChat(teamId);
   const outbox = useStore(useServices().chat.outbox.state);
   const isForeground = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+  // The screen stays mounted overnight, so the date is read again on each return to the app.
+  const todayMs = useSyncExternalStore(focusManager.subscribe, () => startOfToday().getTime());
   const query = useQuery({ ...teamChat.thread.queryOptions, enabled: isScreenFocused });
   const olderMessages = useMutation({ mutationFn: teamChat.thread.loadOlderMessages });
   const thread = query.data;
@@ -51,8 +54,8 @@ export function useChatThread(teamId: string, isScreenFocused: boolean): ChatThr
   const messages = thread?.messages;
   const rows = useMemo(() => {
     const queue = selectTeamQueue(listRecords(outbox), teamId);
-    return buildChatRows(messages ?? [], queue, user, visit.firstUnreadId);
-  }, [messages, outbox, teamId, user, visit.firstUnreadId]);
+    return buildChatRows(messages ?? [], queue, { user, today: new Date(todayMs), firstUnreadId: visit.firstUnreadId });
+  }, [messages, outbox, teamId, user, todayMs, visit.firstUnreadId]);
 
   return { query, rows, olderMessages };
 }

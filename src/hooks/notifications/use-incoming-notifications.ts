@@ -5,6 +5,7 @@ import { useAdapters } from '@/context/services-context';
 import { useShowToast } from '@/context/toast-context';
 import type { PushData } from '@/contracts/api.gen';
 import { zPushData } from '@/contracts/zod.gen';
+import { useTeams } from '@/hooks/teams/use-teams';
 import { invalidateItems } from '@/services/library/item-cache';
 import type { PushNotification } from '@/types/push';
 
@@ -13,6 +14,8 @@ export function useIncomingNotifications(onOpen: (data: PushData) => void): void
   const { push } = useAdapters();
   const queryClient = useQueryClient();
   const showToast = useShowToast();
+  // A team's tabs do not exist until the list has loaded. The launching tap waits for a listener.
+  const hasLoadedTeams = useTeams().data !== undefined;
 
   const handleNotification = useEffectEvent(({ title, body, data, isTapped }: PushNotification) => {
     const { data: target } = zPushData.safeParse(data);
@@ -28,5 +31,7 @@ export function useIncomingNotifications(onOpen: (data: PushData) => void): void
     }
   });
 
-  useEffect(() => push.onReceive((notification) => handleNotification(notification)), [push]);
+  useEffect(() => {
+    if (hasLoadedTeams) return push.onReceive((notification) => handleNotification(notification));
+  }, [push, hasLoadedTeams]);
 }

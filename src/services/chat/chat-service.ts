@@ -26,6 +26,8 @@ export interface ChatService extends UserScopedService {
   getTeamChat(teamId: string): TeamChat;
   /** Keeps a socket open to each of the user's teams, and drops the data of any other team. */
   setTeams(teamIds: string[]): void;
+  /** Discards the cached threads, after a change of what the user has blocked or reported. */
+  reloadThreads(): void;
 }
 
 export function createChatService(options: ChatServiceOptions): ChatService {
@@ -78,6 +80,12 @@ export function createChatService(options: ChatServiceOptions): ChatService {
       }
       memberTeamIds = teamIds;
       updateConnections();
+    },
+    reloadThreads() {
+      for (const teamId of memberTeamIds) {
+        void queryClient.resetQueries({ queryKey: getThreadKey(teamId) });
+        void getTeamChat(teamId).thread.catchUp();
+      }
     },
     async start(userId) {
       await Promise.all([outbox.open(userId), composerDrafts.open(userId)]);

@@ -34,24 +34,25 @@ export function HubChatCard({ teamId, onPress }: HubChatCardProps): ReactElement
   const title = unreadCount > 0 ? describeUnreadCount(unreadCount) : 'No unread messages';
   return (
     <Section title="Team chat">
-    <Card
-      label={[title, latestMessage].filter(Boolean).join(', ')}
-      onPress={onPress}
-      style={styles.card}
-    >
-      <IconTile icon="chatbubbles" tone={unreadCount > 0 ? 'info' : 'neutral'} />
-      <View style={styles.texts}>
-        <AppText variant="bodyStrong" isTabular>
-          {title}
-        </AppText>
-        {latestMessage !== undefined && (
-          <AppText variant="small" color="textSecondary" numberOfLines={2}>
-            {latestMessage}
+      <Card
+        label={[title, latestMessage].filter(Boolean).join(', ')}
+        onPress={onPress}
+        style={styles.card}
+      >
+        <IconTile icon="chatbubbles" tone={unreadCount > 0 ? 'info' : 'neutral'} />
+        <View style={styles.texts}>
+          <AppText variant="bodyStrong" isTabular>
+            {title}
           </AppText>
-        )}
-      </View>
-      <Icon name="chevron-forward" size={18} color="borderStrong" />
-    </Card></Section>
+          {latestMessage !== undefined && (
+            <AppText variant="small" color="textSecondary" numberOfLines={2}>
+              {latestMessage}
+            </AppText>
+          )}
+        </View>
+        <Icon name="chevron-forward" size={18} color="borderStrong" />
+      </Card>
+    </Section>
   );
 }
 

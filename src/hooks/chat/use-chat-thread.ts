@@ -54,7 +54,11 @@ export function useChatThread(teamId: string, isScreenFocused: boolean): ChatThr
   const messages = thread?.messages;
   const rows = useMemo(() => {
     const queue = selectTeamQueue(listRecords(outbox), teamId);
-    return buildChatRows(messages ?? [], queue, { user, today: new Date(todayMs), firstUnreadId: visit.firstUnreadId });
+    return buildChatRows(messages ?? [], queue, {
+      user,
+      today: new Date(todayMs),
+      firstUnreadId: visit.firstUnreadId,
+    });
   }, [messages, outbox, teamId, user, todayMs, visit.firstUnreadId]);
 
   return { query, rows, olderMessages };

@@ -11,16 +11,39 @@ const today = new Date(2024, 2, 5, 12);
 function buildMessage(sequenceNumber, fields = {}) {
   const id = `message-${sequenceNumber}`;
   const sentAt = today.toISOString();
-  return { id, clientId: id, sequenceNumber, kind: 'text', authorId: 'robin', body: id, sentAt, isDeleted: false, ...fields };
+  return {
+    id,
+    clientId: id,
+    sequenceNumber,
+    kind: 'text',
+    authorId: 'robin',
+    body: id,
+    sentAt,
+    isDeleted: false,
+    ...fields,
+  };
 }
 
 function buildThread(messages) {
   const { sequenceNumber } = messages.at(-1);
-  return { messages, sequenceNumber, deletionNumber: 0, readSequenceNumber: 0, hasOlderMessages: true };
+  return {
+    messages,
+    sequenceNumber,
+    deletionNumber: 0,
+    readSequenceNumber: 0,
+    hasOlderMessages: true,
+  };
 }
 
 function buildPage(data, latestSequenceNumber) {
-  return { data, nextCursor: null, deletedIds: [], latestSequenceNumber, latestDeletionNumber: 0, readSequenceNumber: 0 };
+  return {
+    data,
+    nextCursor: null,
+    deletedIds: [],
+    latestSequenceNumber,
+    latestDeletionNumber: 0,
+    readSequenceNumber: 0,
+  };
 }
 
 const getNumbers = ({ messages }) => messages.map(({ sequenceNumber }) => sequenceNumber);
@@ -79,7 +102,10 @@ describe('rows', () => {
 
 test.each([
   ['See https://example.com/map?field=2.', ['https://example.com/map?field=2']],
-  ['(http://example.com/a) and HTTPS://example.com/b!', ['http://example.com/a', 'HTTPS://example.com/b']],
+  [
+    '(http://example.com/a) and HTTPS://example.com/b!',
+    ['http://example.com/a', 'HTTPS://example.com/b'],
+  ],
   ['tel:123 and drillside://join/ABC', []],
 ])('finds the web links in %s', (body, expectedLinks) => {
   const parts = splitLinks(body);
@@ -93,7 +119,12 @@ test.each([
   [null, ['staff'], /coaches only/],
   [null, ['team'], /^$/],
   ['team', [], /^$/],
-])('an attachment shared to %s, in parents shared to %j, warns %s', (audience, parentAudiences, pattern) => {
-  const parents = parentAudiences.map((parentAudience) => ({ audience: parentAudience }));
-  expect(describeExcludedReaders({ share: audience && { audience }, parents }) ?? '').toMatch(pattern);
-});
+])(
+  'an attachment shared to %s, in parents shared to %j, warns %s',
+  (audience, parentAudiences, pattern) => {
+    const parents = parentAudiences.map((parentAudience) => ({ audience: parentAudience }));
+    expect(describeExcludedReaders({ share: audience && { audience }, parents }) ?? '').toMatch(
+      pattern,
+    );
+  },
+);

@@ -89,7 +89,9 @@ test('a player deletes their own message after confirming', async () => {
   await pressButton(/^You: Oops, .*Sent$/);
   await pressButton('Delete');
   await pressButton('Delete message');
-  await waitFor(() => expect(screen.queryByText('Oops', { includeHiddenElements: true })).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByText('Oops', { includeHiddenElements: true })).toBeNull(),
+  );
 });
 
 test("a player is not offered to delete a teammate's message", async () => {

@@ -32,7 +32,8 @@ async function connectApp(options, team) {
     sendMessage: (body) => teamChat.sendMessage({ body, itemRef: null }),
     listBodies: () => teamChat.thread.get()?.messages.map(({ body }) => body),
     listStatuses: () => chat.outbox.list().map(getDeliveryStatus),
-    postMessages: (bodies) => bodies.map((body) => app.api.state.chat.postMessage(team.id, teammate, body)),
+    postMessages: (bodies) =>
+      bodies.map((body) => app.api.state.chat.postMessage(team.id, teammate, body)),
   };
 }
 
@@ -101,7 +102,11 @@ describe('the outbox', () => {
     app.server.controls.losesFrames = true;
     await app.sendMessage('Hello');
     app.services.chat.setTeams([]);
-    expect([app.server.countSockets(), app.listBodies(), app.listStatuses()]).toEqual([0, undefined, []]);
+    expect([app.server.countSockets(), app.listBodies(), app.listStatuses()]).toEqual([
+      0,
+      undefined,
+      [],
+    ]);
   });
 });
 
@@ -133,7 +138,11 @@ describe('the socket', () => {
   test('stays open while heartbeats arrive', async () => {
     const app = await startChat();
     for (let count = 0; count < 5; count += 1) {
-      app.server.broadcastFrame(app.team.id, { type: 'heartbeat', sequenceNumber: 0, deletionNumber: 0 });
+      app.server.broadcastFrame(app.team.id, {
+        type: 'heartbeat',
+        sequenceNumber: 0,
+        deletionNumber: 0,
+      });
       await advanceTime(LIMITS.chatHeartbeatIntervalMs);
     }
     expect(app.server.controls.handshakeCount).toBe(1);
@@ -170,7 +179,15 @@ describe('catching up', () => {
 
   test.each([
     ['a later message', (app) => app.postMessages(['Later'])],
-    ['a heartbeat', (app) => app.server.broadcastFrame(app.team.id, { type: 'heartbeat', sequenceNumber: 1, deletionNumber: 0 })],
+    [
+      'a heartbeat',
+      (app) =>
+        app.server.broadcastFrame(app.team.id, {
+          type: 'heartbeat',
+          sequenceNumber: 1,
+          deletionNumber: 0,
+        }),
+    ],
   ])('fetches a lost message when %s reveals the gap', async (_name, revealGap) => {
     const app = await startChat();
     app.server.controls.losesFrames = true;

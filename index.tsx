@@ -6,6 +6,7 @@ import { createUuid } from '@/adapters/create-uuid';
 import { DatePicker } from '@/adapters/date-picker';
 import { fileStore } from '@/adapters/file-store';
 import { keepAwake } from '@/adapters/keep-awake';
+import { localNotifications } from '@/adapters/local-notifications';
 import { mediaFileStore } from '@/adapters/media-file-store';
 import { mediaPicker } from '@/adapters/media-picker';
 import { mediaPlayers } from '@/adapters/media-players';
@@ -15,8 +16,10 @@ import { openSettings } from '@/adapters/open-settings';
 import { openSocket } from '@/adapters/open-socket';
 import { orientation } from '@/adapters/orientation';
 import { passkeys } from '@/adapters/passkeys';
+import { printToFile } from '@/adapters/print-to-file';
 import { push } from '@/adapters/push';
 import { sendRequest } from '@/adapters/send-request';
+import { shareFile } from '@/adapters/share-file';
 import { shareText } from '@/adapters/share-text';
 import { tokenStore } from '@/adapters/token-store';
 import { useVoiceRecorder } from '@/adapters/use-voice-recorder';
@@ -37,8 +40,11 @@ const deviceAdapters: Adapters = {
   fetch: sendRequest,
   openSocket,
   push,
+  localNotifications,
   createUuid,
   shareText,
+  shareFile,
+  printToFile,
   openSettings,
   mediaPicker,
   mediaFileStore,

@@ -4,6 +4,7 @@ import { createUuid } from '@/adapters/create-uuid';
 import { DatePicker } from '@/adapters/date-picker';
 import { fileStore } from '@/adapters/file-store';
 import { keepAwake } from '@/adapters/keep-awake';
+import { localNotifications } from '@/adapters/local-notifications';
 import { mediaFileStore } from '@/adapters/media-file-store';
 import { mediaPicker } from '@/adapters/media-picker';
 import { mediaPlayers } from '@/adapters/media-players';
@@ -12,7 +13,9 @@ import { networkType } from '@/adapters/network-type';
 import { openSettings } from '@/adapters/open-settings';
 import { openSocket } from '@/adapters/open-socket';
 import { orientation } from '@/adapters/orientation';
+import { printToFile } from '@/adapters/print-to-file';
 import { sendRequest } from '@/adapters/send-request';
+import { shareFile } from '@/adapters/share-file';
 import { shareText } from '@/adapters/share-text';
 import { tokenStore } from '@/adapters/token-store';
 import { useVoiceRecorder } from '@/adapters/use-voice-recorder';
@@ -21,12 +24,15 @@ import type { Adapters } from '@/types/adapters';
 
 import { BrowserDatePicker } from './stand-ins/browser-date-picker';
 import { browserFileStore } from './stand-ins/browser-file-store';
+import { browserLocalNotifications } from './stand-ins/browser-local-notifications';
 import { browserMediaFileStore } from './stand-ins/browser-media-file-store';
 import { browserMediaPicker } from './stand-ins/browser-media-picker';
 import { browserMediaPlayers } from './stand-ins/browser-media-players';
 import { browserNetwork } from './stand-ins/browser-network';
 import { openBrowserSettings } from './stand-ins/browser-open-settings';
 import { browserOrientation } from './stand-ins/browser-orientation';
+import { printToFileInBrowser } from './stand-ins/browser-print-to-file';
+import { shareFileInBrowser } from './stand-ins/browser-share-file';
 import { shareTextInBrowser } from './stand-ins/browser-share-text';
 import { browserTokenStore } from './stand-ins/browser-token-store';
 import { browserVideoThumbnails } from './stand-ins/browser-video-thumbnails';
@@ -44,8 +50,11 @@ const expoGoAdapters: Adapters = {
   fetch: sendRequest,
   openSocket,
   push: fakePush,
+  localNotifications,
   createUuid,
   shareText,
+  shareFile,
+  printToFile,
   openSettings,
   mediaPicker,
   mediaFileStore,
@@ -63,7 +72,10 @@ const browserAdapters: Adapters = {
   network: browserNetwork,
   orientation: browserOrientation,
   DatePicker: BrowserDatePicker,
+  localNotifications: browserLocalNotifications,
   shareText: shareTextInBrowser,
+  shareFile: shareFileInBrowser,
+  printToFile: printToFileInBrowser,
   openSettings: openBrowserSettings,
   mediaPicker: browserMediaPicker,
   mediaFileStore: browserMediaFileStore,

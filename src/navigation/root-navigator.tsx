@@ -17,6 +17,7 @@ import { PlanBuilderScreen } from '@/screens/plans/plan-builder-screen';
 import { CreateTeamScreen } from '@/screens/teams/create-team-screen';
 import { JoinTeamScreen } from '@/screens/teams/join-team-screen';
 import { TeamSettingsScreen } from '@/screens/teams/team-settings-screen';
+import { PracticeTimerScreen } from '@/screens/timer/practice-timer-screen';
 import { ClipViewerScreen } from '@/screens/video/clip-viewer-screen';
 import { VideosScreen } from '@/screens/video/videos-screen';
 import type { RootStackParams } from '@/types/routes';
@@ -52,6 +53,7 @@ export function RootNavigator({ user, signInFooter }: RootNavigatorProps): React
             options={EDITOR_OPTIONS}
           />
           <Stack.Screen name="PlanBuilder" component={PlanBuilderScreen} options={EDITOR_OPTIONS} />
+          <Stack.Screen name="PracticeTimer" component={PracticeTimerScreen} />
           <Stack.Screen name="ItemDetail" component={ItemDetailScreen} />
           <Stack.Screen name="ItemHistory" component={ItemHistoryScreen} />
           <Stack.Screen name="Videos" component={VideosScreen} />

@@ -8,6 +8,7 @@ import { connectDeviceEvents } from '@/services/connect-device-events';
 import { createDraftService, type DraftService } from '@/services/library/draft-service';
 import { createPlanLinkService, type PlanLinkService } from '@/services/plans/plan-link-service';
 import { createCachePersistence, createQueryClient } from '@/services/storage/query-cache';
+import { createTimerService, type TimerService } from '@/services/timer/timer-service';
 import { createClipUploadSync } from '@/services/video/clip-upload-sync';
 import {
   createMediaSourceService,
@@ -24,6 +25,7 @@ export interface Services {
   account: AccountService;
   drafts: DraftService;
   planLinks: PlanLinkService;
+  timer: TimerService;
   chat: ChatService;
   uploads: UploadQueue;
   mediaSources: MediaSourceService;
@@ -43,6 +45,7 @@ export function createServices({ adapters, apiBaseUrl }: ServiceOptions): Servic
   const account = createAccountService({ api, session, passkeys: adapters.passkeys });
   const drafts = createDraftService({ api, queryClient, createUuid: adapters.createUuid });
   const planLinks = createPlanLinkService({ api, queryClient, drafts });
+  const timer = createTimerService(adapters.localNotifications);
   const uploads = createUploadQueue({ api, queryClient, adapters });
   const mediaSources = createMediaSourceService({
     api,
@@ -55,7 +58,7 @@ export function createServices({ adapters, apiBaseUrl }: ServiceOptions): Servic
   session.register(createCachePersistence(queryClient, adapters.fileStore));
   session.register(uploads, drafts, createClipUploadSync(uploads, drafts), mediaSources);
   session.register(chat);
-  session.register(planLinks);
+  session.register(planLinks, timer);
 
   function start(): () => void {
     const disconnectDeviceEvents = connectDeviceEvents(adapters.network);
@@ -77,6 +80,7 @@ export function createServices({ adapters, apiBaseUrl }: ServiceOptions): Servic
     account,
     drafts,
     planLinks,
+    timer,
     chat,
     uploads,
     mediaSources,

@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import type { LocalNotifications } from '@/types/local-notifications';
 import type { MediaAdapters } from '@/types/media-adapters';
 import type { PasskeyGateway } from '@/types/passkeys';
 import type { PlaybackAdapters } from '@/types/playback-adapters';
@@ -41,6 +42,14 @@ export interface ScreenOrientation {
   lockPortrait(): Promise<void>;
 }
 
+export interface SharedFile {
+  /** A temporary file, which sharing consumes. */
+  uri: string;
+  /** The name that the recipient sees; see `createFileName`. */
+  fileName: string;
+  mimeType: 'application/pdf' | 'image/png';
+}
+
 /** The device capabilities that the entry point hands to the app. */
 export interface Adapters extends MediaAdapters, PlaybackAdapters {
   passkeys: PasskeyGateway;
@@ -53,9 +62,14 @@ export interface Adapters extends MediaAdapters, PlaybackAdapters {
   fetch: (request: Request, init?: RequestInit) => Promise<Response>;
   openSocket: OpenSocket;
   push: PushGateway;
+  localNotifications: LocalNotifications;
   createUuid: () => string;
   /** Opens the system share sheet with `text`. */
   shareText: (text: string) => Promise<void>;
+  /** Opens the system share sheet with a file. */
+  shareFile: (file: SharedFile) => Promise<void>;
+  /** Renders `html` as a temporary PDF and resolves to its URI. */
+  printToFile: (html: string) => Promise<string>;
   /** Opens this app's page in the system settings. */
   openSettings: () => Promise<void>;
 }

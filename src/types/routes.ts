@@ -43,6 +43,7 @@ export type RootStackParams = {
     /** A new plan starts with this plan's blocks. */
     sourcePlanId?: string;
   };
+  PracticeTimer: undefined;
 
   /** Without `itemId`, a new drawing for `sport`, or else for the current team's sport. */
   DrawingEditor: { itemId?: string; kind?: DrawingKind; sport?: Sport } | undefined;

@@ -63,6 +63,13 @@ export function createTestDevice(api: FakeApi) {
     push: push.gateway,
     createUuid: randomUUID,
     shareText: jest.fn(async () => {}),
+    shareFile: jest.fn(async () => {}),
+    printToFile: jest.fn(async () => 'file:///cache/print.pdf'),
+    localNotifications: {
+      requestPermission: jest.fn(async () => true),
+      hasPermission: jest.fn(async () => true),
+      replaceScheduled: jest.fn(async () => {}),
+    },
     openSettings: jest.fn(async () => {}),
   };
 

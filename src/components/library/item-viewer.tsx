@@ -13,6 +13,8 @@ interface ItemViewerProps {
   /** The event that a plan is opened from. */
   eventId?: string;
   onOpenItem: (itemId: string) => void;
+  /** Offers a plan's timer. */
+  onOpenTimer?: () => void;
   /** Opens a clip on a screen of its own. */
   onFullScreen?: () => void;
 }
@@ -22,12 +24,15 @@ export function ItemViewer({
   item,
   eventId,
   onOpenItem,
+  onOpenTimer,
   onFullScreen,
 }: ItemViewerProps): ReactElement {
   if (item.itemType === 'drawing') return <DrawingViewer drawing={item} />;
   if (item.itemType === 'clip') return <ClipPlayer clip={item} onFullScreen={onFullScreen} />;
   if (item.itemType === 'plan')
-    return <PlanViewer plan={item} eventId={eventId} onOpenItem={onOpenItem} />;
+    return (
+      <PlanViewer plan={item} eventId={eventId} onOpenTimer={onOpenTimer} onOpenItem={onOpenItem} />
+    );
   return (
     <Card isPadded={false}>
       <ItemPicture item={summarizeItem(item)} />

@@ -1,12 +1,14 @@
-import { format, parseISO } from 'date-fns';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { BlockSummary } from '@/components/plans/block-summary';
+import { OfflineBadge } from '@/components/plans/offline-badge';
 import { PlanEventSummary } from '@/components/plans/plan-event-summary';
 import { PlanTotal } from '@/components/plans/plan-total';
 import { TimelineRow } from '@/components/plans/timeline-row';
+import { StartTimerButton } from '@/components/timer/start-timer-button';
 import { AppText } from '@/components/ui/app-text';
+import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Divider } from '@/components/ui/divider';
 import { IconTile } from '@/components/ui/icon-tile';
@@ -14,20 +16,34 @@ import { SPACING } from '@/constants/theme';
 import type { Plan } from '@/contracts/api.gen';
 import { getBlockChildren } from '@/domain/plans/block-children';
 import { countFlaggedBlocks } from '@/domain/plans/plan-events';
-import { formatStartTime, getStartOffset, getTotalMinutes } from '@/domain/plans/plan-timing';
+import {
+  formatPlanDate,
+  formatStartTime,
+  getStartOffset,
+  getTotalMinutes,
+} from '@/domain/plans/plan-timing';
 import { usePlanEvent } from '@/hooks/plans/use-plan-event';
+import { useSharePlanPdf } from '@/hooks/plans/use-share-plan-pdf';
 
 interface PlanViewerProps {
   plan: Plan;
   /** The event that the plan was opened from. Defaults to its next one. */
   eventId?: string;
   onOpenItem: (itemId: string) => void;
+  /** Without it, the timer is not offered. */
+  onOpenTimer?: () => void;
 }
 
 /** A plan to read, for a scrolling screen with the usual gutter. */
-export function PlanViewer({ plan, eventId, onOpenItem }: PlanViewerProps): ReactElement {
+export function PlanViewer({
+  plan,
+  eventId,
+  onOpenItem,
+  onOpenTimer,
+}: PlanViewerProps): ReactElement {
   const { blocks, date } = plan;
   const event = usePlanEvent(plan.id, eventId);
+  const sharePdf = useSharePlanPdf(plan, event);
 
   return (
     <>
@@ -39,7 +55,7 @@ export function PlanViewer({ plan, eventId, onOpenItem }: PlanViewerProps): Reac
           <View style={styles.date}>
             <IconTile icon="calendar-outline" />
             <AppText variant="bodyStrong" style={styles.dateText}>
-              {format(parseISO(date), 'EEEE d MMMM yyyy')}
+              {formatPlanDate(date)}
             </AppText>
           </View>
         )}
@@ -49,6 +65,27 @@ export function PlanViewer({ plan, eventId, onOpenItem }: PlanViewerProps): Reac
           targetMinutes={plan.targetMinutes}
           sport={plan.sport}
         />
+        <OfflineBadge planId={plan.id} />
+        <View style={styles.actions}>
+          {onOpenTimer && (
+            <StartTimerButton
+              plan={plan}
+              event={event}
+              onOpenTimer={onOpenTimer}
+              style={styles.action}
+            />
+          )}
+          <Button
+            label="PDF"
+            accessibilityLabel="Print or share as PDF"
+            icon="print-outline"
+            variant="secondary"
+            size="compact"
+            isBusy={sharePdf.isPending}
+            onPress={() => sharePdf.mutate()}
+            style={styles.action}
+          />
+        </View>
       </Card>
       <View>
         {blocks.map((block, index) => (
@@ -75,5 +112,7 @@ export function PlanViewer({ plan, eventId, onOpenItem }: PlanViewerProps): Reac
 const styles = StyleSheet.create({
   date: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   dateText: { flex: 1 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  action: { flexGrow: 1 },
   finish: { paddingTop: SPACING.xs, paddingLeft: SPACING.md },
 });

@@ -1,3 +1,4 @@
+import { format, parseISO } from 'date-fns';
 import { millisecondsInMinute, minutesInHour } from 'date-fns/constants';
 
 import type { CalendarEvent, PlanBlock } from '@/contracts/api.gen';
@@ -9,6 +10,10 @@ export function getTotalMinutes(blocks: readonly Pick<PlanBlock, 'minutes'>[]): 
 /** The minutes from the start of the plan to the start of the block at `index`. */
 export function getStartOffset(blocks: readonly PlanBlock[], index: number): number {
   return getTotalMinutes(blocks.slice(0, index));
+}
+
+export function formatPlanDate(date: string): string {
+  return format(parseISO(date), 'EEEE d MMMM yyyy');
 }
 
 /** Without `timeZone`, in the device's zone. */

@@ -89,6 +89,9 @@ export function ItemDetailScreen({
             <ItemViewer
               item={loadedItem}
               eventId={eventId}
+              onOpenTimer={
+                loadedItem.canEdit ? () => navigation.navigate('PracticeTimer') : undefined
+              }
               onOpenItem={openItem}
               onFullScreen={() => navigation.navigate('ClipViewer', { itemId })}
             />

@@ -18,6 +18,7 @@ import { useLibraryCounts } from '@/hooks/library/use-library-counts';
 import { useTeamCache } from '@/hooks/teams/use-team-cache';
 import { useRefetchOnFocus } from '@/hooks/use-refetch-on-focus';
 import { useItemNavigation } from '@/screens/library/use-item-navigation';
+import { RunningTimerCard } from '@/screens/timer/running-timer-card';
 import type { TabScreenProps } from '@/types/routes';
 
 const RECENT_ITEM_COUNT = 4;
@@ -40,6 +41,7 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement
       action={<IconButton icon="add" label="Add a team" onPress={() => setIsMenuOpen(true)} />}
       onRefresh={() => Promise.all([refreshTeams(), itemList.refetch(), countsQuery.refetch()])}
     >
+      <RunningTimerCard />
       <PendingJoinList />
       <TeamList
         onOpenTeam={(teamId) => navigation.navigate('Team', { teamId })}

@@ -19,6 +19,7 @@ import { useTeamCache } from '@/hooks/teams/use-team-cache';
 import { useRefetchOnFocus } from '@/hooks/use-refetch-on-focus';
 import { useItemNavigation } from '@/screens/library/use-item-navigation';
 import { useTeamHeader } from '@/screens/teams/use-team-header';
+import { RunningTimerCard } from '@/screens/timer/running-timer-card';
 import type { TabScreenProps } from '@/types/routes';
 
 export function HubScreen({ navigation }: TabScreenProps<'Hub'>): ReactElement {
@@ -56,6 +57,7 @@ export function HubScreen({ navigation }: TabScreenProps<'Hub'>): ReactElement {
       }
       onRefresh={refreshTeams}
     >
+      <RunningTimerCard />
       {joinRequestCount > 0 && (
         <Notice
           icon="person-add"

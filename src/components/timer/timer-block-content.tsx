@@ -1,0 +1,64 @@
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { DrawingPlayer } from '@/components/drawing/drawing-player';
+import { BlockBadges } from '@/components/plans/block-badges';
+import { ChildRow } from '@/components/plans/child-row';
+import { AppText } from '@/components/ui/app-text';
+import { Card } from '@/components/ui/card';
+import { FONT_FAMILY } from '@/constants/theme';
+import { getBlockChildren } from '@/domain/plans/block-children';
+import { usePlan } from '@/hooks/plans/use-plan';
+import { usePlanEvent } from '@/hooks/plans/use-plan-event';
+
+/** Leaves the first lines of the notes in view under the drill. */
+const STAGE_HEIGHT_RATIO = 0.29;
+
+interface TimerBlockContentProps {
+  planId: string;
+  eventId: string | undefined;
+  blockId: string;
+  onOpenItem: (itemId: string) => void;
+}
+
+/** The running block's drill and notes, as the plan has them now. The clock runs without them. */
+export const TimerBlockContent = memo(function TimerBlockContent({
+  planId,
+  eventId,
+  blockId,
+  onOpenItem,
+}: TimerBlockContentProps): ReactNode {
+  const { height } = useWindowDimensions();
+  const { data: plan } = usePlan(planId);
+  const event = usePlanEvent(planId, eventId);
+  const block = plan?.blocks.find(({ id }) => id === blockId);
+  if (!plan || !block) return null;
+  const { drawing, clip } = getBlockChildren(block, plan);
+  const notes = block.notes.trim();
+
+  return (
+    <>
+      {typeof drawing === 'object' ? (
+        <Card isPadded={false}>
+          <DrawingPlayer
+            key={blockId}
+            drawing={drawing}
+            isAutoPlaying
+            stageHeight={Math.round(height * STAGE_HEIGHT_RATIO)}
+          />
+        </Card>
+      ) : (
+        <ChildRow child={drawing} noun="Drill" onOpenItem={onOpenItem} />
+      )}
+      {notes ? (
+        <AppText variant={drawing ? 'heading' : 'title'} style={styles.notes}>
+          {notes}
+        </AppText>
+      ) : null}
+      <BlockBadges block={block} event={event} />
+      <ChildRow child={clip} noun="Clip" onOpenItem={onOpenItem} />
+    </>
+  );
+});
+
+const styles = StyleSheet.create({ notes: { fontFamily: FONT_FAMILY.regular } });

@@ -1,0 +1,34 @@
+import { millisecondsInMinute, millisecondsInSecond } from 'date-fns/constants';
+
+import type { BlockEnd, TimerBlock } from '@/domain/timer/practice-timer';
+import { formatVideoTime } from '@/domain/video/format-media';
+import type { LocalNotification } from '@/types/local-notifications';
+
+/** Rounds up, so that a block starts at its full length and 0:00 is never shown while it runs. */
+export function formatCountdown(remainingMs: number): string {
+  return formatVideoTime(Math.ceil(remainingMs / millisecondsInSecond) * millisecondsInSecond);
+}
+
+export function describeNextBlock(block: TimerBlock | undefined): string {
+  if (!block) return 'Last block';
+  const minutes = Math.max(1, Math.round(block.durationMs / millisecondsInMinute));
+  return `Next: ${block.title} · ${minutes} min`;
+}
+
+/** Whole minutes late; negative when early. Less than a minute either way is on time. */
+export function getLateMinutes(finishMs: number, deadlineMs: number): number {
+  return Math.trunc((finishMs - deadlineMs) / millisecondsInMinute);
+}
+
+export function describeLateness(lateMinutes: number): string {
+  if (lateMinutes === 0) return 'On time';
+  return `${Math.abs(lateMinutes)} min ${lateMinutes > 0 ? 'late' : 'early'}`;
+}
+
+export function createBlockEndNotification(end: BlockEnd): LocalNotification {
+  return {
+    title: `Time’s up: ${end.block.title}`,
+    body: end.nextBlock ? describeNextBlock(end.nextBlock) : 'That’s the end of practice.',
+    showAtMs: end.endsAtMs,
+  };
+}

@@ -1,0 +1,48 @@
+import { useQueries, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { useServices } from '@/context/services-context';
+import type { Item, Plan } from '@/contracts/api.gen';
+import { getEmbeddedChildren } from '@/domain/library/item-body';
+import { listUpcomingPlanIds } from '@/domain/plans/plan-events';
+import { getCachedItem } from '@/services/library/item-cache';
+import { createItemQuery, itemKeys } from '@/services/library/item-queries';
+import { createPlannedEventsQuery } from '@/services/plans/planned-events';
+
+/** The week counts from the last fetch of the events, which returning to the app repeats. */
+function useUpcomingPlanIds(isFetchEnabled: boolean): string[] {
+  const { api } = useServices();
+  const query = useQuery({ ...createPlannedEventsQuery(api), enabled: isFetchEnabled });
+  return listUpcomingPlanIds(query.data ?? [], query.dataUpdatedAt);
+}
+
+function listChildren(results: UseQueryResult<Item>[]): Item[] {
+  return results.flatMap(({ data }) => getEmbeddedChildren(data));
+}
+
+/** Keeps the plans of the next 7 days' events, and their drills, in the persisted cache. */
+export function useUpcomingPlanPrefetch(): void {
+  const { api, queryClient } = useServices();
+  const children = useQueries({
+    queries: useUpcomingPlanIds(true).map((planId) => createItemQuery(api, planId)),
+    combine: listChildren,
+  });
+
+  // A drill opened from its plan reads a query of its own.
+  useEffect(() => {
+    for (const child of children) {
+      const cachedUpdatedAt = getCachedItem(queryClient, child.id)?.updatedAt ?? '';
+      if (cachedUpdatedAt < child.updatedAt) {
+        queryClient.setQueryData(itemKeys.detail(child.id), child);
+      }
+    }
+  }, [children, queryClient]);
+}
+
+/** The plan, if it belongs to an event of the next 7 days and has been fetched ahead. */
+export function useOfflinePlan(planId: string): Plan | undefined {
+  const { api } = useServices();
+  const isUpcoming = useUpcomingPlanIds(false).includes(planId);
+  const { data: item } = useQuery({ ...createItemQuery(api, planId), enabled: false });
+  return isUpcoming && item?.itemType === 'plan' ? item : undefined;
+}

@@ -1,0 +1,26 @@
+import { focusManager } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { useAdapters, useServices } from '@/context/services-context';
+
+const KEEP_AWAKE_TAG = 'practice-timer';
+
+/** While mounted, keeps the screen awake and the notification permission up to date. */
+export function useTimerDevice(): void {
+  const { keepAwake } = useAdapters();
+  const { timer } = useServices();
+
+  useEffect(() => {
+    // Both reject when the app is not in the foreground, where there is no screen to keep awake.
+    keepAwake.activate(KEEP_AWAKE_TAG).catch(() => undefined);
+    return () => void keepAwake.deactivate(KEEP_AWAKE_TAG).catch(() => undefined);
+  }, [keepAwake]);
+
+  useEffect(
+    () =>
+      focusManager.subscribe((isFocused) => {
+        if (isFocused) void timer.refreshPermission();
+      }),
+    [timer],
+  );
+}

@@ -1,0 +1,122 @@
+import { type ReactElement, type ReactNode, useCallback, useState } from 'react';
+
+import { ProjectedFinish } from '@/components/timer/projected-finish';
+import { TimerBlockContent } from '@/components/timer/timer-block-content';
+import { TimerClock } from '@/components/timer/timer-clock';
+import { TimerControls } from '@/components/timer/timer-controls';
+import { Button } from '@/components/ui/button';
+import { ConfirmSheet } from '@/components/ui/confirm-sheet';
+import { EmptyView } from '@/components/ui/empty-view';
+import { PermissionNotice } from '@/components/ui/permission-notice';
+import { Screen } from '@/components/ui/screen';
+import { useServices } from '@/context/services-context';
+import { useShowToast } from '@/context/toast-context';
+import { formatCount } from '@/domain/library/item-labels';
+import { getPosition } from '@/domain/timer/practice-timer';
+import { useNow } from '@/hooks/timer/use-now';
+import { useTimerDevice } from '@/hooks/timer/use-timer-device';
+import { useTimerRecord } from '@/hooks/timer/use-timer-record';
+import type { TimerRecord } from '@/services/timer/timer-service';
+import type { RootScreenProps } from '@/types/routes';
+
+type ScreenProps = RootScreenProps<'PracticeTimer'>;
+
+function TimerView({ record, navigation }: ScreenProps & { record: TimerRecord }): ReactElement {
+  const { timer: timerService } = useServices();
+  const showToast = useShowToast();
+  const [isConfirmingEnd, setIsConfirmingEnd] = useState(false);
+  const { timer } = record;
+  const { blocks, isPaused } = timer;
+  const nowMs = useNow(true);
+  const { block, blockIndex, blockRemainingMs } = getPosition(timer, nowMs);
+  const openItem = useCallback(
+    (itemId: string) => navigation.push('ItemDetail', { itemId }),
+    [navigation],
+  );
+  useTimerDevice();
+
+  function endPractice(): void {
+    navigation.goBack();
+    timerService.endPractice();
+  }
+
+  function finishOnTime(): void {
+    timerService.applyAction('finishOnTime');
+    showToast('Remaining blocks shortened. Your plan is unchanged.');
+  }
+
+  if (!block) {
+    return (
+      <Screen title={timer.planTitle} hasOfflineNotice={false} onBack={endPractice}>
+        <EmptyView
+          icon="trophy-outline"
+          title="Practice complete"
+          message={`That’s ${formatCount(blocks.length, 'block')} done.`}
+          action={{ label: 'Done', onPress: endPractice }}
+          secondaryAction={{
+            label: 'Back to the last block',
+            onPress: () => timerService.applyAction('back'),
+          }}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      title={isPaused ? 'Paused' : `Block ${blockIndex + 1} of ${blocks.length}`}
+      subtitle={timer.planTitle}
+      hasOfflineNotice={false}
+      onBack={navigation.goBack}
+      action={
+        <Button
+          label="End"
+          variant="secondary"
+          size="compact"
+          onPress={() => setIsConfirmingEnd(true)}
+        />
+      }
+      header={
+        <TimerClock
+          block={block}
+          nextBlock={blocks[blockIndex + 1]}
+          remainingMs={blockRemainingMs}
+          isPaused={isPaused}
+        />
+      }
+      footer={
+        <>
+          <ProjectedFinish timer={timer} nowMs={nowMs} onFinishOnTime={finishOnTime} />
+          <TimerControls isPaused={isPaused} onAction={timerService.applyAction} />
+        </>
+      }
+    >
+      <TimerBlockContent
+        planId={timer.planId}
+        eventId={timer.event?.id}
+        blockId={block.id}
+        onOpenItem={openItem}
+      />
+      {record.areNotificationsRefused && (
+        <PermissionNotice
+          title="Notifications are off"
+          message="Allow them to hear when a block ends while your phone is locked."
+        />
+      )}
+      <ConfirmSheet
+        isOpen={isConfirmingEnd}
+        onClose={() => setIsConfirmingEnd(false)}
+        title="End this practice?"
+        message={`The timer for “${timer.planTitle}” stops. The plan stays as it is.`}
+        confirmLabel="End practice"
+        cancelLabel="Keep going"
+        onConfirm={endPractice}
+      />
+    </Screen>
+  );
+}
+
+export function PracticeTimerScreen(props: ScreenProps): ReactNode {
+  const record = useTimerRecord();
+  // There is no record while the screen closes after the practice has ended.
+  return record ? <TimerView {...props} record={record} /> : <Screen hasOfflineNotice={false} />;
+}

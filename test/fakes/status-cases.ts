@@ -116,4 +116,11 @@ export const STATUS_CASES: StatusCase[] = [
   ['outsider shares an item', 403, 'forbidden', ({ outsider, teamDrill, buildShare }) => outsider('POST', '/shares', buildShare(teamDrill.id))],
   ['remove a share', 204, NO_CODE, async ({ owner, createDrill }) => owner('DELETE', (await createDrill('team')).sharePath)],
   ['remove an unknown share', 404, 'not_found', ({ owner }) => owner('DELETE', `/shares/${randomUUID()}`)],
+
+  ['register an upload', 201, NO_CODE, ({ owner }) => owner('POST', '/uploads', { id: randomUUID(), kind: 'video', sizeBytes: 1 })],
+  ['unknown upload', 404, 'not_found', ({ owner }) => owner('GET', `/uploads/${randomUUID()}`)],
+  ['list videos', 200, NO_CODE, ({ owner }) => owner('GET', '/videos')],
+  ['unknown video', 404, 'source_video_not_found', ({ owner }) => owner('GET', `/videos/${randomUUID()}`)],
+  ['delete an unknown video', 404, 'not_found', ({ owner }) => owner('DELETE', `/videos/${randomUUID()}`)],
+  ['unknown media', 404, 'not_found', ({ owner }) => owner('GET', `/media/${randomUUID()}`)],
 ];

@@ -89,7 +89,12 @@ export const videoRoutes: FakeRoutes = {
       [...state.mediaFiles.values()].filter(({ kind }) => kind === 'video').map(toSourceVideo),
     ),
 
-  'GET /videos/{id}': withFile((file) => respond(200, toSourceVideo(file))),
+  'GET /videos/{id}': ({ state, params }) => {
+    const file = state.mediaFiles.get(params.id);
+    return file
+      ? respond(200, toSourceVideo(file))
+      : respondWithProblem(404, 'source_video_not_found');
+  },
 
   'PATCH /videos/{id}': withFile<Partial<SourceVideo>>((file, { body }) =>
     respond(200, toSourceVideo(Object.assign(file, body))),

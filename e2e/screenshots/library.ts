@@ -3,8 +3,10 @@ import { unwrap } from '@/services/api/unwrap';
 import { saveItem, shareItem } from '../../dev/api/items';
 import { createTeam } from '../../dev/api/teams';
 import { buildDrawingBody } from '../../test/support/builders';
+import { openNewDrill, tapDrawing } from '../support/drawing';
 import { createCoach, expect, signInDemoAccount, test } from '../support/fixtures';
 import { getItemCard, openLibraryTab } from '../support/library';
+import { goOffline, goOnline } from '../support/network';
 import { captureScreen } from '../support/screenshot';
 
 test('my library', async ({ openApp }) => {
@@ -73,4 +75,32 @@ test('new coach', async ({ openApp }) => {
   await page.getByRole('button', { name: 'Version history' }).click();
   await expect(page.getByText('Earlier versions')).toBeVisible();
   await captureScreen(page, 'history');
+});
+
+test('unsynced work', async ({ openApp }) => {
+  const coach = await createCoach();
+  await createTeam(coach);
+  const title = 'Pressing triggers against a back three, with recovery runs';
+  const { id } = await saveItem(coach, buildDrawingBody({ title }));
+  const page = await openApp(coach);
+  await openNewDrill(page);
+  await tapDrawing(page, [0.4, 0.5], [0.6, 0.4]);
+  await page.getByRole('button', { name: 'Close' }).click();
+  await page.getByRole('button', { name: 'Keep as draft' }).click();
+
+  await getItemCard(page, title).click();
+  await page.getByRole('button', { name: 'Edit', exact: true }).click();
+  await goOffline(page);
+  await tapDrawing(page, [0.3, 0.3]);
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await expect(page.getByRole('button', { name: /Waiting to sync$/ })).toBeVisible();
+  await captureScreen(page, 'offline');
+
+  await unwrap(coach.api.DELETE('/items/{id}', { params: { path: { id } } }));
+  await goOnline(page);
+  await expect(page.getByText('Keep your changes?')).toBeVisible();
+  await captureScreen(page, 'refused');
+  await page.getByRole('button', { name: 'Decide later' }).click();
+  await getItemCard(page, title).click();
+  await captureScreen(page, 'detail-refused');
 });

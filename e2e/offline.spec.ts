@@ -6,7 +6,9 @@ import { createCoach, expect, test } from './support/fixtures';
 import { getItemCard, openLibraryTab } from './support/library';
 import { goOffline, goOnline } from './support/network';
 
-test('a drill and a plan that uses it, both created offline, sync after a restart', async ({ openApp }) => {
+test('a drill and a plan that uses it, both created offline, sync after a restart', async ({
+  openApp,
+}) => {
   const coach = await createCoach();
   const team = await createTeam(coach);
   const page = await openApp(coach);

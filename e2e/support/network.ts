@@ -7,6 +7,8 @@ import { getAppUrl } from './addresses';
  * `page.reload()` restarts the app without a connection.
  */
 export async function goOffline(page: Page): Promise<void> {
+  // Chromium treats a page that a route served as public, so it may not call the test server.
+  await page.context().grantPermissions(['local-network-access'], { origin: getAppUrl() });
   await page.context().route(`${getAppUrl()}/**`, async (route) => {
     await route.fulfill({ response: await route.fetch() });
   });

@@ -13,6 +13,7 @@ import {
   tapDrawing,
 } from './support/drawing';
 import { createCoach, expect, test } from './support/fixtures';
+import { goOffline } from './support/network';
 import { dragTouch, getPoint, pinchTouch } from './support/touch';
 
 async function createSoccerCoach() {
@@ -102,4 +103,19 @@ test('playing a drill moves its markers on to the next frame', async ({ openApp 
 
   await page.getByRole('img', { name: /^Frame 2 of 2/ }).waitFor();
   await expect.poll(async () => (await dribbler.boundingBox())!.y).toBeLessThan(startBox!.y - 50);
+});
+
+test('a drill is shared as an image with no connection', async ({ openApp }) => {
+  const coach = await createSoccerCoach();
+  await saveItem(coach, toDrawingBody(GIVE_AND_GO));
+  const page = await openApp(coach);
+  await openLibraryItem(page, GIVE_AND_GO.title);
+  await page.getByRole('button', { name: 'Share as image' }).tap();
+  await goOffline(page);
+
+  const download = page.waitForEvent('download');
+  await page.getByRole('button', { name: 'Share image' }).tap();
+
+  expect((await download).suggestedFilename()).toBe('Slalom give and go finish.png');
+  await (await download).saveAs('/tmp/drawing/shared.png');
 });

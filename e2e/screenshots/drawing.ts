@@ -39,7 +39,8 @@ test('editor', async ({ openApp }) => {
   await dragOnDrawing(page, [0.76, 0.22], [0.42, 0.16]);
   await pickTool(page, 'Notes', 'Text');
   await tapDrawing(page, [0.5, 0.7]);
-  await page.getByRole('textbox', { name: 'Text' }).fill('Cut it back early');
+  await page.getByRole('textbox', { name: 'Text' }).tap();
+  await page.keyboard.type('Cut it back early');
   await captureScreen(page, 'editor-note');
   await page.getByRole('button', { name: 'Done' }).tap();
   await captureScreen(page, 'editor-second-frame');
@@ -58,11 +59,16 @@ test('editor', async ({ openApp }) => {
   await page.getByRole('button', { name: 'Edit', exact: true }).tap();
 
   await page.getByRole('button', { name: 'Save', exact: true }).tap();
-  await page.getByRole('textbox', { name: 'Title' }).fill('Wide overload');
+  await page.getByRole('textbox', { name: 'Title' }).tap();
+  await page.keyboard.type('Wide overload');
   await captureScreen(page, 'editor-details');
   await page.getByRole('button', { name: 'Save drill' }).tap();
   await page.getByRole('button', { name: /Wide overload/ }).tap();
   await captureScreen(page, 'viewer');
+  await page.getByRole('button', { name: 'Share as image' }).tap();
+  await captureScreen(page, 'share-image');
+  await pickTool(page, 'All frames');
+  await captureScreen(page, 'share-image-all-frames');
 });
 
 for (const [sport, formation] of [

@@ -42,7 +42,7 @@ export interface SymbolPalette {
   coach: MarkerColors;
 }
 
-export interface DrawingPalette {
+interface DrawingPalette {
   surface: SurfacePalette;
   symbols: SymbolPalette;
 }

@@ -1,26 +1,28 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { DrawingLegend } from '@/components/drawing/drawing-legend';
 import { DrawingPlayer } from '@/components/drawing/drawing-player';
+import type { TitledDrawing } from '@/components/drawing/drawing-poster';
+import { ShareImageSheet } from '@/components/drawing/share-image-sheet';
+import { IconButton } from '@/components/ui/icon-button';
 import { RADIUS, SCREEN_GUTTER, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/context/theme-context';
-import type { DrawingBody } from '@/contracts/api.gen';
 import { getSurfaceCanvasSize } from '@/domain/drawing/canvas';
 import { fitSize } from '@/domain/drawing/geometry';
-import type { SurfaceSpec } from '@/domain/drawing/surface';
 
 /** Leaves the controls in view under the tallest surfaces. */
 const MAX_STAGE_HEIGHT_RATIO = 0.6;
 
 interface DrawingViewerProps {
-  drawing: SurfaceSpec & Pick<DrawingBody, 'title' | 'frames'>;
+  drawing: TitledDrawing;
 }
 
 /** A drawing to read, for a scrolling screen with the usual gutter. */
 export function DrawingViewer({ drawing }: DrawingViewerProps): ReactElement {
   const styles = useStyles();
   const { width, height } = useWindowDimensions();
+  const [sharedFrameIndex, setSharedFrameIndex] = useState<number | null>(null);
   const stageSize = fitSize(getSurfaceCanvasSize(drawing, 'upright'), {
     width: width - 2 * SCREEN_GUTTER,
     height: height * MAX_STAGE_HEIGHT_RATIO,
@@ -32,9 +34,11 @@ export function DrawingViewer({ drawing }: DrawingViewerProps): ReactElement {
         orientation="upright"
         stageHeight={Math.round(stageSize.height)}
         hasFrameStrip
+        renderAccessory={(frameIndex) => <IconButton icon="image-outline" label="Share as image" onPress={() => setSharedFrameIndex(frameIndex)} />}
         style={styles.player}
       />
       <DrawingLegend frames={drawing.frames} sport={drawing.sport} />
+      <ShareImageSheet drawing={drawing} frameIndex={sharedFrameIndex} onClose={() => setSharedFrameIndex(null)} />
     </View>
   );
 }

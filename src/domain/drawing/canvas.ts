@@ -12,7 +12,7 @@ import { createPath, traceBox, type PathElement } from '@/domain/drawing/svg-ele
 /** `upright` puts the length on the vertical axis, with `x` = 1 at the top. */
 export type Orientation = 'upright' | 'sideways';
 
-export interface SurfaceLayer {
+interface SurfaceLayer {
   /** SVG transform from the surface's unit to canvas units. */
   transform: string;
   elements: PathElement[];

@@ -5,7 +5,7 @@ import { getSymbolName, type ShapeSymbol } from '@/domain/drawing/notation';
 import { createShapeElements } from '@/domain/drawing/shape-elements';
 import type { SvgElement } from '@/domain/drawing/svg-elements';
 
-export interface LegendEntry extends ShapeSymbol {
+interface LegendEntry extends ShapeSymbol {
   name: string;
 }
 

@@ -19,7 +19,7 @@ export interface Polyline {
   length: number;
 }
 
-export interface PolylineSample extends Vector {
+interface PolylineSample extends Vector {
   /** Direction of travel, in radians. */
   angle: number;
 }

@@ -15,7 +15,7 @@ export interface PathElement {
 }
 
 /** One line of semibold text, centred on `x`, with its baseline at `y`. */
-export interface TextElement {
+interface TextElement {
   kind: 'text';
   x: number;
   y: number;

@@ -51,6 +51,6 @@ export function FormationPicker({ spec, hint, onPick }: FormationPickerProps): R
 const styles = StyleSheet.create({
   list: { marginHorizontal: -SCREEN_GUTTER },
   content: { gap: SPACING.md, paddingHorizontal: SCREEN_GUTTER },
-  option: { width: 140, gap: SPACING.xs },
+  option: { width: 128, gap: SPACING.xs },
   picture: { borderRadius: RADIUS.control },
 });

@@ -18,7 +18,7 @@ export interface Board extends SurfaceSpec {
 }
 
 /** A board after an edit, and the frame to show. */
-export interface BoardView {
+interface BoardView {
   content: Board;
   frameIndex: number;
 }

@@ -13,7 +13,7 @@ interface Snapshot<Content> {
   frameIndex: number;
 }
 
-export interface ShapeEditorState<Content> extends Snapshot<Content> {
+interface ShapeEditorState<Content> extends Snapshot<Content> {
   selectedId: string | null;
   past: readonly Snapshot<Content>[];
   future: readonly Snapshot<Content>[];

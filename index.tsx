@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
 
+import { captureImage } from '@/adapters/capture-image';
 import { createUuid } from '@/adapters/create-uuid';
 import { DatePicker } from '@/adapters/date-picker';
 import { fileStore } from '@/adapters/file-store';
@@ -44,6 +45,7 @@ const deviceAdapters: Adapters = {
   createUuid,
   shareText,
   shareFile,
+  captureImage,
   printToFile,
   openSettings,
   mediaPicker,

@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
 
+import { captureImage } from '@/adapters/capture-image';
 import { createUuid } from '@/adapters/create-uuid';
 import { DatePicker } from '@/adapters/date-picker';
 import { fileStore } from '@/adapters/file-store';
@@ -22,6 +23,7 @@ import { useVoiceRecorder } from '@/adapters/use-voice-recorder';
 import { videoThumbnails } from '@/adapters/video-thumbnails';
 import type { Adapters } from '@/types/adapters';
 
+import { captureImageInBrowser } from './stand-ins/browser-capture-image';
 import { BrowserDatePicker } from './stand-ins/browser-date-picker';
 import { browserFileStore } from './stand-ins/browser-file-store';
 import { browserLocalNotifications } from './stand-ins/browser-local-notifications';
@@ -54,6 +56,7 @@ const expoGoAdapters: Adapters = {
   createUuid,
   shareText,
   shareFile,
+  captureImage,
   printToFile,
   openSettings,
   mediaPicker,
@@ -75,6 +78,7 @@ const browserAdapters: Adapters = {
   localNotifications: browserLocalNotifications,
   shareText: shareTextInBrowser,
   shareFile: shareFileInBrowser,
+  captureImage: captureImageInBrowser,
   printToFile: printToFileInBrowser,
   openSettings: openBrowserSettings,
   mediaPicker: browserMediaPicker,

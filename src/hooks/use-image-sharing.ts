@@ -24,7 +24,10 @@ export function useImageSharing(title: string): ImageSharing {
       const uri = await captureImage(viewRef.current);
       await shareFile({ uri, fileName: createFileName(title, 'png'), mimeType: 'image/png' });
     },
-    onError: () => showToast('The image couldn’t be shared. Check your phone’s free storage and try again.', { tone: 'error' }),
+    onError: () =>
+      showToast('The image couldn’t be shared. Check your phone’s free storage and try again.', {
+        tone: 'error',
+      }),
   });
   return { viewRef, shareImage: () => mutate(), isSharing: isPending };
 }

@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { View } from 'react-native';
 
 import type { LocalNotifications } from '@/types/local-notifications';
 import type { MediaAdapters } from '@/types/media-adapters';
@@ -68,6 +69,8 @@ export interface Adapters extends MediaAdapters, PlaybackAdapters {
   shareText: (text: string) => Promise<void>;
   /** Opens the system share sheet with a file. */
   shareFile: (file: SharedFile) => Promise<void>;
+  /** Renders `view` as a temporary PNG and resolves to its URI. */
+  captureImage: (view: View) => Promise<string>;
   /** Renders `html` as a temporary PDF and resolves to its URI. */
   printToFile: (html: string) => Promise<string>;
   /** Opens this app's page in the system settings. */

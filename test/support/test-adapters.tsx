@@ -63,6 +63,7 @@ export function createTestDevice(api: FakeApi) {
     push: push.gateway,
     createUuid: randomUUID,
     shareText: jest.fn(async () => {}),
+    captureImage: jest.fn(async () => 'file:///cache/image.png'),
     shareFile: jest.fn(async () => {}),
     printToFile: jest.fn(async () => 'file:///cache/print.pdf'),
     localNotifications: {

@@ -23,7 +23,11 @@ interface DrawingPosterProps {
 export function DrawingPoster({ drawing, frameIndex }: DrawingPosterProps): ReactElement {
   const styles = useStyles();
   const isGrid = frameIndex === undefined;
-  const canvas = useSurfaceCanvas(drawing, selectOrientation(drawing, !isGrid && drawing.surface === 'full'), isGrid ? 1.3 : 1);
+  const canvas = useSurfaceCanvas(
+    drawing,
+    selectOrientation(drawing, !isGrid && drawing.surface === 'full'),
+    isGrid ? 1.3 : 1,
+  );
   const frames = drawing.frames
     .map(({ shapes }, index) => ({ shapes, index }))
     .filter(({ index }) => isGrid || index === frameIndex);
@@ -51,7 +55,12 @@ export function DrawingPoster({ drawing, frameIndex }: DrawingPosterProps): Reac
 
 const useStyles = createThemedStyles(({ colors }) => ({
   poster: { gap: SPACING.md, padding: SPACING.md, backgroundColor: colors.card },
-  frames: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', rowGap: SPACING.sm },
+  frames: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    rowGap: SPACING.sm,
+  },
   frame: { width: '100%', gap: SPACING.xs },
   gridFrame: { width: '49%' },
   picture: { overflow: 'hidden', borderRadius: RADIUS.small },

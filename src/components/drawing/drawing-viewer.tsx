@@ -34,11 +34,21 @@ export function DrawingViewer({ drawing }: DrawingViewerProps): ReactElement {
         orientation="upright"
         stageHeight={Math.round(stageSize.height)}
         hasFrameStrip
-        renderAccessory={(frameIndex) => <IconButton icon="image-outline" label="Share as image" onPress={() => setSharedFrameIndex(frameIndex)} />}
+        renderAccessory={(frameIndex) => (
+          <IconButton
+            icon="image-outline"
+            label="Share as image"
+            onPress={() => setSharedFrameIndex(frameIndex)}
+          />
+        )}
         style={styles.player}
       />
       <DrawingLegend frames={drawing.frames} sport={drawing.sport} />
-      <ShareImageSheet drawing={drawing} frameIndex={sharedFrameIndex} onClose={() => setSharedFrameIndex(null)} />
+      <ShareImageSheet
+        drawing={drawing}
+        frameIndex={sharedFrameIndex}
+        onClose={() => setSharedFrameIndex(null)}
+      />
     </View>
   );
 }

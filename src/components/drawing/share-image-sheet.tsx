@@ -21,7 +21,11 @@ interface ShareImageSheetProps {
   onClose: () => void;
 }
 
-export function ShareImageSheet({ drawing, frameIndex, onClose }: ShareImageSheetProps): ReactElement {
+export function ShareImageSheet({
+  drawing,
+  frameIndex,
+  onClose,
+}: ShareImageSheetProps): ReactElement {
   const [scope, setScope] = useState<'current' | 'all'>('current');
   const { viewRef, shareImage, isSharing } = useImageSharing(drawing.title);
   const hasSeveralFrames = drawing.frames.length > 1;
@@ -30,13 +34,25 @@ export function ShareImageSheet({ drawing, frameIndex, onClose }: ShareImageShee
       isOpen={frameIndex !== null}
       onClose={onClose}
       title="Share as image"
-      footer={<Button label="Share image" icon="share-outline" isBusy={isSharing} onPress={shareImage} />}
+      footer={
+        <Button label="Share image" icon="share-outline" isBusy={isSharing} onPress={shareImage} />
+      }
     >
-      {hasSeveralFrames && <SegmentedControl label="Frames" options={SCOPE_OPTIONS} value={scope} onChange={setScope} />}
+      {hasSeveralFrames && (
+        <SegmentedControl
+          label="Frames"
+          options={SCOPE_OPTIONS}
+          value={scope}
+          onChange={setScope}
+        />
+      )}
       <View style={styles.preview}>
         <View ref={viewRef} collapsable={false}>
           <ThemeProvider scheme="light">
-            <DrawingPoster drawing={drawing} frameIndex={hasSeveralFrames && scope === 'all' ? undefined : (frameIndex ?? 0)} />
+            <DrawingPoster
+              drawing={drawing}
+              frameIndex={hasSeveralFrames && scope === 'all' ? undefined : (frameIndex ?? 0)}
+            />
           </ThemeProvider>
         </View>
       </View>

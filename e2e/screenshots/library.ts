@@ -74,6 +74,7 @@ test('new coach', async ({ openApp }) => {
   await page.getByRole('button', { name: 'More actions' }).click();
   await page.getByRole('button', { name: 'Version history' }).click();
   await expect(page.getByText('Earlier versions')).toBeVisible();
+  await expect(page.getByText('Duplicate')).toHaveCount(0);
   await captureScreen(page, 'history');
 });
 

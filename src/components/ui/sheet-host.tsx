@@ -2,6 +2,7 @@ import { PortalProvider } from '@gorhom/portal';
 import { createContext, use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
+import { DismissToastContext } from '@/context/toast-context';
 import { useBackButton } from '@/hooks/use-back-button';
 
 type SetOpenSheetCount = (update: (count: number) => number) => void;
@@ -30,17 +31,20 @@ export function SheetHost({ children }: { children: ReactNode }): ReactElement {
 export function useSheetModality(isOpen: boolean, onClose: () => void): void {
   const setOpenSheetCount = use(OpenSheetCountContext);
   if (!setOpenSheetCount) throw new Error('Sheet requires a SheetHost ancestor');
+  const dismissToast = use(DismissToastContext);
   useBackButton(isOpen, onClose);
 
   useEffect(() => {
     if (!isOpen) return;
     Keyboard.dismiss();
+    // An earlier toast would cover the sheet's buttons.
+    dismissToast?.();
     setOpenSheetCount((count) => count + 1);
     return () => {
       Keyboard.dismiss();
       setOpenSheetCount((count) => count - 1);
     };
-  }, [isOpen, setOpenSheetCount]);
+  }, [dismissToast, isOpen, setOpenSheetCount]);
 }
 
 const styles = StyleSheet.create({ content: { flex: 1 } });

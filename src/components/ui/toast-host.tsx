@@ -10,7 +10,12 @@ import { TONE_ICONS } from '@/components/ui/tone';
 import { Touchable } from '@/components/ui/touchable';
 import { DURATION_MS, MIN_TOUCH_TARGET, RADIUS, SCREEN_GUTTER, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/context/theme-context';
-import { ToastContext, type ShowToast, type ToastOptions } from '@/context/toast-context';
+import {
+  DismissToastContext,
+  ToastContext,
+  type ShowToast,
+  type ToastOptions,
+} from '@/context/toast-context';
 
 const SHORT_TIMEOUT_MS = 3000;
 const LONG_TIMEOUT_MS = 6000;
@@ -25,6 +30,7 @@ export function ToastHost({ children }: { children: ReactNode }): ReactElement {
     setToast({ message, ...options });
     AccessibilityInfo.announceForAccessibility(message);
   }, []);
+  const dismissToast = useCallback(() => setToast(null), []);
 
   useEffect(() => {
     if (!toast) return;
@@ -36,8 +42,8 @@ export function ToastHost({ children }: { children: ReactNode }): ReactElement {
 
   return (
     <ToastContext value={showToast}>
-      {children}
-      {toast && <Toast key={toast.message} {...toast} onDismiss={() => setToast(null)} />}
+      <DismissToastContext value={dismissToast}>{children}</DismissToastContext>
+      {toast && <Toast key={toast.message} {...toast} onDismiss={dismissToast} />}
     </ToastContext>
   );
 }

@@ -1,4 +1,5 @@
 import type { DrawingKind, Item, ItemSummary } from '@/contracts/api.gen';
+import { formatVideoTime } from '@/domain/video/format-media';
 
 /** What a coach calls an item: a drawing is a drill or a system. */
 export type ItemCategory = DrawingKind | 'plan' | 'clip' | 'playlist';
@@ -21,11 +22,6 @@ export function formatCount(count: number, noun: string): string {
   return `${count} ${noun}${count === 1 ? '' : 's'}`;
 }
 
-function formatDuration(durationMs: number): string {
-  const seconds = Math.round(durationMs / 1000);
-  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
-}
-
 function describeSize(item: ItemSummary): string {
   switch (item.itemType) {
     case 'drawing':
@@ -33,7 +29,7 @@ function describeSize(item: ItemSummary): string {
     case 'plan':
       return `${item.totalMinutes} min`;
     case 'clip':
-      return item.videoStatus === 'failed' ? 'Video failed' : formatDuration(item.durationMs);
+      return item.videoStatus === 'failed' ? 'Video failed' : formatVideoTime(item.durationMs);
     case 'playlist':
       return formatCount(item.clipCount, 'clip');
   }

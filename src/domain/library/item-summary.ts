@@ -1,4 +1,5 @@
-import type { Clip, Drawing, DrawingSummary, Item, ItemSummary } from '@/contracts/api.gen';
+import type { Drawing, DrawingSummary, Item, ItemSummary } from '@/contracts/api.gen';
+import { getPlayedMs } from '@/domain/video/clip-timeline';
 
 type CommonFields = Pick<
   Item,
@@ -12,10 +13,6 @@ function pickCommonFields(item: Item): CommonFields {
 
 function sum(values: number[]): number {
   return values.reduce((total, value) => total + value, 0);
-}
-
-function getPlayedMs({ startMs, endMs, annotations }: Clip): number {
-  return endMs - startMs + sum(annotations.map(({ holdMs }) => holdMs));
 }
 
 function summarizeDrawing(drawing: Drawing): DrawingSummary {

@@ -6,7 +6,7 @@ import {
   pickTool,
   tapDrawing,
 } from '../support/drawing';
-import { createCoach, test } from '../support/fixtures';
+import { createCoach, expect, test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshot';
 import { getPoint, pinchTouch } from '../support/touch';
 
@@ -39,7 +39,7 @@ test('editor', async ({ openApp }) => {
   await dragOnDrawing(page, [0.76, 0.22], [0.42, 0.16]);
   await pickTool(page, 'Notes', 'Text');
   await tapDrawing(page, [0.5, 0.7]);
-  await page.getByRole('textbox', { name: 'Text' }).tap();
+  await expect(page.getByRole('textbox', { name: 'Text' })).toBeFocused();
   await page.keyboard.type('Cut it back early');
   await captureScreen(page, 'editor-note');
   await page.getByRole('button', { name: 'Done' }).tap();

@@ -31,5 +31,5 @@ export function DrawingLegend({ frames, sport }: DrawingLegendProps): ReactEleme
 
 const styles = StyleSheet.create({
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs, rowGap: SPACING.sm },
-  entry: { flexDirection: 'row', alignItems: 'center', gap: 6, minWidth: '32%' },
+  entry: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, minWidth: '32%' },
 });

@@ -1,10 +1,9 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement, type Ref } from 'react';
 import type { TextInput } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { TextField } from '@/components/ui/text-field';
-import { DURATION_MS } from '@/constants/theme';
 import type { Shape } from '@/contracts/api.gen';
 import { LIMITS } from '@/contracts/limits.gen';
 import type { ShapeEditor } from '@/hooks/drawing/use-shape-editor';
@@ -14,20 +13,14 @@ const PLAYER_LABEL_MAX_LENGTH = 16;
 
 interface LabelFormProps {
   shape: Shape;
+  inputRef: Ref<TextInput>;
   onChange: (label: string) => void;
   onDone: () => void;
 }
 
-function LabelForm({ shape, onChange, onDone }: LabelFormProps): ReactElement {
+function LabelForm({ shape, inputRef, onChange, onDone }: LabelFormProps): ReactElement {
   const isPlayer = shape.type === 'player';
   const maxLength = isPlayer ? PLAYER_LABEL_MAX_LENGTH : LIMITS.shapeLabelMaxLength;
-  const inputRef = useRef<TextInput>(null);
-
-  useEffect(() => {
-    // Focusing an input that is still off screen scrolls the sheet out of position.
-    const timer = setTimeout(() => inputRef.current?.focus(), DURATION_MS.slow);
-    return () => clearTimeout(timer);
-  }, []);
 
   return (
     <>
@@ -51,6 +44,7 @@ function LabelForm({ shape, onChange, onDone }: LabelFormProps): ReactElement {
 /** Edits the label of `editor.labelTarget`. Dismissing the sheet keeps what was typed. */
 export function LabelSheet({ editor }: { editor: ShapeEditor }): ReactElement {
   const { labelTarget: shape, setLabelTarget, shapes, dispatch } = editor;
+  const inputRef = useRef<TextInput>(null);
   const [typedLabel, setTypedLabel] = useState<string | null>(null);
 
   function applyLabel(): void {
@@ -68,10 +62,17 @@ export function LabelSheet({ editor }: { editor: ShapeEditor }): ReactElement {
     <Sheet
       isOpen={shape !== null}
       onClose={applyLabel}
+      onOpened={() => inputRef.current?.focus()}
       title={shape?.type === 'player' ? 'Player label' : 'Note'}
     >
       {shape && (
-        <LabelForm key={shape.id} shape={shape} onChange={setTypedLabel} onDone={applyLabel} />
+        <LabelForm
+          key={shape.id}
+          shape={shape}
+          inputRef={inputRef}
+          onChange={setTypedLabel}
+          onDone={applyLabel}
+        />
       )}
     </Sheet>
   );

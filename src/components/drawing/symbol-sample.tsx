@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
 import { SvgElementList } from '@/components/drawing/svg-element-list';
@@ -33,7 +33,8 @@ export const SymbolSample = memo(function SymbolSample({
         hasGround && {
           backgroundColor: surface.texture,
           borderRadius: RADIUS.small,
-          boxShadow: `inset 0 0 0 1px ${surface.structure}33`,
+          borderColor: `${surface.structure}33`,
+          borderWidth: StyleSheet.hairlineWidth,
         }
       }
     >

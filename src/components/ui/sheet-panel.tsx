@@ -28,6 +28,8 @@ export interface SheetProps {
   isOpen: boolean;
   /** Called on the close button, the backdrop, a swipe down and Android's back button. */
   onClose: () => void;
+  /** Called once the sheet has slid in. An input focused earlier would be scrolled to while off screen. */
+  onOpened?: () => void;
   title: string;
   subtitle?: string;
   /** `fit` sizes the sheet to its content and scrolls it; `full` is for content with its own list. */
@@ -39,6 +41,7 @@ export interface SheetProps {
 export function SheetPanel({
   isOpen,
   onClose,
+  onOpened,
   onHidden,
   title,
   subtitle,
@@ -123,6 +126,7 @@ export function SheetPanel({
           enableDynamicSizing={height === 'fit'}
           enableContentPanningGesture={height === 'fit'}
           enablePanDownToClose
+          onChange={(index) => index === 0 && onOpened?.()}
           onClose={() => setCloseEventCount((count) => count + 1)}
           backdropComponent={Backdrop}
           backgroundComponent={Background}

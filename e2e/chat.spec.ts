@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 
 import { unwrap } from '@/services/api/unwrap';
 
@@ -82,7 +82,7 @@ test('a coach attaches and shares a drill, and the player sees a badge and the c
   await expect(playerPage.getByRole('heading', { name: 'Rondo' })).toBeVisible();
 });
 
-test('a long thread opens at its end, follows new messages and pages back', async ({ openApp }) => {
+test('a long thread opens at its end, follows new messages and keeps its position when paging back', async ({ openApp }) => {
   const { coach, player, team } = await createMembers();
   await postMessages(
     coach,
@@ -96,11 +96,17 @@ test('a long thread opens at its end, follows new messages and pages back', asyn
   await postMessages(coach, team, ['Newest']);
   await expect(getMessage(page, /Newest/)).toBeInViewport();
 
+  // The earlier page is held back, to compare the list before and after it arrives.
+  const earlierPage = new Promise<Route>((resolve) => void page.route(/before=/, resolve));
   await getMessage(page, /Newest/).hover();
   await expect(async () => {
     await page.mouse.wheel(0, -3000);
-    await expect(getMessage(page, /Line 1,/)).toBeInViewport({ timeout: 250 });
+    await expect(page.getByLabel('Loading earlier messages')).toBeInViewport({ timeout: 250 });
   }).toPass();
+  await (await earlierPage).continue();
+  await expect(getMessage(page, /Line 150,/)).toBeAttached();
+  await expect(getMessage(page, /Line 153,/)).toBeInViewport();
+
   await page.getByRole('button', { name: 'Go to the newest message' }).click();
   await expect(getMessage(page, /Newest/)).toBeInViewport();
 });

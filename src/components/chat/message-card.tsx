@@ -13,7 +13,7 @@ import { useItem } from '@/hooks/library/use-item';
 import { isUnavailableError } from '@/services/api/api-error';
 
 const CARD_WIDTH = 220;
-const CARD_HEIGHT = 226;
+const CARD_HEIGHT = 246;
 
 interface MessageCardProps {
   itemRef: ItemRef;

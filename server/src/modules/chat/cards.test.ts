@@ -1,10 +1,9 @@
-import { randomUUID } from 'node:crypto';
-
 import { expect, test } from 'vitest';
 
 import { createTeamWithMembers } from '../../../test/builders.js';
 import { getMessagePage, openChat } from '../../../test/chat-socket.js';
 import { expectStatus } from '../../../test/client.js';
+import { createDrawing } from '../../../test/item-builders.js';
 import { setUpTestServer } from '../../../test/test-server.js';
 
 const server = setUpTestServer();
@@ -12,17 +11,8 @@ const server = setUpTestServer();
 /** The staff coach posts a card of their private drill. */
 async function postCard() {
   const members = await createTeamWithMembers(server);
-  const itemRef = { itemType: 'drawing', itemId: randomUUID() };
-  const frames = [{ shapes: [] }];
-  const drill = {
-    itemType: 'drawing',
-    kind: 'drill',
-    surface: 'full',
-    title: 'Rondo',
-    sport: 'soccer',
-    frames,
-  };
-  expectStatus(await members.staff.put(`/items/${itemRef.itemId}`, drill), 201);
+  const drill = await createDrawing(members.staff, { title: 'Rondo' });
+  const itemRef = { itemType: drill.itemType, itemId: drill.id };
   await (await openChat(server, members.staff, members.team)).sendMessage('', { itemRef });
   return { ...members, itemRef };
 }

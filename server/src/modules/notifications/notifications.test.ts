@@ -12,6 +12,7 @@ import {
 } from '../../../test/builders.js';
 import { openChat, postMessages } from '../../../test/chat-socket.js';
 import { expectStatus } from '../../../test/client.js';
+import { createDrawing, shareItem } from '../../../test/item-builders.js';
 import { setUpTestServer } from '../../../test/test-server.js';
 import { userBlocks } from '../../db/schema/moderation.js';
 import { sendPushJob } from './push-job.js';
@@ -137,22 +138,8 @@ describe('messages', () => {
 
 describe('shared items', () => {
   async function createDrill(owner, team) {
-    const itemId = randomUUID();
-    const frames = [{ shapes: [] }];
-    const body = {
-      itemType: 'drawing',
-      kind: 'drill',
-      surface: 'full',
-      title: 'Rondo',
-      sport: 'soccer',
-      frames,
-    };
-    expectStatus(await owner.put(`/items/${itemId}`, body), 201);
-    return async (audience) =>
-      expectStatus(
-        await owner.post('/shares', { itemType: 'drawing', itemId, teamId: team.id, audience }),
-        201,
-      );
+    const drill = await createDrawing(owner);
+    return (audience) => shareItem(owner, drill, team, audience);
   }
 
   test.each([

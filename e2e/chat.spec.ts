@@ -82,7 +82,9 @@ test('a coach attaches and shares a drill, and the player sees a badge and the c
   await expect(playerPage.getByRole('heading', { name: 'Rondo' })).toBeVisible();
 });
 
-test('a long thread opens at its end, follows new messages and keeps its position when paging back', async ({ openApp }) => {
+test('a long thread opens at its end, follows new messages and keeps its position when paging back', async ({
+  openApp,
+}) => {
   const { coach, player, team } = await createMembers();
   await postMessages(
     coach,

@@ -40,7 +40,12 @@ export function useTabOptions(): GetTabOptions {
       tabBarAllowFontScaling: false,
       tabBarLabelPosition: 'below-icon',
       tabBarLabelStyle: { fontFamily: FONT_FAMILY.medium, fontSize: 11, lineHeight: 15 },
-      tabBarBadgeStyle: { backgroundColor: colors.info, color: colors.onPrimary, fontFamily: FONT_FAMILY.semibold, fontSize: 11 },
+      tabBarBadgeStyle: {
+        backgroundColor: colors.info,
+        color: colors.onPrimary,
+        fontFamily: FONT_FAMILY.semibold,
+        fontSize: 11,
+      },
       tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
       tabBarIcon: ({ focused, color }) => (
         <Icon name={focused ? icon : `${icon}-outline`} size={23} tintColor={color} />

@@ -2,11 +2,10 @@ import { useState } from 'react';
 import { useDebouncedCallback } from 'use-debounce';
 
 import { useServices } from '@/context/services-context';
-import { useShowToast } from '@/context/toast-context';
 import type { ItemSummary } from '@/contracts/api.gen';
 import { LIMITS } from '@/contracts/limits.gen';
 import { useTeamChat } from '@/hooks/chat/use-team-chat';
-import { getErrorMessage } from '@/services/api/error-messages';
+import { useShowError } from '@/hooks/use-show-error';
 
 const DRAFT_SAVE_DELAY_MS = 500;
 
@@ -25,15 +24,11 @@ interface Composer {
 export function useComposer(teamId: string): Composer {
   const { composerDrafts } = useServices().chat;
   const teamChat = useTeamChat(teamId);
-  const showToast = useShowToast();
+  const showError = useShowError();
   const [text, setText] = useState(() => composerDrafts.get(teamId)?.body ?? '');
   const [attachment, setAttachment] = useState<ItemSummary | null>(null);
   const body = text.trim();
   const excessLength = Math.max(0, body.length - LIMITS.messageMaxLength);
-
-  function showError(error: unknown): void {
-    showToast(getErrorMessage(error), { tone: 'error' });
-  }
 
   const saveDraft = useDebouncedCallback(
     (draft: string) => composerDrafts.put({ id: teamId, body: draft }).catch(showError),

@@ -4,7 +4,7 @@ import { setStringAsync } from 'expo-clipboard';
 import { useServices } from '@/context/services-context';
 import { useShowToast } from '@/context/toast-context';
 import { useTeamChat } from '@/hooks/chat/use-team-chat';
-import { getErrorMessage } from '@/services/api/error-messages';
+import { useShowError } from '@/hooks/use-show-error';
 
 interface MessageActions {
   copyText: (text: string) => void;
@@ -17,10 +17,7 @@ export function useMessageActions(teamId: string): MessageActions {
   const { outbox } = useServices().chat;
   const teamChat = useTeamChat(teamId);
   const showToast = useShowToast();
-
-  function showError(error: unknown): void {
-    showToast(getErrorMessage(error), { tone: 'error' });
-  }
+  const showError = useShowError();
 
   return {
     copyText: (text) => void setStringAsync(text).then(() => showToast('Copied'), showError),

@@ -2,6 +2,7 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { useAdapters } from '@/context/services-context';
 import { useShowToast } from '@/context/toast-context';
+import { useShowError } from '@/hooks/use-show-error';
 import { TRANSIENT_QUERY } from '@/services/storage/query-cache';
 import type { PushPermission } from '@/types/push';
 
@@ -17,6 +18,7 @@ export function usePushPermission(): PushPermissionState {
   const { push } = useAdapters();
   const queryClient = useQueryClient();
   const showToast = useShowToast();
+  const showError = useShowError();
   const { data: permission } = useQuery({
     ...TRANSIENT_QUERY,
     queryKey: PERMISSION_KEY,
@@ -28,6 +30,7 @@ export function usePushPermission(): PushPermissionState {
     onSuccess(token) {
       if (token) showToast('Notifications are on');
     },
+    onError: showError,
     onSettled: () => queryClient.invalidateQueries({ queryKey: PERMISSION_KEY }),
   });
   return { permission, requestPermission: () => request.mutate() };

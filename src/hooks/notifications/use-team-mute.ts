@@ -1,8 +1,7 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { useServices } from '@/context/services-context';
-import { useShowToast } from '@/context/toast-context';
-import { getErrorMessage } from '@/services/api/error-messages';
+import { useShowError } from '@/hooks/use-show-error';
 import { unwrap } from '@/services/api/unwrap';
 
 const PATH = '/teams/{id}/notification-settings';
@@ -15,7 +14,7 @@ interface TeamMute {
 export function useTeamMute(teamId: string): TeamMute {
   const { api } = useServices();
   const queryClient = useQueryClient();
-  const showToast = useShowToast();
+  const showError = useShowError();
   const params = { path: { id: teamId } };
   const queryKey = ['notification-settings', teamId];
 
@@ -28,7 +27,7 @@ export function useTeamMute(teamId: string): TeamMute {
     mutationFn: (isMuted: boolean) => unwrap(api.PUT(PATH, { params, body: { isMuted } })),
     onMutate: () => queryClient.cancelQueries({ queryKey }),
     onSuccess: (saved) => queryClient.setQueryData(queryKey, saved),
-    onError: (error) => showToast(getErrorMessage(error), { tone: 'error' }),
+    onError: showError,
   });
 
   return {

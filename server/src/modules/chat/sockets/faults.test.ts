@@ -25,7 +25,9 @@ test('after SIGKILL, resending 50 messages stores each once and repeats the ackn
   expect(await reconnected.waitForFrames('message:ack', 50)).toEqual(
     expect.arrayContaining(chat.listFrames('message:ack')),
   );
-  expect(getBodies((await getMessagePage(owner, team, 'limit=100')).data)).toEqual(getBodies(queue));
+  expect(getBodies((await getMessagePage(owner, team, 'limit=100')).data)).toEqual(
+    getBodies(queue),
+  );
 });
 
 test('SIGTERM closes the sockets and exits, also when a peer does not answer', async () => {

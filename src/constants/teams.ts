@@ -25,6 +25,8 @@ export const LEVEL_LABELS: Record<Team['level'], string> = {
   college: 'College',
 };
 
+export const LEVEL_OPTIONS = LEVELS.map((value) => ({ value, label: LEVEL_LABELS[value] }));
+
 export const TEAM_ROLE_LABELS: Record<Team['role'], string> = {
   owner: 'Owner',
   staff: 'Staff',

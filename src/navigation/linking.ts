@@ -11,6 +11,7 @@ export function createLinkingOptions(): LinkingOptions<RootStackParams> {
       screens: {
         ItemDetail: 'items/:itemId',
         JoinTeam: 'join/:code?',
+        PublishedItem: 'discover/:itemId',
         Team: 'teams/:teamId',
         Videos: 'videos',
       },

@@ -9,7 +9,11 @@ import { CoachTeamRoute, PlayerMainRoute, PlayerTeamRoute } from '@/navigation/t
 import { DeleteAccountScreen } from '@/screens/account/delete-account-screen';
 import { PasskeysScreen } from '@/screens/account/passkeys-screen';
 import { SignInScreen } from '@/screens/account/sign-in-screen';
+import { PublishedItemScreen } from '@/screens/discover/published-item-screen';
 import { DrawingEditorScreen } from '@/screens/drawing/drawing-editor-screen';
+import { BlockedUsersScreen } from '@/screens/moderation/blocked-users-screen';
+import { PolicyScreen } from '@/screens/moderation/policy-screen';
+import { SupportScreen } from '@/screens/moderation/support-screen';
 import { ReadOnlyRosterScreen } from '@/screens/roster/read-only-roster-screen';
 import { ItemDetailScreen } from '@/screens/library/item-detail-screen';
 import { ItemHistoryScreen } from '@/screens/library/item-history-screen';
@@ -55,6 +59,8 @@ export function RootNavigator({ user, signInFooter }: RootNavigatorProps): React
           <Stack.Screen name="PlanBuilder" component={PlanBuilderScreen} options={EDITOR_OPTIONS} />
           <Stack.Screen name="PracticeTimer" component={PracticeTimerScreen} />
           <Stack.Screen name="ItemDetail" component={ItemDetailScreen} />
+          <Stack.Screen name="PublishedItem" component={PublishedItemScreen} />
+          <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
           <Stack.Screen name="ItemHistory" component={ItemHistoryScreen} />
           <Stack.Screen name="Videos" component={VideosScreen} />
           <Stack.Screen
@@ -65,8 +71,14 @@ export function RootNavigator({ user, signInFooter }: RootNavigatorProps): React
           />
         </Stack.Group>
       ) : (
-        <Stack.Screen name="SignIn">{() => <SignInScreen footer={signInFooter} />}</Stack.Screen>
+        <Stack.Screen name="SignIn">
+          {({ navigation }) => <SignInScreen navigation={navigation} footer={signInFooter} />}
+        </Stack.Screen>
       )}
+      <Stack.Group navigationKey={user?.role ?? 'signedOut'}>
+        <Stack.Screen name="Policy" component={PolicyScreen} />
+        <Stack.Screen name="Support" component={SupportScreen} />
+      </Stack.Group>
     </Stack.Navigator>
   );
 }

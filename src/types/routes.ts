@@ -2,7 +2,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { CalendarEvent, DrawingKind, ItemType, Sport } from '@/contracts/api.gen';
+import type { CalendarEvent, DrawingKind, ItemType, PolicyId, Sport } from '@/contracts/api.gen';
 
 /** The tabs of both tab bars; each navigator registers its own subset. */
 export type TabParams = {
@@ -42,13 +42,19 @@ export type RootStackParams = {
     newPlanEvent?: CalendarEvent;
     /** A new plan starts with this plan's blocks. */
     sourcePlanId?: string;
+    /** A new plan starts with a block for this drawing. */
+    firstDrill?: { id: string; title: string };
   };
+  PublishedItem: { itemId: string };
   PracticeTimer: undefined;
 
   /** Without `itemId`, a new drawing for `sport`, or else for the current team's sport. */
   DrawingEditor: { itemId?: string; kind?: DrawingKind; sport?: Sport } | undefined;
   TeamSettings: { teamId: string };
   ReadOnlyRoster: { teamId: string };
+  BlockedUsers: undefined;
+  Policy: { policyId: PolicyId };
+  Support: undefined;
   Passkeys: undefined;
   DeleteAccount: undefined;
 };

@@ -1,5 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
+import { BlockSheet } from '@/components/moderation/block-sheet';
+import { ReportSheet } from '@/components/moderation/report-sheet';
 import { ActionMenu } from '@/components/ui/action-menu';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import type { Team } from '@/contracts/api.gen';
@@ -30,8 +32,9 @@ export function MessageMenu({
   ...menuProps
 }: MessageMenuProps): ReactElement {
   const { copyText, retryMessage, discardMessage, deletion } = useMessageActions(team.id);
-  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
-  const closeConfirmation = (): void => setIsConfirmingDeletion(false);
+  const [openSheet, setOpenSheet] = useState<'delete' | 'report' | 'block' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
+  const isReportable = row.isStored && !row.isOwn;
   const isRefused = row.status === 'refused';
   const title = row.isOwn ? 'Your message' : `${row.authorName}’s message`;
 
@@ -63,6 +66,17 @@ export function MessageMenu({
             isDestructive: true,
             onPress: () => discardMessage(row.clientId),
           },
+          isReportable && {
+            label: 'Report',
+            icon: 'flag-outline',
+            onPress: () => setOpenSheet('report'),
+          },
+          isReportable &&
+            row.authorId !== null && {
+              label: `Block ${row.authorName}`,
+              icon: 'ban-outline',
+              onPress: () => setOpenSheet('block'),
+            },
           row.isStored &&
             (row.isOwn || isTeamCoach(team)) && {
               label: 'Delete',
@@ -70,20 +84,34 @@ export function MessageMenu({
               isDestructive: true,
               onPress() {
                 deletion.reset();
-                setIsConfirmingDeletion(true);
+                setOpenSheet('delete');
               },
             },
         ]}
       />
+      <ReportSheet
+        targetType="message"
+        targetId={row.id}
+        subject={title}
+        isOpen={openSheet === 'report'}
+        onClose={closeSheet}
+      />
+      {row.authorId !== null && (
+        <BlockSheet
+          user={{ userId: row.authorId, displayName: row.authorName }}
+          isOpen={openSheet === 'block'}
+          onClose={closeSheet}
+        />
+      )}
       <ConfirmSheet
-        isOpen={isConfirmingDeletion}
-        onClose={closeConfirmation}
+        isOpen={openSheet === 'delete'}
+        onClose={closeSheet}
         title={row.isOwn ? 'Delete your message?' : `Delete ${title}?`}
         message="It will be removed for everyone on the team."
         confirmLabel="Delete message"
         isBusy={deletion.isPending}
         error={deletion.error ? getErrorMessage(deletion.error) : undefined}
-        onConfirm={() => deletion.mutate(row.id, { onSuccess: closeConfirmation })}
+        onConfirm={() => deletion.mutate(row.id, { onSuccess: closeSheet })}
       />
     </>
   );

@@ -1,5 +1,5 @@
 import { format } from 'date-fns';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
@@ -9,11 +9,20 @@ import { Card } from '@/components/ui/card';
 import { Divider } from '@/components/ui/divider';
 import { SPACING } from '@/constants/theme';
 import type { Item } from '@/contracts/api.gen';
+import { describeCredit } from '@/domain/library/item-labels';
+
+interface ItemAboutProps {
+  item: Item;
+  /** False when the screen names the author elsewhere. */
+  hasAuthor?: boolean;
+}
 
 /** An item's description, tags and author. */
-export function ItemAbout({ item }: { item: Item }): ReactElement {
+export function ItemAbout({ item, hasAuthor = true }: ItemAboutProps): ReactNode {
   const { description, tags, ownerName, credit } = item;
   const hasDescription = description.trim() !== '';
+  const hasDetails = hasDescription || tags.length > 0;
+  if (!hasDetails && !hasAuthor) return null;
   return (
     <Card>
       {hasDescription && <AppText selectable>{description}</AppText>}
@@ -24,17 +33,19 @@ export function ItemAbout({ item }: { item: Item }): ReactElement {
           ))}
         </View>
       )}
-      {(hasDescription || tags.length > 0) && <Divider />}
-      <View style={styles.author}>
-        <Avatar name={ownerName} size={36} />
-        <View style={styles.authorTexts}>
-          <AppText variant="smallStrong">{ownerName}</AppText>
-          <AppText variant="small" color="textSecondary">
-            Updated {format(item.updatedAt, 'PP')}
-            {credit && ` · Original by ${credit.authorName ?? 'Deleted user'}`}
-          </AppText>
+      {hasDetails && hasAuthor && <Divider />}
+      {hasAuthor && (
+        <View style={styles.author}>
+          <Avatar name={ownerName} size={36} />
+          <View style={styles.authorTexts}>
+            <AppText variant="smallStrong">{ownerName}</AppText>
+            <AppText variant="small" color="textSecondary">
+              Updated {format(item.updatedAt, 'PP')}
+              {credit && ` · ${describeCredit(credit)}`}
+            </AppText>
+          </View>
         </View>
-      </View>
+      )}
     </Card>
   );
 }

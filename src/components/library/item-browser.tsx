@@ -4,16 +4,12 @@ import { ItemCardList } from '@/components/library/item-card-list';
 import { ItemFilterBar } from '@/components/library/item-filter-bar';
 import { NoResultsView } from '@/components/library/no-results-view';
 import type { ItemSummary } from '@/contracts/api.gen';
-import { hasFilters, type ItemFilters } from '@/domain/library/item-filters';
-import { CATEGORIES, type ItemCategory } from '@/domain/library/item-labels';
+import { type FixedFilters, hasFilters, listCategories } from '@/domain/library/item-filters';
 import { type FilterSelection, useItemFilters } from '@/hooks/library/use-item-filters';
 import { type ItemListOptions, useItemList } from '@/hooks/library/use-item-list';
 import { useLibraryTags } from '@/hooks/library/use-library-tags';
 
-export type FixedFilters = Pick<ItemFilters, 'itemType' | 'sport'>;
-
 interface ItemBrowserProps extends Omit<ItemListOptions, 'filters'> {
-  /** Filters that the user cannot change. */
   fixedFilters?: FixedFilters;
   /** Applied whenever its identity changes, as that of route params does. */
   requestedSelection?: Partial<FilterSelection>;
@@ -21,11 +17,6 @@ interface ItemBrowserProps extends Omit<ItemListOptions, 'filters'> {
   emptyView: ReactElement;
   selectedIds?: readonly string[];
   onPressItem: (item: ItemSummary) => void;
-}
-
-function listCategories({ itemType }: FixedFilters): readonly ItemCategory[] {
-  if (!itemType) return CATEGORIES;
-  return itemType === 'drawing' ? ['drill', 'system'] : [];
 }
 
 /** Search, filter chips and the cards of My Library or of one team's library. */

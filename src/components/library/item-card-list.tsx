@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 
-import { ItemCard } from '@/components/library/item-card';
+import { type CardBadge, ItemCard } from '@/components/library/item-card';
 import { CELL_PADDING, ItemGridSkeleton } from '@/components/library/item-card-grid';
 import { QueryView } from '@/components/ui/query-view';
 import { SCREEN_GUTTER, SPACING } from '@/constants/theme';
@@ -18,6 +18,7 @@ interface ItemCardListProps<Summary> {
   onPressItem: (item: Summary) => void;
   emptyView: ReactElement;
   getFootnote?: (item: Summary) => string | undefined;
+  getBadge?: (item: Summary) => CardBadge | undefined;
   selectedIds?: readonly string[];
 }
 
@@ -27,6 +28,7 @@ export function ItemCardList<Summary extends ItemSummary>({
   onPressItem,
   emptyView,
   getFootnote,
+  getBadge,
   selectedIds,
 }: ItemCardListProps<Summary>): ReactElement {
   const refreshProps = usePullToRefresh(list.refetch);
@@ -43,6 +45,7 @@ export function ItemCardList<Summary extends ItemSummary>({
           item={item}
           onPress={onPressItem}
           footnote={getFootnote?.(item)}
+          badge={getBadge?.(item)}
           isSelected={selectedIds?.includes(item.id)}
         />
       </View>

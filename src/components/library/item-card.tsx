@@ -13,7 +13,19 @@ import { describeItem } from '@/domain/library/item-labels';
 import type { SyncStatus } from '@/domain/library/local-edit';
 import { useLocalState } from '@/hooks/library/use-local-states';
 
-const SYNC_BADGES: Record<SyncStatus, { label: string; icon: IconName; tone: Tone }> = {
+export interface CardBadge {
+  label: string;
+  icon: IconName;
+  tone: Tone | 'overlay';
+}
+
+export const ADDING_BADGE: CardBadge = {
+  label: 'Adding…',
+  icon: 'hourglass-outline',
+  tone: 'info',
+};
+
+const SYNC_BADGES: Record<SyncStatus, CardBadge> = {
   draft: { label: 'Draft', icon: 'pencil', tone: 'warning' },
   queued: { label: 'Waiting to sync', icon: 'cloud-upload-outline', tone: 'info' },
   refused: { label: 'Not saved', icon: 'alert-circle', tone: 'error' },
@@ -27,6 +39,8 @@ interface ItemCardProps<Summary> {
   onPress: (item: Summary) => void;
   /** One more line under the description, such as the author. */
   footnote?: string;
+  /** Shown on the picture, in place of the sync status. */
+  badge?: CardBadge;
   isSelected?: boolean;
 }
 
@@ -34,10 +48,11 @@ function PictureCard<Summary extends ItemSummary>({
   item,
   onPress,
   footnote,
+  badge: givenBadge,
   isSelected,
 }: ItemCardProps<Summary>): ReactElement {
   const status = useLocalState(item.id)?.status;
-  const badge = status && SYNC_BADGES[status];
+  const badge = givenBadge ?? (status && SYNC_BADGES[status]);
   const description = describeItem(item);
   const captions = footnote ? [description, footnote] : [description];
   // Cards are equally tall whatever their title: FlashList's grid overlaps rows of uneven cards.

@@ -1,5 +1,6 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 
+import { ReportSheet } from '@/components/moderation/report-sheet';
 import { ActionMenu } from '@/components/ui/action-menu';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { IconButton } from '@/components/ui/icon-button';
@@ -23,7 +24,8 @@ interface ItemMenuProps {
   localState: LocalState | undefined;
   onOpenItem: (itemId: string) => void;
   onOpenHistory: () => void;
-  onDeleted: () => void;
+  /** Called after the item is deleted or reported. */
+  onRemoved: () => void;
 }
 
 /** The "more" button of an item that the user may edit, with its menu and confirmations. */
@@ -32,13 +34,13 @@ export function ItemMenu({
   localState,
   onOpenItem,
   onOpenHistory,
-  onDeleted,
+  onRemoved,
 }: ItemMenuProps): ReactElement {
   const showToast = useShowToast();
   const isOwner = useCurrentUser().id === item.ownerId;
   const duplicateItem = useDuplicateItem(item.id);
   const deleteItem = useDeleteItem(item.id);
-  const [openSheet, setOpenSheet] = useState<'menu' | 'discard' | 'delete' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'menu' | 'discard' | 'report' | 'delete' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
   const isOnServer = localState?.edit.baseUpdatedAt !== null;
   const canDiscard =
@@ -60,7 +62,7 @@ export function ItemMenu({
     // `mutate` would skip its callbacks: deleting the item unmounts this menu.
     await deleteItem.mutateAsync();
     showToast(`Deleted “${item.title}”`);
-    onDeleted();
+    onRemoved();
   }
 
   return (
@@ -83,6 +85,11 @@ export function ItemMenu({
             icon: 'arrow-undo-outline',
             onPress: () => setOpenSheet('discard'),
           },
+          !isOwner && {
+            label: 'Report',
+            icon: 'flag-outline',
+            onPress: () => setOpenSheet('report'),
+          },
           isOwner && {
             label: 'Delete',
             icon: 'trash-outline',
@@ -90,6 +97,14 @@ export function ItemMenu({
             onPress: () => setOpenSheet('delete'),
           },
         ]}
+      />
+      <ReportSheet
+        targetType="item"
+        targetId={item.id}
+        subject={item.title}
+        isOpen={openSheet === 'report'}
+        onClose={closeSheet}
+        onReported={onRemoved}
       />
       <DiscardSheet
         item={item}

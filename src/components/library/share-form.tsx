@@ -1,12 +1,12 @@
 import { type ReactElement, useState } from 'react';
 
+import { PublishForm } from '@/components/discover/publish-form';
 import { Button } from '@/components/ui/button';
-import { EmptyView } from '@/components/ui/empty-view';
 import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
 import { RowGroup } from '@/components/ui/row-group';
 import { useShowToast } from '@/context/toast-context';
-import type { Item, ItemSharing, TeamSharing } from '@/contracts/api.gen';
+import type { Item, ItemSharing, PublicSharing, TeamSharing } from '@/contracts/api.gen';
 import { formatCount } from '@/domain/library/item-labels';
 import {
   describeShareConsequences,
@@ -23,6 +23,8 @@ const AUDIENCE_TEXTS: Record<TeamAudience, { status: string; action: string }> =
   none: { status: 'Not shared', action: 'Stop sharing' },
 };
 
+type Choice = TeamAudience | 'public';
+
 interface ShareFormProps {
   item: Item;
   sharing: ItemSharing;
@@ -30,9 +32,14 @@ interface ShareFormProps {
   onDone: () => void;
 }
 
+function getDefaultChoice(team: TeamSharing | undefined, discover: PublicSharing | null): Choice {
+  if (team?.share) return getTeamAudience(team);
+  return team && !discover?.share ? 'staff' : 'public';
+}
+
 export function ShareForm({
   item,
-  sharing: { teams },
+  sharing: { teams, discover },
   initialTeamId,
   onDone,
 }: ShareFormProps): ReactElement {
@@ -44,48 +51,96 @@ export function ShareForm({
     teamsOfSport.find((candidate) => candidate.teamId === currentTeam?.id) ??
     teamsOfSport[0] ??
     teams[0];
+  const [choice, setChoice] = useState(getDefaultChoice(team, discover));
+  const coaches = `${team?.coachCount} ${team?.coachCount === 1 ? 'coach' : 'coaches'}`;
 
-  if (!team) {
+  function selectTeam(option: TeamSharing): void {
+    setTeamId(option.teamId);
+    setChoice(getDefaultChoice(option, null));
+  }
+
+  function renderOption(option: Choice, title: string, subtitle?: string): ReactElement {
     return (
-      <EmptyView
-        icon="people-outline"
-        title="No team to share with"
-        message="Create a team, or join one as staff, and share this with its coaches and players."
+      <ListRow
+        title={title}
+        subtitle={subtitle}
+        isSelected={option === choice}
+        onPress={() => setChoice(option)}
       />
     );
   }
+
   return (
     <>
-      <RowGroup title="Team">
-        {teams.map((option) => (
-          <ListRow
-            key={option.teamId}
-            title={option.teamName}
-            subtitle={AUDIENCE_TEXTS[getTeamAudience(option)].status}
-            {...(teams.length > 1 && {
-              isSelected: option === team,
-              onPress: () => setTeamId(option.teamId),
-            })}
-          />
-        ))}
+      {team && choice !== 'public' && (
+        <RowGroup title="Team">
+          {teams.map((option) => (
+            <ListRow
+              key={option.teamId}
+              title={option.teamName}
+              subtitle={AUDIENCE_TEXTS[getTeamAudience(option)].status}
+              {...(teams.length > 1 && {
+                isSelected: option === team,
+                onPress: () => selectTeam(option),
+              })}
+            />
+          ))}
+        </RowGroup>
+      )}
+      <RowGroup
+        title="Who can see it"
+        footnote={
+          team
+            ? undefined
+            : 'Create a team, or join one as staff, to share this with its coaches and players.'
+        }
+      >
+        {team && renderOption('staff', 'Staff only', coaches)}
+        {team &&
+          renderOption(
+            'team',
+            'Whole team',
+            `${coaches} and ${formatCount(team.playerCount, 'player')}`,
+          )}
+        {discover &&
+          renderOption(
+            'public',
+            'Publish to Discover',
+            discover.share ? 'Published now' : 'Every coach on Drillside',
+          )}
+        {team?.share && renderOption('none', 'Nobody on this team')}
       </RowGroup>
-      <AudienceForm key={team.teamId} item={item} team={team} onDone={onDone} />
+      {choice === 'public'
+        ? discover && (
+            <PublishForm
+              item={item}
+              sharing={discover}
+              defaultLevel={team?.level}
+              onDone={onDone}
+            />
+          )
+        : team && (
+            <TeamShareForm
+              key={team.teamId}
+              item={item}
+              team={team}
+              audience={choice}
+              onDone={onDone}
+            />
+          )}
     </>
   );
 }
 
-function AudienceForm({
-  item,
-  team,
-  onDone,
-}: Pick<ShareFormProps, 'item' | 'onDone'> & { team: TeamSharing }): ReactElement {
+interface TeamShareFormProps extends Pick<ShareFormProps, 'item' | 'onDone'> {
+  team: TeamSharing;
+  audience: TeamAudience;
+}
+
+function TeamShareForm({ item, team, audience, onDone }: TeamShareFormProps): ReactElement {
   const showToast = useShowToast();
   const changeShare = useChangeShare();
   const currentAudience = getTeamAudience(team);
-  const [audience, setAudience] = useState(
-    currentAudience === 'none' ? 'staff' : (currentAudience as TeamAudience),
-  );
-  const coaches = `${team.coachCount} ${team.coachCount === 1 ? 'coach' : 'coaches'}`;
 
   function submit(): void {
     const onSuccess = (): void => {
@@ -104,28 +159,8 @@ function AudienceForm({
     }
   }
 
-  function renderOption(option: TeamAudience, title: string, subtitle?: string): ReactElement {
-    return (
-      <ListRow
-        title={title}
-        subtitle={subtitle}
-        isSelected={option === audience}
-        onPress={() => setAudience(option)}
-      />
-    );
-  }
-
   return (
     <>
-      <RowGroup title="Who can see it">
-        {renderOption('staff', 'Staff only', coaches)}
-        {renderOption(
-          'team',
-          'Whole team',
-          `${coaches} and ${formatCount(team.playerCount, 'player')}`,
-        )}
-        {team.share && renderOption('none', 'Nobody on this team')}
-      </RowGroup>
       <Notice
         icon={audience === 'none' ? 'eye-off' : 'eye'}
         message={describeShareConsequences(team, audience).join(' ')}

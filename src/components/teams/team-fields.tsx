@@ -3,10 +3,8 @@ import { useController, type Control } from 'react-hook-form';
 
 import { ChipSelect } from '@/components/ui/chip-select';
 import { FormTextField } from '@/components/ui/form-text-field';
-import { LEVEL_LABELS, LEVELS } from '@/constants/teams';
+import { LEVEL_OPTIONS } from '@/constants/teams';
 import type { TeamForm } from '@/domain/teams/team-forms';
-
-const LEVEL_OPTIONS = LEVELS.map((level) => ({ value: level, label: LEVEL_LABELS[level] }));
 
 interface TeamFieldsProps {
   control: Control<TeamForm>;

@@ -1,6 +1,6 @@
 import type { DrawingKind, ItemSummary, ItemType, Sport } from '@/contracts/api.gen';
 import { foldText } from '@/domain/fold-text';
-import type { ItemCategory } from '@/domain/library/item-labels';
+import { CATEGORIES, type ItemCategory } from '@/domain/library/item-labels';
 
 export interface ItemFilters {
   itemType?: ItemType;
@@ -8,6 +8,15 @@ export interface ItemFilters {
   sport?: Sport;
   tag?: string;
   search?: string;
+}
+
+/** Filters that the user cannot change. */
+export type FixedFilters = Pick<ItemFilters, 'itemType' | 'sport'>;
+
+/** The categories that are left to choose from. */
+export function listCategories({ itemType }: FixedFilters): readonly ItemCategory[] {
+  if (!itemType) return CATEGORIES;
+  return itemType === 'drawing' ? ['drill', 'system'] : [];
 }
 
 export function hasFilters(filters: ItemFilters): boolean {

@@ -39,3 +39,7 @@ function describeSize(item: ItemSummary): string {
 export function describeItem(item: ItemSummary): string {
   return `${CATEGORY_LABELS[getCategory(item)].singular} · ${describeSize(item)}`;
 }
+
+export function describeCredit({ authorName }: NonNullable<Item['credit']>): string {
+  return `Original by ${authorName ?? 'Deleted user'}`;
+}

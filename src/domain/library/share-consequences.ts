@@ -1,4 +1,4 @@
-import type { SharedChild, TeamSharing } from '@/contracts/api.gen';
+import type { PublicSharing, SharedChild, TeamSharing } from '@/contracts/api.gen';
 import { formatCount } from '@/domain/library/item-labels';
 
 export type TeamAudience = 'staff' | 'team' | 'none';
@@ -50,4 +50,16 @@ export function describeShareConsequences(team: TeamSharing, audience: TeamAudie
     ],
   };
   return sentences[audience].filter((sentence) => sentence !== false);
+}
+
+/** The sentences that say what is, or would be, public. */
+export function describePublishConsequences({ share, children, parents }: PublicSharing): string[] {
+  const included = children.filter(({ visibility }) => visibility === 'visible');
+  const hidden = children.filter(({ visibility }) => visibility !== 'visible');
+  return [
+    `Every coach on Drillside can see and save this${describeIncluded(included)}. It shows your name and nothing about your teams.`,
+    hidden.length > 0 && `Not included: ${listTitles(hidden)}.`,
+    'Saved copies stay if you unpublish.',
+    share !== null && parents.length > 0 && `It also stays public in ${listTitles(parents)}.`,
+  ].filter((sentence) => sentence !== false);
 }

@@ -1,6 +1,6 @@
 import { differenceInMinutes } from 'date-fns';
 
-import type { CalendarEvent, Plan, PlanBlock, PlanBody, Sport } from '@/contracts/api.gen';
+import type { CalendarEvent, Drawing, Plan, PlanBlock, PlanBody, Sport } from '@/contracts/api.gen';
 import { LIMITS } from '@/contracts/limits.gen';
 
 const DEFAULT_BLOCK_MINUTES = 10;
@@ -10,9 +10,23 @@ export function createBlock(id: string): PlanBlock {
   return { id, name: '', minutes: DEFAULT_BLOCK_MINUTES, notes: '' };
 }
 
-export function isBlankBlock(block: PlanBlock): boolean {
+function isBlankBlock(block: PlanBlock): boolean {
   const { name, notes, drawingId, clipId, leaderName, playerCount } = block;
   return ![name, notes, drawingId, clipId, leaderName, playerCount].some(Boolean);
+}
+
+export type DrillReference = Pick<Drawing, 'id' | 'title'>;
+
+/** Fills the last block if it is blank, and otherwise adds one with `blockId`. */
+export function appendDrill(
+  blocks: readonly PlanBlock[],
+  { id: drawingId, title: name }: DrillReference,
+  blockId: string,
+): PlanBlock[] {
+  const lastBlock = blocks.at(-1);
+  return lastBlock && isBlankBlock(lastBlock)
+    ? [...blocks.slice(0, -1), { ...lastBlock, drawingId, name }]
+    : [...blocks, { ...createBlock(blockId), drawingId, name }];
 }
 
 interface NewPlanOptions {
@@ -22,6 +36,8 @@ interface NewPlanOptions {
   event?: CalendarEvent;
   /** Supplies the blocks and the tags. */
   source?: Plan;
+  /** Supplies the first block, and the title unless there is an event. */
+  firstDrill?: DrillReference;
 }
 
 function getEventFields(event: CalendarEvent): Pick<PlanBody, 'title' | 'date' | 'targetMinutes'> {
@@ -33,16 +49,23 @@ function getEventFields(event: CalendarEvent): Pick<PlanBody, 'title' | 'date' |
   };
 }
 
-export function createPlanBody({ sport, firstBlockId, event, source }: NewPlanOptions): PlanBody {
+export function createPlanBody({
+  sport,
+  firstBlockId,
+  event,
+  source,
+  firstDrill,
+}: NewPlanOptions): PlanBody {
+  const blocks = source?.blocks ?? [createBlock(firstBlockId)];
   return {
     itemType: 'plan',
     sport,
-    title: '',
+    title: firstDrill?.title ?? '',
     description: '',
     date: null,
     targetMinutes: DEFAULT_TARGET_MINUTES,
     tags: source?.tags ?? [],
-    blocks: source?.blocks ?? [createBlock(firstBlockId)],
+    blocks: firstDrill ? appendDrill(blocks, firstDrill, firstBlockId) : blocks,
     ...(event && getEventFields(event)),
   };
 }

@@ -29,6 +29,28 @@ export function ProfileScreen({ navigation }: TabScreenProps<'Profile'>): ReactE
         {user.role === 'coach' && <VideoStorageRow onPress={() => navigation.navigate('Videos')} />}
         <DownloadsRow />
       </RowGroup>
+      <RowGroup title="Safety and support">
+        <ListRow
+          icon="ban-outline"
+          title="Blocked people"
+          onPress={() => navigation.navigate('BlockedUsers')}
+        />
+        <ListRow
+          icon="people-outline"
+          title="Community rules"
+          onPress={() => navigation.navigate('Policy', { policyId: 'community-rules' })}
+        />
+        <ListRow
+          icon="lock-closed-outline"
+          title="Your data"
+          onPress={() => navigation.navigate('Policy', { policyId: 'privacy' })}
+        />
+        <ListRow
+          icon="help-buoy-outline"
+          title="Support"
+          onPress={() => navigation.navigate('Support')}
+        />
+      </RowGroup>
       <RowGroup title="Account">
         <ListRow
           icon="key-outline"

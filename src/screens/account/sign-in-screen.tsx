@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { EmailForm } from '@/components/account/email-form';
 import { SignInHero } from '@/components/account/sign-in-hero';
+import { PolicyLinks } from '@/components/moderation/policy-links';
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
@@ -12,8 +13,13 @@ import { SPACING } from '@/constants/theme';
 import { useSession } from '@/hooks/account/use-session';
 import { useSignIn } from '@/hooks/account/use-sign-in';
 import { NewProfileScreen } from '@/screens/account/new-profile-screen';
+import type { RootScreenProps } from '@/types/routes';
 
-export function SignInScreen({ footer }: { footer?: ReactNode }): ReactElement {
+interface SignInScreenProps extends Pick<RootScreenProps<'SignIn'>, 'navigation'> {
+  footer?: ReactNode;
+}
+
+export function SignInScreen({ navigation, footer }: SignInScreenProps): ReactElement {
   const signIn = useSignIn();
   const session = useSession();
   const expiredEmail = session.status === 'signedOut' ? session.expiredEmail : null;
@@ -36,12 +42,16 @@ export function SignInScreen({ footer }: { footer?: ReactNode }): ReactElement {
           onSubmit={signIn.submitEmail}
         />
         {footer}
+        <PolicyLinks
+          onOpenPolicy={(policyId) => navigation.navigate('Policy', { policyId })}
+          onOpenSupport={() => navigation.navigate('Support')}
+        />
       </View>
       <ConfirmSheet
         isOpen={signIn.step === 'confirm'}
         onClose={signIn.goBack}
         title="New to Drillside?"
-        message="No account uses this address yet. Check the spelling: you’ll type it each time you sign in."
+        message="No account uses this address yet. Check the spelling: you’ll type it each time you sign in. By creating an account you agree to the community rules."
         confirmLabel="Create an account"
         cancelLabel="Change the address"
         isDestructive={false}

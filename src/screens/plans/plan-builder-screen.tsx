@@ -36,14 +36,20 @@ function PendingPlan({ title, query, onClose }: PendingPlanProps): ReactElement 
 }
 
 function PlanLoader({ navigation, route, sport = 'hockey', source }: LoaderProps): ReactElement {
-  const { itemId, eventId, newPlanEvent } = route.params;
+  const { itemId, eventId, newPlanEvent, firstDrill } = route.params;
   const { createUuid } = useAdapters();
   const { planLinks } = useServices();
   const itemEditor = useItemEditor({
     itemType: 'plan',
     itemId,
     createBody: () =>
-      createPlanBody({ sport, firstBlockId: createUuid(), event: newPlanEvent, source }),
+      createPlanBody({
+        sport,
+        firstBlockId: createUuid(),
+        event: newPlanEvent,
+        source,
+        firstDrill,
+      }),
   });
   const planId = itemEditor.itemId;
   const event = usePlanEvent(planId, eventId) ?? newPlanEvent;

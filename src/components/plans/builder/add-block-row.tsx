@@ -10,7 +10,7 @@ import { SPACING } from '@/constants/theme';
 import { useAdapters } from '@/context/services-context';
 import type { CalendarEvent, ItemSummary } from '@/contracts/api.gen';
 import { LIMITS } from '@/contracts/limits.gen';
-import { createBlock, isBlankBlock } from '@/domain/plans/plan-body';
+import { appendDrill, createBlock } from '@/domain/plans/plan-body';
 import { formatStartTime, getTotalMinutes } from '@/domain/plans/plan-timing';
 import type { PlanStore } from '@/services/plans/plan-store';
 
@@ -27,10 +27,8 @@ export function AddBlockRow({ store, event, teamId }: AddBlockRowProps): ReactEl
   const totalMinutes = useStore(store, ({ blocks }) => getTotalMinutes(blocks));
   const isFull = useStore(store, ({ blocks }) => blocks.length >= LIMITS.planBlockMaxCount);
 
-  function addDrillBlock({ id: drawingId, title: name }: ItemSummary): void {
-    const lastBlock = store.getState().blocks.at(-1);
-    if (lastBlock && isBlankBlock(lastBlock)) store.updateBlock(lastBlock.id, { drawingId, name });
-    else store.insertBlock({ ...createBlock(createUuid()), drawingId, name });
+  function addDrillBlock(drill: ItemSummary): void {
+    store.setState(({ blocks }) => ({ blocks: appendDrill(blocks, drill, createUuid()) }));
   }
 
   return (

@@ -35,6 +35,7 @@ export function ChildPicker({
       {...sheetProps}
       title={`Choose a ${noun}`}
       subtitle={SPORT_LABELS[sport]}
+      hasDiscover
       filters={{ itemType, sport }}
       selectedIds={selectedId ? [selectedId] : undefined}
       onPick={(item) => {

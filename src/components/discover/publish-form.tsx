@@ -1,0 +1,116 @@
+import { type ReactElement, useState } from 'react';
+
+import { Button } from '@/components/ui/button';
+import { ChipSelect } from '@/components/ui/chip-select';
+import { ErrorNotice } from '@/components/ui/error-notice';
+import { FieldError } from '@/components/ui/field';
+import { Notice } from '@/components/ui/notice';
+import { RowGroup } from '@/components/ui/row-group';
+import { SwitchRow } from '@/components/ui/switch-row';
+import { LEVEL_OPTIONS } from '@/constants/teams';
+import { useShowToast } from '@/context/toast-context';
+import type { Item, Level, PublicSharing } from '@/contracts/api.gen';
+import { describePublishConsequences } from '@/domain/library/share-consequences';
+import { type ShareChange, useChangeShare } from '@/hooks/library/use-item-sharing';
+import { getCodeMessage } from '@/services/api/error-messages';
+
+interface PublishFormProps {
+  item: Item;
+  sharing: PublicSharing;
+  defaultLevel: Level | undefined;
+  onDone: () => void;
+}
+
+/** The share sheet's Discover choice: publishes, changes the level, or unpublishes. */
+export function PublishForm({
+  item,
+  sharing,
+  defaultLevel,
+  onDone,
+}: PublishFormProps): ReactElement {
+  const { share, refusal, needsVideoConsent } = sharing;
+  const showToast = useShowToast();
+  const changeShare = useChangeShare();
+  const [level, setLevel] = useState(share?.level ?? defaultLevel);
+  const [hasVideoConsent, setHasVideoConsent] = useState(false);
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const isConsentMissing = needsVideoConsent && !hasVideoConsent;
+  const hasChanges = !share || level !== share.level || needsVideoConsent;
+  const isUnpublishing = changeShare.isPending && 'removeShareId' in changeShare.variables;
+
+  function submitChange(change: ShareChange, successMessage: string): void {
+    changeShare.mutate(change, {
+      onSuccess() {
+        showToast(successMessage);
+        onDone();
+      },
+    });
+  }
+
+  function publish(): void {
+    setIsSubmitted(true);
+    if (!level || isConsentMissing) return;
+    const { itemType, id: itemId } = item;
+    submitChange(
+      { save: { itemType, itemId, audience: 'public', level, hasVideoConsent } },
+      share ? 'Updated in Discover' : 'Published to Discover',
+    );
+  }
+
+  const unpublishButton = share && (
+    <Button
+      label="Unpublish"
+      variant="destructiveGhost"
+      isBusy={isUnpublishing}
+      isDisabled={changeShare.isPending}
+      onPress={() => submitChange({ removeShareId: share.id }, 'Removed from Discover')}
+    />
+  );
+
+  if (refusal) {
+    return (
+      <>
+        <Notice tone="warning" title="This can’t be published" message={getCodeMessage(refusal)} />
+        <ErrorNotice error={changeShare.error} />
+        {unpublishButton}
+      </>
+    );
+  }
+  return (
+    <>
+      <ChipSelect
+        label="Level"
+        options={LEVEL_OPTIONS}
+        value={level}
+        onChange={setLevel}
+        error={isSubmitted && !level ? 'Choose the level that this suits' : undefined}
+      />
+      <Notice icon="globe-outline" message={describePublishConsequences(sharing).join(' ')} />
+      {needsVideoConsent && (
+        <RowGroup>
+          <SwitchRow
+            title="Everyone in the video agreed"
+            subtitle="They, or their parent or guardian, said yes to publishing it."
+            value={hasVideoConsent}
+            onChange={setHasVideoConsent}
+          />
+        </RowGroup>
+      )}
+      {isSubmitted && isConsentMissing && (
+        <FieldError message={getCodeMessage('video_consent_required')} />
+      )}
+      <ErrorNotice error={changeShare.error} />
+      {hasChanges ? (
+        <Button
+          label={share ? 'Update in Discover' : 'Publish'}
+          isBusy={changeShare.isPending && !isUnpublishing}
+          isDisabled={changeShare.isPending}
+          onPress={publish}
+        />
+      ) : (
+        <Button label="Done" variant="secondary" onPress={onDone} />
+      )}
+      {unpublishButton}
+    </>
+  );
+}

@@ -1,0 +1,62 @@
+import { format } from 'date-fns';
+import type { ReactElement } from 'react';
+
+import { Avatar } from '@/components/ui/avatar';
+import { Button } from '@/components/ui/button';
+import { EmptyView } from '@/components/ui/empty-view';
+import { ListRow } from '@/components/ui/list-row';
+import { QueryView } from '@/components/ui/query-view';
+import { RowGroup } from '@/components/ui/row-group';
+import { Screen } from '@/components/ui/screen';
+import { SkeletonRows } from '@/components/ui/skeleton';
+import type { BlockedUser } from '@/contracts/api.gen';
+import { useBlockedUsers, useUnblockUser } from '@/hooks/moderation/use-blocks';
+import { useShowError } from '@/hooks/use-show-error';
+import type { RootScreenProps } from '@/types/routes';
+
+function BlockedUserRow({ user }: { user: BlockedUser }): ReactElement {
+  const unblockUser = useUnblockUser();
+  const showError = useShowError();
+  return (
+    <ListRow
+      leading={<Avatar name={user.displayName} size={40} />}
+      title={user.displayName}
+      subtitle={`Since ${format(user.blockedAt, 'PP')}`}
+      trailing={
+        <Button
+          label="Unblock"
+          accessibilityLabel={`Unblock ${user.displayName}`}
+          variant="secondary"
+          size="compact"
+          isBusy={unblockUser.isPending}
+          onPress={() => unblockUser.mutate(user, { onError: showError })}
+        />
+      }
+    />
+  );
+}
+
+export function BlockedUsersScreen({ navigation }: RootScreenProps<'BlockedUsers'>): ReactElement {
+  const query = useBlockedUsers();
+  return (
+    <Screen title="Blocked people" onBack={navigation.goBack} onRefresh={query.refetch}>
+      <QueryView query={query} skeleton={<SkeletonRows rowCount={2} />}>
+        {(users) =>
+          users.length === 0 ? (
+            <EmptyView
+              icon="shield-checkmark-outline"
+              title="You haven’t blocked anyone"
+              message="To block someone, tap one of their messages, or the flag on something they shared."
+            />
+          ) : (
+            <RowGroup footnote="You don’t see their messages or what they publish. Team libraries and schedule changes still show.">
+              {users.map((user) => (
+                <BlockedUserRow key={user.userId} user={user} />
+              ))}
+            </RowGroup>
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
+}

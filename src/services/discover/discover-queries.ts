@@ -1,0 +1,80 @@
+import type {
+  InfiniteData,
+  QueryClient,
+  QueryKey,
+  UseInfiniteQueryOptions,
+  UseQueryOptions,
+} from '@tanstack/react-query';
+
+import type { DiscoverItem, DiscoverPage, DiscoverSummary } from '@/contracts/api.gen';
+import type { FeedFilters } from '@/domain/discover/feed-filters';
+import type { Api } from '@/services/api/create-api';
+import { unwrap } from '@/services/api/unwrap';
+import { itemKeys } from '@/services/library/item-queries';
+import { LONG_LIST_QUERY, TRANSIENT_QUERY } from '@/services/storage/query-cache';
+
+/** Returning from an item's screen within this time does not reorder the feed. */
+const FEED_STALE_TIME_MS = 60_000;
+
+export type FeedPages = InfiniteData<DiscoverPage, string | null>;
+
+/** Prefixed with `itemKeys.all`, so that publishing, saving and deleting refetch them. */
+export const discoverKeys = {
+  feeds: [...itemKeys.all, 'feed'],
+  feed: (filters: FeedFilters) => [...itemKeys.all, 'feed', filters],
+  detail: (itemId: string) => [...itemKeys.all, 'published', itemId],
+};
+
+export function createFeedQuery(
+  api: Api,
+  filters: FeedFilters,
+): UseInfiniteQueryOptions<DiscoverPage, Error, FeedPages, QueryKey, string | null> {
+  return {
+    ...(filters.search ? TRANSIENT_QUERY : LONG_LIST_QUERY),
+    queryKey: discoverKeys.feed(filters),
+    staleTime: FEED_STALE_TIME_MS,
+    initialPageParam: null,
+    getNextPageParam: (page) => page.nextCursor,
+    queryFn({ pageParam, signal }) {
+      const query = { ...filters, cursor: pageParam ?? undefined };
+      return unwrap(api.GET('/discover', { params: { query }, signal }));
+    },
+  };
+}
+
+export function createPublishedItemQuery(api: Api, itemId: string): UseQueryOptions<DiscoverItem> {
+  return {
+    queryKey: discoverKeys.detail(itemId),
+    queryFn: ({ signal }) =>
+      unwrap(api.GET('/discover/{id}', { params: { path: { id: itemId } }, signal })),
+  };
+}
+
+export function removeFromFeeds(
+  queryClient: QueryClient,
+  isRemoved: (item: DiscoverSummary) => boolean,
+): void {
+  queryClient.setQueriesData<FeedPages>(
+    { queryKey: discoverKeys.feeds },
+    (feed) =>
+      feed && {
+        ...feed,
+        pages: feed.pages.map((page) => ({
+          ...page,
+          data: page.data.filter((item) => !isRemoved(item)),
+        })),
+      },
+  );
+}
+
+/** Marks the item as saved without waiting for the refetch, which brings the new save count. */
+export function cacheSavedItemId(
+  queryClient: QueryClient,
+  itemId: string,
+  savedItemId: string,
+): void {
+  queryClient.setQueryData<DiscoverItem>(
+    discoverKeys.detail(itemId),
+    (item) => item && { ...item, publication: { ...item.publication, savedItemId } },
+  );
+}

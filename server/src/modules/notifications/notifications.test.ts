@@ -190,7 +190,12 @@ test('a join request notifies the coaches', async () => {
 describe('the relay', () => {
   function sendMany(count) {
     const device = { sessionId: randomUUID(), token: 'token', platform: 'android' };
-    const notifications = Array(count).fill({ device, title: 'Team', message: 'Hello', data: {} });
+    const notifications = Array(count).fill({
+      device,
+      title: 'Team',
+      message: 'Hello',
+      data: { subject: 'join', teamId: randomUUID() },
+    });
     return sendToRelay(getJobContext(), server.config.PUSH_RELAY_URL, notifications);
   }
 

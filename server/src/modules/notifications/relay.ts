@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { type PushTokenRow, pushTokens } from '../../db/schema/notifications.js';
 import type { JobContext } from '../../jobs/job.js';
-import type { PushData } from './schemas.js';
+import { type PushData, pushDataSchema } from './schemas.js';
 
 const MAX_ENTRIES_PER_REQUEST = 100;
 const REQUEST_TIMEOUT_MS = 30_000;
@@ -38,7 +38,7 @@ function createEntry({ device, title, message, data }: PushNotification, appId?:
     platform: PLATFORM_NUMBERS[device.platform],
     title,
     message: truncateMessage(message),
-    data,
+    data: pushDataSchema.encode(data),
     // The APNs topic is the bundle identifier: the app id without its team prefix.
     topic: device.platform === 'ios' ? appId?.slice(appId.indexOf('.') + 1) : undefined,
   };

@@ -13,7 +13,7 @@ export const notificationSettingsSchema = z
   .object({ isMuted: z.boolean() })
   .meta({ id: 'NotificationSettings' });
 
-const pushDataSchema = z
+export const pushDataSchema = z
   .discriminatedUnion('subject', [
     z.object({ subject: z.literal('message'), teamId: idSchema }),
     z.object({ subject: z.literal('event'), teamId: idSchema, eventId: idSchema.optional() }),

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { captureImage } from '@/adapters/capture-image';
 import { createUuid } from '@/adapters/create-uuid';
 import { DatePicker } from '@/adapters/date-picker';
+import { externalApps } from '@/adapters/external-apps';
 import { fileStore } from '@/adapters/file-store';
 import { keepAwake } from '@/adapters/keep-awake';
 import { localNotifications } from '@/adapters/local-notifications';
@@ -48,6 +49,7 @@ const deviceAdapters: Adapters = {
   captureImage,
   printToFile,
   openSettings,
+  externalApps,
   mediaPicker,
   mediaFileStore,
   videoThumbnails,

@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import { captureImage } from '@/adapters/capture-image';
 import { createUuid } from '@/adapters/create-uuid';
 import { DatePicker } from '@/adapters/date-picker';
+import { externalApps } from '@/adapters/external-apps';
 import { fileStore } from '@/adapters/file-store';
 import { keepAwake } from '@/adapters/keep-awake';
 import { localNotifications } from '@/adapters/local-notifications';
@@ -25,6 +26,7 @@ import type { Adapters } from '@/types/adapters';
 
 import { captureImageInBrowser } from './stand-ins/browser-capture-image';
 import { BrowserDatePicker } from './stand-ins/browser-date-picker';
+import { browserExternalApps } from './stand-ins/browser-external-apps';
 import { browserFileStore } from './stand-ins/browser-file-store';
 import { browserLocalNotifications } from './stand-ins/browser-local-notifications';
 import { browserMediaFileStore } from './stand-ins/browser-media-file-store';
@@ -59,6 +61,7 @@ const expoGoAdapters: Adapters = {
   captureImage,
   printToFile,
   openSettings,
+  externalApps,
   mediaPicker,
   mediaFileStore,
   videoThumbnails,
@@ -81,6 +84,7 @@ const browserAdapters: Adapters = {
   captureImage: captureImageInBrowser,
   printToFile: printToFileInBrowser,
   openSettings: openBrowserSettings,
+  externalApps: browserExternalApps,
   mediaPicker: browserMediaPicker,
   mediaFileStore: browserMediaFileStore,
   videoThumbnails: browserVideoThumbnails,

@@ -86,6 +86,7 @@ export interface Theme {
   scheme: ColorScheme;
   colors: Record<ColorName, string>;
   sportAccents: Record<'hockey' | 'soccer' | 'basketball' | 'lacrosse', Accent>;
+  eventAccents: Record<'practice' | 'game' | 'meeting' | 'other', Accent>;
 }
 
 export const THEMES: Record<ColorScheme, Theme> = {
@@ -98,6 +99,12 @@ export const THEMES: Record<ColorScheme, Theme> = {
       basketball: { color: '#9A4E0A', tint: '#FDEED7' },
       lacrosse: { color: '#6D35D0', tint: '#EFE9FE' },
     },
+    eventAccents: {
+      practice: { color: '#1D4ED8', tint: '#E4EDFF' },
+      game: { color: '#B93C0B', tint: '#FFEBDC' },
+      meeting: { color: '#8B2BB9', tint: '#F6E8FD' },
+      other: { color: '#0F6B66', tint: '#D9F3F0' },
+    },
   },
   dark: {
     scheme: 'dark',
@@ -107,6 +114,12 @@ export const THEMES: Record<ColorScheme, Theme> = {
       soccer: { color: '#86DB8B', tint: '#183829' },
       basketball: { color: '#F5B566', tint: '#3D2E1E' },
       lacrosse: { color: '#C4B5FD', tint: '#2F2859' },
+    },
+    eventAccents: {
+      practice: { color: '#7FB2FF', tint: '#1E3762' },
+      game: { color: '#FDA065', tint: '#4A2F22' },
+      meeting: { color: '#DDAAFA', tint: '#402A5A' },
+      other: { color: '#5ED9CB', tint: '#15434A' },
     },
   },
 };

@@ -9,6 +9,7 @@ export function createLinkingOptions(): LinkingOptions<RootStackParams> {
     config: {
       initialRouteName: 'Main',
       screens: {
+        EventDetail: 'teams/:teamId/events/:eventId',
         ItemDetail: 'items/:itemId',
         JoinTeam: 'join/:code?',
         PublishedItem: 'discover/:itemId',

@@ -10,6 +10,9 @@ import { DeleteAccountScreen } from '@/screens/account/delete-account-screen';
 import { PasskeysScreen } from '@/screens/account/passkeys-screen';
 import { SignInScreen } from '@/screens/account/sign-in-screen';
 import { PublishedItemScreen } from '@/screens/discover/published-item-screen';
+import { AttendanceScreen } from '@/screens/calendar/attendance-screen';
+import { EventDetailScreen } from '@/screens/calendar/event-detail-screen';
+import { EditEventRoute, NewEventRoute } from '@/screens/calendar/event-form-routes';
 import { DrawingEditorScreen } from '@/screens/drawing/drawing-editor-screen';
 import { BlockedUsersScreen } from '@/screens/moderation/blocked-users-screen';
 import { PolicyScreen } from '@/screens/moderation/policy-screen';
@@ -49,6 +52,10 @@ export function RootNavigator({ user, signInFooter }: RootNavigatorProps): React
           <Stack.Screen name="JoinTeam" component={JoinTeamScreen} />
           <Stack.Screen name="TeamSettings" component={TeamSettingsScreen} />
           <Stack.Screen name="ReadOnlyRoster" component={ReadOnlyRosterScreen} />
+          <Stack.Screen name="EventDetail" component={EventDetailScreen} />
+          <Stack.Screen name="Attendance" component={AttendanceScreen} />
+          <Stack.Screen name="NewEvent" component={NewEventRoute} options={EDITOR_OPTIONS} />
+          <Stack.Screen name="EditEvent" component={EditEventRoute} options={EDITOR_OPTIONS} />
           <Stack.Screen name="Passkeys" component={PasskeysScreen} />
           <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
           <Stack.Screen

@@ -21,6 +21,8 @@ export function TeamActivity(): null {
   useIncomingNotifications((data) => {
     if (data.subject === 'item') {
       navigation.navigate('ItemDetail', { itemId: data.itemId });
+    } else if (data.subject === 'event' && data.eventId) {
+      navigation.navigate('EventDetail', { teamId: data.teamId, eventId: data.eventId });
     } else {
       const screen = TAB_BY_SUBJECT[data.subject];
       navigation.navigate('Team', { teamId: data.teamId, screen }, { pop: true });

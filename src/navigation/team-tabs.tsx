@@ -7,6 +7,7 @@ import { useCurrentUser } from '@/hooks/account/use-current-user';
 import { useUnreadCount } from '@/hooks/chat/use-unread-count';
 import { Tab, useTabOptions } from '@/navigation/tab-navigator';
 import { ProfileScreen } from '@/screens/account/profile-screen';
+import { CalendarScreen } from '@/screens/calendar/calendar-screen';
 import { ChatScreen } from '@/screens/chat/chat-screen';
 import { RosterScreen } from '@/screens/roster/roster-screen';
 import { TeamLibraryScreen } from '@/screens/library/team-library-screen';
@@ -28,6 +29,7 @@ export function TeamTabs({ team }: { team: Team | undefined }): ReactElement {
         {team ? (
           <Tab.Group screenLayout={({ children }) => <Fragment key={team.id}>{children}</Fragment>}>
             <Tab.Screen name="Hub" component={HubScreen} />
+            <Tab.Screen name="Calendar" component={CalendarScreen} />
             <Tab.Screen name="Chat" component={ChatScreen} options={chatOptions} />
             {isCoachAccount && <Tab.Screen name="Roster" component={RosterScreen} />}
             <Tab.Screen name="TeamLibrary" component={TeamLibraryScreen} />

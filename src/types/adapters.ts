@@ -51,6 +51,12 @@ export interface SharedFile {
   mimeType: 'application/pdf' | 'image/png';
 }
 
+/** Each method rejects when no installed app can handle it. */
+export interface ExternalApps {
+  openMap(location: string): Promise<void>;
+  subscribeToCalendar(feedUrl: string): Promise<void>;
+}
+
 /** The device capabilities that the entry point hands to the app. */
 export interface Adapters extends MediaAdapters, PlaybackAdapters {
   passkeys: PasskeyGateway;
@@ -75,4 +81,5 @@ export interface Adapters extends MediaAdapters, PlaybackAdapters {
   printToFile: (html: string) => Promise<string>;
   /** Opens this app's page in the system settings. */
   openSettings: () => Promise<void>;
+  externalApps: ExternalApps;
 }

@@ -2,6 +2,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { AttendanceStatus } from '@/constants/calendar';
 import type { CalendarEvent, DrawingKind, ItemType, PolicyId, Sport } from '@/contracts/api.gen';
 
 /** The tabs of both tab bars; each navigator registers its own subset. */
@@ -12,7 +13,8 @@ export type TabParams = {
   Profile: undefined;
 
   Hub: undefined;
-  Calendar: undefined;
+  /** `day` is the selected day, as YYYY-MM-DD; today without it. */
+  Calendar: { day?: string } | undefined;
   Chat: undefined;
   Roster: undefined;
   TeamLibrary: undefined;
@@ -31,6 +33,12 @@ export type RootStackParams = {
   ClipViewer: { itemId: string };
 
   /** `eventId` is the event that a plan is opened from. */
+  EventDetail: { teamId: string; eventId: string };
+  Attendance: { teamId: string; eventId: string; status?: AttendanceStatus };
+  NewEvent: { teamId: string; day?: string };
+  /** With `isCopy`, the form creates a new event from this one. */
+  EditEvent: { teamId: string; eventId: string; isCopy?: boolean };
+
   ItemDetail: { itemId: string; eventId?: string };
   ItemHistory: { itemId: string };
   PlanBuilder: {

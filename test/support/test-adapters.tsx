@@ -72,6 +72,10 @@ export function createTestDevice(api: FakeApi) {
       replaceScheduled: jest.fn(async () => {}),
     },
     openSettings: jest.fn(async () => {}),
+    externalApps: {
+      openMap: jest.fn(async () => {}),
+      subscribeToCalendar: jest.fn(async () => {}),
+    },
   };
 
   return {

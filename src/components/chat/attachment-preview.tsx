@@ -1,53 +1,22 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ItemPicture } from '@/components/library/item-picture';
-import { ShareSheet } from '@/components/library/share-sheet';
+import { ShareOffer } from '@/components/library/share-offer';
 import { AppText } from '@/components/ui/app-text';
 import { IconButton } from '@/components/ui/icon-button';
-import { Notice } from '@/components/ui/notice';
 import { RADIUS, SPACING } from '@/constants/theme';
 import type { ItemSummary, Team } from '@/contracts/api.gen';
-import { describeExcludedReaders } from '@/domain/chat/attachment-access';
 import { describeItem } from '@/domain/library/item-labels';
 import { isTeamCoach } from '@/domain/teams/roles';
-import { useItemSharing } from '@/hooks/library/use-item-sharing';
 
-interface AttachmentProps {
+interface AttachmentPreviewProps {
   item: ItemSummary;
   team: Team;
+  onRemove: () => void;
 }
 
-/** A card grants no access, so the coach is offered the share that the readers need. */
-function ShareOffer({ item, team }: AttachmentProps): ReactElement {
-  const [isSharing, setIsSharing] = useState(false);
-  const teamSharing = useItemSharing(item.id).data?.teams.find(({ teamId }) => teamId === team.id);
-  const warning = teamSharing && describeExcludedReaders(teamSharing);
-  return (
-    <>
-      {warning ? (
-        <Notice
-          tone="warning"
-          icon="lock-closed"
-          message={warning}
-          action={{ label: 'Share with the team', onPress: () => setIsSharing(true) }}
-        />
-      ) : null}
-      <ShareSheet
-        itemId={item.id}
-        teamId={team.id}
-        isOpen={isSharing}
-        onClose={() => setIsSharing(false)}
-      />
-    </>
-  );
-}
-
-export function AttachmentPreview({
-  item,
-  team,
-  onRemove,
-}: AttachmentProps & { onRemove: () => void }): ReactElement {
+export function AttachmentPreview({ item, team, onRemove }: AttachmentPreviewProps): ReactElement {
   return (
     <>
       <View style={styles.preview}>
@@ -64,7 +33,7 @@ export function AttachmentPreview({
         </View>
         <IconButton icon="close" label="Remove the attachment" variant="plain" onPress={onRemove} />
       </View>
-      {isTeamCoach(team) && <ShareOffer item={item} team={team} />}
+      {isTeamCoach(team) && <ShareOffer itemId={item.id} teamId={team.id} />}
     </>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { DateTile } from '@/components/calendar/date-tile';
 import { SurfaceBackdrop } from '@/components/teams/surface-backdrop';
 import { AppText } from '@/components/ui/app-text';
 import { Badge } from '@/components/ui/badge';
@@ -9,17 +10,31 @@ import { CountBadge, formatBadgeCount } from '@/components/ui/count-badge';
 import { Icon } from '@/components/ui/icon';
 import { TEAM_ROLE_LABELS } from '@/constants/teams';
 import { SPACING } from '@/constants/theme';
-import type { Team } from '@/contracts/api.gen';
+import type { TeamSummary } from '@/contracts/api.gen';
+import { describeStart } from '@/domain/calendar/describe-event';
+import { hasEnded } from '@/domain/calendar/event-days';
 import { describeMemberCount, describeTeam } from '@/domain/teams/describe-team';
+import { useNow } from '@/hooks/calendar/use-now';
 import { useUnreadCount } from '@/hooks/chat/use-unread-count';
 
-export function TeamCard({ team, onPress }: { team: Team; onPress: () => void }): ReactElement {
+interface TeamCardProps {
+  team: TeamSummary;
+  onPress: () => void;
+}
+
+export function TeamCard({ team, onPress }: TeamCardProps): ReactElement {
+  const now = useNow();
+  // A cached list may be days old.
+  const nextEvent = team.nextEvent && !hasEnded(team.nextEvent, now) ? team.nextEvent : null;
+  const eventLabel = nextEvent
+    ? `, next: ${nextEvent.title}, ${describeStart(nextEvent, now)}`
+    : '';
   const unreadCount = useUnreadCount(team.id);
   const unreadLabel = unreadCount > 0 ? `, ${formatBadgeCount(unreadCount)} unread` : '';
   return (
     <Card
       isPadded={false}
-      label={`${team.name}, ${describeTeam(team)}${unreadLabel}`}
+      label={`${team.name}, ${describeTeam(team)}${unreadLabel}${eventLabel}`}
       onPress={onPress}
     >
       <View style={styles.banner}>
@@ -35,10 +50,21 @@ export function TeamCard({ team, onPress }: { team: Team; onPress: () => void })
         <Badge tone="overlay" label={TEAM_ROLE_LABELS[team.role]} />
       </View>
       <View style={styles.footer}>
-        <Icon name="people-outline" size={18} color="textSecondary" />
-        <AppText variant="small" color="textSecondary" numberOfLines={1} style={styles.status}>
-          {describeMemberCount(team.memberCount)}
-        </AppText>
+        {nextEvent ? (
+          <DateTile event={nextEvent} />
+        ) : (
+          <Icon name="people-outline" size={18} color="textSecondary" />
+        )}
+        <View style={styles.status}>
+          {nextEvent && (
+            <AppText variant="bodyStrong" numberOfLines={1}>
+              {nextEvent.title}
+            </AppText>
+          )}
+          <AppText variant="small" color="textSecondary" numberOfLines={2}>
+            {nextEvent ? describeStart(nextEvent, now) : describeMemberCount(team.memberCount)}
+          </AppText>
+        </View>
         <CountBadge count={unreadCount} icon="chatbubble" />
         <Icon name="chevron-forward" size={18} color="borderStrong" />
       </View>
@@ -63,5 +89,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
-  status: { flex: 1 },
+  status: { flex: 1, marginLeft: SPACING.xs },
 });

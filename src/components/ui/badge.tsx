@@ -7,7 +7,7 @@ import { getToneAccent, type Tone } from '@/components/ui/tone';
 import { RADIUS, SPACING, type Accent } from '@/constants/theme';
 import { useTheme } from '@/context/theme-context';
 
-interface BadgeProps {
+export interface BadgeProps {
   label: string;
   icon?: IconName;
   /** `overlay` is for a badge on top of a picture or video. */

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { HubEvents } from '@/components/calendar/hub-events';
 import { HubChatCard } from '@/components/chat/hub-chat-card';
 import { HubHero } from '@/components/teams/hub-hero';
 import { HubLibrary } from '@/components/teams/hub-library';
@@ -17,6 +18,7 @@ import { useCurrentUser } from '@/hooks/account/use-current-user';
 import { useHub } from '@/hooks/teams/use-hub';
 import { useTeamCache } from '@/hooks/teams/use-team-cache';
 import { useRefetchOnFocus } from '@/hooks/use-refetch-on-focus';
+import { useOpenEvent } from '@/screens/calendar/use-open-event';
 import { useItemNavigation } from '@/screens/library/use-item-navigation';
 import { useTeamHeader } from '@/screens/teams/use-team-header';
 import { RunningTimerCard } from '@/screens/timer/running-timer-card';
@@ -28,6 +30,7 @@ export function HubScreen({ navigation }: TabScreenProps<'Hub'>): ReactElement {
   const { refreshTeams } = useTeamCache();
   const { onBack, openSwitcher, switcher } = useTeamHeader();
   const { openItem } = useItemNavigation();
+  const openEvent = useOpenEvent();
   const isCoachAccount = useCurrentUser().role === 'coach';
   const joinRequestCount = hubQuery.data?.joinRequestCount ?? 0;
   useRefetchOnFocus(hubQuery.refetch);
@@ -71,16 +74,14 @@ export function HubScreen({ navigation }: TabScreenProps<'Hub'>): ReactElement {
       )}
       {isNewTeam && inviteSection}
       <QueryView query={hubQuery} skeleton={<SkeletonRows rowCount={3} />}>
-        {() => (
-          <Section title="Coming up">
-            <RowGroup>
-              <ListRow
-                icon="calendar-outline"
-                title="No upcoming events"
-                subtitle="Practices and games will appear here."
-              />
-            </RowGroup>
-          </Section>
+        {(hub) => (
+          <HubEvents
+            hub={hub}
+            onOpenEvent={openEvent}
+            onOpenPlan={openItem}
+            onOpenCalendar={() => navigation.navigate('Calendar')}
+            onAddEvent={() => navigation.navigate('NewEvent', { teamId: team.id })}
+          />
         )}
       </QueryView>
       <HubChatCard teamId={team.id} onPress={() => navigation.navigate('Chat')} />

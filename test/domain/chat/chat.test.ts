@@ -1,4 +1,4 @@
-import { describeExcludedReaders } from '@/domain/chat/attachment-access';
+import { describeExcludedReaders } from '@/domain/library/excluded-readers';
 import { buildChatRows } from '@/domain/chat/chat-rows';
 import { splitLinks } from '@/domain/chat/message-text';
 import { mergeCatchUpPage, prependOlderPage } from '@/domain/chat/thread';

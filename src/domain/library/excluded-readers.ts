@@ -1,6 +1,6 @@
 import type { TeamSharing } from '@/contracts/api.gen';
 
-/** Says who in the team could not open a card of the item. Undefined when everybody can. */
+/** Says who in the team could not open the item. Undefined when everybody can. */
 export function describeExcludedReaders({ share, parents }: TeamSharing): string | undefined {
   // An item's own share overrides what it inherits from a plan or playlist.
   const audiences = (share ? [share] : parents).map(({ audience }) => audience);

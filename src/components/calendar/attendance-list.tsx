@@ -1,0 +1,122 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { RsvpButtons } from '@/components/calendar/rsvp-buttons';
+import { Badge } from '@/components/ui/badge';
+import { Chip } from '@/components/ui/chip';
+import { ChipRow } from '@/components/ui/chip-row';
+import { EmptyView } from '@/components/ui/empty-view';
+import { GroupedCell } from '@/components/ui/grouped-cell';
+import { ListRow } from '@/components/ui/list-row';
+import { QueryView } from '@/components/ui/query-view';
+import { RowGroup } from '@/components/ui/row-group';
+import { SkeletonRows } from '@/components/ui/skeleton';
+import {
+  ATTENDANCE_OPTIONS,
+  ATTENDANCE_STATUSES,
+  type AttendanceStatus,
+} from '@/constants/calendar';
+import { SCREEN_GUTTER, SPACING } from '@/constants/theme';
+import type { CalendarEvent, Rsvp } from '@/contracts/api.gen';
+import { getAttendanceStatus, listPlayerRsvps } from '@/domain/calendar/attendance';
+import { isTeamCoach } from '@/domain/teams/roles';
+import { useRsvps } from '@/hooks/calendar/use-rsvps';
+import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
+
+interface AttendanceListProps {
+  event: CalendarEvent;
+  initialStatus: AttendanceStatus | undefined;
+}
+
+export function AttendanceList({ event, initialStatus }: AttendanceListProps): ReactElement {
+  const query = useRsvps(event);
+  const refreshProps = usePullToRefresh(query.refetch);
+  const [selectedStatus, setSelectedStatus] = useState(initialStatus);
+
+  function renderList(rsvps: Rsvp[]): ReactElement {
+    const players = listPlayerRsvps(rsvps, selectedStatus);
+    return (
+      <>
+        <View style={styles.filters}>
+          <ChipRow>
+            {[undefined, ...ATTENDANCE_STATUSES].map((status) => (
+              <Chip
+                key={status ?? 'all'}
+                role="radio"
+                label={`${status ? ATTENDANCE_OPTIONS[status].label : 'All'} ${listPlayerRsvps(rsvps, status).length}`}
+                isSelected={status === selectedStatus}
+                onPress={() => setSelectedStatus(status)}
+              />
+            ))}
+          </ChipRow>
+        </View>
+        <FlashList
+          {...refreshProps}
+          data={players}
+          keyExtractor={({ userId }) => userId}
+          renderItem={({ item: player, index }) => (
+            <GroupedCell isFirst={index === 0} isLast={index === players.length - 1}>
+              <ListRow
+                title={player.displayName}
+                subtitle={describePlayer(player)}
+                // The key keeps a recycled row from showing another player's pending answer.
+                trailing={<RsvpButtons key={player.userId} event={event} player={player} />}
+              />
+            </GroupedCell>
+          )}
+          ListEmptyComponent={
+            <EmptyView
+              icon="people-outline"
+              title="No players here"
+              message="Choose another filter to see the rest of the team."
+            />
+          }
+          ListFooterComponent={selectedStatus ? null : <CoachAnswers rsvps={rsvps} />}
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={styles.content}
+        />
+      </>
+    );
+  }
+
+  return (
+    <QueryView
+      query={query}
+      skeleton={
+        <View style={styles.content}>
+          <SkeletonRows rowCount={8} />
+        </View>
+      }
+    >
+      {renderList}
+    </QueryView>
+  );
+}
+
+function describePlayer(player: Rsvp): string {
+  const { label } = ATTENDANCE_OPTIONS[getAttendanceStatus(player)];
+  return player.jerseyNumber === null ? label : `#${player.jerseyNumber} · ${label}`;
+}
+
+function CoachAnswers({ rsvps }: { rsvps: Rsvp[] }): ReactElement {
+  return (
+    <View style={styles.coaches}>
+      <RowGroup title="Coaches">
+        {rsvps.filter(isTeamCoach).map((coach) => (
+          <ListRow
+            key={coach.userId}
+            title={coach.displayName}
+            trailing={<Badge {...ATTENDANCE_OPTIONS[getAttendanceStatus(coach)]} />}
+          />
+        ))}
+      </RowGroup>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  filters: { paddingHorizontal: SCREEN_GUTTER, paddingBottom: SPACING.sm },
+  content: { paddingHorizontal: SCREEN_GUTTER, paddingBottom: SPACING.xl },
+  coaches: { paddingTop: SPACING.md },
+});

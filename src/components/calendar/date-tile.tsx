@@ -1,0 +1,48 @@
+import { format, parseISO } from 'date-fns';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { RADIUS, SPACING } from '@/constants/theme';
+import { useTheme } from '@/context/theme-context';
+import type { CalendarEvent } from '@/contracts/api.gen';
+import { getFirstDay } from '@/domain/calendar/event-days';
+
+interface DateTileProps {
+  event: CalendarEvent;
+  isLarge?: boolean;
+}
+
+/** The event's first day, in the colour of its type. Decorative: the parent names the day. */
+export function DateTile({ event, isLarge = false }: DateTileProps): ReactElement {
+  const { colors, eventAccents } = useTheme();
+  const { color, tint } = eventAccents[event.type];
+  const date = parseISO(getFirstDay(event));
+  const textStyle = { color: isLarge ? colors.onPrimary : color };
+  return (
+    <View
+      aria-hidden
+      style={[styles.tile, isLarge && styles.large, { backgroundColor: isLarge ? color : tint }]}
+    >
+      <AppText variant="caption" style={[styles.weekday, textStyle]}>
+        {format(date, 'EEE')}
+      </AppText>
+      <AppText variant={isLarge ? 'display' : 'heading'} style={[styles.day, textStyle]} isTabular>
+        {date.getDate()}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    minWidth: 46,
+    padding: SPACING.xs,
+    borderRadius: RADIUS.control,
+  },
+  large: { minWidth: 64, minHeight: 70, borderRadius: RADIUS.card },
+  weekday: { letterSpacing: 0.6, textTransform: 'uppercase' },
+  day: { marginTop: -SPACING.xs, marginBottom: -2 },
+});

@@ -1,0 +1,42 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { DateTile } from '@/components/calendar/date-tile';
+import { AppText } from '@/components/ui/app-text';
+import { EVENT_TYPE_LABELS } from '@/constants/calendar';
+import { SPACING } from '@/constants/theme';
+import { useTheme } from '@/context/theme-context';
+import type { CalendarEvent } from '@/contracts/api.gen';
+import { describeCountdown } from '@/domain/calendar/describe-event';
+
+interface EventHeadlineProps {
+  event: CalendarEvent;
+  now: Date;
+  /** Lines under the title. */
+  children?: ReactNode;
+}
+
+export function EventHeadline({ event, now, children }: EventHeadlineProps): ReactElement {
+  const { color } = useTheme().eventAccents[event.type];
+  const status = event.isCancelled ? 'Cancelled' : describeCountdown(event, now);
+  return (
+    <View style={styles.headline}>
+      <DateTile event={event} isLarge />
+      <View style={styles.texts}>
+        <AppText variant="smallStrong" style={{ color }}>
+          {event.type === 'other' ? status : `${EVENT_TYPE_LABELS[event.type]} · ${status}`}
+        </AppText>
+        <AppText role="heading" variant="title" style={event.isCancelled && styles.cancelled}>
+          {event.title}
+        </AppText>
+        {children}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  headline: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.lg },
+  texts: { flex: 1, alignSelf: 'center' },
+  cancelled: { textDecorationLine: 'line-through' },
+});

@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ItemPicture } from '@/components/library/item-picture';
+import { ListRow, type ListRowProps } from '@/components/ui/list-row';
+import { RADIUS } from '@/constants/theme';
+import type { ItemSummary } from '@/contracts/api.gen';
+import { describeItem } from '@/domain/library/item-labels';
+import { summarizeItem } from '@/domain/library/item-summary';
+import { useItem } from '@/hooks/library/use-item';
+import { isUnavailableError } from '@/services/api/api-error';
+
+type RowProps = Pick<ListRowProps, 'onPress' | 'trailing'>;
+
+export function PlanRow({ plan, ...rowProps }: RowProps & { plan: ItemSummary }): ReactElement {
+  return (
+    <ListRow
+      {...rowProps}
+      leading={
+        <View style={styles.picture}>
+          <ItemPicture item={plan} />
+        </View>
+      }
+      title={plan.title}
+      subtitle={describeItem(plan)}
+    />
+  );
+}
+
+interface LinkedPlanRowProps extends RowProps {
+  planId: string;
+  /** Shown until the plan has loaded. */
+  planTitle?: string;
+}
+
+export function LinkedPlanRow({
+  planId,
+  planTitle = 'Practice plan',
+  ...rowProps
+}: LinkedPlanRowProps): ReactElement {
+  const { data: plan, error } = useItem(planId);
+  if (plan) return <PlanRow {...rowProps} plan={summarizeItem(plan)} />;
+  return (
+    <ListRow
+      {...rowProps}
+      icon="clipboard-outline"
+      title={planTitle}
+      subtitle={isUnavailableError(error) ? 'Not shared with you' : undefined}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  picture: { width: 72, overflow: 'hidden', borderRadius: RADIUS.small },
+});

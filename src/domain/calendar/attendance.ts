@@ -1,0 +1,42 @@
+import { ATTENDANCE_STATUSES, type AttendanceStatus } from '@/constants/calendar';
+import type { CalendarEvent, Rsvp } from '@/contracts/api.gen';
+import { isTeamCoach } from '@/domain/teams/roles';
+
+type RsvpCounts = CalendarEvent['rsvpCounts'];
+
+const MAX_LISTED_NAME_COUNT = 5;
+
+const COUNT_SUFFIXES: Record<AttendanceStatus, string> = {
+  yes: 'going',
+  maybe: 'maybe',
+  no: 'can’t go',
+  unanswered: 'no answer',
+};
+
+export function countPlayers(counts: RsvpCounts): number {
+  return ATTENDANCE_STATUSES.reduce((total, status) => total + counts[status], 0);
+}
+
+/** For example "9 going · 1 maybe · 4 no answer". */
+export function describeAttendance(counts: RsvpCounts): string {
+  return ATTENDANCE_STATUSES.filter((status) => counts[status] > 0)
+    .map((status) => `${counts[status]} ${COUNT_SUFFIXES[status]}`)
+    .join(' · ');
+}
+
+export function getAttendanceStatus({ status }: Rsvp): AttendanceStatus {
+  return status ?? 'unanswered';
+}
+
+/** The players, by name; only those with `status` when it is given. */
+export function listPlayerRsvps(rsvps: readonly Rsvp[], status?: AttendanceStatus): Rsvp[] {
+  return rsvps
+    .filter((rsvp) => !isTeamCoach(rsvp) && (!status || getAttendanceStatus(rsvp) === status))
+    .sort((a, b) => a.displayName.localeCompare(b.displayName));
+}
+
+export function describeNames(rsvps: readonly Rsvp[]): string {
+  const names = rsvps.slice(0, MAX_LISTED_NAME_COUNT).map(({ displayName }) => displayName);
+  const omittedCount = rsvps.length - names.length;
+  return `${names.join(', ')}${omittedCount > 0 ? ` and ${omittedCount} more` : ''}`;
+}

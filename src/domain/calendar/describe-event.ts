@@ -1,0 +1,83 @@
+import { format, isSameYear, parseISO } from 'date-fns';
+
+import type { CalendarEvent } from '@/contracts/api.gen';
+import { getFirstDay, getLastDay, isMultiDay } from '@/domain/calendar/event-days';
+import {
+  countDays,
+  formatClockTime,
+  getDay,
+  getDayInZone,
+  toLocalTime,
+} from '@/domain/calendar/wall-clock';
+import { getTimeZoneCity } from '@/domain/teams/time-zones';
+
+const RELATIVE_DAY_NAMES: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
+
+export function formatShortDay(day: string): string {
+  return format(parseISO(day), 'EEE d MMM');
+}
+
+/** Includes the year when it is not that of `today`. */
+export function formatLongDay(day: string, today: string): string {
+  const date = parseISO(day);
+  return format(date, isSameYear(date, parseISO(today)) ? 'EEEE d MMMM' : 'EEEE d MMMM yyyy');
+}
+
+export function getRelativeDayName(day: string, today: string): string | undefined {
+  return RELATIVE_DAY_NAMES[countDays(today, day)];
+}
+
+export function formatZoneName(timeZone: string): string {
+  return timeZone === 'UTC' ? timeZone : `${getTimeZoneCity(timeZone)} time`;
+}
+
+/** Undefined when the device's clock reads the same as the team's at the event's start. */
+export function getDeviceStartTime(event: CalendarEvent): string | undefined {
+  const deviceTime = toLocalTime(new Date(event.startsAt));
+  return deviceTime === event.localStartsAt ? undefined : deviceTime;
+}
+
+function appendZoneName(text: string, event: CalendarEvent): string {
+  return getDeviceStartTime(event) ? `${text} ${formatZoneName(event.timeZone)}` : text;
+}
+
+export function formatDayAndTime(localTime: string): string {
+  return `${formatShortDay(getDay(localTime))}, ${formatClockTime(localTime)}`;
+}
+
+/** For example "6:00 PM – 7:15 PM". A multi-day event also names its days. */
+export function describeTimeRange(event: CalendarEvent): string {
+  const formatTime = isMultiDay(event) ? formatDayAndTime : formatClockTime;
+  const range = `${formatTime(event.localStartsAt)} – ${formatTime(event.localEndsAt)}`;
+  return appendZoneName(range, event);
+}
+
+/** The part of `event` that falls on `day`. */
+export function describeTimeOnDay(event: CalendarEvent, day: string): string {
+  if (!isMultiDay(event)) return describeTimeRange(event);
+  const firstDay = getFirstDay(event);
+  const lastDay = getLastDay(event);
+  const position = `Day ${countDays(firstDay, day) + 1} of ${countDays(firstDay, lastDay) + 1}`;
+  if (day === firstDay) {
+    return appendZoneName(`${position} · from ${formatClockTime(event.localStartsAt)}`, event);
+  }
+  return day === lastDay
+    ? appendZoneName(`${position} · until ${formatClockTime(event.localEndsAt)}`, event)
+    : `${position} · all day`;
+}
+
+/** For example "Tomorrow, 6:00 PM". */
+export function describeStart(event: CalendarEvent, now: Date): string {
+  const day = getFirstDay(event);
+  const dayName = getRelativeDayName(day, getDayInZone(now, event.timeZone)) ?? formatShortDay(day);
+  return appendZoneName(`${dayName}, ${formatClockTime(event.localStartsAt)}`, event);
+}
+
+/** For example "In 3 days". */
+export function describeCountdown(event: CalendarEvent, now: Date): string {
+  if (new Date(event.endsAt) <= now) return 'Ended';
+  if (new Date(event.startsAt) <= now) return 'Happening now';
+  const today = getDayInZone(now, event.timeZone);
+  const day = getFirstDay(event);
+  return getRelativeDayName(day, today) ?? `In ${countDays(today, day)} days`;
+}

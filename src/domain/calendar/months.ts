@@ -1,0 +1,31 @@
+import { addMonths, format, getDaysInMonth, parseISO } from 'date-fns';
+
+import { getWeekday, shiftDay } from '@/domain/calendar/wall-clock';
+
+const DAYS_PER_WEEK = 7;
+
+/** A month is written `2027-03`. */
+export function getMonth(day: string): string {
+  return day.slice(0, 'YYYY-MM'.length);
+}
+
+export function shiftMonth(month: string, monthCount: number): string {
+  return format(addMonths(parseISO(month), monthCount), 'yyyy-MM');
+}
+
+export function formatMonth(month: string): string {
+  return format(parseISO(month), 'MMMM yyyy');
+}
+
+/** Rows of 7 days from Monday. A cell outside `month` is null. */
+export function listMonthWeeks(month: string): (string | null)[][] {
+  const firstDay = `${month}-01`;
+  const leadingCellCount = getWeekday(firstDay) - 1;
+  const weekCount = Math.ceil((leadingCellCount + getDaysInMonth(parseISO(month))) / DAYS_PER_WEEK);
+  return Array.from({ length: weekCount }, (_week, weekIndex) =>
+    Array.from({ length: DAYS_PER_WEEK }, (_day, dayIndex) => {
+      const day = shiftDay(firstDay, weekIndex * DAYS_PER_WEEK + dayIndex - leadingCellCount);
+      return getMonth(day) === month ? day : null;
+    }),
+  );
+}

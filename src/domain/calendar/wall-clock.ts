@@ -1,0 +1,64 @@
+// The server gives and takes times as text on the team's clock: a day is `2027-03-02` and a local
+// time `2027-03-02T18:00`. Both sort as text. Arithmetic reads them as UTC, where every day has
+// 24 hours, so that a clock change in the device's zone cannot move them.
+import { format } from 'date-fns';
+import { millisecondsInMinute, minutesInDay } from 'date-fns/constants';
+
+const DAY_LENGTH = 'YYYY-MM-DD'.length;
+const LOCAL_TIME_LENGTH = 'YYYY-MM-DDTHH:mm'.length;
+
+function parseAsUtc(localTime: string): Date {
+  return new Date(`${localTime}:00Z`);
+}
+
+export function getDay(localTime: string): string {
+  return localTime.slice(0, DAY_LENGTH);
+}
+
+export function shiftLocalTime(localTime: string, minutes: number): string {
+  const shiftedMs = parseAsUtc(localTime).getTime() + minutes * millisecondsInMinute;
+  return new Date(shiftedMs).toISOString().slice(0, LOCAL_TIME_LENGTH);
+}
+
+export function shiftDay(day: string, dayCount: number): string {
+  return getDay(shiftLocalTime(`${day}T00:00`, dayCount * minutesInDay));
+}
+
+export function countMinutes(from: string, to: string): number {
+  return (parseAsUtc(to).getTime() - parseAsUtc(from).getTime()) / millisecondsInMinute;
+}
+
+export function countDays(fromDay: string, toDay: string): number {
+  return countMinutes(`${fromDay}T00:00`, `${toDay}T00:00`) / minutesInDay;
+}
+
+/** The ISO weekday: Monday is 1. */
+export function getWeekday(day: string): number {
+  return parseAsUtc(`${day}T00:00`).getUTCDay() || 7;
+}
+
+/** What the device's own clock reads at `date`. */
+export function toLocalTime(date: Date): string {
+  return format(date, "yyyy-MM-dd'T'HH:mm");
+}
+
+export function getDayInZone(instant: Date, timeZone: string): string {
+  const [month, day, year] = instant
+    .toLocaleDateString('en-US', { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' })
+    .split('/');
+  return `${year}-${month}-${day}`;
+}
+
+/** True when the device's clock and that of `timeZone` agree at `instant`, whatever their names. */
+export function matchesDeviceClock(instant: Date, timeZone: string): boolean {
+  return instant.toLocaleString('en-US', { timeZone }) === instant.toLocaleString('en-US');
+}
+
+/** In the 12- or 24-hour style of the device's locale. */
+export function formatClockTime(localTime: string): string {
+  return parseAsUtc(localTime).toLocaleTimeString(undefined, {
+    hour: 'numeric',
+    minute: '2-digit',
+    timeZone: 'UTC',
+  });
+}

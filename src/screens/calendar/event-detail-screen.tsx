@@ -1,0 +1,134 @@
+import { useState, type ReactElement } from 'react';
+
+import { AttendanceBar } from '@/components/calendar/attendance-bar';
+import { AttendanceSummary } from '@/components/calendar/attendance-summary';
+import { type EventAction, EventActionSheet } from '@/components/calendar/event-action-sheet';
+import { EventFacts } from '@/components/calendar/event-facts';
+import { EventHeadline } from '@/components/calendar/event-headline';
+import { EventPlanSection } from '@/components/calendar/event-plan-section';
+import { RsvpButtons } from '@/components/calendar/rsvp-buttons';
+import { ActionMenu } from '@/components/ui/action-menu';
+import { AppText } from '@/components/ui/app-text';
+import { Card } from '@/components/ui/card';
+import { IconButton } from '@/components/ui/icon-button';
+import { Notice } from '@/components/ui/notice';
+import { QueryView } from '@/components/ui/query-view';
+import { Screen } from '@/components/ui/screen';
+import { Section } from '@/components/ui/section';
+import { countPlayers } from '@/domain/calendar/attendance';
+import { hasEnded } from '@/domain/calendar/event-days';
+import { isTeamCoach } from '@/domain/teams/roles';
+import { useNow } from '@/hooks/calendar/use-now';
+import { type TeamEvent, useTeamEvent } from '@/hooks/calendar/use-team-event';
+import { useTeamCache } from '@/hooks/teams/use-team-cache';
+import type { RootScreenProps } from '@/types/routes';
+
+export function EventDetailScreen({
+  navigation,
+  route,
+}: RootScreenProps<'EventDetail'>): ReactElement {
+  const { teamId, eventId } = route.params;
+  const query = useTeamEvent(teamId, eventId);
+  const now = useNow();
+  const { refreshTeams } = useTeamCache();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const [action, setAction] = useState<EventAction | null>(null);
+  const isCoach = query.data !== undefined && isTeamCoach(query.data.team);
+
+  function renderEvent({ team, event }: TeamEvent): ReactElement {
+    const restore = { label: 'Restore event', onPress: () => setAction('restore') };
+    return (
+      <>
+        <EventHeadline event={event} now={now} />
+        {event.isCancelled && (
+          <Notice
+            tone="error"
+            message="This event is cancelled."
+            action={isCoach ? restore : undefined}
+          />
+        )}
+        <EventFacts event={event} now={now} />
+        {!event.isCancelled && !hasEnded(event, now) && (
+          <Card>
+            <AppText variant="bodyStrong">Are you going?</AppText>
+            <RsvpButtons event={event} />
+            {!isCoach && <AttendanceBar event={event} />}
+          </Card>
+        )}
+        {event.notes ? (
+          <Section title="Notes">
+            <AppText selectable>{event.notes}</AppText>
+          </Section>
+        ) : null}
+        <EventPlanSection
+          event={event}
+          team={team}
+          onOpenPlan={(itemId) => navigation.navigate('ItemDetail', { itemId })}
+        />
+        {isCoach && countPlayers(event.rsvpCounts) > 0 && (
+          <AttendanceSummary
+            event={event}
+            onOpenList={(status) => navigation.navigate('Attendance', { teamId, eventId, status })}
+          />
+        )}
+        <ActionMenu
+          isOpen={isMenuOpen}
+          onClose={() => setIsMenuOpen(false)}
+          title={event.title}
+          actions={[
+            {
+              label: 'Edit event',
+              icon: 'pencil-outline',
+              onPress: () => navigation.navigate('EditEvent', { teamId, eventId }),
+            },
+            {
+              label: 'Duplicate event',
+              icon: 'copy-outline',
+              onPress: () => navigation.navigate('EditEvent', { teamId, eventId, isCopy: true }),
+            },
+            event.isCancelled
+              ? { ...restore, icon: 'arrow-undo-outline' }
+              : { label: 'Cancel event', icon: 'ban-outline', onPress: () => setAction('cancel') },
+            {
+              label: 'Delete event',
+              icon: 'trash-outline',
+              isDestructive: true,
+              onPress: () => setAction('delete'),
+            },
+          ]}
+        />
+        <EventActionSheet
+          event={event}
+          action={action}
+          onClose={() => setAction(null)}
+          onDeleted={navigation.goBack}
+        />
+      </>
+    );
+  }
+
+  return (
+    <Screen
+      title="Event"
+      subtitle={query.data?.team.name}
+      onBack={navigation.goBack}
+      action={
+        isCoach && (
+          <IconButton
+            icon="ellipsis-horizontal"
+            label="Event options"
+            onPress={() => setIsMenuOpen(true)}
+          />
+        )
+      }
+      onRefresh={refreshTeams}
+    >
+      <QueryView
+        query={query}
+        unavailableMessage="This event was deleted, or you’re no longer in its team."
+      >
+        {renderEvent}
+      </QueryView>
+    </Screen>
+  );
+}

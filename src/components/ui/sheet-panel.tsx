@@ -126,7 +126,8 @@ export function SheetPanel({
           enableDynamicSizing={height === 'fit'}
           enableContentPanningGesture={height === 'fit'}
           enablePanDownToClose
-          onChange={(index) => index === 0 && onOpened?.()}
+          // The event precedes the frame that draws the final position.
+          onChange={(index) => index === 0 && onOpened && requestAnimationFrame(onOpened)}
           onClose={() => setCloseEventCount((count) => count + 1)}
           backdropComponent={Backdrop}
           backgroundComponent={Background}

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 
@@ -26,7 +26,7 @@ export function FrameStrip({ editor, isVertical }: FrameStripProps): ReactElemen
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const { content: board, frameIndex, dispatch, applyEdit } = editor;
 
-  useEffect(() => {
+  const scrollToCurrentFrame = useCallback(() => {
     const leadingFrameCount = Math.max(0, frameIndex - 1);
     scrollRef.current?.scrollTo(
       isVertical
@@ -34,6 +34,7 @@ export function FrameStrip({ editor, isVertical }: FrameStripProps): ReactElemen
         : { x: leadingFrameCount * FRAME_BUTTON_SIZE.width },
     );
   }, [frameIndex, isVertical, scrollRef]);
+  useEffect(scrollToCurrentFrame, [scrollToCurrentFrame]);
 
   function renderFrame({ item, index }: { item: BoardFrame; index: number }): ReactElement {
     const isCurrent = index === frameIndex;
@@ -60,6 +61,8 @@ export function FrameStrip({ editor, isVertical }: FrameStripProps): ReactElemen
         key={String(isVertical)}
         ref={scrollRef}
         role="tablist"
+        // The grid grows only after it has measured a new frame.
+        onContentSizeChange={scrollToCurrentFrame}
         horizontal={!isVertical}
         showsHorizontalScrollIndicator={false}
         showsVerticalScrollIndicator={false}

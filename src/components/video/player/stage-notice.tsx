@@ -7,6 +7,7 @@ import { Icon, type IconName } from '@/components/ui/icon';
 import { SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/context/theme-context';
 import type { Clip } from '@/contracts/api.gen';
+import { useIsOnline } from '@/hooks/use-is-online';
 import type { PlaybackSession } from '@/hooks/video/use-clip-playback';
 import { getCodeMessage } from '@/services/api/error-messages';
 
@@ -66,7 +67,9 @@ export function PlaybackFailure({ session }: { session: PlaybackSession }): Reac
 }
 
 /** Says why a clip has no file to play. */
-export function MissingCutNotice({ clip }: { clip: Clip }): ReactElement {
+export function MissingCutNotice({ clip }: { clip: Clip | undefined }): ReactElement {
+  const isOnline = useIsOnline();
+  if (!clip) return <StageNotice {...FAILURE_NOTICES[isOnline ? 'unavailable' : 'offline']} />;
   const { failureCode } = clip.video;
   return clip.videoStatus === 'failed' ? (
     <StageNotice

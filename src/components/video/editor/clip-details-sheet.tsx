@@ -1,0 +1,62 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ItemDetailsFields } from '@/components/library/item-details-fields';
+import { Button, type ButtonAction } from '@/components/ui/button';
+import { Sheet } from '@/components/ui/sheet';
+import { ClipThumbnail } from '@/components/video/clip-thumbnail';
+import { SPACING } from '@/constants/theme';
+import { useShowToast } from '@/context/toast-context';
+import type { ClipEditor } from '@/hooks/video/use-clip-editor';
+import { useMediaUri } from '@/hooks/video/use-media-uri';
+
+function CoverPicker({ editor }: { editor: ClipEditor }): ReactElement {
+  const showToast = useShowToast();
+  const [isBusy, setIsBusy] = useState(false);
+  const uri = useMediaUri(editor.clip.thumbnailKey).query.data;
+
+  async function chooseCover(): Promise<void> {
+    setIsBusy(true);
+    if (!(await editor.chooseCover())) showToast('Couldn’t read that frame.', { tone: 'error' });
+    setIsBusy(false);
+  }
+
+  return (
+    <View style={styles.cover}>
+      <ClipThumbnail source={uri ? { uri } : null} />
+      <Button
+        label="Use this frame as cover"
+        variant="secondary"
+        size="compact"
+        isBusy={isBusy}
+        onPress={() => void chooseCover()}
+        style={styles.button}
+      />
+    </View>
+  );
+}
+
+interface ClipDetailsSheetProps {
+  editor: ClipEditor;
+  isOpen: boolean;
+  onClose: () => void;
+  action: ButtonAction & { isBusy?: boolean };
+}
+
+export function ClipDetailsSheet({ editor, action, ...sheetProps }: ClipDetailsSheetProps): ReactElement {
+  return (
+    <Sheet {...sheetProps} title="Details" footer={<Button {...action} />}>
+      <ItemDetailsFields
+        control={editor.form.control}
+        titlePlaceholder="Late press, second half"
+        descriptionPlaceholder="What players should look for"
+      />
+      <CoverPicker editor={editor} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  cover: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  button: { flex: 1 },
+});

@@ -1,0 +1,92 @@
+import { useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { ShapeCanvas } from '@/components/drawing/shape-canvas';
+import { SegmentedControl } from '@/components/ui/segmented-control';
+import { DrawPanel } from '@/components/video/editor/draw-panel';
+import { EditorTransport } from '@/components/video/editor/editor-transport';
+import { Filmstrip } from '@/components/video/editor/filmstrip';
+import { RecordingOverlay, RecordingPanel } from '@/components/video/editor/recording-panel';
+import { TrimPanel } from '@/components/video/editor/trim-panel';
+import { VoiceoverPanel } from '@/components/video/editor/voiceover-panel';
+import { MissingCutNotice } from '@/components/video/player/stage-notice';
+import { VideoStage } from '@/components/video/player/video-stage';
+import { VideoWorkspace } from '@/components/video/player/video-workspace';
+import { SCREEN_GUTTER, SPACING } from '@/constants/theme';
+import type { ClipEditor } from '@/hooks/video/use-clip-editor';
+import { useFreezeFrameEditor } from '@/hooks/video/use-freeze-frame-editor';
+import { useTrimming } from '@/hooks/video/use-trimming';
+
+const MODES = [
+  { value: 'trim', label: 'Trim', icon: 'cut-outline' },
+  { value: 'draw', label: 'Draw', icon: 'brush-outline' },
+  { value: 'voice', label: 'Voice', icon: 'mic-outline' },
+] as const;
+
+type Mode = (typeof MODES)[number]['value'];
+
+interface ClipWorkspaceProps {
+  editor: ClipEditor;
+  isLandscape: boolean;
+}
+
+export function ClipWorkspace({ editor, isLandscape }: ClipWorkspaceProps): ReactElement {
+  const { clip, source, session, aspectRatio, voiceover } = editor;
+  const [mode, setMode] = useState<Mode>(clip.sourceVideoId ? 'trim' : 'draw');
+  const trimming = useTrimming(editor);
+  const freezeFrames = useFreezeFrameEditor(editor);
+  const { shapeEditor, tool } = freezeFrames;
+  const isRecording = voiceover.phase.name !== 'idle';
+  const isDrawing = mode === 'draw' && freezeFrames.current !== null;
+  const hasNoVideo = !source.file && !source.isLoading;
+
+  return (
+    <VideoWorkspace
+      isLandscape={isLandscape}
+      aspectRatio={aspectRatio}
+      renderStage={(style) => (
+        <VideoStage
+          session={session}
+          sport={clip.sport}
+          aspectRatio={aspectRatio}
+          notice={hasNoVideo ? <MissingCutNotice clip={source.storedClip} /> : undefined}
+          renderOverlay={
+            isDrawing
+              ? (canvas, size) => (
+                  <ShapeCanvas editor={shapeEditor} canvas={canvas} tool={tool} size={size} />
+                )
+              : undefined
+          }
+          style={style}
+        >
+          <RecordingOverlay phase={voiceover.phase} />
+        </VideoStage>
+      )}
+      timeline={
+        <View style={isRecording && styles.inert}>
+          <Filmstrip clip={clip} playback={session.playback} trimming={mode === 'trim' ? trimming : null} />
+        </View>
+      }
+    >
+      {!isRecording && (
+        <View style={styles.controls}>
+          <EditorTransport playback={session.playback} range={clip} isCompact={isLandscape} />
+          <SegmentedControl label="Editing mode" options={MODES} value={mode} onChange={setMode} />
+        </View>
+      )}
+      <ScrollView key={mode} contentContainerStyle={[styles.panel, isRecording && styles.centered]}>
+        {mode === 'trim' && <TrimPanel editor={editor} trimming={trimming} />}
+        {mode === 'draw' && <DrawPanel editor={editor} freezeFrames={freezeFrames} />}
+        {mode === 'voice' &&
+          (isRecording ? <RecordingPanel editor={editor} /> : <VoiceoverPanel editor={editor} />)}
+      </ScrollView>
+    </VideoWorkspace>
+  );
+}
+
+const styles = StyleSheet.create({
+  inert: { pointerEvents: 'none' },
+  controls: { gap: SPACING.sm, paddingHorizontal: SCREEN_GUTTER },
+  panel: { gap: SPACING.md, paddingHorizontal: SCREEN_GUTTER, paddingVertical: SPACING.md },
+  centered: { flexGrow: 1, justifyContent: 'center', gap: SPACING.xl },
+});

@@ -1,0 +1,79 @@
+import { useState, type ReactElement } from 'react';
+
+import { ActionMenu } from '@/components/ui/action-menu';
+import { AppText } from '@/components/ui/app-text';
+import { Button } from '@/components/ui/button';
+import { ConfirmSheet } from '@/components/ui/confirm-sheet';
+import { FreezeFrameList } from '@/components/video/editor/freeze-frame-list';
+import { FreezeFrameTools } from '@/components/video/editor/freeze-frame-tools';
+import { ExcludedFreezeFrameNotice } from '@/components/video/editor/trim-panel';
+import { LIMITS } from '@/contracts/limits.gen';
+import { canAddFreezeFrame } from '@/domain/video/clip-editing';
+import type { ClipEditor } from '@/hooks/video/use-clip-editor';
+import type { FreezeFrameEditor } from '@/hooks/video/use-freeze-frame-editor';
+
+interface DrawPanelProps {
+  editor: ClipEditor;
+  freezeFrames: FreezeFrameEditor;
+}
+
+export function DrawPanel({ editor, freezeFrames }: DrawPanelProps): ReactElement {
+  const { clip } = editor;
+  const { current } = freezeFrames;
+  const [openSheet, setOpenSheet] = useState<'menu' | 'delete' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
+  const canAdd = canAddFreezeFrame(clip);
+
+  return (
+    <>
+      {current ? (
+        <FreezeFrameTools
+          freezeFrames={freezeFrames}
+          holdMs={current.holdMs}
+          sport={clip.sport}
+          onOpenMenu={() => setOpenSheet('menu')}
+        />
+      ) : (
+        <>
+          <Button
+            label="Freeze this frame"
+            icon="snow-outline"
+            isDisabled={!canAdd || editor.aspectRatio === null}
+            onPress={freezeFrames.add}
+          />
+          <AppText variant="small" color="textSecondary" align="center">
+            {canAdd
+              ? 'The clip stops on a freeze-frame and shows what you draw there. Turn your phone for more room.'
+              : `A clip has up to ${LIMITS.freezeFrameMaxCount} freeze-frames. Delete one to add another.`}
+          </AppText>
+        </>
+      )}
+      <FreezeFrameList editor={editor} selectedAtMs={current?.atMs} />
+      <ExcludedFreezeFrameNotice clip={clip} />
+      <ActionMenu
+        isOpen={openSheet === 'menu'}
+        onClose={closeSheet}
+        title="Freeze-frame"
+        actions={[
+          {
+            label: 'Delete freeze-frame',
+            icon: 'trash-outline',
+            isDestructive: true,
+            onPress: () => (current?.shapes.length ? setOpenSheet('delete') : freezeFrames.remove()),
+          },
+        ]}
+      />
+      <ConfirmSheet
+        isOpen={openSheet === 'delete'}
+        onClose={closeSheet}
+        title="Delete this freeze-frame?"
+        message="What you drew on it is deleted too."
+        confirmLabel="Delete"
+        onConfirm={() => {
+          closeSheet();
+          freezeFrames.remove();
+        }}
+      />
+    </>
+  );
+}

@@ -1,0 +1,138 @@
+import { Image } from 'expo-image';
+import { useCallback, useMemo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
+
+import { HANDLE_WIDTH, TrimHandle } from '@/components/video/editor/trim-handle';
+import { RADIUS, SPACING } from '@/constants/theme';
+import { createThemedStyles } from '@/context/theme-context';
+import type { ClipBody } from '@/contracts/api.gen';
+import { clamp } from '@/domain/drawing/geometry';
+import { getFilmstripWindow } from '@/domain/video/clip-range';
+import { getFreezeFrames } from '@/domain/video/clip-timeline';
+import { useLayoutSize } from '@/hooks/use-layout-size';
+import { usePlayheadStyle } from '@/hooks/video/use-playhead-style';
+import { useScrubGesture } from '@/hooks/video/use-scrub-gesture';
+import type { Trimming } from '@/hooks/video/use-trimming';
+import { useVideoFrames } from '@/hooks/video/use-video-frames';
+import type { ClipPlayback, PlaybackState } from '@/services/video/clip-playback';
+
+const FRAME_COUNT = 7;
+const FRAME_PIXEL_WIDTH = 240;
+const STRIP_HEIGHT = 48;
+const MARK_SIZE = 10;
+/** A touch this near a freeze-frame lands on it. */
+const SNAP_DISTANCE = 8;
+
+interface FilmstripProps {
+  clip: ClipBody;
+  playback: ClipPlayback;
+  /** Adds handles, and shows the video around the clip. */
+  trimming: Trimming | null;
+}
+
+export function Filmstrip({ clip, playback, trimming }: FilmstripProps): ReactElement {
+  const styles = useStyles();
+  const [size, handleLayout] = useLayoutSize();
+  const { startMs, endMs } = trimming ? getFilmstripWindow(clip, trimming.sourceMs) : clip;
+  const width = size?.width ?? 0;
+  const scale = width / (endMs - startMs);
+  const toX = useCallback(
+    (videoMs: number) => clamp((videoMs - startMs) * scale, 0, width),
+    [startMs, scale, width],
+  );
+  const frameTimesMs = useMemo(
+    () =>
+      Array.from(
+        { length: FRAME_COUNT },
+        (_, index) => startMs + ((endMs - startMs) * (index + 0.5)) / FRAME_COUNT,
+      ),
+    [startMs, endMs],
+  );
+  const frames = useVideoFrames(playback, frameTimesMs, FRAME_PIXEL_WIDTH);
+  const playheadStyle = usePlayheadStyle(
+    playback,
+    useCallback((state: PlaybackState) => toX(state.videoMs), [toX]),
+  );
+  const freezeTimesMs = getFreezeFrames(clip).map(({ atMs }) => clip.startMs + atMs);
+  const gesture = useScrubGesture(playback, (x) =>
+    playback.showFrame(
+      freezeTimesMs.find((videoMs) => Math.abs(toX(videoMs) - x) <= SNAP_DISTANCE) ??
+        clamp(startMs + x / scale, clip.startMs, clip.endMs),
+    ),
+  );
+  const range = trimming?.shownRange ?? clip;
+  const [startX, endX] = [toX(range.startMs), toX(range.endMs)];
+
+  return (
+    <View style={styles.container}>
+      <GestureDetector gesture={gesture}>
+        <View aria-hidden testID="filmstrip" onLayout={handleLayout} style={styles.strip}>
+          {frames.map(({ source }, index) => (
+            <Image key={index} source={source} style={styles.frame} />
+          ))}
+          <View style={[styles.excluded, { left: 0, width: startX }]} />
+          <View style={[styles.excluded, { left: endX, right: 0 }]} />
+          {trimming && <View style={[styles.selection, { left: startX, width: endX - startX }]} />}
+        </View>
+      </GestureDetector>
+      {trimming && size && (
+        <>
+          <TrimHandle edge="startMs" x={HANDLE_WIDTH + startX} {...{ scale, trimming }} />
+          <TrimHandle edge="endMs" x={HANDLE_WIDTH + endX} {...{ scale, trimming }} />
+        </>
+      )}
+      <Animated.View style={[styles.playhead, playheadStyle]} />
+      {freezeTimesMs.map((videoMs, index) => (
+        <View
+          key={index}
+          style={[styles.mark, { left: HANDLE_WIDTH + toX(videoMs) - MARK_SIZE / 2 }]}
+        />
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  container: { marginTop: SPACING.md, paddingHorizontal: HANDLE_WIDTH },
+  strip: {
+    flexDirection: 'row',
+    height: STRIP_HEIGHT,
+    overflow: 'hidden',
+    backgroundColor: colors.muted,
+    borderRadius: 4,
+  },
+  frame: { flex: 1, pointerEvents: 'none' },
+  excluded: { position: 'absolute', top: 0, bottom: 0, backgroundColor: colors.scrim },
+  selection: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    borderColor: colors.primary,
+    borderTopWidth: 3,
+    borderBottomWidth: 3,
+  },
+  playhead: {
+    position: 'absolute',
+    top: -SPACING.xs,
+    bottom: -SPACING.xs,
+    left: HANDLE_WIDTH - 2,
+    width: 4,
+    backgroundColor: colors.onScrim,
+    borderColor: colors.background,
+    borderRadius: RADIUS.pill,
+    borderWidth: 0.5,
+    pointerEvents: 'none',
+  },
+  mark: {
+    position: 'absolute',
+    top: -MARK_SIZE / 2 - 1,
+    width: MARK_SIZE,
+    height: MARK_SIZE,
+    backgroundColor: colors.warning,
+    borderRadius: 2,
+    transform: [{ rotate: '45deg' }],
+    pointerEvents: 'none',
+  },
+}));

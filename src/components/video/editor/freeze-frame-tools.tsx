@@ -1,0 +1,116 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { HistoryButtons } from '@/components/drawing/history-buttons';
+import { SelectionActions } from '@/components/drawing/selection-actions';
+import { SymbolSample } from '@/components/drawing/symbol-sample';
+import { ToolButton } from '@/components/drawing/tool-button';
+import { AppText } from '@/components/ui/app-text';
+import { IconButton } from '@/components/ui/icon-button';
+import { MIN_TOUCH_TARGET, RADIUS, SPACING } from '@/constants/theme';
+import { createThemedStyles } from '@/context/theme-context';
+import type { Sport } from '@/contracts/api.gen';
+import { LIMITS } from '@/contracts/limits.gen';
+import { getSymbolName, type ShapeSymbol } from '@/domain/drawing/notation';
+import { formatSeconds } from '@/domain/video/clip-time';
+import type { FreezeFrameEditor } from '@/hooks/video/use-freeze-frame-editor';
+
+const HOLD_STEP_MS = 1000;
+const SYMBOLS: ShapeSymbol[] = [
+  { type: 'arrow', style: 'run' },
+  { type: 'arrow', style: 'pass' },
+  { type: 'arrow', style: 'shot' },
+  { type: 'pen', style: 'default' },
+  { type: 'circle', style: 'default' },
+  { type: 'spotlight', style: 'default' },
+  { type: 'text', style: 'default' },
+];
+
+interface FreezeFrameToolsProps {
+  freezeFrames: FreezeFrameEditor;
+  holdMs: number;
+  sport: Sport;
+  onOpenMenu: () => void;
+}
+
+export function FreezeFrameTools({
+  freezeFrames: { shapeEditor, tool, setTool, setHold },
+  holdMs,
+  sport,
+  onOpenMenu,
+}: FreezeFrameToolsProps): ReactElement {
+  const styles = useStyles();
+  const { selectedShape } = shapeEditor;
+  return (
+    <>
+      <View role="radiogroup" aria-label="Drawing tools" style={styles.tools}>
+        <ToolButton
+          label="Select"
+          icon="move-outline"
+          isSelected={tool === 'select'}
+          onPress={() => setTool('select')}
+          style={styles.tool}
+        />
+        {SYMBOLS.map((symbol) => (
+          <ToolButton
+            key={symbol.type + symbol.style}
+            label={getSymbolName(symbol, sport)}
+            isSelected={tool !== 'select' && tool.type === symbol.type && tool.style === symbol.style}
+            onPress={() => setTool(symbol)}
+            style={styles.tool}
+          >
+            <SymbolSample {...symbol} sport={sport} />
+          </ToolButton>
+        ))}
+      </View>
+      <View style={styles.row}>
+        {selectedShape ? (
+          <SelectionActions editor={shapeEditor} shape={selectedShape} />
+        ) : (
+          <View style={styles.hold}>
+            <IconButton
+              icon="remove"
+              label="Shorter hold"
+              variant="plain"
+              isDisabled={holdMs <= HOLD_STEP_MS}
+              onPress={() => setHold(Math.max(HOLD_STEP_MS, holdMs - HOLD_STEP_MS))}
+            />
+            <View accessible aria-live="polite">
+              <AppText variant="caption" color="textSecondary" align="center" maxFontSizeMultiplier={1.2}>
+                Hold
+              </AppText>
+              <AppText variant="smallStrong" align="center" isTabular maxFontSizeMultiplier={1.2}>
+                {formatSeconds(holdMs)}
+              </AppText>
+            </View>
+            <IconButton
+              icon="add"
+              label="Longer hold"
+              variant="plain"
+              isDisabled={holdMs >= LIMITS.freezeFrameMaxHoldMs}
+              onPress={() => setHold(Math.min(LIMITS.freezeFrameMaxHoldMs, holdMs + HOLD_STEP_MS))}
+            />
+          </View>
+        )}
+        <View style={styles.spacer} />
+        <HistoryButtons editor={shapeEditor} />
+        {!selectedShape && (
+          <IconButton icon="ellipsis-horizontal" label="Freeze-frame options" onPress={onOpenMenu} />
+        )}
+      </View>
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  tools: { flexDirection: 'row', flexWrap: 'wrap' },
+  tool: { width: '25%', minHeight: MIN_TOUCH_TARGET },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, minHeight: 52 },
+  hold: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    backgroundColor: colors.muted,
+    borderRadius: RADIUS.control,
+  },
+  spacer: { flex: 1 },
+}));

@@ -1,0 +1,76 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { AppText } from '@/components/ui/app-text';
+import { Badge } from '@/components/ui/badge';
+import { Button } from '@/components/ui/button';
+import { LevelMeter } from '@/components/video/editor/level-meter';
+import { RADIUS, SPACING } from '@/constants/theme';
+import { createThemedStyles } from '@/context/theme-context';
+import { formatVideoTime } from '@/domain/video/format-media';
+import type { ClipEditor } from '@/hooks/video/use-clip-editor';
+import type { RecordingPhase } from '@/hooks/video/use-voiceover-recording';
+
+/** Shows over the picture, where the coach is looking. */
+export function RecordingOverlay({ phase }: { phase: RecordingPhase }): ReactNode {
+  const styles = useStyles();
+  if (phase.name === 'recording') {
+    return <Badge label="Recording" icon="radio-button-on" tone="error" style={styles.badge} />;
+  }
+  return (
+    phase.name === 'countdown' && (
+      <View style={styles.countdown}>
+        <AppText aria-live="assertive" variant="display" color="onScrim" isTabular>
+          {phase.secondsLeft}
+        </AppText>
+      </View>
+    )
+  );
+}
+
+export function RecordingPanel({ editor }: { editor: ClipEditor }): ReactElement {
+  const { phase, level, stop } = editor.voiceover;
+  const { store } = editor.session.playback;
+  const position = useStore(store, (state) => formatVideoTime(state.positionMs));
+  const duration = useStore(store, (state) => formatVideoTime(state.timeline.durationMs));
+  const isBuffering = useStore(store, (state) => state.isBuffering);
+  const isRecording = phase.name === 'recording';
+  const recordingHint = isBuffering
+    ? 'Waiting for the video. Recording is paused.'
+    : 'Recording stops at the end of the clip.';
+
+  return (
+    <>
+      <View>
+        <AppText variant="display" align="center" isTabular>
+          {isRecording ? `${position} / ${duration}` : 'Get ready'}
+        </AppText>
+        <AppText variant="small" color="textSecondary" align="center">
+          {isRecording ? recordingHint : 'Start speaking when the clip starts.'}
+        </AppText>
+      </View>
+      <LevelMeter level={level} />
+      {isRecording ? (
+        <Button label="Stop recording" icon="stop" variant="destructive" onPress={stop} />
+      ) : (
+        <Button label="Cancel" variant="secondary" isBusy={phase.name === 'starting'} onPress={stop} />
+      )}
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  badge: { position: 'absolute', top: SPACING.sm, right: SPACING.sm },
+  countdown: {
+    position: 'absolute',
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: 88,
+    height: 88,
+    backgroundColor: colors.scrim,
+    borderColor: colors.error,
+    borderRadius: RADIUS.pill,
+    borderWidth: 3,
+  },
+}));

@@ -1,0 +1,67 @@
+import { useState, type ReactElement } from 'react';
+
+import { Button } from '@/components/ui/button';
+import { Sheet } from '@/components/ui/sheet';
+import { TextField } from '@/components/ui/text-field';
+import { LIMITS } from '@/contracts/limits.gen';
+import { getAllowedTimes, setEdge, type Edge } from '@/domain/video/clip-range';
+import { formatPreciseTime, parseVideoTime } from '@/domain/video/clip-time';
+import type { Trimming } from '@/hooks/video/use-trimming';
+
+export const EDGE_NAMES: Record<Edge, string> = { startMs: 'Start', endMs: 'End' };
+
+const LENGTH_RULE = `A clip runs ${LIMITS.clipMinDurationMs / 1000} to ${LIMITS.clipMaxDurationMs / 1000} seconds.`;
+
+interface TimeFormProps {
+  edge: Edge;
+  trimming: Trimming;
+  onClose: () => void;
+}
+
+function TimeForm({ edge, trimming, onClose }: TimeFormProps): ReactElement {
+  const { range, sourceMs, commit } = trimming;
+  const [text, setText] = useState(formatPreciseTime(range[edge]));
+  const [error, setError] = useState<string>();
+  const { startMs: minMs, endMs: maxMs } = getAllowedTimes(range, edge, sourceMs);
+  const allowedText = `${formatPreciseTime(minMs)} to ${formatPreciseTime(maxMs)}`;
+
+  function submit(): void {
+    const videoMs = parseVideoTime(text);
+    if (videoMs === null) return setError('Type minutes and seconds, like 12:30 or 12:30.5');
+    if (videoMs < minMs || videoMs > maxMs) {
+      return setError(`${LENGTH_RULE} Type a time from ${allowedText}.`);
+    }
+    onClose();
+    commit(setEdge(range, edge, videoMs, sourceMs), edge);
+  }
+
+  return (
+    <>
+      <TextField
+        label="Time in the video"
+        hint={`From ${allowedText}`}
+        error={error}
+        value={text}
+        onChangeText={(newText) => {
+          setText(newText);
+          setError(undefined);
+        }}
+        keyboardType="numbers-and-punctuation"
+        returnKeyType="done"
+        autoFocus
+        autoCorrect={false}
+        selectTextOnFocus
+        onSubmitEditing={submit}
+      />
+      <Button label={`Set ${EDGE_NAMES[edge].toLowerCase()}`} onPress={submit} />
+    </>
+  );
+}
+
+export function TimeSheet({ isOpen, ...props }: TimeFormProps & { isOpen: boolean }): ReactElement {
+  return (
+    <Sheet isOpen={isOpen} onClose={props.onClose} title={`${EDGE_NAMES[props.edge]} time`}>
+      <TimeForm {...props} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,92 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { AppText } from '@/components/ui/app-text';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { ConfirmSheet } from '@/components/ui/confirm-sheet';
+import { IconButton } from '@/components/ui/icon-button';
+import { IconTile } from '@/components/ui/icon-tile';
+import { ListRow } from '@/components/ui/list-row';
+import { PermissionNotice } from '@/components/ui/permission-notice';
+import { SPACING } from '@/constants/theme';
+import { formatSeconds } from '@/domain/video/clip-time';
+import type { ClipEditor } from '@/hooks/video/use-clip-editor';
+
+/** The voiceover at rest: none yet, a take in review, or saved. */
+export function VoiceoverPanel({ editor }: { editor: ClipEditor }): ReactElement {
+  const { voiceover, session } = editor;
+  const { playback } = session;
+  const { durationMs, voiceoverMs } = useStore(playback.store, (state) => state.timeline);
+  const isVideoLoaded = useStore(playback.store, (state) => state.video !== null);
+  const [isDeleting, setIsDeleting] = useState(false);
+  const { isInReview } = voiceover;
+  const recordProps = { isDisabled: !isVideoLoaded, onPress: () => void voiceover.start() };
+
+  function listen(): void {
+    playback.seek(0);
+    playback.play();
+  }
+
+  return (
+    <>
+      {voiceover.isMicrophoneDenied && (
+        <PermissionNotice
+          title="The microphone is off"
+          message="Allow Drillside to use it in Settings to record a voiceover."
+        />
+      )}
+      {editor.clip.voiceoverKey ? (
+        <>
+          <Card isPadded={false}>
+            <ListRow
+              leading={
+                <IconTile icon={isInReview ? 'mic' : 'checkmark'} tone={isInReview ? 'info' : 'success'} />
+              }
+              title={isInReview ? 'Review your take' : 'Voiceover saved'}
+              subtitle={`${formatSeconds(voiceoverMs)} of ${formatSeconds(durationMs)}`}
+              trailing={<IconButton icon="headset-outline" label="Listen" onPress={listen} />}
+            />
+          </Card>
+          {isInReview && <Button label="Keep this take" icon="checkmark" onPress={voiceover.keepTake} />}
+          <View style={styles.buttons}>
+            <Button label="Re-record" variant="secondary" size="compact" style={styles.button} {...recordProps} />
+            <Button
+              label={isInReview ? 'Discard' : 'Delete'}
+              accessibilityLabel={isInReview ? 'Discard take' : 'Delete voiceover'}
+              variant="destructiveGhost"
+              size="compact"
+              onPress={isInReview ? voiceover.discardTake : () => setIsDeleting(true)}
+              style={styles.button}
+            />
+          </View>
+        </>
+      ) : (
+        <>
+          <Button label="Record voiceover" icon="mic" {...recordProps} />
+          <AppText variant="small" color="textSecondary" align="center">
+            The clip plays with its freeze-frames while you speak, for up to{' '}
+            {formatSeconds(durationMs)}. Trim and draw first.
+          </AppText>
+        </>
+      )}
+      <ConfirmSheet
+        isOpen={isDeleting}
+        onClose={() => setIsDeleting(false)}
+        title="Delete the voiceover?"
+        message="The clip will play with the game’s own sound."
+        confirmLabel="Delete"
+        onConfirm={() => {
+          setIsDeleting(false);
+          voiceover.remove();
+        }}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: SPACING.sm },
+  button: { flex: 1 },
+});

@@ -1,0 +1,93 @@
+import { FlashList } from '@shopify/flash-list';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { IconButton } from '@/components/ui/icon-button';
+import { QueryView } from '@/components/ui/query-view';
+import { Touchable } from '@/components/ui/touchable';
+import { ClipThumbnail } from '@/components/video/clip-thumbnail';
+import { SCREEN_GUTTER, SPACING } from '@/constants/theme';
+import type { SourceClip } from '@/contracts/api.gen';
+import { QUICK_CLIP_MS } from '@/domain/video/clip-range';
+import { formatRange, formatSeconds } from '@/domain/video/clip-time';
+import { useLocalState } from '@/hooks/library/use-local-states';
+import { useThumbnailSource } from '@/hooks/video/use-thumbnail-source';
+import type { QueryState } from '@/types/query-state';
+
+interface RowCallbacks {
+  onEdit: (clip: SourceClip) => void;
+  onOpenMenu: (clip: SourceClip) => void;
+}
+
+const SourceClipRow = memo(function SourceClipRow({
+  clip,
+  onEdit,
+  onOpenMenu,
+}: RowCallbacks & { clip: SourceClip }): ReactElement {
+  const source = useThumbnailSource(clip);
+  const localState = useLocalState(clip.id);
+  const isDraft = localState !== undefined && localState.edit !== localState.write;
+  const subtitle = [formatRange(clip), formatSeconds(clip.endMs - clip.startMs), isDraft && 'Draft']
+    .filter(Boolean)
+    .join(' · ');
+  return (
+    <View style={styles.row}>
+      <Touchable label={`${clip.title}, ${subtitle}`} onPress={() => onEdit(clip)} style={styles.clip}>
+        <ClipThumbnail source={source} />
+        <View style={styles.texts}>
+          <AppText variant="bodyStrong" numberOfLines={1}>
+            {clip.title}
+          </AppText>
+          <AppText variant="small" color="textSecondary" isTabular>
+            {subtitle}
+          </AppText>
+        </View>
+      </Touchable>
+      <IconButton
+        icon="ellipsis-horizontal"
+        label={`Options for ${clip.title}`}
+        variant="plain"
+        onPress={() => onOpenMenu(clip)}
+      />
+    </View>
+  );
+});
+
+export function SourceClipList({
+  query,
+  ...callbacks
+}: RowCallbacks & { query: QueryState<SourceClip[]> }): ReactElement {
+  return (
+    <QueryView query={query}>
+      {(clips) => (
+        <FlashList
+          data={clips}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => <SourceClipRow clip={item} {...callbacks} />}
+          // A new clip must appear at the top, not above the visible rows.
+          maintainVisibleContentPosition={{ disabled: true }}
+          ListEmptyComponent={
+            <AppText variant="small" color="textSecondary" align="center" style={styles.hint}>
+              Play the game, and tap Clip that just after something happens. It saves the last{' '}
+              {QUICK_CLIP_MS / 1000} seconds and plays on. Trim, draw and narrate afterwards.
+            </AppText>
+          }
+        />
+      )}
+    </QueryView>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SCREEN_GUTTER,
+    paddingRight: SPACING.sm,
+    paddingVertical: 6,
+  },
+  clip: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  texts: { flex: 1 },
+  hint: { paddingHorizontal: SPACING.xl, paddingVertical: SPACING.lg },
+});

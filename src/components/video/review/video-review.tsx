@@ -1,0 +1,98 @@
+import { useCallback, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { Button } from '@/components/ui/button';
+import { IconButton } from '@/components/ui/icon-button';
+import { SeekBar } from '@/components/video/player/seek-bar';
+import { JumpButton, PlayButton, RateButton } from '@/components/video/player/transport-buttons';
+import { VideoStage } from '@/components/video/player/video-stage';
+import { VideoWorkspace } from '@/components/video/player/video-workspace';
+import { SourceClipList } from '@/components/video/review/source-clip-list';
+import { SourceClipMenu } from '@/components/video/review/source-clip-menu';
+import { SCREEN_GUTTER, SPACING } from '@/constants/theme';
+import type { SourceClip, Sport } from '@/contracts/api.gen';
+import { getRangeFrom } from '@/domain/video/clip-range';
+import type { TimeRange } from '@/domain/video/played-ranges';
+import type { ClippableVideo } from '@/domain/video/video-entry';
+import { useSourceClips } from '@/hooks/video/use-source-clips';
+import { useVideoReview } from '@/hooks/video/use-video-review';
+
+const REVIEW_RATES = [1, 2, 0.5, 0.25];
+const JUMP_SECONDS = 10;
+
+interface VideoReviewProps {
+  video: ClippableVideo;
+  sport: Sport;
+  isLandscape: boolean;
+  onCreateClip: (range: TimeRange) => void;
+  /** Stable. */
+  onEditClip: (clip: SourceClip) => void;
+}
+
+/** Plays a whole game, for marking clips in one viewing. */
+export function VideoReview({ video, sport, isLandscape, onCreateClip, onEditClip }: VideoReviewProps): ReactElement {
+  const { session, aspectRatio, clipLastSeconds } = useVideoReview(video, sport);
+  const { playback } = session;
+  const clips = useSourceClips(video.id);
+  // The selection outlives its menu, so that the menu can animate out.
+  const [selectedClip, setSelectedClip] = useState<SourceClip | null>(null);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const openMenu = useCallback((clip: SourceClip) => {
+    setSelectedClip(clip);
+    setIsMenuOpen(true);
+  }, []);
+
+  return (
+    <VideoWorkspace
+      isLandscape={isLandscape}
+      aspectRatio={aspectRatio}
+      renderStage={(style) => (
+        <VideoStage session={session} sport={sport} aspectRatio={aspectRatio} style={style} />
+      )}
+      timeline={<SeekBar playback={playback} marks={clips.data ?? []} />}
+    >
+      <View style={styles.controls}>
+        <View style={styles.transport}>
+          <RateButton playback={playback} rates={REVIEW_RATES} />
+          <View style={styles.group}>
+            <JumpButton playback={playback} seconds={-JUMP_SECONDS} />
+            <PlayButton playback={playback} />
+            <JumpButton playback={playback} seconds={JUMP_SECONDS} />
+          </View>
+          <IconButton
+            icon="add"
+            label="New clip from here"
+            onPress={() => onCreateClip(getRangeFrom(playback.store.getState().videoMs, video.durationMs))}
+          />
+        </View>
+        <Button label="Clip that" icon="cut" onPress={() => void clipLastSeconds()} />
+        {Boolean(clips.data?.length) && (
+          <AppText role="heading" aria-live="polite" variant="smallStrong" color="textSecondary">
+            Your clips · {clips.data?.length}
+          </AppText>
+        )}
+      </View>
+      <SourceClipList query={clips} onEdit={onEditClip} onOpenMenu={openMenu} />
+      {selectedClip && (
+        <SourceClipMenu
+          key={selectedClip.id}
+          clip={selectedClip}
+          isOpen={isMenuOpen}
+          onClose={() => setIsMenuOpen(false)}
+          onEdit={() => onEditClip(selectedClip)}
+          onShowInVideo={() => {
+            playback.seek(selectedClip.startMs);
+            playback.play();
+          }}
+        />
+      )}
+    </VideoWorkspace>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { gap: SPACING.md, paddingHorizontal: SCREEN_GUTTER, paddingBottom: SPACING.xs },
+  transport: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  group: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+});

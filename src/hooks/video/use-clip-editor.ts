@@ -1,0 +1,134 @@
+import { useMemo, useRef, useState, type Dispatch, type SetStateAction } from 'react';
+
+import type { ClipBody } from '@/contracts/api.gen';
+import { getCoverMs, NO_VOICEOVER, toStorableClip, type Voiceover } from '@/domain/video/clip-editing';
+import { createClipTimeline } from '@/domain/video/clip-timeline';
+import { useDetailsForm, type DetailsForm } from '@/hooks/library/use-details-form';
+import type { ItemEditor } from '@/hooks/library/use-item-editor';
+import { useClipPlayback, type PlaybackSession } from '@/hooks/video/use-clip-playback';
+import { useClipSource, type ClipSource } from '@/hooks/video/use-clip-source';
+import { useCreateCover } from '@/hooks/video/use-create-cover';
+import { useAspectRatio } from '@/hooks/video/use-video-frames';
+import {
+  useVoiceoverRecording,
+  type RecordingPhase,
+  type VoiceoverRecording,
+} from '@/hooks/video/use-voiceover-recording';
+
+export interface VoiceoverEditor extends VoiceoverRecording {
+  /** A new take is already part of the clip, so that a draft keeps it, until it is discarded. */
+  isInReview: boolean;
+  keepTake: () => void;
+  discardTake: () => void;
+  remove: () => void;
+}
+
+export interface ClipEditor extends Omit<DetailsForm<ClipBody>, 'save'> {
+  clip: ClipBody;
+  setClip: Dispatch<SetStateAction<ClipBody>>;
+  /** Runs an edit that moves the picture against the voiceover, once the user has accepted that. */
+  changeTiming: (applyEdit: () => void) => void;
+  timingWarning: { isOpen: boolean; accept: () => void; dismiss: () => void };
+  source: ClipSource;
+  session: PlaybackSession;
+  aspectRatio: number | null;
+  voiceover: VoiceoverEditor;
+  /** Resolves to false when the frame could not be stored. */
+  chooseCover: () => Promise<boolean>;
+  save: () => ReturnType<DetailsForm<ClipBody>['save']>;
+}
+
+export function useClipEditor(initialBody: ClipBody, itemEditor: ItemEditor<ClipBody>): ClipEditor {
+  const [clip, setClip] = useState(initialBody);
+  const [phase, setPhase] = useState<RecordingPhase>({ name: 'idle' });
+  const [replacedVoiceover, setReplacedVoiceover] = useState<Voiceover | null>(null);
+  const [pendingEdit, setPendingEdit] = useState<{ apply: () => void } | null>(null);
+  const [warnedVoiceoverKey, setWarnedVoiceoverKey] = useState<string | null>(null);
+  const hasChosenCover = useRef(false);
+  const createCover = useCreateCover();
+  const source = useClipSource(itemEditor, initialBody.sourceVideoId);
+  const { startMs, endMs, annotations, voiceoverKey, voiceoverMs } = clip;
+
+  // While recording, the recorder takes the place of the voiceover for the whole clip.
+  const isRecording = phase.name !== 'idle';
+  const timeline = useMemo(
+    () => createClipTimeline({ startMs, endMs, annotations }, isRecording ? Infinity : voiceoverMs),
+    [startMs, endMs, annotations, isRecording, voiceoverMs],
+  );
+  const session = useClipPlayback({
+    timeline,
+    file: source.file,
+    voiceoverKey: isRecording ? null : voiceoverKey,
+  });
+  const { playback } = session;
+  const details = useDetailsForm(
+    initialBody,
+    itemEditor,
+    useMemo(() => toStorableClip(clip), [clip]),
+  );
+
+  function setVoiceover(voiceover: Voiceover, replaced: Voiceover | null): void {
+    playback.pause();
+    playback.seek(0);
+    setClip((current) => ({ ...current, ...voiceover }));
+    setReplacedVoiceover(replaced);
+  }
+
+  const recording = useVoiceoverRecording({
+    playback,
+    phase,
+    setPhase,
+    onTake: (take) => setVoiceover(take, replacedVoiceover ?? { voiceoverKey, voiceoverMs }),
+  });
+
+  async function addCover(): Promise<Partial<ClipBody>> {
+    const isTrimmed = startMs !== initialBody.startMs || endMs !== initialBody.endMs;
+    const isCoverCurrent = clip.thumbnailKey && (hasChosenCover.current || !isTrimmed);
+    if (isCoverCurrent || !source.file) return {};
+    const thumbnailKey = await createCover(source.file, getCoverMs(clip));
+    return thumbnailKey ? { thumbnailKey } : {};
+  }
+
+  return {
+    ...details,
+    clip,
+    setClip,
+    source,
+    session,
+    aspectRatio: useAspectRatio(playback, source.size),
+    voiceover: {
+      ...recording,
+      isInReview: replacedVoiceover !== null,
+      keepTake: () => setReplacedVoiceover(null),
+      discardTake: () => setVoiceover(replacedVoiceover ?? NO_VOICEOVER, null),
+      remove: () => setVoiceover(NO_VOICEOVER, null),
+    },
+    changeTiming(apply) {
+      if (voiceoverKey === null || voiceoverKey === warnedVoiceoverKey) return apply();
+      playback.pause();
+      setPendingEdit({ apply });
+    },
+    timingWarning: {
+      isOpen: pendingEdit !== null,
+      accept() {
+        setWarnedVoiceoverKey(voiceoverKey);
+        setPendingEdit(null);
+        pendingEdit?.apply();
+      },
+      dismiss() {
+        setPendingEdit(null);
+        // A handle or slider has been previewing a frame that the clip now does not include.
+        playback.seek(playback.store.getState().positionMs);
+      },
+    },
+    async chooseCover() {
+      const thumbnailKey =
+        source.file && (await createCover(source.file, playback.store.getState().videoMs));
+      if (!thumbnailKey) return false;
+      hasChosenCover.current = true;
+      setClip((current) => ({ ...current, thumbnailKey }));
+      return true;
+    },
+    save: () => details.save(addCover),
+  };
+}

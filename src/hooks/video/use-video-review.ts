@@ -1,0 +1,58 @@
+import { useMemo } from 'react';
+
+import { useAdapters, useServices } from '@/context/services-context';
+import type { Sport } from '@/contracts/api.gen';
+import { LIMITS } from '@/contracts/limits.gen';
+import { createClipBody, getCoverMs } from '@/domain/video/clip-editing';
+import { getRangeBefore } from '@/domain/video/clip-range';
+import { createClipTimeline } from '@/domain/video/clip-timeline';
+import { formatVideoTime } from '@/domain/video/format-media';
+import { getVideoTitle, type ClippableVideo } from '@/domain/video/video-entry';
+import { useShowError } from '@/hooks/use-show-error';
+import { useClipPlayback, type PlaybackSession } from '@/hooks/video/use-clip-playback';
+import { useCreateCover } from '@/hooks/video/use-create-cover';
+import { useAspectRatio } from '@/hooks/video/use-video-frames';
+
+interface VideoReview {
+  session: PlaybackSession;
+  aspectRatio: number | null;
+  /** Saves what has just played as a clip, without pausing. */
+  clipLastSeconds: () => Promise<void>;
+}
+
+function createTitle(video: ClippableVideo, startMs: number): string {
+  const time = `${formatVideoTime(startMs)} · `;
+  // The limit must not split a character that takes two code units.
+  return (time + getVideoTitle(video)).slice(0, LIMITS.titleMaxLength).replace(/[\ud800-\udbff]$/, '');
+}
+
+export function useVideoReview(video: ClippableVideo, sport: Sport): VideoReview {
+  const { drafts } = useServices();
+  const { createUuid } = useAdapters();
+  const showError = useShowError();
+  const createCover = useCreateCover();
+  const { durationMs } = video;
+  const timeline = useMemo(
+    () => createClipTimeline({ startMs: 0, endMs: durationMs, annotations: [] }, null),
+    [durationMs],
+  );
+  const file = { key: video.id, fileStartMs: 0 };
+  const session = useClipPlayback({ timeline, file, voiceoverKey: null });
+
+  async function saveLastSeconds(): Promise<void> {
+    const range = getRangeBefore(session.playback.store.getState().videoMs, durationMs);
+    const body = { ...createClipBody(video.id, sport, range), title: createTitle(video, range.startMs) };
+    const edit = { id: createUuid(), body, baseUpdatedAt: null };
+    // The draft shows the clip at once, and keeps it if the app closes while its cover is made.
+    await drafts.saveDraft(edit);
+    const thumbnailKey = await createCover(file, getCoverMs(body));
+    const isUntouched = drafts.drafts.getState()[edit.id]?.body === body;
+    if (isUntouched) await drafts.queueWrite({ ...edit, body: { ...body, thumbnailKey } });
+  }
+
+  return {
+    session,
+    aspectRatio: useAspectRatio(session.playback, video),
+    clipLastSeconds: () => saveLastSeconds().catch(showError),
+  };
+}

@@ -1,0 +1,76 @@
+import { useCallback, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SportSelect } from '@/components/teams/sport-select';
+import { EmptyView } from '@/components/ui/empty-view';
+import { QueryView } from '@/components/ui/query-view';
+import { Screen } from '@/components/ui/screen';
+import { Skeleton } from '@/components/ui/skeleton';
+import { VideoReview } from '@/components/video/review/video-review';
+import { SCREEN_GUTTER } from '@/constants/theme';
+import type { SourceClip, Sport } from '@/contracts/api.gen';
+import { getVideoTitle, isClippable, type VideoEntry } from '@/domain/video/video-entry';
+import { useCurrentTeam } from '@/hooks/teams/use-current-team';
+import { useTeams } from '@/hooks/teams/use-teams';
+import { useLandscape } from '@/hooks/use-landscape';
+import { useSourceVideo } from '@/hooks/video/use-source-video';
+import { getCodeMessage } from '@/services/api/error-messages';
+import type { RootScreenProps } from '@/types/routes';
+
+function describeObstacle({ failureCode, durationMs }: VideoEntry): string {
+  if (failureCode) return getCodeMessage(failureCode);
+  return durationMs === null
+    ? 'You can clip it as soon as its upload has finished.'
+    : 'It is shorter than a second, the shortest a clip can be.';
+}
+
+export function VideoReviewScreen({ route, navigation }: RootScreenProps<'VideoReview'>): ReactElement {
+  const { videoId } = route.params;
+  const query = useSourceVideo(videoId);
+  const isLandscape = useLandscape();
+  const [chosenSport, setChosenSport] = useState<Sport>();
+  const videoTeam = useTeams().data?.find(({ id }) => id === query.data?.teamId);
+  const currentTeam = useCurrentTeam();
+  const sport = chosenSport ?? (videoTeam ?? currentTeam)?.sport;
+  const editClip = useCallback(
+    ({ id }: SourceClip) => navigation.navigate('ClipEditor', { itemId: id }),
+    [navigation],
+  );
+
+  function renderVideo(video: VideoEntry): ReactElement {
+    if (!isClippable(video)) {
+      return <EmptyView icon="film-outline" title="Can’t clip this video" message={describeObstacle(video)} />;
+    }
+    if (!sport) {
+      return (
+        <View style={styles.sportSelect}>
+          <SportSelect value={undefined} onChange={setChosenSport} />
+        </View>
+      );
+    }
+    return (
+      <VideoReview
+        video={video}
+        sport={sport}
+        isLandscape={isLandscape}
+        onEditClip={editClip}
+        onCreateClip={(range) => navigation.navigate('ClipEditor', { newClip: { videoId, sport, range } })}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      title={query.data ? getVideoTitle(query.data) : 'Video'}
+      subtitle={sport ? undefined : 'Which sport is this?'}
+      onBack={navigation.goBack}
+      layout="fixed"
+    >
+      <QueryView query={query} skeleton={<Skeleton height={220} radius={0} />}>
+        {renderVideo}
+      </QueryView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ sportSelect: { padding: SCREEN_GUTTER } });

@@ -14,6 +14,7 @@ export function createLinkingOptions(): LinkingOptions<RootStackParams> {
         JoinTeam: 'join/:code?',
         PublishedItem: 'discover/:itemId',
         Team: 'teams/:teamId',
+        VideoReview: 'videos/:videoId',
         Videos: 'videos',
       },
     },

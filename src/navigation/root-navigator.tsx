@@ -25,7 +25,9 @@ import { CreateTeamScreen } from '@/screens/teams/create-team-screen';
 import { JoinTeamScreen } from '@/screens/teams/join-team-screen';
 import { TeamSettingsScreen } from '@/screens/teams/team-settings-screen';
 import { PracticeTimerScreen } from '@/screens/timer/practice-timer-screen';
+import { ClipEditorScreen } from '@/screens/video/clip-editor-screen';
 import { ClipViewerScreen } from '@/screens/video/clip-viewer-screen';
+import { VideoReviewScreen } from '@/screens/video/video-review-screen';
 import { VideosScreen } from '@/screens/video/videos-screen';
 import type { RootStackParams } from '@/types/routes';
 
@@ -70,6 +72,18 @@ export function RootNavigator({ user, signInFooter }: RootNavigatorProps): React
           <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
           <Stack.Screen name="ItemHistory" component={ItemHistoryScreen} />
           <Stack.Screen name="Videos" component={VideosScreen} />
+          <Stack.Screen
+            name="VideoReview"
+            component={VideoReviewScreen}
+            options={EDITOR_OPTIONS}
+            layout={DarkLayout}
+          />
+          <Stack.Screen
+            name="ClipEditor"
+            component={ClipEditorScreen}
+            options={EDITOR_OPTIONS}
+            layout={DarkLayout}
+          />
           <Stack.Screen
             name="ClipViewer"
             component={ClipViewerScreen}

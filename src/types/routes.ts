@@ -30,6 +30,12 @@ export type RootStackParams = {
   JoinTeam: { code?: string } | undefined;
 
   Videos: undefined;
+  VideoReview: { videoId: string };
+  /** Edits `itemId`, or starts `newClip`. */
+  ClipEditor: {
+    itemId?: string;
+    newClip?: { videoId: string; sport: Sport; range: { startMs: number; endMs: number } };
+  };
   ClipViewer: { itemId: string };
 
   /** `eventId` is the event that a plan is opened from. */

@@ -50,7 +50,8 @@ export function clampToClip({ startMs, endMs }: TimeRange, videoMs: number): num
 /** Returns `clip` when it is at the limit, or already holds that frame. */
 export function addFreezeFrame(clip: ClipBody, videoMs: number): ClipBody {
   const atMs = clampToClip(clip, videoMs) - clip.startMs;
-  if (!canAddFreezeFrame(clip) || clip.annotations.some((other) => other.atMs === atMs)) return clip;
+  if (!canAddFreezeFrame(clip) || clip.annotations.some((other) => other.atMs === atMs))
+    return clip;
   const annotations = [...clip.annotations, { atMs, holdMs: DEFAULT_HOLD_MS, shapes: [] }];
   return { ...clip, annotations: annotations.sort((first, second) => first.atMs - second.atMs) };
 }

@@ -38,7 +38,12 @@ export function getAllowedTimes(range: TimeRange, edge: Edge, sourceMs: number):
 }
 
 /** Like `moveEdge`, except that a start out of the end's reach takes the end along. */
-export function setEdge(range: TimeRange, edge: Edge, videoMs: number, sourceMs: number): TimeRange {
+export function setEdge(
+  range: TimeRange,
+  edge: Edge,
+  videoMs: number,
+  sourceMs: number,
+): TimeRange {
   if (edge === 'endMs') return moveEdge(range, edge, videoMs, sourceMs);
   const startMs = clamp(Math.round(videoMs), 0, getAllowedTimes(range, edge, sourceMs).endMs);
   const trimmed = moveEdge(range, 'startMs', startMs, sourceMs);

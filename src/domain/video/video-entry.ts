@@ -1,6 +1,7 @@
 import { format } from 'date-fns';
 
 import type { SourceVideo, User } from '@/contracts/api.gen';
+import { LIMITS } from '@/contracts/limits.gen';
 import type { LocalUpload } from '@/domain/video/local-upload';
 
 /** A source video as the phone knows it: from the server, from its own upload, or from both. */
@@ -8,6 +9,12 @@ export interface VideoEntry extends Omit<SourceVideo, 'storageKey' | 'failureCod
   failureCode: string | null;
   /** Present while this phone has work left to do for the video. */
   upload?: LocalUpload;
+}
+
+export type ClippableVideo = VideoEntry & { durationMs: number };
+
+export function isClippable(video: VideoEntry): video is ClippableVideo {
+  return video.status !== 'failed' && (video.durationMs ?? 0) >= LIMITS.clipMinDurationMs;
 }
 
 const EXTENSION_PATTERN = /\.(mp4|m4v|mov|mkv|webm|m2ts|mts|avi|3gp)$/i;

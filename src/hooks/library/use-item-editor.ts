@@ -99,6 +99,15 @@ export function useItemEditor<Type extends ItemType>(
     { maxWait: AUTOSAVE_INTERVAL_MS },
   );
 
+  const update = useCallback(
+    (body: ItemBody) => {
+      autosave(body);
+      // Timers stop in the background, where an interrupted voiceover arrives.
+      if (!focusManager.isFocused()) autosave.flush();
+    },
+    [autosave],
+  );
+
   useEffect(() => {
     const flush = (): void => void autosave.flush();
     // The end of a session closes the draft store before this editor unmounts.
@@ -124,7 +133,7 @@ export function useItemEditor<Type extends ItemType>(
       refetch,
     },
     hasDraft: localState !== undefined && localState.edit !== localState.write,
-    update: autosave,
+    update,
     async save(body) {
       autosave.cancel();
       const isSaved = await reportOutcome(drafts.queueWrite({ id: itemId, body, baseUpdatedAt }));

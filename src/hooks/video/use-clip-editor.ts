@@ -1,7 +1,12 @@
 import { useMemo, useRef, useState, type Dispatch, type SetStateAction } from 'react';
 
 import type { ClipBody } from '@/contracts/api.gen';
-import { getCoverMs, NO_VOICEOVER, toStorableClip, type Voiceover } from '@/domain/video/clip-editing';
+import {
+  getCoverMs,
+  NO_VOICEOVER,
+  toStorableClip,
+  type Voiceover,
+} from '@/domain/video/clip-editing';
 import { createClipTimeline } from '@/domain/video/clip-timeline';
 import { useDetailsForm, type DetailsForm } from '@/hooks/library/use-details-form';
 import type { ItemEditor } from '@/hooks/library/use-item-editor';

@@ -52,10 +52,12 @@ export function useFreezeFrameEditor({
   });
   useLayoutEffect(() => loadShapes(), [videoMs]);
 
-  const storeShapes = useEffectEvent(({ videoMs: editedMs, frames: [frame] }: FreezeFrameContent) => {
-    if (editedMs === null || !frame || frame.shapes === current?.shapes) return;
-    setClip((previous) => changeFreezeFrame(previous, editedMs, { shapes: frame.shapes }));
-  });
+  const storeShapes = useEffectEvent(
+    ({ videoMs: editedMs, frames: [frame] }: FreezeFrameContent) => {
+      if (editedMs === null || !frame || frame.shapes === current?.shapes) return;
+      setClip((previous) => changeFreezeFrame(previous, editedMs, { shapes: frame.shapes }));
+    },
+  );
   useEffect(() => storeShapes(content), [content]);
 
   return {

@@ -13,7 +13,12 @@ import type { QueryState } from '@/types/query-state';
 export function useSourceClips(videoId: string): QueryState<SourceClip[]> {
   const { api } = useServices();
   const localStates = useLocalStates();
-  const { data: storedClips, error, fetchStatus, refetch } = useQuery({
+  const {
+    data: storedClips,
+    error,
+    fetchStatus,
+    refetch,
+  } = useQuery({
     queryKey: itemKeys.sourceClips(videoId),
     queryFn: ({ signal }) =>
       fetchAllPages((query) =>
@@ -27,7 +32,14 @@ export function useSourceClips(videoId: string): QueryState<SourceClip[]> {
       if (edit.body.itemType !== 'clip' || edit.body.sourceVideoId !== videoId) continue;
       const { title, startMs, endMs, thumbnailKey } = edit.body;
       const thumbnailUrl = clipsById.get(id)?.thumbnailUrl ?? null;
-      clipsById.set(id, { id, title: title || 'Untitled', startMs, endMs, thumbnailKey, thumbnailUrl });
+      clipsById.set(id, {
+        id,
+        title: title || 'Untitled',
+        startMs,
+        endMs,
+        thumbnailKey,
+        thumbnailUrl,
+      });
     }
     // Clipping works offline, so a list that cannot load yet starts empty.
     if (!storedClips && clipsById.size === 0 && fetchStatus !== 'paused') return undefined;

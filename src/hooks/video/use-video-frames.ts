@@ -5,8 +5,12 @@ import type { ClipVideo } from '@/contracts/api.gen';
 import type { ClipPlayback } from '@/services/video/clip-playback';
 import type { VideoFrame } from '@/types/playback-adapters';
 
-const NO_FRAMES: VideoFrame[] = [];
 const MEASURING_WIDTH = 640;
+
+interface VideoFrames {
+  frames: VideoFrame[];
+  hasFailed: boolean;
+}
 
 /**
  * The frames at `videoTimesMs` (memoised) of the source video. The previous frames stay until the
@@ -16,24 +20,24 @@ export function useVideoFrames(
   playback: ClipPlayback,
   videoTimesMs: readonly number[] | null,
   maxWidth: number,
-): VideoFrame[] {
+): VideoFrames {
   const video = useStore(playback.store, (state) => state.video);
-  const [frames, setFrames] = useState(NO_FRAMES);
+  const [result, setResult] = useState<VideoFrames>({ frames: [], hasFailed: false });
 
   useEffect(() => {
     if (!video || !videoTimesMs) return;
     let isCurrent = true;
     const fileTimesMs = videoTimesMs.map((videoMs) => Math.max(0, videoMs - video.fileStartMs));
     video.track.captureFrames(fileTimesMs, maxWidth).then(
-      (capturedFrames) => isCurrent && setFrames(capturedFrames),
-      () => undefined,
+      (frames) => isCurrent && setResult({ frames, hasFailed: false }),
+      () => isCurrent && setResult(({ frames }) => ({ frames, hasFailed: true })),
     );
     return () => {
       isCurrent = false;
     };
   }, [video, videoTimesMs, maxWidth]);
 
-  return frames;
+  return result;
 }
 
 const FIRST_FRAME = [0];
@@ -44,6 +48,10 @@ export function useAspectRatio(
   { width, height }: Pick<ClipVideo, 'width' | 'height'>,
 ): number | null {
   const probedRatio = width && height ? width / height : null;
-  const [frame] = useVideoFrames(playback, probedRatio ? null : FIRST_FRAME, MEASURING_WIDTH);
+  const [frame] = useVideoFrames(
+    playback,
+    probedRatio ? null : FIRST_FRAME,
+    MEASURING_WIDTH,
+  ).frames;
   return probedRatio ?? (frame ? frame.width / frame.height : null);
 }

@@ -23,7 +23,9 @@ interface VideoReview {
 function createTitle(video: ClippableVideo, startMs: number): string {
   const time = `${formatVideoTime(startMs)} · `;
   // The limit must not split a character that takes two code units.
-  return (time + getVideoTitle(video)).slice(0, LIMITS.titleMaxLength).replace(/[\ud800-\udbff]$/, '');
+  return (time + getVideoTitle(video))
+    .slice(0, LIMITS.titleMaxLength)
+    .replace(/[\ud800-\udbff]$/, '');
 }
 
 export function useVideoReview(video: ClippableVideo, sport: Sport): VideoReview {
@@ -41,7 +43,10 @@ export function useVideoReview(video: ClippableVideo, sport: Sport): VideoReview
 
   async function saveLastSeconds(): Promise<void> {
     const range = getRangeBefore(session.playback.store.getState().videoMs, durationMs);
-    const body = { ...createClipBody(video.id, sport, range), title: createTitle(video, range.startMs) };
+    const body = {
+      ...createClipBody(video.id, sport, range),
+      title: createTitle(video, range.startMs),
+    };
     const edit = { id: createUuid(), body, baseUpdatedAt: null };
     // The draft shows the clip at once, and keeps it if the app closes while its cover is made.
     await drafts.saveDraft(edit);

@@ -15,8 +15,7 @@ const MIN_TAKE_MS = 500;
 const METER_FLOOR_DB = -55;
 
 export type RecordingPhase =
-  | { name: 'countdown'; secondsLeft: number }
-  | { name: 'idle' | 'starting' | 'recording' };
+  { name: 'countdown'; secondsLeft: number } | { name: 'idle' | 'starting' | 'recording' };
 
 interface RecordingOptions {
   playback: ClipPlayback;

@@ -25,6 +25,7 @@ export function useItemNavigation(): ItemNavigation {
 
     editItem({ id: itemId, itemType }) {
       if (itemType === 'drawing') navigation.navigate('DrawingEditor', { itemId });
+      if (itemType === 'clip') navigation.navigate('ClipEditor', { itemId });
       if (itemType === 'plan') navigation.navigate('PlanBuilder', { itemId });
     },
 

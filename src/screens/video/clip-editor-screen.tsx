@@ -8,7 +8,10 @@ import { createClipBody } from '@/domain/video/clip-editing';
 import { useItemEditor } from '@/hooks/library/use-item-editor';
 import type { RootScreenProps } from '@/types/routes';
 
-export function ClipEditorScreen({ route, navigation }: RootScreenProps<'ClipEditor'>): ReactElement {
+export function ClipEditorScreen({
+  route,
+  navigation,
+}: RootScreenProps<'ClipEditor'>): ReactElement {
   const { itemId, newClip } = route.params;
   const itemEditor = useItemEditor({
     itemType: 'clip',
@@ -21,7 +24,13 @@ export function ClipEditorScreen({ route, navigation }: RootScreenProps<'ClipEdi
   const { query } = itemEditor;
 
   if (query.data) {
-    return <ClipEditorView initialBody={query.data} itemEditor={itemEditor} onClose={navigation.goBack} />;
+    return (
+      <ClipEditorView
+        initialBody={query.data}
+        itemEditor={itemEditor}
+        onClose={navigation.goBack}
+      />
+    );
   }
   return (
     <Screen title="Edit clip" backIcon="close" onBack={navigation.goBack} layout="fixed">

@@ -24,7 +24,10 @@ function describeObstacle({ failureCode, durationMs }: VideoEntry): string {
     : 'It is shorter than a second, the shortest a clip can be.';
 }
 
-export function VideoReviewScreen({ route, navigation }: RootScreenProps<'VideoReview'>): ReactElement {
+export function VideoReviewScreen({
+  route,
+  navigation,
+}: RootScreenProps<'VideoReview'>): ReactElement {
   const { videoId } = route.params;
   const query = useSourceVideo(videoId);
   const isLandscape = useLandscape();
@@ -39,7 +42,13 @@ export function VideoReviewScreen({ route, navigation }: RootScreenProps<'VideoR
 
   function renderVideo(video: VideoEntry): ReactElement {
     if (!isClippable(video)) {
-      return <EmptyView icon="film-outline" title="Can’t clip this video" message={describeObstacle(video)} />;
+      return (
+        <EmptyView
+          icon="film-outline"
+          title="Can’t clip this video"
+          message={describeObstacle(video)}
+        />
+      );
     }
     if (!sport) {
       return (
@@ -54,7 +63,9 @@ export function VideoReviewScreen({ route, navigation }: RootScreenProps<'VideoR
         sport={sport}
         isLandscape={isLandscape}
         onEditClip={editClip}
-        onCreateClip={(range) => navigation.navigate('ClipEditor', { newClip: { videoId, sport, range } })}
+        onCreateClip={(range) =>
+          navigation.navigate('ClipEditor', { newClip: { videoId, sport, range } })
+        }
       />
     );
   }

@@ -25,9 +25,10 @@ export function VideosScreen({ navigation }: RootScreenProps<'Videos'>): ReactEl
 
   const openVideo = useCallback(
     (video: VideoEntry) => {
-      if (video.ownerId === user.id) openVideoSheet(video, 'menu');
+      if (video.status === 'failed' && video.ownerId === user.id) openVideoSheet(video, 'menu');
+      else navigation.navigate('VideoReview', { videoId: video.id });
     },
-    [openVideoSheet, user.id],
+    [navigation, openVideoSheet, user.id],
   );
 
   return (

@@ -1,6 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query';
 
-import type { Item, ItemSummary } from '@/contracts/api.gen';
+import type { Item, ItemSummary, SourceClip } from '@/contracts/api.gen';
 import { summarizeItem } from '@/domain/library/item-summary';
 import { itemKeys, type ItemPages } from '@/services/library/item-queries';
 
@@ -39,10 +39,19 @@ export function cacheItem(queryClient: QueryClient, item: Item, isOwnItem: boole
       ]),
     );
   }
+  if (isOwnItem && item.itemType === 'clip' && item.sourceVideoId) {
+    queryClient.setQueryData<SourceClip[]>(
+      itemKeys.sourceClips(item.sourceVideoId),
+      (clips = []) => [item, ...clips.filter(({ id }) => id !== item.id)],
+    );
+  }
   invalidateItems(queryClient);
 }
 
 export function removeItemFromLists(queryClient: QueryClient, itemId: string): void {
+  queryClient.setQueriesData<SourceClip[]>({ queryKey: itemKeys.sourceClipLists }, (clips) =>
+    clips?.filter(({ id }) => id !== itemId),
+  );
   queryClient.setQueriesData<ItemPages>({ queryKey: itemKeys.lists }, (list) =>
     mapPages(list, (items) => items.filter(({ id }) => id !== itemId)),
   );

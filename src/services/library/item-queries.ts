@@ -23,6 +23,8 @@ export const itemKeys = {
     { teamId, ...filters },
   ],
   detail: (itemId: string) => ['items', 'detail', itemId],
+  sourceClipLists: ['items', 'source-clips'],
+  sourceClips: (videoId: string) => ['items', 'source-clips', videoId],
   tags: ['items', 'tags'],
   sharing: (itemId: string) => ['items', 'sharing', itemId],
   revisions: (itemId: string) => ['items', 'revisions', itemId],

@@ -96,6 +96,13 @@ export const videoRoutes: FakeRoutes = {
       : respondWithProblem(404, 'source_video_not_found');
   },
 
+  'GET /videos/{id}/clips': ({ state, params }) =>
+    respondWithList(
+      [...state.items.values()].filter(
+        (item) => item.itemType === 'clip' && item.sourceVideoId === params.id,
+      ),
+    ),
+
   'PATCH /videos/{id}': withFile<Partial<SourceVideo>>((file, { body }) =>
     respond(200, toSourceVideo(Object.assign(file, body))),
   ),

@@ -8,8 +8,10 @@ import {
   itemListQuerySchema,
   itemPageSchema,
   libraryCountsSchema,
+  sourceClipSchema,
   tagCountSchema,
 } from './schemas/lists.js';
+import { listSourceClips } from './source-clips.js';
 
 export const libraryRoutes: FastifyPluginAsyncZod = async (app) => {
   const { database } = app;
@@ -45,6 +47,19 @@ export const libraryRoutes: FastifyPluginAsyncZod = async (app) => {
       data: await listOwnTags(database, user.id, query.limit),
       nextCursor: null,
     }),
+  );
+
+  app.get(
+    '/videos/:id/clips',
+    {
+      schema: {
+        operationId: 'listSourceClips',
+        params: idParamsSchema,
+        querystring: pageQuerySchema,
+        response: { 200: createPageSchema(sourceClipSchema) },
+      },
+    },
+    ({ user, params, query }) => listSourceClips(app, user.id, params.id, query),
   );
 
   app.get(

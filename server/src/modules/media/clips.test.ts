@@ -162,3 +162,16 @@ describe('an account over its quota', () => {
     expect(expectStatus(await coach.get(`/items/${id}`), 200).videoStatus).toBe('ready');
   });
 });
+
+describe('listing the clips of a video', () => {
+  it('returns the ranges of the caller’s own clips only', async () => {
+    const videoId = await uploadVideo(server, owner, { teamId: team.id });
+    const own = expectStatus(await saveClip(owner, videoId, { startMs: 1000, endMs: 3000 }), 201);
+    await saveClip(staff, videoId);
+    await saveClip(owner, sourceId);
+
+    const { data } = expectStatus(await owner.get(`/videos/${videoId}/clips`), 200);
+
+    expect(data).toMatchObject([{ id: own.id, startMs: 1000, endMs: 3000 }]);
+  });
+});

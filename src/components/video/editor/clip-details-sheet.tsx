@@ -43,7 +43,11 @@ interface ClipDetailsSheetProps {
   action: ButtonAction & { isBusy?: boolean };
 }
 
-export function ClipDetailsSheet({ editor, action, ...sheetProps }: ClipDetailsSheetProps): ReactElement {
+export function ClipDetailsSheet({
+  editor,
+  action,
+  ...sheetProps
+}: ClipDetailsSheetProps): ReactElement {
   return (
     <Sheet {...sheetProps} title="Details" footer={<Button {...action} />}>
       <ItemDetailsFields

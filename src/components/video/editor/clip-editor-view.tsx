@@ -23,7 +23,11 @@ interface ClipEditorViewProps {
   onClose: () => void;
 }
 
-export function ClipEditorView({ initialBody, itemEditor, onClose }: ClipEditorViewProps): ReactElement {
+export function ClipEditorView({
+  initialBody,
+  itemEditor,
+  onClose,
+}: ClipEditorViewProps): ReactElement {
   const showToast = useShowToast();
   const isLandscape = useLandscape();
   const editor = useClipEditor(initialBody, itemEditor);
@@ -64,11 +68,19 @@ export function ClipEditorView({ initialBody, itemEditor, onClose }: ClipEditorV
     <Screen
       title={title || (itemEditor.isNew ? 'New clip' : 'Untitled clip')}
       subtitle={`${formatRange(clip)} · ${formatSeconds(clip.endMs - clip.startMs)}`}
-      titleAction={isRecording ? undefined : { label: 'Edit details', onPress: () => showSheet('details') }}
+      titleAction={
+        isRecording ? undefined : { label: 'Edit details', onPress: () => showSheet('details') }
+      }
       backIcon="close"
       onBack={requestClose}
       action={
-        <Button label="Save" size="compact" isBusy={isSaving} isDisabled={isRecording} onPress={requestSave} />
+        <Button
+          label="Save"
+          size="compact"
+          isBusy={isSaving}
+          isDisabled={isRecording}
+          onPress={requestSave}
+        />
       }
       layout="fixed"
     >

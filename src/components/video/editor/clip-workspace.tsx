@@ -64,7 +64,11 @@ export function ClipWorkspace({ editor, isLandscape }: ClipWorkspaceProps): Reac
       )}
       timeline={
         <View style={isRecording && styles.inert}>
-          <Filmstrip clip={clip} playback={session.playback} trimming={mode === 'trim' ? trimming : null} />
+          <Filmstrip
+            clip={clip}
+            playback={session.playback}
+            trimming={mode === 'trim' ? trimming : null}
+          />
         </View>
       }
     >

@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/button';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { FreezeFrameList } from '@/components/video/editor/freeze-frame-list';
 import { FreezeFrameTools } from '@/components/video/editor/freeze-frame-tools';
+import { ShareFreezeFrameSheet } from '@/components/video/editor/share-freeze-frame-sheet';
 import { ExcludedFreezeFrameNotice } from '@/components/video/editor/trim-panel';
 import { LIMITS } from '@/contracts/limits.gen';
 import { canAddFreezeFrame } from '@/domain/video/clip-editing';
@@ -20,7 +21,7 @@ interface DrawPanelProps {
 export function DrawPanel({ editor, freezeFrames }: DrawPanelProps): ReactElement {
   const { clip } = editor;
   const { current } = freezeFrames;
-  const [openSheet, setOpenSheet] = useState<'menu' | 'delete' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'menu' | 'share' | 'delete' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
   const canAdd = canAddFreezeFrame(clip);
 
@@ -55,14 +56,24 @@ export function DrawPanel({ editor, freezeFrames }: DrawPanelProps): ReactElemen
         onClose={closeSheet}
         title="Freeze-frame"
         actions={[
+          { label: 'Share as image', icon: 'share-outline', onPress: () => setOpenSheet('share') },
           {
             label: 'Delete freeze-frame',
             icon: 'trash-outline',
             isDestructive: true,
-            onPress: () => (current?.shapes.length ? setOpenSheet('delete') : freezeFrames.remove()),
+            onPress: () =>
+              current?.shapes.length ? setOpenSheet('delete') : freezeFrames.remove(),
           },
         ]}
       />
+      {current && (
+        <ShareFreezeFrameSheet
+          editor={editor}
+          freezeFrame={current}
+          isOpen={openSheet === 'share'}
+          onClose={closeSheet}
+        />
+      )}
       <ConfirmSheet
         isOpen={openSheet === 'delete'}
         onClose={closeSheet}

@@ -33,7 +33,11 @@ export function EdgeControls({ edge, trimming }: { edge: Edge; trimming: Trimmin
   return (
     <View>
       <View style={styles.row}>
-        <Touchable label={`${name} time, ${time}`} onPress={() => setIsTyping(true)} style={styles.time}>
+        <Touchable
+          label={`${name} time, ${time}`}
+          onPress={() => setIsTyping(true)}
+          style={styles.time}
+        >
           <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={1.2}>
             {name}
           </AppText>

@@ -29,7 +29,11 @@ interface EditorTransportProps {
   isCompact: boolean;
 }
 
-export function EditorTransport({ playback, range, isCompact }: EditorTransportProps): ReactElement {
+export function EditorTransport({
+  playback,
+  range,
+  isCompact,
+}: EditorTransportProps): ReactElement {
   const stepBy = (offsetMs: number): void =>
     playback.showFrame(clampToClip(range, playback.store.getState().videoMs + offsetMs));
   return (
@@ -37,9 +41,19 @@ export function EditorTransport({ playback, range, isCompact }: EditorTransportP
       <View style={styles.side}>
         <VideoClock playback={playback} />
       </View>
-      <IconButton icon="caret-back" label="Previous frame" variant="plain" onPress={() => stepBy(-FRAME_STEP_MS)} />
+      <IconButton
+        icon="caret-back"
+        label="Previous frame"
+        variant="plain"
+        onPress={() => stepBy(-FRAME_STEP_MS)}
+      />
       <PlayButton playback={playback} size={isCompact ? MIN_TOUCH_TARGET : undefined} />
-      <IconButton icon="caret-forward" label="Next frame" variant="plain" onPress={() => stepBy(FRAME_STEP_MS)} />
+      <IconButton
+        icon="caret-forward"
+        label="Next frame"
+        variant="plain"
+        onPress={() => stepBy(FRAME_STEP_MS)}
+      />
       <View style={[styles.side, styles.end]}>
         <RateButton playback={playback} />
       </View>

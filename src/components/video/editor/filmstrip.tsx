@@ -50,7 +50,7 @@ export function Filmstrip({ clip, playback, trimming }: FilmstripProps): ReactEl
       ),
     [startMs, endMs],
   );
-  const frames = useVideoFrames(playback, frameTimesMs, FRAME_PIXEL_WIDTH);
+  const { frames } = useVideoFrames(playback, frameTimesMs, FRAME_PIXEL_WIDTH);
   const playheadStyle = usePlayheadStyle(
     playback,
     useCallback((state: PlaybackState) => toX(state.videoMs), [toX]),

@@ -33,7 +33,7 @@ function FreezeFrameCard({
   const styles = useStyles();
   const videoMs = clip.startMs + atMs;
   const timesMs = useMemo(() => [videoMs], [videoMs]);
-  const [frame] = useVideoFrames(session.playback, timesMs, FRAME_PIXEL_WIDTH);
+  const [frame] = useVideoFrames(session.playback, timesMs, FRAME_PIXEL_WIDTH).frames;
   const size = fitSize({ width: aspectRatio ?? DEFAULT_ASPECT_RATIO, height: 1 }, PICTURE_BOX);
   const [time, hold] = [formatPreciseTime(videoMs), formatSeconds(holdMs)];
   return (
@@ -48,7 +48,12 @@ function FreezeFrameCard({
           <FreezeFramePicture frame={frame} shapes={shapes} sport={clip.sport} size={size} />
         </View>
       </View>
-      <AppText variant="caption" color={isSelected ? 'text' : 'textSecondary'} align="center" isTabular>
+      <AppText
+        variant="caption"
+        color={isSelected ? 'text' : 'textSecondary'}
+        align="center"
+        isTabular
+      >
         {time} · {hold}
       </AppText>
     </Touchable>

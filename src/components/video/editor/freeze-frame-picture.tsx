@@ -13,7 +13,7 @@ interface FreezeFramePictureProps {
   shapes: readonly Shape[];
   sport: Sport;
   size: Size;
-  onDisplay?: () => void;
+  onLoad?: () => void;
 }
 
 /** A freeze-frame without a player: a still of the video under its shapes. */
@@ -22,13 +22,13 @@ export function FreezeFramePicture({
   shapes,
   sport,
   size,
-  onDisplay,
+  onLoad,
 }: FreezeFramePictureProps): ReactElement {
   const aspectRatio = size.width / size.height;
   const canvas = useMemo(() => createPictureCanvas(sport, aspectRatio), [sport, aspectRatio]);
   return (
     <View style={size}>
-      {frame && <Image source={frame.source} onDisplay={onDisplay} style={StyleSheet.absoluteFill} />}
+      {frame && <Image source={frame.source} onLoad={onLoad} style={StyleSheet.absoluteFill} />}
       <CanvasView canvas={canvas} shapes={shapes} />
     </View>
   );

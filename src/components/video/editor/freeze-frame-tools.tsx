@@ -55,7 +55,9 @@ export function FreezeFrameTools({
           <ToolButton
             key={symbol.type + symbol.style}
             label={getSymbolName(symbol, sport)}
-            isSelected={tool !== 'select' && tool.type === symbol.type && tool.style === symbol.style}
+            isSelected={
+              tool !== 'select' && tool.type === symbol.type && tool.style === symbol.style
+            }
             onPress={() => setTool(symbol)}
             style={styles.tool}
           >
@@ -76,7 +78,12 @@ export function FreezeFrameTools({
               onPress={() => setHold(Math.max(HOLD_STEP_MS, holdMs - HOLD_STEP_MS))}
             />
             <View accessible aria-live="polite">
-              <AppText variant="caption" color="textSecondary" align="center" maxFontSizeMultiplier={1.2}>
+              <AppText
+                variant="caption"
+                color="textSecondary"
+                align="center"
+                maxFontSizeMultiplier={1.2}
+              >
                 Hold
               </AppText>
               <AppText variant="smallStrong" align="center" isTabular maxFontSizeMultiplier={1.2}>
@@ -95,7 +102,11 @@ export function FreezeFrameTools({
         <View style={styles.spacer} />
         <HistoryButtons editor={shapeEditor} />
         {!selectedShape && (
-          <IconButton icon="ellipsis-horizontal" label="Freeze-frame options" onPress={onOpenMenu} />
+          <IconButton
+            icon="ellipsis-horizontal"
+            label="Freeze-frame options"
+            onPress={onOpenMenu}
+          />
         )}
       </View>
     </>

@@ -54,7 +54,12 @@ export function RecordingPanel({ editor }: { editor: ClipEditor }): ReactElement
       {isRecording ? (
         <Button label="Stop recording" icon="stop" variant="destructive" onPress={stop} />
       ) : (
-        <Button label="Cancel" variant="secondary" isBusy={phase.name === 'starting'} onPress={stop} />
+        <Button
+          label="Cancel"
+          variant="secondary"
+          isBusy={phase.name === 'starting'}
+          onPress={stop}
+        />
       )}
     </>
   );

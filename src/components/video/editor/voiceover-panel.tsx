@@ -42,16 +42,27 @@ export function VoiceoverPanel({ editor }: { editor: ClipEditor }): ReactElement
           <Card isPadded={false}>
             <ListRow
               leading={
-                <IconTile icon={isInReview ? 'mic' : 'checkmark'} tone={isInReview ? 'info' : 'success'} />
+                <IconTile
+                  icon={isInReview ? 'mic' : 'checkmark'}
+                  tone={isInReview ? 'info' : 'success'}
+                />
               }
               title={isInReview ? 'Review your take' : 'Voiceover saved'}
               subtitle={`${formatSeconds(voiceoverMs)} of ${formatSeconds(durationMs)}`}
               trailing={<IconButton icon="headset-outline" label="Listen" onPress={listen} />}
             />
           </Card>
-          {isInReview && <Button label="Keep this take" icon="checkmark" onPress={voiceover.keepTake} />}
+          {isInReview && (
+            <Button label="Keep this take" icon="checkmark" onPress={voiceover.keepTake} />
+          )}
           <View style={styles.buttons}>
-            <Button label="Re-record" variant="secondary" size="compact" style={styles.button} {...recordProps} />
+            <Button
+              label="Re-record"
+              variant="secondary"
+              size="compact"
+              style={styles.button}
+              {...recordProps}
+            />
             <Button
               label={isInReview ? 'Discard' : 'Delete'}
               accessibilityLabel={isInReview ? 'Discard take' : 'Delete voiceover'}

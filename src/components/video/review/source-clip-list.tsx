@@ -33,7 +33,11 @@ const SourceClipRow = memo(function SourceClipRow({
     .join(' · ');
   return (
     <View style={styles.row}>
-      <Touchable label={`${clip.title}, ${subtitle}`} onPress={() => onEdit(clip)} style={styles.clip}>
+      <Touchable
+        label={`${clip.title}, ${subtitle}`}
+        onPress={() => onEdit(clip)}
+        style={styles.clip}
+      >
         <ClipThumbnail source={source} />
         <View style={styles.texts}>
           <AppText variant="bodyStrong" numberOfLines={1}>

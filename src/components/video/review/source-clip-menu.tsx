@@ -15,7 +15,12 @@ interface SourceClipMenuProps {
   onShowInVideo: () => void;
 }
 
-export function SourceClipMenu({ clip, onEdit, onShowInVideo, ...menuProps }: SourceClipMenuProps): ReactElement {
+export function SourceClipMenu({
+  clip,
+  onEdit,
+  onShowInVideo,
+  ...menuProps
+}: SourceClipMenuProps): ReactElement {
   const deleteClip = useDeleteItem(clip.id);
   const [openSheet, setOpenSheet] = useState<'share' | 'delete' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
@@ -29,7 +34,12 @@ export function SourceClipMenu({ clip, onEdit, onShowInVideo, ...menuProps }: So
           { label: 'Trim, draw and narrate', icon: 'create-outline', onPress: onEdit },
           { label: 'Play from here', icon: 'play-outline', onPress: onShowInVideo },
           { label: 'Share', icon: 'share-outline', onPress: () => setOpenSheet('share') },
-          { label: 'Delete', icon: 'trash-outline', isDestructive: true, onPress: () => setOpenSheet('delete') },
+          {
+            label: 'Delete',
+            icon: 'trash-outline',
+            isDestructive: true,
+            onPress: () => setOpenSheet('delete'),
+          },
         ]}
       />
       <ShareSheet itemId={clip.id} isOpen={openSheet === 'share'} onClose={closeSheet} />

@@ -31,7 +31,13 @@ interface VideoReviewProps {
 }
 
 /** Plays a whole game, for marking clips in one viewing. */
-export function VideoReview({ video, sport, isLandscape, onCreateClip, onEditClip }: VideoReviewProps): ReactElement {
+export function VideoReview({
+  video,
+  sport,
+  isLandscape,
+  onCreateClip,
+  onEditClip,
+}: VideoReviewProps): ReactElement {
   const { session, aspectRatio, clipLastSeconds } = useVideoReview(video, sport);
   const { playback } = session;
   const clips = useSourceClips(video.id);
@@ -63,7 +69,9 @@ export function VideoReview({ video, sport, isLandscape, onCreateClip, onEditCli
           <IconButton
             icon="add"
             label="New clip from here"
-            onPress={() => onCreateClip(getRangeFrom(playback.store.getState().videoMs, video.durationMs))}
+            onPress={() =>
+              onCreateClip(getRangeFrom(playback.store.getState().videoMs, video.durationMs))
+            }
           />
         </View>
         <Button label="Clip that" icon="cut" onPress={() => void clipLastSeconds()} />

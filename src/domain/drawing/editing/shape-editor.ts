@@ -35,7 +35,10 @@ export type ShapeAction =
   | { type: 'redo' };
 
 export type ShapeEditorAction<Content> =
-  ShapeAction | { type: 'replaceContent'; content: Content; frameIndex?: number };
+  | ShapeAction
+  | { type: 'replaceContent'; content: Content; frameIndex?: number }
+  /** Starts on other content, with no history. */
+  | { type: 'resetContent'; content: Content };
 
 export function createEditorState<Content>(content: Content): ShapeEditorState<Content> {
   return { content, frameIndex: 0, selectedId: null, past: [], future: [], refusal: null };
@@ -118,6 +121,8 @@ export function reduceShapeEditor<Content extends EditableContent>(
       return commitEdit(state, changeShape(state, action.shape, action.changes), state.selectedId);
     case 'replaceContent':
       return commitEdit(state, action.content, null, action.frameIndex);
+    case 'resetContent':
+      return createEditorState(action.content);
     case 'selectShape':
       return action.id === state.selectedId ? state : { ...state, selectedId: action.id };
     case 'selectFrame':

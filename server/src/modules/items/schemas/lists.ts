@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
 import { createPageSchema, pageQuerySchema } from '../../../lib/pagination.js';
-import { createTextSchema, sportSchema } from '../../../lib/schemas.js';
+import { createTextSchema, idSchema, sportSchema } from '../../../lib/schemas.js';
 import { LIMITS } from '../../../limits.js';
 import { drawingKindSchema, itemTypeSchema } from './content.js';
-import { itemSummarySchema } from './summary.js';
+import { itemSummarySchema, thumbnailUrlSchema } from './summary.js';
 
 export const itemListQuerySchema = pageQuerySchema.extend({
   itemType: itemTypeSchema.optional(),
@@ -30,6 +30,18 @@ export const libraryCountsSchema = z
   })
   .meta({ id: 'LibraryCounts' });
 
+export const sourceClipSchema = z
+  .object({
+    id: idSchema,
+    title: z.string(),
+    startMs: z.int(),
+    endMs: z.int(),
+    thumbnailKey: idSchema.nullable(),
+    thumbnailUrl: thumbnailUrlSchema,
+  })
+  .meta({ id: 'SourceClip' });
+
+export type SourceClip = z.infer<typeof sourceClipSchema>;
 export type ItemListQuery = z.infer<typeof itemListQuerySchema>;
 export type TagCount = z.infer<typeof tagCountSchema>;
 export type LibraryCounts = z.infer<typeof libraryCountsSchema>;

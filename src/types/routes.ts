@@ -50,8 +50,6 @@ export type RootStackParams = {
   PlanBuilder: {
     itemId?: string;
     sport?: Sport;
-    /** The event that the plan `itemId` is opened from. */
-    eventId?: string;
     /** A new plan is made for this event and linked to it. */
     newPlanEvent?: CalendarEvent;
     /** A new plan starts with this plan's blocks. */

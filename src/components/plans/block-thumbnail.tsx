@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { ItemPicture } from '@/components/library/item-picture';
+import { AppText } from '@/components/ui/app-text';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { RADIUS } from '@/constants/theme';
 import { createThemedStyles } from '@/context/theme-context';
@@ -17,7 +18,7 @@ const MISSING_ICONS: Record<MissingReason, IconName> = {
 };
 
 interface BlockThumbnailProps {
-  /** Undefined shows an empty slot. */
+  /** Undefined shows the empty slot for a drill. */
   child: BlockChild<Drawing | Clip>;
   width?: number;
 }
@@ -34,6 +35,7 @@ export function BlockThumbnail({ child, width = 64 }: BlockThumbnailProps): Reac
   return (
     <View style={[styles.frame, styles.slot, child ? styles.missing : styles.empty, { width }]}>
       <Icon name={child ? MISSING_ICONS[child] : 'add'} color="textSecondary" />
+      {!child && <AppText variant="caption" color="textSecondary" allowFontScaling={false}>Drill</AppText>}
     </View>
   );
 }

@@ -4,10 +4,12 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { DrawingPlayer } from '@/components/drawing/drawing-player';
 import { BlockBadges } from '@/components/plans/block-badges';
 import { ChildRow } from '@/components/plans/child-row';
+import { UpcomingBlocks } from '@/components/timer/upcoming-blocks';
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
 import { FONT_FAMILY } from '@/constants/theme';
 import { getBlockChildren } from '@/domain/plans/block-children';
+import type { PracticeTimer } from '@/domain/timer/practice-timer';
 import { usePlan } from '@/hooks/plans/use-plan';
 import { usePlanEvent } from '@/hooks/plans/use-plan-event';
 
@@ -15,22 +17,21 @@ import { usePlanEvent } from '@/hooks/plans/use-plan-event';
 const STAGE_HEIGHT_RATIO = 0.29;
 
 interface TimerBlockContentProps {
-  planId: string;
-  eventId: string | undefined;
-  blockId: string;
+  timer: PracticeTimer;
+  blockIndex: number;
   onOpenItem: (itemId: string) => void;
 }
 
 /** The running block's drill and notes, as the plan has them now. The clock runs without them. */
 export const TimerBlockContent = memo(function TimerBlockContent({
-  planId,
-  eventId,
-  blockId,
+  timer,
+  blockIndex,
   onOpenItem,
 }: TimerBlockContentProps): ReactNode {
   const { height } = useWindowDimensions();
-  const { data: plan } = usePlan(planId);
-  const event = usePlanEvent(planId, eventId);
+  const { data: plan } = usePlan(timer.planId);
+  const event = usePlanEvent(timer.planId, timer.event?.id);
+  const blockId = timer.blocks[blockIndex]?.id;
   const block = plan?.blocks.find(({ id }) => id === blockId);
   if (!plan || !block) return null;
   const { drawing, clip } = getBlockChildren(block, plan);
@@ -57,6 +58,7 @@ export const TimerBlockContent = memo(function TimerBlockContent({
       ) : null}
       <BlockBadges block={block} event={event} />
       <ChildRow child={clip} noun="Clip" onOpenItem={onOpenItem} />
+      <UpcomingBlocks plan={plan} blocks={timer.blocks.slice(blockIndex + 1)} />
     </>
   );
 });

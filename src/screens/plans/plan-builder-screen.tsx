@@ -36,7 +36,7 @@ function PendingPlan({ title, query, onClose }: PendingPlanProps): ReactElement 
 }
 
 function PlanLoader({ navigation, route, sport = 'hockey', source }: LoaderProps): ReactElement {
-  const { itemId, eventId, newPlanEvent, firstDrill } = route.params;
+  const { itemId, newPlanEvent, firstDrill } = route.params;
   const { createUuid } = useAdapters();
   const { planLinks } = useServices();
   const itemEditor = useItemEditor({
@@ -52,7 +52,7 @@ function PlanLoader({ navigation, route, sport = 'hockey', source }: LoaderProps
       }),
   });
   const planId = itemEditor.itemId;
-  const event = usePlanEvent(planId, eventId) ?? newPlanEvent;
+  const event = usePlanEvent(planId) ?? newPlanEvent;
 
   // Requested before the first save, so that a draft that is finished later is still linked.
   useEffect(() => {

@@ -1,4 +1,5 @@
-import { type ReactElement, type ReactNode, useCallback, useState } from 'react';
+import { type ReactElement, useCallback, useEffect, useRef, useState } from 'react';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { ProjectedFinish } from '@/components/timer/projected-finish';
 import { TimerBlockContent } from '@/components/timer/timer-block-content';
@@ -33,7 +34,13 @@ function TimerView({ record, navigation }: ScreenProps & { record: TimerRecord }
     (itemId: string) => navigation.push('ItemDetail', { itemId }),
     [navigation],
   );
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   useTimerDevice();
+
+  // Each block opens on its drill.
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [blockIndex]);
 
   function endPractice(): void {
     navigation.goBack();
@@ -67,6 +74,7 @@ function TimerView({ record, navigation }: ScreenProps & { record: TimerRecord }
       subtitle={timer.planTitle}
       hasOfflineNotice={false}
       onBack={navigation.goBack}
+      scrollRef={scrollRef}
       action={
         <Button
           label="End"
@@ -91,9 +99,7 @@ function TimerView({ record, navigation }: ScreenProps & { record: TimerRecord }
       }
     >
       <TimerBlockContent
-        planId={timer.planId}
-        eventId={timer.event?.id}
-        blockId={block.id}
+timer={timer} blockIndex={blockIndex}
         onOpenItem={openItem}
       />
       {record.areNotificationsRefused && (
@@ -115,7 +121,7 @@ function TimerView({ record, navigation }: ScreenProps & { record: TimerRecord }
   );
 }
 
-export function PracticeTimerScreen(props: ScreenProps): ReactNode {
+export function PracticeTimerScreen(props: ScreenProps): ReactElement {
   const record = useTimerRecord();
   // There is no record while the screen closes after the practice has ended.
   return record ? <TimerView {...props} record={record} /> : <Screen hasOfflineNotice={false} />;

@@ -44,6 +44,7 @@ export const BlockCard = memo(function BlockCard({
 }: BlockCardProps): ReactElement {
   const blockId = block.id;
   const label = `Block ${index + 1}`;
+  const drillText = drawing && describeChild(drawing, 'Drill');
   const minutesError = getBlockError(block, 'minutes');
   const inputs = useRef<Partial<Record<BlockField, TextInput | null>>>({});
   const issue = useStore(store, ({ blockingIssue }) =>
@@ -62,7 +63,7 @@ export const BlockCard = memo(function BlockCard({
     <Card style={styles.card}>
       <View style={styles.heading}>
         <Touchable
-          label={`${label} drill: ${drawing ? describeChild(drawing, 'Drill') : 'Choose'}`}
+          label={`${label} drill: ${drillText ?? 'Choose'}`}
           onPress={() => onOpenSheet({ type: 'drawing', blockId })}
         >
           <BlockThumbnail child={drawing} />
@@ -81,13 +82,13 @@ export const BlockCard = memo(function BlockCard({
           />
         </View>
       </View>
-      {drawing && (
+      {drillText && drillText !== block.name.trim() && (
         <AppText
           variant="caption"
           color={drawing === 'removed' ? 'warning' : 'textSecondary'}
           numberOfLines={1}
         >
-          {describeChild(drawing, 'Drill')}
+          {drillText}
         </AppText>
       )}
       <TextField

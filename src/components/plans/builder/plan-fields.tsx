@@ -33,7 +33,7 @@ export function PlanFields({ store, control, targetInputRef }: PlanFieldsProps):
         control={control}
         name="title"
         label="Title"
-        placeholder="Tuesday practice"
+        placeholder="Name this practice"
         returnKeyType="done"
       />
       <DateField

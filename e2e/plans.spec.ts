@@ -53,7 +53,9 @@ test('acceptance check 4: a block of 0 minutes blocks Save', async ({ openApp })
   expect((await unwrap(coach.api.GET('/items'))).data).toEqual([]);
 });
 
-test('a coach drags a block below the next one and shares from the builder', async ({ openApp }) => {
+test('a coach drags a block below the next one and shares from the builder', async ({
+  openApp,
+}) => {
   const { coach, team } = await createCoachWithTeam();
   const blocks = ['Warm-up', 'Rondos'].map((name) => buildPlanBlock({ name }));
   const plan = await saveItem(coach, buildPlanBody({ blocks }));
@@ -73,7 +75,9 @@ test('a coach drags a block below the next one and shares from the builder', asy
   ).toMatchObject({ blocks: [{ name: 'Rondos' }, { name: 'Warm-up' }] });
 });
 
-test('a player sees which drills of a plan are removed or for coaches only', async ({ openApp }) => {
+test('a player sees which drills of a plan are removed or for coaches only', async ({
+  openApp,
+}) => {
   const { coach, team } = await createCoachWithTeam();
   const player = await createPlayer();
   await addPlayer(team, player);

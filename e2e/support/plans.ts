@@ -16,7 +16,10 @@ export async function openNewPlan(page: Page): Promise<void> {
 }
 
 /** A practice that starts `startOffsetMinutes` from now. */
-export function buildPracticeBody(startOffsetMinutes: number, durationMinutes = 60): CreateEventBody {
+export function buildPracticeBody(
+  startOffsetMinutes: number,
+  durationMinutes = 60,
+): CreateEventBody {
   const startsAt = addMinutes(new Date(), startOffsetMinutes);
   return {
     title: 'Team practice',

@@ -8,11 +8,13 @@ import type { ItemSummary } from '@/contracts/api.gen';
 import { describeItem } from '@/domain/library/item-labels';
 import { summarizeItem } from '@/domain/library/item-summary';
 import { useItem } from '@/hooks/library/use-item';
+import { useOfflineLabel } from '@/hooks/plans/use-upcoming-plans';
 import { isUnavailableError } from '@/services/api/api-error';
 
 type RowProps = Pick<ListRowProps, 'onPress' | 'trailing'>;
 
 export function PlanRow({ plan, ...rowProps }: RowProps & { plan: ItemSummary }): ReactElement {
+  const offlineLabel = useOfflineLabel(plan.id);
   return (
     <ListRow
       {...rowProps}
@@ -22,7 +24,7 @@ export function PlanRow({ plan, ...rowProps }: RowProps & { plan: ItemSummary })
         </View>
       }
       title={plan.title}
-      subtitle={describeItem(plan)}
+      subtitle={[describeItem(plan), offlineLabel].filter(Boolean).join(' · ')}
     />
   );
 }

@@ -35,7 +35,11 @@ export function BlockThumbnail({ child, width = 64 }: BlockThumbnailProps): Reac
   return (
     <View style={[styles.frame, styles.slot, child ? styles.missing : styles.empty, { width }]}>
       <Icon name={child ? MISSING_ICONS[child] : 'add'} color="textSecondary" />
-      {!child && <AppText variant="caption" color="textSecondary" allowFontScaling={false}>Drill</AppText>}
+      {!child && (
+        <AppText variant="caption" color="textSecondary" allowFontScaling={false}>
+          Drill
+        </AppText>
+      )}
     </View>
   );
 }

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { BlockSummary } from '@/components/plans/block-summary';
-import { OfflineBadge } from '@/components/plans/offline-badge';
 import { PlanEventSummary } from '@/components/plans/plan-event-summary';
 import { PlanTotal } from '@/components/plans/plan-total';
 import { TimelineRow } from '@/components/plans/timeline-row';
 import { StartTimerButton } from '@/components/timer/start-timer-button';
 import { AppText } from '@/components/ui/app-text';
+import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Divider } from '@/components/ui/divider';
@@ -24,6 +24,7 @@ import {
 } from '@/domain/plans/plan-timing';
 import { usePlanEvent } from '@/hooks/plans/use-plan-event';
 import { useSharePlanPdf } from '@/hooks/plans/use-share-plan-pdf';
+import { useOfflineLabel } from '@/hooks/plans/use-upcoming-plans';
 
 interface PlanViewerProps {
   plan: Plan;
@@ -43,6 +44,7 @@ export function PlanViewer({
 }: PlanViewerProps): ReactElement {
   const { blocks, date } = plan;
   const event = usePlanEvent(plan.id, eventId);
+  const offlineLabel = useOfflineLabel(plan.id);
   const sharePdf = useSharePlanPdf(plan, event);
 
   return (
@@ -65,7 +67,9 @@ export function PlanViewer({
           targetMinutes={plan.targetMinutes}
           sport={plan.sport}
         />
-        <OfflineBadge planId={plan.id} />
+        {offlineLabel ? (
+          <Badge icon="cloud-done-outline" tone="info" label={offlineLabel} style={styles.badge} />
+        ) : null}
         <View style={styles.actions}>
           {onOpenTimer && (
             <StartTimerButton
@@ -112,6 +116,7 @@ export function PlanViewer({
 const styles = StyleSheet.create({
   date: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   dateText: { flex: 1 },
+  badge: { alignSelf: 'flex-start', maxWidth: '100%' },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   action: { flexGrow: 1 },
   finish: { paddingTop: SPACING.xs, paddingLeft: SPACING.md },

@@ -4,12 +4,16 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { MIN_TOUCH_TARGET, SPACING } from '@/constants/theme';
-import { formatClockTime } from '@/domain/plans/plan-timing';
+import { formatClockTime, toLocalTime } from '@/domain/calendar/wall-clock';
 import { getProjectedFinishMs, type PracticeTimer } from '@/domain/timer/practice-timer';
 import { canFinishOnTime } from '@/domain/timer/timer-actions';
 import { describeLateness, getLateMinutes } from '@/domain/timer/timer-labels';
 
 const MAX_FONT_SCALE = 1.3;
+
+function formatDeviceTime(instantMs: number): string {
+  return formatClockTime(toLocalTime(new Date(instantMs)));
+}
 
 interface ProjectedFinishProps {
   timer: PracticeTimer;
@@ -22,7 +26,7 @@ export function ProjectedFinish({
   nowMs,
   onFinishOnTime,
 }: ProjectedFinishProps): ReactElement {
-  const { deadlineMs, event } = timer;
+  const { deadlineMs, eventId } = timer;
   const finishMs = getProjectedFinishMs(timer, nowMs);
   const lateMinutes = getLateMinutes(finishMs, deadlineMs);
   const isLate = lateMinutes > 0;
@@ -36,7 +40,7 @@ export function ProjectedFinish({
           isTabular
           maxFontSizeMultiplier={MAX_FONT_SCALE}
         >
-          Finish {formatClockTime(finishMs, event?.timeZone)} · {describeLateness(lateMinutes)}
+          Finish {formatDeviceTime(finishMs)} · {describeLateness(lateMinutes)}
         </AppText>
         <AppText
           variant="small"
@@ -44,7 +48,7 @@ export function ProjectedFinish({
           isTabular
           maxFontSizeMultiplier={MAX_FONT_SCALE}
         >
-          {event ? 'Event ends' : 'Target'} {formatClockTime(deadlineMs, event?.timeZone)}
+          {eventId ? 'Event ends' : 'Target'} {formatDeviceTime(deadlineMs)}
         </AppText>
       </View>
       {isLate && canFinishOnTime(timer, nowMs) && (

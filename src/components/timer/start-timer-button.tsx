@@ -6,7 +6,7 @@ import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { useServices } from '@/context/services-context';
 import type { CalendarEvent, Plan } from '@/contracts/api.gen';
 import { getPosition } from '@/domain/timer/practice-timer';
-import { useNow } from '@/hooks/timer/use-now';
+import { useNow } from '@/hooks/calendar/use-now';
 import { useTimerRecord } from '@/hooks/timer/use-timer-record';
 
 interface StartTimerButtonProps {
@@ -25,7 +25,7 @@ export function StartTimerButton({
 }: StartTimerButtonProps): ReactElement {
   const { timer: timerService } = useServices();
   const timer = useTimerRecord()?.timer;
-  const nowMs = useNow(timer !== undefined);
+  const nowMs = useNow().getTime();
   const [isConfirming, setIsConfirming] = useState(false);
   const activeTimer = timer && getPosition(timer, nowMs).block ? timer : undefined;
   const isThisPlanActive = activeTimer?.planId === plan.id;

@@ -30,7 +30,7 @@ export const TimerBlockContent = memo(function TimerBlockContent({
 }: TimerBlockContentProps): ReactNode {
   const { height } = useWindowDimensions();
   const { data: plan } = usePlan(timer.planId);
-  const event = usePlanEvent(timer.planId, timer.event?.id);
+  const event = usePlanEvent(timer.planId, timer.eventId);
   const blockId = timer.blocks[blockIndex]?.id;
   const block = plan?.blocks.find(({ id }) => id === blockId);
   if (!plan || !block) return null;

@@ -1,8 +1,6 @@
-import { format, parseISO } from 'date-fns';
-
 import type { CalendarEvent, ItemSummary } from '@/contracts/api.gen';
+import { formatDayAndTime } from '@/domain/calendar/describe-event';
 import { findPlanEvent } from '@/domain/plans/plan-events';
-import { formatClockTime } from '@/domain/plans/plan-timing';
 
 export type PlanChoice = ItemSummary & { nextEvent: CalendarEvent | undefined };
 
@@ -23,6 +21,6 @@ export function listPlanChoices(
 }
 
 /** For example "Tue 12 Jan, 6:00 PM", in the team's zone. */
-export function formatEventStart({ localStartsAt, startsAt, timeZone }: CalendarEvent): string {
-  return `${format(parseISO(localStartsAt), 'EEE d MMM')}, ${formatClockTime(startsAt, timeZone)}`;
+export function formatEventStart({ localStartsAt }: CalendarEvent): string {
+  return formatDayAndTime(localStartsAt);
 }

@@ -2,6 +2,7 @@ import { differenceInMinutes } from 'date-fns';
 
 import type { CalendarEvent, Drawing, Plan, PlanBlock, PlanBody, Sport } from '@/contracts/api.gen';
 import { LIMITS } from '@/contracts/limits.gen';
+import { getFirstDay } from '@/domain/calendar/event-days';
 
 const DEFAULT_BLOCK_MINUTES = 10;
 const DEFAULT_TARGET_MINUTES = 60;
@@ -44,7 +45,7 @@ function getEventFields(event: CalendarEvent): Pick<PlanBody, 'title' | 'date' |
   const minutes = differenceInMinutes(event.endsAt, event.startsAt, { roundingMethod: 'ceil' });
   return {
     title: event.title,
-    date: event.localStartsAt.slice(0, 'YYYY-MM-DD'.length),
+    date: getFirstDay(event),
     targetMinutes: Math.min(minutes, LIMITS.planTargetMaxMinutes),
   };
 }

@@ -1,14 +1,10 @@
-import { format, parseISO } from 'date-fns';
 import { millisecondsInDay } from 'date-fns/constants';
 
 import type { CalendarEvent, PlanBlock } from '@/contracts/api.gen';
-import { formatClockTime } from '@/domain/plans/plan-timing';
+import { describeTimeRange, formatShortDay } from '@/domain/calendar/describe-event';
+import { getFirstDay, hasEnded } from '@/domain/calendar/event-days';
 
 const OFFLINE_WINDOW_MS = 7 * millisecondsInDay;
-
-function hasEnded(event: CalendarEvent, nowMs: number): boolean {
-  return Date.parse(event.endsAt) <= nowMs;
-}
 
 /** The event `eventId` if it has this plan, else the plan's next one. `events` is in start order. */
 export function findPlanEvent(
@@ -19,7 +15,7 @@ export function findPlanEvent(
   const linkedEvents = events.filter((event) => event.planId === planId);
   return (
     linkedEvents.find(({ id }) => id === eventId) ??
-    linkedEvents.find((event) => !hasEnded(event, nowMs))
+    linkedEvents.find((event) => !hasEnded(event, new Date(nowMs)))
   );
 }
 
@@ -37,7 +33,7 @@ export function findPreviousPractice(
 /** The distinct plans of the events that run at any time in the next 7 days. */
 export function listUpcomingPlanIds(events: readonly CalendarEvent[], nowMs: number): string[] {
   const planIds = events
-    .filter((event) => !hasEnded(event, nowMs))
+    .filter((event) => !hasEnded(event, new Date(nowMs)))
     .filter(({ startsAt }) => Date.parse(startsAt) <= nowMs + OFFLINE_WINDOW_MS)
     .flatMap(({ planId }) => planId ?? []);
   return [...new Set(planIds)];
@@ -50,9 +46,7 @@ export function getPlayerShortage(block: PlanBlock, event: CalendarEvent | undef
 
 /** For example "Tue 12 Jan · 6:00 PM – 7:15 PM", in the team's zone. */
 export function describeEventTime(event: CalendarEvent): string {
-  const { localStartsAt, startsAt, endsAt, timeZone } = event;
-  const day = format(parseISO(localStartsAt), 'EEE d MMM');
-  return `${day} · ${formatClockTime(startsAt, timeZone)} – ${formatClockTime(endsAt, timeZone)}`;
+  return `${formatShortDay(getFirstDay(event))} · ${describeTimeRange(event)}`;
 }
 
 export function countFlaggedBlocks(blocks: readonly PlanBlock[], event: CalendarEvent): number {

@@ -1,7 +1,8 @@
 import { format, parseISO } from 'date-fns';
-import { millisecondsInMinute, minutesInHour } from 'date-fns/constants';
+import { minutesInHour } from 'date-fns/constants';
 
 import type { CalendarEvent, PlanBlock } from '@/contracts/api.gen';
+import { formatClockTime, shiftLocalTime } from '@/domain/calendar/wall-clock';
 
 export function getTotalMinutes(blocks: readonly Pick<PlanBlock, 'minutes'>[]): number {
   return blocks.reduce((total, { minutes }) => total + minutes, 0);
@@ -16,21 +17,12 @@ export function formatPlanDate(date: string): string {
   return format(parseISO(date), 'EEEE d MMMM yyyy');
 }
 
-/** Without `timeZone`, in the device's zone. */
-export function formatClockTime(instant: number | string, timeZone?: string): string {
-  return (
-    new Date(instant)
-      .toLocaleTimeString(undefined, { hour: 'numeric', minute: '2-digit', timeZone })
-      // ICU puts a no-break space before AM and PM, which would stop a narrow column from wrapping.
-      .replace(/\s/g, ' ')
-  );
-}
-
 /** The clock time in the team's zone for a plan with an event; otherwise elapsed `h:mm`. */
 export function formatStartTime(offsetMinutes: number, event: CalendarEvent | undefined): string {
   if (event) {
-    const startsAtMs = Date.parse(event.startsAt) + offsetMinutes * millisecondsInMinute;
-    return formatClockTime(startsAtMs, event.timeZone);
+    const clockTime = formatClockTime(shiftLocalTime(event.localStartsAt, offsetMinutes));
+    // ICU puts a no-break space before AM and PM, which would stop a narrow column from wrapping.
+    return clockTime.replace(/\s/g, ' ');
   }
   const minutes = String(offsetMinutes % minutesInHour).padStart(2, '0');
   return `${Math.floor(offsetMinutes / minutesInHour)}:${minutes}`;

@@ -19,7 +19,7 @@ export const practiceTimerSchema = z.object({
   blocks: z.array(timerBlockSchema).min(1),
   /** The end of the event, or without one, of the plan's target length. */
   deadlineMs: z.number(),
-  event: z.object({ id: z.string(), timeZone: z.string() }).nullable(),
+  eventId: z.string().optional(),
   elapsedMs: z.number(),
   changedAtMs: z.number(),
   isPaused: z.boolean(),
@@ -63,7 +63,7 @@ export function startTimer(
     deadlineMs: isEventCurrent
       ? Date.parse(event.endsAt)
       : nowMs + plan.targetMinutes * millisecondsInMinute,
-    event: isEventCurrent ? { id: event.id, timeZone: event.timeZone } : null,
+    eventId: isEventCurrent ? event.id : undefined,
     elapsedMs: 0,
     changedAtMs: nowMs,
     isPaused: false,

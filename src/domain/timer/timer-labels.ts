@@ -4,6 +4,9 @@ import type { BlockEnd, TimerBlock } from '@/domain/timer/practice-timer';
 import { formatVideoTime } from '@/domain/video/format-media';
 import type { LocalNotification } from '@/types/local-notifications';
 
+/** How often a countdown is redrawn: often enough that its seconds look evenly spaced. */
+export const TICK_INTERVAL_MS = 250;
+
 /** Rounds up, so that a block starts at its full length and 0:00 is never shown while it runs. */
 export function formatCountdown(remainingMs: number): string {
   return formatVideoTime(Math.ceil(remainingMs / millisecondsInSecond) * millisecondsInSecond);

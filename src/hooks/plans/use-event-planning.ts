@@ -27,7 +27,7 @@ export function useEventPlanning(event: CalendarEvent): EventPlanning {
   const localState = link && localStates.get(link.id);
   const { planId, planTitle } = findPreviousPractice(events, event) ?? {};
   // Fetched ahead, so that starting from it also works after the signal is lost.
-  useQuery({ ...createItemQuery(api, planId ?? ''), enabled: Boolean(planId) });
+  useQuery({ ...createItemQuery(api, planId ?? ''), enabled: Boolean(planId) && !event.planId });
 
   return {
     pendingPlan: link && {

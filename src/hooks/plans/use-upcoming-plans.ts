@@ -2,7 +2,7 @@ import { useQueries, useQuery, type UseQueryResult } from '@tanstack/react-query
 import { useEffect } from 'react';
 
 import { useServices } from '@/context/services-context';
-import type { Item, Plan } from '@/contracts/api.gen';
+import type { Item } from '@/contracts/api.gen';
 import { getEmbeddedChildren } from '@/domain/library/item-body';
 import { listUpcomingPlanIds } from '@/domain/plans/plan-events';
 import { getCachedItem } from '@/services/library/item-cache';
@@ -39,10 +39,11 @@ export function useUpcomingPlanPrefetch(): void {
   }, [children, queryClient]);
 }
 
-/** The plan, if it belongs to an event of the next 7 days and has been fetched ahead. */
-export function useOfflinePlan(planId: string): Plan | undefined {
+/** Undefined unless the plan belongs to an event of the next 7 days and has been fetched ahead. */
+export function useOfflineLabel(planId: string): string | undefined {
   const { api } = useServices();
   const isUpcoming = useUpcomingPlanIds(false).includes(planId);
   const { data: item } = useQuery({ ...createItemQuery(api, planId), enabled: false });
-  return isUpcoming && item?.itemType === 'plan' ? item : undefined;
+  if (!isUpcoming || item?.itemType !== 'plan') return undefined;
+  return item.clips.length > 0 ? 'Available offline, except video' : 'Available offline';
 }

@@ -63,7 +63,10 @@ export function EventDetailScreen({
         <EventPlanSection
           event={event}
           team={team}
-          onOpenPlan={(itemId) => navigation.navigate('ItemDetail', { itemId })}
+          onOpenPlan={(itemId) => navigation.navigate('ItemDetail', { itemId, eventId })}
+          onCreatePlan={(sourcePlanId) =>
+            navigation.navigate('PlanBuilder', { newPlanEvent: event, sourcePlanId })
+          }
         />
         {isCoach && countPlayers(event.rsvpCounts) > 0 && (
           <AttendanceSummary

@@ -14,7 +14,8 @@ import { useServices } from '@/context/services-context';
 import { useShowToast } from '@/context/toast-context';
 import { formatCount } from '@/domain/library/item-labels';
 import { getPosition } from '@/domain/timer/practice-timer';
-import { useNow } from '@/hooks/timer/use-now';
+import { TICK_INTERVAL_MS } from '@/domain/timer/timer-labels';
+import { useNow } from '@/hooks/calendar/use-now';
 import { useTimerDevice } from '@/hooks/timer/use-timer-device';
 import { useTimerRecord } from '@/hooks/timer/use-timer-record';
 import type { TimerRecord } from '@/services/timer/timer-service';
@@ -28,7 +29,7 @@ function TimerView({ record, navigation }: ScreenProps & { record: TimerRecord }
   const [isConfirmingEnd, setIsConfirmingEnd] = useState(false);
   const { timer } = record;
   const { blocks, isPaused } = timer;
-  const nowMs = useNow(true);
+  const nowMs = useNow(TICK_INTERVAL_MS).getTime();
   const { block, blockIndex, blockRemainingMs } = getPosition(timer, nowMs);
   const openItem = useCallback(
     (itemId: string) => navigation.push('ItemDetail', { itemId }),
@@ -98,10 +99,7 @@ function TimerView({ record, navigation }: ScreenProps & { record: TimerRecord }
         </>
       }
     >
-      <TimerBlockContent
-timer={timer} blockIndex={blockIndex}
-        onOpenItem={openItem}
-      />
+      <TimerBlockContent timer={timer} blockIndex={blockIndex} onOpenItem={openItem} />
       {record.areNotificationsRefused && (
         <PermissionNotice
           title="Notifications are off"

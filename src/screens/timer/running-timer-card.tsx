@@ -5,8 +5,8 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
 import { RowGroup } from '@/components/ui/row-group';
 import { getPosition } from '@/domain/timer/practice-timer';
-import { formatCountdown } from '@/domain/timer/timer-labels';
-import { useNow } from '@/hooks/timer/use-now';
+import { formatCountdown, TICK_INTERVAL_MS } from '@/domain/timer/timer-labels';
+import { useNow } from '@/hooks/calendar/use-now';
 import { useTimerRecord } from '@/hooks/timer/use-timer-record';
 
 /** The way back to a practice in progress, also after a restart. Otherwise renders nothing. */
@@ -14,7 +14,7 @@ export function RunningTimerCard(): ReactNode {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const timer = useTimerRecord()?.timer;
-  const nowMs = useNow(isFocused && timer !== undefined);
+  const nowMs = useNow(isFocused && timer ? TICK_INTERVAL_MS : undefined).getTime();
   const position = timer && getPosition(timer, nowMs);
   if (!timer || !position?.block) return null;
 

@@ -9,8 +9,7 @@ import { ApiError, isTransientError } from '@/services/api/api-error';
 import type { Api } from '@/services/api/create-api';
 import { unwrap } from '@/services/api/unwrap';
 import type { DraftService } from '@/services/library/draft-service';
-import { getCachedItem, invalidateItems } from '@/services/library/item-cache';
-import { PLANNED_EVENTS_KEY } from '@/services/plans/planned-events';
+import { getCachedItem } from '@/services/library/item-cache';
 import { createRecordStore, type RecordsById } from '@/services/storage/record-store';
 
 const RETRY_DELAY_MS = 15_000;
@@ -56,21 +55,12 @@ export function createPlanLinkService({
     return !isPlanStored && !localEdit && !getCachedItem(queryClient, id);
   }
 
-  function cacheLinkedEvent(event: CalendarEvent): void {
-    queryClient.setQueryData<CalendarEvent[]>(PLANNED_EVENTS_KEY, (events = []) =>
-      [...events.filter(({ id }) => id !== event.id), event].sort((first, second) =>
-        first.startsAt.localeCompare(second.startsAt),
-      ),
-    );
-    invalidateItems(queryClient);
-  }
-
   async function sendLink({ id: planId, event }: PlanLink): Promise<void> {
     try {
       const params = { path: { id: event.id } };
-      const linked = await unwrap(api.PUT('/events/{id}/plan', { params, body: { planId } }));
-      // The session may have ended meanwhile.
-      if (links.get(planId)) cacheLinkedEvent(linked);
+      await unwrap(api.PUT('/events/{id}/plan', { params, body: { planId } }));
+      // Screens show the pending link until the events that they hold have it.
+      await queryClient.invalidateQueries({ queryKey: ['teams'] });
     } catch (error) {
       if (!(error instanceof ApiError) || isTransientError(error)) throw error;
       if (links.get(planId)) refusal.setState({ event, error }, true);

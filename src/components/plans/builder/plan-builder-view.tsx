@@ -19,9 +19,8 @@ import type { CalendarEvent, PlanBody } from '@/contracts/api.gen';
 import type { ItemEditor } from '@/hooks/library/use-item-editor';
 import { usePlanBuilder } from '@/hooks/plans/use-plan-builder';
 import { useCurrentTeam } from '@/hooks/teams/use-current-team';
-import { useIsOnline } from '@/hooks/use-is-online';
 
-type OpenSheet = 'details' | 'leave' | 'share' | 'shareAndLeave';
+type OpenSheet = 'details' | 'leave' | 'share';
 
 interface PlanBuilderViewProps {
   initialBody: PlanBody;
@@ -39,7 +38,6 @@ export function PlanBuilderView({
   onClose,
 }: PlanBuilderViewProps): ReactElement {
   const showToast = useShowToast();
-  const isOnline = useIsOnline();
   const currentTeam = useCurrentTeam();
   const { store, form, save, hasUnsavedChanges } = usePlanBuilder(initialBody, itemEditor);
   const sport = useStore(store, (state) => state.sport);
@@ -62,9 +60,7 @@ export function PlanBuilderView({
   async function saveAndLeave(): Promise<void> {
     if (!(await trySave())) return;
     showToast('Plan saved');
-    // Linking a plan to an event gives nobody access to it.
-    if (isNew && event && isOnline) setOpenSheet('shareAndLeave');
-    else onSaved();
+    onSaved();
   }
 
   async function saveAndShare(): Promise<void> {
@@ -113,11 +109,8 @@ export function PlanBuilderView({
       <ShareSheet
         itemId={planId}
         teamId={teamId}
-        isOpen={openSheet === 'share' || openSheet === 'shareAndLeave'}
-        onClose={() => {
-          closeSheet();
-          if (openSheet === 'shareAndLeave') onSaved();
-        }}
+        isOpen={openSheet === 'share'}
+        onClose={closeSheet}
       />
       <LeaveEditorMenu
         isOpen={openSheet === 'leave'}

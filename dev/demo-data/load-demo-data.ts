@@ -1,3 +1,4 @@
+import { loadCalendar } from './calendar';
 import { loadChat } from './chat';
 import { loadLibrary } from './library';
 import { loadPlans } from './plans';
@@ -8,5 +9,6 @@ export async function loadDemoData(apiBaseUrl: string): Promise<void> {
   const teams = await loadTeams(apiBaseUrl);
   const drawings = await loadLibrary(teams);
   const plans = await loadPlans(teams, drawings);
+  await loadCalendar(teams, plans);
   await loadChat(teams, drawings, plans);
 }

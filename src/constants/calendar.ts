@@ -10,10 +10,10 @@ export const EVENT_TYPE_LABELS: Record<EventType, string> = {
 };
 
 export const EVENT_TYPE_ICONS = {
-  practice: 'stopwatch',
-  game: 'trophy',
-  meeting: 'people',
-  other: 'flag',
+  practice: 'stopwatch-outline',
+  game: 'trophy-outline',
+  meeting: 'people-outline',
+  other: 'flag-outline',
 } as const satisfies Record<EventType, string>;
 
 export const RSVP_STATUSES = ['yes', 'maybe', 'no'] as const satisfies RsvpStatus[];

@@ -12,6 +12,7 @@ import {
   respondWithProblem,
 } from './route';
 import { accountRoutes } from './routes/account';
+import { calendarRoutes } from './routes/calendar';
 import { chatRoutes } from './routes/chat';
 import { libraryRoutes } from './routes/library';
 import { teamRoutes } from './routes/teams';
@@ -23,6 +24,7 @@ const ROUTES: FakeRoutes = {
   ...accountRoutes,
   ...teamRoutes,
   ...libraryRoutes,
+  ...calendarRoutes,
   ...chatRoutes,
   ...videoRoutes,
 };
@@ -55,6 +57,7 @@ export function createFakeApi() {
     lastEditors: new Map(),
     deletedItemIds: new Set(),
     shares: [],
+    events: [],
     chat: createFakeChat(() => state),
     mediaFiles: new Map(),
   };

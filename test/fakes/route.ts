@@ -1,4 +1,5 @@
 import type {
+  CalendarEvent,
   ErrorCode,
   Item,
   Problem,
@@ -25,6 +26,7 @@ export interface FakeState {
   lastEditors: Map<string, User>;
   deletedItemIds: Set<string>;
   shares: Share[];
+  events: CalendarEvent[];
   chat: FakeChat;
   mediaFiles: Map<string, FakeMediaFile>;
 }

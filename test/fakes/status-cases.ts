@@ -13,6 +13,12 @@ type Send = (
 export type CreateCaller = (role?: 'coach' | 'player') => Promise<Send>;
 
 const TEAM = { name: 'U14 Red', sport: 'soccer', level: 'youth' };
+const EVENT = {
+  title: 'Practice',
+  type: 'practice',
+  startsAt: '2099-03-03T18:00',
+  endsAt: '2099-03-03T19:00',
+};
 const DRILL = {
   itemType: 'drawing',
   kind: 'drill',
@@ -34,6 +40,8 @@ export async function createScenario(createCaller: CreateCaller) {
   ];
   const { body: team } = await owner('POST', '/teams', TEAM);
   await player('POST', '/teams/join', { code: team.inviteCode });
+
+  const { body: event } = await owner('POST', `/teams/${team.id}/events`, EVENT);
 
   const buildShare = (itemId: string, audience = 'team') => ({
     itemType: 'drawing',
@@ -58,6 +66,7 @@ export async function createScenario(createCaller: CreateCaller) {
     outsider,
     anonymous,
     team,
+    event,
     teamDrill,
     staffDrill,
     deletedDrill,
@@ -93,6 +102,13 @@ export const STATUS_CASES: StatusCase[] = [
   ['join with an unknown code', 404, 'invite_code_not_found', ({ player }) => player('POST', '/teams/join', { code: 'ZZZZZZ' })],
   ['outsider reads a team', 403, 'team_membership_required', ({ outsider, team }) => outsider('GET', `/teams/${team.id}`)],
   ['unknown team', 404, 'not_found', ({ owner }) => owner('GET', `/teams/${randomUUID()}`)],
+
+  ['list events', 200, NO_CODE, ({ player, team }) => player('GET', `/teams/${team.id}/events`)],
+  ['create an event', 201, NO_CODE, ({ owner, team }) => owner('POST', `/teams/${team.id}/events`, EVENT)],
+  ['player creates an event', 403, 'team_coach_required', ({ player, team }) => player('POST', `/teams/${team.id}/events`, EVENT)],
+  ['replace an event', 200, NO_CODE, ({ owner, event }) => owner('PUT', `/events/${event.id}`, EVENT)],
+  ['answer an event', 204, NO_CODE, ({ player, event }) => player('PUT', `/events/${event.id}/rsvp`, { status: 'yes' })],
+  ['unknown event', 404, 'not_found', ({ owner }) => owner('GET', `/events/${randomUUID()}`)],
 
   ['list own items', 200, NO_CODE, ({ owner }) => owner('GET', '/items')],
   ['list team items', 200, NO_CODE, ({ player, team }) => player('GET', `/teams/${team.id}/items`)],

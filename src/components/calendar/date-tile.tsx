@@ -2,6 +2,7 @@ import { format, parseISO } from 'date-fns';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useEventAccent } from '@/components/calendar/use-event-accent';
 import { AppText } from '@/components/ui/app-text';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { useTheme } from '@/context/theme-context';
@@ -15,8 +16,8 @@ interface DateTileProps {
 
 /** The event's first day, in the colour of its type. Decorative: the parent names the day. */
 export function DateTile({ event, isLarge = false }: DateTileProps): ReactElement {
-  const { colors, eventAccents } = useTheme();
-  const { color, tint } = eventAccents[event.type];
+  const { colors } = useTheme();
+  const { color, tint } = useEventAccent(event);
   const date = parseISO(getFirstDay(event));
   const textStyle = { color: isLarge ? colors.onPrimary : color };
   return (

@@ -79,7 +79,7 @@ const NUMBER_SIZE = 32;
 const BAND_INSET = 4;
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  cell: { flex: 1, alignItems: 'center', gap: 2, paddingBottom: 3 },
+  cell: { flex: 1, alignItems: 'center', paddingBottom: 5 },
   band: { position: 'absolute', top: 0, left: 0, right: 0, height: NUMBER_SIZE },
   bandStart: {
     left: BAND_INSET,

@@ -2,12 +2,16 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { EventRow } from '@/components/calendar/event-row';
+import { RsvpButtons } from '@/components/calendar/rsvp-buttons';
 import { AppText } from '@/components/ui/app-text';
 import { RowGroup } from '@/components/ui/row-group';
 import { SPACING } from '@/constants/theme';
+import { useOpenTeam } from '@/context/open-team-context';
 import type { CalendarEvent } from '@/contracts/api.gen';
+import { isAnswerDue } from '@/domain/calendar/attendance';
 import { formatLongDay, getRelativeDayName } from '@/domain/calendar/describe-event';
-import type { AgendaDay } from '@/domain/calendar/event-days';
+import { type AgendaDay, getFirstDay } from '@/domain/calendar/event-days';
+import { isTeamCoach } from '@/domain/teams/roles';
 
 interface DaySectionProps extends AgendaDay {
   today: string;
@@ -18,6 +22,7 @@ interface DaySectionProps extends AgendaDay {
 
 export function DaySection(props: DaySectionProps): ReactElement {
   const { day, today, events, onOpenEvent, children } = props;
+  const isPlayer = !isTeamCoach(useOpenTeam());
   const heading = [getRelativeDayName(day, today), formatLongDay(day, today)].filter(Boolean);
   return (
     <View style={styles.section}>
@@ -30,7 +35,14 @@ export function DaySection(props: DaySectionProps): ReactElement {
       </AppText>
       <RowGroup>
         {events.map((event) => (
-          <EventRow key={event.id} event={event} day={day} onPress={onOpenEvent} />
+          <View key={event.id}>
+            <EventRow event={event} day={day} onPress={onOpenEvent} />
+            {isPlayer && day === getFirstDay(event) && isAnswerDue(event, new Date()) && (
+              <View style={styles.answer}>
+                <RsvpButtons event={event} />
+              </View>
+            )}
+          </View>
         ))}
         {children}
       </RowGroup>
@@ -38,4 +50,7 @@ export function DaySection(props: DaySectionProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ section: { gap: SPACING.sm } });
+const styles = StyleSheet.create({
+  section: { gap: SPACING.sm },
+  answer: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+});

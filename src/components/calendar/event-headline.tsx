@@ -2,10 +2,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { DateTile } from '@/components/calendar/date-tile';
+import { useEventAccent } from '@/components/calendar/use-event-accent';
 import { AppText } from '@/components/ui/app-text';
 import { EVENT_TYPE_LABELS } from '@/constants/calendar';
 import { SPACING } from '@/constants/theme';
-import { useTheme } from '@/context/theme-context';
 import type { CalendarEvent } from '@/contracts/api.gen';
 import { describeCountdown } from '@/domain/calendar/describe-event';
 
@@ -17,16 +17,22 @@ interface EventHeadlineProps {
 }
 
 export function EventHeadline({ event, now, children }: EventHeadlineProps): ReactElement {
-  const { color } = useTheme().eventAccents[event.type];
+  const { color } = useEventAccent(event);
   const status = event.isCancelled ? 'Cancelled' : describeCountdown(event, now);
+  const typeLabel = EVENT_TYPE_LABELS[event.type];
+  const hasTypeLabel = event.type !== 'other' && event.title !== typeLabel;
   return (
     <View style={styles.headline}>
       <DateTile event={event} isLarge />
       <View style={styles.texts}>
         <AppText variant="smallStrong" style={{ color }}>
-          {event.type === 'other' ? status : `${EVENT_TYPE_LABELS[event.type]} · ${status}`}
+          {hasTypeLabel ? `${typeLabel} · ${status}` : status}
         </AppText>
-        <AppText role="heading" variant="title" style={event.isCancelled && styles.cancelled}>
+        <AppText
+          role="heading"
+          variant="title"
+          color={event.isCancelled ? 'textSecondary' : 'text'}
+        >
           {event.title}
         </AppText>
         {children}
@@ -38,5 +44,4 @@ export function EventHeadline({ event, now, children }: EventHeadlineProps): Rea
 const styles = StyleSheet.create({
   headline: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.lg },
   texts: { flex: 1, alignSelf: 'center' },
-  cancelled: { textDecorationLine: 'line-through' },
 });

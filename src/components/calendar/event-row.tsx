@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { DateTile } from '@/components/calendar/date-tile';
+import { useEventAccent } from '@/components/calendar/use-event-accent';
 import { AppText } from '@/components/ui/app-text';
 import { Badge, type BadgeProps } from '@/components/ui/badge';
 import { Icon } from '@/components/ui/icon';
@@ -10,7 +11,6 @@ import { Touchable } from '@/components/ui/touchable';
 import { ATTENDANCE_OPTIONS, EVENT_TYPE_ICONS } from '@/constants/calendar';
 import { SPACING } from '@/constants/theme';
 import { useOpenTeam } from '@/context/open-team-context';
-import { useTheme } from '@/context/theme-context';
 import type { CalendarEvent } from '@/contracts/api.gen';
 import { countPlayers } from '@/domain/calendar/attendance';
 import { describeStart, describeTimeOnDay } from '@/domain/calendar/describe-event';
@@ -37,7 +37,7 @@ export const EventRow = memo(function EventRow({
   day,
   onPress,
 }: EventRowProps): ReactElement {
-  const { eventAccents } = useTheme();
+  const accent = useEventAccent(event);
   const badge = getStatusBadge(event, isTeamCoach(useOpenTeam()));
   const { title, location, type, isCancelled } = event;
   const time = day ? describeTimeOnDay(event, day) : describeStart(event, new Date());
@@ -49,11 +49,7 @@ export const EventRow = memo(function EventRow({
       style={styles.row}
     >
       {day ? (
-        <IconTile
-          icon={EVENT_TYPE_ICONS[type]}
-          size={40}
-          accent={isCancelled ? undefined : eventAccents[type]}
-        />
+        <IconTile icon={EVENT_TYPE_ICONS[type]} size={40} accent={accent} />
       ) : (
         <DateTile event={event} />
       )}
@@ -96,7 +92,13 @@ export const EventRow = memo(function EventRow({
 });
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.md, padding: SPACING.md },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
   texts: { flex: 1 },
   titleLine: {
     flexDirection: 'row',

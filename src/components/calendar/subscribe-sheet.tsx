@@ -1,8 +1,9 @@
 import { setStringAsync } from 'expo-clipboard';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { AppText } from '@/components/ui/app-text';
 import { ListRow } from '@/components/ui/list-row';
+import { Notice } from '@/components/ui/notice';
 import { QueryView } from '@/components/ui/query-view';
 import { RowGroup } from '@/components/ui/row-group';
 import { Sheet } from '@/components/ui/sheet';
@@ -33,6 +34,7 @@ export function SubscribeSheet({ team, ...sheetProps }: SubscribeSheetProps): Re
 function SubscribeOptions({ team }: { team: Team }): ReactElement {
   const { externalApps, shareText } = useAdapters();
   const showToast = useShowToast();
+  const [hasOpenFailed, setHasOpenFailed] = useState(false);
 
   async function copyLink(url: string): Promise<void> {
     if (await setStringAsync(url)) showToast('Link copied');
@@ -40,34 +42,42 @@ function SubscribeOptions({ team }: { team: Team }): ReactElement {
   }
 
   function showOpenFailure(): void {
-    showToast('No app on this phone could open the link. Copy it instead.', { tone: 'error' });
+    setHasOpenFailed(true);
   }
 
   return (
     <QueryView query={useCalendarFeed(team.id)} skeleton={<SkeletonRows rowCount={3} />}>
       {({ url }) => (
-        <RowGroup footnote="Anyone with your link can see where and when the team meets, so keep it in the family. It stops working if you leave the team.">
-          <ListRow
-            icon="calendar-outline"
-            title="Subscribe on this phone"
-            subtitle="Opens your calendar app"
-            onPress={() => void externalApps.subscribeToCalendar(url).catch(showOpenFailure)}
-          />
-          <ListRow
-            icon="copy-outline"
-            title="Copy the link"
-            subtitle="For Google Calendar or Outlook: on their website, add a calendar from a URL"
-            trailing={null}
-            onPress={() => void copyLink(url)}
-          />
-          <ListRow
-            icon="share-outline"
-            title="Send the link"
-            subtitle="To a parent, or to your computer"
-            trailing={null}
-            onPress={() => void shareText(`${team.name} calendar: ${url}`).catch(showOpenFailure)}
-          />
-        </RowGroup>
+        <>
+          {hasOpenFailed && (
+            <Notice
+              tone="error"
+              message="No app on this phone could open the link. Copy it instead."
+            />
+          )}
+          <RowGroup footnote="Anyone with your link can see where and when the team meets, so keep it in the family. It stops working if you leave the team.">
+            <ListRow
+              icon="calendar-outline"
+              title="Subscribe on this phone"
+              subtitle="Opens your calendar app"
+              onPress={() => void externalApps.subscribeToCalendar(url).catch(showOpenFailure)}
+            />
+            <ListRow
+              icon="copy-outline"
+              title="Copy the link"
+              subtitle="For Google Calendar or Outlook: on their website, add a calendar from a URL"
+              trailing={null}
+              onPress={() => void copyLink(url)}
+            />
+            <ListRow
+              icon="share-outline"
+              title="Send the link"
+              subtitle="To a parent, or to your computer"
+              trailing={null}
+              onPress={() => void shareText(`${team.name} calendar: ${url}`).catch(showOpenFailure)}
+            />
+          </RowGroup>
+        </>
       )}
     </QueryView>
   );

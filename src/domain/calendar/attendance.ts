@@ -1,9 +1,13 @@
+import { addDays } from 'date-fns';
+
 import { ATTENDANCE_STATUSES, type AttendanceStatus } from '@/constants/calendar';
 import type { CalendarEvent, Rsvp } from '@/contracts/api.gen';
+import { hasEnded } from '@/domain/calendar/event-days';
 import { isTeamCoach } from '@/domain/teams/roles';
 
 type RsvpCounts = CalendarEvent['rsvpCounts'];
 
+const ANSWER_PROMPT_DAYS = 7;
 const MAX_LISTED_NAME_COUNT = 5;
 
 const COUNT_SUFFIXES: Record<AttendanceStatus, string> = {
@@ -12,6 +16,16 @@ const COUNT_SUFFIXES: Record<AttendanceStatus, string> = {
   no: 'can’t go',
   unanswered: 'no answer',
 };
+
+export function acceptsAnswers(event: CalendarEvent, now: Date): boolean {
+  return !event.isCancelled && !hasEnded(event, now);
+}
+
+/** True for a near event that the user has not answered. */
+export function isAnswerDue(event: CalendarEvent, now: Date): boolean {
+  const isNear = new Date(event.startsAt) < addDays(now, ANSWER_PROMPT_DAYS);
+  return isNear && event.rsvpStatus === null && acceptsAnswers(event, now);
+}
 
 export function countPlayers(counts: RsvpCounts): number {
   return ATTENDANCE_STATUSES.reduce((total, status) => total + counts[status], 0);

@@ -10,6 +10,7 @@ const DEFAULT_START_TIME = '18:00';
 const DEFAULT_DURATION_MINUTES = 90;
 const DEFAULT_SERIES_DAYS = 12 * 7;
 const MAX_LOCATION_SUGGESTION_COUNT = 5;
+const DETAIL_KEYS = ['title', 'type', 'location', 'notes', 'planId'] as const;
 
 interface SeriesValues {
   startsAt: string;
@@ -108,6 +109,20 @@ export function toEventValues(event: CalendarEvent): EventFormValues {
 export function toCreateEventBody(values: EventFormValues): CreateEventBodyInput {
   const { isWeekly, weekdays, until, ...fields } = values;
   return isWeekly ? { ...fields, recurrence: { weekdays, until } } : fields;
+}
+
+/** Only what the user changed, so that saving keeps what another coach changed meanwhile. */
+export function getEventChanges(
+  values: EventFormValues,
+  initialValues: EventFormValues,
+): Partial<EventBodyInput> {
+  const { startsAt, endsAt } = values;
+  const hasMoved = startsAt !== initialValues.startsAt || endsAt !== initialValues.endsAt;
+  const changedKeys = DETAIL_KEYS.filter((key) => values[key] !== initialValues[key]);
+  return {
+    ...Object.fromEntries(changedKeys.map((key) => [key, values[key]])),
+    ...(hasMoved && { startsAt, endsAt }),
+  };
 }
 
 /** An update replaces the whole event, so a change of one field starts from this body. */

@@ -93,7 +93,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.sm,
     paddingHorizontal: SCREEN_GUTTER,
-    paddingBottom: SPACING.xs,
+    paddingVertical: SPACING.xs,
   },
   views: { flex: 1, minWidth: 150 },
 });

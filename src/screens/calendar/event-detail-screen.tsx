@@ -15,8 +15,7 @@ import { Notice } from '@/components/ui/notice';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
-import { countPlayers } from '@/domain/calendar/attendance';
-import { hasEnded } from '@/domain/calendar/event-days';
+import { acceptsAnswers, countPlayers } from '@/domain/calendar/attendance';
 import { isTeamCoach } from '@/domain/teams/roles';
 import { useNow } from '@/hooks/calendar/use-now';
 import { type TeamEvent, useTeamEvent } from '@/hooks/calendar/use-team-event';
@@ -48,7 +47,7 @@ export function EventDetailScreen({
           />
         )}
         <EventFacts event={event} now={now} />
-        {!event.isCancelled && !hasEnded(event, now) && (
+        {acceptsAnswers(event, now) && (
           <Card>
             <AppText variant="bodyStrong">Are you going?</AppText>
             <RsvpButtons event={event} />

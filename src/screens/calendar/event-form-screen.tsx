@@ -15,6 +15,7 @@ import type { CalendarEvent, Team } from '@/contracts/api.gen';
 import { getFirstDay } from '@/domain/calendar/event-days';
 import {
   type EventFormValues,
+  getEventChanges,
   listSeriesDays,
   toCreateEventBody,
 } from '@/domain/calendar/event-form';
@@ -40,7 +41,8 @@ export function EventFormScreen({
   defaultValues,
 }: EventFormScreenProps): ReactElement {
   const navigation = useNavigation<NativeStackNavigationProp<RootStackParams>>();
-  const form = useEventForm(defaultValues);
+  const [initialValues] = useState(defaultValues);
+  const form = useEventForm(initialValues);
   const createEvent = useCreateEvent(team.id);
   const updateEvent = useUpdateEvent();
   const showToast = useShowToast();
@@ -64,15 +66,18 @@ export function EventFormScreen({
 
   function save(values: EventFormValues): void {
     setIsScopeOpen(false);
-    const body = toCreateEventBody(values);
+
     if (event) {
       const onSuccess = (): void => showToast('Changes saved');
-      updateEvent.mutate({ event, scope, changes: body }, { onSuccess });
+      const changes = getEventChanges(values, initialValues);
+      updateEvent.mutate({ event, scope, changes }, { onSuccess });
     } else {
       const subject = values.isWeekly
         ? formatCount(listSeriesDays(values).length, 'event')
         : 'Event';
-      createEvent.mutate(body, { onSuccess: () => showToast(`${subject} added`) });
+      createEvent.mutate(toCreateEventBody(values), {
+        onSuccess: () => showToast(`${subject} added`),
+      });
     }
   }
 

@@ -1,0 +1,122 @@
+import type { Page, Route } from '@playwright/test';
+
+import { createEvent, getTeamDay, updateEvent } from '../../dev/api/calendar';
+import { addPlayer, createTeam } from '../../dev/api/teams';
+import { chooseEventOption, getEventPath, openCalendarTab, pickDate } from '../support/calendar';
+import { createCoach, createPlayer, signInDemoAccount, test } from '../support/fixtures';
+import { getItemCard } from '../support/library';
+import { goOffline } from '../support/network';
+import { captureScreen } from '../support/screenshot';
+
+async function openDemoTeam(page: Page): Promise<void> {
+  await page.getByRole('button', { name: /^Riverside U14,/ }).click();
+}
+
+test('an owner', async ({ openApp }) => {
+  const page = await openApp(await signInDemoAccount('coach'));
+  await page.getByText('Ice time').waitFor();
+  await captureScreen(page, 'home');
+  await openDemoTeam(page);
+  await page.getByRole('button', { name: /^Next:/ }).waitFor();
+  await captureScreen(page, 'hub');
+  await openCalendarTab(page);
+  await captureScreen(page, 'month');
+  await openCalendarTab(page, 'Agenda');
+  await captureScreen(page, 'agenda');
+  await page
+    .getByRole('button', { name: /^Practice,/ })
+    .first()
+    .click();
+  await page.getByRole('button', { name: /^Going, Amara/ }).waitFor();
+  await captureScreen(page, 'event');
+  await chooseEventOption(page, 'Cancel event');
+  await captureScreen(page, 'cancel');
+  await page.getByRole('button', { name: 'Go back' }).click();
+  await page.getByRole('button', { name: /^No answer/ }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'event-attendance');
+  await page.getByRole('button', { name: 'See all: Attendance' }).click();
+  await captureScreen(page, 'attendance');
+});
+
+test('a staff coach', async ({ openApp }) => {
+  const page = await openApp(await signInDemoAccount('staff'));
+  await openDemoTeam(page);
+  await openCalendarTab(page);
+  await page.getByRole('button', { name: 'Add event' }).click();
+  await captureScreen(page, 'form');
+  await page.getByRole('switch', { name: 'Repeat weekly' }).click();
+  await page.getByRole('checkbox', { name: 'Thursday' }).click();
+  await page.getByRole('button', { name: 'Link a plan' }).click();
+  await page.getByRole('radio', { name: 'Team library' }).click();
+  await getItemCard(page, 'Cup squad assessment').click();
+  await page.getByRole('textbox', { name: 'Notes' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'form-series');
+  await page.getByRole('textbox', { name: 'Title' }).fill('');
+  await pickDate(page, 'Ends time', '17:00');
+  await page.getByRole('button', { name: 'Add to calendar' }).click();
+  await captureScreen(page, 'form-invalid');
+});
+
+test('a player', async ({ openApp }) => {
+  const page = await openApp(await signInDemoAccount('player'));
+  await page.getByRole('button', { name: /^Next:/ }).waitFor();
+  await captureScreen(page, 'player-hub');
+  await openCalendarTab(page);
+  await page.getByRole('button', { name: 'Subscribe' }).click();
+  await page.getByText('Copy the link').waitFor();
+  await captureScreen(page, 'subscribe');
+  await page.getByRole('button', { name: 'Close' }).click();
+  await page
+    .getByRole('radio', { name: /, Game$/ })
+    .last()
+    .click();
+  await captureScreen(page, 'player-month');
+  await goOffline(page);
+  await openCalendarTab(page, 'Agenda');
+  await captureScreen(page, 'player-agenda-offline');
+  await page
+    .getByRole('button', { name: /^vs Lakeview/ })
+    .first()
+    .click();
+  await captureScreen(page, 'player-event-offline');
+});
+
+test('an empty calendar', async ({ openApp }) => {
+  const coach = await createCoach();
+  const team = await createTeam(coach);
+  const page = await openApp(coach);
+  const request = new Promise<Route>((resolve) => void page.route('**/events?*', resolve));
+  await page.getByRole('button', { name: new RegExp(`^${team.name},`) }).click();
+  await openCalendarTab(page);
+  await captureScreen(page, 'loading');
+  await page.route('**/events?*', (route) => route.abort());
+  await (await request).abort();
+  await page.getByRole('button', { name: 'Retry' }).waitFor();
+  await captureScreen(page, 'error');
+  await page.unroute('**/events?*');
+  await page.getByRole('button', { name: 'Retry' }).click();
+  await page.getByText('Nothing scheduled').waitFor();
+  await openCalendarTab(page, 'Agenda');
+  await captureScreen(page, 'agenda-empty');
+});
+
+test('a long event in another time zone', async ({ openApp }) => {
+  const coach = await createCoach();
+  const team = await createTeam(coach, { sport: 'hockey', timeZone: 'Pacific/Port_Moresby' });
+  await addPlayer(team, await createPlayer('Oluwadamilola Abayomi-Vandenberghe'));
+  const event = await createEvent(coach, team, {
+    title: 'International Invitational Winter Classic Tournament',
+    type: 'game',
+    endsAt: `${getTeamDay(team, 3)}T12:00`,
+    location: 'Saint Bartholomew’s Community Ice Centre, 1200 Northumberland Avenue',
+  });
+  const page = await openApp(coach, `/teams/${team.id}`);
+  await page.getByRole('button', { name: /^Next:/ }).waitFor();
+  await captureScreen(page, 'long-hub');
+  await openCalendarTab(page, 'Agenda');
+  await captureScreen(page, 'long-agenda');
+  await updateEvent(coach, event, { isCancelled: true });
+  await page.goto(getEventPath(event));
+  await page.getByText('This event is cancelled.').waitFor();
+  await captureScreen(page, 'long-cancelled');
+});

@@ -1,0 +1,96 @@
+import type { Item } from '@/contracts/api.gen';
+
+import type { Account } from '../api/accounts';
+import { publishItem, saveItem, shareItem } from '../api/items';
+import { markWatched } from '../api/playlists';
+import { uploadFile, waitUntilCut } from '../api/video';
+import type { DemoTeams } from './teams';
+import {
+  CLIP_SCRIPTS,
+  getMediaPath,
+  getPlayedSeconds,
+  type ClipName,
+  type ClipScript,
+} from './video/clip-scripts';
+import { createShapes } from './video/marks';
+
+export type DemoVideo = Record<ClipName | 'playlist', Item>;
+
+/** How many of the playlist's clips each player has watched, in the order of the roster. */
+const WATCHED_COUNTS = [4, 4, 4, 2, 0, 4, 3, 4, 4, 4, 0, 1, 4];
+
+function toMilliseconds(seconds: number): number {
+  return Math.round(seconds * 1000);
+}
+
+async function saveClip(coach: Account, sourceVideoId: string, name: ClipName): Promise<Item> {
+  const script: ClipScript = CLIP_SCRIPTS[name];
+  const [voiceoverKey, thumbnailKey] = await Promise.all([
+    uploadFile(coach, 'voiceover', getMediaPath(`${name}.m4a`)),
+    uploadFile(coach, 'thumbnail', getMediaPath(`${name}.jpg`)),
+  ]);
+  const clip = await saveItem(coach, {
+    itemType: 'clip',
+    sport: 'soccer',
+    title: script.title,
+    description: script.description,
+    tags: script.tags,
+    sourceVideoId,
+    startMs: toMilliseconds(script.start),
+    endMs: toMilliseconds(script.end),
+    annotations: script.freezeFrames.map((freezeFrame) => ({
+      atMs: toMilliseconds(freezeFrame.time - script.start),
+      holdMs: toMilliseconds(freezeFrame.holdSeconds),
+      shapes: createShapes(freezeFrame),
+    })),
+    voiceoverKey,
+    voiceoverMs: toMilliseconds(getPlayedSeconds(script)),
+    thumbnailKey,
+  });
+  await waitUntilCut(coach, clip.id);
+  return clip;
+}
+
+export async function loadVideo(teams: DemoTeams): Promise<DemoVideo> {
+  const { coach, player, soccerTeam, soccerPlayers } = teams;
+  const sourceVideoId = await uploadFile(coach, 'video', getMediaPath('game.mp4'), {
+    fileName: 'Riverside v Oakfield, second half.mp4',
+    teamId: soccerTeam.id,
+    thumbnailKey: await uploadFile(coach, 'thumbnail', getMediaPath('game.jpg')),
+  });
+  const clips = await Promise.all([
+    saveClip(coach, sourceVideoId, 'press'),
+    saveClip(coach, sourceVideoId, 'switch'),
+    saveClip(coach, sourceVideoId, 'overlap'),
+    saveClip(coach, sourceVideoId, 'finish'),
+  ]);
+  const [press, switchOfPlay, overlap, finish] = clips;
+
+  const publicPlaylist = await saveItem(coach, {
+    itemType: 'playlist',
+    sport: 'soccer',
+    title: 'Attacking down the wing',
+    description: 'How an overlap turns into a cut-back.',
+    tags: ['crossing'],
+    clipIds: [overlap.id, finish.id],
+  });
+  await publishItem(coach, press);
+  await publishItem(coach, publicPlaylist);
+
+  const playlist = await saveItem(coach, {
+    itemType: 'playlist',
+    sport: 'soccer',
+    title: 'Our winner against Oakfield',
+    description: 'One goal, from the press to the finish. Watch it before we play Lakeview.',
+    tags: ['pressing', 'crossing'],
+    clipIds: clips.map(({ id }) => id),
+  });
+  await shareItem(coach, playlist, soccerTeam);
+  await markWatched(player, playlist, [press]);
+  await Promise.all(
+    soccerPlayers.map((viewer, index) =>
+      markWatched(viewer, playlist, clips.slice(0, WATCHED_COUNTS[index])),
+    ),
+  );
+  return { press, switch: switchOfPlay, overlap, finish, playlist };
+}

@@ -30,6 +30,8 @@ export function publishItem(
   level: Team['level'] = 'youth',
 ): Promise<Share> {
   return unwrap(
-    owner.api.POST('/shares', { body: { itemType, itemId, audience: 'public', level } }),
+    owner.api.POST('/shares', {
+      body: { itemType, itemId, audience: 'public', level, hasVideoConsent: true },
+    }),
   );
 }

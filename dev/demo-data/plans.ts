@@ -7,6 +7,7 @@ import type { Item, PlanBlockInput } from '@/contracts/api.gen';
 import { saveItem, shareItem } from '../api/items';
 import type { DemoDrawings } from './library';
 import type { DemoTeams } from './teams';
+import type { DemoClips } from './video';
 
 /** Their dates, in days from today: last -3, next +1, staff +6, hockey +2. */
 export type DemoPlans = Record<
@@ -22,7 +23,11 @@ function createBlock(name: string, minutes: number, notes: string, drawing?: Ite
   return { id: randomUUID(), name, minutes, notes, drawingId: drawing?.id };
 }
 
-export async function loadPlans(teams: DemoTeams, drawings: DemoDrawings): Promise<DemoPlans> {
+export async function loadPlans(
+  teams: DemoTeams,
+  drawings: DemoDrawings,
+  clips: DemoClips,
+): Promise<DemoPlans> {
   const { coach, soccerTeam, hockeyTeam } = teams;
   const soccerPlan = { itemType: 'plan', sport: 'soccer', targetMinutes: 75 } as const;
 
@@ -73,12 +78,15 @@ export async function loadPlans(teams: DemoTeams, drawings: DemoDrawings): Promi
     blocks: [
       createBlock('Warm-up', 10, 'Jog, dynamic stretches, three short sprints.'),
       createBlock('Rondos', 12, 'Two grids. Ten passes in a row wins a point.', drawings.rondo),
-      createBlock(
-        'Pressing triggers',
-        18,
-        'Walk through it first, then go live.',
-        drawings.highPress,
-      ),
+      {
+        ...createBlock(
+          'Pressing triggers',
+          18,
+          'Walk through it first, then go live.',
+          drawings.highPress,
+        ),
+        clipId: clips.press.id,
+      },
       createBlock(
         'Overlap and cross',
         15,

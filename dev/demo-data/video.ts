@@ -14,7 +14,7 @@ import {
 } from './video/clip-scripts';
 import { createShapes } from './video/marks';
 
-export type DemoVideo = Record<ClipName | 'playlist', Item>;
+export type DemoClips = Record<ClipName, Item>;
 
 /** How many of the playlist's clips each player has watched, in the order of the roster. */
 const WATCHED_COUNTS = [4, 4, 4, 2, 0, 4, 3, 4, 4, 4, 0, 1, 4];
@@ -51,7 +51,7 @@ async function saveClip(coach: Account, sourceVideoId: string, name: ClipName): 
   return clip;
 }
 
-export async function loadVideo(teams: DemoTeams): Promise<DemoVideo> {
+export async function loadVideo(teams: DemoTeams): Promise<DemoClips> {
   const { coach, player, soccerTeam, soccerPlayers } = teams;
   const sourceVideoId = await uploadFile(coach, 'video', getMediaPath('game.mp4'), {
     fileName: 'Riverside v Oakfield, second half.mp4',
@@ -92,5 +92,5 @@ export async function loadVideo(teams: DemoTeams): Promise<DemoVideo> {
       markWatched(viewer, playlist, clips.slice(0, WATCHED_COUNTS[index])),
     ),
   );
-  return { press, switch: switchOfPlay, overlap, finish, playlist };
+  return { press, switch: switchOfPlay, overlap, finish };
 }

@@ -31,7 +31,10 @@ function drawPlayer(project: Projector, id: PlayerId, seed: number, time: number
   const [velocityX, velocityY] = [(nextX - x) * 10, (nextY - y) * 10];
   // A slow player turns toward the ball.
   const ballDistance = Math.hypot(ballX - x, ballY - y) + 3;
-  const heading = Math.atan2(velocityY + (ballY - y) / ballDistance, velocityX + (ballX - x) / ballDistance);
+  const heading = Math.atan2(
+    velocityY + (ballY - y) / ballDistance,
+    velocityX + (ballX - x) / ballDistance,
+  );
   const effort = Math.min(1, 0.15 + Math.hypot(velocityX, velocityY) / 4);
   const phase = 2 * Math.PI * (time * STRIDES_PER_SECOND + getNoise(seed));
   const locateJoint = (forward: number, left: number, height: number): Position => [
@@ -50,7 +53,11 @@ function drawPlayer(project: Projector, id: PlayerId, seed: number, time: number
     const hip = locateJoint(0, 0.09 * side, 0.92);
     const hem = locateJoint(kneeForward / 2, 0.11 * side, (0.92 + kneeHeight) / 2);
     const knee = locateJoint(kneeForward, 0.12 * side, kneeHeight);
-    const foot = locateJoint(kneeForward + 0.45 * Math.sin(shinAngle), 0.13 * side, kneeHeight - 0.45 * Math.cos(shinAngle));
+    const foot = locateJoint(
+      kneeForward + 0.45 * Math.sin(shinAngle),
+      0.13 * side,
+      kneeHeight - 0.45 * Math.cos(shinAngle),
+    );
     const shoulder = locateJoint(lean, 0.19 * side, 1.4);
     const elbow = locateJoint(lean - 0.35 * swing, 0.28 * side, 1.15);
     const hand = locateJoint(lean - 0.4 * swing + 0.22 * effort, 0.26 * side, 0.92 + 0.2 * effort);
@@ -72,7 +79,9 @@ function drawPlayer(project: Projector, id: PlayerId, seed: number, time: number
     [locateJoint(lean + 0.05, 0, 1.62), locateJoint(lean + 0.05, 0, 1.64), skin, 0.2],
   ];
   const projectShadow = createShadowProjector(project);
-  const shadow = parts.map(([from, to, , width]) => drawLine(projectShadow, [from, to], '#0b2a0a', width * 0.6));
+  const shadow = parts.map(([from, to, , width]) =>
+    drawLine(projectShadow, [from, to], '#0b2a0a', width * 0.6),
+  );
   const body = parts.map(([from, to, color, width]) => drawLine(project, [from, to], color, width));
   return `<g opacity="0.3">${shadow.join('')}</g>${body.join('')}`;
 }
@@ -89,7 +98,10 @@ function drawBall(project: Projector, time: number): string {
 
 export function drawFigures(project: Projector, time: number): string {
   const players = (Object.keys(ROUTES) as PlayerId[])
-    .map((id, index) => ({ y: getPlayerPosition(id, time)[1], svg: drawPlayer(project, id, index, time) }))
+    .map((id, index) => ({
+      y: getPlayerPosition(id, time)[1],
+      svg: drawPlayer(project, id, index, time),
+    }))
     .sort((first, second) => second.y - first.y);
   return players.map(({ svg }) => svg).join('') + drawBall(project, time);
 }

@@ -10,15 +10,28 @@ const BOARD_COLORS = ['#14284b', '#e9ecef', '#b3261e', '#14284b', '#f2b705'];
 const COAT_COLORS = ['#2c4a96', '#a3aab4', '#20293a', '#7a3034', '#94803f', '#3f4b60', '#2c4a96'];
 
 function createRectangle(fromX: number, toX: number, fromY: number, toY: number): Position[] {
-  return [[fromX, fromY], [toX, fromY], [toX, toY], [fromX, toY]];
+  return [
+    [fromX, fromY],
+    [toX, fromY],
+    [toX, toY],
+    [fromX, toY],
+  ];
 }
 
 function drawGrass(project: Projector): string {
   const stripes = drawSequence(7, (index) =>
-    drawPolygon(project, createRectangle(index * 10.5 - 15.75, index * 10.5 - 10.5, -42, FENCE.y), '#5c9c42'),
+    drawPolygon(
+      project,
+      createRectangle(index * 10.5 - 15.75, index * 10.5 - 10.5, -42, FENCE.y),
+      '#5c9c42',
+    ),
   );
   const crossStripes = drawSequence(6, (index) =>
-    drawPolygon(project, createRectangle(-16, FENCE.x, index * 13.6 - 40.8, index * 13.6 - 34), '#0000000a'),
+    drawPolygon(
+      project,
+      createRectangle(-16, FENCE.x, index * 13.6 - 40.8, index * 13.6 - 34),
+      '#0000000a',
+    ),
   );
   const wornPatches = drawSequence(260, (index) => {
     const { x, y, scale } = project([getNoise(index) * 58, getNoise(index + 500) * 72 - 36]);
@@ -32,7 +45,9 @@ function drawGrass(project: Projector): string {
 function drawMarkings(project: Projector): string {
   const drawMarking = (positions: Position[]): string =>
     positions
-      .map((position, index) => drawLine(project, [position, positions[index + 1] ?? position], LINE_COLOR, 0.085))
+      .map((position, index) =>
+        drawLine(project, [position, positions[index + 1] ?? position], LINE_COLOR, 0.085),
+      )
       .join('');
   const drawBox = (depth: number, halfWidth: number): string =>
     drawMarking(createRectangle(GOAL_LINE_X, GOAL_LINE_X - depth, -halfWidth, halfWidth));
@@ -45,13 +60,27 @@ function drawMarkings(project: Projector): string {
     );
   return [
     drawMarking(createRectangle(-16, GOAL_LINE_X, -TOUCHLINE_Y, TOUCHLINE_Y)),
-    drawMarking([[0, -TOUCHLINE_Y], [0, TOUCHLINE_Y]]),
+    drawMarking([
+      [0, -TOUCHLINE_Y],
+      [0, TOUCHLINE_Y],
+    ]),
     drawBox(16.5, 20.16),
     drawBox(5.5, 9.16),
     drawArc(0, Math.PI),
     drawArc(41.5, Math.acos(5.5 / 9.15)),
-    drawMarking([[41.4, 0], [41.6, 0]]),
-    drawLine(project, [[GOAL_LINE_X, TOUCHLINE_Y], [GOAL_LINE_X, TOUCHLINE_Y, 1.6]], '#fde047', 0.08),
+    drawMarking([
+      [41.4, 0],
+      [41.6, 0],
+    ]),
+    drawLine(
+      project,
+      [
+        [GOAL_LINE_X, TOUCHLINE_Y],
+        [GOAL_LINE_X, TOUCHLINE_Y, 1.6],
+      ],
+      '#fde047',
+      0.08,
+    ),
   ].join('');
 }
 
@@ -63,7 +92,12 @@ function drawStand(
   const drawWall = (from: number, to: number, back: number, height: number, fill: string): string =>
     drawPolygon(
       project,
-      [locate(from, back, 0), locate(to, back, 0), locate(to, back, height), locate(from, back, height)],
+      [
+        locate(from, back, 0),
+        locate(to, back, 0),
+        locate(to, back, height),
+        locate(from, back, height),
+      ],
       fill,
     );
   const rowCount = 12;
@@ -76,8 +110,18 @@ function drawStand(
       const along = seat * 0.8 + getNoise(seed + 7) * 0.3;
       const coat = COAT_COLORS[Math.floor(getNoise(seed + 3) * COAT_COLORS.length)] ?? 'gray';
       return (
-        drawLine(project, [locate(along, back, height), locate(along, back, height + 0.4)], coat, 0.48) +
-        drawSphere(project, locate(along, back, height + 0.76), 0.14, seat % 3 ? '#b08d75' : '#7a4f35')
+        drawLine(
+          project,
+          [locate(along, back, height), locate(along, back, height + 0.4)],
+          coat,
+          0.48,
+        ) +
+        drawSphere(
+          project,
+          locate(along, back, height + 0.76),
+          0.14,
+          seat % 3 ? '#b08d75' : '#7a4f35',
+        )
       );
     });
     return spectators + drawWall(-12, 76, back, height, row % 2 ? '#5b6470' : '#535b67');
@@ -85,7 +129,9 @@ function drawStand(
   const boards = drawSequence(13, (index) =>
     drawWall(index * 6, index * 6 + 6, 0, 1, BOARD_COLORS[index % BOARD_COLORS.length] ?? 'gray'),
   );
-  return drawWall(-12, 76, 9.5, 20, '#2b323d') + rows + drawWall(-2, 76, 0.2, 1.2, '#39414d') + boards;
+  return (
+    drawWall(-12, 76, 9.5, 20, '#2b323d') + rows + drawWall(-2, 76, 0.2, 1.2, '#39414d') + boards
+  );
 }
 
 export function drawGround(project: Projector): string {
@@ -110,13 +156,23 @@ export function drawGoal(project: Projector): string {
     drawSequence(9, (index) => {
       const [x, z] = [GOAL_LINE_X + index / 4, (height * index) / 8];
       return (
-        drawThread([GOAL_LINE_X, -halfWidth, z], [backX, -halfWidth, z], [backX, halfWidth, z], [GOAL_LINE_X, halfWidth, z]) +
+        drawThread(
+          [GOAL_LINE_X, -halfWidth, z],
+          [backX, -halfWidth, z],
+          [backX, halfWidth, z],
+          [GOAL_LINE_X, halfWidth, z],
+        ) +
         drawThread([x, -halfWidth], [x, -halfWidth, height], [x, halfWidth, height], [x, halfWidth])
       );
     });
   const frame = drawLine(
     project,
-    [[GOAL_LINE_X, -halfWidth], [GOAL_LINE_X, -halfWidth, height], [GOAL_LINE_X, halfWidth, height], [GOAL_LINE_X, halfWidth]],
+    [
+      [GOAL_LINE_X, -halfWidth],
+      [GOAL_LINE_X, -halfWidth, height],
+      [GOAL_LINE_X, halfWidth, height],
+      [GOAL_LINE_X, halfWidth],
+    ],
     '#ffffff',
     0.14,
   );

@@ -21,7 +21,14 @@ const temporaryDirectory = mkdtempSync(path.join(tmpdir(), 'drillside-demo-video
 
 function runFfmpeg(inputPaths: string[], options: string, outputPath: string): void {
   const inputs = inputPaths.flatMap((inputPath) => ['-i', inputPath]);
-  execFileSync('ffmpeg', ['-y', '-loglevel', 'error', ...inputs, ...options.split(' '), outputPath]);
+  execFileSync('ffmpeg', [
+    '-y',
+    '-loglevel',
+    'error',
+    ...inputs,
+    ...options.split(' '),
+    outputPath,
+  ]);
 }
 
 function renderVideo(): void {
@@ -62,7 +69,11 @@ function renderVoiceover(name: string, clip: ClipScript): void {
 }
 
 function renderThumbnail(name: string, time: number): void {
-  runFfmpeg([VIDEO_PATH], `-ss ${time} -frames:v 1 -vf scale=640:-1 -q:v 5`, getMediaPath(`${name}.jpg`));
+  runFfmpeg(
+    [VIDEO_PATH],
+    `-ss ${time} -frames:v 1 -vf scale=640:-1 -q:v 5`,
+    getMediaPath(`${name}.jpg`),
+  );
 }
 
 renderVideo();

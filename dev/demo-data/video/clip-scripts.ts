@@ -108,7 +108,14 @@ export const CLIP_SCRIPTS = {
         marks: [
           { type: 'spotlight', at: 'home10' },
           { type: 'arrow', style: 'pass', through: ['home3', [42.5, 2]] },
-          { type: 'arrow', style: 'shot', through: [[43, 1.5], [52.5, -2.5]] },
+          {
+            type: 'arrow',
+            style: 'shot',
+            through: [
+              [43, 1.5],
+              [52.5, -2.5],
+            ],
+          },
         ],
       },
     ],

@@ -19,7 +19,12 @@ function formatDay(dayOffset: number): string {
   return format(addDays(new Date(), dayOffset), 'yyyy-MM-dd');
 }
 
-function createBlock(name: string, minutes: number, notes: string, drawing?: Item): PlanBlockInput {
+export function createBlock(
+  name: string,
+  minutes: number,
+  notes: string,
+  drawing?: Item,
+): PlanBlockInput {
   return { id: randomUUID(), name, minutes, notes, drawingId: drawing?.id };
 }
 

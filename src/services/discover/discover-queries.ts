@@ -15,6 +15,8 @@ import { LONG_LIST_QUERY, TRANSIENT_QUERY } from '@/services/storage/query-cache
 
 /** Returning from an item's screen within this time does not reorder the feed. */
 const FEED_STALE_TIME_MS = 60_000;
+/** A few screens of cards. Each entry carries the shapes of its picture. */
+const FEED_PAGE_SIZE = 20;
 
 export type FeedPages = InfiniteData<DiscoverPage, string | null>;
 
@@ -36,7 +38,7 @@ export function createFeedQuery(
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
     queryFn({ pageParam, signal }) {
-      const query = { ...filters, cursor: pageParam ?? undefined };
+      const query = { ...filters, limit: FEED_PAGE_SIZE, cursor: pageParam ?? undefined };
       return unwrap(api.GET('/discover', { params: { query }, signal }));
     },
   };

@@ -1,0 +1,187 @@
+import { randomUUID } from 'node:crypto';
+
+import type { DrawingBody, Level } from '@/contracts/api.gen';
+import { unwrap } from '@/services/api/unwrap';
+
+import type { Account } from '../dev/api/accounts';
+import { saveCopy } from '../dev/api/discover';
+import { publishItem, saveItem } from '../dev/api/items';
+import { createTeam } from '../dev/api/teams';
+import { buildDrawingBody, buildPlanBody } from '../test/support/builders';
+import {
+  chooseFilter,
+  createPlayableClip,
+  openDiscoverTab,
+  openPublishForm,
+  searchDiscover,
+} from './support/discover';
+import { createCoach, expect, test } from './support/fixtures';
+import { getItemCard, openLibraryTab } from './support/library';
+
+/** All tests share one feed, so each searches for a tag of its own. */
+function createTag() {
+  return randomUUID().slice(0, 8);
+}
+
+async function publishDrill(author: Account, fields: Partial<DrawingBody>, level?: Level) {
+  const drill = await saveItem(author, buildDrawingBody(fields));
+  await publishItem(author, drill, level);
+  return drill;
+}
+
+async function listBlocks({ api }: Account) {
+  const { data } = await unwrap(api.GET('/items', { params: { query: { itemType: 'plan' } } }));
+  if (!data[0]) return [];
+  const plan = await unwrap(api.GET('/items/{id}', { params: { path: { id: data[0].id } } }));
+  if (plan.itemType !== 'plan') throw new Error(`Expected a plan, got ${plan.itemType}`);
+  return plan.blocks.map(({ name, drawingId }) => ({
+    name,
+    drillOwnerId: plan.drawings.find(({ id }) => id === drawingId)?.ownerId,
+  }));
+}
+
+test('acceptance check 8: a saved copy is unchanged when its author edits the original', async ({
+  openApp,
+}) => {
+  const [coachA, coachB] = [await createCoach('Coach A'), await createCoach('Coach B')];
+  const tag = createTag();
+  const body = buildDrawingBody({ title: 'Box passing', description: 'Two touches.', tags: [tag] });
+  const original = await saveItem(coachA, body);
+  const pageA = await openApp(coachA, `/items/${original.id}`);
+  await openPublishForm(pageA);
+  await pageA.getByRole('radio', { name: 'Youth' }).click();
+  await pageA.getByRole('button', { name: 'Publish', exact: true }).click();
+  await expect(pageA.getByText('Published to Discover')).toBeVisible();
+
+  const page = await openApp(coachB);
+  await openDiscoverTab(page);
+  await searchDiscover(page, tag);
+  await getItemCard(page, 'Box passing').click();
+  await page.getByRole('button', { name: 'Save to My Library' }).click();
+  await expect(page.getByText('1 save', { exact: true })).toBeVisible();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await openLibraryTab(page);
+  await expect(getItemCard(page, 'Box passing')).toBeVisible();
+
+  await saveItem(coachA, { ...body, title: 'Edited', description: 'One touch.' }, original.id);
+  await page.goto(`/discover/${original.id}`);
+  await expect(page.getByText('One touch.')).toBeVisible();
+  await page.getByRole('button', { name: 'Open in My Library' }).click();
+  await expect(page.getByRole('heading', { name: 'Box passing' })).toBeVisible();
+  await expect(page.getByText('Two touches.')).toBeVisible();
+  await expect(page.getByText(/Original by Coach A/)).toBeVisible();
+});
+
+test("the feed starts on the team's sport, then filters and sorts", async ({ openApp }) => {
+  const [author, coach] = [await createCoach(), await createCoach()];
+  await createTeam(coach, { sport: 'hockey' });
+  const tag = createTag();
+  const fields = { sport: 'hockey' as const, tags: [tag] };
+  await saveCopy(coach, await publishDrill(author, { ...fields, title: 'Popular' }, 'club'));
+  await publishDrill(author, { ...fields, title: 'Recent', kind: 'system' });
+  await publishDrill(author, { ...fields, title: 'Grass', sport: 'soccer' });
+  const page = await openApp(coach);
+  const cards = page.getByRole('button', { name: / · 1 frame/ });
+  await openDiscoverTab(page);
+
+  await searchDiscover(page, tag);
+  await expect(cards).toHaveText([/Recent/, /Popular/]);
+  await chooseFilter(page, 'Sort', 'Most saved');
+  await expect(cards).toHaveText([/Popular/, /Recent/]);
+  await chooseFilter(page, 'Sport', 'All sports');
+  await chooseFilter(page, 'Level', 'Youth');
+  await expect(cards).toHaveText([/Grass/, /Recent/]);
+  await page.getByRole('checkbox', { name: 'Systems' }).click();
+  await expect(cards).toHaveText([/Recent/]);
+});
+
+test('scrolling loads the feed to its end', async ({ openApp }) => {
+  const author = await createCoach();
+  const tags = [createTag()];
+  await publishDrill(author, { title: 'Oldest', tags });
+  await Promise.all(
+    Array.from({ length: 24 }, () => publishDrill(author, { title: 'Newer', tags })),
+  );
+  const page = await openApp(await createCoach());
+  await openDiscoverTab(page);
+  const searchResponse = page.waitForResponse(/\/discover\?.*search=/);
+  await searchDiscover(page, tags.join());
+  expect((await (await searchResponse).json()).nextCursor).not.toBeNull();
+  await getItemCard(page, 'Newer').first().hover();
+
+  await expect
+    .poll(async () => {
+      await page.mouse.wheel(0, 5000);
+      return getItemCard(page, 'Oldest').count();
+    })
+    .toBe(1);
+});
+
+test('two taps put a copy of a drill in an existing plan', async ({ openApp }) => {
+  const drill = await publishDrill(await createCoach(), { title: 'Gates' });
+  const coach = await createCoach();
+  await saveItem(coach, buildPlanBody({ title: 'Tonight' }));
+  const page = await openApp(coach, `/discover/${drill.id}`);
+
+  await page.getByRole('button', { name: 'Add to plan' }).click();
+  await getItemCard(page, 'Tonight').click();
+
+  await expect(page.getByText('Added to “Tonight”')).toBeVisible();
+  await expect
+    .poll(() => listBlocks(coach))
+    .toEqual([{ name: 'Warm-up' }, { name: 'Gates', drillOwnerId: coach.id }]);
+});
+
+test('a new plan starts with the drill, and its picker finds another in Discover', async ({
+  openApp,
+}) => {
+  const [author, coach] = [await createCoach(), await createCoach()];
+  const tag = createTag();
+  await publishDrill(author, { title: 'Finishing', tags: [tag] });
+  const drill = await publishDrill(author, { title: 'Gates' });
+  const page = await openApp(coach, `/discover/${drill.id}`);
+
+  await page.getByRole('button', { name: 'Add to plan' }).click();
+  await page.getByRole('button', { name: 'New plan' }).click();
+  await page.getByRole('button', { name: 'Add drill' }).click();
+  await page.getByRole('radio', { name: 'Discover' }).click();
+  await searchDiscover(page, tag);
+  await getItemCard(page, 'Finishing').click();
+  await expect(page.getByRole('textbox', { name: 'Block 2 name' })).toHaveValue('Finishing');
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
+
+  await expect
+    .poll(() => listBlocks(coach))
+    .toEqual([
+      { name: 'Gates', drillOwnerId: coach.id },
+      { name: 'Finishing', drillOwnerId: coach.id },
+    ]);
+});
+
+test('a clip is published only with consent, and plays until it is unpublished', async ({
+  openApp,
+}) => {
+  const author = await createCoach();
+  await createTeam(author);
+  const clip = await createPlayableClip(author, 'Counter');
+  const authorPage = await openApp(author, `/items/${clip.id}`);
+  await openPublishForm(authorPage);
+  await authorPage.getByRole('button', { name: 'Publish', exact: true }).click();
+  await expect(authorPage.getByText(/^Confirm that everyone in the video agreed/)).toBeVisible();
+  await authorPage.getByRole('switch', { name: 'Everyone in the video agreed' }).click();
+  await authorPage.getByRole('button', { name: 'Publish', exact: true }).click();
+  await expect(authorPage.getByText('Published to Discover')).toBeVisible();
+
+  const page = await openApp(await createCoach(), `/discover/${clip.id}`);
+  await page.getByRole('button', { name: 'Play', exact: true }).click();
+  await expect(page.getByRole('slider', { name: 'Position' })).toHaveAttribute(
+    'aria-valuetext',
+    /^0:0[1-9]/,
+  );
+
+  await openPublishForm(authorPage);
+  await authorPage.getByRole('button', { name: 'Unpublish' }).click();
+  await expect(authorPage.getByText('Removed from Discover')).toBeVisible();
+  await page.reload();
+  await expect(page.getByText('No longer available')).toBeVisible();
+});

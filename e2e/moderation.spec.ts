@@ -1,0 +1,110 @@
+import type { Page } from '@playwright/test';
+
+import { postMessages } from '../dev/api/chat';
+import { publishItem, saveItem } from '../dev/api/items';
+import { addPlayer, createTeam } from '../dev/api/teams';
+import { buildDrawingBody } from '../test/support/builders';
+import { openDiscoverTab, searchDiscover } from './support/discover';
+import { createCoach, createPlayer, expect, test } from './support/fixtures';
+import { getItemCard } from './support/library';
+
+async function sendReport(page: Page) {
+  await page.getByRole('button', { name: 'Report', exact: true }).click();
+  await page.getByRole('button', { name: 'Bullying or hate' }).click();
+  await page.getByRole('button', { name: 'Send report' }).click();
+}
+
+async function createChat() {
+  const coach = await createCoach();
+  const [author, reader] = [await createPlayer('Robin Rude'), await createPlayer()];
+  const team = await createTeam(coach);
+  await addPlayer(team, author);
+  await addPlayer(team, reader);
+  await postMessages(coach, team, ['Practice at six']);
+  await postMessages(author, team, ['You are useless']);
+  return { coach, reader, team };
+}
+
+async function openTab(page: Page, name: string) {
+  await page.getByRole('tab', { name }).click();
+}
+
+function getMessage(page: Page, body: string) {
+  return page.getByLabel('Messages', { exact: true }).getByRole('button', { name: body });
+}
+
+test('a reported item leaves the feed, and Undo brings it back', async ({ openApp }) => {
+  const author = await createCoach();
+  const title = `Drill ${author.id.slice(0, 8)}`;
+  await publishItem(author, await saveItem(author, buildDrawingBody({ title })));
+  const page = await openApp(await createCoach());
+  await openDiscoverTab(page);
+  await searchDiscover(page, title);
+  await getItemCard(page, title).click();
+
+  await page.getByRole('button', { name: 'Report or block' }).click();
+  await sendReport(page);
+  await expect(page.getByText('No results')).toBeVisible();
+
+  await page.getByRole('button', { name: 'Undo' }).click();
+  await expect(getItemCard(page, title)).toBeVisible();
+});
+
+test('a reported message disappears for the reporter and is flagged to the coach', async ({
+  openApp,
+}) => {
+  const { coach, reader, team } = await createChat();
+  const coachPage = await openApp(coach, `/teams/${team.id}`);
+  await openTab(coachPage, 'Chat');
+  await expect(getMessage(coachPage, 'You are useless')).toBeVisible();
+  await openTab(coachPage, 'Hub');
+  const page = await openApp(reader);
+  await openTab(page, 'Chat');
+
+  await getMessage(page, 'You are useless').click();
+  await sendReport(page);
+
+  await expect(page.getByText('Reported, and hidden from you')).toBeVisible();
+  await expect(getMessage(page, 'Practice at six')).toBeVisible();
+  await expect(getMessage(page, 'You are useless')).toHaveCount(0);
+  await openTab(coachPage, 'Chat');
+  await expect(coachPage.getByText('Reported', { exact: true })).toBeVisible();
+});
+
+test("a blocked teammate's messages are hidden until they are unblocked in Profile", async ({
+  openApp,
+}) => {
+  const page = await openApp((await createChat()).reader);
+  await openTab(page, 'Chat');
+
+  await getMessage(page, 'You are useless').click();
+  await page.getByRole('button', { name: 'Block Robin Rude' }).click();
+  await page.getByRole('button', { name: 'Block', exact: true }).click();
+  await expect(page.getByText('Blocked Robin Rude')).toBeVisible();
+  await expect(getMessage(page, 'Practice at six')).toBeVisible();
+  await expect(getMessage(page, 'You are useless')).toHaveCount(0);
+
+  await openTab(page, 'Profile');
+  await page.getByRole('button', { name: 'Blocked people' }).click();
+  await page.getByRole('button', { name: 'Unblock Robin Rude' }).click();
+  await expect(page.getByText('You haven’t blocked anyone')).toBeVisible();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await openTab(page, 'Chat');
+  await expect(getMessage(page, 'You are useless')).toBeVisible();
+});
+
+test('the rules, the stored data and the support address open without signing in', async ({
+  openApp,
+}) => {
+  const page = await openApp();
+
+  for (const [name, text] of [
+    ['Community rules', 'Keep children safe'],
+    ['Your data', 'What we store'],
+    ['Support', 'support@example.com'],
+  ] as const) {
+    await page.getByRole('link', { name }).click();
+    await expect(page.getByText(text)).toBeVisible();
+    await page.getByRole('button', { name: 'Back' }).click();
+  }
+});

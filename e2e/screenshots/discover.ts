@@ -1,0 +1,131 @@
+import type { Page } from '@playwright/test';
+import { addDays, format } from 'date-fns';
+
+import { unwrap } from '@/services/api/unwrap';
+
+import { publishItem, saveItem } from '../../dev/api/items';
+import { createTeam } from '../../dev/api/teams';
+import { buildDrawingBody } from '../../test/support/builders';
+import {
+  createPlayableClip,
+  openDiscoverTab,
+  openPublishForm,
+  searchDiscover,
+} from '../support/discover';
+import { createCoach, expect, signInDemoAccount, test } from '../support/fixtures';
+import { getItemCard } from '../support/library';
+import { goOffline } from '../support/network';
+import { captureScreen } from '../support/screenshot';
+
+async function openPublishedItem(page: Page, title: string) {
+  await searchDiscover(page, title);
+  await getItemCard(page, title).first().click();
+  await expect(page.getByRole('button', { name: 'Report or block' })).toBeVisible();
+}
+
+test('feed', async ({ openApp }) => {
+  const page = await openApp(await signInDemoAccount('coach'));
+  await openDiscoverTab(page);
+  await expect(page.getByRole('button', { name: / saves?$/ }).first()).toBeVisible();
+  await captureScreen(page, 'feed');
+
+  await openPublishedItem(page, 'Your first practice');
+  await captureScreen(page, 'plan');
+  await page.getByRole('button', { name: 'Back' }).click();
+  await openPublishedItem(page, '2v1 to goal');
+  await captureScreen(page, 'drill');
+  await page.getByRole('button', { name: 'Add to plan' }).click();
+  await expect(getItemCard(page, 'Press high, attack wide').last()).toBeVisible();
+  await captureScreen(page, 'add-to-plan');
+});
+
+test('first plan', async ({ openApp }) => {
+  const coach = await createCoach();
+  const { id } = await createTeam(coach);
+  const day = format(addDays(new Date(), 1), 'yyyy-MM-dd');
+  await unwrap(
+    coach.api.POST('/teams/{id}/events', {
+      params: { path: { id } },
+      body: {
+        title: 'Practice',
+        type: 'practice',
+        startsAt: `${day}T18:00`,
+        endsAt: `${day}T19:00`,
+      },
+    }),
+  );
+  const page = await openApp(coach);
+  await openDiscoverTab(page);
+  await openPublishedItem(page, 'Passing diamond');
+  await page.getByRole('button', { name: 'Save to My Library' }).click();
+  await expect(page.getByText('Saved to My Library')).toBeVisible();
+  await captureScreen(page, 'saved');
+
+  await page.getByRole('button', { name: 'Add to plan' }).click();
+  await expect(page.getByText('No soccer plans yet')).toBeVisible();
+  await captureScreen(page, 'no-plans');
+  await page.getByRole('button', { name: 'New plan for the next practice' }).click();
+  await page.getByRole('button', { name: 'Add drill' }).click();
+  await page.getByRole('radio', { name: 'Discover' }).click();
+  await expect(page.getByRole('button', { name: /Saved · / })).toBeVisible();
+  await captureScreen(page, 'picker');
+});
+
+test('feed states', async ({ openApp }) => {
+  const page = await openApp(await signInDemoAccount('coach'));
+  await page.route('**/discover?*', () => undefined);
+  await openDiscoverTab(page);
+  await captureScreen(page, 'loading');
+
+  await page.route('**/discover?*', (route) => route.abort());
+  await searchDiscover(page, 'press');
+  await expect(page.getByText('Couldn’t load this')).toBeVisible();
+  await captureScreen(page, 'error');
+
+  await page.unroute('**/discover?*');
+  await searchDiscover(page, 'zamboni');
+  await expect(page.getByText('No results')).toBeVisible();
+  await captureScreen(page, 'no-results');
+
+  await goOffline(page);
+  await searchDiscover(page, 'rondo');
+  await expect(page.getByText('This isn’t saved on your phone yet')).toBeVisible();
+  await captureScreen(page, 'offline');
+});
+
+test('empty feed', async ({ openApp }) => {
+  const page = await openApp(await signInDemoAccount('coach'));
+  await page.route('**/discover?*', async (route) =>
+    route.fulfill({ response: await route.fetch(), json: { data: [], nextCursor: null } }),
+  );
+  await openDiscoverTab(page);
+  await expect(page.getByText('Show all sports')).toBeVisible();
+  await captureScreen(page, 'empty');
+});
+
+test('publishing', async ({ openApp }) => {
+  const author = await createCoach('Maximiliana Featherstonehaugh-Cholmondel');
+  const drill = await saveItem(author, buildDrawingBody({ sport: 'lacrosse' }));
+  await publishItem(author, drill);
+  const page = await openApp(author, `/items/${drill.id}`);
+  await openPublishForm(page);
+  await captureScreen(page, 'published-without-team');
+
+  await createTeam(author);
+  const clip = await createPlayableClip(author, 'Winning it back within five seconds');
+  await page.goto(`/items/${clip.id}`);
+  await openPublishForm(page);
+  await page.getByRole('button', { name: 'Publish', exact: true }).click();
+  await captureScreen(page, 'consent');
+  await page.getByRole('switch').click();
+  await page.getByRole('button', { name: 'Publish', exact: true }).click();
+  await expect(page.getByText('Published to Discover')).toBeVisible();
+
+  const readerPage = await openApp(await createCoach(), `/discover/${clip.id}`);
+  await readerPage.getByRole('button', { name: 'Play', exact: true }).waitFor();
+  await captureScreen(readerPage, 'clip');
+  await unwrap(author.api.DELETE('/me'));
+  await readerPage.reload();
+  await expect(readerPage.getByText('No longer available')).toBeVisible();
+  await captureScreen(readerPage, 'unavailable');
+});

@@ -36,7 +36,7 @@ test('one week: from a clip to a plan, its RSVPs and the timer with no signal', 
   for (const player of players) await addPlayer(team, player);
   const sourceVideoId = await uploadFile(coach, 'video', GAME_VIDEO_PATH);
   const clip = await saveItem(coach, buildClipBody({ title: 'Late press', sourceVideoId }));
-  const shapes = [buildPlayer('runner', 0.2, 0.5), buildArrow('run', 'run', [0.2, 0.5], [0.8, 0.5])];
+  const shapes = [buildPlayer('runner', 0.2, 0.5), buildArrow('run', [0.2, 0.5], [0.8, 0.5])];
   await saveItem(coach, buildDrawingBody({ title: 'Pressing triggers', frames: [{ shapes }] }));
   const event = await createEvent(coach, team, buildPracticeBody(-10));
   await waitUntilCut(coach, clip.id);

@@ -8,7 +8,7 @@ import { UpcomingBlocks } from '@/components/timer/upcoming-blocks';
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
 import { FONT_FAMILY } from '@/constants/theme';
-import { getBlockChildren } from '@/domain/plans/block-children';
+import { getBlockChildren, getBlockNotes } from '@/domain/plans/block-children';
 import type { PracticeTimer } from '@/domain/timer/practice-timer';
 import { usePlan } from '@/hooks/plans/use-plan';
 import { usePlanEvent } from '@/hooks/plans/use-plan-event';
@@ -35,7 +35,7 @@ export const TimerBlockContent = memo(function TimerBlockContent({
   const block = plan?.blocks.find(({ id }) => id === blockId);
   if (!plan || !block) return null;
   const { drawing, clip } = getBlockChildren(block, plan);
-  const notes = block.notes.trim();
+  const notes = getBlockNotes(block, drawing);
 
   return (
     <>

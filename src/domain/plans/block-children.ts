@@ -61,3 +61,8 @@ export function getBlockTitle(
 ): string {
   return block.name.trim() || (getReadableChild(drawing)?.title ?? `Block ${index + 1}`);
 }
+
+/** For where the drill cannot be opened: a block without notes shows its drill's description. */
+export function getBlockNotes(block: PlanBlock, drawing: BlockChild<Drawing>): string {
+  return block.notes.trim() || (getReadableChild(drawing)?.description.trim() ?? '');
+}

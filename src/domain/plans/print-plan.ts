@@ -5,6 +5,7 @@ import { formatCount } from '@/domain/library/item-labels';
 import {
   describeChild,
   getBlockChildren,
+  getBlockNotes,
   getBlockTitle,
   getReadableChild,
 } from '@/domain/plans/block-children';
@@ -67,7 +68,7 @@ function renderBlock(
   const startTime = formatStartTime(getStartOffset(plan.blocks, index), event);
   return `<section><table><tr>
     <td class="time"><h2>${escapeMarkup(startTime)}</h2><p class="details">${block.minutes} min</p></td>
-    <td><h2>${escapeMarkup(title)}</h2>${details}${renderParagraph('notes', block.notes.trim())}${sequence}</td>
+    <td><h2>${escapeMarkup(title)}</h2>${details}${renderParagraph('notes', getBlockNotes(block, drawing))}${sequence}</td>
     ${side}</tr></table></section>`;
 }
 

@@ -82,7 +82,16 @@ export async function loadPlans(
     description: 'Our last session before Lakeview. They like to play out from the back.',
     blocks: [
       createBlock('Warm-up', 10, 'Jog, dynamic stretches, three short sprints.'),
-      createBlock('Rondos', 12, 'Two grids. Ten passes in a row wins a point.', drawings.rondo),
+      {
+        ...createBlock(
+          'Rondos',
+          12,
+          'Two grids. Ten passes in a row wins a point.',
+          drawings.rondo,
+        ),
+        leaderName: teams.staff.displayName,
+        playerCount: 7,
+      },
       {
         ...createBlock(
           'Pressing triggers',
@@ -98,7 +107,10 @@ export async function loadPlans(
         'Time the runs; do not stand in the box.',
         drawings.overlap,
       ),
-      createBlock('Small-sided game', 15, 'Win it in their half and score for three points.'),
+      {
+        ...createBlock('Small-sided game', 15, 'Win it in their half and score for three points.'),
+        playerCount: 12,
+      },
       createBlock('Cool-down', 5, 'Stretch, and go over the meeting time for the game.'),
     ],
   });

@@ -15,6 +15,7 @@ import { accountRoutes } from './routes/account';
 import { calendarRoutes } from './routes/calendar';
 import { chatRoutes } from './routes/chat';
 import { libraryRoutes } from './routes/library';
+import { planRoutes } from './routes/plans';
 import { teamRoutes } from './routes/teams';
 import { videoRoutes } from './routes/video';
 
@@ -24,6 +25,7 @@ const ROUTES: FakeRoutes = {
   ...accountRoutes,
   ...teamRoutes,
   ...libraryRoutes,
+  ...planRoutes,
   ...calendarRoutes,
   ...chatRoutes,
   ...videoRoutes,

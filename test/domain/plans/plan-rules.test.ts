@@ -38,16 +38,20 @@ test('a start time with an event is on the team’s clock', () => {
 });
 
 test('a plan for an event takes its title, day and length', () => {
-  expect(createPlanBody({ sport: 'soccer', firstBlockId: 'a', event: buildEvent() })).toMatchObject({
-    title: 'Practice',
-    date: '2099-03-03',
-    targetMinutes: 90,
-  });
+  expect(createPlanBody({ sport: 'soccer', firstBlockId: 'a', event: buildEvent() })).toMatchObject(
+    {
+      title: 'Practice',
+      date: '2099-03-03',
+      targetMinutes: 90,
+    },
+  );
 });
 
 describe('the event of a plan', () => {
   const planId = 'plan';
-  const events = [-DAY_MINUTES, -10, DAY_MINUTES].map((offset) => buildPractice(offset, { planId }));
+  const events = [-DAY_MINUTES, -10, DAY_MINUTES].map((offset) =>
+    buildPractice(offset, { planId }),
+  );
 
   test('is the first that has not ended', () => {
     expect(findPlanEvent(events, { planId }, Date.now())).toBe(events[1]);

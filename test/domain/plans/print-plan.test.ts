@@ -6,9 +6,16 @@ import { buildDrawing, buildPlan } from '../../support/plan-builders';
 
 test('every text of a user is escaped', () => {
   const text = '<b>3 < 4</b>';
-  const shapes = [{ id: 'a', type: 'text', style: 'default', x: 0.5, y: 0.5, label: text }] as const;
+  const shapes = [
+    { id: 'a', type: 'text', style: 'default', x: 0.5, y: 0.5, label: text },
+  ] as const;
   const drawing = buildDrawing({ title: `${text}!`, frames: [{ shapes: [...shapes] }] });
-  const block = buildPlanBlock({ name: text, notes: text, leaderName: text, drawingId: drawing.id });
+  const block = buildPlanBlock({
+    name: text,
+    notes: text,
+    leaderName: text,
+    drawingId: drawing.id,
+  });
   const plan = buildPlan({
     title: text,
     description: text,

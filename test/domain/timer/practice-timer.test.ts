@@ -172,7 +172,9 @@ test.each([
 });
 
 test('a clock that is set back never shows more than the time that was left', () => {
-  expect(getPosition(startBlocks([10]), START_MS - MINUTE_MS).blockRemainingMs).toBe(10 * MINUTE_MS);
+  expect(getPosition(startBlocks([10]), START_MS - MINUTE_MS).blockRemainingMs).toBe(
+    10 * MINUTE_MS,
+  );
 });
 
 test('the deadline is the end of an event that is under way', () => {

@@ -35,8 +35,16 @@ async function getScheduled({ adapters }: TestApp) {
 
 test('a notification is scheduled for the end of each block', async () => {
   expect(await getScheduled(await startPractice())).toEqual([
-    { title: 'Time’s up: Warm-up', body: 'Next: Rondos · 20 min', showAtMs: START_MS + 10 * MINUTE_MS },
-    { title: 'Time’s up: Rondos', body: 'That’s the end of practice.', showAtMs: START_MS + 30 * MINUTE_MS },
+    {
+      title: 'Time’s up: Warm-up',
+      body: 'Next: Rondos · 20 min',
+      showAtMs: START_MS + 10 * MINUTE_MS,
+    },
+    {
+      title: 'Time’s up: Rondos',
+      body: 'That’s the end of practice.',
+      showAtMs: START_MS + 30 * MINUTE_MS,
+    },
   ]);
 });
 

@@ -7,6 +7,8 @@ import type { MediaPlayers, MediaTrack, TrackStatus, VideoTrack } from '@/types/
 
 const AUDIO_STATUS_INTERVAL_MS = 100;
 
+let openedVideoCount = 0;
+
 function openVideo(uri: string): VideoTrack {
   const player = createVideoPlayer(uri);
   // Any other mode makes the video and its voiceover take the audio focus from each other.
@@ -27,8 +29,10 @@ function openVideo(uri: string): VideoTrack {
   ];
 
   return {
-    View: () => (
+    picture: (
       <VideoView
+        // A native view is never handed a second player, because the first is released by then.
+        key={(openedVideoCount += 1)}
         player={player}
         nativeControls={false}
         contentFit="contain"

@@ -36,8 +36,13 @@ export function useVoiceRecorder(): VoiceRecorder {
       requestPermission: async () => (await requestRecordingPermissionsAsync()).granted,
       async prepare() {
         await setRecordingMode(true);
-        // Without options, iOS records over the previous file instead of creating a new one.
-        await recorder.prepareToRecordAsync(RECORDING_OPTIONS);
+        try {
+          // Without options, iOS records over the previous file instead of creating a new one.
+          await recorder.prepareToRecordAsync(RECORDING_OPTIONS);
+        } catch (error) {
+          await setRecordingMode(false);
+          throw error;
+        }
       },
       record: () => recorder.record(),
       pause: () => recorder.pause(),

@@ -1,5 +1,5 @@
 import type { ImageProps } from 'expo-image';
-import type { ComponentType } from 'react';
+import type { ReactNode } from 'react';
 
 export type TrackStatus = 'loading' | 'ready' | 'error';
 
@@ -24,8 +24,8 @@ export interface VideoFrame {
 }
 
 export interface VideoTrack extends MediaTrack {
-  /** Fills its parent with the picture. */
-  View: ComponentType;
+  /** The player's view. It fills its parent. */
+  picture: ReactNode;
   /** True from the end of the file until the next `seek`. */
   hasEnded(): boolean;
   setVolume(volume: number): void;
@@ -47,7 +47,7 @@ export interface RecorderStatus {
 
 export interface VoiceRecorder {
   requestPermission(): Promise<boolean>;
-  /** Opens the microphone and a new file. Every call needs a `stop`. */
+  /** Opens the microphone and a new file. Unless it rejects, a `stop` must follow. */
   prepare(): Promise<void>;
   /** Starts or resumes. */
   record(): void;

@@ -29,7 +29,7 @@ export function createFakeTrack(kind: 'video' | 'audio', uri = '') {
     rate: 0,
     volume: 1,
     isReleased: false,
-    View: () => null,
+    picture: null,
     getStatus: status.getState,
     subscribe: status.subscribe,
     getTimeMs,

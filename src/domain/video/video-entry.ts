@@ -14,7 +14,9 @@ export interface VideoEntry extends Omit<SourceVideo, 'storageKey' | 'failureCod
 export type ClippableVideo = VideoEntry & { durationMs: number };
 
 export function isClippable(video: VideoEntry): video is ClippableVideo {
-  return video.status !== 'failed' && (video.durationMs ?? 0) >= LIMITS.clipMinDurationMs;
+  const isPlayable =
+    video.status === 'ready' || (video.status !== 'failed' && video.upload !== undefined);
+  return isPlayable && (video.durationMs ?? 0) >= LIMITS.clipMinDurationMs;
 }
 
 const EXTENSION_PATTERN = /\.(mp4|m4v|mov|mkv|webm|m2ts|mts|avi|3gp)$/i;

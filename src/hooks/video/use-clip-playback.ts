@@ -26,7 +26,6 @@ interface ClipPlaybackOptions {
 
 export interface PlaybackSession {
   playback: ClipPlayback;
-  videoUri: string | undefined;
   failure: 'offline' | 'unavailable' | 'error' | null;
   retry: () => void;
 }
@@ -87,5 +86,5 @@ export function useClipPlayback({
     return isOnline ? 'error' : 'offline';
   }
 
-  return { playback, videoUri: video.uri, failure: getFailure(), retry };
+  return { playback, failure: getFailure(), retry };
 }

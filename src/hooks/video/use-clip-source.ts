@@ -8,6 +8,7 @@ import type { ItemEditor } from '@/hooks/library/use-item-editor';
 import type { VideoFile } from '@/hooks/video/use-clip-playback';
 import { getCutFile } from '@/hooks/video/use-clip-player';
 import { useSourceVideo } from '@/hooks/video/use-source-video';
+import { isUnavailableError } from '@/services/api/api-error';
 import { createItemQuery } from '@/services/library/item-queries';
 
 export interface ClipSource {
@@ -16,6 +17,8 @@ export interface ClipSource {
   /** The length of the source video. Null when it is out of reach, so the clip cannot be trimmed. */
   sourceMs: number | null;
   isLoading: boolean;
+  /** The source may exist, but the server could not be asked. */
+  isUnreachable: boolean;
   size: Pick<ClipVideo, 'width' | 'height'>;
   /** The server's copy, when the editor has to play its cut. */
   storedClip: Clip | undefined;
@@ -27,8 +30,9 @@ export function useClipSource(
   sourceVideoId: string | null,
 ): ClipSource {
   const { api } = useServices();
-  const { data: source, fetchStatus } = useSourceVideo(sourceVideoId);
+  const { data: source, error, fetchStatus } = useSourceVideo(sourceVideoId);
   const isLoading = !source && fetchStatus === 'fetching';
+  const isUnreachable = fetchStatus === 'paused' || (Boolean(error) && !isUnavailableError(error));
   const canUseSource = source !== undefined && isClippable(source);
   const { data: item } = useQuery({
     ...createItemQuery(api, itemId),
@@ -37,13 +41,21 @@ export function useClipSource(
 
   if (canUseSource) {
     const file = { key: source.id, fileStartMs: 0 };
-    return { file, sourceMs: source.durationMs, isLoading, size: source, storedClip: undefined };
+    return {
+      file,
+      sourceMs: source.durationMs,
+      isLoading,
+      isUnreachable,
+      size: source,
+      storedClip: undefined,
+    };
   }
   const storedClip = !isLoading && item?.itemType === 'clip' ? item : undefined;
   return {
     file: storedClip ? getCutFile(storedClip) : null,
     sourceMs: null,
     isLoading,
+    isUnreachable,
     size: storedClip?.video ?? UNCUT_VIDEO,
     storedClip,
   };

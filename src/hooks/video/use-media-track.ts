@@ -6,13 +6,16 @@ import type { MediaTrack } from '@/types/playback-adapters';
 /** A player that fails again this soon after a renewal has a problem other than an expired URL. */
 const MIN_RENEWAL_INTERVAL_MS = 30_000;
 
+/** `mediaSources` returns URLs that are valid for at least this long. */
+const MIN_URL_LIFETIME_MS = 5 * 60_000;
+const STALL_TIMEOUT_MS = 4000;
+
 export interface OpenTrack {
   track: MediaTrack;
   detach: () => void;
 }
 
-export interface MediaTrackState {
-  uri: string | undefined;
+interface MediaTrackState {
   /** The request for the URL failed, or the player did, even with a new URL. */
   hasFailed: boolean;
   error: unknown;
@@ -37,13 +40,23 @@ export function useMediaTrack(
     renew();
   });
 
+  // A player may answer a refused range request by buffering forever, with no error.
+  const handleStall = useEffectEvent(() => {
+    if (Date.now() - dataUpdatedAt > MIN_URL_LIFETIME_MS) renew();
+  });
+
   useEffect(() => {
     if (!uri) return;
     const { track, detach } = openTrack(uri);
+    let stallTimer: ReturnType<typeof setTimeout> | undefined;
     const unsubscribe = track.subscribe(() => {
+      clearTimeout(stallTimer);
+      if (track.getStatus() === 'loading')
+        stallTimer = setTimeout(() => handleStall(), STALL_TIMEOUT_MS);
       if (track.getStatus() === 'error') handleError();
     });
     return () => {
+      clearTimeout(stallTimer);
       unsubscribe();
       detach();
       track.release();
@@ -51,5 +64,5 @@ export function useMediaTrack(
   }, [uri, dataUpdatedAt, openTrack]);
 
   const hasFailed = !isFetching && (error !== null || failedAnswerAt === dataUpdatedAt);
-  return { uri, hasFailed, error, retry: renew };
+  return { hasFailed, error, retry: renew };
 }

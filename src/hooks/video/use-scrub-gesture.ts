@@ -1,5 +1,5 @@
-import { useRef } from 'react';
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
 
 import type { ClipPlayback } from '@/services/video/clip-playback';
 
@@ -8,17 +8,17 @@ export function useScrubGesture(
   playback: ClipPlayback,
   scrubTo: (x: number) => void,
 ): ComposedGesture {
-  const wasPlaying = useRef(false);
+  const wasPlaying = useSharedValue(false);
 
   function begin({ x }: { x: number }): void {
-    wasPlaying.current = playback.store.getState().isPlaying;
+    wasPlaying.set(playback.store.getState().isPlaying);
     playback.pause();
     scrubTo(x);
   }
 
   function end(): void {
     const { positionMs, timeline } = playback.store.getState();
-    if (wasPlaying.current && positionMs < timeline.durationMs) playback.play();
+    if (wasPlaying.get() && positionMs < timeline.durationMs) playback.play();
   }
 
   return Gesture.Race(

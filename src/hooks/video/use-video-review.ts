@@ -1,6 +1,7 @@
-import { useMemo } from 'react';
+import { useMemo, useRef } from 'react';
 
 import { useAdapters, useServices } from '@/context/services-context';
+import { useShowToast } from '@/context/toast-context';
 import type { Sport } from '@/contracts/api.gen';
 import { LIMITS } from '@/contracts/limits.gen';
 import { createClipBody, getCoverMs } from '@/domain/video/clip-editing';
@@ -12,6 +13,9 @@ import { useShowError } from '@/hooks/use-show-error';
 import { useClipPlayback, type PlaybackSession } from '@/hooks/video/use-clip-playback';
 import { useCreateCover } from '@/hooks/video/use-create-cover';
 import { useAspectRatio } from '@/hooks/video/use-video-frames';
+
+/** Two clips that end this close together in the video come from a double tap. */
+const DOUBLE_TAP_MS = 700;
 
 interface VideoReview {
   session: PlaybackSession;
@@ -33,6 +37,8 @@ export function useVideoReview(video: ClippableVideo, sport: Sport): VideoReview
   const { createUuid } = useAdapters();
   const showError = useShowError();
   const createCover = useCreateCover();
+  const lastClipEndMs = useRef<number>(null);
+  const showToast = useShowToast();
   const { durationMs } = video;
   const timeline = useMemo(
     () => createClipTimeline({ startMs: 0, endMs: durationMs, annotations: [] }, null),
@@ -43,6 +49,10 @@ export function useVideoReview(video: ClippableVideo, sport: Sport): VideoReview
 
   async function saveLastSeconds(): Promise<void> {
     const range = getRangeBefore(session.playback.store.getState().videoMs, durationMs);
+    if (Math.abs(range.endMs - (lastClipEndMs.current ?? -Infinity)) < DOUBLE_TAP_MS) {
+      return showToast('You just clipped that.', { tone: 'info' });
+    }
+    lastClipEndMs.current = range.endMs;
     const body = {
       ...createClipBody(video.id, sport, range),
       title: createTitle(video, range.startMs),

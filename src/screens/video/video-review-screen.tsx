@@ -17,9 +17,9 @@ import { useSourceVideo } from '@/hooks/video/use-source-video';
 import { getCodeMessage } from '@/services/api/error-messages';
 import type { RootScreenProps } from '@/types/routes';
 
-function describeObstacle({ failureCode, durationMs }: VideoEntry): string {
+function describeObstacle({ failureCode, status }: VideoEntry): string {
   if (failureCode) return getCodeMessage(failureCode);
-  return durationMs === null
+  return status !== 'ready'
     ? 'You can clip it as soon as its upload has finished.'
     : 'It is shorter than a second, the shortest a clip can be.';
 }

@@ -23,7 +23,7 @@ export interface PlaybackState {
   /** Null until a file has loaded. */
   video: VideoInput | null;
   /** Set as soon as a file starts to load, because a player loads only with its view mounted. */
-  VideoView: VideoInput['track']['View'] | null;
+  picture: VideoInput['track']['picture'] | null;
   positionMs: number;
   videoMs: number;
   freezeFrame: Annotation | null;
@@ -42,6 +42,7 @@ export interface ClipPlayback {
   /** From the end, starts again. */
   play(): void;
   pause(): void;
+  togglePlaying(): void;
   seek(positionMs: number): void;
   /** Pauses on a frame of the source video, which may lie outside the timeline. */
   showFrame(videoMs: number): void;
@@ -58,7 +59,7 @@ export function createClipPlayback(initialTimeline: ClipTimeline): ClipPlayback 
   const store = createStore<PlaybackState>(() => ({
     timeline: initialTimeline,
     video: null,
-    VideoView: null,
+    picture: null,
     ...locate(initialTimeline, 0),
     isPlaying: false,
     isBuffering: false,
@@ -150,6 +151,18 @@ export function createClipPlayback(initialTimeline: ClipTimeline): ClipPlayback 
     synchronize();
   }
 
+  function play(): void {
+    const { timeline, positionMs, videoMs, isPlaying } = getState();
+    if (isPlaying) return;
+    if (positionMs >= timeline.durationMs) seek(0);
+    else if (videoMs !== getVideoMs(timeline, positionMs)) seek(positionMs);
+    lastTickAt = performance.now();
+    stalledMs = 0;
+    timer = setInterval(tick, TICK_INTERVAL_MS);
+    setState({ isPlaying: true });
+    synchronize();
+  }
+
   function pause(): void {
     clearInterval(timer);
     setState({ isPlaying: false });
@@ -168,17 +181,8 @@ export function createClipPlayback(initialTimeline: ClipTimeline): ClipPlayback 
     pause,
     seek,
 
-    play() {
-      const { timeline, positionMs, videoMs, isPlaying } = getState();
-      if (isPlaying) return;
-      if (positionMs >= timeline.durationMs) seek(0);
-      else if (videoMs !== getVideoMs(timeline, positionMs)) seek(positionMs);
-      lastTickAt = performance.now();
-      stalledMs = 0;
-      timer = setInterval(tick, TICK_INTERVAL_MS);
-      setState({ isPlaying: true });
-      synchronize();
-    },
+    play,
+    togglePlaying: () => (getState().isPlaying ? pause() : play()),
 
     showFrame(videoMs) {
       pause();
@@ -214,12 +218,12 @@ export function createClipPlayback(initialTimeline: ClipTimeline): ClipPlayback 
         }
         synchronize();
       }
-      setState({ VideoView: input.track.View });
+      setState({ picture: input.track.picture });
       handleStatus();
       const unsubscribe = input.track.subscribe(handleStatus);
       return () => {
         unsubscribe();
-        setState({ video: null, VideoView: null });
+        setState({ video: null, picture: null });
         synchronize();
       };
     },

@@ -1,10 +1,10 @@
 import type { ClipPlayback } from '@/services/video/clip-playback';
 import type { VoiceTrack } from '@/services/video/track-mixer';
-import type { VoiceRecorder } from '@/types/playback-adapters';
+import type { RecorderStatus, VoiceRecorder } from '@/types/playback-adapters';
 
 const STATUS_INTERVAL_MS = 80;
 
-export interface Take {
+interface Take {
   uri: string | null;
   durationMs: number;
 }
@@ -21,17 +21,26 @@ export async function recordNarration(
 ): Promise<Take> {
   const { durationMs: clipMs } = playback.store.getState().timeline;
   let isStarted = false;
+  let peakDb = -Infinity;
+
+  // Android reports the peak since the previous read, whoever made that read.
+  function readStatus(): RecorderStatus {
+    const status = recorder.getStatus();
+    peakDb = Math.max(peakDb, status.levelDb);
+    return status;
+  }
+
   const track: VoiceTrack = {
     getStatus: () => 'ready',
     subscribe: () => () => undefined,
-    getTimeMs: () => recorder.getStatus().durationMs,
+    getTimeMs: () => readStatus().durationMs,
     seek: () => undefined,
     play() {
       recorder.record();
       isStarted = true;
     },
     pause() {
-      if (recorder.getStatus().isRecording) recorder.pause();
+      if (readStatus().isRecording) recorder.pause();
       isStarted = false;
     },
   };
@@ -40,8 +49,9 @@ export async function recordNarration(
   playback.setRate(1);
   const detach = playback.attachVoice({ track, gameVolume: 0 });
   const timer = setInterval(() => {
-    const { isRecording, durationMs, levelDb } = recorder.getStatus();
-    onLevel(levelDb);
+    const { isRecording, durationMs } = readStatus();
+    onLevel(peakDb);
+    peakDb = -Infinity;
     const isInterrupted = isStarted && !isRecording;
     if (isInterrupted || durationMs >= clipMs) playback.pause();
   }, STATUS_INTERVAL_MS);

@@ -57,6 +57,7 @@ export function ClipWorkspace({ editor, isLandscape }: ClipWorkspaceProps): Reac
                 )
               : undefined
           }
+          onPress={isDrawing || isRecording ? null : undefined}
           style={style}
         >
           <RecordingOverlay phase={voiceover.phase} />

@@ -1,5 +1,5 @@
 import Slider from '@react-native-community/slider';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
@@ -10,6 +10,7 @@ import { MIN_TOUCH_TARGET, RADIUS, SPACING } from '@/constants/theme';
 import { createThemedStyles, useTheme } from '@/context/theme-context';
 import { getAllowedTimes, moveEdge, setEdge, type Edge } from '@/domain/video/clip-range';
 import { formatPreciseTime } from '@/domain/video/clip-time';
+import { formatVideoTime } from '@/domain/video/format-media';
 import type { Trimming } from '@/hooks/video/use-trimming';
 
 const SLIDER_STEP_MS = 100;
@@ -20,6 +21,20 @@ const STEPS = [
   { offsetMs: 1000, text: '+1s', description: '1 second later' },
 ];
 
+function BoundLabel({ videoMs }: { videoMs: number }): ReactElement {
+  return (
+    <AppText
+      aria-hidden
+      variant="caption"
+      color="textSecondary"
+      isTabular
+      maxFontSizeMultiplier={1.2}
+    >
+      {formatVideoTime(videoMs)}
+    </AppText>
+  );
+}
+
 /** Sets one end of the clip: coarsely on a slider, then in steps, or by typing its time. */
 export function EdgeControls({ edge, trimming }: { edge: Edge; trimming: Trimming }): ReactElement {
   const { colors } = useTheme();
@@ -29,6 +44,13 @@ export function EdgeControls({ edge, trimming }: { edge: Edge; trimming: Trimmin
   const name = EDGE_NAMES[edge];
   const time = formatPreciseTime(shownRange[edge]);
   const allowedTimes = getAllowedTimes(shownRange, edge, sourceMs);
+  const isSliding = useRef(false);
+
+  // A screen reader changes the value without starting or completing a slide.
+  function slideTo(videoMs: number): void {
+    const apply = isSliding.current ? preview : commit;
+    apply(setEdge(range, edge, videoMs, sourceMs), edge);
+  }
 
   return (
     <View>
@@ -58,19 +80,28 @@ export function EdgeControls({ edge, trimming }: { edge: Edge; trimming: Trimmin
           );
         })}
       </View>
-      <Slider
-        accessibilityLabel={`${name} of the clip`}
-        minimumValue={allowedTimes.startMs}
-        maximumValue={allowedTimes.endMs}
-        step={SLIDER_STEP_MS}
-        value={shownRange[edge]}
-        onValueChange={(videoMs) => preview(setEdge(range, edge, videoMs, sourceMs), edge)}
-        onSlidingComplete={(videoMs) => commit(setEdge(range, edge, videoMs, sourceMs), edge)}
-        minimumTrackTintColor={colors.primary}
-        maximumTrackTintColor={colors.borderStrong}
-        thumbTintColor={colors.onScrim}
-        style={styles.slider}
-      />
+      <View style={styles.row}>
+        <BoundLabel videoMs={allowedTimes.startMs} />
+        <Slider
+          accessibilityLabel={`${name} of the clip`}
+          minimumValue={allowedTimes.startMs}
+          maximumValue={allowedTimes.endMs}
+          step={SLIDER_STEP_MS}
+          value={shownRange[edge]}
+          onSlidingStart={() => (isSliding.current = true)}
+          onValueChange={slideTo}
+          onSlidingComplete={(videoMs) => {
+            isSliding.current = false;
+            slideTo(videoMs);
+          }}
+          minimumTrackTintColor={colors.primary}
+          maximumTrackTintColor={colors.borderStrong}
+          thumbTintColor={colors.onScrim}
+          style={styles.slider}
+          disabled={allowedTimes.startMs >= allowedTimes.endMs}
+        />
+        <BoundLabel videoMs={allowedTimes.endMs} />
+      </View>
       <TimeSheet
         edge={edge}
         trimming={trimming}
@@ -94,5 +125,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: RADIUS.control,
     borderWidth: 1,
   },
-  slider: { height: MIN_TOUCH_TARGET },
+  slider: { flex: 1, height: MIN_TOUCH_TARGET },
 }));

@@ -49,6 +49,7 @@ export function FreezeFrameTools({
           icon="move-outline"
           isSelected={tool === 'select'}
           onPress={() => setTool('select')}
+          selectionStyle="outlined"
           style={styles.tool}
         />
         {SYMBOLS.map((symbol) => (
@@ -59,6 +60,7 @@ export function FreezeFrameTools({
               tool !== 'select' && tool.type === symbol.type && tool.style === symbol.style
             }
             onPress={() => setTool(symbol)}
+            selectionStyle="outlined"
             style={styles.tool}
           >
             <SymbolSample {...symbol} sport={sport} />

@@ -10,7 +10,6 @@ import { SPACING } from '@/constants/theme';
 import type { ClipBody } from '@/contracts/api.gen';
 import { countExcludedFreezeFrames } from '@/domain/video/clip-editing';
 import { moveEdge, type Edge } from '@/domain/video/clip-range';
-import { useIsOnline } from '@/hooks/use-is-online';
 import type { ClipEditor } from '@/hooks/video/use-clip-editor';
 import type { Trimming } from '@/hooks/video/use-trimming';
 
@@ -23,18 +22,11 @@ export function ExcludedFreezeFrameNotice({ clip }: { clip: ClipBody }): ReactNo
   return <Notice tone="warning" message={`${subject} outside the clip and won’t be saved.`} />;
 }
 
-function FixedRangeNotice({ isCopy }: { isCopy: boolean }): ReactElement {
-  const isOnline = useIsOnline();
-  const sourceReason = isOnline
-    ? 'The full video was deleted, or it isn’t open to you.'
-    : 'Trimming needs the full video, and you’re offline.';
-  return (
-    <Notice
-      icon="lock-closed"
-      title="The start and end are fixed"
-      message={`${isCopy ? 'This is a copy, without the full video.' : sourceReason} You can still draw on the clip and narrate it.`}
-    />
-  );
+function describeMissingSource({ clip, source }: ClipEditor): string {
+  if (clip.sourceVideoId === null) return 'This is a copy, without the full video.';
+  return source.isUnreachable
+    ? 'Trimming needs the full video, and there’s no connection to it.'
+    : 'The full video was deleted, or it isn’t open to you.';
 }
 
 interface TrimPanelProps {
@@ -45,7 +37,15 @@ interface TrimPanelProps {
 export function TrimPanel({ editor, trimming }: TrimPanelProps): ReactElement {
   const { clip, source, session } = editor;
   if (source.isLoading) return <SkeletonRows rowCount={2} />;
-  if (!trimming) return <FixedRangeNotice isCopy={clip.sourceVideoId === null} />;
+  if (!trimming) {
+    return (
+      <Notice
+        icon="lock-closed"
+        title="The start and end are fixed"
+        message={`${describeMissingSource(editor)} You can still draw on the clip and narrate it.`}
+      />
+    );
+  }
 
   const moveToPlayhead = (edge: Edge): void => {
     const { videoMs } = session.playback.store.getState();

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { PlayerControls, type PlayerActions } from '@/components/video/player/player-controls';
 import { MissingCutNotice } from '@/components/video/player/stage-notice';
@@ -53,11 +53,6 @@ function PlayerContent({
     maxHeight: height * MAX_INLINE_HEIGHT_RATIO,
   } as const;
 
-  function togglePlaying(): void {
-    if (playback.store.getState().isPlaying) playback.pause();
-    else playback.play();
-  }
-
   return (
     <View
       aria-hidden={!isActive}
@@ -69,16 +64,8 @@ function PlayerContent({
         aspectRatio={aspectRatio}
         notice={hasFile ? undefined : <MissingCutNotice clip={clip} />}
         style={layout === 'inline' ? inlineStageStyle : styles.filling}
-      >
-        {canPlay && (
-          <Pressable
-            accessible={false}
-            focusable={false}
-            onPress={isOverlay ? toggleControls : togglePlaying}
-            style={StyleSheet.absoluteFill}
-          />
-        )}
-      </VideoStage>
+        onPress={isOverlay ? toggleControls : undefined}
+      />
       {isOverlay && hasControls && header && <View style={[styles.bar, styles.top]}>{header}</View>}
       {hasControls && (canPlay || skip) && (
         <View style={isOverlay && [styles.bar, styles.bottom]}>

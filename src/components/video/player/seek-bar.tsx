@@ -16,7 +16,7 @@ import type { ClipPlayback, PlaybackState } from '@/services/video/clip-playback
 
 const THUMB_SIZE = 16;
 const TRACK_HEIGHT = 4;
-const MIN_MARK_WIDTH = 3;
+const MIN_MARK_WIDTH = 4;
 const ACCESSIBILITY_STEP_MS = 5000;
 
 interface SeekBarProps {
@@ -100,7 +100,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   fill: { flex: 1, left: '-100%', backgroundColor: colors.primary },
   mark: {
     position: 'absolute',
-    height: 2 * TRACK_HEIGHT,
+    top: MIN_TOUCH_TARGET / 2 + TRACK_HEIGHT + 1,
+    height: TRACK_HEIGHT,
     backgroundColor: colors.warning,
     borderRadius: 2,
   },

@@ -34,7 +34,7 @@ export function PlayButton({ playback, size = 56, isDisabled }: PlayButtonProps)
       variant="primary"
       size={size}
       isDisabled={isDisabled}
-      onPress={label === 'Pause' ? playback.pause : playback.play}
+      onPress={playback.togglePlaying}
     />
   );
 }

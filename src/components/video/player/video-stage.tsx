@@ -1,5 +1,12 @@
 import { useMemo, type ReactElement, type ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  ActivityIndicator,
+  Pressable,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { useStore } from 'zustand';
 
 import { CanvasView } from '@/components/drawing/canvas-view';
@@ -24,6 +31,8 @@ interface VideoStageProps {
   notice?: ReactNode;
   /** Replaces the current freeze-frame's shapes, over exactly the picture. */
   renderOverlay?: (canvas: Canvas, size: Size) => ReactNode;
+  /** A tap on the stage. By default it plays or pauses; null leaves taps to the overlay. */
+  onPress?: (() => void) | null;
   style?: StyleProp<ViewStyle>;
   /** Covers the whole stage, letterbox included. */
   children?: ReactNode;
@@ -36,13 +45,14 @@ export function VideoStage({
   aspectRatio,
   notice,
   renderOverlay,
+  onPress = session.playback.togglePlaying,
   style,
   children,
 }: VideoStageProps): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
   const { store } = session.playback;
-  const VideoView = useStore(store, (state) => state.VideoView);
+  const picture = useStore(store, (state) => state.picture);
   const freezeFrame = useStore(store, (state) => state.video && state.freezeFrame);
   const isLoading = useStore(store, (state) => !state.video || state.isBuffering);
   const [stageSize, handleLayout] = useLayoutSize();
@@ -56,7 +66,7 @@ export function VideoStage({
   return (
     <View onLayout={handleLayout} style={[styles.stage, style]}>
       <View style={[styles.picture, size]}>
-        {VideoView && <VideoView />}
+        {picture}
         {aspectRatio && size && renderOverlay?.(canvas, size)}
         {aspectRatio && freezeFrame && !renderOverlay && (
           <View
@@ -73,6 +83,14 @@ export function VideoStage({
         <View style={styles.spinner}>
           <ActivityIndicator aria-label="Loading video" color={colors.onScrim} />
         </View>
+      )}
+      {onPress && !notice && !session.failure && (
+        <Pressable
+          accessible={false}
+          focusable={false}
+          onPress={onPress}
+          style={StyleSheet.absoluteFill}
+        />
       )}
       {children}
       {notice ?? <PlaybackFailure session={session} />}

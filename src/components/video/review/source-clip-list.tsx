@@ -3,6 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
+import { EmptyView } from '@/components/ui/empty-view';
 import { IconButton } from '@/components/ui/icon-button';
 import { QueryView } from '@/components/ui/query-view';
 import { Touchable } from '@/components/ui/touchable';
@@ -72,10 +73,10 @@ export function SourceClipList({
           // A new clip must appear at the top, not above the visible rows.
           maintainVisibleContentPosition={{ disabled: true }}
           ListEmptyComponent={
-            <AppText variant="small" color="textSecondary" align="center" style={styles.hint}>
-              Play the game, and tap Clip that just after something happens. It saves the last{' '}
-              {QUICK_CLIP_MS / 1000} seconds and plays on. Trim, draw and narrate afterwards.
-            </AppText>
+            <EmptyView
+              title="No clips yet"
+              message={`Play the game, and tap Clip that just after something happens. It saves the last ${QUICK_CLIP_MS / 1000} seconds and plays on.`}
+            />
           }
         />
       )}
@@ -93,5 +94,4 @@ const styles = StyleSheet.create({
   },
   clip: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   texts: { flex: 1 },
-  hint: { paddingHorizontal: SPACING.xl, paddingVertical: SPACING.lg },
 });

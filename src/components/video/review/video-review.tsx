@@ -1,5 +1,6 @@
 import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
@@ -10,7 +11,7 @@ import { VideoStage } from '@/components/video/player/video-stage';
 import { VideoWorkspace } from '@/components/video/player/video-workspace';
 import { SourceClipList } from '@/components/video/review/source-clip-list';
 import { SourceClipMenu } from '@/components/video/review/source-clip-menu';
-import { SCREEN_GUTTER, SPACING } from '@/constants/theme';
+import { MIN_TOUCH_TARGET, SCREEN_GUTTER, SPACING } from '@/constants/theme';
 import type { SourceClip, Sport } from '@/contracts/api.gen';
 import { getRangeFrom } from '@/domain/video/clip-range';
 import type { TimeRange } from '@/domain/video/played-ranges';
@@ -40,6 +41,7 @@ export function VideoReview({
 }: VideoReviewProps): ReactElement {
   const { session, aspectRatio, clipLastSeconds } = useVideoReview(video, sport);
   const { playback } = session;
+  const isLoaded = useStore(playback.store, (state) => state.video !== null);
   const clips = useSourceClips(video.id);
   // The selection outlives its menu, so that the menu can animate out.
   const [selectedClip, setSelectedClip] = useState<SourceClip | null>(null);
@@ -63,7 +65,7 @@ export function VideoReview({
           <RateButton playback={playback} rates={REVIEW_RATES} />
           <View style={styles.group}>
             <JumpButton playback={playback} seconds={-JUMP_SECONDS} />
-            <PlayButton playback={playback} />
+            <PlayButton playback={playback} size={isLandscape ? MIN_TOUCH_TARGET : undefined} />
             <JumpButton playback={playback} seconds={JUMP_SECONDS} />
           </View>
           <IconButton
@@ -74,14 +76,22 @@ export function VideoReview({
             }
           />
         </View>
-        <Button label="Clip that" icon="cut" onPress={() => void clipLastSeconds()} />
         {Boolean(clips.data?.length) && (
           <AppText role="heading" aria-live="polite" variant="smallStrong" color="textSecondary">
             Your clips · {clips.data?.length}
           </AppText>
         )}
       </View>
-      <SourceClipList query={clips} onEdit={onEditClip} onOpenMenu={openMenu} />
+      <View style={styles.list}>
+        <SourceClipList query={clips} onEdit={onEditClip} onOpenMenu={openMenu} />
+      </View>
+      <Button
+        label="Clip that"
+        icon="cut"
+        isDisabled={!isLoaded}
+        onPress={() => void clipLastSeconds()}
+        style={styles.clipButton}
+      />
       {selectedClip && (
         <SourceClipMenu
           key={selectedClip.id}
@@ -102,5 +112,7 @@ export function VideoReview({
 const styles = StyleSheet.create({
   controls: { gap: SPACING.md, paddingHorizontal: SCREEN_GUTTER, paddingBottom: SPACING.xs },
   transport: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  list: { flex: 1 },
+  clipButton: { marginHorizontal: SCREEN_GUTTER, marginVertical: SPACING.sm },
   group: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
 });

@@ -1,0 +1,106 @@
+import type { Page } from '@playwright/test';
+
+import {
+  createCoachWithGame,
+  createCutClip,
+  denyMicrophone,
+  dragAcross,
+  getButton,
+  typeEdgeTime,
+} from '../support/clips';
+import { expect, test } from '../support/fixtures';
+import { goOffline } from '../support/network';
+import { captureScreen } from '../support/screenshot';
+
+async function captureBothOrientations(page: Page, name: string) {
+  const portrait = page.viewportSize()!;
+  await captureScreen(page, name);
+  await page.setViewportSize({ width: portrait.height, height: portrait.width });
+  await captureScreen(page, `${name}-landscape`);
+  await page.setViewportSize(portrait);
+}
+
+test('from a game to a narrated clip', async ({ openApp }) => {
+  const { coach, videoId } = await createCoachWithGame();
+  const page = await openApp(coach, `/videos/${videoId}`);
+  await expect(page.getByText('No clips yet')).toBeVisible();
+  await captureScreen(page, 'game-empty');
+  for (const x of [60, 140, 200]) {
+    await page.getByRole('slider', { name: 'Position' }).tap({ position: { x, y: 22 } });
+    await getButton(page, 'Clip that').click();
+  }
+  await expect(page.getByText('Draft')).toHaveCount(0);
+  await captureBothOrientations(page, 'game');
+
+  await getButton(page, 'New clip from here').click();
+  await typeEdgeTime(page, 'Start', '1:00');
+  await typeEdgeTime(page, 'End', '1:08');
+  await captureBothOrientations(page, 'trim');
+
+  await page.getByRole('radio', { name: 'Draw' }).click();
+  await page.getByTestId('filmstrip').tap();
+  await captureScreen(page, 'draw-empty');
+  await getButton(page, 'Freeze this frame').click();
+  const picture = page.getByRole('img', { name: /^Drawing area/ });
+  await dragAcross(page, picture, [0.15, 0.8], [0.5, 0.3]);
+  await page.getByRole('radio', { name: 'Spotlight' }).click();
+  await dragAcross(page, picture, [0.7, 0.4], [0.8, 0.5]);
+  await captureBothOrientations(page, 'draw');
+  await getButton(page, 'Freeze-frame options').click();
+  await getButton(page, 'Share as image').click();
+  await expect(getButton(page, 'Share image')).toBeEnabled();
+  await captureScreen(page, 'share-image');
+  await page
+    .getByRole('dialog', { name: 'Share as image' })
+    .getByRole('button', { name: 'Close' })
+    .click();
+
+  await page.getByRole('radio', { name: 'Voice' }).click();
+  await captureScreen(page, 'voice-idle');
+  await getButton(page, 'Record voiceover').click();
+  await captureScreen(page, 'voice-countdown');
+  await expect(page.getByText(/^0:0[2-9] \//)).toBeVisible();
+  await captureBothOrientations(page, 'voice-recording');
+  await expect(page.getByText('Review your take')).toBeVisible();
+  await captureBothOrientations(page, 'voice-review');
+  await getButton(page, 'Keep this take').click();
+  await denyMicrophone(page);
+  await getButton(page, 'Re-record').click();
+  await captureScreen(page, 'voice-denied');
+
+  await page.getByRole('radio', { name: 'Trim' }).click();
+  await getButton(page, 'End 1 second earlier').click();
+  await captureScreen(page, 'trim-warning');
+  await getButton(page, 'Change anyway').click();
+  await getButton(page, 'Save').click();
+  await getButton(page, 'Use this frame as cover').click();
+  await captureScreen(page, 'details');
+});
+
+test('the viewer', async ({ openApp }) => {
+  const { coach, videoId } = await createCoachWithGame();
+  const points = [
+    { x: 0.2, y: 0.8 },
+    { x: 0.6, y: 0.3 },
+  ];
+  const clip = await createCutClip(coach, videoId, {
+    annotations: [
+      {
+        atMs: 0,
+        holdMs: 15_000,
+        shapes: [{ id: 'run', type: 'arrow', style: 'run', x: 0.2, y: 0.8, points }],
+      },
+    ],
+  });
+  const page = await openApp(coach, `/items/${clip.id}`);
+  await expect(page.getByRole('img', { name: /^Freeze-frame/ })).toBeVisible();
+  await captureScreen(page, 'detail');
+  await getButton(page, 'Full screen').click();
+  await getButton(page, 'Pause').click();
+  await captureBothOrientations(page, 'viewer');
+
+  await goOffline(page);
+  await page.goto(`/items/${clip.id}`);
+  await expect(page.getByText('This video isn’t on your phone')).toBeVisible();
+  await captureScreen(page, 'offline');
+});

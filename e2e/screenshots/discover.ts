@@ -7,6 +7,7 @@ import { publishItem, saveItem } from '../../dev/api/items';
 import { createTeam } from '../../dev/api/teams';
 import { buildDrawingBody } from '../../test/support/builders';
 import {
+  chooseFilter,
   createPlayableClip,
   openDiscoverTab,
   openPublishForm,
@@ -29,6 +30,11 @@ test('feed', async ({ openApp }) => {
   await expect(page.getByRole('button', { name: / saves?$/ }).first()).toBeVisible();
   await captureScreen(page, 'feed');
 
+  await chooseFilter(page, 'Sport', 'All sports');
+  await chooseFilter(page, 'Sort', 'Most saved');
+  await expect(getItemCard(page, 'Passing diamond')).toBeVisible();
+  await captureScreen(page, 'most-saved');
+
   await openPublishedItem(page, 'Your first practice');
   await captureScreen(page, 'plan');
   await page.getByRole('button', { name: 'Back' }).click();
@@ -37,6 +43,13 @@ test('feed', async ({ openApp }) => {
   await page.getByRole('button', { name: 'Add to plan' }).click();
   await expect(getItemCard(page, 'Press high, attack wide').last()).toBeVisible();
   await captureScreen(page, 'add-to-plan');
+});
+
+test('playlist', async ({ openApp }) => {
+  const page = await openApp(await signInDemoAccount('staff'));
+  await openDiscoverTab(page);
+  await openPublishedItem(page, 'Attacking down the wing');
+  await captureScreen(page, 'playlist');
 });
 
 test('first plan', async ({ openApp }) => {

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Avatar } from '@/components/ui/avatar';
-import { Badge } from '@/components/ui/badge';
 import { LEVEL_LABELS } from '@/constants/teams';
 import { SPACING } from '@/constants/theme';
 import type { DiscoverItem } from '@/contracts/api.gen';
@@ -13,22 +12,20 @@ import { describeCredit, formatCount } from '@/domain/library/item-labels';
 export function PublicationByline({ item }: { item: DiscoverItem }): ReactElement {
   const { ownerName, credit, publication } = item;
   const { level, saveCount, isStarter } = publication;
+  const facts = [
+    LEVEL_LABELS[level],
+    saveCount === 0 ? 'No saves yet' : formatCount(saveCount, 'save'),
+    isStarter && 'Starter library',
+    credit && describeCredit(credit),
+  ];
   return (
     <View style={styles.byline}>
       <Avatar name={ownerName} size={36} />
       <View style={styles.texts}>
         <AppText variant="smallStrong">{ownerName}</AppText>
         <AppText variant="small" color="textSecondary">
-          {LEVEL_LABELS[level]}
-          {isStarter && ' · Starter library'}
-          {credit && ` · ${describeCredit(credit)}`}
+          {facts.filter(Boolean).join(' · ')}
         </AppText>
-      </View>
-      <View>
-        <Badge
-          icon="bookmark-outline"
-          label={saveCount === 0 ? 'No saves yet' : formatCount(saveCount, 'save')}
-        />
       </View>
     </View>
   );

@@ -24,7 +24,6 @@ export function SaveButton({ item, onOpenCopy, style }: SaveButtonProps): ReactE
     return (
       <Button
         label="Open in My Library"
-        icon="bookmark"
         variant="secondary"
         onPress={() => onOpenCopy(savedItemId)}
         style={style}
@@ -34,7 +33,6 @@ export function SaveButton({ item, onOpenCopy, style }: SaveButtonProps): ReactE
   return (
     <Button
       label="Save to My Library"
-      icon="bookmark-outline"
       isBusy={saveCopy.isPending}
       onPress={() =>
         saveCopy.mutate(item.id, {

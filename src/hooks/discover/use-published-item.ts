@@ -9,8 +9,7 @@ import { createPublishedItemQuery, removeFromFeeds } from '@/services/discover/d
 export function usePublishedItem(itemId: string): UseQueryResult<DiscoverItem> {
   const { api, queryClient } = useServices();
   const query = useQuery(createPublishedItemQuery(api, itemId));
-  // While a refetch runs, `error` is that of an earlier visit.
-  const isUnavailable = isUnavailableError(query.error) && !query.isFetching;
+  const isUnavailable = isUnavailableError(query.error);
 
   useEffect(() => {
     if (isUnavailable) removeFromFeeds(queryClient, ({ id }) => id === itemId);

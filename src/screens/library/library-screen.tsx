@@ -11,7 +11,7 @@ import { useCurrentTeam } from '@/hooks/teams/use-current-team';
 import { useItemNavigation } from '@/screens/library/use-item-navigation';
 import type { TabScreenProps } from '@/types/routes';
 
-export function LibraryScreen({ route }: TabScreenProps<'Library'>): ReactElement {
+export function LibraryScreen({ route, navigation }: TabScreenProps<'Library'>): ReactElement {
   const sport = useCurrentTeam()?.sport;
   const { openItem, createActions } = useItemNavigation();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
@@ -34,6 +34,10 @@ export function LibraryScreen({ route }: TabScreenProps<'Library'>): ReactElemen
             title="Your library is empty"
             message="Create or discover your first drill."
             action={{ label: 'Start creating', icon: 'add', onPress: openMenu }}
+            secondaryAction={{
+              label: 'Browse Discover',
+              onPress: () => navigation.navigate('Discover'),
+            }}
           />
         }
       />

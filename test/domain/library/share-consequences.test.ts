@@ -1,5 +1,8 @@
-import type { TeamSharing } from '@/contracts/api.gen';
-import { describeShareConsequences } from '@/domain/library/share-consequences';
+import type { PublicSharing, TeamSharing } from '@/contracts/api.gen';
+import {
+  describePublishConsequences,
+  describeShareConsequences,
+} from '@/domain/library/share-consequences';
 
 function describeShare(audience, overrides) {
   const team = { teamName: 'U14 Red', children: [], parents: [], ...overrides } as TeamSharing;
@@ -31,4 +34,12 @@ test('a staff share warns that it hides the item in a plan that players see', ()
 
 test('removing a share warns that a shared plan still shows the item', () => {
   expect(describeShare('none', { parents })).toContain('“Tuesday” can still see it');
+});
+
+test('publishing counts the children that become public and names the others', () => {
+  const sharing = { share: null, children, parents } as PublicSharing;
+  const text = describePublishConsequences(sharing).join(' ');
+
+  expect(text).toContain('with its 1 drill and 1 clip');
+  expect(text).toContain('Not included: “Set piece”, a private item.');
 });

@@ -1,0 +1,37 @@
+import type { ItemSummary } from '@/contracts/api.gen';
+import { listPlanChoices } from '@/domain/discover/plan-choices';
+
+import { buildEvent } from '../../support/calendar-builders';
+
+const NOW_MS = Date.parse('2027-03-10T12:00:00Z');
+
+function buildPlan(id: string, canEdit = true) {
+  return { id, canEdit } as ItemSummary;
+}
+
+function buildPractice(planId: string, day: string) {
+  return buildEvent({ planId, startsAt: `${day}T18:00:00Z`, endsAt: `${day}T19:00:00Z` });
+}
+
+function listIds(plans, events) {
+  return listPlanChoices(plans, events, NOW_MS).map(({ id }) => id);
+}
+
+test('the plans of upcoming events come first, the soonest at the top', () => {
+  const plans = ['unlinked', 'past', 'later', 'tonight'].map((id) => buildPlan(id));
+  const events = [
+    buildPractice('past', '2027-03-08'),
+    buildPractice('tonight', '2027-03-10'),
+    buildPractice('later', '2027-03-12'),
+  ];
+
+  expect(listIds(plans, events)).toEqual(['tonight', 'later', 'unlinked', 'past']);
+});
+
+test('a plan in both libraries is listed once', () => {
+  expect(listIds([buildPlan('shared'), buildPlan('shared')], [])).toEqual(['shared']);
+});
+
+test('a read-only plan is left out', () => {
+  expect(listIds([buildPlan('read-only', false)], [])).toEqual([]);
+});

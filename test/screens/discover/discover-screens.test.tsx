@@ -1,0 +1,98 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import type { Item } from '@/contracts/api.gen';
+import { summarizeItem } from '@/domain/library/item-summary';
+
+import { createFakeApi } from '../../fakes/fake-api';
+import { storeItem } from '../../fakes/item-store';
+import { respond, respondWithList, respondWithProblem } from '../../fakes/route';
+import { buildDrawingBody, buildUser } from '../../support/builders';
+import { pressButton, renderApp, typeText } from '../../support/render-app';
+
+function addPublication<Fields>(item: Fields & Pick<Item, 'updatedAt'>) {
+  const publication = {
+    level: 'youth',
+    saveCount: 0,
+    publishedAt: item.updatedAt,
+    isStarter: false,
+    savedItemId: null,
+  };
+  return { ...item, canEdit: false, publication };
+}
+
+/** Opens the feed of two authors' drills. Any later request for the feed gets no response. */
+async function renderFeed() {
+  const api = createFakeApi();
+  const [gates, rondo] = [
+    ['Gates', 'Ines'],
+    ['Rondo', 'Kwame'],
+  ].map(([title, displayName]) =>
+    storeItem(api.state, buildUser({ displayName }), buildDrawingBody({ title })),
+  ) as [Item, Item];
+  api.override('GET /discover', () =>
+    respondWithList([gates, rondo].map(summarizeItem).map(addPublication)),
+  );
+  api.override('GET /discover/{id}', () => respond(200, addPublication(gates)));
+  await renderApp({ api });
+  fireEvent.press(await screen.findByLabelText(/^Discover/));
+  await screen.findByLabelText(/^Gates, /);
+  api.override('GET /discover', () => new Promise(() => undefined));
+  return api;
+}
+
+async function openReportForm() {
+  await pressButton(/^Gates, /);
+  await pressButton('Report or block');
+  await pressButton('Report');
+  await pressButton('Spam or advertising');
+}
+
+async function expectOnlyRondoInFeed() {
+  await screen.findByLabelText(/^Rondo, /);
+  expect(screen.queryByLabelText(/^Gates, /)).toBeNull();
+}
+
+test('a reported item leaves the feed before the feed reloads', async () => {
+  const api = await renderFeed();
+  api.override('POST /reports', () => respond(201, { id: 'report' }));
+  await openReportForm();
+
+  await pressButton('Send report');
+
+  await expectOnlyRondoInFeed();
+});
+
+test('a report that fails keeps its details', async () => {
+  const api = await renderFeed();
+  api.override('POST /reports', () => respondWithProblem(429, 'rate_limited'));
+  await openReportForm();
+  await typeText('Details (optional)', 'It sells boots');
+
+  await pressButton('Send report');
+
+  expect(await screen.findByText(/^Too many attempts/)).toBeTruthy();
+  expect(screen.getByDisplayValue('It sells boots')).toBeTruthy();
+});
+
+test("a blocked author's items leave the feed before the feed reloads", async () => {
+  const api = await renderFeed();
+  api.override('PUT /me/blocks/{id}', () => respond(204));
+  await pressButton(/^Gates, /);
+  await pressButton('Report or block');
+  await pressButton('Block Ines');
+
+  await pressButton('Block');
+
+  await expectOnlyRondoInFeed();
+});
+
+test('an item that turns out to be unpublished leaves the feed', async () => {
+  const api = await renderFeed();
+  api.override('GET /discover/{id}', () => respondWithProblem(403, 'forbidden'));
+  await pressButton(/^Gates, /);
+  await screen.findByText('No longer available');
+
+  await pressButton('Back');
+
+  await expectOnlyRondoInFeed();
+});

@@ -29,6 +29,7 @@ interface ShareFormProps {
   item: Item;
   sharing: ItemSharing;
   initialTeamId: string | undefined;
+  initialAudience: TeamAudience | undefined;
   onDone: () => void;
 }
 
@@ -41,6 +42,7 @@ export function ShareForm({
   item,
   sharing: { teams, discover },
   initialTeamId,
+  initialAudience,
   onDone,
 }: ShareFormProps): ReactElement {
   const currentTeam = useCurrentTeam();
@@ -51,7 +53,7 @@ export function ShareForm({
     teamsOfSport.find((candidate) => candidate.teamId === currentTeam?.id) ??
     teamsOfSport[0] ??
     teams[0];
-  const [choice, setChoice] = useState(getDefaultChoice(team, discover));
+  const [choice, setChoice] = useState(initialAudience ?? getDefaultChoice(team, discover));
   const coaches = `${team?.coachCount} ${team?.coachCount === 1 ? 'coach' : 'coaches'}`;
 
   function selectTeam(option: TeamSharing): void {

@@ -28,6 +28,7 @@ export function ShareOffer({ itemId, teamId }: ShareOfferProps): ReactElement {
       <ShareSheet
         itemId={itemId}
         teamId={teamId}
+        audience="team"
         isOpen={isSharing}
         onClose={() => setIsSharing(false)}
       />

@@ -7,6 +7,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { SkeletonRows } from '@/components/ui/skeleton';
 import type { Item } from '@/contracts/api.gen';
 import type { LocalState } from '@/domain/library/local-edit';
+import type { TeamAudience } from '@/domain/library/share-consequences';
 import { useItem } from '@/hooks/library/use-item';
 import { useItemSharing } from '@/hooks/library/use-item-sharing';
 import { useIsOnline } from '@/hooks/use-is-online';
@@ -15,6 +16,8 @@ interface ShareSheetProps {
   itemId: string;
   /** The team to select first. Defaults to the current team. */
   teamId?: string;
+  /** The audience to select first. Defaults to the current one, or else to staff. */
+  audience?: TeamAudience;
   isOpen: boolean;
   onClose: () => void;
 }
@@ -70,12 +73,19 @@ function UnsyncedView({ write }: LocalState): ReactElement {
 function ShareOptions({
   item,
   teamId,
+  audience,
   onClose,
 }: Omit<ContentProps, 'itemId'> & { item: Item }): ReactElement {
   return (
     <QueryView query={useItemSharing(item.id)} skeleton={<SkeletonRows rowCount={3} />}>
       {(sharing) => (
-        <ShareForm item={item} sharing={sharing} initialTeamId={teamId} onDone={onClose} />
+        <ShareForm
+          item={item}
+          sharing={sharing}
+          initialTeamId={teamId}
+          initialAudience={audience}
+          onDone={onClose}
+        />
       )}
     </QueryView>
   );

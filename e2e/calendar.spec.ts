@@ -1,0 +1,175 @@
+import { randomUUID } from 'node:crypto';
+
+import { formatLongDay } from '@/domain/calendar/describe-event';
+import { getWeekday } from '@/domain/calendar/wall-clock';
+
+import { createEvent, getTeamDay, listEvents, setRsvp } from '../dev/api/calendar';
+import { saveItem } from '../dev/api/items';
+import { addPlayer, createTeam } from '../dev/api/teams';
+import { chooseEventOption, getEventPath, openCalendarTab, pickDate } from './support/calendar';
+import { createCoach, createPlayer, expect, test } from './support/fixtures';
+import { getItemCard } from './support/library';
+import { goOffline } from './support/network';
+
+async function createTeamWithPlayer() {
+  const [coach, player] = await Promise.all([createCoach(), createPlayer('Pat Rivera')]);
+  const team = await createTeam(coach, { timeZone: 'America/New_York' });
+  await addPlayer(team, player);
+  return { coach, player, team };
+}
+
+test.describe('a phone in Tokyo, with a team in New York', () => {
+  test.use({ timezoneId: 'Asia/Tokyo' });
+
+  test('enters a weekly series that stays at its time across a clock change', async ({
+    openApp,
+  }) => {
+    const { coach, team } = await createTeamWithPlayer();
+    const page = await openApp(coach, `/teams/${team.id}`);
+    await page.getByRole('button', { name: /^No upcoming events/ }).click();
+    await expect(page.getByText('Times are in New York time')).toBeVisible();
+    await pickDate(page, 'Starts date', '2099-03-03');
+    await pickDate(page, 'Starts time', '17:00');
+    await page.getByRole('switch', { name: 'Repeat weekly' }).click();
+    await page.getByRole('checkbox', { name: 'Thursday' }).click();
+    await pickDate(page, 'Repeats until', '2099-03-10');
+    await expect(page.getByText('3 events, from Tue 3 Mar to Tue 10 Mar')).toBeVisible();
+    await page.getByRole('button', { name: 'Add to calendar' }).click();
+
+    await page.getByRole('radio', { name: 'Tuesday 10 March 2099, Practice' }).click();
+    await page.getByRole('button', { name: 'Practice, 5:00 PM – 6:30 PM New York time' }).click();
+    await expect(page.getByText('Starts Wed 11 Mar, 6:00 AM where you are')).toBeVisible();
+    expect((await listEvents(coach, team)).map(({ startsAt }) => startsAt)).toEqual([
+      '2099-03-03T22:00:00.000Z',
+      '2099-03-05T22:00:00.000Z',
+      '2099-03-10T21:00:00.000Z',
+    ]);
+  });
+});
+
+test.describe('a phone in the team’s zone', () => {
+  test.use({ timezoneId: 'America/New_York' });
+
+  test('a coach edits, cancels, restores and deletes events of a series', async ({ openApp }) => {
+    const { coach, team } = await createTeamWithPlayer();
+    const recurrence = { weekdays: [getWeekday(getTeamDay(team, 1))], until: getTeamDay(team, 15) };
+    await createEvent(coach, team, { recurrence });
+    const page = await openApp(coach, `/teams/${team.id}`);
+    await openCalendarTab(page, 'Agenda');
+    const rows = page.getByRole('button', { name: /, 6:00\sPM – 7:30\sPM/ });
+    const sheet = page.getByRole('dialog');
+
+    await rows.nth(1).click();
+    await chooseEventOption(page, 'Edit event');
+    await page.getByRole('textbox', { name: 'Title' }).fill('Shooting');
+    await page.getByRole('button', { name: 'Save changes' }).click();
+    await sheet.getByRole('radio', { name: 'This and following' }).click();
+    await sheet.getByRole('button', { name: 'Save', exact: true }).click();
+    await chooseEventOption(page, 'Cancel event');
+    await page
+      .getByRole('dialog', { name: 'Cancel “Shooting”?' })
+      .getByRole('button', { name: 'Cancel event' })
+      .click();
+    await expect(page.getByText('This event is cancelled.')).toBeVisible();
+    await page.getByRole('button', { name: 'Back', exact: true }).click();
+    await expect(rows).toHaveText([/Practice6:00/, /ShootingCancelled/, /Shooting6:00/]);
+
+    await rows.nth(1).click();
+    await page.getByRole('button', { name: 'Restore event' }).click();
+    await sheet.getByRole('button', { name: 'Restore event' }).click();
+    await expect(page.getByText('Are you going?')).toBeVisible();
+    await chooseEventOption(page, 'Delete event');
+    await sheet.getByRole('radio', { name: 'This and following' }).click();
+    await sheet.getByRole('button', { name: 'Delete events' }).click();
+    await expect(rows).toHaveText([/Practice6:00/]);
+  });
+
+  test('a player answers on the Hub, and the coach answers for another', async ({ openApp }) => {
+    const { coach, player, team } = await createTeamWithPlayer();
+    await addPlayer(team, await createPlayer('Sam Okafor'));
+    const event = await createEvent(coach, team);
+    const playerPage = await openApp(player);
+    await playerPage.getByRole('radio', { name: 'Going' }).click();
+    await expect(playerPage.getByText('1 going · 1 no answer')).toBeVisible();
+
+    const page = await openApp(coach, getEventPath(event));
+    await expect(page.getByRole('button', { name: 'Going, Pat Rivera, 1' })).toBeVisible();
+    await page.getByRole('button', { name: 'No answer, Sam Okafor, 1' }).click();
+    await page.getByRole('radio', { name: 'Sam Okafor: Can’t go' }).click();
+    await expect(page.getByRole('radio', { name: 'No answer 0' })).toBeVisible();
+    await page.getByRole('button', { name: 'Back' }).click();
+    await expect(page.getByRole('button', { name: 'Can’t go, Sam Okafor, 1' })).toBeVisible();
+  });
+
+  test('a linked plan reaches the Hub of a player once it is shared', async ({ openApp }) => {
+    const { coach, player, team } = await createTeamWithPlayer();
+    const event = await createEvent(coach, team);
+    await saveItem(coach, {
+      itemType: 'plan',
+      title: 'Pressing',
+      sport: 'soccer',
+      targetMinutes: 60,
+      blocks: [{ id: randomUUID(), name: 'Warm-up', minutes: 15, notes: '' }],
+    });
+    const page = await openApp(coach, getEventPath(event));
+    await page.getByRole('button', { name: 'Link a plan' }).click();
+    await getItemCard(page, 'Pressing').click();
+    const shareOffer = page.getByRole('button', { name: 'Share with the team' });
+    await shareOffer.click();
+    await page
+      .getByRole('dialog', { name: 'Share' })
+      .getByRole('button', { name: 'Share with the whole team' })
+      .click();
+    await expect(page.getByText('This isn’t shared with the team yet')).toBeHidden();
+
+    const playerPage = await openApp(player);
+    await expect(playerPage.getByRole('button', { name: /^Next:/ })).toBeVisible();
+    await expect(getItemCard(playerPage, 'Pressing')).toHaveCount(2);
+  });
+
+  test('a player reads a multi-day event offline and cannot change it', async ({ openApp }) => {
+    const { coach, player, team } = await createTeamWithPlayer();
+    const lastDay = getTeamDay(team, 2);
+    const event = await createEvent(coach, team, {
+      title: 'Harbor Cup',
+      endsAt: `${lastDay}T16:00`,
+      notes: 'The bus leaves at seven.',
+    });
+    await setRsvp(player, event, 'maybe');
+    const page = await openApp(player);
+    // The cache file is written after a delay.
+    await page.waitForFunction(() =>
+      Object.values(localStorage).join().includes('"events","recent"'),
+    );
+    await goOffline(page);
+    await page.reload();
+
+    await openCalendarTab(page, 'Agenda');
+    await expect(
+      page.getByRole('heading', { name: formatLongDay(lastDay, lastDay) }),
+    ).toBeVisible();
+    await expect(page.getByRole('button', { name: 'Add event' })).toHaveCount(0);
+    await page
+      .getByRole('button', { name: 'Harbor Cup, Day 2 of 2 · until 4:00 PM, Maybe' })
+      .click();
+    await expect(page.getByText('The bus leaves at seven.')).toBeVisible();
+    await expect(page.getByRole('button', { name: 'Event options' })).toHaveCount(0);
+  });
+
+  test('the subscription address serves the events', async ({ openApp, request }) => {
+    const { coach, player, team } = await createTeamWithPlayer();
+    await createEvent(coach, team, { title: 'Harbor Cup' });
+    const page = await openApp(player);
+    await openCalendarTab(page);
+    await page.getByRole('button', { name: 'Subscribe' }).click();
+    const message = new Promise<string>((resolve) =>
+      page.once('dialog', (dialog) => {
+        resolve(dialog.message());
+        void dialog.dismiss();
+      }),
+    );
+    await page.getByRole('button', { name: 'Subscribe on this phone' }).click();
+    const feed = await request.get((await message).replace(/^.*?(?=http)/, ''));
+    expect(await feed.text()).toContain('SUMMARY:Harbor Cup');
+  });
+});

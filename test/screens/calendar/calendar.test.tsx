@@ -1,0 +1,136 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import type { CalendarEvent, Team } from '@/contracts/api.gen';
+
+import { createFakeApi } from '../../fakes/fake-api';
+import { respond, respondWithProblem } from '../../fakes/route';
+import { addTeam } from '../../fakes/routes/teams';
+import { buildUser } from '../../support/builders';
+import { buildEvent } from '../../support/calendar-builders';
+import { pressButton, renderApp, typeText } from '../../support/render-app';
+
+/** Opens the event's detail the way a tapped notification does. */
+async function openEvent(role: Team['role'], fields: Partial<CalendarEvent> = {}) {
+  const api = createFakeApi();
+  const user = buildUser({ role: role === 'player' ? 'player' : 'coach' });
+  const team = addTeam(api.state, user, { role });
+  const event = buildEvent({ teamId: team.id, ...fields });
+  api.state.events.push(event);
+  const app = await renderApp({ api, user });
+  await screen.findByText(team.name);
+  const data = { subject: 'event', teamId: team.id, eventId: event.id };
+  act(() => app.device.push.fireNotification({ title: '', body: '', data, isTapped: true }));
+  await screen.findByRole('heading', { name: event.title });
+  return { ...app, event };
+}
+
+async function openForm(option: 'Edit event' | 'Duplicate event', fields?: Partial<CalendarEvent>) {
+  const app = await openEvent('staff', fields);
+  await pressButton('Event options');
+  await pressButton(option);
+  await screen.findByLabelText('Title');
+  return app;
+}
+
+describe('the event detail', () => {
+  test('shows a refused answer and keeps the stored one', async () => {
+    const { api } = await openEvent('player', { rsvpStatus: 'yes' });
+    api.override('PUT /events/{id}/rsvp', () =>
+      respondWithProblem(403, 'team_membership_required'),
+    );
+    fireEvent.press(screen.getByRole('radio', { name: 'Maybe' }));
+    expect(await screen.findByText('You’re no longer a member of this team.')).toBeOnTheScreen();
+    expect(await screen.findByRole('radio', { name: 'Going', checked: true })).toBeOnTheScreen();
+  });
+
+  test('takes no answers once the event has ended', async () => {
+    await openEvent('player', {
+      localStartsAt: '2020-01-01T18:00',
+      localEndsAt: '2020-01-01T19:00',
+    });
+    expect(screen.queryByText('Are you going?')).toBeNull();
+  });
+
+  test('hides from a player that a plan is linked which they cannot read', async () => {
+    await openEvent('player', { planId: 'private-plan' });
+    expect(screen.queryByText('Plan')).toBeNull();
+  });
+
+  test('opens the location in a map', async () => {
+    const { adapters } = await openEvent('player', { location: 'Field 2' });
+    await pressButton(/^Field 2/);
+    expect(adapters.externalApps.openMap).toHaveBeenCalledWith('Field 2');
+  });
+});
+
+describe('the event form', () => {
+  test('keeps the duration when the start moves', async () => {
+    const { event } = await openForm('Edit event');
+    await pressButton(/^Starts time/);
+    fireEvent(screen.getByTestId('date-picker'), 'change', new Date('2099-03-03T23:00'));
+    await pressButton('Save changes');
+    await screen.findByText('Changes saved');
+    expect(event).toMatchObject({
+      localStartsAt: '2099-03-03T23:00',
+      localEndsAt: '2099-03-04T00:30',
+    });
+  });
+
+  test('renames a default title with the type, but not a typed one', async () => {
+    await openForm('Edit event');
+    fireEvent.press(screen.getByRole('radio', { name: 'Game' }));
+    await waitFor(() => expect(screen.getByLabelText('Title')).toHaveDisplayValue('Game'));
+    await typeText('Title', 'vs Lakeview');
+    fireEvent.press(screen.getByRole('radio', { name: 'Meeting' }));
+    await screen.findByRole('radio', { name: 'Meeting', checked: true });
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('vs Lakeview');
+  });
+
+  test('keeps the input after a failed save', async () => {
+    const { device } = await openForm('Duplicate event');
+    await typeText('Notes (optional)', 'Bring both kits');
+    act(() => device.setOnline(false));
+    await pressButton('Add to calendar');
+    expect(await screen.findByText(/^Can’t reach Drillside/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Notes (optional)')).toHaveDisplayValue('Bring both kits');
+  });
+
+  test('keeps a location that another coach changed meanwhile', async () => {
+    const { api, event, device } = await openForm('Edit event', { location: 'Field 1' });
+    await typeText('Title', 'Shooting');
+    event.location = 'Field 2';
+    const data = { subject: 'event', teamId: event.teamId };
+    act(() =>
+      device.push.fireNotification({ title: 'U14', body: 'Moved.', data, isTapped: false }),
+    );
+    await screen.findByText('Field 2', { includeHiddenElements: true });
+    await pressButton('Save changes');
+    await screen.findByText('Changes saved');
+    expect(api.listRequests('PUT /events/{id}')[0]?.body).toMatchObject({
+      title: 'Shooting',
+      location: 'Field 2',
+    });
+  });
+
+  test('asks before discarding a change that was not typed', async () => {
+    await openForm('Duplicate event');
+    fireEvent(screen.getByRole('switch', { name: 'Repeat weekly' }), 'valueChange', true);
+    await screen.findByText('Repeats on');
+    await pressButton('Close');
+    expect(await screen.findByText('Discard this event?')).toBeOnTheScreen();
+  });
+});
+
+test('says to copy the link when no app handles a subscription', async () => {
+  const api = createFakeApi();
+  const user = buildUser({ role: 'player' });
+  addTeam(api.state, user, { role: 'player' });
+  api.override('POST /teams/{id}/calendar-feed', () => respond(200, { url: 'https://feed.test' }));
+  const { adapters } = await renderApp({ api, user });
+  jest.mocked(adapters.externalApps.subscribeToCalendar).mockRejectedValue(new Error('No handler'));
+  await pressButton(/^No upcoming events/);
+  await pressButton('Subscribe');
+  const subscribeRow = await screen.findByRole('button', { name: /^Subscribe on this phone/ });
+  await act(async () => fireEvent.press(subscribeRow));
+  expect(await screen.findByText(/Copy it instead/)).toBeOnTheScreen();
+});

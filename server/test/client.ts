@@ -2,11 +2,11 @@ import { expect } from 'vitest';
 
 import type { TestServer } from './test-server.js';
 
-/** Sends injected requests, with the bearer token if one is given. */
-export function createClient(server: TestServer, token?: string) {
+/** Sends requests to a test server or a server process, with the bearer token if one is given. */
+export function createClient(server: Pick<TestServer, 'sendRequest'>, token?: string) {
   const authorization = token ? { authorization: `Bearer ${token}` } : {};
   const send = (method, url, payload?, headers = {}) =>
-    server.app.inject({ method, url, payload, headers: { ...authorization, ...headers } });
+    server.sendRequest({ method, url, payload, headers: { ...authorization, ...headers } });
 
   return {
     send,

@@ -19,16 +19,22 @@ export async function startDatabaseProxy(databaseUrl) {
   const url = new URL(databaseUrl);
   url.host = `127.0.0.1:${listener.address().port}`;
 
+  /** Cuts every connection, and each new one until `restore` is called. */
+  function cutAll() {
+    shouldCut = () => true;
+    for (const socket of sockets) socket.destroy();
+  }
+
   return {
     url: url.href,
     /** Cuts each connection that sends `text`, until `restore` is called. */
     cutOnText(text) {
       shouldCut = (chunk) => chunk.includes(text);
     },
-    /** Cuts every connection, and each new one until `restore` is called. */
-    cutAll() {
-      shouldCut = () => true;
-      for (const socket of sockets) socket.destroy();
+    cutAll,
+    /** Calls `cutAll` when a connection sends `text`. */
+    cutAllOnText(text) {
+      shouldCut = (chunk) => chunk.includes(text) && cutAll();
     },
     restore() {
       shouldCut = () => false;

@@ -39,6 +39,10 @@ export class TestServer {
     return peer;
   }
 
+  sendRequest(request) {
+    return this.app.inject(request);
+  }
+
   /** Returns the base URL. Only needed for real sockets; other requests are injected. */
   async listen() {
     if (!this.app.server.listening) await this.app.listen({ host: '127.0.0.1', port: 0 });

@@ -24,6 +24,7 @@ import { mediaRoutes } from './modules/media/routes/media-routes.js';
 import { playlistRoutes } from './modules/playlists/routes.js';
 import { teamRoutes } from './modules/teams/routes.js';
 import { authenticationPlugin } from './plugins/authentication.js';
+import { drainingPlugin } from './plugins/draining.js';
 import { errorsPlugin, sendProblem } from './plugins/errors.js';
 import { openApiPlugin } from './plugins/openapi.js';
 import { rateLimitPlugin } from './plugins/rate-limit.js';
@@ -62,6 +63,7 @@ export async function createServer({
   app.setSerializerCompiler(serializerCompiler);
 
   await app.register(errorsPlugin);
+  await app.register(drainingPlugin);
   await app.register(securityHeadersPlugin);
   await app.register(openApiPlugin);
   await app.register(authenticationPlugin);

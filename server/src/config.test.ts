@@ -19,6 +19,12 @@ it('splits comma-separated lists', () => {
   ]);
 });
 
+it('removes the trailing slash of an origin', () => {
+  expect(parse({ PASSKEY_ORIGINS: 'https://drillside.test/' }).PASSKEY_ORIGINS).toEqual([
+    'https://drillside.test',
+  ]);
+});
+
 it('uses the default for an empty variable', () => {
   expect(parse({ PORT: '' }).PORT).toBe(4000);
 });
@@ -33,6 +39,8 @@ it.each([
   ['PASSKEY_RP_ID', 'https://drillside.test'],
   ['PORT', 'eighty'],
   ['TRUST_PROXY', 'yes'],
+  ['IOS_APP_IDS', 'app.drillside'],
+  ['ANDROID_CERTIFICATE_FINGERPRINTS', 'AB:CD'],
   ['REQUESTS_PER_MINUTE', '0'],
 ])('names %s when it is %j', (name, value) => {
   expect(() => parse({ [name]: value })).toThrow(`${name}: `);

@@ -6,15 +6,17 @@ import { configSchema, parseEnvironment } from './config.js';
 import { createDatabase } from './db/client.js';
 import { requireMigratedDatabase } from './db/migrate.js';
 import { startJobRunner } from './jobs/runner.js';
+import { FileStore } from './modules/media/file-store.js';
 
 const SHUTDOWN_TIMEOUT_MS = 20_000;
 
 async function startServer(): Promise<void> {
   const config = parseEnvironment(configSchema, process.env);
+  await new FileStore(config).requireWritable();
   const database = createDatabase(config.DATABASE_URL, config.DATABASE_POOL_SIZE);
   await requireMigratedDatabase(database);
   const app = await createServer({ config, database });
-  const stopJobRunner = await startJobRunner({ config, database, logger: app.log });
+  const stopJobRunner = startJobRunner({ config, database, logger: app.log });
 
   closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger: app.log }, async ({ signal, err }) => {
     app.log[err ? 'fatal' : 'info']({ signal, err }, 'Shutting down');

@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { connect, createServer } from 'node:net';
-import { pipeline } from 'node:stream';
+import { pipeline, Transform } from 'node:stream';
 
 /** A loopback TCP proxy in front of the test database, through which a test cuts connections. */
 export async function startDatabaseProxy(databaseUrl) {
@@ -10,10 +10,12 @@ export async function startDatabaseProxy(databaseUrl) {
 
   const listener = createServer((client) => {
     sockets.add(client);
-    client.on('data', (chunk) => shouldCut(chunk) && client.destroy());
-    pipeline(client, connect(Number(target.port || 5432), target.hostname), client, () =>
-      sockets.delete(client),
-    );
+    const filter = new Transform({
+      transform: (chunk, _encoding, callback) =>
+        callback(shouldCut(chunk) ? new Error('The test cut the connection') : null, chunk),
+    });
+    const upstream = connect(Number(target.port || 5432), target.hostname);
+    pipeline(client, filter, upstream, client, () => sockets.delete(client));
   });
   await once(listener.listen(0, '127.0.0.1'), 'listening');
   const url = new URL(databaseUrl);
@@ -34,7 +36,11 @@ export async function startDatabaseProxy(databaseUrl) {
     cutAll,
     /** Calls `cutAll` when a connection sends `text`. */
     cutAllOnText(text) {
-      shouldCut = (chunk) => chunk.includes(text) && cutAll();
+      shouldCut = (chunk) => {
+        if (!chunk.includes(text)) return false;
+        cutAll();
+        return true;
+      };
     },
     restore() {
       shouldCut = () => false;

@@ -15,11 +15,15 @@ class ServerProcess {
   private origin;
 
   async start(environment) {
-    this.child = spawn(process.execPath, ['--throw-deprecation', '--import', 'tsx', 'src/main.ts'], {
-      cwd: SERVER_DIRECTORY,
-      env: { ...process.env, ...environment, PORT: '0', LOG_LEVEL: 'debug' },
-      stdio: ['ignore', 'pipe', 'pipe'],
-    });
+    this.child = spawn(
+      process.execPath,
+      ['--throw-deprecation', '--import', 'tsx', 'src/main.ts'],
+      {
+        cwd: SERVER_DIRECTORY,
+        env: { ...process.env, ...environment, PORT: '0', LOG_LEVEL: 'debug' },
+        stdio: ['ignore', 'pipe', 'pipe'],
+      },
+    );
     this.exit = once(this.child, 'close');
     createInterface(this.child.stderr).on('line', (line) => this.logLines.push(line));
 

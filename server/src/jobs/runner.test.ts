@@ -19,9 +19,9 @@ async function listJobKeys() {
   return rows.map(({ key }) => key);
 }
 
-async function startRunner() {
+function startRunner() {
   onTestFinished(
-    await startJobRunner({
+    startJobRunner({
       config: server.config,
       database: server.database,
       logger: server.app.log,
@@ -46,7 +46,7 @@ it('discards a job whose transaction rolls back', async () => {
 });
 
 it('runs a due job and leaves a later one', async () => {
-  await startRunner();
+  startRunner();
   await enqueueJob(server.database, job, undefined, {
     jobKey: 'later',
     runAt: new Date('2098-01-01'),
@@ -62,6 +62,6 @@ it("runs a dead worker pool's locked job and leaves a live pool's", async () => 
   await enqueueLockedJob('live-pool');
   await enqueueLockedJob('dead-pool');
 
-  await startRunner();
+  startRunner();
   await expect.poll(listJobKeys).toEqual(['live-pool']);
 });

@@ -1,4 +1,5 @@
 import { EventEmitter } from 'node:events';
+import { setTimeout as delay } from 'node:timers/promises';
 
 import {
   Logger,
@@ -8,6 +9,7 @@ import {
   type Task,
   type WorkerEvents,
 } from 'graphile-worker';
+import type pg from 'pg';
 
 import { createDatabase } from '../db/client.js';
 import { unwrapQueryError } from '../db/errors.js';
@@ -15,6 +17,7 @@ import { JOBS } from './job-list.js';
 import type { Job, JobContext } from './job.js';
 import { startOrphanedJobRecovery } from './orphaned-jobs.js';
 
+const RESTART_DELAY_MS = 1000;
 const LOG_LEVEL_BY_WORKER_LEVEL = {
   error: 'error',
   warning: 'warn',
@@ -43,26 +46,70 @@ export function createRunnerOptions(context: JobContext): RunnerOptions {
   };
 }
 
-/** Returns a function that stops the runner after its running jobs have finished. */
-export async function startJobRunner(context: JobContext): Promise<() => Promise<void>> {
+/** Runs one worker pool until `stopRequest` resolves. Rejects when the pool loses the database. */
+async function runWorkerPool(
+  context: JobContext,
+  pgPool: pg.Pool,
+  stopRequest: Promise<void>,
+): Promise<void> {
+  const events: WorkerEvents = new EventEmitter();
+  const failure = new Promise<{ error: unknown }>((resolve) => {
+    events.once('pool:fatalError', resolve);
+    events.once('worker:getJob:error', resolve);
+  });
+  const stopRecovery = startOrphanedJobRecovery(context, events);
+  try {
+    const runner = await run({
+      ...createRunnerOptions(context),
+      pgPool,
+      events,
+      concurrency: context.config.JOB_CONCURRENCY,
+      parsedCronItems: parseCronItems(
+        JOBS.flatMap(({ name, schedule }) => (schedule ? [{ task: name, match: schedule }] : [])),
+      ),
+      // Without batching, a failure to record a job's result is an unhandled rejection.
+      preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
+    });
+    const outcome = await Promise.race([stopRequest, failure]);
+    if (!outcome) return await runner.stop();
+
+    // Not awaited: a pool that has failed to record several results may never finish stopping.
+    runner.stop().catch((error: unknown) => context.logger.warn({ err: error }, 'Stop failed'));
+    throw outcome.error;
+  } finally {
+    await stopRecovery();
+  }
+}
+
+/**
+ * A worker pool that loses the database may hold job locks that it no longer tracks. It is
+ * therefore replaced, and its successor recovers those jobs like the jobs of a killed process.
+ * Returns a function that stops the runner after its running jobs have finished.
+ */
+export function startJobRunner(context: JobContext): () => Promise<void> {
   const { DATABASE_URL, JOB_CONCURRENCY } = context.config;
   // A separate pool, because the runner holds one connection for LISTEN.
   const pgPool = createDatabase(DATABASE_URL, JOB_CONCURRENCY + 1).$client;
-  const events: WorkerEvents = new EventEmitter();
-  const stopRecovery = startOrphanedJobRecovery(context, events);
-  const runner = await run({
-    ...createRunnerOptions(context),
-    pgPool,
-    events,
-    concurrency: JOB_CONCURRENCY,
-    parsedCronItems: parseCronItems(
-      JOBS.flatMap(({ name, schedule }) => (schedule ? [{ task: name, match: schedule }] : [])),
-    ),
+  const controller = new AbortController();
+  const stopRequest = new Promise<void>((resolve) => {
+    controller.signal.addEventListener('abort', () => resolve());
   });
 
-  return async () => {
-    await runner.stop();
-    await stopRecovery();
+  async function runUntilStopped(): Promise<void> {
+    while (!controller.signal.aborted) {
+      try {
+        await runWorkerPool(context, pgPool, stopRequest);
+      } catch (error) {
+        context.logger.warn({ err: error }, 'The job runner failed; restarting it');
+        await delay(RESTART_DELAY_MS);
+      }
+    }
     await pgPool.end();
+  }
+
+  const completion = runUntilStopped();
+  return () => {
+    controller.abort();
+    return completion;
   };
 }

@@ -19,10 +19,11 @@ import { createPlan, shareItem } from '../../../test/item-builders.js';
 import { setUpTestServer } from '../../../test/test-server.js';
 import { LIMITS } from '../../limits.js';
 
+const FINGERPRINTS = ['AA', 'BB'].map((byte) => Array(32).fill(byte).join(':'));
 const server = setUpTestServer({
   IOS_APP_IDS: 'ABCDE12345.app.drillside',
   ANDROID_PACKAGE_NAME: 'app.drillside',
-  ANDROID_CERTIFICATE_FINGERPRINTS: 'AA:BB, CC:DD',
+  ANDROID_CERTIFICATE_FINGERPRINTS: FINGERPRINTS.join(', '),
 });
 
 async function addPasskey(user, authenticator = createAuthenticator(), challengeOwner = user) {
@@ -204,7 +205,7 @@ describe('domain association files', () => {
     expect(statement.target).toEqual({
       namespace: 'android_app',
       package_name: 'app.drillside',
-      sha256_cert_fingerprints: ['AA:BB', 'CC:DD'],
+      sha256_cert_fingerprints: FINGERPRINTS,
     });
   });
 });

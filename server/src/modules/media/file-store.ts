@@ -23,6 +23,13 @@ export class FileStore {
     this.temporaryDirectory = join(this.rootDirectory, 'temporary');
   }
 
+  /** Creates the directory if it is missing, and writes a file to prove that uploads can. */
+  async requireWritable(): Promise<void> {
+    await this.withTemporaryPath((path) => writeFile(path, '')).catch((error: Error) => {
+      throw new Error(`Cannot write to MEDIA_DIRECTORY. ${error.message}`);
+    });
+  }
+
   /** The two-character prefix spreads the files over 256 directories. */
   getRelativePath(key: string): string {
     return `${key.slice(0, 2)}/${key}`;

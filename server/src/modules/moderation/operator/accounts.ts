@@ -2,6 +2,7 @@ import { and, eq, inArray, isNull } from 'drizzle-orm';
 
 import type { Database } from '../../../db/client.js';
 import { sessions, users } from '../../../db/schema/accounts.js';
+import { calendarFeeds } from '../../../db/schema/calendar.js';
 import { items } from '../../../db/schema/items.js';
 import { shares } from '../../../db/schema/shares.js';
 import { idSchema } from '../../../lib/schemas.js';
@@ -18,11 +19,12 @@ export async function getUserId(database: Database, account: string): Promise<st
   return user.id;
 }
 
-/** Signs the user out everywhere, refuses their sign-ins, and unpublishes their items. */
+/** Ends the user's sessions and calendar feeds, refuses their sign-ins, and unpublishes their items. */
 export async function suspendAccount(database: Database, userId: string): Promise<void> {
   await database.transaction(async (transaction) => {
     await transaction.update(users).set({ suspendedAt: new Date() }).where(eq(users.id, userId));
     await transaction.delete(sessions).where(eq(sessions.userId, userId));
+    await transaction.delete(calendarFeeds).where(eq(calendarFeeds.userId, userId));
     await revokeSockets(transaction, { userId });
     const ownItemIds = transaction
       .select({ id: items.id })

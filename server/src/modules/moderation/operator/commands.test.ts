@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { describe, expect, it } from 'vitest';
 
-import { createCoach, logIn } from '../../../../test/builders.js';
+import { createCoach, createTeam, logIn } from '../../../../test/builders.js';
 import { createClient, expectProblem, expectStatus } from '../../../../test/client.js';
 import {
   createDrawing,
@@ -151,6 +151,16 @@ describe('accounts', () => {
 
     expectStatus(await coach.get('/me'), 401);
     expectProblem(await logIn(server, coach), 403, 'account_suspended');
+  });
+
+  it('suspend ends their calendar feeds', async () => {
+    const coach = await createCoach(server);
+    const team = await createTeam(coach);
+    const { url } = expectStatus(await coach.post(`/teams/${team.id}/calendar-feed`), 200);
+
+    await runCommand('suspend', coach.id);
+
+    expectProblem(await createClient(server).get(new URL(url).pathname), 404, 'not_found');
   });
 
   it('suspend unpublishes their items', async () => {

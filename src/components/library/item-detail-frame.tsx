@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { QueryView } from '@/components/ui/query-view';
@@ -10,8 +11,10 @@ import type { Item } from '@/contracts/api.gen';
 import { CATEGORY_LABELS, getCategory } from '@/domain/library/item-labels';
 import type { QueryState } from '@/types/query-state';
 
-/** The top bar has one line. A longer title is shown in full above the content instead. */
-const MAX_BAR_TITLE_LENGTH = 22;
+/** The top bar's two buttons, with their gutters and gaps. */
+const BAR_CONTROLS_WIDTH = 144;
+/** An average over titles, in the top bar's font. */
+const TITLE_CHARACTER_WIDTH = 11;
 
 interface ItemDetailFrameProps<Data> extends Pick<ScreenProps, 'onBack' | 'action' | 'footer'> {
   query: QueryState<Data>;
@@ -31,7 +34,10 @@ export function ItemDetailFrame<Data extends Item>({
 }: ItemDetailFrameProps<Data>): ReactElement {
   const { data: item } = query;
   const categoryLabel = item ? CATEGORY_LABELS[getCategory(item)].singular : fallbackTitle;
-  const isTitleInBar = item !== undefined && item.title.length <= MAX_BAR_TITLE_LENGTH;
+  const { width, fontScale } = useWindowDimensions();
+  // The top bar has one line. A longer title is shown in full above the content instead.
+  const maxTitleLength = (width - BAR_CONTROLS_WIDTH) / (TITLE_CHARACTER_WIDTH * fontScale);
+  const isTitleInBar = item !== undefined && item.title.length <= maxTitleLength;
   const subtitleParts = [isTitleInBar && categoryLabel, item && SPORT_LABELS[item.sport]];
 
   return (

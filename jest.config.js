@@ -7,6 +7,8 @@ const sharedOptions = {
   resolver: 'react-native-worklets/jest/resolver.js',
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/src/$1',
+    // The server imports its TypeScript modules with a .js extension.
+    '^(\\.{1,2}/.+)\\.js$': ['$1.js', '$1.ts'],
     // The entry that Metro uses. Worklets in the CommonJS build capture all of React Native.
     '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
   },

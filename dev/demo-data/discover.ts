@@ -3,23 +3,23 @@ import type { Item, Level } from '@/contracts/api.gen';
 import { type Account, signInAccount } from '../api/accounts';
 import { saveCopy } from '../api/discover';
 import { publishItem, saveItem } from '../api/items';
-import { type Diagram, toDrawingBody } from './drawings/diagram';
+import { type DemoDrawing, toDrawingBody } from './drawings/diagram';
 import {
   CORNER_CYCLE,
-  DRIVE_AND_KICK,
+  DRIBBLE_HANDOFF,
   FORECHECK,
   GROUND_BALL_TO_GOAL,
 } from './drawings/published-other-sports';
 import {
-  BUILD_UP,
-  COMPACT_BLOCK,
-  DRIBBLING_GATES,
   PASSING_DIAMOND,
+  SHARKS_AND_MINNOWS,
+  THROW_IN,
   TWO_V_ONE_TO_GOAL,
+  ZONAL_CORNER,
 } from './drawings/published-soccer';
 import { createBlock } from './plans';
 
-async function publishDiagram(author: Account, diagram: Diagram, level: Level): Promise<Item> {
+async function publishDiagram(author: Account, diagram: DemoDrawing, level: Level): Promise<Item> {
   const item = await saveItem(author, toDrawingBody(diagram));
   await publishItem(author, item, level);
   return item;
@@ -37,10 +37,10 @@ export async function loadDiscover(apiBaseUrl: string): Promise<void> {
   ]);
 
   const groundBall = await publishDiagram(wes, GROUND_BALL_TO_GOAL, 'high_school');
-  const gates = await publishDiagram(ines, DRIBBLING_GATES, 'youth');
+  const sharks = await publishDiagram(ines, SHARKS_AND_MINNOWS, 'youth');
   const forecheck = await publishDiagram(annika, FORECHECK, 'junior');
-  const compactBlock = await publishDiagram(kwame, COMPACT_BLOCK, 'high_school');
-  await publishDiagram(wes, DRIVE_AND_KICK, 'college');
+  const zonalCorner = await publishDiagram(kwame, ZONAL_CORNER, 'high_school');
+  await publishDiagram(wes, DRIBBLE_HANDOFF, 'college');
   const diamond = await publishDiagram(ines, PASSING_DIAMOND, 'youth');
   const cycle = await publishDiagram(annika, CORNER_CYCLE, 'club');
   const twoVOne = await saveItem(ines, toDrawingBody(TWO_V_ONE_TO_GOAL));
@@ -68,20 +68,20 @@ export async function loadDiscover(apiBaseUrl: string): Promise<void> {
     tags: ['beginners'],
     description: 'All you need is a ball each and ten cones. Talk less than you think you should.',
     blocks: [
-      createBlock('Gates', 10, 'Players join in as they arrive.', gates),
+      createBlock('Sharks and minnows', 10, 'Players join in as they arrive.', sharks),
       createBlock('Passing', 15, 'One diamond for every five players.', diamond),
       createBlock('2v1', 15, 'Praise the decision, not only the goal.', twoVOne),
       createBlock('4v4', 20, 'Let them play.'),
     ],
   });
   await publishItem(ines, soccerPlan, 'youth');
-  const buildUp = await publishDiagram(kwame, BUILD_UP, 'club');
+  const throwIn = await publishDiagram(kwame, THROW_IN, 'club');
   await publishItem(ines, twoVOne, 'youth');
 
   const saves: [Account, Item[]][] = [
-    [ines, [buildUp, compactBlock]],
-    [kwame, [diamond, soccerPlan, twoVOne, gates, groundBall]],
-    [annika, [diamond, soccerPlan, buildUp]],
+    [ines, [throwIn, zonalCorner]],
+    [kwame, [diamond, soccerPlan, twoVOne, sharks, groundBall]],
+    [annika, [diamond, soccerPlan, throwIn]],
     [wes, [diamond, cycle, forecheck, hockeyPlan]],
   ];
   for (const [coach, items] of saves) await Promise.all(items.map((item) => saveCopy(coach, item)));

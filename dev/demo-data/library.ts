@@ -3,7 +3,7 @@ import type { Item } from '@/contracts/api.gen';
 import type { Account } from '../api/accounts';
 import { saveItem, shareItem } from '../api/items';
 import { PICK_AND_ROLL, THREE_PLAYER_WEAVE } from './drawings/basketball';
-import { type Diagram, toDrawingBody } from './drawings/diagram';
+import { type DemoDrawing, toDrawingBody } from './drawings/diagram';
 import { BREAKOUT, FULL_ICE_FLOW, POWER_PLAY, TWO_ON_ONE } from './drawings/hockey';
 import { ALLEY_DODGE, EIGHT_METER_CUTS } from './drawings/lacrosse';
 import {
@@ -21,7 +21,7 @@ export type DemoDrawings = Record<
   Item
 >;
 
-function saveDiagram(owner: Account, diagram: Diagram): Promise<Item> {
+function saveDiagram(owner: Account, diagram: DemoDrawing): Promise<Item> {
   return saveItem(owner, toDrawingBody(diagram));
 }
 

@@ -45,6 +45,11 @@ export function migrateDatabase(settings: ServerSettings): Promise<void> {
   return waitForSuccess(spawnTsx(['src/cli/migrate.ts'], settings), 'The database migration');
 }
 
+export function loadStarterLibrary(settings: ServerSettings): Promise<void> {
+  const loader = spawnTsx(['src/cli/load-starter-library.ts'], settings);
+  return waitForSuccess(loader, 'Loading the starter library');
+}
+
 /** With `shouldWatch`, the server restarts whenever its source changes. */
 export function spawnServer(
   settings: ServerSettings,

@@ -8,7 +8,7 @@ import { createDatabaseIfMissing, dropDatabase, getDatabaseName } from './databa
 import { spawnExpo } from './expo-process';
 import { assertPortIsFree, findLanAddress } from './network';
 import { stopProcess, waitForExit, waitUntilServing } from './processes';
-import { migrateDatabase, spawnServer } from './server-process';
+import { loadStarterLibrary, migrateDatabase, spawnServer } from './server-process';
 import { getDatabaseUrl, getDevPorts, SERVER_DIRECTORY } from './settings';
 
 const SHUTDOWN_GRACE_MS = 2000;
@@ -41,6 +41,7 @@ async function startDevelopment(): Promise<void> {
     appOrigins: ['localhost', '127.0.0.1', lanAddress].map((host) => `http://${host}:${expoPort}`),
   };
   await migrateDatabase(serverSettings);
+  await loadStarterLibrary(serverSettings);
 
   const apiBaseUrl = `http://127.0.0.1:${apiPort}`;
   const server = spawnServer(serverSettings, { shouldWatch: true });

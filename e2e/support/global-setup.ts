@@ -12,7 +12,7 @@ import { loadDemoDataOnce } from '../../dev/scripts/demo-data-state';
 import { spawnExpo } from '../../dev/scripts/expo-process';
 import { findFreePort } from '../../dev/scripts/network';
 import { stopProcess, waitForSuccess, waitUntilServing } from '../../dev/scripts/processes';
-import { migrateDatabase, spawnServer } from '../../dev/scripts/server-process';
+import { loadStarterLibrary, migrateDatabase, spawnServer } from '../../dev/scripts/server-process';
 import { getDatabaseUrl, getDevPorts, ROOT_DIRECTORY } from '../../dev/scripts/settings';
 import { getApiBaseUrl, setAddresses } from './addresses';
 
@@ -58,6 +58,7 @@ async function startApiServer(databaseUrl: URL, appUrl: string): Promise<string>
   };
   cleanups.push(() => rm(settings.mediaDirectory, { recursive: true, force: true }));
   await migrateDatabase(settings);
+  await loadStarterLibrary(settings);
   const server = spawnServer(settings, { shouldWatch: false });
   cleanups.push(() => stopProcess(server));
   const apiBaseUrl = `http://${settings.host}:${settings.port}`;

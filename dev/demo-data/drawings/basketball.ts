@@ -1,6 +1,6 @@
-import type { Diagram } from './diagram';
+import type { DemoDrawing } from './diagram';
 
-export const PICK_AND_ROLL: Diagram = {
+export const PICK_AND_ROLL: DemoDrawing = {
   title: 'High pick and roll',
   kind: 'system',
   sport: 'basketball',
@@ -8,29 +8,27 @@ export const PICK_AND_ROLL: Diagram = {
   tags: ['offense', 'screens'],
   description:
     'Wait for the screen and come off it shoulder to hip. If the big defender steps up, hit the roller; if the corner helps, kick it out.',
+  home: { 1: [11, -3], 2: [36, 22], 3: [20, -18], 4: [36, -22], 5: [25, 9] },
+  away: { X1: [16, -4], X5: [29, 6] },
+  balls: ['1'],
   frames: [
-    {
-      home: { 1: [11, -3], 2: [36, 22], 3: [20, -18], 4: [36, -22], 5: [25, 8] },
-      away: { 1: [15.5, -3], 5: [29, 5] },
-      ball: [11, -0.5],
-      arrows: [
-        ['screen', [25, 8], [20, 5], [16, 0.5]],
-        ['carry', [11, -3], [13, 7], [22, 14]],
-      ],
-    },
-    {
-      home: { 1: [22, 14], 5: [17, 1] },
-      away: { 1: [16, 7], 5: [26, 11] },
-      ball: [24, 15.5],
-      arrows: [
-        ['run', [17, 1], [25, -2], [33, 0]],
-        ['pass', [22, 14], [24, 6], [32, 2]],
-      ],
-    },
+    [
+      ['screen', '5', [20, 5], [16, 0]],
+      ['run', 'X5', [23, 5]],
+    ],
+    [
+      ['carry', '1', [12, 5], [20, 14]],
+      ['run', 'X5', [24, 13]],
+    ],
+    [
+      ['run', '5', [24, -1], [31, 2]],
+      ['pass', '1', [23, 7], '5'],
+      ['shot', '5', [36.75, 0]],
+    ],
   ],
 };
 
-export const THREE_PLAYER_WEAVE: Diagram = {
+export const THREE_PLAYER_WEAVE: DemoDrawing = {
   title: 'Three-player weave',
   kind: 'drill',
   sport: 'basketball',
@@ -38,17 +36,31 @@ export const THREE_PLAYER_WEAVE: Diagram = {
   tags: ['passing', 'conditioning'],
   description:
     'Pass and run behind the player you passed to. No dribbles, and the ball never touches the floor.',
+  home: { 1: [-38, 0], 2: [-38, -17], 3: [-38, 17] },
+  balls: ['1'],
   frames: [
-    {
-      home: { 1: [-36, 0], 2: [-36, -17], 3: [-36, 17] },
-      ball: [-33, -1.5],
-      arrows: [
-        ['pass', [-36, 0], [-24, -9]],
-        ['pass', [-19, -6], [-9, -1]],
-        ['run', [-36, -17], [-22, -10], [-8, 12], [8, 17]],
-        ['run', [-36, 17], [-18, 12], [0, -12], [16, -17]],
-        ['carry', [18, -16], [28, -11], [34, -3]],
-      ],
-    },
+    [
+      ['run', '2', [-24, -6]],
+      ['pass', '1', '2'],
+      ['run', '1', [-31, -13], [-18, -18]],
+      ['run', '3', [-22, 16]],
+    ],
+    [
+      ['run', '3', [-6, 5]],
+      ['pass', '2', '3'],
+      ['run', '2', [-14, 10], [2, 18]],
+      ['run', '1', [-2, -17]],
+    ],
+    [
+      ['run', '1', [14, -5]],
+      ['pass', '3', '1'],
+      ['run', '3', [5, -11], [20, -18]],
+      ['run', '2', [18, 17]],
+    ],
+    [
+      ['run', '2', [31, 6]],
+      ['pass', '1', '2'],
+      ['shot', '2', [36.75, 0]],
+    ],
   ],
 };

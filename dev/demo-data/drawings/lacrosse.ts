@@ -1,6 +1,6 @@
-import type { Diagram } from './diagram';
+import type { DemoDrawing } from './diagram';
 
-export const ALLEY_DODGE: Diagram = {
+export const ALLEY_DODGE: DemoDrawing = {
   title: '2-3-1 alley dodge',
   kind: 'system',
   sport: 'lacrosse',
@@ -8,33 +8,29 @@ export const ALLEY_DODGE: Diagram = {
   tags: ['offense', 'dodging'],
   description:
     'Dodge hard to draw the slide, then move the ball through X to the back side before the defense recovers.',
+  home: { M1: [19, -10], M2: [19, 10], M3: [32, 1], A1: [36, -20], A2: [36, 18], A3: [49, 2] },
+  away: { 1: [24, -7], 2: [32, -4] },
+  goalies: { G: [38.5, 0] },
+  balls: ['M1'],
   frames: [
-    {
-      home: { M1: [19, -10], M2: [19, 10], M3: [33, 0], A1: [36, -18], A2: [36, 18], A3: [48, 0] },
-      away: { 1: [24, -6], 2: [33, -5] },
-      goalie: [39, 0],
-      ball: [20.5, -12.5],
-      arrows: [
-        ['carry', [19, -10], [25, -15], [32, -13]],
-        ['run', [36, -18], [42, -17], [46, -11]],
-        ['run', [19, 10], [17, 3], [19, -4]],
-      ],
-    },
-    {
-      home: { M1: [32, -13], M2: [19, -4], A1: [46, -11] },
-      away: { 1: [28, -10], 2: [34, -8] },
-      ball: [34, -15],
-      arrows: [
-        ['pass', [32, -13], [46, -11]],
-        ['pass', [46, -11], [48, 0]],
-        ['pass', [48, 0], [35, 11]],
-        ['run', [36, 18], [32, 15], [33, 10]],
-      ],
-    },
+    [
+      ['carry', 'M1', [25, -15], [32, -15]],
+      ['run', 'A1', [42, -19], [47, -12]],
+      ['run', 'M2', [17, 3], [19, -4]],
+      ['run', '1', [28, -11]],
+      ['run', '2', [35, -10]],
+    ],
+    [
+      ['pass', 'M1', 'A1'],
+      ['pass', 'A1', 'A3'],
+      ['run', 'A2', [32, 15], [34, 9]],
+      ['pass', 'A3', 'A2'],
+      ['shot', 'A2', [41.5, 0.5]],
+    ],
   ],
 };
 
-export const EIGHT_METER_CUTS: Diagram = {
+export const EIGHT_METER_CUTS: DemoDrawing = {
   title: 'Feed and cut from X',
   kind: 'drill',
   sport: 'lacrosse',
@@ -43,21 +39,24 @@ export const EIGHT_METER_CUTS: Diagram = {
   tags: ['cutting', 'shooting'],
   description:
     'The cutter steps away, then cuts ball side with her stick up. The feeder passes as she turns the corner.',
+  home: { 1: [57, 3], 2: [30, -12], 3: [25, -15], 4: [30, 13] },
+  away: { D: [35, 16] },
+  goalies: { G: [48.5, 0] },
+  cones: [
+    [35, -12],
+    [33, 20],
+  ],
+  balls: ['1'],
   frames: [
-    {
-      home: { 1: [56, 3], 2: [30, -12], 3: [25, -15], 4: [30, 13] },
-      away: { D: [37, -3] },
-      goalie: [49, 0],
-      cones: [
-        [35, -12],
-        [35, 12],
-      ],
-      ball: [57, 0.3],
-      arrows: [
-        ['carry', [56, 3], [56, -5], [53, -12]],
-        ['run', [30, 13], [34, 5], [42, 3]],
-        ['pass', [52, -12], [43, 1.5]],
-      ],
-    },
+    [
+      ['carry', '1', [57, -5], [53, -12]],
+      ['run', '4', [27, 7]],
+    ],
+    [
+      ['run', '4', [34, 2], [41, -2]],
+      ['run', 'D', [38, 5]],
+      ['pass', '1', '4'],
+      ['shot', '4', [51.5, 0.5]],
+    ],
   ],
 };

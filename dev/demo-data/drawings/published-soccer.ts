@@ -1,6 +1,6 @@
-import type { Diagram } from './diagram';
+import type { DemoDrawing } from './diagram';
 
-export const PASSING_DIAMOND: Diagram = {
+export const PASSING_DIAMOND: DemoDrawing = {
   title: 'Passing diamond',
   kind: 'drill',
   sport: 'soccer',
@@ -8,34 +8,33 @@ export const PASSING_DIAMOND: Diagram = {
   tags: ['warm-up', 'passing'],
   description:
     'Pass and follow your pass. Check away from the cone before you receive, and take the ball on the back foot. Change direction every two minutes.',
+  home: { 1: [7, 0], 2: [18, -16], 3: [29, 0], 4: [18, 16], 5: [2, 6] },
+  cones: [
+    [3, 0],
+    [18, -21],
+    [33, 0],
+    [18, 21],
+  ],
+  balls: ['1'],
   frames: [
-    {
-      cones: [
-        [3, 0],
-        [18, -21],
-        [33, 0],
-        [18, 21],
-      ],
-      home: { 1: [7, 0], 2: [18, -16], 3: [29, 0], 4: [18, 16], 5: [3, 5] },
-      ball: [9, -2.5],
-      arrows: [
-        ['pass', [7, 0], [18, -16]],
-        ['run', [7, 0], [8, -10], [13, -18]],
-      ],
-    },
-    {
-      home: { 1: [13, -18], 5: [7, 0] },
-      ball: [20.5, -14],
-      arrows: [
-        ['pass', [18, -16], [29, 0]],
-        ['pass', [29, 0], [18, 16]],
-        ['run', [18, -16], [26, -13], [31, -6]],
-      ],
-    },
+    [
+      ['pass', '1', '2'],
+      ['run', '1', [8, -10], [13, -19]],
+    ],
+    [
+      ['pass', '2', '3'],
+      ['run', '2', [26, -13], [31, -6]],
+      ['run', '5', [7, 0]],
+    ],
+    [
+      ['pass', '3', '4'],
+      ['run', '3', [28, 11], [23, 19]],
+      ['pass', '4', '5'],
+    ],
   ],
 };
 
-export const TWO_V_ONE_TO_GOAL: Diagram = {
+export const TWO_V_ONE_TO_GOAL: DemoDrawing = {
   title: '2v1 to goal',
   kind: 'drill',
   sport: 'soccer',
@@ -43,126 +42,123 @@ export const TWO_V_ONE_TO_GOAL: Diagram = {
   tags: ['attacking', 'finishing'],
   description:
     'Dribble at the defender until they commit, then pass into your partner’s run. If they cover the pass, go yourself. Eight seconds to score.',
+  home: { 9: [18, -9], 10: [18, 10] },
+  away: { 4: [37, 0] },
+  goalies: { G: [50, 0] },
+  cones: [
+    [16, -16],
+    [16, 16],
+  ],
+  balls: ['9'],
   frames: [
-    {
-      cones: [
-        [16, -16],
-        [16, 16],
-      ],
-      home: { 9: [18, -9], 10: [18, 10] },
-      away: { 4: [34, -2] },
-      goalie: [50, 0],
-      ball: [20.5, -8],
-      arrows: [
-        ['carry', [18, -9], [29, -8]],
-        ['run', [18, 10], [28, 13], [38, 9]],
-      ],
-    },
-    {
-      home: { 9: [29, -8], 10: [38, 9] },
-      away: { 4: [34, -6] },
-      ball: [30.5, -5.5],
-      arrows: [
-        ['pass', [29, -8], [38, 9]],
-        ['shot', [38, 9], [52, -2.5]],
-      ],
-    },
+    [
+      ['carry', '9', [28, -8]],
+      ['run', '10', [23, 12], [29, 12]],
+      ['run', '4', [34, -7]],
+    ],
+    [
+      ['run', '10', [39, 8]],
+      ['pass', '9', '10'],
+      ['shot', '10', [53, -3]],
+    ],
   ],
 };
 
-export const DRIBBLING_GATES: Diagram = {
-  title: 'Dribbling gates',
+export const SHARKS_AND_MINNOWS: DemoDrawing = {
+  title: 'Sharks and minnows',
   kind: 'drill',
   sport: 'soccer',
   surface: 'half',
   tags: ['warm-up', 'dribbling'],
   description:
-    'A ball each. How many gates can you dribble through in a minute? Never the same gate twice in a row. Then beat your score with the other foot.',
+    'A ball each. Dribble across without the shark kicking your ball out. Lose it and you are a shark too. The last minnow wins.',
+  home: { 7: [6, -15], 9: [6, 0], 11: [6, 15] },
+  away: { S: [26, 2] },
+  zone: [
+    [4, -22],
+    [34, 22],
+  ],
+  cones: [
+    [4, -22],
+    [4, 22],
+    [34, -22],
+    [34, 22],
+  ],
+  balls: ['7', '9', '11'],
   frames: [
-    {
-      zone: [
-        [4, -22],
-        [34, 22],
-      ],
-      cones: [
-        [13, -16],
-        [13, -9],
-        [26, -4],
-        [31, -4],
-        [20, 10],
-        [20, 17],
-      ],
-      home: { 7: [7, -15], 11: [8, 13] },
-      ball: [9.5, -14],
-      arrows: [
-        ['carry', [7, -15], [20, -12], [28, -6], [29, 5]],
-        ['run', [8, 13], [20, 13.5], [30, 17]],
-      ],
-    },
+    [
+      ['carry', '7', [19, -17]],
+      ['carry', '9', [14, -1]],
+      ['carry', '11', [18, 17]],
+      ['run', 'S', [20, 1]],
+    ],
+    [
+      ['carry', '7', [33, -16]],
+      ['carry', '9', [18, -8], [32, -5]],
+      ['carry', '11', [33, 14]],
+      ['run', 'S', [23, -2]],
+    ],
   ],
 };
 
-export const BUILD_UP: Diagram = {
-  title: 'Playing out from the back',
+export const THROW_IN: DemoDrawing = {
+  title: 'Throw-in: set and switch',
   kind: 'system',
   sport: 'soccer',
   surface: 'half',
-  tags: ['possession', 'goal kick'],
+  tags: ['possession', 'set pieces'],
   description:
-    'Centre-backs split to the corners of the box and the full-backs go high. When their striker presses one side, find the 6 behind them and switch.',
+    'The 7 runs the line to make room. Throw to the feet of the 8, who sets it back first time, and switch through the 6 before they can press.',
+  home: { 2: [16, 35], 7: [25, 28], 8: [30, 15], 6: [12, 8], 3: [14, -26] },
+  away: { X1: [30, 27], X2: [35, 12], X3: [22, 2] },
+  goalies: { G: [50, 0] },
+  balls: ['2'],
   frames: [
-    {
-      goalie: [48, 0],
-      home: { 4: [42, -17], 5: [42, 17], 6: [28, 2], 2: [22, -28], 3: [22, 28] },
-      away: { 9: [33, -5], 7: [22, -17], 11: [20, 14] },
-      ball: [46, -2.5],
-      arrows: [
-        ['pass', [48, 0], [42, -17]],
-        ['run', [33, -5], [38, -10]],
-      ],
-    },
-    {
-      away: { 9: [39, -10] },
-      ball: [39.5, -16],
-      arrows: [
-        ['pass', [42, -17], [28, 2]],
-        ['pass', [28, 2], [22, 28]],
-      ],
-    },
+    [
+      ['run', '7', [29, 32], [39, 32]],
+      ['run', 'X1', [40, 27]],
+      ['run', '8', [24, 24]],
+      ['pass', '2', '8'],
+      ['run', 'X2', [29, 21]],
+    ],
+    [
+      ['run', '2', [13, 28]],
+      ['pass', '8', '2'],
+    ],
+    [
+      ['pass', '2', '6'],
+      ['run', '3', [24, -27]],
+      ['pass', '6', '3'],
+    ],
   ],
 };
 
-export const COMPACT_BLOCK: Diagram = {
-  title: '4-4-2 compact block',
+export const ZONAL_CORNER: DemoDrawing = {
+  title: 'Defending corners in zones',
   kind: 'system',
   sport: 'soccer',
   surface: 'half',
-  tags: ['defending', 'shape'],
+  tags: ['defending', 'set pieces'],
   description:
-    'Ten metres between the lines. Show them outside, then slide across together while the ball travels.',
+    'Attack the ball in your zone and head it high and wide. Everyone steps out together as soon as it is cleared.',
+  home: { 2: [49, 13], 4: [46, 5], 5: [46, -1], 3: [46, -7], 6: [40, 4], 8: [39, -5], 9: [24, 16] },
+  away: { X1: [53, 35], X2: [34, 8], X3: [34, -2] },
+  goalies: { G: [51, 0] },
+  balls: ['X1'],
   frames: [
-    {
-      goalie: [50, 0],
-      home: {
-        2: [35, -20],
-        4: [36, -7],
-        5: [36, 7],
-        3: [35, 20],
-        7: [24, -19],
-        6: [25, -6],
-        8: [25, 6],
-        11: [24, 19],
-        9: [14, -5],
-        10: [14, 6],
-      },
-      away: { A: [4, 0], B: [12, -29] },
-      ball: [5, -3],
-      arrows: [
-        ['pass', [4, 0], [12, -29]],
-        ['run', [24, -19], [17, -26]],
-        ['run', [25, -6], [23, -15]],
-        ['run', [24, 19], [25, 11]],
-      ],
-    },
+    [
+      ['run', '4', [44, 10]],
+      ['pass', 'X1', [46, 22], '4'],
+      ['run', 'X2', [39, 10]],
+    ],
+    [
+      ['run', '9', [22, 26]],
+      ['pass', '4', '9'],
+      ['run', '5', [40, -1]],
+      ['run', '3', [41, -10]],
+      ['run', '6', [34, 3]],
+      ['run', '8', [33, -7]],
+      ['run', '2', [43, 17]],
+    ],
   ],
 };

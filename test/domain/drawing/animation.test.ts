@@ -65,6 +65,17 @@ describe('the next frame', () => {
     expect(advanceShapes(shapes, SQUARE_CANVAS).map(({ x }) => x)).toEqual([0.1, 0.8, 0.7575]);
   });
 
+  test('has the ball with its carrier when a defender runs to where it was', () => {
+    const shapes = [
+      buildPlayer('carrier', 0.1, 0.5),
+      buildPlayer('defender', 0.15, 0.1),
+      buildBall(0.14, 0.5),
+      buildArrow('carry', [0.1, 0.5], [0.8, 0.5]),
+      buildArrow('run', [0.15, 0.1], [0.15, 0.49]),
+    ];
+    expect(findAdvanced(shapes, 'ball').x).toBeGreaterThan(0.8);
+  });
+
   test('has the ball at the end of a shot that follows a carry', () => {
     const shapes = [
       buildPlayer('a', 0.1, 0.5),

@@ -40,7 +40,12 @@ function scheduleBalls(
   // Each player starts with the nearest ball only, so a pile of pucks stays where it is.
   let freeRunners = runners;
   const starts = balls.map((ball) => {
-    const meeting = findMeeting(freeRunners, ball.start);
+    // A player who starts beside the ball keeps it, even if another's route ends nearer to it.
+    const adjacentRunners = freeRunners.filter(
+      ({ route }) => getDistance(ball.start, samplePolyline(route, 0)) <= LINK_RADIUS,
+    );
+    const meeting =
+      findMeeting(adjacentRunners, ball.start) ?? findMeeting(freeRunners, ball.start);
     freeRunners = freeRunners.filter((runner) => runner !== meeting?.runner);
     return { ...ball, runner: meeting?.runner };
   });

@@ -15,7 +15,7 @@ const encode = (bytes) => Buffer.from(bytes).toString('base64url');
 function encodeCoseKey(publicKey) {
   const { x, y } = publicKey.export({ format: 'jwk' });
   // Key type EC2, algorithm ES256, curve P-256, then the coordinates.
-  const entries = [
+  const entries: [number, number | Buffer][] = [
     [1, 2],
     [3, -7],
     [-1, 1],

@@ -15,11 +15,11 @@ export function getDatabaseUrl(name) {
   return url.href;
 }
 
-async function runAdminQuery(text, values = []) {
+export async function runAdminQuery(text, values: unknown[] = []) {
   const client = new pg.Client(getDatabaseUrl('postgres'));
   await client.connect();
   try {
-    return (await client.query(text, values)).rows;
+    return (await client.query<Record<string, string>>(text, values)).rows;
   } finally {
     await client.end();
   }

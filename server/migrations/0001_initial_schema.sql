@@ -128,7 +128,7 @@ CREATE TABLE "item_revisions" (
 	"sport" "sport" NOT NULL,
 	"description" text NOT NULL,
 	"tags" text[] NOT NULL,
-	"content" jsonb NOT NULL,
+	"content" json NOT NULL,
 	"source_video_id" uuid,
 	"video_key" uuid,
 	"voiceover_key" uuid,
@@ -152,7 +152,7 @@ CREATE TABLE "items" (
 	"sport" "sport" NOT NULL,
 	"description" text NOT NULL,
 	"tags" text[] NOT NULL,
-	"content" jsonb NOT NULL,
+	"content" json NOT NULL,
 	"source_video_id" uuid,
 	"video_key" uuid,
 	"voiceover_key" uuid,
@@ -162,7 +162,7 @@ CREATE TABLE "items" (
 	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	"kind" "drawing_kind",
-	"preview" jsonb NOT NULL,
+	"preview" json NOT NULL,
 	"folded_tags" text[] NOT NULL,
 	"search_vector" "tsvector" NOT NULL,
 	"has_credit" boolean DEFAULT false NOT NULL,
@@ -399,7 +399,6 @@ CREATE INDEX "item_revisions_voiceover_key_index" ON "item_revisions" USING btre
 CREATE INDEX "item_revisions_thumbnail_key_index" ON "item_revisions" USING btree ("thumbnail_key") WHERE "item_revisions"."thumbnail_key" is not null;--> statement-breakpoint
 CREATE INDEX "items_library_index" ON "items" USING btree ("owner_id","updated_at","id");--> statement-breakpoint
 CREATE INDEX "items_library_type_index" ON "items" USING btree ("owner_id","item_type","kind");--> statement-breakpoint
-CREATE INDEX "items_search_index" ON "items" USING gin ("search_vector");--> statement-breakpoint
 CREATE INDEX "items_updated_by_index" ON "items" USING btree ("updated_by_id");--> statement-breakpoint
 CREATE INDEX "items_credited_user_index" ON "items" USING btree ("credited_user_id") WHERE "items"."credited_user_id" is not null;--> statement-breakpoint
 CREATE INDEX "items_video_uploader_index" ON "items" USING btree ("video_uploader_id") WHERE "items"."video_uploader_id" is not null;--> statement-breakpoint
@@ -409,7 +408,10 @@ CREATE INDEX "items_voiceover_key_index" ON "items" USING btree ("voiceover_key"
 CREATE INDEX "items_thumbnail_key_index" ON "items" USING btree ("thumbnail_key") WHERE "items"."thumbnail_key" is not null;--> statement-breakpoint
 CREATE INDEX "listings_newest_index" ON "listings" USING btree ("published_at","item_id");--> statement-breakpoint
 CREATE INDEX "listings_most_saved_index" ON "listings" USING btree ("save_count","published_at","item_id");--> statement-breakpoint
-CREATE INDEX "listings_filter_index" ON "listings" USING btree ("sport","item_type","level");--> statement-breakpoint
+CREATE INDEX "listings_type_index" ON "listings" USING btree ("item_type","sport","published_at","item_id");--> statement-breakpoint
+CREATE INDEX "listings_kind_index" ON "listings" USING btree ("kind","sport","published_at","item_id");--> statement-breakpoint
+CREATE INDEX "listings_level_index" ON "listings" USING btree ("level","published_at","item_id");--> statement-breakpoint
+CREATE INDEX "listings_tags_index" ON "listings" USING gin ("folded_tags");--> statement-breakpoint
 CREATE INDEX "listings_search_index" ON "listings" USING gin ("search_vector");--> statement-breakpoint
 CREATE INDEX "media_files_owner_index" ON "media_files" USING btree ("owner_id","kind","created_at","id");--> statement-breakpoint
 CREATE INDEX "media_files_team_index" ON "media_files" USING btree ("team_id");--> statement-breakpoint

@@ -22,6 +22,8 @@ export function createDatabase(connectionString: string, poolSize: number): Data
     max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    // The access check has a high estimated cost, and compiling it takes far longer than running it.
+    options: '-c jit=off',
   });
   pool.on('error', ignoreConnectionError);
   pool.on('connect', (client) => client.on('error', ignoreConnectionError));

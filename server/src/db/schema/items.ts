@@ -6,7 +6,7 @@ import {
   type ExtraConfigColumn,
   index,
   type IndexBuilder,
-  jsonb,
+  json,
   pgEnum,
   pgTable,
   primaryKey,
@@ -37,7 +37,8 @@ const versionColumns = {
   sport: sportEnum().notNull(),
   description: text().notNull(),
   tags: text().array().notNull(),
-  content: jsonb().$type<ItemContent>().notNull(),
+  // Not jsonb: no query looks inside, and converting a drawing back to text is slow.
+  content: json().$type<ItemContent>().notNull(),
   sourceVideoId: uuid(),
   videoKey: uuid().references(() => mediaFiles.id),
   voiceoverKey: uuid().references(() => mediaFiles.id),
@@ -60,8 +61,9 @@ export const items = pgTable(
 
     // Derived from the version on every write, so that lists never read `content`.
     kind: drawingKindEnum(),
-    preview: jsonb().$type<ItemPreview>().notNull(),
+    preview: json().$type<ItemPreview>().notNull(),
     foldedTags: text().array().notNull(),
+    /** Not indexed: a search covers one library, which is faster to scan than a global index. */
     searchVector: tsvector().notNull(),
 
     /** With a null `creditedUserId`, the credit goes to a deleted account. */
@@ -76,7 +78,6 @@ export const items = pgTable(
   (table) => [
     index('items_library_index').on(table.ownerId, table.updatedAt, table.id),
     index('items_library_type_index').on(table.ownerId, table.itemType, table.kind),
-    index('items_search_index').using('gin', table.searchVector),
     index('items_updated_by_index').on(table.updatedById),
     createSparseIndex('items_credited_user_index', table.creditedUserId),
     createSparseIndex('items_video_uploader_index', table.videoUploaderId),

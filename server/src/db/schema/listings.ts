@@ -30,7 +30,10 @@ export const listings = pgTable(
   (table) => [
     index('listings_newest_index').on(table.publishedAt, table.itemId),
     index('listings_most_saved_index').on(table.saveCount, table.publishedAt, table.itemId),
-    index('listings_filter_index').on(table.sport, table.itemType, table.level),
+    index('listings_type_index').on(table.itemType, table.sport, table.publishedAt, table.itemId),
+    index('listings_kind_index').on(table.kind, table.sport, table.publishedAt, table.itemId),
+    index('listings_level_index').on(table.level, table.publishedAt, table.itemId),
+    index('listings_tags_index').using('gin', table.foldedTags),
     index('listings_search_index').using('gin', table.searchVector),
   ],
 );

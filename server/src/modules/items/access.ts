@@ -30,14 +30,17 @@ export const needsVideoConsent = sql<boolean>`(
   items.item_type = 'clip' and items.video_consent_at is null
 )`;
 
-/** The item itself, and the plans and playlists of the same owner that contain it. */
+/**
+ * The item itself, and the plans and playlists of the same owner that contain it. The parent is read
+ * in a subquery, because for a join the planner may scan the owner's whole library for every item.
+ */
 const grantingItems = sql`(
   select items.id as item_id, false as is_inherited
   union all
-  select parent.id, true
+  select link.parent_id, true
   from item_children link
-  join items parent on parent.id = link.parent_id and parent.owner_id = items.owner_id
   where link.child_id = items.id and link.child_type = items.item_type
+    and (select parent.owner_id from items parent where parent.id = link.parent_id) = items.owner_id
 )`;
 
 /** Whether a public share of the item, or of a parent, applies to this user. */

@@ -1,5 +1,6 @@
-import { eq, type SQL } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
+import { cachePreparedQuery } from '../../db/prepared-query.js';
 import { items } from '../../db/schema/items.js';
 import {
   ACCESS_LEVEL,
@@ -8,7 +9,7 @@ import {
   selectAccessLevel,
   throwMissingItem,
 } from './access.js';
-import { getChildReferences, matchChildren } from './children.js';
+import { getChildReferences } from './children.js';
 import { clipVideoColumn, createThumbnailUrl } from './clip-media.js';
 import { commonColumns, selectDisplayName } from './columns.js';
 import type { ItemContext } from './context.js';
@@ -22,12 +23,8 @@ interface Detail {
   isCoachesOnly: boolean;
 }
 
-async function findDetails(
-  context: ItemContext,
-  userId: string,
-  condition: SQL | undefined,
-): Promise<Detail[]> {
-  const rows = await context.database
+const getDetailsQuery = cachePreparedQuery((executor) =>
+  executor
     .select({
       ...commonColumns,
       description: items.description,
@@ -38,12 +35,16 @@ async function findDetails(
       video: clipVideoColumn,
       hasCredit: items.hasCredit,
       authorName: selectDisplayName(items.creditedUserId),
-      accessLevel: selectAccessLevel(userId),
+      accessLevel: selectAccessLevel(sql.placeholder('userId')),
       isCoachesOnly: hasStaffShare,
     })
     .from(items)
-    .where(condition);
+    .where(eq(items.id, sql`any(${sql.placeholder('ids')})`))
+    .prepare('select_item_details'),
+);
 
+async function findDetails(context: ItemContext, userId: string, ids: string[]): Promise<Detail[]> {
+  const rows = await getDetailsQuery(context.database).execute({ userId, ids });
   return rows.map(({ content, accessLevel, isCoachesOnly, hasCredit, authorName, ...row }) => {
     const canEdit = accessLevel >= ACCESS_LEVEL.edit;
     // Holds the fields of every type; the response schema drops those of the other types.
@@ -71,7 +72,7 @@ function getChildStatus(child: Detail | undefined): ItemChild['status'] {
 
 /** The item with the children that the user may read. Throws 403, 404 or 410. */
 export async function getItem(context: ItemContext, userId: string, itemId: string): Promise<Item> {
-  const [detail] = await findDetails(context, userId, eq(items.id, itemId));
+  const [detail] = await findDetails(context, userId, [itemId]);
   if (!detail) return throwMissingItem(context.database, itemId);
   requireAccessLevel({ id: itemId, accessLevel: detail.accessLevel }, 'read');
 
@@ -79,7 +80,14 @@ export async function getItem(context: ItemContext, userId: string, itemId: stri
   if (item.itemType === 'drawing' || item.itemType === 'clip') return item;
 
   const references = getChildReferences(item);
-  const childDetails = await findDetails(context, userId, matchChildren(references));
+  const candidates = await findDetails(
+    context,
+    userId,
+    references.map(({ childId }) => childId),
+  );
+  const childDetails = candidates.filter(({ item: { id, itemType } }) =>
+    references.some(({ childId, childType }) => childId === id && childType === itemType),
+  );
   const detailsById = new Map(childDetails.map((child) => [child.item.id, child]));
   const children = references.map(({ childId }) => ({
     id: childId,

@@ -1,5 +1,6 @@
-import { and, eq, inArray, lt, or } from 'drizzle-orm';
+import { and, eq, lt, or, sql } from 'drizzle-orm';
 
+import { cachePreparedQuery } from '../../db/prepared-query.js';
 import { itemChildren, items } from '../../db/schema/items.js';
 import { playlistViews } from '../../db/schema/playlists.js';
 import type { Page } from '../../lib/pagination.js';
@@ -9,38 +10,67 @@ import { commonColumns } from './columns.js';
 import type { ItemContext } from './context.js';
 import type { ItemSummary } from './schemas/summary.js';
 
-const PLAN_THUMBNAIL_COUNT = 4;
+const PLAN_THUMBNAIL_COUNT = 3;
 
-/** The readable items among `ids`. A plan or playlist has no children yet. */
-async function findSummaries(
-  context: ItemContext,
-  userId: string,
-  ids: string[],
-): Promise<Map<string, ItemSummary>> {
-  const rows = await context.database
-    .select({ ...commonColumns, preview: items.preview, accessLevel: selectAccessLevel(userId) })
+const userIdPlaceholder = sql.placeholder('userId');
+const anyOfIds = sql`any(${sql.placeholder('ids')})`;
+
+const getLinksQuery = cachePreparedQuery((executor) =>
+  executor
+    .select({
+      parentId: itemChildren.parentId,
+      childId: itemChildren.childId,
+      isWatched: sql<boolean>`${playlistViews.clipId} is not null`,
+    })
+    .from(itemChildren)
+    .leftJoin(
+      playlistViews,
+      and(
+        eq(playlistViews.playlistId, itemChildren.parentId),
+        eq(playlistViews.userId, userIdPlaceholder),
+        eq(playlistViews.clipId, itemChildren.childId),
+      ),
+    )
+    .where(
+      and(
+        eq(itemChildren.parentId, anyOfIds),
+        or(eq(itemChildren.childType, 'clip'), lt(itemChildren.position, PLAN_THUMBNAIL_COUNT)),
+      ),
+    )
+    .orderBy(itemChildren.position)
+    .prepare('select_summary_links'),
+);
+
+const getRowsQuery = cachePreparedQuery((executor) =>
+  executor
+    .select({
+      ...commonColumns,
+      preview: items.preview,
+      accessLevel: selectAccessLevel(userIdPlaceholder),
+    })
     .from(items)
-    .where(inArray(items.id, ids));
+    .where(eq(items.id, anyOfIds))
+    .prepare('select_summary_rows'),
+);
 
-  const summaries = new Map<string, ItemSummary>();
-  for (const { preview, accessLevel, voiceoverKey, ...row } of rows) {
-    if (accessLevel === ACCESS_LEVEL.none) continue;
-    // Holds the fields of every type; the response schema drops those of the other types.
-    const fields = {
-      ...row,
-      canEdit: accessLevel >= ACCESS_LEVEL.edit,
-      hasVoiceover: voiceoverKey !== null,
-      thumbnailUrl: createThumbnailUrl(context.config, row.thumbnailKey),
-      drawings: [],
-      clipCount: 0,
-      watchedCount: 0,
-      durationMs: 0,
-    };
-    const summary: ItemSummary = { ...fields, ...preview };
-    if (summary.itemType === 'plan' && accessLevel < ACCESS_LEVEL.member) summary.date = null;
-    summaries.set(row.id, summary);
-  }
-  return summaries;
+type SummaryRow = Awaited<ReturnType<ReturnType<typeof getRowsQuery>['execute']>>[number];
+
+/** Has no children and no thumbnail URL yet. */
+function createSummary(row: SummaryRow): ItemSummary {
+  // Holds the fields of every type; the response schema drops those of the other types. With
+  // hundreds of rows a request, Object.assign is several times faster here than spreading.
+  const fields = {
+    canEdit: row.accessLevel >= ACCESS_LEVEL.edit,
+    hasVoiceover: row.voiceoverKey !== null,
+    thumbnailUrl: null,
+    drawings: [],
+    clipCount: 0,
+    watchedCount: 0,
+    durationMs: 0,
+  };
+  const summary: ItemSummary = Object.assign(fields, row, row.preview);
+  if (summary.itemType === 'plan' && row.accessLevel < ACCESS_LEVEL.member) summary.date = null;
+  return summary;
 }
 
 function addChild(parent: ItemSummary, child: ItemSummary, isWatched: boolean): void {
@@ -50,50 +80,36 @@ function addChild(parent: ItemSummary, child: ItemSummary, isWatched: boolean): 
     if (isWatched) parent.watchedCount += 1;
     parent.durationMs += child.durationMs;
     parent.thumbnailKey ??= child.thumbnailKey;
-    parent.thumbnailUrl ??= child.thumbnailUrl;
   }
 }
 
 /** The summaries of those `ids` that the user may read, in two queries. */
 export async function getItemSummaries(
-  context: ItemContext,
+  { config, database }: ItemContext,
   userId: string,
   ids: string[],
 ): Promise<Map<string, ItemSummary>> {
   if (ids.length === 0) return new Map();
-  const links = await context.database
-    .select({
-      parentId: itemChildren.parentId,
-      childId: itemChildren.childId,
-      watchedAt: playlistViews.watchedAt,
-    })
-    .from(itemChildren)
-    .leftJoin(
-      playlistViews,
-      and(
-        eq(playlistViews.playlistId, itemChildren.parentId),
-        eq(playlistViews.userId, userId),
-        eq(playlistViews.clipId, itemChildren.childId),
-      ),
-    )
-    .where(
-      and(
-        inArray(itemChildren.parentId, ids),
-        or(eq(itemChildren.childType, 'clip'), lt(itemChildren.position, PLAN_THUMBNAIL_COUNT)),
-      ),
-    )
-    .orderBy(itemChildren.position);
-  const summaries = await findSummaries(context, userId, [
-    ...new Set([...ids, ...links.map((link) => link.childId)]),
-  ]);
+  const links = await getLinksQuery(database).execute({ userId, ids });
+  const rows = await getRowsQuery(database).execute({
+    userId,
+    ids: [...new Set([...ids, ...links.map((link) => link.childId)])],
+  });
+  const readableRows = rows.filter((row) => row.accessLevel > ACCESS_LEVEL.none);
+  const summaries = new Map(readableRows.map((row) => [row.id, createSummary(row)]));
 
-  for (const { parentId, childId, watchedAt } of links) {
+  for (const { parentId, childId, isWatched } of links) {
     const parent = summaries.get(parentId);
     const child = summaries.get(childId);
-    if (parent && child) addChild(parent, child, watchedAt !== null);
+    if (parent && child) addChild(parent, child, isWatched);
   }
-  const requestedIds = new Set(ids);
-  return new Map([...summaries].filter(([id]) => requestedIds.has(id)));
+  const requestedSummaries = ids.flatMap((id) => summaries.get(id) ?? []);
+  for (const summary of requestedSummaries) {
+    if (summary.itemType === 'clip' || summary.itemType === 'playlist') {
+      summary.thumbnailUrl = createThumbnailUrl(config, summary.thumbnailKey);
+    }
+  }
+  return new Map(requestedSummaries.map((summary) => [summary.id, summary]));
 }
 
 /** Replaces a page of ids with their summaries. */

@@ -153,7 +153,7 @@ test('a player sees a drawing on the same spot of the picture in either orientat
 
   async function locateCircle() {
     const overlay = page.getByRole('img', { name: /^Freeze-frame/ });
-    const circle = (await overlay.locator('svg circle, svg ellipse').last().boundingBox())!;
+    const circle = (await overlay.locator('path').last().boundingBox())!;
     const video = (await page.locator('video').boundingBox())!;
     return [
       (circle.x + circle.width / 2 - video.x) / video.width,
@@ -182,4 +182,24 @@ test('the player renews a refused URL and plays to the end', async ({ openApp })
 
   await expect(getButton(page, 'Replay')).toBeVisible();
   expect(refusalCount).toBe(1);
+});
+
+test('a freeze-frame is shared as an image named after its clip', async ({ openApp }) => {
+  const { coach, videoId } = await createCoachWithGame();
+  const shapes = [
+    { id: 'note', type: 'text', style: 'default', x: 0.3, y: 0.7, label: 'Step up' } as const,
+  ];
+  const clip = await createCutClip(coach, videoId, {
+    annotations: [{ atMs: 2000, holdMs: 3000, shapes }],
+  });
+  const page = await openApp(coach, `/items/${clip.id}`);
+  await getButton(page, 'Edit').click();
+  await page.getByRole('radio', { name: 'Draw' }).click();
+  await page.getByRole('radio', { name: /^Freeze-frame 1/ }).click();
+  await getButton(page, 'Freeze-frame options').click();
+  await getButton(page, 'Share as image').click();
+  const download = page.waitForEvent('download');
+  await getButton(page, 'Share image').click();
+
+  expect((await download).suggestedFilename()).toMatch(/^Late.press\.png$/i);
 });

@@ -1,5 +1,10 @@
 import type { Page } from '@playwright/test';
 
+import { createClipBody } from '@/domain/video/clip-editing';
+import { unwrap } from '@/services/api/unwrap';
+import { sendChunk } from '@/services/video/upload-requests';
+
+import { saveItem } from '../../dev/api/items';
 import {
   createCoachWithGame,
   createCutClip,
@@ -45,6 +50,11 @@ test('from a game to a narrated clip', async ({ openApp }) => {
   await dragAcross(page, picture, [0.15, 0.8], [0.5, 0.3]);
   await page.getByRole('radio', { name: 'Spotlight' }).click();
   await dragAcross(page, picture, [0.7, 0.4], [0.8, 0.5]);
+  await page.getByRole('radio', { name: 'Text' }).click();
+  await picture.tap({ position: { x: 70, y: 50 } });
+  await page.getByRole('textbox').fill('Step up');
+  await page.getByRole('textbox').press('Enter');
+  await expect(picture).toHaveAccessibleName(/Text/);
   await captureBothOrientations(page, 'draw');
   await getButton(page, 'Freeze-frame options').click();
   await getButton(page, 'Share as image').click();
@@ -103,4 +113,22 @@ test('the viewer', async ({ openApp }) => {
   await page.goto(`/items/${clip.id}`);
   await expect(page.getByText('This video isn’t on your phone')).toBeVisible();
   await captureScreen(page, 'offline');
+});
+
+test('a clip without a video', async ({ openApp }) => {
+  const { coach } = await createCoachWithGame();
+  const content = new TextEncoder().encode('Not a video');
+  const sizeBytes = content.length;
+  const { id } = await unwrap(
+    coach.api.POST('/uploads', { body: { kind: 'video', sizeBytes, durationMs: 60_000 } }),
+  );
+  const body = createClipBody(id, 'soccer', { startMs: 0, endMs: 10_000 });
+  const clip = await saveItem(coach, { ...body, title: 'Late press' });
+  const page = await openApp(coach, `/items/${clip.id}`);
+  await expect(page.getByText('Preparing this clip')).toBeVisible();
+  await captureScreen(page, 'processing');
+
+  await sendChunk(coach.api, { id, sizeBytes }, 0, content);
+  await expect(page.getByText('This clip has no video')).toBeVisible();
+  await captureScreen(page, 'failed');
 });

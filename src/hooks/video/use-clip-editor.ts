@@ -20,7 +20,7 @@ import {
   type VoiceoverRecording,
 } from '@/hooks/video/use-voiceover-recording';
 
-export interface VoiceoverEditor extends VoiceoverRecording {
+interface VoiceoverEditor extends VoiceoverRecording {
   /** A new take is already part of the clip, so that a draft keeps it, until it is discarded. */
   isInReview: boolean;
   keepTake: () => void;

@@ -90,6 +90,8 @@ export function useClipPlayer(
     [playback],
   );
 
-  const hasFile = file !== null && !(canUseSource && session.failure === 'unavailable');
+  // The source may be closed to this editor, or still uploading from another phone.
+  const isSourceMissing = canUseSource && session.failure !== null && session.failure !== 'offline';
+  const hasFile = file !== null && !isSourceMissing;
   return { clip, session, hasFile, aspectRatio: useAspectRatio(playback, clip.video) };
 }

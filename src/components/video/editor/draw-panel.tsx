@@ -44,7 +44,7 @@ export function DrawPanel({ editor, freezeFrames }: DrawPanelProps): ReactElemen
           />
           <AppText variant="small" color="textSecondary" align="center">
             {canAdd
-              ? 'The clip stops on a freeze-frame and shows what you draw there. Turn your phone for more room.'
+              ? 'The clip stops on a freeze-frame and shows what you draw there.'
               : `A clip has up to ${LIMITS.freezeFrameMaxCount} freeze-frames. Delete one to add another.`}
           </AppText>
         </>

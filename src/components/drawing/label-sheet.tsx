@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactElement, type Ref } from 'react';
+import { useRef, type ReactElement, type Ref } from 'react';
 import type { TextInput } from 'react-native';
 
 import { Button } from '@/components/ui/button';
@@ -45,12 +45,13 @@ function LabelForm({ shape, inputRef, onChange, onDone }: LabelFormProps): React
 export function LabelSheet({ editor }: { editor: ShapeEditor }): ReactElement {
   const { labelTarget: shape, setLabelTarget, shapes, dispatch } = editor;
   const inputRef = useRef<TextInput>(null);
-  const [typedLabel, setTypedLabel] = useState<string | null>(null);
+  // The sheet's content renders later than this component, so a submit could see stale state.
+  const typedLabel = useRef<string>(undefined);
 
   function applyLabel(): void {
     setLabelTarget(null);
-    setTypedLabel(null);
-    const label = typedLabel?.trim();
+    const label = typedLabel.current?.trim();
+    typedLabel.current = undefined;
     if (!shape || label === undefined || label === (shape.label ?? '')) return;
     if (!shapes.some(({ id }) => id === shape.id))
       dispatch({ type: 'putShape', shape: { ...shape, label } });
@@ -70,7 +71,7 @@ export function LabelSheet({ editor }: { editor: ShapeEditor }): ReactElement {
           key={shape.id}
           shape={shape}
           inputRef={inputRef}
-          onChange={setTypedLabel}
+          onChange={(label) => (typedLabel.current = label)}
           onDone={applyLabel}
         />
       )}

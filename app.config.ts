@@ -14,6 +14,10 @@ export default function createConfig({ config }: ConfigContext): Partial<ExpoCon
   return {
     ...config,
     ios: { ...config.ios, associatedDomains: [`webcredentials:${passkeyDomain}`] },
+    android: {
+      ...config.android,
+      googleServicesFile: process.env.GOOGLE_SERVICES_FILE || undefined,
+    },
     extra: { apiBaseUrl: apiBaseUrl.replace(/\/+$/, '') },
   };
 }

@@ -38,10 +38,13 @@ test('only the intended routes are public', () => {
   ]);
 });
 
-test.each(listCases(protectedOperations))('%s gives 401 without a token', async (_name, operation) => {
-  const input = operation.createInput(scenario);
-  expectStatus(await sendInput(createClient(server), operation, input), 401);
-});
+test.each(listCases(protectedOperations))(
+  '%s gives 401 without a token',
+  async (_name, operation) => {
+    const input = operation.createInput(scenario);
+    expectStatus(await sendInput(createClient(server), operation, input), 401);
+  },
+);
 
 async function createRivalCoach() {
   const coach = await createCoach(server);
@@ -71,19 +74,22 @@ describe.each([
     outsider = await createOutsider();
   });
 
-  test.each(listCases(operations))("gets none of the team's data from %s", async (_name, operation) => {
-    const { team, members, fieldIds, pathIds } = scenario;
-    const ids = [...Object.values(fieldIds), ...Object.values(pathIds)];
-    // Without filters, a list returns all that it can.
-    const input = { ...operation.createInput(scenario), query: {} };
-    const namesTeamResource = ids.some((id) => JSON.stringify(input).includes(id));
-    const response = await sendInput(outsider, operation, input);
+  test.each(listCases(operations))(
+    "gets none of the team's data from %s",
+    async (_name, operation) => {
+      const { team, members, fieldIds, pathIds } = scenario;
+      const ids = [...Object.values(fieldIds), ...Object.values(pathIds)];
+      // Without filters, a list returns all that it can.
+      const input = { ...operation.createInput(scenario), query: {} };
+      const namesTeamResource = ids.some((id) => JSON.stringify(input).includes(id));
+      const response = await sendInput(outsider, operation, input);
 
-    if (namesTeamResource) expectStatus(response, STATUS_EXCEPTIONS[operation.name] ?? 403);
-    for (const secret of [PRIVATE_TEXT, team.inviteCode, ...members.map(({ email }) => email)]) {
-      expect(response.body).not.toContain(secret);
-    }
-  });
+      if (namesTeamResource) expectStatus(response, STATUS_EXCEPTIONS[operation.name] ?? 403);
+      for (const secret of [PRIVATE_TEXT, team.inviteCode, ...members.map(({ email }) => email)]) {
+        expect(response.body).not.toContain(secret);
+      }
+    },
+  );
 });
 
 test.each(listCases(protectedOperations.filter(({ method }) => method === 'GET')))(

@@ -22,16 +22,19 @@ function isAcceptable({ statusCode, headers }) {
   return statusCode < 500 && headers['content-type'].startsWith('application/problem+json');
 }
 
-test.each(listCases(OPERATIONS))('%s accepts or refuses hostile values, without a 5xx', async (_name, operation) => {
-  const failures = [];
-  for (const { field, value, input } of generateMutations(operation, scenario)) {
-    const response = await sendInput(scenario.owner, operation, input);
-    if (!isAcceptable(response)) {
-      failures.push({ field, value: value.slice(0, 80), status: response.statusCode });
+test.each(listCases(OPERATIONS))(
+  '%s accepts or refuses hostile values, without a 5xx',
+  async (_name, operation) => {
+    const failures = [];
+    for (const { field, value, input } of generateMutations(operation, scenario)) {
+      const response = await sendInput(scenario.owner, operation, input);
+      if (!isAcceptable(response)) {
+        failures.push({ field, value: value.slice(0, 80), status: response.statusCode });
+      }
     }
-  }
-  expect(failures).toEqual([]);
-});
+    expect(failures).toEqual([]);
+  },
+);
 
 test("the log holds no token, signed URL, e-mail address or team's text", async () => {
   const { owner, members, pathIds } = scenario;

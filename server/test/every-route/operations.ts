@@ -88,7 +88,10 @@ function createOperation(path, method, definition, bodySchema) {
       const examples = { ...EXAMPLE_BY_FIELD, ...fieldIds };
       const isBinary = bodySchema?.format === 'binary';
       return {
-        params: createPathParameters(path, { ...pathIds, items: fieldIds[`${itemType ?? 'drawing'}Id`] }),
+        params: createPathParameters(path, {
+          ...pathIds,
+          items: fieldIds[`${itemType ?? 'drawing'}Id`],
+        }),
         query: createParameters('query', examples),
         headers: createParameters('header', examples),
         body: isBinary ? Buffer.alloc(1) : bodySchema && createExample(bodySchema, examples),

@@ -63,6 +63,7 @@ test('one week: from a clip to a plan, its RSVPs and the timer with no signal', 
     await page.goto('/');
     await waitUntilCached(page, '"yes":1,"no":1');
     await waitUntilCached(page, 'Go on the back pass.');
+    await waitUntilCached(page, 'nextEventPlan');
   });
 
   await test.step('after an offline restart, the plan shows the clip and the flag', async () => {
@@ -85,8 +86,8 @@ test('one week: from a clip to a plan, its RSVPs and the timer with no signal', 
     await page.reload();
     await pressButton(page, 'Practice running, Pressing triggers, 48:00');
     await expect(page.getByText('Go on the back pass.')).toBeVisible();
-    await expect(page.getByRole('img', { name: /^Frame 1 of 1/ })).toBeVisible();
-    await expect(page.getByText(/10 min late$/)).toBeVisible();
+    await expect(page.getByRole('button', { name: 'Pause animation' })).toBeVisible();
+    await expect(page.getByText('10 min late')).toBeVisible();
 
     await pressButton(page, 'Finish on time');
     await expect(page.getByRole('timer')).toHaveText('38:00');

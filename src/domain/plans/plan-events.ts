@@ -30,13 +30,11 @@ export function findPreviousPractice(
     .at(-1);
 }
 
-/** The distinct plans of the events that run at any time in the next 7 days. */
-export function listUpcomingPlanIds(events: readonly CalendarEvent[], nowMs: number): string[] {
-  const planIds = events
+/** The events that run at any time in the next 7 days. */
+export function listUpcomingEvents(events: readonly CalendarEvent[], nowMs: number): CalendarEvent[] {
+  return events
     .filter((event) => !hasEnded(event, new Date(nowMs)))
-    .filter(({ startsAt }) => Date.parse(startsAt) <= nowMs + OFFLINE_WINDOW_MS)
-    .flatMap(({ planId }) => planId ?? []);
-  return [...new Set(planIds)];
+    .filter(({ startsAt }) => Date.parse(startsAt) <= nowMs + OFFLINE_WINDOW_MS);
 }
 
 /** How many more players than have said yes the block needs; 0 without an event. */

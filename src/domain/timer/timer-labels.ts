@@ -25,7 +25,8 @@ export function getLateMinutes(finishMs: number, deadlineMs: number): number {
 
 export function describeLateness(lateMinutes: number): string {
   if (lateMinutes === 0) return 'On time';
-  return `${Math.abs(lateMinutes)} min ${lateMinutes > 0 ? 'late' : 'early'}`;
+  // No-break spaces keep the phrase on one line.
+  return `${Math.abs(lateMinutes)}\u00a0min\u00a0${lateMinutes > 0 ? 'late' : 'early'}`;
 }
 
 export function createBlockEndNotification(end: BlockEnd): LocalNotification {

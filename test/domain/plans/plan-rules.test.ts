@@ -3,7 +3,7 @@ import { createPlanBody } from '@/domain/plans/plan-body';
 import {
   findPlanEvent,
   findPreviousPractice,
-  listUpcomingPlanIds,
+  listUpcomingEvents,
 } from '@/domain/plans/plan-events';
 import { formatStartTime } from '@/domain/plans/plan-timing';
 import { getBlockError } from '@/domain/plans/plan-validation';
@@ -74,14 +74,14 @@ test('the previous practice ignores games, other teams and later practices', () 
   expect(findPreviousPractice(events, buildPractice(0, { teamId }))).toBe(events[1]);
 });
 
-test('the upcoming plans are those of the next 7 days', () => {
+test('the upcoming events are those of the next 7 days', () => {
   const events = [
     buildPractice(-90, { planId: 'ended' }),
     buildPractice(-10, { planId: 'running' }),
     buildPractice(7 * DAY_MINUTES - 1, { planId: 'within' }),
     buildPractice(7 * DAY_MINUTES + 1, { planId: 'beyond' }),
   ];
-  expect(listUpcomingPlanIds(events, Date.now())).toEqual(['running', 'within']);
+  expect(listUpcomingEvents(events, Date.now()).map(({ planId }) => planId)).toEqual(['running', 'within']);
 });
 
 test.each([

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
 
 import type { PlanBlock, PlanBody } from '@/contracts/api.gen';
 import { PlanBuilderScreen } from '@/screens/plans/plan-builder-screen';
@@ -22,6 +23,9 @@ jest.mock('@/components/ui/stepper', () => {
     },
   };
 });
+
+// Jest's scroll view has no native tag, which Reanimated warns of for every sortable list.
+configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 
 const user = buildUser();
 let api = createFakeApi();

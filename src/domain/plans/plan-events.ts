@@ -31,7 +31,10 @@ export function findPreviousPractice(
 }
 
 /** The events that run at any time in the next 7 days. */
-export function listUpcomingEvents(events: readonly CalendarEvent[], nowMs: number): CalendarEvent[] {
+export function listUpcomingEvents(
+  events: readonly CalendarEvent[],
+  nowMs: number,
+): CalendarEvent[] {
   return events
     .filter((event) => !hasEnded(event, new Date(nowMs)))
     .filter(({ startsAt }) => Date.parse(startsAt) <= nowMs + OFFLINE_WINDOW_MS);

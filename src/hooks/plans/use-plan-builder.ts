@@ -15,7 +15,7 @@ import type { ItemEditor } from '@/hooks/library/use-item-editor';
 import { createPlanStore, type PlanStore } from '@/services/plans/plan-store';
 
 /** `failed` has been reported in a toast. The others name the invalid part of the plan. */
-export type SaveOutcome = 'saved' | 'failed' | 'title' | 'details' | 'target' | 'block';
+type SaveOutcome = 'saved' | 'failed' | 'title' | 'details' | 'target' | 'block';
 
 export interface PlanBuilder {
   store: PlanStore;

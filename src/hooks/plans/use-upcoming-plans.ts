@@ -10,7 +10,11 @@ import { createItemQuery, itemKeys } from '@/services/library/item-queries';
 import { createPlannedEventsQuery } from '@/services/plans/planned-events';
 
 /** The planned events of the 7 days after the last fetch, which returning to the app repeats. */
-export function useUpcomingEvents({ isFetchEnabled }: { isFetchEnabled: boolean }): CalendarEvent[] {
+export function useUpcomingEvents({
+  isFetchEnabled,
+}: {
+  isFetchEnabled: boolean;
+}): CalendarEvent[] {
   const { api } = useServices();
   const query = useQuery({ ...createPlannedEventsQuery(api), enabled: isFetchEnabled });
   return listUpcomingEvents(query.data ?? [], query.dataUpdatedAt);
@@ -43,7 +47,9 @@ export function useUpcomingPlanPrefetch(events: CalendarEvent[]): void {
 /** Undefined unless the plan belongs to an event of the next 7 days and has been fetched ahead. */
 export function useOfflineLabel(planId: string): string | undefined {
   const { api } = useServices();
-  const isUpcoming = useUpcomingEvents({ isFetchEnabled: false }).some((event) => event.planId === planId);
+  const isUpcoming = useUpcomingEvents({ isFetchEnabled: false }).some(
+    (event) => event.planId === planId,
+  );
   const { data: item } = useQuery({ ...createItemQuery(api, planId), enabled: false });
   if (!isUpcoming || item?.itemType !== 'plan') return undefined;
   return item.clips.length > 0 ? 'Available offline, except video' : 'Available offline';

@@ -80,7 +80,8 @@ function PlanLoader({ navigation, route, sport = 'hockey', source }: LoaderProps
 
 function CopyLoader({ sourceId, ...props }: LoaderProps & { sourceId: string }): ReactElement {
   const query = usePlan(sourceId);
-  if (query.data) return <PlanLoader {...props} sport={props.sport ?? query.data.sport} source={query.data} />;
+  if (query.data)
+    return <PlanLoader {...props} sport={props.sport ?? query.data.sport} source={query.data} />;
   return <PendingPlan title="New plan" query={query} onClose={props.navigation.goBack} />;
 }
 

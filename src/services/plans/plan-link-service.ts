@@ -21,7 +21,7 @@ const planLinkSchema = z.object({
   isPlanStored: z.boolean(),
 });
 
-export type PlanLink = z.infer<typeof planLinkSchema>;
+type PlanLink = z.infer<typeof planLinkSchema>;
 
 /** Links a new plan to its event once the server has the plan, also after a restart. */
 export interface PlanLinkService extends UserScopedService {

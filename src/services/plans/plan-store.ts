@@ -4,7 +4,7 @@ import type { PlanBlock, PlanBody } from '@/contracts/api.gen';
 import { LIMITS } from '@/contracts/limits.gen';
 import type { BlockIssue } from '@/domain/plans/plan-validation';
 
-export interface PlanState extends Pick<PlanBody, 'sport' | 'date' | 'targetMinutes' | 'blocks'> {
+interface PlanState extends Pick<PlanBody, 'sport' | 'date' | 'targetMinutes' | 'blocks'> {
   /** The field that blocked the last save. Each blocked save sets a new object. */
   blockingIssue?: BlockIssue;
 }

@@ -81,7 +81,10 @@ test('the upcoming events are those of the next 7 days', () => {
     buildPractice(7 * DAY_MINUTES - 1, { planId: 'within' }),
     buildPractice(7 * DAY_MINUTES + 1, { planId: 'beyond' }),
   ];
-  expect(listUpcomingEvents(events, Date.now()).map(({ planId }) => planId)).toEqual(['running', 'within']);
+  expect(listUpcomingEvents(events, Date.now()).map(({ planId }) => planId)).toEqual([
+    'running',
+    'within',
+  ]);
 });
 
 test.each([

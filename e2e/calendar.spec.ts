@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { formatLongDay } from '@/domain/calendar/describe-event';
+import { formatMonth, getMonth, shiftMonth } from '@/domain/calendar/months';
 import { getWeekday } from '@/domain/calendar/wall-clock';
 
 import { createEvent, getTeamDay, listEvents, setRsvp } from '../dev/api/calendar';
@@ -10,6 +11,7 @@ import { chooseEventOption, getEventPath, openCalendarTab, pickDate } from './su
 import { createCoach, createPlayer, expect, test } from './support/fixtures';
 import { getItemCard } from './support/library';
 import { goOffline } from './support/network';
+import { dragTouch, getPoint } from './support/touch';
 
 async function createTeamWithPlayer() {
   const [coach, player] = await Promise.all([createCoach(), createPlayer('Pat Rivera')]);
@@ -154,6 +156,30 @@ test.describe('a phone in the team’s zone', () => {
       .click();
     await expect(page.getByText('The bus leaves at seven.')).toBeVisible();
     await expect(page.getByRole('button', { name: 'Event options' })).toHaveCount(0);
+  });
+
+  test('a swipe and the arrows reach a month before the cached ones', async ({ openApp }) => {
+    const { coach, team } = await createTeamWithPlayer();
+    const currentMonth = getMonth(getTeamDay(team, 0));
+    const day = `${shiftMonth(currentMonth, -5)}-01`;
+    await createEvent(coach, team, {
+      title: 'Tryouts',
+      startsAt: `${day}T09:00`,
+      endsAt: `${day}T10:00`,
+    });
+    const page = await openApp(coach, `/teams/${team.id}`);
+    await openCalendarTab(page);
+    const grid = page.getByRole('radiogroup', { name: formatMonth(currentMonth) });
+    await dragTouch(page, [await getPoint(grid, 0.2, 0.5), await getPoint(grid, 0.8, 0.5)]);
+    await expect(
+      page.getByRole('heading', { name: formatMonth(shiftMonth(currentMonth, -1)), exact: true }),
+    ).toBeVisible();
+    for (let tapCount = 0; tapCount < 4; tapCount += 1) {
+      await page.getByRole('button', { name: 'Previous month' }).click();
+    }
+    await expect(page.getByRole('button', { name: /^Tryouts, 9:00/ })).toBeVisible();
+    await page.getByRole('button', { name: 'Today', exact: true }).click();
+    await expect(page.getByRole('radio', { name: /^Today/ })).toBeChecked();
   });
 
   test('the subscription address serves the events', async ({ openApp, request }) => {

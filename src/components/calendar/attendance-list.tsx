@@ -4,8 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { RsvpButtons } from '@/components/calendar/rsvp-buttons';
 import { Badge } from '@/components/ui/badge';
-import { Chip } from '@/components/ui/chip';
-import { ChipRow } from '@/components/ui/chip-row';
+import { ChipSelect } from '@/components/ui/chip-select';
 import { EmptyView } from '@/components/ui/empty-view';
 import { GroupedCell } from '@/components/ui/grouped-cell';
 import { ListRow } from '@/components/ui/list-row';
@@ -39,17 +38,13 @@ export function AttendanceList({ event, initialStatus }: AttendanceListProps): R
     return (
       <>
         <View style={styles.filters}>
-          <ChipRow>
-            {[undefined, ...ATTENDANCE_STATUSES].map((status) => (
-              <Chip
-                key={status ?? 'all'}
-                role="radio"
-                label={`${status ? ATTENDANCE_OPTIONS[status].label : 'All'} ${listPlayerRsvps(rsvps, status).length}`}
-                isSelected={status === selectedStatus}
-                onPress={() => setSelectedStatus(status)}
-              />
-            ))}
-          </ChipRow>
+          <ChipSelect
+            label="Show"
+            isLabelHidden
+            options={listFilterOptions(rsvps)}
+            value={selectedStatus ?? 'all'}
+            onChange={(value) => setSelectedStatus(value === 'all' ? undefined : value)}
+          />
         </View>
         <FlashList
           {...refreshProps}
@@ -92,6 +87,16 @@ export function AttendanceList({ event, initialStatus }: AttendanceListProps): R
       {renderList}
     </QueryView>
   );
+}
+
+function listFilterOptions(rsvps: Rsvp[]): { value: AttendanceStatus | 'all'; label: string }[] {
+  return [
+    { value: 'all', label: `All ${listPlayerRsvps(rsvps).length}` },
+    ...ATTENDANCE_STATUSES.map((status) => ({
+      value: status,
+      label: `${ATTENDANCE_OPTIONS[status].label} ${listPlayerRsvps(rsvps, status).length}`,
+    })),
+  ];
 }
 
 function describePlayer(player: Rsvp): string {

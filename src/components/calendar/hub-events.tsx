@@ -56,29 +56,32 @@ export function HubEvents(props: HubEventsProps): ReactElement {
   }
 
   const plan = hub.nextEventPlan?.id === event.planId ? hub.nextEventPlan : null;
-  const details = [describeTimeRange(event), event.location].filter(Boolean);
+  const timeRange = describeTimeRange(event);
+  const labels = [
+    `Next: ${event.title}`,
+    describeCountdown(event, now),
+    timeRange,
+    event.location,
+    describeAttendance(event.rsvpCounts),
+  ];
   return (
     <Section title="Coming up" action={{ label: 'See all', onPress: onOpenCalendar }}>
       <RowGroup>
         <View style={styles.nextEvent}>
           <Touchable
-            label={[
-              `Next: ${event.title}`,
-              describeCountdown(event, now),
-              ...details,
-              describeAttendance(event.rsvpCounts),
-            ]
-              .filter(Boolean)
-              .join(', ')}
+            label={labels.filter(Boolean).join(', ')}
             onPress={() => onOpenEvent(event)}
             style={styles.summary}
           >
             <EventHeadline event={event} now={now}>
-              {details.map((detail, index) => (
-                <AppText key={index} variant="small" color="textSecondary" numberOfLines={2}>
-                  {detail}
+              <AppText variant="small" color="textSecondary">
+                {timeRange}
+              </AppText>
+              {event.location ? (
+                <AppText variant="small" color="textSecondary" numberOfLines={2}>
+                  {event.location}
                 </AppText>
-              ))}
+              ) : null}
             </EventHeadline>
             <AttendanceBar event={event} />
           </Touchable>

@@ -4,6 +4,7 @@
 import { format } from 'date-fns';
 import { millisecondsInMinute, minutesInDay } from 'date-fns/constants';
 
+const NO_BREAK_SPACE = '\u00A0';
 const DAY_LENGTH = 'YYYY-MM-DD'.length;
 const LOCAL_TIME_LENGTH = 'YYYY-MM-DDTHH:mm'.length;
 
@@ -56,9 +57,11 @@ export function matchesDeviceClock(instant: Date, timeZone: string): boolean {
 
 /** In the 12- or 24-hour style of the device's locale. */
 export function formatClockTime(localTime: string): string {
-  return parseAsUtc(localTime).toLocaleTimeString(undefined, {
-    hour: 'numeric',
-    minute: '2-digit',
-    timeZone: 'UTC',
-  });
+  return parseAsUtc(localTime)
+    .toLocaleTimeString(undefined, {
+      hour: 'numeric',
+      minute: '2-digit',
+      timeZone: 'UTC',
+    })
+    .replaceAll(' ', NO_BREAK_SPACE);
 }

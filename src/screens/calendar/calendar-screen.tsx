@@ -95,5 +95,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SCREEN_GUTTER,
     paddingVertical: SPACING.xs,
   },
-  views: { flex: 1, minWidth: 150 },
+  views: { flex: 1, minWidth: 130 },
 });

@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { createPageSchema, pageQuerySchema } from '../../lib/pagination.js';
 import { idParamsSchema, idSchema, noContentSchema, timestampSchema } from '../../lib/schemas.js';
+import { getPlaylistProgress, playlistProgressSchema } from './progress.js';
 import { listPlaylistViews, markClipWatched } from './views.js';
 
 const playlistViewSchema = z
@@ -37,5 +38,18 @@ export const playlistRoutes: FastifyPluginAsyncZod = async (app) => {
       },
     },
     ({ user, params, query }) => listPlaylistViews(app.database, user.id, params.id, query),
+  );
+
+  app.get(
+    '/playlists/:id/progress',
+    {
+      schema: {
+        operationId: 'getPlaylistProgress',
+        description: 'Every player and their marks, for a coach who may edit the playlist.',
+        params: idParamsSchema,
+        response: { 200: playlistProgressSchema },
+      },
+    },
+    ({ user, params }) => getPlaylistProgress(app.database, user.id, params.id),
   );
 };

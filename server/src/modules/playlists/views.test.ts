@@ -133,3 +133,44 @@ describe('GET /playlists/:id/views', () => {
     ]);
   });
 });
+
+describe('GET /playlists/:id/progress', () => {
+  async function listTeamProgress(user, playlist) {
+    return expectStatus(await user.get(`/playlists/${playlist.id}/progress`), 200).teams;
+  }
+
+  it('lists the players, with and without marks, and no coach', async () => {
+    const playlist = await createSharedPlaylist();
+    const newcomer = await addPlayer(server, team);
+    await markWatched(player, playlist, playlist.clipIds[1]);
+
+    const [{ clipIds, players }] = await listTeamProgress(staff, playlist);
+
+    const indexesByUserId = Object.fromEntries(players.map((row) => [row.userId, row.watchedIndexes]));
+    expect(clipIds).toEqual(playlist.clipIds);
+    expect(indexesByUserId).toMatchObject({ [player.id]: [1], [newcomer.id]: [] });
+    expect(indexesByUserId).not.toHaveProperty(owner.id);
+  });
+
+  it('leaves out a clip that is for coaches only', async () => {
+    const playlist = await createSharedPlaylist();
+    await shareItem(owner, playlist.clips[0], team.id, 'staff');
+    expect(await listTeamProgress(owner, playlist)).toMatchObject([{ clipIds: [playlist.clipIds[1]] }]);
+  });
+
+  it('leaves out a team whose players do not have the playlist', async () => {
+    const playlist = await createSharedPlaylist();
+    await shareItem(owner, playlist, team.id, 'staff');
+    expect(await listTeamProgress(owner, playlist)).toEqual([]);
+  });
+
+  it('leaves out a team that the caller does not coach', async () => {
+    const playlist = await createSharedPlaylist();
+    await shareItem(owner, playlist, (await createTeam(owner)).id);
+    expect(await listTeamProgress(staff, playlist)).toMatchObject([{ teamId: team.id }]);
+  });
+
+  it('refuses a player', async () => {
+    expectStatus(await player.get(`/playlists/${(await createSharedPlaylist()).id}/progress`), 403);
+  });
+});

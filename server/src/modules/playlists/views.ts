@@ -17,7 +17,7 @@ import type { CopyIds } from '../items/copy-items.js';
 import { isCoachRole, requireTeamMember } from '../teams/guards.js';
 
 /** Returns the playlist's clip ids. */
-async function requireReadablePlaylist(
+export async function requireReadablePlaylist(
   database: Database,
   userId: string,
   playlistId: string,

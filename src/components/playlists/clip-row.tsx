@@ -1,0 +1,82 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { Icon } from '@/components/ui/icon';
+import { Touchable } from '@/components/ui/touchable';
+import { ClipThumbnail } from '@/components/video/clip-thumbnail';
+import { SPACING } from '@/constants/theme';
+import { createThemedStyles } from '@/context/theme-context';
+import type { Clip } from '@/contracts/api.gen';
+import { describeClip } from '@/domain/playlists/describe-playlist';
+import { useThumbnailSource } from '@/hooks/video/use-thumbnail-source';
+
+interface ClipSummaryProps {
+  clip: Clip;
+  index: number;
+  isCurrent?: boolean;
+}
+
+/** A clip's picture, number, title and length, to be placed in a row. */
+export function ClipSummary({ clip, index, isCurrent }: ClipSummaryProps): ReactElement {
+  return (
+    <>
+      <ClipThumbnail source={useThumbnailSource(clip)} />
+      <View style={summaryStyles.texts}>
+        <AppText variant="smallStrong" numberOfLines={2}>
+          {index + 1}. {clip.title}
+        </AppText>
+        <AppText variant="caption" color={isCurrent ? 'info' : 'textSecondary'} isTabular>
+          {isCurrent ? 'Now playing' : describeClip(clip)}
+        </AppText>
+      </View>
+    </>
+  );
+}
+
+interface ClipRowProps extends ClipSummaryProps {
+  /** Undefined when the user's viewing is not recorded. */
+  isWatched: boolean | undefined;
+  onPress: (clipId: string) => void;
+}
+
+export const ClipRow = memo(function ClipRow({ isWatched, onPress, ...summaryProps }: ClipRowProps): ReactElement {
+  const styles = useStyles();
+  const { clip, index, isCurrent } = summaryProps;
+  const label = [
+    `Clip ${index + 1}: ${clip.title}`,
+    isCurrent ? 'Now playing' : describeClip(clip),
+    isWatched && 'Watched',
+  ];
+  return (
+    <Touchable
+      label={label.filter(Boolean).join(', ')}
+      onPress={() => onPress(clip.id)}
+      style={[styles.row, isCurrent && styles.current]}
+    >
+      <ClipSummary {...summaryProps} />
+      {isWatched !== undefined && <WatchedIcon isWatched={isWatched} />}
+    </Touchable>
+  );
+});
+
+export function WatchedIcon({ isWatched }: { isWatched: boolean }): ReactElement {
+  return isWatched ? (
+    <Icon name="checkmark-circle" size={24} color="success" />
+  ) : (
+    <Icon name="ellipse-outline" size={24} color="borderStrong" />
+  );
+}
+
+const summaryStyles = StyleSheet.create({ texts: { flex: 1 } });
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm + 2,
+  },
+  current: { backgroundColor: colors.card },
+}));

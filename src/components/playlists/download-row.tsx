@@ -1,0 +1,112 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { RemoveDownloadSheet } from '@/components/playlists/remove-download-sheet';
+import { Button } from '@/components/ui/button';
+import { IconButton } from '@/components/ui/icon-button';
+import { IconTile } from '@/components/ui/icon-tile';
+import { ListRow } from '@/components/ui/list-row';
+import { ProgressBar } from '@/components/ui/progress-bar';
+import { SPACING } from '@/constants/theme';
+import { useServices } from '@/context/services-context';
+import { useShowToast } from '@/context/toast-context';
+import type { Playlist } from '@/contracts/api.gen';
+import { formatCount } from '@/domain/library/item-labels';
+import { estimateDownloadBytes, getClipKeys, getStoredBytes, listMissingClips } from '@/domain/playlists/download-files';
+import { formatBytes } from '@/domain/video/format-media';
+import { useIsOnline } from '@/hooks/use-is-online';
+import { useShowError } from '@/hooks/use-show-error';
+
+function RunningDownload({ progress, onStop }: { progress: number; onStop: () => void }): ReactElement {
+  return (
+    <View>
+      <ListRow
+        icon="download-outline"
+        title="Downloading…"
+        subtitle={`${Math.floor(progress * 100)}% · Keep the app open`}
+        trailing={<Button label="Stop" accessibilityLabel="Stop download" variant="secondary" size="compact" onPress={onStop} />}
+      />
+      <View style={styles.progress}>
+        <ProgressBar label="Download" progress={progress} color="info" />
+      </View>
+    </View>
+  );
+}
+
+/** Downloads a playlist, shows how far that is, and removes it again. */
+export function DownloadRow({ playlist }: { playlist: Playlist }): ReactElement {
+  const { mediaSources, playlistDownloads } = useServices();
+  const showToast = useShowToast();
+  const showError = useShowError();
+  const isOnline = useIsOnline();
+  const [isRemoving, setIsRemoving] = useState(false);
+  const { id, title, clips } = playlist;
+  const files = useStore(mediaSources.downloads);
+  const record = useStore(playlistDownloads.records, (records) => records[id]);
+  const progress = useStore(playlistDownloads.progress, (running) => running[id]);
+  const keys = clips.flatMap(getClipKeys);
+  const missingClips = listMissingClips(clips, files);
+  const missingSize = formatBytes(estimateDownloadBytes(missingClips));
+  const storedBytes = getStoredBytes(record?.keys ?? [], files);
+  const preparingCount = clips.filter(({ videoStatus }) => videoStatus === 'processing').length;
+  const removeButton = (
+    <IconButton icon="trash-outline" label="Remove download" variant="plain" onPress={() => setIsRemoving(true)} />
+  );
+
+  function download(): void {
+    playlistDownloads.download(playlist).then((isComplete) => isComplete && showToast(`Downloaded “${title}”`), showError);
+  }
+
+  function renderRow(): ReactElement {
+    if (progress !== undefined) {
+      return <RunningDownload progress={progress} onStop={() => playlistDownloads.stopDownload(id)} />;
+    }
+    if (storedBytes === 0) {
+      const offer = missingClips.length > 0 ? `About ${missingSize} · Watch it offline` : 'Takes no more space';
+      const obstacle = keys.length === 0 ? 'No clip is ready yet' : !isOnline && 'Needs a connection';
+      return (
+        <ListRow icon="download-outline" title="Download" subtitle={obstacle || offer} isDisabled={Boolean(obstacle)} trailing={null} onPress={download} />
+      );
+    }
+    if (keys.every((key) => files[key] && record?.keys.includes(key))) {
+      const note = preparingCount > 0 ? `${formatCount(preparingCount, 'clip')} not ready yet` : 'Plays offline';
+      return (
+        <ListRow
+          leading={<IconTile icon="cloud-done-outline" tone="success" />}
+          title="Downloaded"
+          subtitle={`${formatBytes(storedBytes)} · ${note}`}
+          trailing={removeButton}
+        />
+      );
+    }
+    return (
+      <View style={styles.partial}>
+        <View style={styles.update}>
+          <ListRow
+            icon="download-outline"
+            title="Update download"
+            subtitle={missingClips.length > 0 ? `${formatCount(missingClips.length, 'clip')} missing · About ${missingSize}` : 'The playlist has changed'}
+            isDisabled={!isOnline}
+            trailing={null}
+            onPress={download}
+          />
+        </View>
+        {removeButton}
+      </View>
+    );
+  }
+
+  return (
+    <>
+      {renderRow()}
+      <RemoveDownloadSheet playlist={playlist} isOpen={isRemoving} onClose={() => setIsRemoving(false)} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+  partial: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.lg },
+  update: { flex: 1 },
+});

@@ -1,0 +1,128 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ClipRow } from '@/components/playlists/clip-row';
+import { EmptyPlaylistView } from '@/components/playlists/empty-playlist-view';
+import { AppText } from '@/components/ui/app-text';
+import { Chip } from '@/components/ui/chip';
+import { TopBar } from '@/components/ui/top-bar';
+import { ClipPlayer } from '@/components/video/player/clip-player';
+import { SCREEN_GUTTER, SPACING } from '@/constants/theme';
+import { useShowToast } from '@/context/toast-context';
+import type { Clip, Playlist } from '@/contracts/api.gen';
+import { describeLength, describeWatched } from '@/domain/playlists/describe-playlist';
+import { useWatchedMarks } from '@/hooks/playlists/use-watched-marks';
+
+interface PlaylistPlayerProps {
+  playlist: Playlist;
+  /** Without it, the first clip that is left to watch. */
+  startClipId: string | undefined;
+  isLandscape: boolean;
+  onClose: () => void;
+}
+
+/** Plays the clips in order. The next one loads behind the current one. */
+export function PlaylistPlayer({ playlist, startClipId, isLandscape, onClose }: PlaylistPlayerProps): ReactElement {
+  const { clips } = playlist;
+  const showToast = useShowToast();
+  const { isTracked, watchedIds, watchedCount, markWatched } = useWatchedMarks(playlist);
+  const [currentId, setCurrentId] = useState(() => startClipId ?? clips.find(({ id }) => !watchedIds.has(id))?.id);
+  const [isAutoAdvancing, setIsAutoAdvancing] = useState(true);
+  const listRef = useRef<FlashListRef<Clip>>(null);
+  const currentIndex = Math.max(0, clips.findIndex(({ id }) => id === currentId));
+  const [previous, current, next] = [-1, 0, 1].map((offset) => clips[currentIndex + offset]);
+
+  useEffect(() => {
+    void listRef.current?.scrollToIndex({ index: currentIndex, viewPosition: 0.5, animated: true });
+  }, [currentIndex]);
+
+  if (!current) return <EmptyPlaylistView playlist={playlist} />;
+
+  function handleWatched(clipId: string): void {
+    const isLastUnwatched = !watchedIds.has(clipId) && watchedCount === clips.length - 1;
+    markWatched(clipId);
+    if (isTracked && isLastUnwatched) showToast('You’ve watched every clip');
+  }
+
+  const autoplayChip = (
+    <Chip
+      label="Autoplay"
+      accessibilityLabel="Autoplay the next clip"
+      role="checkbox"
+      icon={isAutoAdvancing ? 'checkmark' : 'pause'}
+      isSelected={isAutoAdvancing}
+      onPress={() => setIsAutoAdvancing(!isAutoAdvancing)}
+    />
+  );
+
+  return (
+    <>
+      <View style={isLandscape ? styles.fill : styles.inlinePlayer}>
+        {(next ? [current, next] : [current]).map((clip) => (
+          <ClipPlayer
+            key={clip.id}
+            clip={clip}
+            layout={isLandscape ? 'overlay' : 'inline'}
+            isActive={clip === current}
+            isAutoPlaying
+            header={
+              <TopBar
+                title={current.title}
+                subtitle={`Clip ${currentIndex + 1} of ${clips.length} · ${playlist.title}`}
+                backIcon="close"
+                onBack={onClose}
+                action={autoplayChip}
+              />
+            }
+            skip={{ onPrevious: previous && (() => setCurrentId(previous.id)), onNext: next && (() => setCurrentId(next.id)) }}
+            onWatched={() => handleWatched(clip.id)}
+            onEnd={() => isAutoAdvancing && next && setCurrentId(next.id)}
+          />
+        ))}
+      </View>
+      {!isLandscape && (
+        <>
+          <View style={styles.listHeader}>
+            <View style={styles.fill}>
+              <AppText role="heading" variant="bodyStrong" isTabular>
+                Clip {currentIndex + 1} of {clips.length}
+              </AppText>
+              <AppText aria-live="polite" variant="caption" color="textSecondary" isTabular>
+                {isTracked ? describeWatched(watchedCount, clips.length) : describeLength(clips)}
+              </AppText>
+            </View>
+            {next && autoplayChip}
+          </View>
+          <FlashList
+            ref={listRef}
+            data={clips}
+            keyExtractor={({ id }) => id}
+            onLoad={() => void listRef.current?.scrollToIndex({ index: currentIndex, viewPosition: 0.5 })}
+            renderItem={({ item, index }) => (
+              <ClipRow
+                clip={item}
+                index={index}
+                isCurrent={index === currentIndex}
+                isWatched={isTracked ? watchedIds.has(item.id) : undefined}
+                onPress={setCurrentId}
+              />
+            )}
+          />
+        </>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  inlinePlayer: { marginHorizontal: SPACING.sm },
+  listHeader: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SCREEN_GUTTER,
+    paddingVertical: SPACING.sm,
+  },
+});

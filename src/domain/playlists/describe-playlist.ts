@@ -1,0 +1,33 @@
+import type { Clip, TeamProgress } from '@/contracts/api.gen';
+import { formatCount } from '@/domain/library/item-labels';
+import { getPlayedMs } from '@/domain/video/clip-timeline';
+import { formatVideoTime } from '@/domain/video/format-media';
+
+/** For example "3 clips · 0:52". The length includes freeze-frames. */
+export function describeLength(clips: readonly Clip[]): string {
+  const totalMs = clips.reduce((sum, clip) => sum + getPlayedMs(clip), 0);
+  return `${formatCount(clips.length, 'clip')} · ${formatVideoTime(totalMs)}`;
+}
+
+export function describeClip(clip: Clip): string {
+  if (clip.videoStatus === 'failed') return 'Video failed';
+  const isPreparing = clip.videoStatus === 'processing';
+  const note = isPreparing ? 'Preparing' : clip.voiceoverKey && 'Voiceover';
+  return [formatVideoTime(getPlayedMs(clip)), note].filter(Boolean).join(' · ');
+}
+
+export function describeWatched(watchedCount: number, clipCount: number): string {
+  return `${watchedCount} of ${clipCount} watched`;
+}
+
+export function listUnfinishedPlayers({ players, clipIds }: TeamProgress): TeamProgress['players'] {
+  return players.filter(({ watchedIndexes }) => watchedIndexes.length < clipIds.length);
+}
+
+export function describeTeamProgress(team: TeamProgress): string {
+  const playerCount = team.players.length;
+  if (playerCount === 0) return 'No players yet';
+  if (team.clipIds.length === 0) return 'No clips that players can see';
+  const finishedCount = playerCount - listUnfinishedPlayers(team).length;
+  return `${finishedCount} of ${formatCount(playerCount, 'player')} finished`;
+}

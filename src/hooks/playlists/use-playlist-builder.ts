@@ -1,0 +1,79 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+
+import type { ItemSummary, PlaylistBody } from '@/contracts/api.gen';
+import { LIMITS } from '@/contracts/limits.gen';
+import { isSameBody } from '@/domain/library/item-body';
+import { itemDetailsSchema, type ItemDetailsValues, parseDetailsValues, toDetailsValues } from '@/domain/library/item-details';
+import { moveElement } from '@/domain/move-element';
+import type { ItemEditor } from '@/hooks/library/use-item-editor';
+
+/** `failed` has been reported in a toast. The others name the invalid part of the playlist. */
+type SaveOutcome = 'saved' | 'failed' | 'title' | 'details' | 'clips';
+
+interface PlaylistBuilder {
+  form: UseFormReturn<ItemDetailsValues>;
+  clipIds: string[];
+  /** Appends the clip, or removes it when it is listed. Returns false when the playlist is full. */
+  toggleClip: (clip: ItemSummary) => boolean;
+  removeClip: (clipId: string) => void;
+  moveClip: (fromIndex: number, toIndex: number) => void;
+  hasUnsavedChanges: () => boolean;
+  save: () => Promise<SaveOutcome>;
+}
+
+/** Joins the clips and the details into one body, and reports every change for autosave. */
+export function usePlaylistBuilder(initialBody: PlaylistBody, itemEditor: ItemEditor<PlaylistBody>): PlaylistBuilder {
+  const [sport, setSport] = useState(initialBody.sport);
+  const [clipIds, setClipIds] = useState(() => [...new Set(initialBody.clipIds)]);
+  const form = useForm({ defaultValues: toDetailsValues(initialBody), resolver: zodResolver(itemDetailsSchema) });
+  const savedBody = useRef(initialBody);
+  const { update } = itemEditor;
+  const { getValues, subscribe } = form;
+
+  const getBody = useCallback(
+    (): PlaylistBody => ({ itemType: 'playlist', sport, clipIds, ...parseDetailsValues(getValues()) }),
+    [sport, clipIds, getValues],
+  );
+
+  useEffect(() => {
+    update(getBody());
+    return subscribe({ formState: { values: true }, callback: () => update(getBody()) });
+  }, [subscribe, getBody, update]);
+
+  const removeClip = useCallback((clipId: string) => setClipIds((ids) => ids.filter((id) => id !== clipId)), []);
+
+  return {
+    form,
+    clipIds,
+    removeClip,
+    moveClip: useCallback((fromIndex, toIndex) => setClipIds((ids) => moveElement(ids, fromIndex, toIndex)), []),
+    hasUnsavedChanges: () => itemEditor.hasDraft || !isSameBody(getBody(), savedBody.current),
+
+    toggleClip(clip) {
+      if (clipIds.includes(clip.id)) {
+        removeClip(clip.id);
+        return true;
+      }
+      if (clipIds.length >= LIMITS.playlistClipMaxCount) return false;
+      // A playlist is filed under the sport of the clip that it starts from.
+      if (clipIds.length === 0) setSport(clip.sport);
+      setClipIds([...clipIds, clip.id]);
+      return true;
+    },
+
+    async save() {
+      let invalidPart: SaveOutcome | undefined = clipIds.length === 0 ? 'clips' : undefined;
+      await form.handleSubmit(
+        () => undefined,
+        (errors) => (invalidPart = errors.title ? 'title' : 'details'),
+      )();
+      if (invalidPart) return invalidPart;
+      const body = getBody();
+      if (!(await itemEditor.save(body))) return 'failed';
+      savedBody.current = body;
+      return 'saved';
+    },
+  };
+}

@@ -21,6 +21,10 @@ import { ReadOnlyRosterScreen } from '@/screens/roster/read-only-roster-screen';
 import { ItemDetailScreen } from '@/screens/library/item-detail-screen';
 import { ItemHistoryScreen } from '@/screens/library/item-history-screen';
 import { PlanBuilderScreen } from '@/screens/plans/plan-builder-screen';
+import { DownloadsScreen } from '@/screens/playlists/downloads-screen';
+import { PlaylistBuilderScreen } from '@/screens/playlists/playlist-builder-screen';
+import { PlaylistViewerScreen } from '@/screens/playlists/playlist-viewer-screen';
+import { WatchedGridScreen } from '@/screens/playlists/watched-grid-screen';
 import { CreateTeamScreen } from '@/screens/teams/create-team-screen';
 import { JoinTeamScreen } from '@/screens/teams/join-team-screen';
 import { TeamSettingsScreen } from '@/screens/teams/team-settings-screen';
@@ -90,6 +94,19 @@ export function RootNavigator({ user, signInFooter }: RootNavigatorProps): React
             options={EDITOR_OPTIONS}
             layout={DarkLayout}
           />
+          <Stack.Screen
+            name="PlaylistBuilder"
+            component={PlaylistBuilderScreen}
+            options={EDITOR_OPTIONS}
+          />
+          <Stack.Screen
+            name="PlaylistViewer"
+            component={PlaylistViewerScreen}
+            options={EDITOR_OPTIONS}
+            layout={DarkLayout}
+          />
+          <Stack.Screen name="WatchedGrid" component={WatchedGridScreen} />
+          <Stack.Screen name="Downloads" component={DownloadsScreen} />
         </Stack.Group>
       ) : (
         <Stack.Screen name="SignIn">

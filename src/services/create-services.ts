@@ -7,6 +7,14 @@ import { type ChatService, createChatService } from '@/services/chat/chat-servic
 import { connectDeviceEvents } from '@/services/connect-device-events';
 import { createDraftService, type DraftService } from '@/services/library/draft-service';
 import { createPlanLinkService, type PlanLinkService } from '@/services/plans/plan-link-service';
+import {
+  createPlaylistDownloadService,
+  type PlaylistDownloadService,
+} from '@/services/playlists/playlist-download-service';
+import {
+  createWatchedMarkService,
+  type WatchedMarkService,
+} from '@/services/playlists/watched-mark-service';
 import { createCachePersistence, createQueryClient } from '@/services/storage/query-cache';
 import { createTimerService, type TimerService } from '@/services/timer/timer-service';
 import { createClipUploadSync } from '@/services/video/clip-upload-sync';
@@ -29,6 +37,8 @@ export interface Services {
   chat: ChatService;
   uploads: UploadQueue;
   mediaSources: MediaSourceService;
+  playlistDownloads: PlaylistDownloadService;
+  watchedMarks: WatchedMarkService;
   /** Restores the session and listens to the device. Returns the function that stops both. */
   start(): () => void;
 }
@@ -53,10 +63,18 @@ export function createServices({ adapters, apiBaseUrl }: ServiceOptions): Servic
     uploads,
     fileStore: adapters.mediaFileStore,
   });
+  const playlistDownloads = createPlaylistDownloadService({
+    api,
+    queryClient,
+    mediaSources,
+    keepAwake: adapters.keepAwake,
+  });
+  const watchedMarks = createWatchedMarkService({ api, queryClient });
   const chat = createChatService({ api, queryClient, adapters, apiBaseUrl, session });
 
   session.register(createCachePersistence(queryClient, adapters.fileStore));
   session.register(uploads, drafts, createClipUploadSync(uploads, drafts), mediaSources);
+  session.register(playlistDownloads, watchedMarks);
   session.register(chat);
   session.register(planLinks, timer);
 
@@ -84,6 +102,8 @@ export function createServices({ adapters, apiBaseUrl }: ServiceOptions): Servic
     chat,
     uploads,
     mediaSources,
+    playlistDownloads,
+    watchedMarks,
     start,
   };
 }

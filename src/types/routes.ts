@@ -37,6 +37,12 @@ export type RootStackParams = {
     newClip?: { videoId: string; sport: Sport; range: { startMs: number; endMs: number } };
   };
   ClipViewer: { itemId: string };
+  /** Edits `itemId`, or starts a playlist from the other fields. */
+  PlaylistBuilder: { itemId?: string; sport?: Sport; title?: string; clipIds?: string[] };
+  /** Without `clipId`, it starts at the first clip that is left to watch. */
+  PlaylistViewer: { itemId: string; clipId?: string };
+  WatchedGrid: { itemId: string; teamId: string };
+  Downloads: undefined;
 
   /** `eventId` is the event that a plan is opened from. */
   EventDetail: { teamId: string; eventId: string };

@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { DrawingViewer } from '@/components/drawing/drawing-viewer';
-import { ItemPicture } from '@/components/library/item-picture';
 import { PlanViewer } from '@/components/plans/plan-viewer';
-import { Card } from '@/components/ui/card';
+import { type PlaylistActions, PlaylistOverview } from '@/components/playlists/playlist-overview';
 import { ClipPlayer } from '@/components/video/player/clip-player';
 import type { Item } from '@/contracts/api.gen';
-import { summarizeItem } from '@/domain/library/item-summary';
 
 interface ItemViewerProps {
   item: Item;
@@ -17,6 +15,8 @@ interface ItemViewerProps {
   onOpenTimer?: () => void;
   /** Opens a clip on a screen of its own. */
   onFullScreen?: () => void;
+  onPlayPlaylist: PlaylistActions['onPlay'];
+  onOpenWatched?: PlaylistActions['onOpenWatched'];
 }
 
 /** The read-only view of an item's content, chosen by its type. */
@@ -26,6 +26,8 @@ export function ItemViewer({
   onOpenItem,
   onOpenTimer,
   onFullScreen,
+  onPlayPlaylist,
+  onOpenWatched,
 }: ItemViewerProps): ReactElement {
   if (item.itemType === 'drawing') return <DrawingViewer drawing={item} />;
   if (item.itemType === 'clip') return <ClipPlayer clip={item} onFullScreen={onFullScreen} />;
@@ -33,9 +35,5 @@ export function ItemViewer({
     return (
       <PlanViewer plan={item} eventId={eventId} onOpenTimer={onOpenTimer} onOpenItem={onOpenItem} />
     );
-  return (
-    <Card isPadded={false}>
-      <ItemPicture item={summarizeItem(item)} />
-    </Card>
-  );
+  return <PlaylistOverview playlist={item} onPlay={onPlayPlaylist} onOpenWatched={onOpenWatched} />;
 }

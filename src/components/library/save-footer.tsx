@@ -12,7 +12,13 @@ interface SaveFooterProps {
 export function SaveFooter({ onShare, onSave }: SaveFooterProps): ReactElement {
   return (
     <View style={styles.actions}>
-      <Button label="Share" icon="share-outline" variant="secondary" onPress={onShare} style={styles.action} />
+      <Button
+        label="Share"
+        icon="share-outline"
+        variant="secondary"
+        onPress={onShare}
+        style={styles.action}
+      />
       <Button label="Save" onPress={onSave} style={styles.action} />
     </View>
   );

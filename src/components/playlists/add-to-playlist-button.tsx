@@ -18,13 +18,18 @@ interface AddToPlaylistButtonProps {
   onOpenPlaylist: (playlistId: string) => void;
 }
 
-export function AddToPlaylistButton({ clip, onNewPlaylist, onOpenPlaylist }: AddToPlaylistButtonProps): ReactElement {
+export function AddToPlaylistButton({
+  clip,
+  onNewPlaylist,
+  onOpenPlaylist,
+}: AddToPlaylistButtonProps): ReactElement {
   const services = useServices();
   const showToast = useShowToast();
   const team = useCurrentTeam();
   const [isOpen, setIsOpen] = useState(false);
   const addClip = useMutation({
-    mutationFn: ({ id }: ItemSummary) => amendItem(services, id, (body) => appendClip(body, clip.id)),
+    mutationFn: ({ id }: ItemSummary) =>
+      amendItem(services, id, (body) => appendClip(body, clip.id)),
     onSuccess({ isDraft }, { id, title }) {
       setIsOpen(false);
       showToast(`Added to ${isDraft ? 'your draft of ' : ''}“${title}”`, {

@@ -40,7 +40,11 @@ interface ClipRowProps extends ClipSummaryProps {
   onPress: (clipId: string) => void;
 }
 
-export const ClipRow = memo(function ClipRow({ isWatched, onPress, ...summaryProps }: ClipRowProps): ReactElement {
+export const ClipRow = memo(function ClipRow({
+  isWatched,
+  onPress,
+  ...summaryProps
+}: ClipRowProps): ReactElement {
   const styles = useStyles();
   const { clip, index, isCurrent } = summaryProps;
   const label = [

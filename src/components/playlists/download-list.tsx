@@ -39,7 +39,12 @@ function DownloadEntry({ download, onOpen, onRemove }: DownloadEntryProps): Reac
           onPress={onOpen}
         />
       </View>
-      <IconButton icon="trash-outline" label={`Remove download of ${title}`} variant="plain" onPress={onRemove} />
+      <IconButton
+        icon="trash-outline"
+        label={`Remove download of ${title}`}
+        variant="plain"
+        onPress={onRemove}
+      />
     </View>
   );
 }
@@ -56,7 +61,11 @@ export function DownloadList({ downloads, onOpenPlaylist }: DownloadListProps): 
   return (
     <>
       {downloads.length === 0 ? (
-        <EmptyView icon="download-outline" title="No downloads" message="Open a playlist and tap Download to watch it without a connection." />
+        <EmptyView
+          icon="download-outline"
+          title="No downloads"
+          message="Open a playlist and tap Download to watch it without a connection."
+        />
       ) : (
         <FlashList
           data={downloads}
@@ -76,7 +85,13 @@ export function DownloadList({ downloads, onOpenPlaylist }: DownloadListProps): 
           )}
         />
       )}
-      {selected && <RemoveDownloadSheet playlist={selected} isOpen={isRemoving} onClose={() => setIsRemoving(false)} />}
+      {selected && (
+        <RemoveDownloadSheet
+          playlist={selected}
+          isOpen={isRemoving}
+          onClose={() => setIsRemoving(false)}
+        />
+      )}
     </>
   );
 }

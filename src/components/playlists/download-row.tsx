@@ -13,19 +13,38 @@ import { useServices } from '@/context/services-context';
 import { useShowToast } from '@/context/toast-context';
 import type { Playlist } from '@/contracts/api.gen';
 import { formatCount } from '@/domain/library/item-labels';
-import { estimateDownloadBytes, getClipKeys, getStoredBytes, listMissingClips } from '@/domain/playlists/download-files';
+import {
+  estimateDownloadBytes,
+  getClipKeys,
+  getStoredBytes,
+  listMissingClips,
+} from '@/domain/playlists/download-files';
 import { formatBytes } from '@/domain/video/format-media';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useShowError } from '@/hooks/use-show-error';
 
-function RunningDownload({ progress, onStop }: { progress: number; onStop: () => void }): ReactElement {
+function RunningDownload({
+  progress,
+  onStop,
+}: {
+  progress: number;
+  onStop: () => void;
+}): ReactElement {
   return (
     <View>
       <ListRow
         icon="download-outline"
         title="Downloading…"
         subtitle={`${Math.floor(progress * 100)}% · Keep the app open`}
-        trailing={<Button label="Stop" accessibilityLabel="Stop download" variant="secondary" size="compact" onPress={onStop} />}
+        trailing={
+          <Button
+            label="Stop"
+            accessibilityLabel="Stop download"
+            variant="secondary"
+            size="compact"
+            onPress={onStop}
+          />
+        }
       />
       <View style={styles.progress}>
         <ProgressBar label="Download" progress={progress} color="info" />
@@ -51,26 +70,47 @@ export function DownloadRow({ playlist }: { playlist: Playlist }): ReactElement 
   const storedBytes = getStoredBytes(record?.keys ?? [], files);
   const preparingCount = clips.filter(({ videoStatus }) => videoStatus === 'processing').length;
   const removeButton = (
-    <IconButton icon="trash-outline" label="Remove download" variant="plain" onPress={() => setIsRemoving(true)} />
+    <IconButton
+      icon="trash-outline"
+      label="Remove download"
+      variant="plain"
+      onPress={() => setIsRemoving(true)}
+    />
   );
 
   function download(): void {
-    playlistDownloads.download(playlist).then((isComplete) => isComplete && showToast(`Downloaded “${title}”`), showError);
+    playlistDownloads
+      .download(playlist)
+      .then((isComplete) => isComplete && showToast(`Downloaded “${title}”`), showError);
   }
 
   function renderRow(): ReactElement {
     if (progress !== undefined) {
-      return <RunningDownload progress={progress} onStop={() => playlistDownloads.stopDownload(id)} />;
+      return (
+        <RunningDownload progress={progress} onStop={() => playlistDownloads.stopDownload(id)} />
+      );
     }
     if (storedBytes === 0) {
-      const offer = missingClips.length > 0 ? `About ${missingSize} · Watch it offline` : 'Takes no more space';
-      const obstacle = keys.length === 0 ? 'No clip is ready yet' : !isOnline && 'Needs a connection';
+      const offer =
+        missingClips.length > 0 ? `About ${missingSize} · Watch it offline` : 'Takes no more space';
+      const obstacle =
+        keys.length === 0 ? 'No clip is ready yet' : !isOnline && 'Needs a connection';
       return (
-        <ListRow icon="download-outline" title="Download" subtitle={obstacle || offer} isDisabled={Boolean(obstacle)} trailing={null} onPress={download} />
+        <ListRow
+          icon="download-outline"
+          title="Download"
+          subtitle={obstacle || offer}
+          isDisabled={Boolean(obstacle)}
+          trailing={null}
+          onPress={download}
+        />
       );
     }
     if (keys.every((key) => files[key] && record?.keys.includes(key))) {
-      const note = preparingCount > 0 ? `${formatCount(preparingCount, 'clip')} not ready yet` : 'Plays offline';
+      const note =
+        preparingCount > 0
+          ? `${formatCount(preparingCount, 'clip')} not ready yet`
+          : 'Plays offline';
       return (
         <ListRow
           leading={<IconTile icon="cloud-done-outline" tone="success" />}
@@ -86,7 +126,11 @@ export function DownloadRow({ playlist }: { playlist: Playlist }): ReactElement 
           <ListRow
             icon="download-outline"
             title="Update download"
-            subtitle={missingClips.length > 0 ? `${formatCount(missingClips.length, 'clip')} missing · About ${missingSize}` : 'The playlist has changed'}
+            subtitle={
+              missingClips.length > 0
+                ? `${formatCount(missingClips.length, 'clip')} missing · About ${missingSize}`
+                : 'The playlist has changed'
+            }
             isDisabled={!isOnline}
             trailing={null}
             onPress={download}
@@ -100,7 +144,11 @@ export function DownloadRow({ playlist }: { playlist: Playlist }): ReactElement 
   return (
     <>
       {renderRow()}
-      <RemoveDownloadSheet playlist={playlist} isOpen={isRemoving} onClose={() => setIsRemoving(false)} />
+      <RemoveDownloadSheet
+        playlist={playlist}
+        isOpen={isRemoving}
+        onClose={() => setIsRemoving(false)}
+      />
     </>
   );
 }

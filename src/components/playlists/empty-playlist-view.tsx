@@ -8,7 +8,11 @@ export function EmptyPlaylistView({ playlist }: { playlist: Playlist }): ReactEl
     <EmptyView
       icon="albums-outline"
       title="No clips to watch"
-      message={playlist.canEdit ? 'Edit this playlist to add some.' : 'Its clips were removed, or they aren’t shared with you.'}
+      message={
+        playlist.canEdit
+          ? 'Edit this playlist to add some.'
+          : 'Its clips were removed, or they aren’t shared with you.'
+      }
     />
   );
 }

@@ -19,11 +19,21 @@ const COLLAPSED_ROW_COUNT = 3;
 
 type OpenHandler = (playlist: PlaylistSummary) => void;
 
-function PlaylistRow({ playlist, onOpen }: { playlist: PlaylistSummary; onOpen: OpenHandler }): ReactElement {
+function PlaylistRow({
+  playlist,
+  onOpen,
+}: {
+  playlist: PlaylistSummary;
+  onOpen: OpenHandler;
+}): ReactElement {
   const { title, watchedCount, clipCount, durationMs } = playlist;
   const watchedLabel = describeWatched(watchedCount, clipCount);
   return (
-    <Touchable label={`${title}, ${watchedLabel}`} onPress={() => onOpen(playlist)} style={styles.row}>
+    <Touchable
+      label={`${title}, ${watchedLabel}`}
+      onPress={() => onOpen(playlist)}
+      style={styles.row}
+    >
       <ClipThumbnail source={useThumbnailSource(playlist)} />
       <View style={styles.texts}>
         <AppText variant="bodyStrong" numberOfLines={2}>
@@ -40,7 +50,13 @@ function PlaylistRow({ playlist, onOpen }: { playlist: PlaylistSummary; onOpen: 
 }
 
 /** A player's unfinished playlists. Renders nothing when there are none. */
-export function HubPlaylists({ teamId, onOpen }: { teamId: string; onOpen: OpenHandler }): ReactNode {
+export function HubPlaylists({
+  teamId,
+  onOpen,
+}: {
+  teamId: string;
+  onOpen: OpenHandler;
+}): ReactNode {
   const playlists = useUnfinishedPlaylists(teamId);
   const [isExpanded, setIsExpanded] = useState(false);
   if (playlists.length === 0) return null;
@@ -49,7 +65,10 @@ export function HubPlaylists({ teamId, onOpen }: { teamId: string; onOpen: OpenH
     onPress: () => setIsExpanded(!isExpanded),
   };
   return (
-    <Section title="To watch" action={playlists.length > COLLAPSED_ROW_COUNT ? expandAction : undefined}>
+    <Section
+      title="To watch"
+      action={playlists.length > COLLAPSED_ROW_COUNT ? expandAction : undefined}
+    >
       <RowGroup>
         {playlists.slice(0, isExpanded ? undefined : COLLAPSED_ROW_COUNT).map((playlist) => (
           <PlaylistRow key={playlist.id} playlist={playlist} onOpen={onOpen} />
@@ -60,6 +79,12 @@ export function HubPlaylists({ teamId, onOpen }: { teamId: string; onOpen: OpenH
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
   texts: { flex: 1, gap: SPACING.xs },
 });

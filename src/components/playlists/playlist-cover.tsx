@@ -36,7 +36,12 @@ export function PlaylistCover({ clip, label, onPress }: PlaylistCoverProps): Rea
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  cover: { alignItems: 'center', justifyContent: 'center', aspectRatio: 16 / 9, overflow: 'hidden' },
+  cover: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    aspectRatio: 16 / 9,
+    overflow: 'hidden',
+  },
   button: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -32,7 +32,11 @@ function getPlayLabel(watchedCount: number, clipCount: number): string {
   return watchedCount < clipCount ? 'Continue watching' : 'Watch again';
 }
 
-export function PlaylistOverview({ playlist, onPlay, onOpenWatched }: PlaylistActions & { playlist: Playlist }): ReactElement {
+export function PlaylistOverview({
+  playlist,
+  onPlay,
+  onOpenWatched,
+}: PlaylistActions & { playlist: Playlist }): ReactElement {
   const { clips } = playlist;
   const { isTracked, watchedIds, watchedCount, hasPendingMarks } = useWatchedMarks(playlist);
   const startClip = clips.find(({ id }) => !watchedIds.has(id)) ?? clips[0];
@@ -41,19 +45,33 @@ export function PlaylistOverview({ playlist, onPlay, onOpenWatched }: PlaylistAc
   return (
     <>
       <Card isPadded={false}>
-        <PlaylistCover clip={startClip} label={getPlayLabel(watchedCount, clips.length)} onPress={() => onPlay()} />
+        <PlaylistCover
+          clip={startClip}
+          label={getPlayLabel(watchedCount, clips.length)}
+          onPress={() => onPlay()}
+        />
         <View style={styles.summary}>
           <View style={styles.figures}>
             <AppText variant="bodyStrong" isTabular>
               {describeLength(clips)}
             </AppText>
             {isTracked && (
-              <AppText variant="smallStrong" color={watchedCount === clips.length ? 'success' : 'textSecondary'} isTabular>
+              <AppText
+                variant="smallStrong"
+                color={watchedCount === clips.length ? 'success' : 'textSecondary'}
+                isTabular
+              >
                 {describeWatched(watchedCount, clips.length)}
               </AppText>
             )}
           </View>
-          {isTracked && <ProgressBar label="Clips watched" progress={watchedCount / clips.length} color="success" />}
+          {isTracked && (
+            <ProgressBar
+              label="Clips watched"
+              progress={watchedCount / clips.length}
+              color="success"
+            />
+          )}
           {isTracked && (
             <AppText variant="caption" color="textSecondary">
               {hasPendingMarks
@@ -65,7 +83,9 @@ export function PlaylistOverview({ playlist, onPlay, onOpenWatched }: PlaylistAc
         <Divider />
         <DownloadRow playlist={playlist} />
       </Card>
-      {playlist.canEdit && onOpenWatched && <TeamProgressRows playlistId={playlist.id} onPress={onOpenWatched} />}
+      {playlist.canEdit && onOpenWatched && (
+        <TeamProgressRows playlistId={playlist.id} onPress={onOpenWatched} />
+      )}
       <RowGroup title="Clips">
         {clips.slice(0, LISTED_CLIP_COUNT).map((clip, index) => (
           <ClipRow
@@ -76,7 +96,9 @@ export function PlaylistOverview({ playlist, onPlay, onOpenWatched }: PlaylistAc
             onPress={onPlay}
           />
         ))}
-        {clips.length > LISTED_CLIP_COUNT && <ListRow title={`All ${clips.length} clips`} onPress={() => onPlay()} />}
+        {clips.length > LISTED_CLIP_COUNT && (
+          <ListRow title={`All ${clips.length} clips`} onPress={() => onPlay()} />
+        )}
       </RowGroup>
     </>
   );
@@ -84,5 +106,11 @@ export function PlaylistOverview({ playlist, onPlay, onOpenWatched }: PlaylistAc
 
 const styles = StyleSheet.create({
   summary: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
-  figures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', columnGap: SPACING.md },
+  figures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.md,
+  },
 });

@@ -23,14 +23,24 @@ interface PlaylistPlayerProps {
 }
 
 /** Plays the clips in order. The next one loads behind the current one. */
-export function PlaylistPlayer({ playlist, startClipId, isLandscape, onClose }: PlaylistPlayerProps): ReactElement {
+export function PlaylistPlayer({
+  playlist,
+  startClipId,
+  isLandscape,
+  onClose,
+}: PlaylistPlayerProps): ReactElement {
   const { clips } = playlist;
   const showToast = useShowToast();
   const { isTracked, watchedIds, watchedCount, markWatched } = useWatchedMarks(playlist);
-  const [currentId, setCurrentId] = useState(() => startClipId ?? clips.find(({ id }) => !watchedIds.has(id))?.id);
+  const [currentId, setCurrentId] = useState(
+    () => startClipId ?? clips.find(({ id }) => !watchedIds.has(id))?.id,
+  );
   const [isAutoAdvancing, setIsAutoAdvancing] = useState(true);
   const listRef = useRef<FlashListRef<Clip>>(null);
-  const currentIndex = Math.max(0, clips.findIndex(({ id }) => id === currentId));
+  const currentIndex = Math.max(
+    0,
+    clips.findIndex(({ id }) => id === currentId),
+  );
   const [previous, current, next] = [-1, 0, 1].map((offset) => clips[currentIndex + offset]);
 
   useEffect(() => {
@@ -75,7 +85,10 @@ export function PlaylistPlayer({ playlist, startClipId, isLandscape, onClose }: 
                 action={autoplayChip}
               />
             }
-            skip={{ onPrevious: previous && (() => setCurrentId(previous.id)), onNext: next && (() => setCurrentId(next.id)) }}
+            skip={{
+              onPrevious: previous && (() => setCurrentId(previous.id)),
+              onNext: next && (() => setCurrentId(next.id)),
+            }}
             onWatched={() => handleWatched(clip.id)}
             onEnd={() => isAutoAdvancing && next && setCurrentId(next.id)}
           />
@@ -98,7 +111,9 @@ export function PlaylistPlayer({ playlist, startClipId, isLandscape, onClose }: 
             ref={listRef}
             data={clips}
             keyExtractor={({ id }) => id}
-            onLoad={() => void listRef.current?.scrollToIndex({ index: currentIndex, viewPosition: 0.5 })}
+            onLoad={() =>
+              void listRef.current?.scrollToIndex({ index: currentIndex, viewPosition: 0.5 })
+            }
             renderItem={({ item, index }) => (
               <ClipRow
                 clip={item}

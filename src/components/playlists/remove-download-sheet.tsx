@@ -12,7 +12,11 @@ interface RemoveDownloadSheetProps {
   onClose: () => void;
 }
 
-export function RemoveDownloadSheet({ playlist, isOpen, onClose }: RemoveDownloadSheetProps): ReactElement {
+export function RemoveDownloadSheet({
+  playlist,
+  isOpen,
+  onClose,
+}: RemoveDownloadSheetProps): ReactElement {
   const { playlistDownloads } = useServices();
   const showToast = useShowToast();
   const showError = useShowError();

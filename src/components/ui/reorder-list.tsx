@@ -45,8 +45,10 @@ export function ReorderHandle({ noun, index, rowCount, onMove }: ReorderHandlePr
   );
 }
 
-export interface ReorderListProps
-  extends Pick<SortableGridProps<string>, 'data' | 'renderItem' | 'rowGap' | 'scrollableRef'> {
+export interface ReorderListProps extends Pick<
+  SortableGridProps<string>,
+  'data' | 'renderItem' | 'rowGap' | 'scrollableRef'
+> {
   onMove: MoveHandler;
 }
 
@@ -69,5 +71,10 @@ export function ReorderList({ onMove, ...gridProps }: ReorderListProps): ReactEl
 }
 
 const styles = StyleSheet.create({
-  handle: { alignItems: 'center', justifyContent: 'center', width: MIN_TOUCH_TARGET, height: MIN_TOUCH_TARGET },
+  handle: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: MIN_TOUCH_TARGET,
+    height: MIN_TOUCH_TARGET,
+  },
 });

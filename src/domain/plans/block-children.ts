@@ -11,7 +11,7 @@ export interface BlockChildren {
   clip: BlockChild<Clip>;
 }
 
-function findChild<Child extends Drawing | Clip>(
+export function findChild<Child extends Drawing | Clip>(
   childId: string | null | undefined,
   readable: Child[],
   statuses: ItemChildren['children'],

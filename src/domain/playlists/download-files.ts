@@ -16,7 +16,8 @@ export function listMissingClips(clips: readonly Clip[], files: DownloadedFiles)
 
 export function estimateDownloadBytes(clips: readonly Clip[]): number {
   return clips.reduce(
-    (total, { video, voiceoverMs }) => total + video.sizeBytes + (voiceoverMs ?? 0) * VOICEOVER_BYTES_PER_MS,
+    (total, { video, voiceoverMs }) =>
+      total + video.sizeBytes + (voiceoverMs ?? 0) * VOICEOVER_BYTES_PER_MS,
     0,
   );
 }

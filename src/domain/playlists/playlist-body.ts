@@ -1,7 +1,8 @@
 import type { ItemBody, PlaylistBody } from '@/contracts/api.gen';
 import { LIMITS } from '@/contracts/limits.gen';
 
-export type NewPlaylist = Pick<PlaylistBody, 'sport'> & Partial<Pick<PlaylistBody, 'title' | 'clipIds'>>;
+export type NewPlaylist = Pick<PlaylistBody, 'sport'> &
+  Partial<Pick<PlaylistBody, 'title' | 'clipIds'>>;
 
 export function createPlaylistBody({ sport, title = '', clipIds = [] }: NewPlaylist): PlaylistBody {
   return {

@@ -7,6 +7,8 @@ import { formatBytes } from '@/domain/video/format-media';
 /** The space that all downloads take, as text. Undefined when there are none. */
 export function useDownloadedSize(): string | undefined {
   const { mediaSources } = useServices();
-  const totalBytes = useStore(mediaSources.downloads, (files) => getStoredBytes(Object.keys(files), files));
+  const totalBytes = useStore(mediaSources.downloads, (files) =>
+    getStoredBytes(Object.keys(files), files),
+  );
   return totalBytes > 0 ? formatBytes(totalBytes) : undefined;
 }

@@ -5,7 +5,12 @@ import { useForm, type UseFormReturn } from 'react-hook-form';
 import type { ItemSummary, PlaylistBody } from '@/contracts/api.gen';
 import { LIMITS } from '@/contracts/limits.gen';
 import { isSameBody } from '@/domain/library/item-body';
-import { itemDetailsSchema, type ItemDetailsValues, parseDetailsValues, toDetailsValues } from '@/domain/library/item-details';
+import {
+  itemDetailsSchema,
+  type ItemDetailsValues,
+  parseDetailsValues,
+  toDetailsValues,
+} from '@/domain/library/item-details';
 import { moveElement } from '@/domain/move-element';
 import type { ItemEditor } from '@/hooks/library/use-item-editor';
 
@@ -24,16 +29,27 @@ interface PlaylistBuilder {
 }
 
 /** Joins the clips and the details into one body, and reports every change for autosave. */
-export function usePlaylistBuilder(initialBody: PlaylistBody, itemEditor: ItemEditor<PlaylistBody>): PlaylistBuilder {
+export function usePlaylistBuilder(
+  initialBody: PlaylistBody,
+  itemEditor: ItemEditor<PlaylistBody>,
+): PlaylistBuilder {
   const [sport, setSport] = useState(initialBody.sport);
   const [clipIds, setClipIds] = useState(() => [...new Set(initialBody.clipIds)]);
-  const form = useForm({ defaultValues: toDetailsValues(initialBody), resolver: zodResolver(itemDetailsSchema) });
+  const form = useForm({
+    defaultValues: toDetailsValues(initialBody),
+    resolver: zodResolver(itemDetailsSchema),
+  });
   const savedBody = useRef(initialBody);
   const { update } = itemEditor;
   const { getValues, subscribe } = form;
 
   const getBody = useCallback(
-    (): PlaylistBody => ({ itemType: 'playlist', sport, clipIds, ...parseDetailsValues(getValues()) }),
+    (): PlaylistBody => ({
+      itemType: 'playlist',
+      sport,
+      clipIds,
+      ...parseDetailsValues(getValues()),
+    }),
     [sport, clipIds, getValues],
   );
 
@@ -42,13 +58,19 @@ export function usePlaylistBuilder(initialBody: PlaylistBody, itemEditor: ItemEd
     return subscribe({ formState: { values: true }, callback: () => update(getBody()) });
   }, [subscribe, getBody, update]);
 
-  const removeClip = useCallback((clipId: string) => setClipIds((ids) => ids.filter((id) => id !== clipId)), []);
+  const removeClip = useCallback(
+    (clipId: string) => setClipIds((ids) => ids.filter((id) => id !== clipId)),
+    [],
+  );
 
   return {
     form,
     clipIds,
     removeClip,
-    moveClip: useCallback((fromIndex, toIndex) => setClipIds((ids) => moveElement(ids, fromIndex, toIndex)), []),
+    moveClip: useCallback(
+      (fromIndex, toIndex) => setClipIds((ids) => moveElement(ids, fromIndex, toIndex)),
+      [],
+    ),
     hasUnsavedChanges: () => itemEditor.hasDraft || !isSameBody(getBody(), savedBody.current),
 
     toggleClip(clip) {

@@ -26,7 +26,9 @@ export function useUnfinishedPlaylists(teamId: string): PlaylistSummary[] {
   return items
     .filter((item) => item.itemType === 'playlist')
     .map((playlist) => {
-      const pendingCount = pendingMarks.filter(({ playlistId }) => playlistId === playlist.id).length;
+      const pendingCount = pendingMarks.filter(
+        ({ playlistId }) => playlistId === playlist.id,
+      ).length;
       return { ...playlist, watchedCount: playlist.watchedCount + pendingCount };
     })
     .filter(({ watchedCount, clipCount }) => watchedCount < clipCount);

@@ -28,7 +28,9 @@ export function useWatchedMarks({ id, canEdit, clips }: Playlist): WatchedMarks 
   const { data: storedIds } = useQuery({ ...createWatchedQuery(api, id), enabled: isTracked });
   const pendingIds = useStore(
     watchedMarks.pendingMarks,
-    useShallow((marks) => listRecords(marks).flatMap((mark) => (mark.playlistId === id ? mark.clipId : []))),
+    useShallow((marks) =>
+      listRecords(marks).flatMap((mark) => (mark.playlistId === id ? mark.clipId : [])),
+    ),
   );
   const watchedIds = useMemo(
     () => new Set(isTracked ? [...(storedIds ?? []), ...pendingIds] : []),

@@ -27,7 +27,7 @@ export function ProfileScreen({ navigation }: TabScreenProps<'Profile'>): ReactE
       </RowGroup>
       <RowGroup title="Storage">
         {user.role === 'coach' && <VideoStorageRow onPress={() => navigation.navigate('Videos')} />}
-        <DownloadsRow />
+        <DownloadsRow onPress={() => navigation.navigate('Downloads')} />
       </RowGroup>
       <RowGroup title="Safety and support">
         <ListRow

@@ -55,6 +55,7 @@ export function PublishedItemScreen({
             item={loadedItem}
             onOpenItem={openItem}
             onFullScreen={() => navigation.navigate('ClipViewer', { itemId })}
+            onPlayPlaylist={(clipId) => navigation.navigate('PlaylistViewer', { itemId, clipId })}
           />
           <ItemAbout item={loadedItem} hasAuthor={false} />
           <AddToPlanSheet

@@ -8,8 +8,10 @@ import { ItemViewer } from '@/components/library/item-viewer';
 import { LocalStateNotice } from '@/components/library/local-state-notice';
 import { ShareSheet } from '@/components/library/share-sheet';
 import { ItemSafetyMenu } from '@/components/moderation/item-safety-menu';
+import { AddToPlaylistButton } from '@/components/playlists/add-to-playlist-button';
 import { Button } from '@/components/ui/button';
 import { SPACING } from '@/constants/theme';
+import { isUnsavedNewItem } from '@/domain/library/local-edit';
 import { useItem } from '@/hooks/library/use-item';
 import { useItemNavigation } from '@/screens/library/use-item-navigation';
 import type { RootScreenProps } from '@/types/routes';
@@ -79,7 +81,23 @@ export function ItemDetailScreen({
             }
             onOpenItem={openItem}
             onFullScreen={() => navigation.navigate('ClipViewer', { itemId })}
+            onPlayPlaylist={(clipId) => navigation.navigate('PlaylistViewer', { itemId, clipId })}
+            onOpenWatched={(teamId) => navigation.navigate('WatchedGrid', { itemId, teamId })}
           />
+          {loadedItem.itemType === 'clip' &&
+            loadedItem.canEdit &&
+            !(localState && isUnsavedNewItem(localState)) && (
+              <AddToPlaylistButton
+                clip={loadedItem}
+                onOpenPlaylist={openItem}
+                onNewPlaylist={() =>
+                  navigation.navigate('PlaylistBuilder', {
+                    sport: loadedItem.sport,
+                    clipIds: [itemId],
+                  })
+                }
+              />
+            )}
           <ItemAbout item={loadedItem} />
           <ShareSheet itemId={itemId} isOpen={isSharing} onClose={() => setIsSharing(false)} />
         </>

@@ -27,6 +27,7 @@ export function useItemNavigation(): ItemNavigation {
       if (itemType === 'drawing') navigation.navigate('DrawingEditor', { itemId });
       if (itemType === 'clip') navigation.navigate('ClipEditor', { itemId });
       if (itemType === 'plan') navigation.navigate('PlanBuilder', { itemId });
+      if (itemType === 'playlist') navigation.navigate('PlaylistBuilder', { itemId });
     },
 
     createActions: [
@@ -53,6 +54,12 @@ export function useItemNavigation(): ItemNavigation {
         subtitle: 'Import a game or practice and cut it',
         icon: 'film-outline',
         onPress: () => navigation.navigate('Videos'),
+      },
+      {
+        label: 'Playlist',
+        subtitle: 'Clips in order, for players to watch',
+        icon: 'albums-outline',
+        onPress: () => navigation.navigate('PlaylistBuilder', { sport }),
       },
     ],
   };

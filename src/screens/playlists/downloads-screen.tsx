@@ -35,7 +35,15 @@ export function DownloadsScreen({ navigation }: RootScreenProps<'Downloads'>): R
       subtitle={size && `${size} on this phone`}
       onBack={navigation.goBack}
       layout="fixed"
-      footer={size && <Button label="Remove all downloads" variant="secondary" onPress={() => setIsConfirming(true)} />}
+      footer={
+        size && (
+          <Button
+            label="Remove all downloads"
+            variant="secondary"
+            onPress={() => setIsConfirming(true)}
+          />
+        )
+      }
     >
       <DownloadList downloads={downloads} onOpenPlaylist={openItem} />
       <ConfirmSheet

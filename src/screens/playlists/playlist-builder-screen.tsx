@@ -7,7 +7,10 @@ import { createPlaylistBody } from '@/domain/playlists/playlist-body';
 import { useItemEditor } from '@/hooks/library/use-item-editor';
 import type { RootScreenProps } from '@/types/routes';
 
-export function PlaylistBuilderScreen({ route, navigation }: RootScreenProps<'PlaylistBuilder'>): ReactElement {
+export function PlaylistBuilderScreen({
+  route,
+  navigation,
+}: RootScreenProps<'PlaylistBuilder'>): ReactElement {
   // The first clip that is added replaces the default sport.
   const { itemId, sport = 'hockey', title, clipIds } = route.params;
   const itemEditor = useItemEditor({
@@ -28,5 +31,12 @@ export function PlaylistBuilderScreen({ route, navigation }: RootScreenProps<'Pl
       </Screen>
     );
   }
-  return <PlaylistBuilderView initialBody={itemEditor.query.data} itemEditor={itemEditor} onSaved={leaveAfterSave} onClose={navigation.goBack} />;
+  return (
+    <PlaylistBuilderView
+      initialBody={itemEditor.query.data}
+      itemEditor={itemEditor}
+      onSaved={leaveAfterSave}
+      onClose={navigation.goBack}
+    />
+  );
 }

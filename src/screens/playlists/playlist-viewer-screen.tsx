@@ -8,16 +8,32 @@ import { usePlaylist } from '@/hooks/playlists/use-playlist';
 import { useLandscape } from '@/hooks/use-landscape';
 import type { RootScreenProps } from '@/types/routes';
 
-export function PlaylistViewerScreen({ route, navigation }: RootScreenProps<'PlaylistViewer'>): ReactElement {
+export function PlaylistViewerScreen({
+  route,
+  navigation,
+}: RootScreenProps<'PlaylistViewer'>): ReactElement {
   const { itemId, clipId } = route.params;
   const query = usePlaylist(itemId);
   const isOverlay = useLandscape() && Boolean(query.data?.clips.length);
   const title = query.data?.title ?? 'Playlist';
 
   return (
-    <Screen title={isOverlay ? undefined : title} backIcon="close" onBack={navigation.goBack} layout="fixed" hasOfflineNotice={!isOverlay}>
+    <Screen
+      title={isOverlay ? undefined : title}
+      backIcon="close"
+      onBack={navigation.goBack}
+      layout="fixed"
+      hasOfflineNotice={!isOverlay}
+    >
       <QueryView query={query} skeleton={<Skeleton height={220} radius={0} />}>
-        {(playlist) => <PlaylistPlayer playlist={playlist} startClipId={clipId} isLandscape={isOverlay} onClose={navigation.goBack} />}
+        {(playlist) => (
+          <PlaylistPlayer
+            playlist={playlist}
+            startClipId={clipId}
+            isLandscape={isOverlay}
+            onClose={navigation.goBack}
+          />
+        )}
       </QueryView>
     </Screen>
   );

@@ -9,7 +9,10 @@ import { usePlaylistProgress } from '@/hooks/playlists/use-playlist-progress';
 import { useLandscape } from '@/hooks/use-landscape';
 import type { RootScreenProps } from '@/types/routes';
 
-export function WatchedGridScreen({ route, navigation }: RootScreenProps<'WatchedGrid'>): ReactElement {
+export function WatchedGridScreen({
+  route,
+  navigation,
+}: RootScreenProps<'WatchedGrid'>): ReactElement {
   const { itemId, teamId } = route.params;
   const isLandscape = useLandscape();
   const playlist = usePlaylist(itemId).data;
@@ -18,16 +21,40 @@ export function WatchedGridScreen({ route, navigation }: RootScreenProps<'Watche
 
   function renderProgress(): ReactElement {
     if (!team?.clipIds.length) {
-      return <EmptyView icon="eye-off-outline" title="Nothing to watch" message="This team’s players can’t see any clip of this playlist." />;
+      return (
+        <EmptyView
+          icon="eye-off-outline"
+          title="Nothing to watch"
+          message="This team’s players can’t see any clip of this playlist."
+        />
+      );
     }
     if (team.players.length === 0) {
-      return <EmptyView icon="people-outline" title="No players yet" message="Players appear here when they join with the team’s invite code." />;
+      return (
+        <EmptyView
+          icon="people-outline"
+          title="No players yet"
+          message="Players appear here when they join with the team’s invite code."
+        />
+      );
     }
-    return <WatchedGrid team={team} clips={playlist?.clips ?? []} isLandscape={isLandscape} onRefresh={query.refetch} />;
+    return (
+      <WatchedGrid
+        team={team}
+        clips={playlist?.clips ?? []}
+        isLandscape={isLandscape}
+        onRefresh={query.refetch}
+      />
+    );
   }
 
   return (
-    <Screen title="Who’s watched" subtitle={[playlist?.title, team?.teamName].filter(Boolean).join(' · ')} onBack={navigation.goBack} layout="fixed">
+    <Screen
+      title="Who’s watched"
+      subtitle={[playlist?.title, team?.teamName].filter(Boolean).join(' · ')}
+      onBack={navigation.goBack}
+      layout="fixed"
+    >
       <QueryView query={query}>{renderProgress}</QueryView>
     </Screen>
   );

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { HubEvents } from '@/components/calendar/hub-events';
 import { HubChatCard } from '@/components/chat/hub-chat-card';
+import { HubPlaylists } from '@/components/playlists/hub-playlists';
 import { HubHero } from '@/components/teams/hub-hero';
 import { HubLibrary } from '@/components/teams/hub-library';
 import { InviteCodeCard } from '@/components/teams/invite-code-card';
@@ -14,6 +15,7 @@ import { Section } from '@/components/ui/section';
 import { SkeletonRows } from '@/components/ui/skeleton';
 import { useOpenTeam } from '@/context/open-team-context';
 import { describeMemberCount, describePlayerInvite } from '@/domain/teams/describe-team';
+import { isTeamCoach } from '@/domain/teams/roles';
 import { useCurrentUser } from '@/hooks/account/use-current-user';
 import { useHub } from '@/hooks/teams/use-hub';
 import { useTeamCache } from '@/hooks/teams/use-team-cache';
@@ -84,6 +86,7 @@ export function HubScreen({ navigation }: TabScreenProps<'Hub'>): ReactElement {
           />
         )}
       </QueryView>
+      {!isTeamCoach(team) && <HubPlaylists teamId={team.id} onOpen={openItem} />}
       <HubChatCard teamId={team.id} onPress={() => navigation.navigate('Chat')} />
       {hubQuery.data && (
         <HubLibrary

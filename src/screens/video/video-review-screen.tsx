@@ -63,6 +63,9 @@ export function VideoReviewScreen({
         sport={sport}
         isLandscape={isLandscape}
         onEditClip={editClip}
+        onCreatePlaylist={(clipIds) =>
+          navigation.navigate('PlaylistBuilder', { sport, title: getVideoTitle(video), clipIds })
+        }
         onCreateClip={(range) =>
           navigation.navigate('ClipEditor', { newClip: { videoId, sport, range } })
         }

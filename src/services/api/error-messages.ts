@@ -83,6 +83,8 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   range_out_of_bounds: 'This clip runs past the end of its video. Move its end earlier.',
 
   plan_full: `That plan already has ${LIMITS.planBlockMaxCount} blocks. Choose another, or start a new one.`,
+  playlist_full: `A playlist can have up to ${LIMITS.playlistClipMaxCount} clips.`,
+  clip_in_playlist: 'This clip is already in that playlist.',
   plan_not_linkable: 'Only a plan by one of this team’s coaches can be linked.',
   event_series_empty: 'None of those days falls before the end date.',
   event_series_too_long: `A series holds up to ${LIMITS.eventSeriesMaxCount} events. Choose an earlier end date.`,

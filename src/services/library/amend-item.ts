@@ -18,7 +18,10 @@ async function fetchStoredItem(
   itemId: string,
 ): Promise<Pick<LocalEdit, 'body' | 'baseUpdatedAt'>> {
   // Not the cached version, which would overwrite a colleague's latest edit.
-  const item = await queryClient.fetchQuery({ ...createItemQuery(api, itemId), networkMode: 'always' });
+  const item = await queryClient.fetchQuery({
+    ...createItemQuery(api, itemId),
+    networkMode: 'always',
+  });
   return { body: toItemBody(item), baseUpdatedAt: item.updatedAt };
 }
 

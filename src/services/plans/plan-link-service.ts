@@ -1,4 +1,4 @@
-import { focusManager, onlineManager, type QueryClient } from '@tanstack/react-query';
+import { onlineManager, type QueryClient } from '@tanstack/react-query';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
@@ -8,11 +8,10 @@ import type { UserScopedService } from '@/services/account/user-scoped-service';
 import { ApiError, isTransientError } from '@/services/api/api-error';
 import type { Api } from '@/services/api/create-api';
 import { unwrap } from '@/services/api/unwrap';
+import { createBackgroundSync } from '@/services/background-sync';
 import type { DraftService } from '@/services/library/draft-service';
 import { getCachedItem } from '@/services/library/item-cache';
 import { createRecordStore, type RecordsById } from '@/services/storage/record-store';
-
-const RETRY_DELAY_MS = 15_000;
 
 /** `id` is the plan's. `isPlanStored` is set once the plan has reached the server. */
 const planLinkSchema = z.object({
@@ -45,9 +44,8 @@ export function createPlanLinkService({
 }: PlanLinkDependencies): PlanLinkService {
   const links = createRecordStore({ name: 'plan-links', version: 1, schema: planLinkSchema });
   const refusal: PlanLinkService['refusal'] = createStore(() => null);
-  let unsubscribers: (() => void)[] = [];
-  let lastRun = Promise.resolve();
-  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  const sync = createBackgroundSync(sendReadyLinks);
+  let unsubscribeFromWrites: (() => void) | undefined;
 
   /** True when the builder was closed with neither a save nor a draft. */
   function isAbandoned({ id, isPlanStored }: PlanLink): boolean {
@@ -69,20 +67,12 @@ export function createPlanLinkService({
   }
 
   async function sendReadyLinks(): Promise<void> {
-    clearTimeout(retryTimer);
     for (const link of links.list()) {
       const isPlanStored = link.isPlanStored || getCachedItem(queryClient, link.id) !== undefined;
       if (!isPlanStored) continue;
       if (!link.isPlanStored) await links.put({ ...link, isPlanStored });
       if (onlineManager.isOnline()) await sendLink(link);
     }
-  }
-
-  /** Runs are chained, so one link is never in flight twice. */
-  function sync(): void {
-    lastRun = lastRun.then(sendReadyLinks).catch(() => {
-      if (unsubscribers.length > 0) retryTimer = setTimeout(sync, RETRY_DELAY_MS);
-    });
   }
 
   return {
@@ -95,17 +85,13 @@ export function createPlanLinkService({
     async start(userId) {
       await links.open(userId);
       for (const link of links.list().filter(isAbandoned)) await links.remove(link.id);
-      unsubscribers = [
-        drafts.writes.subscribe(sync),
-        onlineManager.subscribe(sync),
-        focusManager.subscribe(sync),
-      ];
-      sync();
+      unsubscribeFromWrites = drafts.writes.subscribe(sync.run);
+      sync.start();
     },
 
     stop() {
-      unsubscribers.splice(0).forEach((unsubscribe) => unsubscribe());
-      clearTimeout(retryTimer);
+      unsubscribeFromWrites?.();
+      sync.stop();
       links.close();
       refusal.setState(null, true);
     },

@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { PlanBlock, PlanBody } from '@/contracts/api.gen';
 import { LIMITS } from '@/contracts/limits.gen';
+import { moveElement } from '@/domain/move-element';
 import type { BlockIssue } from '@/domain/plans/plan-validation';
 
 interface PlanState extends Pick<PlanBody, 'sport' | 'date' | 'targetMinutes' | 'blocks'> {
@@ -44,11 +45,6 @@ export function createPlanStore({ sport, date, targetMinutes, blocks }: PlanBody
       ),
     removeBlock: (blockId) => editBlocks((current) => current.filter(({ id }) => id !== blockId)),
     moveBlock: (fromIndex, toIndex) =>
-      editBlocks((current) => {
-        const moved = current[fromIndex];
-        if (!moved || !current[toIndex]) return current;
-        const others = current.filter((block) => block !== moved);
-        return insertAt(others, moved, toIndex);
-      }),
+      editBlocks((current) => moveElement(current, fromIndex, toIndex)),
   };
 }

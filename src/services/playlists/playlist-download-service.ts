@@ -3,7 +3,11 @@ import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Playlist } from '@/contracts/api.gen';
-import { estimateDownloadBytes, getClipKeys, listMissingClips } from '@/domain/playlists/download-files';
+import {
+  estimateDownloadBytes,
+  getClipKeys,
+  listMissingClips,
+} from '@/domain/playlists/download-files';
 import type { UserScopedService } from '@/services/account/user-scoped-service';
 import type { Api } from '@/services/api/create-api';
 import { createItemQuery } from '@/services/library/item-queries';
@@ -49,7 +53,11 @@ export function createPlaylistDownloadService({
   mediaSources,
   keepAwake,
 }: PlaylistDownloadDependencies): PlaylistDownloadService {
-  const records = createRecordStore({ name: 'playlist-downloads', version: 1, schema: playlistDownloadSchema });
+  const records = createRecordStore({
+    name: 'playlist-downloads',
+    version: 1,
+    schema: playlistDownloadSchema,
+  });
   const progress = createStore<RecordsById<number>>(() => ({}));
   const controllers = new Map<string, AbortController>();
   // Playlists take turns, because two that share a clip would write the same file.

@@ -25,7 +25,10 @@ interface WatchedMarkDependencies {
   queryClient: QueryClient;
 }
 
-export function createWatchedMarkService({ api, queryClient }: WatchedMarkDependencies): WatchedMarkService {
+export function createWatchedMarkService({
+  api,
+  queryClient,
+}: WatchedMarkDependencies): WatchedMarkService {
   const marks = createRecordStore({ name: 'watched-marks', version: 1, schema: watchedMarkSchema });
 
   async function cacheMark({ playlistId, clipId }: WatchedMark): Promise<void> {
@@ -33,7 +36,9 @@ export function createWatchedMarkService({ api, queryClient }: WatchedMarkDepend
     // A response that is still in flight may predate the mark.
     const isFetching = queryClient.isFetching({ queryKey }) > 0;
     await queryClient.cancelQueries({ queryKey });
-    queryClient.setQueryData<string[]>(queryKey, (clipIds = []) => [...new Set([...clipIds, clipId])]);
+    queryClient.setQueryData<string[]>(queryKey, (clipIds = []) => [
+      ...new Set([...clipIds, clipId]),
+    ]);
     if (isFetching) void queryClient.invalidateQueries({ queryKey });
   }
 

@@ -59,7 +59,9 @@ export async function getPlaylistProgress(
 
   return {
     teams: teams.map(({ teamId, teamName, children }) => {
-      const clipIds = children.filter(({ visibility }) => visibility === 'visible').map(({ id }) => id);
+      const clipIds = children
+        .filter(({ visibility }) => visibility === 'visible')
+        .map(({ id }) => id);
       const teamPlayers = players
         .filter((player) => player.teamId === teamId)
         .map(({ watchedClipIds, ...player }) => {

@@ -146,7 +146,9 @@ describe('GET /playlists/:id/progress', () => {
 
     const [{ clipIds, players }] = await listTeamProgress(staff, playlist);
 
-    const indexesByUserId = Object.fromEntries(players.map((row) => [row.userId, row.watchedIndexes]));
+    const indexesByUserId = Object.fromEntries(
+      players.map((row) => [row.userId, row.watchedIndexes]),
+    );
     expect(clipIds).toEqual(playlist.clipIds);
     expect(indexesByUserId).toMatchObject({ [player.id]: [1], [newcomer.id]: [] });
     expect(indexesByUserId).not.toHaveProperty(owner.id);
@@ -155,7 +157,9 @@ describe('GET /playlists/:id/progress', () => {
   it('leaves out a clip that is for coaches only', async () => {
     const playlist = await createSharedPlaylist();
     await shareItem(owner, playlist.clips[0], team.id, 'staff');
-    expect(await listTeamProgress(owner, playlist)).toMatchObject([{ clipIds: [playlist.clipIds[1]] }]);
+    expect(await listTeamProgress(owner, playlist)).toMatchObject([
+      { clipIds: [playlist.clipIds[1]] },
+    ]);
   });
 
   it('leaves out a team whose players do not have the playlist', async () => {

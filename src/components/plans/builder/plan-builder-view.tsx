@@ -1,10 +1,11 @@
 import { type ReactElement, useRef, useState } from 'react';
-import { Keyboard, StyleSheet, type TextInput, View } from 'react-native';
+import { Keyboard, type TextInput } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useAnimatedRef } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
 import { LeaveEditorMenu } from '@/components/library/leave-editor-menu';
+import { SaveFooter } from '@/components/library/save-footer';
 import { ShareSheet } from '@/components/library/share-sheet';
 import { EventCard, StickyTotal } from '@/components/plans/builder/live-summaries';
 import { PlanBlocks } from '@/components/plans/builder/plan-blocks';
@@ -13,7 +14,6 @@ import { PlanFields } from '@/components/plans/builder/plan-fields';
 import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
 import { SPORT_LABELS } from '@/constants/teams';
-import { SPACING } from '@/constants/theme';
 import { useShowToast } from '@/context/toast-context';
 import type { CalendarEvent, PlanBody } from '@/contracts/api.gen';
 import type { ItemEditor } from '@/hooks/library/use-item-editor';
@@ -84,18 +84,7 @@ export function PlanBuilderView({
       }
       header={<StickyTotal store={store} />}
       scrollRef={scrollRef}
-      footer={
-        <View style={styles.actions}>
-          <Button
-            label="Share"
-            icon="share-outline"
-            variant="secondary"
-            onPress={() => void saveAndShare()}
-            style={styles.action}
-          />
-          <Button label="Save" onPress={() => void saveAndLeave()} style={styles.action} />
-        </View>
-      }
+      footer={<SaveFooter onShare={() => void saveAndShare()} onSave={() => void saveAndLeave()} />}
     >
       {event && <EventCard store={store} event={event} />}
       <PlanFields store={store} control={form.control} targetInputRef={targetInputRef} />
@@ -122,8 +111,3 @@ export function PlanBuilderView({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', gap: SPACING.md },
-  action: { flex: 1 },
-});

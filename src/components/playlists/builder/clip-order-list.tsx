@@ -22,7 +22,14 @@ interface OrderRowProps extends RowCallbacks {
   rowCount: number;
 }
 
-const OrderRow = memo(function OrderRow({ clipId, clip, index, rowCount, onMove, onRemove }: OrderRowProps): ReactElement {
+const OrderRow = memo(function OrderRow({
+  clipId,
+  clip,
+  index,
+  rowCount,
+  onMove,
+  onRemove,
+}: OrderRowProps): ReactElement {
   return (
     <Card isPadded={false} style={styles.row}>
       <ReorderHandle noun="clip" index={index} rowCount={rowCount} onMove={onMove} />
@@ -35,7 +42,13 @@ const OrderRow = memo(function OrderRow({ clipId, clip, index, rowCount, onMove,
           </AppText>
         )}
       </View>
-      <IconButton icon="close" label={`Remove clip ${index + 1}`} variant="plain" color="textSecondary" onPress={() => onRemove(clipId)} />
+      <IconButton
+        icon="close"
+        label={`Remove clip ${index + 1}`}
+        variant="plain"
+        color="textSecondary"
+        onPress={() => onRemove(clipId)}
+      />
     </Card>
   );
 });
@@ -45,15 +58,33 @@ interface ClipOrderListProps extends RowCallbacks, Pick<ReorderListProps, 'scrol
   playlistChildren: ItemChildren;
 }
 
-export function ClipOrderList({ clipIds, playlistChildren: { clips, children }, scrollableRef, onMove, onRemove }: ClipOrderListProps): ReactElement {
+export function ClipOrderList({
+  clipIds,
+  playlistChildren: { clips, children },
+  scrollableRef,
+  onMove,
+  onRemove,
+}: ClipOrderListProps): ReactElement {
   const rowCount = clipIds.length;
   const renderRow = useCallback(
     ({ item, index }: { item: string; index: number }) => (
-      <OrderRow clipId={item} clip={findChild(item, clips, children) ?? 'not_loaded'} {...{ index, rowCount, onMove, onRemove }} />
+      <OrderRow
+        clipId={item}
+        clip={findChild(item, clips, children) ?? 'not_loaded'}
+        {...{ index, rowCount, onMove, onRemove }}
+      />
     ),
     [clips, children, rowCount, onMove, onRemove],
   );
-  return <ReorderList data={clipIds} renderItem={renderRow} rowGap={SPACING.sm} scrollableRef={scrollableRef} onMove={onMove} />;
+  return (
+    <ReorderList
+      data={clipIds}
+      renderItem={renderRow}
+      rowGap={SPACING.sm}
+      scrollableRef={scrollableRef}
+      onMove={onMove}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -31,7 +31,12 @@ interface PlaylistBuilderViewProps {
   onClose: () => void;
 }
 
-export function PlaylistBuilderView({ initialBody, itemEditor, onSaved, onClose }: PlaylistBuilderViewProps): ReactElement {
+export function PlaylistBuilderView({
+  initialBody,
+  itemEditor,
+  onSaved,
+  onClose,
+}: PlaylistBuilderViewProps): ReactElement {
   const showToast = useShowToast();
   const teamId = useCurrentTeam()?.id;
   const builder = usePlaylistBuilder(initialBody, itemEditor);
@@ -41,7 +46,11 @@ export function PlaylistBuilderView({ initialBody, itemEditor, onSaved, onClose 
   const [openSheet, setOpenSheet] = useState<'clips' | 'details' | 'leave' | 'share' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
   const lengthLabel = describeLength(playlistChildren.clips);
-  const addAction = { label: 'Add clips', icon: 'add', onPress: () => setOpenSheet('clips') } as const;
+  const addAction = {
+    label: 'Add clips',
+    icon: 'add',
+    onPress: () => setOpenSheet('clips'),
+  } as const;
 
   /** An invalid title takes the focus by itself. */
   async function saveAndThen(onSuccess: () => void): Promise<void> {
@@ -65,20 +74,48 @@ export function PlaylistBuilderView({ initialBody, itemEditor, onSaved, onClose 
       backIcon="close"
       onBack={() => (builder.hasUnsavedChanges() ? setOpenSheet('leave') : onClose())}
       action={
-        <Button label="Details" accessibilityLabel="Details: tags and description" variant="secondary" size="compact" onPress={() => setOpenSheet('details')} />
+        <Button
+          label="Details"
+          accessibilityLabel="Details: tags and description"
+          variant="secondary"
+          size="compact"
+          onPress={() => setOpenSheet('details')}
+        />
       }
       scrollRef={scrollRef}
-      footer={<SaveFooter onShare={() => void saveAndThen(() => setOpenSheet('share'))} onSave={saveAndLeave} />}
+      footer={
+        <SaveFooter
+          onShare={() => void saveAndThen(() => setOpenSheet('share'))}
+          onSave={saveAndLeave}
+        />
+      }
     >
-      <FormTextField control={form.control} name="title" label="Title" placeholder="Saturday’s game" returnKeyType="done" />
+      <FormTextField
+        control={form.control}
+        name="title"
+        label="Title"
+        placeholder="Saturday’s game"
+        returnKeyType="done"
+      />
       {clipIds.length === 0 ? (
         <>
           {form.formState.isSubmitted && <FieldError message="Add at least one clip" />}
-          <EmptyView icon="albums-outline" title="No clips yet" message="Pick the clips, then drag them into the order they should play." action={addAction} />
+          <EmptyView
+            icon="albums-outline"
+            title="No clips yet"
+            message="Pick the clips, then drag them into the order they should play."
+            action={addAction}
+          />
         </>
       ) : (
         <>
-          <ClipOrderList clipIds={clipIds} playlistChildren={playlistChildren} scrollableRef={scrollRef} onMove={builder.moveClip} onRemove={builder.removeClip} />
+          <ClipOrderList
+            clipIds={clipIds}
+            playlistChildren={playlistChildren}
+            scrollableRef={scrollRef}
+            onMove={builder.moveClip}
+            onRemove={builder.removeClip}
+          />
           <Button {...addAction} variant="secondary" />
         </>
       )}
@@ -91,14 +128,29 @@ export function PlaylistBuilderView({ initialBody, itemEditor, onSaved, onClose 
         teamId={teamId}
         selectedIds={clipIds}
         onPick={(clip) => {
-          if (!builder.toggleClip(clip)) showToast(getCodeMessage('playlist_full'), { tone: 'error' });
+          if (!builder.toggleClip(clip))
+            showToast(getCodeMessage('playlist_full'), { tone: 'error' });
         }}
         footer={<Button label="Done" onPress={closeSheet} />}
       />
-      <Sheet isOpen={openSheet === 'details'} onClose={closeSheet} title="Details" footer={<Button label="Done" onPress={closeSheet} />}>
-        <ItemDetailsFields control={form.control} hasTitle={false} descriptionPlaceholder="What players should look for" />
+      <Sheet
+        isOpen={openSheet === 'details'}
+        onClose={closeSheet}
+        title="Details"
+        footer={<Button label="Done" onPress={closeSheet} />}
+      >
+        <ItemDetailsFields
+          control={form.control}
+          hasTitle={false}
+          descriptionPlaceholder="What players should look for"
+        />
       </Sheet>
-      <ShareSheet itemId={itemEditor.itemId} teamId={teamId} isOpen={openSheet === 'share'} onClose={closeSheet} />
+      <ShareSheet
+        itemId={itemEditor.itemId}
+        teamId={teamId}
+        isOpen={openSheet === 'share'}
+        onClose={closeSheet}
+      />
       <LeaveEditorMenu
         isOpen={openSheet === 'leave'}
         onClose={closeSheet}

@@ -18,7 +18,11 @@ interface ColumnProps {
   selectedIndex: number;
 }
 
-export function GridHeader({ clipIndexes, selectedIndex, onSelect }: ColumnProps & { onSelect: (clipIndex: number) => void }): ReactElement {
+export function GridHeader({
+  clipIndexes,
+  selectedIndex,
+  onSelect,
+}: ColumnProps & { onSelect: (clipIndex: number) => void }): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.row}>
@@ -31,9 +35,21 @@ export function GridHeader({ clipIndexes, selectedIndex, onSelect }: ColumnProps
         {clipIndexes.map((clipIndex) => {
           const isSelected = clipIndex === selectedIndex;
           return (
-            <Touchable key={clipIndex} role="radio" aria-checked={isSelected} label={`Clip ${clipIndex + 1}`} onPress={() => onSelect(clipIndex)} style={styles.cell}>
+            <Touchable
+              key={clipIndex}
+              role="radio"
+              aria-checked={isSelected}
+              label={`Clip ${clipIndex + 1}`}
+              onPress={() => onSelect(clipIndex)}
+              style={styles.cell}
+            >
               <View style={[styles.number, isSelected && styles.selectedNumber]}>
-                <AppText variant="smallStrong" color={isSelected ? 'onPrimary' : 'text'} isTabular maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE}>
+                <AppText
+                  variant="smallStrong"
+                  color={isSelected ? 'onPrimary' : 'text'}
+                  isTabular
+                  maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE}
+                >
                   {clipIndex + 1}
                 </AppText>
               </View>
@@ -60,11 +76,20 @@ export const PlayerRow = memo(function PlayerRow({
   const watchedLabel = describeWatched(watchedIndexes.length, clipCount);
   return (
     <View style={styles.row}>
-      <View accessible role="group" aria-label={`${displayName}, ${watchedLabel}`} style={styles.player}>
+      <View
+        accessible
+        role="group"
+        aria-label={`${displayName}, ${watchedLabel}`}
+        style={styles.player}
+      >
         <AppText variant="smallStrong" numberOfLines={2}>
           {displayName}
         </AppText>
-        <AppText variant="caption" color={watchedIndexes.length === clipCount ? 'success' : 'textSecondary'} isTabular>
+        <AppText
+          variant="caption"
+          color={watchedIndexes.length === clipCount ? 'success' : 'textSecondary'}
+          isTabular
+        >
           {jerseyNumber !== null && `#${jerseyNumber} · `}
           {watchedIndexes.length} of {clipCount}
         </AppText>
@@ -91,8 +116,20 @@ const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: 'row', paddingHorizontal: SPACING.xs },
   player: { flex: 1, justifyContent: 'center', padding: SPACING.sm },
   cells: { flexDirection: 'row' },
-  cell: { alignItems: 'center', justifyContent: 'center', width: COLUMN_WIDTH, minHeight: MIN_TOUCH_TARGET },
+  cell: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: COLUMN_WIDTH,
+    minHeight: MIN_TOUCH_TARGET,
+  },
   selectedCell: { backgroundColor: colors.background },
-  number: { alignItems: 'center', justifyContent: 'center', minWidth: 32, height: 32, backgroundColor: colors.muted, borderRadius: RADIUS.pill },
+  number: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    minWidth: 32,
+    height: 32,
+    backgroundColor: colors.muted,
+    borderRadius: RADIUS.pill,
+  },
   selectedNumber: { backgroundColor: colors.primary },
 }));

@@ -15,12 +15,30 @@ export function TeamProgressRows({ playlistId, onPress }: TeamProgressRowsProps)
   if (!data && !isError) return null;
   return (
     <RowGroup title="Who’s watched">
-      {!data && <ListRow icon="refresh" title="Couldn’t load this" subtitle="Tap to retry" trailing={null} onPress={() => void refetch()} />}
+      {!data && (
+        <ListRow
+          icon="refresh"
+          title="Couldn’t load this"
+          subtitle="Tap to retry"
+          trailing={null}
+          onPress={() => void refetch()}
+        />
+      )}
       {data?.teams.length === 0 && (
-        <ListRow icon="eye-outline" title="Not shared with players" subtitle="Share it with the whole team to see who watches." />
+        <ListRow
+          icon="eye-outline"
+          title="Not shared with players"
+          subtitle="Share it with the whole team to see who watches."
+        />
       )}
       {data?.teams.map((team) => (
-        <ListRow key={team.teamId} icon="eye-outline" title={team.teamName} subtitle={describeTeamProgress(team)} onPress={() => onPress(team.teamId)} />
+        <ListRow
+          key={team.teamId}
+          icon="eye-outline"
+          title={team.teamName}
+          subtitle={describeTeamProgress(team)}
+          onPress={() => onPress(team.teamId)}
+        />
       ))}
     </RowGroup>
   );

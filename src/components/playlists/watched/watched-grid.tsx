@@ -24,7 +24,12 @@ interface WatchedGridProps {
 }
 
 /** Players down, clips across. The columns come in pages, so the names always stay in view. */
-export function WatchedGrid({ team, clips, isLandscape, onRefresh }: WatchedGridProps): ReactElement {
+export function WatchedGrid({
+  team,
+  clips,
+  isLandscape,
+  onRefresh,
+}: WatchedGridProps): ReactElement {
   const { width } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const refreshProps = usePullToRefresh(onRefresh);
@@ -43,7 +48,9 @@ export function WatchedGrid({ team, clips, isLandscape, onRefresh }: WatchedGrid
   const unfinishedPlayers = listUnfinishedPlayers(team);
   const players = filter === 'all' ? team.players : unfinishedPlayers;
   const selectedClip = clips.find(({ id }) => id === team.clipIds[selectedIndex]);
-  const viewerCount = team.players.filter(({ watchedIndexes }) => watchedIndexes.includes(selectedIndex)).length;
+  const viewerCount = team.players.filter(({ watchedIndexes }) =>
+    watchedIndexes.includes(selectedIndex),
+  ).length;
 
   return (
     <View style={styles.grid}>
@@ -70,15 +77,29 @@ export function WatchedGrid({ team, clips, isLandscape, onRefresh }: WatchedGrid
           </View>
           {clipCount > pageSize && (
             <>
-              <IconButton icon="chevron-back" label="Earlier clips" isDisabled={pageStart === 0} onPress={() => setChosenIndex(pageStart - pageSize)} />
-              <IconButton icon="chevron-forward" label="Later clips" isDisabled={pageEnd === clipCount} onPress={() => setChosenIndex(pageEnd)} />
+              <IconButton
+                icon="chevron-back"
+                label="Earlier clips"
+                isDisabled={pageStart === 0}
+                onPress={() => setChosenIndex(pageStart - pageSize)}
+              />
+              <IconButton
+                icon="chevron-forward"
+                label="Later clips"
+                isDisabled={pageEnd === clipCount}
+                onPress={() => setChosenIndex(pageEnd)}
+              />
             </>
           )}
         </View>
       </View>
       {players.length > 0 && (
         <GroupedCell isFirst isLast={false}>
-          <GridHeader clipIndexes={clipIndexes} selectedIndex={selectedIndex} onSelect={setChosenIndex} />
+          <GridHeader
+            clipIndexes={clipIndexes}
+            selectedIndex={selectedIndex}
+            onSelect={setChosenIndex}
+          />
         </GroupedCell>
       )}
       <FlashList
@@ -92,7 +113,13 @@ export function WatchedGrid({ team, clips, isLandscape, onRefresh }: WatchedGrid
             <PlayerRow player={item} {...{ clipCount, clipIndexes, selectedIndex }} />
           </GroupedCell>
         )}
-        ListEmptyComponent={<EmptyView icon="checkmark-done" title="Everyone has finished" message="Every player has watched every clip." />}
+        ListEmptyComponent={
+          <EmptyView
+            icon="checkmark-done"
+            title="Everyone has finished"
+            message="Every player has watched every clip."
+          />
+        }
       />
     </View>
   );

@@ -2,13 +2,13 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { SeekBar } from '@/components/video/player/seek-bar';
 import { JumpButton, PlayButton, RateButton } from '@/components/video/player/transport-buttons';
 import { VideoStage } from '@/components/video/player/video-stage';
 import { VideoWorkspace } from '@/components/video/player/video-workspace';
+import { SourceClipHeader } from '@/components/video/review/source-clip-header';
 import { SourceClipList } from '@/components/video/review/source-clip-list';
 import { SourceClipMenu } from '@/components/video/review/source-clip-menu';
 import { MIN_TOUCH_TARGET, SCREEN_GUTTER, SPACING } from '@/constants/theme';
@@ -27,6 +27,7 @@ interface VideoReviewProps {
   sport: Sport;
   isLandscape: boolean;
   onCreateClip: (range: TimeRange) => void;
+  onCreatePlaylist: (clipIds: string[]) => void;
   /** Stable. */
   onEditClip: (clip: SourceClip) => void;
 }
@@ -37,6 +38,7 @@ export function VideoReview({
   sport,
   isLandscape,
   onCreateClip,
+  onCreatePlaylist,
   onEditClip,
 }: VideoReviewProps): ReactElement {
   const { session, aspectRatio, clipLastSeconds } = useVideoReview(video, sport);
@@ -76,11 +78,7 @@ export function VideoReview({
             }
           />
         </View>
-        {Boolean(clips.data?.length) && (
-          <AppText role="heading" aria-live="polite" variant="smallStrong" color="textSecondary">
-            Your clips · {clips.data?.length}
-          </AppText>
-        )}
+        <SourceClipHeader clips={clips.data ?? []} onCreatePlaylist={onCreatePlaylist} />
       </View>
       <View style={styles.list}>
         <SourceClipList query={clips} onEdit={onEditClip} onOpenMenu={openMenu} />

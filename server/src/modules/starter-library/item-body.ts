@@ -13,9 +13,9 @@ export function getStarterItemId({ key }: StarterItem): string {
 function formatDescription({ purpose, setUp, procedure, coachingPoints }: StarterDrawing): string {
   return [
     purpose,
-    `Set-up\n${setUp}`,
-    `How it runs\n${procedure}`,
-    ['Coaching points', ...coachingPoints].join('\n• '),
+    `SET-UP\n${setUp}`,
+    `HOW IT RUNS\n${procedure}`,
+    ['COACHING POINTS', ...coachingPoints].join('\n• '),
   ].join('\n\n');
 }
 

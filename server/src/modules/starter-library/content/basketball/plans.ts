@@ -23,18 +23,18 @@ export const YOUTH_FUNDAMENTALS_PRACTICE: StarterPlan = {
         'Everyone dribbles inside the arc and tries to knock the other balls away. Five toe taps to get back in.',
     },
     {
-      name: 'Zigzag',
-      minutes: 10,
-      drawing: ZIGZAG,
-      playerCount: 4,
-      notes: 'One trip each with crossovers, then one with a move of their choice.',
-    },
-    {
       name: 'Two-line layups',
       minutes: 10,
       drawing: TWO_LINE_LAYUPS,
       playerCount: 6,
       notes: 'Walk through the steps without a dribble first. Do both sides.',
+    },
+    {
+      name: 'Zigzag',
+      minutes: 10,
+      drawing: ZIGZAG,
+      playerCount: 4,
+      notes: 'One trip each with crossovers, then one with a move of their choice.',
     },
     {
       name: 'Water and free throws',

@@ -40,7 +40,7 @@ export const LOW_TO_HIGH_TIP: StarterDrawing = {
 
 export const REGROUP_RUSH: StarterDrawing = {
   key: 'hockey-regroup-rush',
-  title: 'Regroup into a 3-on-2',
+  title: '3-on-2 from a regroup',
   kind: 'drill',
   sport: 'hockey',
   level: 'college',

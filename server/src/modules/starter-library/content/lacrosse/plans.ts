@@ -28,18 +28,18 @@ export const YOUTH_STICK_PRACTICE: StarterPlan = {
       notes: 'Ten yards apart. Twenty catches with the stronger hand, then ten with the other.',
     },
     {
-      name: 'Star passing',
-      minutes: 8,
-      drawing: STAR_PASSING,
-      playerCount: 10,
-      notes: 'Count catches in a row aloud. Use a smaller star for new players.',
-    },
-    {
       name: 'Ground balls',
       minutes: 12,
       drawing: GROUND_BALLS,
       playerCount: 7,
       notes: 'Vary the roll: away, toward them and bouncing.',
+    },
+    {
+      name: 'Star passing',
+      minutes: 8,
+      drawing: STAR_PASSING,
+      playerCount: 10,
+      notes: 'Count catches in a row aloud. Use a smaller star for new players.',
     },
     {
       name: 'Water',

@@ -50,6 +50,13 @@ test('playlist', async ({ openApp }) => {
   await openDiscoverTab(page);
   await openPublishedItem(page, 'Attacking down the wing');
   await captureScreen(page, 'playlist');
+
+  await page.getByRole('button', { name: /^Play/ }).first().click();
+  await expect(page.getByRole('slider', { name: 'Position' })).toHaveAttribute(
+    'aria-valuetext',
+    /^0:0[1-9]/,
+  );
+  await captureScreen(page, 'playlist-playing');
 });
 
 test('first plan', async ({ openApp }) => {

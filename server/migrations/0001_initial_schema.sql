@@ -163,6 +163,7 @@ CREATE TABLE "items" (
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	"kind" "drawing_kind",
 	"preview" json NOT NULL,
+	"first_frame" json,
 	"folded_tags" text[] NOT NULL,
 	"search_vector" "tsvector" NOT NULL,
 	"has_credit" boolean DEFAULT false NOT NULL,

@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
 import Fastify, { type FastifyInstance } from 'fastify';
-import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { validatorCompiler } from 'fastify-type-provider-zod';
 
 import type { Config } from './config.js';
 import type { Database } from './db/client.js';
 import { createLoggerOptions } from './lib/logger.js';
+import { serializerCompiler } from './lib/raw-json.js';
 import { LIMITS } from './limits.js';
 import { accountRoutes } from './modules/accounts/routes.js';
 import { calendarRoutes } from './modules/calendar/routes.js';

@@ -16,6 +16,7 @@ import {
 } from 'drizzle-orm/pg-core';
 
 import type { ItemContent, ItemPreview } from '../../modules/items/schemas/content.js';
+import type { Frame } from '../../modules/items/schemas/shape.js';
 import { timestampColumn } from '../columns.js';
 import { users } from './accounts.js';
 import { mediaFiles } from './media.js';
@@ -37,7 +38,7 @@ const versionColumns = {
   sport: sportEnum().notNull(),
   description: text().notNull(),
   tags: text().array().notNull(),
-  // Not jsonb: no query looks inside, and converting a drawing back to text is slow.
+  // Not jsonb: no query filters on it, and converting a drawing back to text is slow.
   content: json().$type<ItemContent>().notNull(),
   sourceVideoId: uuid(),
   videoKey: uuid().references(() => mediaFiles.id),
@@ -62,6 +63,7 @@ export const items = pgTable(
     // Derived from the version on every write, so that lists never read `content`.
     kind: drawingKindEnum(),
     preview: json().$type<ItemPreview>().notNull(),
+    firstFrame: json().$type<Frame>(),
     foldedTags: text().array().notNull(),
     /** Not indexed: a search covers one library, which is faster to scan than a global index. */
     searchVector: tsvector().notNull(),

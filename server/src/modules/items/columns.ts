@@ -1,6 +1,7 @@
-import { type AnyColumn, type SQL, sql } from 'drizzle-orm';
+import { type AnyColumn, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
 import { items } from '../../db/schema/items.js';
+import { RawJson } from '../../lib/raw-json.js';
 import { videoStatusColumn } from './clip-media.js';
 
 /** Null when `userId` is null, as it is after that account's deletion. */
@@ -10,6 +11,10 @@ export function selectDisplayName<Name extends string | null = string | null>(
   // Nested, because Drizzle omits the table name of a column at the top level of a selection.
   const condition = sql`named_user.id = ${userId}`;
   return sql`(select named_user.display_name from users named_user where ${condition})`;
+}
+
+export function selectRawJson(json: SQLWrapper): SQL<RawJson> {
+  return sql`(${json})::text`.mapWith((text: string) => new RawJson(text));
 }
 
 /** The columns that summaries and details both read. */

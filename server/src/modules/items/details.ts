@@ -11,10 +11,14 @@ import {
 } from './access.js';
 import { getChildReferences } from './children.js';
 import { clipVideoColumn, createThumbnailUrl } from './clip-media.js';
-import { commonColumns, selectDisplayName } from './columns.js';
+import { commonColumns, selectDisplayName, selectRawJson } from './columns.js';
 import type { ItemContext } from './context.js';
+import type { ItemContent, ItemPreview } from './schemas/content.js';
 import type { Item, ItemChild } from './schemas/item.js';
 import { removeTeamDetails } from './versions.js';
+
+type Drawing = { itemType: 'drawing' };
+type ContentWithoutFrames = Exclude<ItemContent, Drawing> | Extract<ItemPreview, Drawing>;
 
 interface Detail {
   /** A plan or playlist has no children yet. */
@@ -29,7 +33,9 @@ const getDetailsQuery = cachePreparedQuery((executor) =>
       ...commonColumns,
       description: items.description,
       createdAt: items.createdAt,
-      content: items.content,
+      // A drawing's preview is its content without the frames, which then need no parsing.
+      content: sql<ContentWithoutFrames>`case when ${items.itemType} = 'drawing' then ${items.preview} else ${items.content} end`,
+      frames: selectRawJson(sql`${items.content} -> 'frames'`),
       sourceVideoId: items.sourceVideoId,
       videoKey: items.videoKey,
       video: clipVideoColumn,
@@ -58,8 +64,8 @@ async function findDetails(context: ItemContext, userId: string, ids: string[]):
       clips: [],
       children: [],
     };
-    const visibleContent =
-      accessLevel >= ACCESS_LEVEL.member ? content : removeTeamDetails(content);
+    const isPublicPlan = content.itemType === 'plan' && accessLevel < ACCESS_LEVEL.member;
+    const visibleContent = isPublicPlan ? removeTeamDetails(content) : content;
     return { item: { ...fields, ...visibleContent }, accessLevel, isCoachesOnly };
   });
 }

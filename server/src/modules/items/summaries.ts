@@ -6,7 +6,7 @@ import { playlistViews } from '../../db/schema/playlists.js';
 import type { Page } from '../../lib/pagination.js';
 import { ACCESS_LEVEL, selectAccessLevel } from './access.js';
 import { createThumbnailUrl } from './clip-media.js';
-import { commonColumns } from './columns.js';
+import { commonColumns, selectRawJson } from './columns.js';
 import type { ItemContext } from './context.js';
 import type { ItemSummary } from './schemas/summary.js';
 
@@ -46,6 +46,7 @@ const getRowsQuery = cachePreparedQuery((executor) =>
     .select({
       ...commonColumns,
       preview: items.preview,
+      firstFrame: selectRawJson(items.firstFrame),
       accessLevel: selectAccessLevel(userIdPlaceholder),
     })
     .from(items)

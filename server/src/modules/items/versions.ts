@@ -7,7 +7,7 @@ import { getPlayedMs, type ItemContent, type ItemPreview } from './schemas/conte
 import { createSearchVector, foldText } from './search.js';
 
 type VersionValues = ItemVersion &
-  Pick<ItemRow, 'kind' | 'preview' | 'foldedTags'> & { searchVector: SQL };
+  Pick<ItemRow, 'kind' | 'preview' | 'firstFrame' | 'foldedTags'> & { searchVector: SQL };
 
 /** The editable columns of an item or revision, without the row's other columns. */
 export function pickVersion(row: ItemVersion): ItemVersion {
@@ -21,7 +21,7 @@ function createPreview(content: ItemContent): ItemPreview {
   switch (content.itemType) {
     case 'drawing': {
       const { frames, ...drawing } = content;
-      return { ...drawing, firstFrame: frames[0] ?? { shapes: [] }, frameCount: frames.length };
+      return { ...drawing, frameCount: frames.length };
     }
     case 'plan': {
       const { blocks, ...plan } = content;
@@ -47,6 +47,7 @@ export function createVersionValues(version: ItemVersion): VersionValues {
     ...pickVersion(version),
     kind: content.itemType === 'drawing' ? content.kind : null,
     preview: createPreview(content),
+    firstFrame: content.itemType === 'drawing' ? (content.frames[0] ?? null) : null,
     foldedTags: tags.map(foldText),
     searchVector: createSearchVector([title, ...tags, description]),
   };

@@ -82,12 +82,9 @@ type PlanContent = z.infer<typeof planContentSchema>;
 export type ClipContent = z.infer<typeof clipContentSchema>;
 export type ItemContent = z.infer<typeof itemContentSchema>;
 
-/** The part of the content that a list card needs. */
+/** The part of the content that a list card needs, apart from a drawing's first frame. */
 export type ItemPreview =
-  | (Omit<DrawingContent, 'frames'> & {
-      firstFrame: DrawingContent['frames'][number];
-      frameCount: number;
-    })
+  | (Omit<DrawingContent, 'frames'> & { frameCount: number })
   | (Omit<PlanContent, 'blocks'> & { totalMinutes: number; blockMinutes: number[] })
   | { itemType: 'clip'; durationMs: number; freezeFrameCount: number }
   | { itemType: 'playlist' };

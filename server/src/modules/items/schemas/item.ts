@@ -9,7 +9,7 @@ import {
   planContentSchema,
   playlistContentSchema,
 } from './content.js';
-import { storedFrameSchema } from './shape.js';
+import { storedFramesSchema } from './shape.js';
 import { summaryFields, thumbnailUrlSchema, videoStatusSchema } from './summary.js';
 
 const editorNameSchema = z.string().nullable().describe('Null when the account was deleted.');
@@ -51,7 +51,7 @@ const detailFields = {
 };
 
 const drawingSchema = drawingContentSchema
-  .extend({ ...detailFields, frames: z.array(storedFrameSchema) })
+  .extend({ ...detailFields, frames: storedFramesSchema })
   .meta({ id: 'Drawing' });
 
 const clipVideoSchema = z

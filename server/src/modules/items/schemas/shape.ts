@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { RawJson } from '../../../lib/raw-json.js';
 import { createTextSchema } from '../../../lib/schemas.js';
 import { LIMITS } from '../../../limits.js';
 
@@ -49,10 +50,14 @@ export const shapesSchema = z.array(shapeSchema).max(LIMITS.frameShapeMaxCount);
 
 export const frameSchema = z.object({ shapes: shapesSchema }).meta({ id: 'Frame' });
 
-/**
- * A Frame in a response. It was validated when it was saved, and checking every point again would
- * take most of a list request's time.
- */
-export const storedFrameSchema = z
-  .custom<z.infer<typeof frameSchema>>()
-  .meta({ $ref: '#/components/schemas/Frame' });
+export type Frame = z.infer<typeof frameSchema>;
+
+// Frames in responses. They were validated when they were saved, and parsing, checking and
+// serializing every point again would take most of a request's time.
+
+const FRAME_REFERENCE = { $ref: '#/components/schemas/Frame' };
+
+export const storedFrameSchema = z.instanceof(RawJson).meta(FRAME_REFERENCE);
+export const storedFramesSchema = z
+  .instanceof(RawJson)
+  .meta({ type: 'array', items: FRAME_REFERENCE });

@@ -49,9 +49,11 @@ export const STATUS_BY_ERROR_CODE = {
   source_video_failed: 409,
   upload_offset_mismatch: 409,
   media_not_ready: 409,
+  precondition_failed: 412,
   upload_too_large: 413,
   upload_too_long: 413,
   storage_quota_exceeded: 413,
+  range_not_satisfiable: 416,
   server_storage_full: 507,
 
   // Calendar

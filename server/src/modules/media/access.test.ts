@@ -157,7 +157,13 @@ describe('a signed URL', () => {
     const response = await downloadMedia(server, owner, privateId, {
       range: `bytes=${video.length}-`,
     });
-    expect(response.statusCode).toBe(416);
+    expectProblem(response, 416, 'range_not_satisfiable');
+    expect(response.headers['content-range']).toBe(`bytes */${video.length}`);
+  });
+
+  it('answers an If-Match that does not hold with 412', async () => {
+    const response = await downloadMedia(server, owner, privateId, { 'if-match': '"other"' });
+    expectProblem(response, 412, 'precondition_failed');
   });
 
   it('is refused 15 minutes after it was issued', async () => {

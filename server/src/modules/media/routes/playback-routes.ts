@@ -14,6 +14,22 @@ const CACHE_CONTROL = `private, max-age=${LIMITS.mediaUrlLifetimeMinutes * 60}, 
 
 const keyParamsSchema = z.object({ key: idSchema });
 
+/** Replaces the HTML error page of @fastify/send. */
+function createSendError(key: string, statusCode: number, headers: Record<string, string>): Error {
+  switch (statusCode) {
+    case 404:
+      return new ApiError('not_found', `Media file ${key} is missing on disk`);
+    case 412:
+      return new ApiError('precondition_failed', 'If-Match or If-Unmodified-Since does not hold');
+    case 416:
+      return new ApiError('range_not_satisfiable', `Range lies outside media file ${key}`, {
+        headers: { 'content-range': String(headers['Content-Range']) },
+      });
+    default:
+      return new Error(`Reading media file ${key} failed with status ${statusCode}`);
+  }
+}
+
 export const playbackRoutes: FastifyPluginAsyncZod = async (app) => {
   const fileStore = new FileStore(app.config);
 
@@ -52,9 +68,8 @@ export const playbackRoutes: FastifyPluginAsyncZod = async (app) => {
         cacheControl: false,
         contentType: false,
       });
-      if (statusCode === 404)
-        throw new ApiError('not_found', `Media file ${key} is missing on disk`);
-      if (statusCode < 400) reply.type(contentType).header('cache-control', CACHE_CONTROL);
+      if (statusCode >= 400) throw createSendError(key, statusCode, headers);
+      reply.type(contentType).header('cache-control', CACHE_CONTROL);
       return reply.code(statusCode).headers(headers).send(stream);
     },
   );

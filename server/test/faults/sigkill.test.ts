@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { existsSync, readFileSync } from 'node:fs';
 
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 
 import { createCoach, createTeam } from '../builders.js';
 import { createClient, expectStatus } from '../client.js';
@@ -25,6 +25,9 @@ import {
   waitUntilCut,
   waitUntilJobsFinish,
 } from './support.js';
+
+// Some tests start two processes, one after the other.
+vi.setConfig({ testTimeout: 150_000 });
 
 const MEBIBYTE = 1024 ** 2;
 // It runs no jobs by itself, so a job that it enqueues waits for a server process.

@@ -4,6 +4,9 @@ import { expect, onTestFinished } from 'vitest';
 
 import { expectStatus } from '../client.js';
 
+// A new process first has to start its worker threads, which is slow on a busy machine.
+const JOB_POLL_OPTIONS = { timeout: 50_000 };
+
 /** Locks rows, which stops the server at the statement that next writes one of them. */
 export async function lockRows(server, table, column, value) {
   const client = await server.database.$client.connect();
@@ -23,7 +26,8 @@ export async function lockRows(server, table, column, value) {
   }
 
   return {
-    waitUntilBlocking: () => expect.poll(countBlockedStatements).toBeGreaterThan(0),
+    waitUntilBlocking: () =>
+      expect.poll(countBlockedStatements, JOB_POLL_OPTIONS).toBeGreaterThan(0),
     release: () => client.query('rollback'),
   };
 }
@@ -47,12 +51,18 @@ export async function getUploadOffset(user, uploadId) {
 
 export function waitUntilCut(user, clip) {
   return expect
-    .poll(async () => expectStatus(await user.get(`/items/${clip.id}`), 200).videoStatus)
+    .poll(
+      async () => expectStatus(await user.get(`/items/${clip.id}`), 200).videoStatus,
+      JOB_POLL_OPTIONS,
+    )
     .toBe('ready');
 }
 
 export function waitUntilJobsFinish(server) {
   return expect
-    .poll(async () => (await server.database.$client.query('table graphile_worker.jobs')).rows)
+    .poll(
+      async () => (await server.database.$client.query('table graphile_worker.jobs')).rows,
+      JOB_POLL_OPTIONS,
+    )
     .toEqual([]);
 }

@@ -1,7 +1,7 @@
 import { and, eq, inArray, type SQL, sql } from 'drizzle-orm';
 
 import type { Executor } from '../../db/client.js';
-import { messages, readCursors } from '../../db/schema/chat.js';
+import { chatThreads, messages, readCursors } from '../../db/schema/chat.js';
 import { memberships } from '../../db/schema/teams.js';
 import { LIMITS } from '../../limits.js';
 import { getThreadPosition } from './thread-positions.js';
@@ -19,10 +19,21 @@ export const isUnreadByMember: SQL = sql`
   and ${messages.deletionNumber} is null
   and ${isVisibleTo(memberships.userId)}`;
 
-/** A column for a query on `memberships`. The cap bounds its cost in a long unread thread. */
+/**
+ * Unread messages are counted among this many of the latest. LIMIT alone does not bound the cost:
+ * the planner assumes a thread of average length, and may read all of a long one before sorting.
+ */
+const UNREAD_WINDOW_SIZE = 2 * LIMITS.unreadCountMax;
+
+const isInUnreadWindow = sql`${messages.sequenceNumber} > (
+  select ${chatThreads.sequenceNumber} - ${UNREAD_WINDOW_SIZE} from ${chatThreads}
+  where ${chatThreads.teamId} = ${memberships.teamId}
+)`;
+
+/** A column for a query on `memberships`. */
 const unreadCount = sql<number>`(
   select count(*)::int from (
-    select from ${messages} where ${isUnreadByMember}
+    select from ${messages} where ${isUnreadByMember} and ${isInUnreadWindow}
     order by ${messages.sequenceNumber} limit ${LIMITS.unreadCountMax}
   ) as unread
 )`;

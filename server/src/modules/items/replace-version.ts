@@ -25,11 +25,12 @@ async function requireEditableNewChildren(
   parent: ItemRow,
   content: ItemContent,
 ): Promise<void> {
+  if (editorId === parent.ownerId) return;
   const knownReferences = getChildReferences(parent.content);
   const newReferences = getChildReferences(content).filter(
     (reference) => !knownReferences.some((known) => isDeepStrictEqual(known, reference)),
   );
-  if (editorId === parent.ownerId || newReferences.length === 0) return;
+  if (newReferences.length === 0) return;
 
   const [refusedChild] = await transaction
     .select({ id: items.id })

@@ -70,7 +70,7 @@ export const CLIP_SCRIPTS = {
         marks: [
           { type: 'circle', at: 'home11' },
           { type: 'arrow', style: 'pass', through: ['home10', 'home11'] },
-          { type: 'text', at: [35, 30], label: 'Free side' },
+          { type: 'text', at: [31, 41], label: 'Free side' },
         ],
       },
     ],
@@ -89,7 +89,7 @@ export const CLIP_SCRIPTS = {
         marks: [
           { type: 'circle', at: 'home3' },
           { type: 'arrow', style: 'run', through: ['home3', [36, 29.5], [43, 25]] },
-          { type: 'text', at: [20, 18], label: 'Two against one' },
+          { type: 'text', at: [41, 43], label: 'Two against one' },
         ],
       },
     ],

@@ -55,7 +55,7 @@ export function PlaylistPlayer({
     if (isTracked && isLastUnwatched) showToast('You’ve watched every clip');
   }
 
-  const autoplayChip = (
+  const autoplayChip = clips.length > 1 && (
     <Chip
       label="Autoplay"
       accessibilityLabel="Autoplay the next clip"
@@ -105,7 +105,7 @@ export function PlaylistPlayer({
                 {isTracked ? describeWatched(watchedCount, clips.length) : describeLength(clips)}
               </AppText>
             </View>
-            {next && autoplayChip}
+            {autoplayChip}
           </View>
           <FlashList
             ref={listRef}

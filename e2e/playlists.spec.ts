@@ -11,7 +11,9 @@ function pressButton(page, name, { exact = false } = {}) {
   return page.getByRole('button', { name, exact }).click();
 }
 
-test('acceptance check 7: the coach sees three marks for a player who watched all three clips', async ({ openApp }) => {
+test('acceptance check 7: the coach sees three marks for a player who watched all three clips', async ({
+  openApp,
+}) => {
   const { coach, player, playlist } = await createSharedPlaylist(['Press', 'Switch', 'Finish']);
   const playerPage = await openApp(player);
 
@@ -25,7 +27,9 @@ test('acceptance check 7: the coach sees three marks for a player who watched al
 
   const coachPage = await openApp(coach, `/items/${playlist.id}`);
   await pressButton(coachPage, 'U14 Red, 1 of 1 player finished');
-  await expect(coachPage.getByRole('img', { name: /^Jo Rivera, clip \d: Watched$/ })).toHaveCount(3);
+  await expect(coachPage.getByRole('img', { name: /^Jo Rivera, clip \d: Watched$/ })).toHaveCount(
+    3,
+  );
 });
 
 test('skipping to the end of a clip does not count as watching it', async ({ openApp }) => {
@@ -57,7 +61,9 @@ test('a downloaded playlist plays offline, and its marks sync later', async ({ o
   await goOnline(page);
 
   await expect(page.getByText(/^Waiting to sync/)).toBeHidden();
-  const { data } = await coach.api.GET('/playlists/{id}/progress', { params: { path: { id: playlist.id } } });
+  const { data } = await coach.api.GET('/playlists/{id}/progress', {
+    params: { path: { id: playlist.id } },
+  });
   expect(data.teams[0].players[0].watchedIndexes).toEqual([0, 1]);
 });
 
@@ -84,7 +90,10 @@ test('a coach builds a playlist, reorders it by dragging and shares it', async (
   const page = await openApp(coach);
   await openLibraryTab(page);
   await pressButton(page, 'Create', { exact: true });
-  await page.getByRole('dialog').getByRole('button', { name: /^Playlist/ }).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Playlist/ })
+    .click();
   await page.getByRole('textbox', { name: 'Title' }).fill('Film session');
   await pressButton(page, 'Add clips');
   const picker = page.getByRole('dialog', { name: 'Add clips' });
@@ -102,8 +111,12 @@ test('a coach builds a playlist, reorders it by dragging and shares it', async (
   await pressButton(page, /^Share with/);
 
   await expect(page.getByText('Shared with U14 Red')).toBeVisible();
-  const { data: list } = await player.api.GET('/teams/{id}/items', { params: { path: { id: team.id } } });
-  const { data: shared } = await player.api.GET('/items/{id}', { params: { path: { id: list.data[0].id } } });
+  const { data: list } = await player.api.GET('/teams/{id}/items', {
+    params: { path: { id: team.id } },
+  });
+  const { data: shared } = await player.api.GET('/items/{id}', {
+    params: { path: { id: list.data[0].id } },
+  });
   expect(shared).toMatchObject({ title: 'Film session', clipIds: [press.id, finish.id] });
 });
 

@@ -10,9 +10,15 @@ async function captureFrame(videoUri: string, timeMs: number): Promise<VideoFram
   return { source: { uri: image.src }, width: image.naturalWidth, height: image.naturalHeight };
 }
 
-/** The web players drop the promise of `play()`, which rejects when a pause follows it closely. */
-function ignoreInterruptedPlay(event: PromiseRejectionEvent): void {
-  if (event.reason instanceof DOMException && event.reason.message.includes('play() request')) {
+/**
+ * The web players drop the promise of `play()`. It rejects when a pause follows closely, and when
+ * the source cannot load, which the player's status also reports.
+ */
+function ignoreRejectedPlay(event: PromiseRejectionEvent): void {
+  if (
+    event.reason instanceof DOMException &&
+    /play\(\) request|no supported source/.test(event.reason.message)
+  ) {
     event.preventDefault();
     event.stopImmediatePropagation();
   }
@@ -22,7 +28,7 @@ function ignoreInterruptedPlay(event: PromiseRejectionEvent): void {
 export const browserMediaPlayers: MediaPlayers = {
   ...mediaPlayers,
   openVideo(uri) {
-    window.addEventListener('unhandledrejection', ignoreInterruptedPlay, { capture: true });
+    window.addEventListener('unhandledrejection', ignoreRejectedPlay, { capture: true });
     return {
       ...mediaPlayers.openVideo(uri),
       async captureFrames(timesMs) {

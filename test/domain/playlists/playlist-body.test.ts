@@ -7,12 +7,16 @@ function createIds(count) {
 }
 
 it('starts a playlist with at most 100 clips', () => {
-  expect(createPlaylistBody({ sport: 'soccer', clipIds: createIds(101) }).clipIds).toEqual(createIds(100));
+  expect(createPlaylistBody({ sport: 'soccer', clipIds: createIds(101) }).clipIds).toEqual(
+    createIds(100),
+  );
 });
 
 it.each([
   ['clip_in_playlist', ['new']],
   ['playlist_full', createIds(100)],
 ])('refuses to append a clip with %s', (code, clipIds) => {
-  expect(() => appendClip(buildPlaylistBody({ clipIds }), 'new')).toThrow(expect.objectContaining({ code }));
+  expect(() => appendClip(buildPlaylistBody({ clipIds }), 'new')).toThrow(
+    expect.objectContaining({ code }),
+  );
 });

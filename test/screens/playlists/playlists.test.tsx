@@ -20,7 +20,10 @@ async function renderBuilder(titles) {
   const { api, user, clips, playlist } = createPlaylist(titles);
   const navigation = { goBack: jest.fn() };
   const route = { params: { itemId: playlist.id } };
-  const { services } = await renderScreen(<PlaylistBuilderScreen {...{ navigation, route }} />, { api, user });
+  const { services } = await renderScreen(<PlaylistBuilderScreen {...{ navigation, route }} />, {
+    api,
+    user,
+  });
   return { api, services, clips, playlist, navigation };
 }
 
@@ -33,7 +36,9 @@ describe('builder', () => {
     });
     fireEvent.press(screen.getByLabelText('Save'));
 
-    await waitFor(() => expect(api.state.items.get(playlist.id).clipIds).toEqual([clips[1].id, clips[0].id]));
+    await waitFor(() =>
+      expect(api.state.items.get(playlist.id).clipIds).toEqual([clips[1].id, clips[0].id]),
+    );
   });
 
   it('does not save a playlist without clips', async () => {

@@ -1,4 +1,4 @@
-import { eq, type SQL } from 'drizzle-orm';
+import { eq, type SQL, sql } from 'drizzle-orm';
 
 import type { Transaction } from '../../db/client.js';
 import { itemChildren, type ItemRow, type ItemVersion } from '../../db/schema/items.js';
@@ -71,12 +71,13 @@ export async function writeChildLinks(
 ): Promise<void> {
   if (content.itemType !== 'plan' && content.itemType !== 'playlist') return;
   await transaction.delete(itemChildren).where(eq(itemChildren.parentId, parentId));
-  const links = getChildReferences(content).map((child, position) => ({
-    parentId,
-    ...child,
-    position,
-  }));
-  if (links.length > 0) await transaction.insert(itemChildren).values(links);
+  const links = getChildReferences(content).map((child, position) => ({ ...child, position }));
+  // One parameter, because building a statement with four for every child is slower than running it.
+  await transaction.execute(sql`
+    insert into item_children (parent_id, child_id, child_type, position)
+    select ${parentId}::uuid, link.* from json_to_recordset(${JSON.stringify(links)})
+      as link("childId" uuid, "childType" item_type, position smallint)
+  `);
 }
 
 /** Removes what identifies a team: its practice date and the names of its coaches. */

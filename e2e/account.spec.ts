@@ -39,3 +39,17 @@ test('a player who switches to a coach account gets the coach’s Home', async (
 
   await expect(page.getByRole('button', { name: /^U14 Red, Soccer/ })).toContainText('Player');
 });
+
+test('a coach adds a passkey and removes one, but not the last', async ({ openApp }) => {
+  const page = await openApp(await createCoach());
+  const removeButtons = page.getByRole('button', { name: 'Remove passkey:' });
+
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await page.getByRole('button', { name: 'Passkeys' }).click();
+  await page.getByRole('button', { name: 'Add a passkey' }).click();
+  await removeButtons.first().click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Remove passkey' }).click();
+
+  await expect(page.getByText('This is your only way in')).toBeVisible();
+  await expect(removeButtons).toHaveCount(0);
+});

@@ -1,6 +1,6 @@
 import { unwrap } from '@/services/api/unwrap';
 
-import { addPlayer, addStaff, createTeam } from '../dev/api/teams';
+import { addPlayer, addStaff, createTeam, requireApproval } from '../dev/api/teams';
 import { signUp } from './support/account';
 import { createCoach, createEmail, createPlayer, expect, test } from './support/fixtures';
 import { dragTouch, getPoint } from './support/touch';
@@ -47,8 +47,7 @@ test('a player joins a second team from its link and lands on its Hub', async ({
 test('an owner approves a request, numbers the player and removes them', async ({ openApp }) => {
   const [owner, player] = await Promise.all([createCoach(), createPlayer('Pat Rivera')]);
   const team = await createTeam(owner);
-  const params = { path: { id: team.id } };
-  await unwrap(owner.api.PATCH('/teams/{id}', { params, body: { requiresApproval: true } }));
+  await requireApproval(owner, team);
   await addPlayer(team, player);
   const page = await openApp(owner, `/teams/${team.id}`);
 

@@ -37,3 +37,13 @@ export async function setJerseyNumber(
     }),
   );
 }
+
+export async function removeMember(owner: Account, team: Team, member: Account): Promise<void> {
+  const params = { path: { id: team.id, userId: member.id } };
+  await unwrap(owner.api.DELETE('/teams/{id}/members/{userId}', { params }));
+}
+
+export async function requireApproval(owner: Account, team: Team): Promise<void> {
+  const params = { path: { id: team.id } };
+  await unwrap(owner.api.PATCH('/teams/{id}', { params, body: { requiresApproval: true } }));
+}

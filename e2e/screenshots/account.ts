@@ -33,6 +33,15 @@ test('profile', async ({ openApp }) => {
   await captureScreen(page, 'passkeys');
 });
 
+test('two passkeys', async ({ openApp }) => {
+  const page = await openApp(await createCoach());
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await page.getByRole('button', { name: 'Passkeys' }).click();
+  await page.getByRole('button', { name: 'Add a passkey' }).click();
+  await page.getByRole('button', { name: 'Remove passkey:' }).first().click();
+  await captureScreen(page, 'remove-passkey');
+});
+
 test('deleting an account', async ({ openApp }) => {
   const owner = await createCoach();
   await addStaff(owner, await createTeam(owner), await createCoach('Robin Adeyemi'));

@@ -78,6 +78,7 @@ test('a player', async ({ openApp }) => {
     .getByRole('button', { name: /^vs Lakeview/ })
     .first()
     .click();
+  await page.getByRole('radio', { name: 'Maybe' }).last().click();
   await captureScreen(page, 'player-event-offline');
 });
 

@@ -1,3 +1,4 @@
+import type { Route } from '@playwright/test';
 import { addHours } from 'date-fns';
 
 import { unwrap } from '@/services/api/unwrap';
@@ -81,4 +82,51 @@ test('states', async ({ openApp }) => {
 
   await page.getByRole('button', { name: 'Notifications', exact: true }).click();
   await captureScreen(page, 'notifications');
+});
+
+for (const role of ['staff', 'player'] as const) {
+  test(`as ${role}`, async ({ openApp }) => {
+    const page = await openApp(await signInDemoAccount(role));
+    if (role === 'staff') await page.getByRole('button', { name: /^Riverside U14/ }).click();
+    await page.getByRole('tab', { name: 'Chat' }).click();
+    await page.getByLabel('Messages', { exact: true }).waitFor();
+    await captureScreen(page, role);
+  });
+}
+
+test('failures', async ({ openApp }) => {
+  const coach = await createCoach();
+  const page = await openApp(coach);
+  await page.evaluate(() => localStorage.setItem('dev/push-permission', 'denied'));
+  await page.routeWebSocket(/\/ws\?/, (socket) =>
+    socket.onMessage((frame) => {
+      const { clientId } = JSON.parse(String(frame));
+      const refusal = { type: 'message:error', clientId, code: 'message_too_long', detail: '' };
+      socket.send(JSON.stringify(refusal));
+    }),
+  );
+  const heldRoutes: Route[] = [];
+  await page.route('**/messages?*', (route) => void heldRoutes.push(route));
+  await page.goto(`/teams/${(await createTeam(coach)).id}`);
+  await page.getByRole('tab', { name: 'Chat' }).click();
+  await captureScreen(page, 'loading');
+
+  await page.route('**/messages?*', (route) => route.abort());
+  await Promise.all(heldRoutes.map((route) => route.abort()));
+  await page.getByRole('button', { name: 'Retry' }).waitFor();
+  await captureScreen(page, 'error');
+
+  await page.unroute('**/messages?*');
+  await page.getByRole('button', { name: 'Retry' }).click();
+  await page.getByRole('textbox', { name: 'Message' }).fill('The full season schedule follows.');
+  await page.getByRole('button', { name: 'Send', exact: true }).click();
+  await page.getByText('retry or discard').waitFor();
+  await captureScreen(page, 'refused');
+  await page.getByRole('button', { name: /^You: The full/ }).click();
+  await captureScreen(page, 'refused-menu');
+  await page.getByRole('button', { name: 'Close' }).click();
+
+  await page.getByRole('button', { name: 'Notifications', exact: true }).click();
+  await page.getByRole('button', { name: 'Open Settings' }).waitFor();
+  await captureScreen(page, 'permission-denied');
 });

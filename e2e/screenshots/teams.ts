@@ -1,8 +1,12 @@
 import type { Route } from '@playwright/test';
 
-import { unwrap } from '@/services/api/unwrap';
-
-import { addPlayer, createTeam } from '../../dev/api/teams';
+import {
+  addPlayer,
+  addStaff,
+  createTeam,
+  removeMember,
+  requireApproval,
+} from '../../dev/api/teams';
 import { createCoach, createPlayer, signInDemoAccount, test } from '../support/fixtures';
 import { goOffline } from '../support/network';
 import { captureScreen } from '../support/screenshot';
@@ -59,12 +63,19 @@ test('the roster', async ({ openApp }) => {
   await page.getByRole('button', { name: 'Close' }).click();
   await page.getByRole('button', { name: 'Invite', exact: true }).click();
   await captureScreen(page, 'invite');
+  await page.getByRole('button', { name: 'Close' }).click();
+  await page.getByRole('searchbox').fill('Xavier');
+  await captureScreen(page, 'roster-no-results');
 });
 
 test('a player', async ({ openApp }) => {
   const page = await openApp(await signInDemoAccount('player'));
   await page.getByRole('heading', { name: 'Coming up' }).waitFor();
   await captureScreen(page, 'player-hub');
+  await page.getByRole('button', { name: /^Roster/ }).click();
+  await page.getByLabel(/, Player, .*You$/).waitFor();
+  await captureScreen(page, 'player-roster');
+  await page.getByRole('button', { name: 'Back' }).click();
   await goOffline(page);
   await page.getByRole('button', { name: 'Team settings' }).click();
   await captureScreen(page, 'player-settings-offline');
@@ -74,8 +85,7 @@ test('long names and a join request', async ({ openApp }) => {
   const owner = await createCoach('Maximiliana Featherstonehaugh-Cholmondel');
   const name = 'Saint Bartholomew’s Under-16 Girls Lacrosse Development Side';
   const team = await createTeam(owner, { name, sport: 'lacrosse' });
-  const params = { path: { id: team.id } };
-  await unwrap(owner.api.PATCH('/teams/{id}', { params, body: { requiresApproval: true } }));
+  await requireApproval(owner, team);
   await addPlayer(team, await createPlayer('Oluwadamilola Abayomi-Vandenberghe'));
   const page = await openApp(owner, `/teams/${team.id}`);
   await page.getByRole('button', { name: 'Review' }).waitFor();
@@ -90,15 +100,18 @@ test('a staff coach', async ({ openApp }) => {
   await page.getByRole('button', { name: /^Riverside U14,/ }).click();
   await page.getByRole('button', { name: 'Team settings' }).click();
   await captureScreen(page, 'staff-settings');
-  await page.getByRole('button', { name: 'Riverside U14, Soccer' }).click();
+  await page.getByRole('button', { name: 'Name and level' }).click();
   await captureScreen(page, 'staff-edit-team');
+  await page.getByRole('textbox', { name: 'Team name' }).fill('Riverside U15');
+  await page.getByRole('button', { name: 'Close' }).click();
+  await page.getByRole('button', { name: 'Keep editing' }).waitFor();
+  await captureScreen(page, 'discard');
 });
 
 test('waiting for approval', async ({ openApp }) => {
   const owner = await createCoach();
   const team = await createTeam(owner);
-  const params = { path: { id: team.id } };
-  await unwrap(owner.api.PATCH('/teams/{id}', { params, body: { requiresApproval: true } }));
+  await requireApproval(owner, team);
   const page = await openApp(await createPlayer(), `/join/${team.inviteCode}`);
   await page.getByRole('button', { name: 'Join team' }).click();
   await page.getByText('Request sent').waitFor();
@@ -118,4 +131,24 @@ test('a roster that fails to load', async ({ openApp }) => {
   await (await request).abort();
   await page.getByRole('button', { name: 'Retry' }).waitFor();
   await captureScreen(page, 'roster-error');
+});
+
+test('removed members', async ({ openApp }) => {
+  const [owner, staff] = await Promise.all([createCoach(), createCoach('Robin Adeyemi')]);
+  const team = await createTeam(owner);
+  await addStaff(owner, team, staff);
+  await removeMember(owner, team, staff);
+  const page = await openApp(owner, `/teams/${team.id}`);
+  await page.getByRole('tab', { name: 'Roster' }).click();
+  await page.getByText('No players yet').waitFor();
+  await captureScreen(page, 'roster-empty');
+  await page.getByRole('tab', { name: 'Hub' }).click();
+  await page.getByRole('button', { name: 'Team settings' }).click();
+  await page.getByRole('button', { name: 'Removed members' }).click();
+  await page.getByText('Robin Adeyemi').waitFor();
+  await captureScreen(page, 'removed-members');
+
+  const staffPage = await openApp(staff, `/teams/${team.id}`);
+  await staffPage.getByText('no longer a member').waitFor();
+  await captureScreen(staffPage, 'unavailable');
 });

@@ -2,6 +2,7 @@ import { useEffect, type ReactElement } from 'react';
 
 import { useCurrentTeam, useSetCurrentTeam } from '@/hooks/teams/use-current-team';
 import { useTeam } from '@/hooks/teams/use-team';
+import { useTeamLossNotice } from '@/hooks/teams/use-team-loss-notice';
 import { TeamTabs } from '@/navigation/team-tabs';
 import { MissingTeamScreen } from '@/screens/teams/missing-team-screen';
 import type { RootScreenProps } from '@/types/routes';
@@ -18,7 +19,9 @@ export function CoachTeamRoute({ route, navigation }: RootScreenProps<'Team'>): 
 }
 
 export function PlayerMainRoute(): ReactElement {
-  return <TeamTabs team={useCurrentTeam()} />;
+  const team = useCurrentTeam();
+  useTeamLossNotice(team);
+  return <TeamTabs team={team} />;
 }
 
 /** A player's team is their main screen, so opening one selects it and returns there. */

@@ -3,6 +3,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import { type AccountService, createAccountService } from '@/services/account/account-service';
 import { createSession, type Session } from '@/services/account/session';
 import { type Api, createApi } from '@/services/api/create-api';
+import { createRsvpQueue, type RsvpQueue } from '@/services/calendar/rsvp-queue';
 import { type ChatService, createChatService } from '@/services/chat/chat-service';
 import { connectDeviceEvents } from '@/services/connect-device-events';
 import { createDraftService, type DraftService } from '@/services/library/draft-service';
@@ -33,6 +34,7 @@ export interface Services {
   account: AccountService;
   drafts: DraftService;
   planLinks: PlanLinkService;
+  rsvpQueue: RsvpQueue;
   timer: TimerService;
   chat: ChatService;
   uploads: UploadQueue;
@@ -55,6 +57,7 @@ export function createServices({ adapters, apiBaseUrl }: ServiceOptions): Servic
   const account = createAccountService({ api, session, passkeys: adapters.passkeys });
   const drafts = createDraftService({ api, queryClient, createUuid: adapters.createUuid });
   const planLinks = createPlanLinkService({ api, queryClient, drafts });
+  const rsvpQueue = createRsvpQueue(api, queryClient);
   const timer = createTimerService(adapters.localNotifications);
   const uploads = createUploadQueue({ api, queryClient, adapters });
   const mediaSources = createMediaSourceService({
@@ -75,7 +78,7 @@ export function createServices({ adapters, apiBaseUrl }: ServiceOptions): Servic
   session.register(createCachePersistence(queryClient, adapters.fileStore));
   session.register(uploads, drafts, createClipUploadSync(uploads, drafts), mediaSources);
   session.register(playlistDownloads, watchedMarks);
-  session.register(chat);
+  session.register(chat, rsvpQueue);
   session.register(planLinks, timer);
 
   function start(): () => void {
@@ -98,6 +101,7 @@ export function createServices({ adapters, apiBaseUrl }: ServiceOptions): Servic
     account,
     drafts,
     planLinks,
+    rsvpQueue,
     timer,
     chat,
     uploads,

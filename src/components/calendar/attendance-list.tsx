@@ -20,7 +20,7 @@ import { SCREEN_GUTTER, SPACING } from '@/constants/theme';
 import type { CalendarEvent, Rsvp } from '@/contracts/api.gen';
 import { getAttendanceStatus, listPlayerRsvps } from '@/domain/calendar/attendance';
 import { isTeamCoach } from '@/domain/teams/roles';
-import { useRsvps } from '@/hooks/calendar/use-rsvps';
+import { useRsvpControl, useRsvps } from '@/hooks/calendar/use-rsvps';
 import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
 
 interface AttendanceListProps {
@@ -52,12 +52,7 @@ export function AttendanceList({ event, initialStatus }: AttendanceListProps): R
           keyExtractor={({ userId }) => userId}
           renderItem={({ item: player, index }) => (
             <GroupedCell isFirst={index === 0} isLast={index === players.length - 1}>
-              <ListRow
-                title={player.displayName}
-                subtitle={describePlayer(player)}
-                // The key keeps a recycled row from showing another player's pending answer.
-                trailing={<RsvpButtons key={player.userId} event={event} player={player} />}
-              />
+              <PlayerRow event={event} player={player} />
             </GroupedCell>
           )}
           ListEmptyComponent={
@@ -99,9 +94,20 @@ function listFilterOptions(rsvps: Rsvp[]): { value: AttendanceStatus | 'all'; la
   ];
 }
 
-function describePlayer(player: Rsvp): string {
-  const { label } = ATTENDANCE_OPTIONS[getAttendanceStatus(player)];
-  return player.jerseyNumber === null ? label : `#${player.jerseyNumber} · ${label}`;
+function PlayerRow({ event, player }: { event: CalendarEvent; player: Rsvp }): ReactElement {
+  const { status, isDelayed } = useRsvpControl(event, player);
+  const details = [
+    player.jerseyNumber !== null && `#${player.jerseyNumber}`,
+    ATTENDANCE_OPTIONS[status ?? 'unanswered'].label,
+    isDelayed && 'Not sent yet',
+  ];
+  return (
+    <ListRow
+      title={player.displayName}
+      subtitle={details.filter(Boolean).join(' · ')}
+      trailing={<RsvpButtons event={event} player={player} />}
+    />
+  );
 }
 
 function CoachAnswers({ rsvps }: { rsvps: Rsvp[] }): ReactElement {

@@ -15,6 +15,7 @@ import type { CalendarEvent } from '@/contracts/api.gen';
 import { countPlayers } from '@/domain/calendar/attendance';
 import { describeStart, describeTimeOnDay } from '@/domain/calendar/describe-event';
 import { isTeamCoach } from '@/domain/teams/roles';
+import { useRsvpControl } from '@/hooks/calendar/use-rsvps';
 
 interface EventRowProps {
   event: CalendarEvent;
@@ -38,7 +39,8 @@ export const EventRow = memo(function EventRow({
   onPress,
 }: EventRowProps): ReactElement {
   const accent = useEventAccent(event);
-  const badge = getStatusBadge(event, isTeamCoach(useOpenTeam()));
+  const rsvpStatus = useRsvpControl(event).status;
+  const badge = getStatusBadge({ ...event, rsvpStatus }, isTeamCoach(useOpenTeam()));
   const { title, location, type, isCancelled } = event;
   const time = day ? describeTimeOnDay(event, day) : describeStart(event, new Date());
 

@@ -85,7 +85,7 @@ export function HubEvents(props: HubEventsProps): ReactElement {
             </EventHeadline>
             <AttendanceBar event={event} />
           </Touchable>
-          <RsvpButtons key={event.id} event={event} />
+          <RsvpButtons event={event} />
         </View>
         {plan && <PlanRow plan={plan} onPress={() => onOpenPlan(plan)} />}
       </RowGroup>

@@ -8,11 +8,18 @@ import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
-import { EVENT_TYPE_LABELS, EVENT_TYPES, WEEKDAY_NAMES } from '@/constants/calendar';
+import { EVENT_TYPE_LABELS, EVENT_TYPES } from '@/constants/calendar';
 import { SPACING } from '@/constants/theme';
 import type { CalendarEvent } from '@/contracts/api.gen';
 import { filterEventsByDays } from '@/domain/calendar/event-days';
-import { formatMonth, getMonth, listMonthWeeks, shiftMonth } from '@/domain/calendar/months';
+import {
+  formatMonth,
+  getMonth,
+  listMonthWeeks,
+  listWeekdays,
+  shiftMonth,
+} from '@/domain/calendar/months';
+import { useFirstWeekday } from '@/hooks/calendar/use-first-weekday';
 
 const SWIPE_DISTANCE = 30;
 const SCROLL_DISTANCE = 15;
@@ -31,6 +38,7 @@ export function MonthGrid({
   events,
   onSelectDay,
 }: MonthGridProps): ReactElement {
+  const firstWeekday = useFirstWeekday();
   const month = getMonth(selectedDay);
   const monthEvents = filterEventsByDays(events, `${month}-01`, `${month}-31`);
 
@@ -68,7 +76,7 @@ export function MonthGrid({
         />
       </View>
       <View aria-hidden style={[styles.week, styles.weekdays]}>
-        {WEEKDAY_NAMES.map((name) => (
+        {listWeekdays(firstWeekday).map(({ name }) => (
           <AppText
             key={name}
             variant="caption"
@@ -83,7 +91,7 @@ export function MonthGrid({
       </View>
       <GestureDetector gesture={swipe} touchAction="pan-y">
         <View role="radiogroup" aria-label={formatMonth(month)} collapsable={false}>
-          {listMonthWeeks(month).map((week, weekIndex) => (
+          {listMonthWeeks(month, firstWeekday).map((week, weekIndex) => (
             <View key={weekIndex} style={styles.week}>
               {week.map((day, dayIndex) =>
                 day ? (

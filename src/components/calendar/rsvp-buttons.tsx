@@ -19,7 +19,7 @@ interface RsvpButtonsProps {
 export function RsvpButtons({ event, player }: RsvpButtonsProps): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
-  const { status: selectedStatus, setStatus } = useRsvpControl(event, player);
+  const { status: selectedStatus, isDelayed, setStatus } = useRsvpControl(event, player);
 
   return (
     <View
@@ -56,6 +56,14 @@ export function RsvpButtons({ event, player }: RsvpButtonsProps): ReactElement {
           </Touchable>
         );
       })}
+      {isDelayed && !player && (
+        <View style={styles.delay}>
+          <Icon name="time-outline" size={14} color="textSecondary" />
+          <AppText variant="caption" color="textSecondary" style={styles.delayText}>
+            Will be sent when you’re connected
+          </AppText>
+        </View>
+      )}
     </View>
   );
 }
@@ -73,5 +81,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.muted,
     borderRadius: RADIUS.control,
   },
+  delay: { width: '100%', flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  delayText: { flex: 1 },
   labelled: { flexGrow: 1, paddingHorizontal: SPACING.xs },
 }));

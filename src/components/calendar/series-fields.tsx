@@ -8,12 +8,13 @@ import { DateField } from '@/components/ui/date-field';
 import { Field } from '@/components/ui/field';
 import { RowGroup } from '@/components/ui/row-group';
 import { SwitchRow } from '@/components/ui/switch-row';
-import { WEEKDAY_NAMES } from '@/constants/calendar';
 import { SPACING } from '@/constants/theme';
 import { formatShortDay } from '@/domain/calendar/describe-event';
 import { listSeriesDays } from '@/domain/calendar/event-form';
+import { listWeekdays } from '@/domain/calendar/months';
 import { getDay, toLocalTime } from '@/domain/calendar/wall-clock';
 import type { EventForm } from '@/hooks/calendar/use-event-form';
+import { useFirstWeekday } from '@/hooks/calendar/use-first-weekday';
 
 function describeSeries(days: string[]): string | undefined {
   const [firstDay, lastDay] = [days.at(0), days.at(-1)];
@@ -24,6 +25,7 @@ function describeSeries(days: string[]): string | undefined {
 }
 
 export function SeriesFields({ form }: { form: EventForm }): ReactElement {
+  const firstWeekday = useFirstWeekday();
   const [isWeekly, startsAt, weekdays, until] = useWatch({
     control: form.control,
     name: ['isWeekly', 'startsAt', 'weekdays', 'until'],
@@ -48,14 +50,14 @@ export function SeriesFields({ form }: { form: EventForm }): ReactElement {
         <>
           <Field label="Repeats on" error={form.errors.weekdays?.message}>
             <View style={styles.weekdays}>
-              {WEEKDAY_NAMES.map((name, index) => (
+              {listWeekdays(firstWeekday).map(({ weekday, name }) => (
                 <Chip
                   key={name}
                   role="checkbox"
                   label={name.slice(0, 2)}
                   accessibilityLabel={name}
-                  isSelected={weekdays.includes(index + 1)}
-                  onPress={() => toggleWeekday(index + 1)}
+                  isSelected={weekdays.includes(weekday)}
+                  onPress={() => toggleWeekday(weekday)}
                 />
               ))}
             </View>

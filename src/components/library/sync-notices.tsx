@@ -21,7 +21,7 @@ function describeNotice(notice: SyncNotice): string {
 
 /** Tells the user what happened to a save that synced in the background. */
 export function SyncNotices(): ReactElement {
-  const { drafts, planLinks } = useServices();
+  const { drafts, planLinks, rsvpQueue } = useServices();
   const showToast = useShowToast();
   const keepAsNewItem = useKeepAsNewItem();
   const [refused, setRefused] = useState<{ write: QueuedWrite; message: string } | null>(null);
@@ -48,6 +48,18 @@ export function SyncNotices(): ReactElement {
         });
       }),
     [planLinks, showToast],
+  );
+
+  useEffect(
+    () =>
+      rsvpQueue.refusal.subscribe((refusal) => {
+        if (!refusal) return;
+        const reason = getErrorMessage(refusal.error);
+        showToast(`The answer for “${refusal.rsvp.eventTitle}” wasn’t saved. ${reason}`, {
+          tone: 'error',
+        });
+      }),
+    [rsvpQueue, showToast],
   );
 
   return (

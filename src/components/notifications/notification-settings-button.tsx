@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 
+import { TeamMuteRow } from '@/components/notifications/team-mute-row';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { PermissionNotice } from '@/components/ui/permission-notice';
 import { RowGroup } from '@/components/ui/row-group';
 import { Sheet } from '@/components/ui/sheet';
-import { SwitchRow } from '@/components/ui/switch-row';
 import type { Team } from '@/contracts/api.gen';
 import { usePushPermission } from '@/hooks/notifications/use-push-permission';
 import { useTeamMute } from '@/hooks/notifications/use-team-mute';
@@ -13,7 +13,7 @@ import { useTeamMute } from '@/hooks/notifications/use-team-mute';
 /** A bell that opens the team's notification settings. */
 export function NotificationSettingsButton({ team }: { team: Team }): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
-  const { isMuted, setMuted } = useTeamMute(team.id);
+  const { isMuted } = useTeamMute(team.id);
   const { permission, requestPermission } = usePushPermission();
 
   return (
@@ -40,13 +40,8 @@ export function NotificationSettingsButton({ team }: { team: Team }): ReactEleme
             message="You’ll still see unread badges when you open Drillside."
           />
         )}
-        <RowGroup footnote="Muting stops notifications for this team’s messages, events and shared items. Unread badges stay.">
-          <SwitchRow
-            icon="notifications-off-outline"
-            title="Mute this team"
-            value={isMuted}
-            onChange={setMuted}
-          />
+        <RowGroup footnote="Muting stops notifications for this team’s messages, events and shared items.">
+          <TeamMuteRow teamId={team.id} />
         </RowGroup>
       </Sheet>
     </>

@@ -2,9 +2,11 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
+import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { ErrorNotice } from '@/components/ui/error-notice';
 import { Field } from '@/components/ui/field';
+import { useFormSheetGuard } from '@/components/ui/form-sheet';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { TEAM_ROLE_LABELS } from '@/constants/teams';
@@ -33,13 +35,14 @@ export function MemberForm({
   onSaved: () => void;
 }): ReactElement {
   const updateMember = useUpdateMember(member);
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(memberFormSchema),
     defaultValues: {
       role: member.role === 'owner' ? undefined : member.role,
       jerseyNumber: member.jerseyNumber?.toString() ?? '',
     },
   });
+  useFormSheetGuard(formState.isDirty);
   const { field: role } = useController({ control, name: 'role' });
   const submit = handleSubmit((changes) => updateMember.mutate(changes, { onSuccess: onSaved }));
 
@@ -54,7 +57,12 @@ export function MemberForm({
         selectTextOnFocus
         onSubmitEditing={() => void submit()}
       />
-      {role.value && (
+      {member.accountRole === 'player' && (
+        <AppText variant="small" color="textSecondary">
+          To join the staff, they first switch to a coach account in their Profile.
+        </AppText>
+      )}
+      {member.accountRole === 'coach' && role.value && (
         <Field label="Role" hint={describeRole(member, role.value)}>
           <SegmentedControl
             label="Role"

@@ -3,8 +3,8 @@ import { useState, type ReactElement } from 'react';
 
 import { MemberForm } from '@/components/roster/member-form';
 import { Button } from '@/components/ui/button';
+import { FormSheet } from '@/components/ui/form-sheet';
 import { MutationConfirmSheet } from '@/components/ui/mutation-confirm-sheet';
-import { Sheet } from '@/components/ui/sheet';
 import type { Membership } from '@/contracts/api.gen';
 import { useRemoveMember } from '@/hooks/roster/use-member-mutations';
 
@@ -28,7 +28,7 @@ export function MemberSheet({ member, isOpen, onClose }: MemberSheetProps): Reac
 
   return (
     <>
-      <Sheet
+      <FormSheet
         isOpen={isOpen}
         onClose={onClose}
         title={member.displayName}
@@ -44,7 +44,7 @@ export function MemberSheet({ member, isOpen, onClose }: MemberSheetProps): Reac
             onPress={confirmRemoval}
           />
         )}
-      </Sheet>
+      </FormSheet>
       <MutationConfirmSheet
         isOpen={isConfirmingRemoval}
         onClose={() => setIsConfirmingRemoval(false)}

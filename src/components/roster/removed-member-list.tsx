@@ -18,7 +18,7 @@ export function RemovedMemberList({ teamId }: { teamId: string }): ReactElement 
         members.length === 0 ? (
           <EmptyView
             icon="people-outline"
-            title="Nobody is kept out"
+            title="No removed members"
             message="People you remove are listed here until you allow them back."
           />
         ) : (

@@ -1,21 +1,25 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MemberRow } from '@/components/roster/member-row';
+import { EmptyView } from '@/components/ui/empty-view';
 import { GroupedCell } from '@/components/ui/grouped-cell';
 import { QueryView } from '@/components/ui/query-view';
 import { RowGroupTitle } from '@/components/ui/row-group';
+import { SearchField } from '@/components/ui/search-field';
 import { SkeletonRows } from '@/components/ui/skeleton';
 import { SCREEN_GUTTER, SPACING } from '@/constants/theme';
 import { useTheme } from '@/context/theme-context';
 import type { Membership, Team } from '@/contracts/api.gen';
-import { createRosterRows, type RosterRow } from '@/domain/roster/roster-rows';
+import { createRosterRows, type RosterRow, searchMembers } from '@/domain/roster/roster-rows';
 import { useCurrentUser } from '@/hooks/account/use-current-user';
 import { useMembers } from '@/hooks/teams/use-members';
 import { useTeamCache } from '@/hooks/teams/use-team-cache';
 import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
 import { useRefetchOnFocus } from '@/hooks/use-refetch-on-focus';
+
+const MIN_SEARCHABLE_MEMBER_COUNT = 10;
 
 interface RosterListProps {
   team: Team;
@@ -34,6 +38,7 @@ export function RosterList({
   const user = useCurrentUser();
   const accent = useTheme().sportAccents[team.sport];
   const membersQuery = useMembers(team.id);
+  const [searchText, setSearchText] = useState('');
   const refreshProps = usePullToRefresh(useTeamCache().refreshTeams);
   useRefetchOnFocus(membersQuery.refetch);
 
@@ -50,7 +55,7 @@ export function RosterList({
         <MemberRow
           member={row.member}
           isCurrentUser={row.member.userId === user.id}
-          accent={row.member.role === 'player' ? accent : undefined}
+          accent={accent}
           onPress={onSelectMember && (() => onSelectMember(row.member))}
         />
       </GroupedCell>
@@ -68,17 +73,37 @@ export function RosterList({
       }
     >
       {(members) => (
-        <FlashList
-          {...refreshProps}
-          data={createRosterRows(members)}
-          keyExtractor={(row) => row.key}
-          getItemType={(row) => row.type}
-          renderItem={renderRow}
-          ListHeaderComponent={header}
-          ListFooterComponent={footer}
-          maintainVisibleContentPosition={{ disabled: true }}
-          contentContainerStyle={styles.content}
-        />
+        <>
+          {(members.length >= MIN_SEARCHABLE_MEMBER_COUNT || searchText !== '') && (
+            <View style={styles.search}>
+              <SearchField
+                label="Search by name or number"
+                value={searchText}
+                onChangeText={setSearchText}
+              />
+            </View>
+          )}
+          <FlashList
+            {...refreshProps}
+            data={createRosterRows(searchMembers(members, searchText))}
+            keyExtractor={(row) => row.key}
+            getItemType={(row) => row.type}
+            renderItem={renderRow}
+            ListHeaderComponent={header}
+            ListEmptyComponent={
+              <EmptyView
+                icon="search"
+                title="No one found"
+                message="Check the spelling, or try a jersey number."
+              />
+            }
+            keyboardShouldPersistTaps="handled"
+            keyboardDismissMode="on-drag"
+            ListFooterComponent={footer}
+            maintainVisibleContentPosition={{ disabled: true }}
+            contentContainerStyle={styles.content}
+          />
+        </>
       )}
     </QueryView>
   );
@@ -86,5 +111,6 @@ export function RosterList({
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SCREEN_GUTTER, paddingBottom: SPACING.xl },
+  search: { paddingHorizontal: SCREEN_GUTTER, paddingBottom: SPACING.xs },
   title: { paddingVertical: SPACING.sm },
 });

@@ -5,6 +5,7 @@ import { useForm } from 'react-hook-form';
 import { TeamFields } from '@/components/teams/team-fields';
 import { Button } from '@/components/ui/button';
 import { ErrorNotice } from '@/components/ui/error-notice';
+import { useFormSheetGuard } from '@/components/ui/form-sheet';
 import type { Team } from '@/contracts/api.gen';
 import { teamFormSchema } from '@/domain/teams/team-forms';
 import { useUpdateTeam } from '@/hooks/teams/use-team-mutations';
@@ -17,10 +18,11 @@ export function TeamDetailsForm({
   onSaved: () => void;
 }): ReactElement {
   const updateTeam = useUpdateTeam(team);
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(teamFormSchema),
     defaultValues: { name: team.name, sport: team.sport, level: team.level },
   });
+  useFormSheetGuard(formState.isDirty);
   return (
     <>
       <TeamFields control={control} />

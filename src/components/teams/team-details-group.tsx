@@ -1,14 +1,13 @@
 import { useState, type ReactElement } from 'react';
 
-import { SportTile } from '@/components/teams/sport-tile';
 import { TeamDetailsForm } from '@/components/teams/team-details-form';
 import { TimeZonePicker } from '@/components/teams/time-zone-picker';
+import { FormSheet } from '@/components/ui/form-sheet';
 import { ListRow } from '@/components/ui/list-row';
 import { RowGroup } from '@/components/ui/row-group';
 import { Sheet } from '@/components/ui/sheet';
 import { useShowToast } from '@/context/toast-context';
 import type { Team } from '@/contracts/api.gen';
-import { describeTeam } from '@/domain/teams/describe-team';
 import { isTeamCoach } from '@/domain/teams/roles';
 import { getTimeZoneCity } from '@/domain/teams/time-zones';
 import { useUpdateTeam } from '@/hooks/teams/use-team-mutations';
@@ -29,13 +28,14 @@ export function TeamDetailsGroup({ team }: { team: Team }): ReactElement {
 
   return (
     <>
-      <RowGroup>
-        <ListRow
-          leading={<SportTile sport={team.sport} />}
-          title={team.name}
-          subtitle={describeTeam(team)}
-          onPress={canEdit ? () => setOpenSheet('details') : undefined}
-        />
+      <RowGroup title="Team">
+        {canEdit && (
+          <ListRow
+            icon="pencil-outline"
+            title="Name and level"
+            onPress={() => setOpenSheet('details')}
+          />
+        )}
         <ListRow
           icon="globe-outline"
           title="Time zone"
@@ -43,9 +43,9 @@ export function TeamDetailsGroup({ team }: { team: Team }): ReactElement {
           onPress={canEdit ? () => setOpenSheet('timeZone') : undefined}
         />
       </RowGroup>
-      <Sheet isOpen={openSheet === 'details'} onClose={closeSheet} title="Name and level">
+      <FormSheet isOpen={openSheet === 'details'} onClose={closeSheet} title="Name and level">
         <TeamDetailsForm team={team} onSaved={handleSaved} />
-      </Sheet>
+      </FormSheet>
       <Sheet
         isOpen={openSheet === 'timeZone'}
         onClose={closeSheet}

@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
-import { ConfirmSheet } from '@/components/ui/confirm-sheet';
+import { DiscardSheet } from '@/components/ui/discard-sheet';
 
 interface DiscardGuardProps {
   isActive: boolean;
@@ -9,22 +9,16 @@ interface DiscardGuardProps {
 }
 
 /** While active, asks before any navigation removes the screen and its typed input. */
-export function DiscardGuard({
-  isActive,
-  title = 'Discard your changes?',
-}: DiscardGuardProps): ReactElement {
+export function DiscardGuard({ isActive, title }: DiscardGuardProps): ReactElement {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   usePreventRemove(isActive, ({ data }) => setBlockedAction(data.action));
   return (
-    <ConfirmSheet
+    <DiscardSheet
       isOpen={blockedAction !== null}
       onClose={() => setBlockedAction(null)}
       title={title}
-      message="What you entered hasn’t been saved."
-      confirmLabel="Discard"
-      cancelLabel="Keep editing"
-      onConfirm={() => {
+      onDiscard={() => {
         setBlockedAction(null);
         if (blockedAction) navigation.dispatch(blockedAction);
       }}

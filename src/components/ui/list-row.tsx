@@ -12,6 +12,8 @@ export interface ListRowProps {
   subtitle?: string;
   /** The setting's current value, shown at the end of the row. */
   value?: string;
+  /** Replaces the row's texts for a screen reader. */
+  accessibilityLabel?: string;
   icon?: IconName;
   leading?: ReactNode;
   /** Replaces the chevron of a pressable row; `null` removes it. */
@@ -24,7 +26,8 @@ export interface ListRowProps {
 }
 
 export function ListRow(props: ListRowProps): ReactElement {
-  const { title, subtitle, value, icon, isSelected, isDestructive, onPress } = props;
+  const { title, subtitle, value, icon, isSelected, isDestructive, accessibilityLabel, onPress } =
+    props;
   const content = (
     <>
       {icon && <IconTile icon={icon} tone={isDestructive ? 'error' : 'neutral'} />}
@@ -47,12 +50,22 @@ export function ListRow(props: ListRowProps): ReactElement {
       {props.trailing === undefined ? <Accessory {...props} /> : props.trailing}
     </>
   );
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  if (!onPress) {
+    return (
+      <View
+        accessible={accessibilityLabel !== undefined}
+        aria-label={accessibilityLabel}
+        style={styles.row}
+      >
+        {content}
+      </View>
+    );
+  }
   return (
     <Touchable
       role={isSelected === undefined ? 'button' : 'radio'}
       aria-checked={isSelected}
-      label={[title, subtitle, value].filter(Boolean).join(', ')}
+      label={accessibilityLabel ?? [title, subtitle, value].filter(Boolean).join(', ')}
       onPress={onPress}
       isDisabled={props.isDisabled}
       style={styles.row}

@@ -28,6 +28,10 @@ export interface SheetProps {
   isOpen: boolean;
   /** Called on the close button, the backdrop, a swipe down and Android's back button. */
   onClose: () => void;
+  /** True when `onClose` asks first, so a sheet that was swiped away slides back in. */
+  isCloseGuarded?: boolean;
+  /** True while another sheet is above this one. Two modal siblings would hide each other. */
+  isCovered?: boolean;
   /** Called once the sheet has slid in. An input focused earlier would be scrolled to while off screen. */
   onOpened?: () => void;
   title: string;
@@ -41,6 +45,8 @@ export interface SheetProps {
 export function SheetPanel({
   isOpen,
   onClose,
+  isCloseGuarded,
+  isCovered = false,
   onOpened,
   onHidden,
   title,
@@ -57,7 +63,9 @@ export function SheetPanel({
   // state, where `isOpen` tells a swipe by the user from the end of a requested close.
   const [closeEventCount, setCloseEventCount] = useState(0);
   const handleCloseEvent = useEffectEvent(() => {
-    if (isOpen) onClose();
+    if (!isOpen) return;
+    if (isCloseGuarded) sheetRef.current?.snapToIndex(0);
+    onClose();
   });
 
   useEffect(() => {
@@ -107,8 +115,8 @@ export function SheetPanel({
     <KeyboardAvoidingView
       role="dialog"
       aria-label={title}
-      aria-modal={isOpen}
-      aria-hidden={!isOpen}
+      aria-modal={isOpen && !isCovered}
+      aria-hidden={!isOpen || isCovered}
       onAccessibilityEscape={onClose}
       behavior="padding"
       keyboardVerticalOffset={-insets.bottom}

@@ -1,5 +1,6 @@
 import { addMonths, format, getDaysInMonth, parseISO } from 'date-fns';
 
+import { WEEKDAY_NAMES } from '@/constants/calendar';
 import { getWeekday, shiftDay } from '@/domain/calendar/wall-clock';
 
 const DAYS_PER_WEEK = 7;
@@ -17,10 +18,16 @@ export function formatMonth(month: string): string {
   return format(parseISO(month), 'MMMM yyyy');
 }
 
-/** Rows of 7 days from Monday. A cell outside `month` is null. */
-export function listMonthWeeks(month: string): (string | null)[][] {
+/** The ISO weekdays in the order of a week that starts on `firstWeekday`, with their names. */
+export function listWeekdays(firstWeekday: number): { weekday: number; name: string }[] {
+  const weekdays = WEEKDAY_NAMES.map((name, index) => ({ weekday: index + 1, name }));
+  return [...weekdays.slice(firstWeekday - 1), ...weekdays.slice(0, firstWeekday - 1)];
+}
+
+/** Rows of 7 days from the ISO weekday `firstWeekday`. A cell outside `month` is null. */
+export function listMonthWeeks(month: string, firstWeekday: number): (string | null)[][] {
   const firstDay = `${month}-01`;
-  const leadingCellCount = getWeekday(firstDay) - 1;
+  const leadingCellCount = (getWeekday(firstDay) - firstWeekday + DAYS_PER_WEEK) % DAYS_PER_WEEK;
   const weekCount = Math.ceil((leadingCellCount + getDaysInMonth(parseISO(month))) / DAYS_PER_WEEK);
   return Array.from({ length: weekCount }, (_week, weekIndex) =>
     Array.from({ length: DAYS_PER_WEEK }, (_day, dayIndex) => {

@@ -1,6 +1,7 @@
 import { format, isSameDay, isSameYear, subDays } from 'date-fns';
 
 import type { Message } from '@/contracts/api.gen';
+import { formatClockTime, toLocalTime } from '@/domain/calendar/wall-clock';
 
 // Punctuation at the end belongs to the sentence and not to the address.
 const LINK_PATTERN = /(https?:\/\/\S*[^\s.,;:!?)\]'"’”])/i;
@@ -16,11 +17,11 @@ export function splitLinks(body: string): { text: string; isLink: boolean }[] {
 export function formatDayLabel(sentAt: string, now: Date): string {
   if (isSameDay(sentAt, now)) return 'Today';
   if (isSameDay(sentAt, subDays(now, 1))) return 'Yesterday';
-  return format(sentAt, isSameYear(sentAt, now) ? 'EEEE, MMMM d' : 'MMMM d, yyyy');
+  return format(sentAt, isSameYear(sentAt, now) ? 'EEEE d MMMM' : 'd MMMM yyyy');
 }
 
 export function formatMessageTime(sentAt: string): string {
-  return format(sentAt, 'p');
+  return formatClockTime(toLocalTime(new Date(sentAt)));
 }
 
 /** One line for a message, which names a card only by its type: its title may be hidden. */

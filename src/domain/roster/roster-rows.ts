@@ -1,4 +1,5 @@
 import type { Membership } from '@/contracts/api.gen';
+import { foldText } from '@/domain/fold-text';
 import { isTeamCoach } from '@/domain/teams/roles';
 
 export type RosterRow =
@@ -24,6 +25,16 @@ function createGroupRows(name: string, members: Membership[]): RosterRow[] {
     isLast: index === members.length - 1,
   }));
   return [{ type: 'title', key: name, title: `${name} · ${members.length}` }, ...memberRows];
+}
+
+/** The members whose name contains `searchText`, or whose jersey number equals it. */
+export function searchMembers(members: readonly Membership[], searchText: string): Membership[] {
+  const search = foldText(searchText.trim()).replace(/^#\s*/, '');
+  const searchedNumber = /^\d+$/.test(search) ? Number(search) : undefined;
+  return members.filter(
+    ({ displayName, jerseyNumber }) =>
+      jerseyNumber === searchedNumber || foldText(displayName).includes(search),
+  );
 }
 
 export function createRosterRows(members: readonly Membership[]): RosterRow[] {

@@ -1,9 +1,10 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useState } from 'react';
 
-import { useServices } from '@/context/services-context';
+import { useAdapters, useServices } from '@/context/services-context';
 import type { CalendarEvent, CreateEventBodyInput, EventBodyInput } from '@/contracts/api.gen';
 import { toEventBody } from '@/domain/calendar/event-form';
-import { cacheEvent, removeCachedEvent } from '@/hooks/calendar/event-cache';
+import { cacheEvent, removeCachedEvent } from '@/services/calendar/event-cache';
 import { unwrap } from '@/services/api/unwrap';
 
 /** Whether a change to an event of a series also applies to the later ones. */
@@ -22,9 +23,13 @@ export function useCreateEvent(
   teamId: string,
 ): UseMutationResult<CalendarEvent, Error, CreateEventBodyInput> {
   const { api, queryClient } = useServices();
+  // One id for the life of the form, so that a retry after a timeout creates no duplicate.
+  const [id] = useState(useAdapters().createUuid);
   return useMutation({
     mutationFn: (body: CreateEventBodyInput) =>
-      unwrap(api.POST('/teams/{id}/events', { params: { path: { id: teamId } }, body })),
+      unwrap(
+        api.POST('/teams/{id}/events', { params: { path: { id: teamId } }, body: { ...body, id } }),
+      ),
     onSuccess: (event) => cacheEvent(queryClient, event),
   });
 }

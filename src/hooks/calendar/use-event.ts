@@ -2,8 +2,8 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { useServices } from '@/context/services-context';
 import type { CalendarEvent } from '@/contracts/api.gen';
-import { calendarKeys } from '@/hooks/calendar/calendar-keys';
-import { findCachedEvent } from '@/hooks/calendar/event-cache';
+import { calendarKeys } from '@/services/calendar/calendar-keys';
+import { findCachedEvent } from '@/services/calendar/event-cache';
 import { unwrap } from '@/services/api/unwrap';
 import { TRANSIENT_QUERY } from '@/services/storage/query-cache';
 

@@ -5,7 +5,7 @@ import { useServices } from '@/context/services-context';
 import type { CalendarEvent } from '@/contracts/api.gen';
 import { getMonth, shiftMonth } from '@/domain/calendar/months';
 import { toLocalTime } from '@/domain/calendar/wall-clock';
-import { calendarKeys } from '@/hooks/calendar/calendar-keys';
+import { calendarKeys } from '@/services/calendar/calendar-keys';
 import type { Api } from '@/services/api/create-api';
 import { fetchAllPages } from '@/services/api/fetch-all-pages';
 import { unwrap } from '@/services/api/unwrap';

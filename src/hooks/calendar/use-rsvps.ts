@@ -1,17 +1,20 @@
-import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useStore } from 'zustand';
 
 import { useServices } from '@/context/services-context';
 import type { CalendarEvent, Rsvp, RsvpStatus } from '@/contracts/api.gen';
 import { useCurrentUser } from '@/hooks/account/use-current-user';
-import { calendarKeys } from '@/hooks/calendar/calendar-keys';
-import { cacheEvent } from '@/hooks/calendar/event-cache';
-import { useShowError } from '@/hooks/use-show-error';
+import { useIsOnline } from '@/hooks/use-is-online';
 import { fetchAllPages } from '@/services/api/fetch-all-pages';
 import { unwrap } from '@/services/api/unwrap';
+import { calendarKeys } from '@/services/calendar/calendar-keys';
+import { getRsvpId } from '@/services/calendar/rsvp-queue';
 
 interface RsvpControl {
-  /** The answer being sent, or else the stored one. A failure therefore needs no rollback. */
+  /** The queued answer, or else the stored one. A refusal therefore needs no rollback. */
   status: RsvpStatus | null;
+  /** True while the answer is queued and the server is unreachable. */
+  isDelayed: boolean;
   setStatus: (status: RsvpStatus) => void;
 }
 
@@ -29,27 +32,23 @@ export function useRsvps({ teamId, id }: CalendarEvent): UseQueryResult<Rsvp[]> 
 
 /** The signed-in user's answer, or that of `player` when a coach answers for them. */
 export function useRsvpControl(event: CalendarEvent, player?: Rsvp): RsvpControl {
-  const { api, queryClient } = useServices();
+  const { rsvpQueue } = useServices();
   const currentUserId = useCurrentUser().id;
   const userId = player?.userId ?? currentUserId;
-  const { mutate, isPending, variables } = useMutation({
-    // Quick successive answers reach the server in order.
-    scope: { id: `rsvp-${event.id}-${userId}` },
-    mutationFn: (status: RsvpStatus) =>
-      unwrap(
-        api.PUT('/events/{id}/rsvp', {
-          params: { path: { id: event.id } },
-          body: { status, userId },
-        }),
-      ),
-    onSuccess(_, status) {
-      queryClient.setQueryData<Rsvp[]>(calendarKeys.rsvps(event.teamId, event.id), (rsvps) =>
-        rsvps?.map((rsvp) => (rsvp.userId === userId ? { ...rsvp, status } : rsvp)),
-      );
-      cacheEvent(queryClient, player ? event : { ...event, rsvpStatus: status });
-    },
-    onError: useShowError(),
-  });
-  const storedStatus = player ? player.status : event.rsvpStatus;
-  return { status: isPending ? variables : storedStatus, setStatus: mutate };
+  const queuedRsvp = useStore(rsvpQueue.rsvps, (rsvps) => rsvps[getRsvpId(event.id, userId)]);
+  const isRetrying = useStore(rsvpQueue.isRetrying);
+  const isOnline = useIsOnline();
+  return {
+    status: queuedRsvp?.status ?? (player ? player.status : event.rsvpStatus),
+    isDelayed: queuedRsvp !== undefined && (!isOnline || isRetrying),
+    setStatus: (status) =>
+      rsvpQueue.enqueueRsvp({
+        teamId: event.teamId,
+        eventId: event.id,
+        eventTitle: event.title,
+        userId,
+        isOwn: !player,
+        status,
+      }),
+  };
 }

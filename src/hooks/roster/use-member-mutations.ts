@@ -3,7 +3,7 @@ import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/r
 import { useServices } from '@/context/services-context';
 import { useShowToast } from '@/context/toast-context';
 import type { Membership, UpdateMemberBodyInput } from '@/contracts/api.gen';
-import { teamKeys } from '@/hooks/teams/team-keys';
+import { teamKeys } from '@/services/teams/team-keys';
 import { useTeamCache } from '@/hooks/teams/use-team-cache';
 import { unwrap } from '@/services/api/unwrap';
 

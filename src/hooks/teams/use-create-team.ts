@@ -1,6 +1,7 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useState } from 'react';
 
-import { useServices } from '@/context/services-context';
+import { useAdapters, useServices } from '@/context/services-context';
 import type { Team } from '@/contracts/api.gen';
 import type { TeamForm } from '@/domain/teams/team-forms';
 import { getDeviceTimeZone } from '@/domain/teams/time-zones';
@@ -9,9 +10,11 @@ import { unwrap } from '@/services/api/unwrap';
 
 export function useCreateTeam(): UseMutationResult<Team, Error, TeamForm> {
   const { api } = useServices();
+  // One id for the life of the form, so that a retry after a timeout creates no duplicate.
+  const [id] = useState(useAdapters().createUuid);
   return useMutation({
     mutationFn: (form: TeamForm) =>
-      unwrap(api.POST('/teams', { body: { ...form, timeZone: getDeviceTimeZone() } })),
+      unwrap(api.POST('/teams', { body: { ...form, id, timeZone: getDeviceTimeZone() } })),
     onSuccess: useTeamCache().storeTeam,
   });
 }

@@ -2,7 +2,7 @@ import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
 
 import type { Team } from '@/contracts/api.gen';
-import { teamKeys } from '@/hooks/teams/team-keys';
+import { teamKeys } from '@/services/teams/team-keys';
 import { useTeams } from '@/hooks/teams/use-teams';
 
 /** The team that the user opened last, or else their first. */

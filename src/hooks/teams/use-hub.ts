@@ -2,7 +2,7 @@ import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-q
 
 import { useServices } from '@/context/services-context';
 import type { Hub } from '@/contracts/api.gen';
-import { teamKeys } from '@/hooks/teams/team-keys';
+import { teamKeys } from '@/services/teams/team-keys';
 import { useTeamCache } from '@/hooks/teams/use-team-cache';
 import { isUnavailableError } from '@/services/api/api-error';
 import { unwrap } from '@/services/api/unwrap';

@@ -2,7 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
 
 import type { Team, TeamSummary } from '@/contracts/api.gen';
-import { teamKeys } from '@/hooks/teams/team-keys';
+import { teamKeys } from '@/services/teams/team-keys';
 
 /** What the list shows for a team that was just created or joined, until it is refetched. */
 const EMPTY_ACTIVITY: Omit<TeamSummary, keyof Team> = { nextEvent: null, unreadCount: 0 };

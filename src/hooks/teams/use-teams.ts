@@ -2,7 +2,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { useServices } from '@/context/services-context';
 import type { TeamSummary } from '@/contracts/api.gen';
-import { teamKeys } from '@/hooks/teams/team-keys';
+import { teamKeys } from '@/services/teams/team-keys';
 import { fetchAllPages } from '@/services/api/fetch-all-pages';
 import { unwrap } from '@/services/api/unwrap';
 

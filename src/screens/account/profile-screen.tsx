@@ -3,10 +3,10 @@ import { useState, type ReactElement } from 'react';
 import { EditProfileForm } from '@/components/account/edit-profile-form';
 import { SignOutRow } from '@/components/account/sign-out-row';
 import { Avatar } from '@/components/ui/avatar';
+import { FormSheet } from '@/components/ui/form-sheet';
 import { ListRow } from '@/components/ui/list-row';
 import { RowGroup } from '@/components/ui/row-group';
 import { Screen } from '@/components/ui/screen';
-import { Sheet } from '@/components/ui/sheet';
 import { DownloadsRow, VideoStorageRow } from '@/components/video/storage-rows';
 import { useCurrentUser } from '@/hooks/account/use-current-user';
 import type { TabScreenProps } from '@/types/routes';
@@ -68,9 +68,9 @@ export function ProfileScreen({ navigation }: TabScreenProps<'Profile'>): ReactE
           onPress={() => navigation.navigate('DeleteAccount')}
         />
       </RowGroup>
-      <Sheet isOpen={isEditing} onClose={() => setIsEditing(false)} title="Edit profile">
+      <FormSheet isOpen={isEditing} onClose={() => setIsEditing(false)} title="Edit profile">
         <EditProfileForm onSaved={() => setIsEditing(false)} />
-      </Sheet>
+      </FormSheet>
     </Screen>
   );
 }

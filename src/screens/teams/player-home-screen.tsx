@@ -6,6 +6,7 @@ import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
 import { getGreeting } from '@/domain/account/greeting';
 import { useCurrentUser } from '@/hooks/account/use-current-user';
+import { usePendingJoins } from '@/hooks/teams/use-pending-joins';
 import { useTeamCache } from '@/hooks/teams/use-team-cache';
 import { useTeams } from '@/hooks/teams/use-teams';
 import { useRefetchOnFocus } from '@/hooks/use-refetch-on-focus';
@@ -15,6 +16,7 @@ import type { TabScreenProps } from '@/types/routes';
 export function PlayerHomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement {
   const user = useCurrentUser();
   const teamsQuery = useTeams();
+  const isWaiting = usePendingJoins().length > 0;
   const { refreshTeams } = useTeamCache();
   useRefetchOnFocus(refreshTeams);
   return (
@@ -23,8 +25,12 @@ export function PlayerHomeScreen({ navigation }: TabScreenProps<'Home'>): ReactE
       <QueryView query={teamsQuery}>
         {() => (
           <NoTeamView
-            title="Find your team"
-            message="Ask your coach for the team’s code to see its calendar, chat, drills and video."
+            title={isWaiting ? 'Almost there' : 'Find your team'}
+            message={
+              isWaiting
+                ? 'Your team opens here as soon as a coach approves you.'
+                : 'Ask your coach for the team’s code to see its calendar, chat, drills and video.'
+            }
             action={{
               label: 'Join with code',
               icon: 'keypad-outline',

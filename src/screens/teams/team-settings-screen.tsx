@@ -3,8 +3,10 @@ import type { ReactElement } from 'react';
 import { JoinRequestList } from '@/components/roster/join-request-list';
 import { LeaveTeamRow } from '@/components/teams/leave-team-row';
 import { TeamAccessGroup } from '@/components/teams/team-access-group';
+import { TeamBanner } from '@/components/teams/team-banner';
 import { TeamDetailsGroup } from '@/components/teams/team-details-group';
 import { TeamOwnershipGroup } from '@/components/teams/team-ownership-group';
+import { TeamPreferencesGroup } from '@/components/teams/team-preferences-group';
 import { RowGroup } from '@/components/ui/row-group';
 import { Screen } from '@/components/ui/screen';
 import { isTeamCoach } from '@/domain/teams/roles';
@@ -22,10 +24,12 @@ export function TeamSettingsScreen({
 
   const isOwner = team.role === 'owner';
   return (
-    <Screen title="Team settings" subtitle={team.name} onBack={navigation.goBack}>
+    <Screen title="Team settings" onBack={navigation.goBack}>
+      <TeamBanner team={team} />
       <TeamDetailsGroup team={team} />
       {isOwner && <TeamAccessGroup team={team} />}
       {isTeamCoach(team) && <JoinRequestList teamId={team.id} />}
+      <TeamPreferencesGroup team={team} />
       {isOwner ? (
         <TeamOwnershipGroup
           team={team}

@@ -10,6 +10,7 @@ import type { Session } from '@/services/account/session';
 import type { UserScopedService } from '@/services/account/user-scoped-service';
 import { createTeamChat, type TeamChat, type TeamChatOptions } from '@/services/chat/team-chat';
 import { getThreadKey } from '@/services/chat/thread-cache';
+import { invalidateItems } from '@/services/library/item-cache';
 import { createRecordStore, type RecordStore } from '@/services/storage/record-store';
 
 /** Text that was typed and not sent. `id` is the team's. */
@@ -53,7 +54,8 @@ export function createChatService(options: ChatServiceOptions): ChatService {
         queryClient,
         adapters,
         outbox,
-        onTeamChange: () => void queryClient.invalidateQueries({ queryKey: ['teams'] }),
+        // A change of role also changes which items the user may read.
+        onTeamChange: () => void invalidateItems(queryClient),
       });
     chats.set(teamId, chat);
     return chat;

@@ -34,7 +34,7 @@ export interface TeamChatOptions {
   queryClient: QueryClient;
   adapters: Pick<Adapters, 'openSocket' | 'createUuid'>;
   outbox: RecordStore<OutgoingMessage>;
-  /** A notice arrived, or the server no longer lets the user read the chat. */
+  /** The team changed, a notice arrived, or the server no longer lets the user read the chat. */
   onTeamChange: () => void;
 }
 
@@ -143,6 +143,8 @@ export function createTeamChat(options: TeamChatOptions): TeamChat {
       case 'message:deleted':
         thread.update((known) => applyDeletion(known, frame.id, frame.deletionNumber));
         return catchUpIfBehind(frame);
+      case 'team:changed':
+        return onTeamChange();
       case 'heartbeat':
         return catchUpIfBehind(frame);
     }

@@ -7,7 +7,7 @@ import {
   describeTimeRange,
 } from '@/domain/calendar/describe-event';
 import { groupEventsByDay, isMultiDay } from '@/domain/calendar/event-days';
-import { listMonthWeeks, shiftMonth } from '@/domain/calendar/months';
+import { listMonthWeeks, listWeekdays, shiftMonth } from '@/domain/calendar/months';
 import {
   formatClockTime,
   getDayInZone,
@@ -36,15 +36,23 @@ describe('wall-clock time', () => {
 
 test('a month grid has each day once, in the column of its weekday', () => {
   fc.assert(
-    fc.property(fc.integer({ min: 0, max: 600 }), (monthCount) => {
-      const weeks = listMonthWeeks(shiftMonth('2000-01', monthCount));
-      const dayCount = new Date(2000, monthCount + 1, 0).getDate();
-      expect(new Set(weeks.flat().filter(Boolean)).size).toBe(dayCount);
-      for (const week of weeks) {
-        expect(week.some(Boolean)).toBe(true);
-        expect(week.every((day, index) => !day || getWeekday(day) === index + 1)).toBe(true);
-      }
-    }),
+    fc.property(
+      fc.integer({ min: 0, max: 600 }),
+      fc.integer({ min: 1, max: 7 }),
+      (monthCount, firstWeekday) => {
+        const weeks = listMonthWeeks(shiftMonth('2000-01', monthCount), firstWeekday);
+        const columns = listWeekdays(firstWeekday);
+        expect(columns[0].weekday).toBe(firstWeekday);
+        const dayCount = new Date(2000, monthCount + 1, 0).getDate();
+        expect(new Set(weeks.flat().filter(Boolean)).size).toBe(dayCount);
+        for (const week of weeks) {
+          expect(week.some(Boolean)).toBe(true);
+          expect(
+            week.every((day, index) => !day || getWeekday(day) === columns[index].weekday),
+          ).toBe(true);
+        }
+      },
+    ),
     { seed: 1 },
   );
 });

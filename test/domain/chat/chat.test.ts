@@ -79,7 +79,7 @@ describe('rows', () => {
   test('label the first message of each day', () => {
     const messages = [1, 4, 5, 5].map((day, index) => buildMessage(index, sentOn(day)));
     const labels = buildChatRows(messages, [], { user, today }).map(({ dayLabel }) => dayLabel);
-    expect(labels).toEqual(['Friday, March 1', 'Yesterday', 'Today', undefined]);
+    expect(labels).toEqual(['Friday 1 March', 'Yesterday', 'Today', undefined]);
   });
 
   test('start a group with another author or after five minutes', () => {

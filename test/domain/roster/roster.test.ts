@@ -1,6 +1,6 @@
 import type { Membership } from '@/contracts/api.gen';
 import { memberFormSchema } from '@/domain/roster/member-form';
-import { createRosterRows } from '@/domain/roster/roster-rows';
+import { createRosterRows, searchMembers } from '@/domain/roster/roster-rows';
 
 function buildMember(
   displayName: string,
@@ -17,6 +17,22 @@ function buildMember(
     joinedAt: '',
   };
 }
+
+test.each([
+  [' ZOE ', ['Zoë']],
+  ['#1', ['Zoë']],
+  ['10', ['Bo']],
+  ['', ['Zoë', 'Bo', 'Cy']],
+])('searching the roster for "%s" finds %j', (searchText, expectedNames) => {
+  const members = [
+    buildMember('Zoë', 'player', 1),
+    buildMember('Bo', 'player', 10),
+    buildMember('Cy', 'staff'),
+  ];
+  expect(searchMembers(members, searchText).map(({ displayName }) => displayName)).toEqual(
+    expectedNames,
+  );
+});
 
 test('lists the owner, the staff, and then players by number with unnumbered ones last', () => {
   const rows = createRosterRows([

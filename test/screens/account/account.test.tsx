@@ -90,6 +90,15 @@ describe('Profile', () => {
     ).toBeOnTheScreen();
   });
 
+  test('asks before closing the sheet on an edited name', async () => {
+    await renderProfile();
+    await pressButton(/Edit$/);
+    await typeText('Your name', 'Casey Morgan');
+    await pressButton('Close');
+    await pressButton('Keep editing');
+    expect(await screen.findByLabelText('Your name')).toHaveDisplayValue('Casey Morgan');
+  });
+
   test('offers to remove a passkey only once there is a second', async () => {
     const { api } = await renderProfile();
     const passkeys = [{ id: 'a', name: 'Phone', createdAt: '2026-09-01T09:00:00Z' }];

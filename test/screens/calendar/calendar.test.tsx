@@ -39,8 +39,17 @@ describe('the event detail', () => {
       respondWithProblem(403, 'team_membership_required'),
     );
     fireEvent.press(screen.getByRole('radio', { name: 'Maybe' }));
-    expect(await screen.findByText('You’re no longer a member of this team.')).toBeOnTheScreen();
+    expect(await screen.findByText(/wasn’t saved. You’re no longer a member/)).toBeOnTheScreen();
     expect(await screen.findByRole('radio', { name: 'Going', checked: true })).toBeOnTheScreen();
+  });
+
+  test('marks an answer given offline, and sends it on reconnecting', async () => {
+    const { device, event } = await openEvent('player');
+    act(() => device.setOnline(false));
+    fireEvent.press(screen.getByRole('radio', { name: 'Maybe' }));
+    expect(await screen.findByText('Will be sent when you’re connected')).toBeOnTheScreen();
+    act(() => device.setOnline(true));
+    await waitFor(() => expect(event.rsvpStatus).toBe('maybe'));
   });
 
   test('takes no answers once the event has ended', async () => {
@@ -93,6 +102,19 @@ describe('the event form', () => {
     await pressButton('Add to calendar');
     expect(await screen.findByText(/^Can’t reach Drillside/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Notes (optional)')).toHaveDisplayValue('Bring both kits');
+  });
+
+  test('repeats the id of a new event when its save is retried', async () => {
+    const { api } = await openForm('Duplicate event');
+    const route = 'POST /teams/{id}/events';
+    api.override(route, () => respond(504));
+    await pressButton('Add to calendar');
+    await screen.findByRole('alert');
+    await pressButton('Add to calendar');
+    await waitFor(() => expect(api.listRequests(route)).toHaveLength(2));
+    const [first, second] = api.listRequests(route).map(({ body }) => body);
+    expect(first).toHaveProperty('id');
+    expect(second).toEqual(first);
   });
 
   test('keeps a location that another coach changed meanwhile', async () => {

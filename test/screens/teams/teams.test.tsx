@@ -136,7 +136,7 @@ describe('Roster', () => {
   test.each(['staff', 'player'] as const)('has no editable rows for %s', async (role) => {
     await renderHub(role);
     await pressButton(/^Roster/);
-    await screen.findByText(/· You$/);
-    expect(screen.queryByRole('button', { name: /· You$/ })).toBeNull();
+    await screen.findByLabelText(/, You$/);
+    expect(screen.queryByRole('button', { name: /, You$/ })).toBeNull();
   });
 });

@@ -5,7 +5,7 @@ import { passkeyChallenges, users } from '../../db/schema/accounts.js';
 import { memberships, teams } from '../../db/schema/teams.js';
 import { enqueueJob } from '../../jobs/job.js';
 import { ApiError } from '../../lib/api-error.js';
-import { revokeSockets } from '../chat/signals.js';
+import { publishMemberChange, revokeSockets } from '../chat/signals.js';
 import { deleteItemsOfOwner } from '../items/delete-item.js';
 import { deleteUnusedMediaJob } from '../media/jobs/delete-unused-media-job.js';
 import { lockSignedInUser } from './guards.js';
@@ -41,6 +41,7 @@ export async function deleteAccount(database: Database, userId: string): Promise
     await deleteOwnedTeams(transaction, userId);
     await deleteItemsOfOwner(transaction, userId);
     await transaction.delete(passkeyChallenges).where(eq(passkeyChallenges.email, user.email));
+    await publishMemberChange(transaction, userId);
     await transaction.delete(users).where(eq(users.id, userId));
     await revokeSockets(transaction, { userId });
     await enqueueJob(transaction, deleteUnusedMediaJob, {});

@@ -4,6 +4,7 @@ import type { Database } from '../../db/client.js';
 import { type UserRow, users } from '../../db/schema/accounts.js';
 import { memberships } from '../../db/schema/teams.js';
 import { ApiError } from '../../lib/api-error.js';
+import { publishMemberChange } from '../chat/signals.js';
 import { lockSignedInUser } from './guards.js';
 import type { UpdateUserBody } from './schemas.js';
 
@@ -30,6 +31,7 @@ export async function updateUser(
     }
 
     await transaction.update(users).set({ displayName, role }).where(eq(users.id, userId));
+    await publishMemberChange(transaction, userId);
     return { ...user, displayName, role };
   });
 }

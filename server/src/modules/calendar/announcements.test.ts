@@ -50,19 +50,19 @@ test('a cancellation reaches an open socket as a notice', async () => {
   const chat = await openChat(server, player, team);
   await update({ isCancelled: true });
   expect(await chat.waitForMessages()).toMatchObject([
-    { kind: 'notice', body: 'Practice on Tue, Mar 5 at 6:00 PM is cancelled.' },
+    { kind: 'notice', body: 'Practice on Tue 5 Mar at 6:00 PM is cancelled.' },
   ]);
 });
 
 test.each([
   [createTimes(addHours(TOMORROW, 1)), 'has moved to 7:00 PM.'],
-  [createTimes(addDays(TOMORROW, 2)), 'has moved to Thu, Mar 7 at 6:00 PM.'],
+  [createTimes(addDays(TOMORROW, 2)), 'has moved to Thu 7 Mar at 6:00 PM.'],
   [{ endsAt: addHours(TOMORROW, 2).toISOString() }, 'now runs until 8:00 PM.'],
   [{ location: 'North field' }, 'is now at North field.'],
 ])("describes %j in the team's time zone", async (changes, expectedEnding) => {
   const { update, listNotices } = await createPractice();
   await update(changes);
-  expect(await listNotices()).toEqual([`Practice on Tue, Mar 5 at 6:00 PM ${expectedEnding}`]);
+  expect(await listNotices()).toEqual([`Practice on Tue 5 Mar at 6:00 PM ${expectedEnding}`]);
 });
 
 test('deleting an event counts as cancelling it', async () => {

@@ -18,7 +18,7 @@ interface AnnouncedChange {
 function formatTime(time: Date, timeZone: string, reference?: Date): string {
   const options = { in: tz(timeZone) };
   const hasReferenceDay = reference !== undefined && isSameDay(time, reference, options);
-  return format(time, hasReferenceDay ? 'p' : "EEE, MMM d 'at' p", options);
+  return format(time, hasReferenceDay ? 'p' : "EEE d MMM 'at' p", options);
 }
 
 /** Returns undefined for a change that does not affect where people have to be, or when. */

@@ -27,6 +27,33 @@ async function editEvent(event, changes, scope = 'this') {
   );
 }
 
+describe('a repeated creation', () => {
+  const recurrence = { weekdays: [2], until: '2098-03-18' };
+
+  it('adds no events and keeps their ids', async () => {
+    const id = randomUUID();
+    await createEvent(coach, team, { id, recurrence });
+    const expectedIds = await listField('id');
+    await createEvent(coach, team, { id, recurrence });
+    expect(await listField('id')).toEqual(expectedIds);
+  });
+
+  it.each([
+    ['2098-03-11', 2],
+    ['2098-03-25', 4],
+  ])('applies a corrected title and an end on %s', async (until, expectedCount) => {
+    const id = randomUUID();
+    await createEvent(coach, team, { id, recurrence });
+    await createEvent(coach, team, { id, title: 'Skills', recurrence: { ...recurrence, until } });
+    expect(await listField('title')).toEqual(Array(expectedCount).fill('Skills'));
+  });
+
+  it("refuses the id of another team's event", async () => {
+    const { id } = await createEvent(coach, await createTeam(coach));
+    expect((await postEvent({ id })).statusCode).toBe(409);
+  });
+});
+
 describe('a single event', () => {
   it("reads wall-clock times in the team's zone", async () => {
     expect(await createEvent(coach, team, { location: ' Rink 2 ' })).toMatchObject({

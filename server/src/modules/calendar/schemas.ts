@@ -75,7 +75,12 @@ const recurrenceSchema = z
   .meta({ id: 'Recurrence' });
 
 export const createEventBodySchema = eventBodySchema
-  .extend({ recurrence: recurrenceSchema.optional() })
+  .extend({
+    id: idSchema
+      .optional()
+      .describe('Repeating the request with this id updates the events that it created'),
+    recurrence: recurrenceSchema.optional(),
+  })
   .meta({ id: 'CreateEventBody' });
 
 export const eventRangeQuerySchema = pageQuerySchema.extend({

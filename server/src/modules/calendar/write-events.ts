@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
-import { and, eq, gte, type SQL } from 'drizzle-orm';
+import { and, eq, gte, inArray, type SQL } from 'drizzle-orm';
 
 import type { Database, Transaction } from '../../db/client.js';
-import { getFirstRow } from '../../db/rows.js';
 import { type EventRow, events } from '../../db/schema/calendar.js';
+import { publishTeamChange } from '../chat/signals.js';
 import { lockTeam, requireTeamCoach } from '../teams/guards.js';
 import { announceEventChanges } from './announcements.js';
 import { applySeriesEdit, parseEventFields } from './event-fields.js';
@@ -38,7 +38,18 @@ async function saveChanges(transaction: Transaction, changes: EventChange[]): Pr
   }
 }
 
-/** Returns the first event of a series. */
+async function listScopeEvents(
+  transaction: Transaction,
+  event: EventRow,
+  scope: EventScope,
+): Promise<EventRow[]> {
+  return transaction.select().from(events).where(matchScope(event, scope)).orderBy(events.startsAt);
+}
+
+/**
+ * Returns the first event of a series. A request that repeats `body.id`, as a client does after a
+ * timeout, updates the events of the earlier one in place, which keeps their RSVPs.
+ */
 export async function createEvent(
   database: Database,
   teamId: string,
@@ -51,19 +62,33 @@ export async function createEvent(
     const fields = parseEventFields(body, team.timeZone);
     if (fields.planId) await requireLinkablePlan(transaction, teamId, fields.planId);
 
-    const seriesId = body.recurrence ? randomUUID() : null;
+    const { id = randomUUID() } = body;
+    const [storedEvent] = await transaction
+      .select()
+      .from(events)
+      .where(and(eq(events.id, id), eq(events.teamId, teamId)));
+    const storedEvents = storedEvent
+      ? await listScopeEvents(transaction, storedEvent, 'following')
+      : [];
+    const seriesId = body.recurrence ? (storedEvent?.seriesId ?? randomUUID()) : null;
     const occurrences = body.recurrence
       ? expandRecurrence(fields, body.recurrence, team.timeZone)
       : [fields];
-    const rows = occurrences.map((times) => ({
-      ...fields,
-      ...times,
-      id: randomUUID(),
-      teamId,
-      seriesId,
-    }));
-    await transaction.insert(events).values(rows);
-    return getEvent(transaction, getFirstRow(rows).id, userId);
+    const rows = occurrences.map((times) => ({ ...fields, ...times, teamId, seriesId }));
+
+    const changes = storedEvents
+      .slice(0, rows.length)
+      .map((previous, index) => ({ previous, current: { ...previous, ...rows[index] } }));
+    const surplusIds = storedEvents.slice(rows.length).map((event) => event.id);
+    const newRows = rows
+      .map((row, index) => ({ ...row, id: index === 0 ? id : randomUUID() }))
+      .slice(storedEvents.length);
+    await saveChanges(transaction, changes);
+    if (surplusIds.length > 0)
+      await transaction.delete(events).where(inArray(events.id, surplusIds));
+    if (newRows.length > 0) await transaction.insert(events).values(newRows);
+    await publishTeamChange(transaction, teamId);
+    return getEvent(transaction, id, userId);
   });
 }
 
@@ -80,11 +105,7 @@ export async function updateEvent(
       await requireLinkablePlan(transaction, team.id, fields.planId);
     }
 
-    const affectedEvents = await transaction
-      .select()
-      .from(events)
-      .where(matchScope(event, scope))
-      .orderBy(events.startsAt);
+    const affectedEvents = await listScopeEvents(transaction, event, scope);
     const changes = affectedEvents.map((previous) => ({
       previous,
       current:
@@ -94,6 +115,7 @@ export async function updateEvent(
     }));
     await saveChanges(transaction, changes);
     await announceEventChanges(transaction, team, userId, changes);
+    await publishTeamChange(transaction, team.id);
     return getEvent(transaction, eventId, userId);
   });
 }
@@ -123,5 +145,6 @@ export async function deleteEvent(
     const deleted = await transaction.delete(events).where(matchScope(event, scope)).returning();
     const changes = deleted.map((previous) => ({ previous }));
     await announceEventChanges(transaction, team, userId, changes);
+    await publishTeamChange(transaction, team.id);
   });
 }

@@ -94,6 +94,10 @@ const messageDeletedFrameSchema = z
   .object({ type: z.literal('message:deleted'), id: idSchema, deletionNumber: counterSchema })
   .meta({ id: 'MessageDeletedFrame' });
 
+const teamChangedFrameSchema = z
+  .object({ type: z.literal('team:changed') })
+  .meta({ id: 'TeamChangedFrame' });
+
 const heartbeatFrameSchema = z
   .object({
     type: z.literal('heartbeat'),
@@ -108,6 +112,7 @@ export const serverFrameSchema = z
     messageErrorFrameSchema,
     messageNewFrameSchema,
     messageDeletedFrameSchema,
+    teamChangedFrameSchema,
     heartbeatFrameSchema,
   ])
   .meta({ id: 'ServerFrame' });

@@ -1,6 +1,7 @@
-import { sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
 import type { Executor } from '../../db/client.js';
+import { memberships } from '../../db/schema/teams.js';
 import type { ThreadAdvance } from './thread-positions.js';
 
 export const CHAT_CHANNEL = 'chat';
@@ -11,7 +12,9 @@ export type SocketFilter =
 
 /** What server processes tell each other. Signals carry numbers and ids, never message text. */
 export type ChatSignal =
-  { type: 'advanced'; positions: ThreadAdvance[] } | { type: 'revoked'; filter: SocketFilter };
+  | { type: 'advanced'; positions: ThreadAdvance[] }
+  | { type: 'revoked'; filter: SocketFilter }
+  | { type: 'team_changed'; teamId: string };
 
 /** Reaches every process, this one included. Inside a transaction it is sent on commit. */
 export async function publishSignal(executor: Executor, signal: ChatSignal): Promise<void> {
@@ -21,4 +24,18 @@ export async function publishSignal(executor: Executor, signal: ChatSignal): Pro
 /** Closes the matching chat sockets of every process when the caller's transaction commits. */
 export async function revokeSockets(executor: Executor, filter: SocketFilter): Promise<void> {
   await publishSignal(executor, { type: 'revoked', filter });
+}
+
+/** Tells the team's open apps to refetch its settings, roster and calendar, on commit. */
+export async function publishTeamChange(executor: Executor, teamId: string): Promise<void> {
+  await publishSignal(executor, { type: 'team_changed', teamId });
+}
+
+/** Calls `publishTeamChange` for each team of `userId`. */
+export async function publishMemberChange(executor: Executor, userId: string): Promise<void> {
+  const rows = await executor
+    .select({ teamId: memberships.teamId })
+    .from(memberships)
+    .where(eq(memberships.userId, userId));
+  for (const { teamId } of rows) await publishTeamChange(executor, teamId);
 }

@@ -12,6 +12,7 @@ import {
   type PageQuery,
 } from '../../lib/pagination.js';
 import { lockUser } from '../accounts/guards.js';
+import { publishTeamChange } from '../chat/signals.js';
 import { enqueuePush } from '../notifications/push-job.js';
 import { lockTeam, requireTeamCoach } from './guards.js';
 import { getMembership } from './members.js';
@@ -37,6 +38,7 @@ export async function createJoinRequest(
     .values({ teamId: team.id, userId })
     .returning();
   await enqueuePush(transaction, { subject: 'join_request', teamId: team.id, userId });
+  await publishTeamChange(transaction, team.id);
   return { ...getFirstRow(rows), teamName: team.name };
 }
 
@@ -94,6 +96,7 @@ export async function closeJoinRequest(
   if (!(await deleteJoinRequest(transaction, teamId, userId))) {
     throw new ApiError('not_found', `User ${userId} has no request to join team ${teamId}`);
   }
+  await publishTeamChange(transaction, teamId);
 }
 
 export async function approveJoinRequest(

@@ -11,6 +11,7 @@ import {
   type PageQuery,
 } from '../../lib/pagination.js';
 import { lockUser } from '../accounts/guards.js';
+import { publishTeamChange } from '../chat/signals.js';
 import { lockTeam, matchMembership, requireTeamMember, requireTeamOwner } from './guards.js';
 import { deleteMember, setMemberRole } from './membership-changes.js';
 import type { MemberAction } from './member-action.js';
@@ -103,6 +104,7 @@ export async function updateMember(
       .update(memberships)
       .set({ jerseyNumber })
       .where(matchMembership(member.teamId, member.userId));
+    await publishTeamChange(transaction, member.teamId);
     return { ...member, role, jerseyNumber };
   });
 }

@@ -6,7 +6,7 @@ import { ApiError } from '../../lib/api-error.js';
 import { LIMITS } from '../../limits.js';
 import { unlinkPlansOfOwner } from '../calendar/linked-plans.js';
 import { advanceReadCursor } from '../chat/read-cursors.js';
-import { revokeSockets } from '../chat/signals.js';
+import { publishTeamChange, revokeSockets } from '../chat/signals.js';
 import { enqueuePush } from '../notifications/push-job.js';
 import { handOverSharedItems } from '../shares/hand-over.js';
 import { isCoachRole, matchMembership } from './guards.js';
@@ -55,6 +55,7 @@ export async function addMember(transaction: Transaction, member: Member): Promi
   // What was written before they joined is history, not unread.
   await advanceReadCursor(transaction, teamId, userId);
   await enqueuePush(transaction, { subject: 'join', teamId, userId });
+  await publishTeamChange(transaction, teamId);
 }
 
 async function handOverCoachContent(transaction: Transaction, coach: Member): Promise<void> {
@@ -74,10 +75,12 @@ export async function setMemberRole(
     .update(memberships)
     .set({ role })
     .where(matchMembership(member.teamId, member.userId));
+  await publishTeamChange(transaction, member.teamId);
 }
 
 export async function deleteMember(transaction: Transaction, member: Member): Promise<void> {
   if (isCoachRole(member.role)) await handOverCoachContent(transaction, member);
   await transaction.delete(memberships).where(matchMembership(member.teamId, member.userId));
   await revokeSockets(transaction, { teamId: member.teamId, userId: member.userId });
+  await publishTeamChange(transaction, member.teamId);
 }

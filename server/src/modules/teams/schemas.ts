@@ -44,6 +44,7 @@ export const teamSchema = z
 
 export const createTeamBodySchema = z
   .object({
+    id: idSchema.optional().describe('Repeating the request with this id creates no second team'),
     name: teamNameSchema,
     sport: sportSchema,
     level: levelSchema,

@@ -15,6 +15,19 @@ const server = setUpTestServer();
 const body = { name: 'U14 Red', sport: 'soccer', level: 'youth' };
 
 describe('POST /teams', () => {
+  it('updates the first team when the request repeats its id', async () => {
+    const coach = await createCoach(server);
+    const { id, inviteCode } = await createTeam(coach, { id: randomUUID() });
+    await createTeam(coach, { id, name: 'Wolves' });
+    const { data: teams } = expectStatus(await coach.get('/teams'), 200);
+    expect(teams).toMatchObject([{ id, inviteCode, name: 'Wolves' }]);
+  });
+
+  it('refuses the id of a team that the caller does not own', async () => {
+    const { team, staff } = await createTeamWithMembers(server);
+    expectProblem(await staff.post('/teams', { ...body, id: team.id }), 403, 'team_owner_required');
+  });
+
   it('makes the coach the owner and issues a code without look-alike characters', async () => {
     const coach = await createCoach(server);
     const team = expectStatus(await coach.post('/teams', { ...body, name: '  U14 Red ' }), 201);

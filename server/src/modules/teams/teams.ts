@@ -1,7 +1,7 @@
 import { and, eq } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
-import type { Database, Executor } from '../../db/client.js';
+import type { Database, Executor, Transaction } from '../../db/client.js';
 import { getFirstRow } from '../../db/rows.js';
 import { memberships, teams } from '../../db/schema/teams.js';
 import {
@@ -11,7 +11,7 @@ import {
   type PageQuery,
 } from '../../lib/pagination.js';
 import { lockSignedInUser, requireCoachAccount } from '../accounts/guards.js';
-import { revokeSockets } from '../chat/signals.js';
+import { publishTeamChange, revokeSockets } from '../chat/signals.js';
 import {
   isCoachRole,
   lockTeam,
@@ -65,6 +65,21 @@ export async function listTeams(
   return { ...page, data: page.data.map((row) => formatTeam(row, row.memberCount)) };
 }
 
+/** Updates the team that an earlier request with `body.id` created, until someone else joins it. */
+async function repeatTeamCreation(
+  transaction: Transaction,
+  teamId: string,
+  ownerId: string,
+  body: CreateTeamBody,
+): Promise<Team> {
+  await lockTeam(transaction, teamId);
+  await requireTeamOwner(transaction, teamId, ownerId);
+  if ((await countMembers(transaction, teamId)) === 1) {
+    await transaction.update(teams).set(body).where(eq(teams.id, teamId));
+  }
+  return getTeam(transaction, teamId, ownerId);
+}
+
 export async function createTeam(
   database: Database,
   ownerId: string,
@@ -72,6 +87,9 @@ export async function createTeam(
 ): Promise<Team> {
   return database.transaction(async (transaction) => {
     requireCoachAccount(await lockSignedInUser(transaction, ownerId));
+    if (body.id && (await transaction.$count(teams, eq(teams.id, body.id))) > 0) {
+      return repeatTeamCreation(transaction, body.id, ownerId, body);
+    }
     const inviteCode = await generateInviteCode(transaction);
     const team = getFirstRow(
       await transaction
@@ -104,6 +122,7 @@ export async function updateTeam(
       .update(teams)
       .set({ ...changes, requiresApproval })
       .where(eq(teams.id, teamId));
+    await publishTeamChange(transaction, teamId);
     return getTeam(transaction, teamId, userId);
   });
 }
@@ -118,6 +137,7 @@ export async function replaceInviteCode(
     await requireTeamOwner(transaction, teamId, userId);
     const inviteCode = await generateInviteCode(transaction);
     await transaction.update(teams).set({ inviteCode }).where(eq(teams.id, teamId));
+    await publishTeamChange(transaction, teamId);
     return getTeam(transaction, teamId, userId);
   });
 }

@@ -99,6 +99,10 @@ export class ChatGateway {
       this.advanceRooms(signal.positions);
       return;
     }
+    if (signal.type === 'team_changed') {
+      this.rooms.get(signal.teamId)?.broadcastTeamChange();
+      return;
+    }
     for (const connection of this.listConnections()) {
       if (matchesFilter(connection.identity, signal.filter)) {
         connection.abort(CLOSE_CODE.accessRevoked);

@@ -47,6 +47,11 @@ export class ChatRoom {
     for (const connection of this.connections) connection.sendHeartbeat(frame);
   }
 
+  broadcastTeamChange(): void {
+    const frame = encodeFrame({ type: 'team:changed' });
+    for (const connection of this.connections) connection.sendFrames([frame]);
+  }
+
   private async catchUp(): Promise<void> {
     const { database, teamId, delivered, committed } = this;
     this.isCatchingUp = true;

@@ -1,10 +1,18 @@
 import type { QueryClient } from '@tanstack/react-query';
 
-import type { CalendarEvent, Hub } from '@/contracts/api.gen';
-import { calendarKeys } from '@/hooks/calendar/calendar-keys';
-import { teamKeys } from '@/hooks/teams/team-keys';
+import type { CalendarEvent, Hub, Rsvp, RsvpStatus } from '@/contracts/api.gen';
+import { calendarKeys } from '@/services/calendar/calendar-keys';
+import { teamKeys } from '@/services/teams/team-keys';
 
 type EventsUpdater = (events: CalendarEvent[]) => CalendarEvent[];
+
+interface StoredRsvp {
+  teamId: string;
+  eventId: string;
+  userId: string;
+  isOwn: boolean;
+  status: RsvpStatus;
+}
 
 /** The most recently fetched copy of the event in the Hub or a list. */
 export function findCachedEvent(
@@ -54,4 +62,18 @@ export function removeCachedEvent(queryClient: QueryClient, event: CalendarEvent
   updateEventLists(queryClient, event.teamId, (events) =>
     events.filter(({ id }) => id !== event.id),
   );
+}
+
+export function cacheRsvp(queryClient: QueryClient, storedRsvp: StoredRsvp): void {
+  const { teamId, eventId, userId, isOwn, status } = storedRsvp;
+  const applyRsvp = (event: CalendarEvent): CalendarEvent =>
+    isOwn && event.id === eventId ? { ...event, rsvpStatus: status } : event;
+  queryClient.setQueryData<Rsvp[]>(calendarKeys.rsvps(teamId, eventId), (rsvps) =>
+    rsvps?.map((rsvp) => (rsvp.userId === userId ? { ...rsvp, status } : rsvp)),
+  );
+  queryClient.setQueryData<CalendarEvent>(
+    calendarKeys.event(teamId, eventId),
+    (event) => event && applyRsvp(event),
+  );
+  updateEventLists(queryClient, teamId, (events) => events.map(applyRsvp));
 }

@@ -14,10 +14,10 @@ export async function createClips(coach: Account, titles: string[], lengthMs = 1
     uploadFile(coach, 'video', GAME_VIDEO_PATH),
     uploadFile(coach, 'voiceover', getMediaPath('press.m4a')),
   ]);
-  return Promise.all(
-    titles.map(async (title, index) => {
+  const clips = await Promise.all(
+    titles.map((title, index) => {
       const startMs = ((index % 9) + 1) * 60_000;
-      const clip = await saveItem(coach, {
+      return saveItem(coach, {
         itemType: 'clip',
         sport: 'soccer',
         title,
@@ -27,10 +27,11 @@ export async function createClips(coach: Account, titles: string[], lengthMs = 1
         voiceoverKey,
         voiceoverMs: lengthMs,
       });
-      await waitUntilCut(coach, clip.id);
-      return clip;
     }),
   );
+  // One at a time: polling many clips together would reach the rate limit.
+  for (const { id } of clips) await waitUntilCut(coach, id);
+  return clips;
 }
 
 export async function createFilmTeam() {

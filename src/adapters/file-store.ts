@@ -13,7 +13,10 @@ export const fileStore: FileStore = {
     return file.exists ? file.text() : null;
   },
   async writeText(fileName, text) {
-    getFile(fileName).write(text);
+    // `write` truncates first, so a force-quit during it would cost the previous content too.
+    const temporaryFile = getFile(`${fileName}.tmp`);
+    temporaryFile.write(text);
+    temporaryFile.moveSync(getFile(fileName), { overwrite: true });
   },
   async remove(fileName) {
     const file = getFile(fileName);

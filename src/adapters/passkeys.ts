@@ -9,7 +9,7 @@ type RequestOptions = Parameters<typeof Passkeys.get>[0];
 const FAILURE_PATTERNS: [RegExp, PasskeyFailure][] = [
   [/user_?cancelled/i, 'cancelled'],
   [/no_?credentials/i, 'not_found'],
-  [/not_?supported|biometric/i, 'unsupported'],
+  [/not_?supported/i, 'unsupported'],
 ];
 
 function classifyFailure(error: unknown): PasskeyFailure {

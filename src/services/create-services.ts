@@ -7,6 +7,7 @@ import { createRsvpQueue, type RsvpQueue } from '@/services/calendar/rsvp-queue'
 import { type ChatService, createChatService } from '@/services/chat/chat-service';
 import { connectDeviceEvents } from '@/services/connect-device-events';
 import { createDraftService, type DraftService } from '@/services/library/draft-service';
+import { isDrawingOrPlanQuery } from '@/services/library/item-cache';
 import { createPlanLinkService, type PlanLinkService } from '@/services/plans/plan-link-service';
 import {
   createPlaylistDownloadService,
@@ -75,7 +76,7 @@ export function createServices({ adapters, apiBaseUrl }: ServiceOptions): Servic
   const watchedMarks = createWatchedMarkService({ api, queryClient });
   const chat = createChatService({ api, queryClient, adapters, apiBaseUrl, session });
 
-  session.register(createCachePersistence(queryClient, adapters.fileStore));
+  session.register(createCachePersistence(queryClient, adapters.fileStore, isDrawingOrPlanQuery));
   session.register(uploads, drafts, createClipUploadSync(uploads, drafts), mediaSources);
   session.register(playlistDownloads, watchedMarks);
   session.register(chat, rsvpQueue);

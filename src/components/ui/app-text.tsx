@@ -19,6 +19,7 @@ export function AppText({
   color = 'text',
   align,
   isTabular = false,
+  'aria-live': liveRegion,
   style,
   ...textProps
 }: AppTextProps): ReactElement {
@@ -26,6 +27,8 @@ export function AppText({
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
+      // Unlike View, Text does not translate `aria-live` for Android.
+      accessibilityLiveRegion={liveRegion === 'off' ? 'none' : liveRegion}
       {...textProps}
       style={[
         TYPOGRAPHY[variant],

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
 import { SPACING } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/use-announcement';
 
 export interface FieldProps {
   label: string;
@@ -36,10 +37,11 @@ export function Field({
 }
 
 export function FieldError({ message }: { message: string }): ReactElement {
+  useAnnouncement(message);
   return (
     <View style={styles.error}>
       <Icon name="alert-circle" size={18} color="error" />
-      <AppText role="alert" aria-live="polite" variant="small" color="error" style={styles.message}>
+      <AppText role="alert" variant="small" color="error" style={styles.message}>
         {message}
       </AppText>
     </View>

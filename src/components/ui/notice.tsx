@@ -8,6 +8,7 @@ import { getToneAccent, TONE_ICONS, type Tone } from '@/components/ui/tone';
 import { Touchable } from '@/components/ui/touchable';
 import { MIN_TOUCH_TARGET, RADIUS, SPACING } from '@/constants/theme';
 import { useTheme } from '@/context/theme-context';
+import { useAnnouncement } from '@/hooks/use-announcement';
 
 interface NoticeProps {
   tone?: Tone;
@@ -25,12 +26,13 @@ export function Notice({
   action,
 }: NoticeProps): ReactElement {
   const { color, tint } = getToneAccent(useTheme(), tone);
+  useAnnouncement(tone === 'error' ? message : undefined);
   return (
     <View style={[styles.notice, { backgroundColor: tint }]}>
       <Icon name={icon} tintColor={color} />
       <View style={styles.content}>
         {title ? <AppText variant="smallStrong">{title}</AppText> : null}
-        <AppText role={tone === 'error' ? 'alert' : undefined} aria-live="polite" variant="small">
+        <AppText role={tone === 'error' ? 'alert' : undefined} variant="small">
           {message}
         </AppText>
         {action && (

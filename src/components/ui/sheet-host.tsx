@@ -9,7 +9,7 @@ type SetOpenSheetCount = (update: (count: number) => number) => void;
 
 const OpenSheetCountContext = createContext<SetOpenSheetCount | null>(null);
 
-/** Renders sheets above `children`, and hides `children` from TalkBack while one is open. */
+/** Renders sheets above `children`, and hides `children` from screen readers while one is open. */
 export function SheetHost({ children }: { children: ReactNode }): ReactElement {
   const [openSheetCount, setOpenSheetCount] = useState(0);
   return (
@@ -17,6 +17,7 @@ export function SheetHost({ children }: { children: ReactNode }): ReactElement {
       <PortalProvider>
         <View
           collapsable={false}
+          accessibilityElementsHidden={openSheetCount > 0}
           importantForAccessibility={openSheetCount > 0 ? 'no-hide-descendants' : 'auto'}
           style={styles.content}
         >

@@ -43,15 +43,36 @@ export function toLocalTime(date: Date): string {
   return format(date, "yyyy-MM-dd'T'HH:mm");
 }
 
+const supportedZones = new Map<string, string | undefined>();
+
+/** Undefined, meaning the device's zone, for a name newer than the phone's zone database. */
+function getSupportedZone(timeZone: string): string | undefined {
+  if (!supportedZones.has(timeZone)) {
+    try {
+      new Date().toLocaleDateString('en-US', { timeZone });
+      supportedZones.set(timeZone, timeZone);
+    } catch {
+      supportedZones.set(timeZone, undefined);
+    }
+  }
+  return supportedZones.get(timeZone);
+}
+
 export function getDayInZone(instant: Date, timeZone: string): string {
   const [month, day, year] = instant
-    .toLocaleDateString('en-US', { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' })
+    .toLocaleDateString('en-US', {
+      timeZone: getSupportedZone(timeZone),
+      year: 'numeric',
+      month: '2-digit',
+      day: '2-digit',
+    })
     .split('/');
   return `${year}-${month}-${day}`;
 }
 
 /** True when the device's clock and that of `timeZone` agree at `instant`, whatever their names. */
 export function matchesDeviceClock(instant: Date, timeZone: string): boolean {
+  if (!getSupportedZone(timeZone)) return false;
   return instant.toLocaleString('en-US', { timeZone }) === instant.toLocaleString('en-US');
 }
 

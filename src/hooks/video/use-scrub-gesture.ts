@@ -8,26 +8,35 @@ export function useScrubGesture(
   playback: ClipPlayback,
   scrubTo: (x: number) => void,
 ): ComposedGesture {
-  const wasPlaying = useSharedValue(false);
+  const wasPlayingAtDragStart = useSharedValue(false);
 
-  function begin({ x }: { x: number }): void {
-    wasPlaying.set(playback.store.getState().isPlaying);
+  /** Returns whether it was playing. */
+  function pauseAt(x: number): boolean {
+    const { isPlaying } = playback.store.getState();
     playback.pause();
     scrubTo(x);
+    return isPlaying;
   }
 
-  function end(): void {
+  function resume(): void {
     const { positionMs, timeline } = playback.store.getState();
-    if (wasPlaying.get() && positionMs < timeline.durationMs) playback.play();
+    if (positionMs < timeline.durationMs) playback.play();
   }
 
   return Gesture.Race(
     Gesture.Pan()
       .runOnJS(true)
       .activeOffsetX([-4, 4])
-      .onStart(begin)
+      .onStart(({ x }) => wasPlayingAtDragStart.set(pauseAt(x)))
       .onUpdate(({ x }) => scrubTo(x))
-      .onEnd(end),
-    Gesture.Tap().runOnJS(true).onStart(begin).onEnd(end),
+      .onEnd(() => {
+        if (wasPlayingAtDragStart.get()) resume();
+      }),
+    // A tap starts and ends at once, before a write to a shared value has reached the UI thread.
+    Gesture.Tap()
+      .runOnJS(true)
+      .onStart(({ x }) => {
+        if (pauseAt(x)) resume();
+      }),
   );
 }

@@ -4,6 +4,17 @@ import type { Adapters } from '@/types/adapters';
 const JSON_TIMEOUT_MS = 30_000;
 const UPLOAD_CHUNK_TIMEOUT_MS = 180_000;
 
+/** On Android, Expo's `text()` never settles once the connection drops or the request is aborted. */
+function readText(response: Response, signal: AbortSignal): Promise<string> {
+  return new Promise((resolve, reject) => {
+    const rejectAsAborted = (): void =>
+      reject(new Error('Aborted while reading the response body'));
+    if (signal.aborted) rejectAsAborted();
+    signal.addEventListener('abort', rejectAsAborted);
+    response.text().then(resolve, reject);
+  });
+}
+
 /**
  * Sends `request` and buffers its response, so that the timeout also covers a stalled body.
  * Throws ApiError with code `timeout` or `network_error` when no complete response arrives.
@@ -21,7 +32,7 @@ export async function fetchWithTimeout(
 
   try {
     const response = await fetch(request, { signal: controller.signal });
-    const body = await response.text();
+    const body = await readText(response, controller.signal);
     return new Response(body || null, { status: response.status, headers: response.headers });
   } catch (error) {
     if (request.signal.aborted) throw error;

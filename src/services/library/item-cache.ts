@@ -1,4 +1,4 @@
-import type { QueryClient } from '@tanstack/react-query';
+import { partialMatchKey, type QueryClient, type QueryKey } from '@tanstack/react-query';
 
 import type { Item, ItemSummary, SourceClip } from '@/contracts/api.gen';
 import { summarizeItem } from '@/domain/library/item-summary';
@@ -6,6 +6,19 @@ import { itemKeys, type ItemPages } from '@/services/library/item-queries';
 
 export function getCachedItem(queryClient: QueryClient, itemId: string): Item | undefined {
   return queryClient.getQueryData<Item>(itemKeys.detail(itemId));
+}
+
+/** Clips and playlists do not count: a downloaded playlist needs them offline for any time. */
+export function isDrawingOrPlanQuery({
+  queryKey,
+  state,
+}: {
+  queryKey: QueryKey;
+  state: { data: unknown };
+}): boolean {
+  if (!partialMatchKey(queryKey, itemKeys.details)) return false;
+  const { itemType } = state.data as Item;
+  return itemType === 'drawing' || itemType === 'plan';
 }
 
 /** Team queries are included because the Hub and the calendar embed item summaries. */

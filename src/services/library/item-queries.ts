@@ -22,6 +22,7 @@ export const itemKeys = {
     'list',
     { teamId, ...filters },
   ],
+  details: ['items', 'detail'],
   detail: (itemId: string) => ['items', 'detail', itemId],
   sourceClipLists: ['items', 'source-clips'],
   sourceClips: (videoId: string) => ['items', 'source-clips', videoId],

@@ -1,9 +1,14 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { type InfiniteData, QueryCache, QueryClient } from '@tanstack/react-query';
+import {
+  type InfiniteData,
+  QueryCache,
+  type QueryCacheNotifyEvent,
+  QueryClient,
+} from '@tanstack/react-query';
 import {
   type PersistedClient,
   persistQueryClientRestore,
-  persistQueryClientSubscribe,
+  persistQueryClientSave,
 } from '@tanstack/react-query-persist-client';
 
 import type { UserScopedService } from '@/services/account/user-scoped-service';
@@ -14,6 +19,7 @@ const CACHE_FILE_NAME = 'query-cache.json';
 /** Increment when a response changes in a way that older cached data would break a screen. */
 const CACHE_FORMAT_VERSION = 1;
 const PERSISTED_PAGE_COUNT = 4;
+export const MAX_PERSISTED_EVICTABLE_COUNT = 200;
 const MAX_RETRY_COUNT = 1;
 
 /** Query options for results that are not worth keeping, such as those of a search. */
@@ -48,9 +54,31 @@ function keepFirstPages({ pages, pageParams }: InfiniteData<unknown>): InfiniteD
   };
 }
 
+type PersistedQuery = PersistedClient['clientState']['queries'][number];
+/** Selects the results of which only the most recently fetched are persisted. */
+type IsEvictable = (query: PersistedQuery) => boolean;
+
+/** The file is parsed at launch and rewritten on the JS thread, so it must not grow with use. */
+function dropOldestQueries(queries: PersistedQuery[], isEvictable: IsEvictable): PersistedQuery[] {
+  const evictedQueries = new Set(
+    queries
+      .filter(isEvictable)
+      .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
+      .slice(MAX_PERSISTED_EVICTABLE_COUNT),
+  );
+  return queries.filter((query) => !evictedQueries.has(query));
+}
+
+/** Saving walks the whole cache, and one invalidation emits an event for each query in it. */
+function changesPersistedData(event: QueryCacheNotifyEvent): boolean {
+  if (event.query.meta?.isTransient) return false;
+  if (event.type === 'updated') return ['success', 'setState'].includes(event.action.type);
+  return event.type === 'removed';
+}
+
 /** An Error does not survive JSON, so data whose last refetch failed is stored as a success. */
-function serializeCache(cache: PersistedClient): string {
-  const queries = cache.clientState.queries.map((query) => ({
+function serializeCache(cache: PersistedClient, isEvictable: IsEvictable): string {
+  const queries = dropOldestQueries(cache.clientState.queries, isEvictable).map((query) => ({
     ...query,
     state: {
       ...query.state,
@@ -69,6 +97,7 @@ function serializeCache(cache: PersistedClient): string {
 export function createCachePersistence(
   queryClient: QueryClient,
   fileStore: FileStore,
+  isEvictable: IsEvictable,
 ): UserScopedService {
   let stopPersisting: (() => void) | undefined;
 
@@ -77,7 +106,7 @@ export function createCachePersistence(
       let isStopped = false;
       const persister = createAsyncStoragePersister({
         key: CACHE_FILE_NAME,
-        serialize: serializeCache,
+        serialize: (cache) => serializeCache(cache, isEvictable),
         storage: {
           getItem: fileStore.readText,
           removeItem: fileStore.remove,
@@ -91,11 +120,15 @@ export function createCachePersistence(
       await persistQueryClientRestore({ ...options, maxAge: Infinity }).catch(() =>
         queryClient.clear(),
       );
-      const unsubscribe = persistQueryClientSubscribe({
-        ...options,
-        dehydrateOptions: {
-          shouldDehydrateQuery: ({ state, meta }) => state.data !== undefined && !meta?.isTransient,
-        },
+      const unsubscribe = queryClient.getQueryCache().subscribe((event) => {
+        if (!changesPersistedData(event)) return;
+        void persistQueryClientSave({
+          ...options,
+          dehydrateOptions: {
+            shouldDehydrateQuery: ({ state, meta }) =>
+              state.data !== undefined && !meta?.isTransient,
+          },
+        });
       });
       stopPersisting = () => {
         isStopped = true;

@@ -54,7 +54,7 @@ test('a higher speed reaches the second frame sooner', async () => {
 
 test('scrubbing pauses at the position of the finger', async () => {
   renderPlayer(FRAMES, true);
-  fireEvent(screen.getByRole('slider'), 'layout', {
+  fireEvent(screen.getByRole('adjustable'), 'layout', {
     nativeEvent: { layout: { width: 200, height: 44 } },
   });
   await advanceClock(50);
@@ -69,5 +69,5 @@ test('scrubbing pauses at the position of the finger', async () => {
 
 test('a drawing in which nothing moves has no controls', () => {
   renderPlayer([{ shapes: [buildPlayer('a', 0.5, 0.5)] }]);
-  expect(screen.queryByRole('slider')).toBeNull();
+  expect(screen.queryByRole('adjustable')).toBeNull();
 });

@@ -133,3 +133,7 @@ test.each([
 ] as const)('isAnswerDue for %s', (_name, changes, now, expected) => {
   expect(isAnswerDue({ ...tournament, ...changes }, new Date(now))).toBe(expected);
 });
+
+test('uses the device’s day for a time zone that the device does not know', () => {
+  expect(getDayInZone(new Date(2027, 2, 2, 12), 'America/Unlisted')).toBe('2027-03-02');
+});

@@ -45,6 +45,16 @@ test('aborts a request that gets no response', async () => {
   expect(await outcome).toBe('timeout');
 });
 
+test('times out on a body that never settles and ignores the abort signal', async () => {
+  jest.useFakeTimers();
+  const { getMe } = createClient(async () => ({ status: 200, text: () => new Promise(() => {}) }));
+
+  const outcome = getMe().catch((error) => error.code);
+  await jest.advanceTimersByTimeAsync(30_000);
+
+  expect(await outcome).toBe('timeout');
+});
+
 test('a 401 for a replaced token does not expire the new session', async () => {
   const { getMe, session } = createClient(async () => {
     session.getToken.mockReturnValue('second-token');

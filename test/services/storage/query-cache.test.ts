@@ -1,8 +1,11 @@
 import { ApiError } from '@/services/api/api-error';
+import { isDrawingOrPlanQuery } from '@/services/library/item-cache';
+import { itemKeys } from '@/services/library/item-queries';
 import {
   createCachePersistence,
   createQueryClient,
   LONG_LIST_QUERY,
+  MAX_PERSISTED_EVICTABLE_COUNT,
   TRANSIENT_QUERY,
 } from '@/services/storage/query-cache';
 
@@ -15,7 +18,11 @@ let device;
 
 async function startCache(userId = 'ann') {
   const queryClient = createQueryClient();
-  const persistence = createCachePersistence(queryClient, device.adapters.fileStore);
+  const persistence = createCachePersistence(
+    queryClient,
+    device.adapters.fileStore,
+    isDrawingOrPlanQuery,
+  );
   await persistence.start(userId);
   return { queryClient, persistence };
 }
@@ -91,6 +98,38 @@ test('persists only the first pages of a long list', async () => {
     pages: ['page 1', 'page 2', 'page 3', 'page 4'],
     pageParams: [1, 2, 3, 4],
   });
+});
+
+test('over the limit, drops the oldest drawing and keeps an older playlist', async () => {
+  const { queryClient } = await startCache();
+  queryClient.setQueryData(itemKeys.detail('playlist'), { itemType: 'playlist' }, { updatedAt: 1 });
+  for (let index = 0; index <= MAX_PERSISTED_EVICTABLE_COUNT; index += 1) {
+    queryClient.setQueryData(
+      itemKeys.detail(`drawing-${index}`),
+      { itemType: 'drawing' },
+      { updatedAt: index + 2 },
+    );
+  }
+  await jest.runAllTimersAsync();
+
+  const { queryClient: restartedClient } = await startCache();
+
+  const restoredIds = ['playlist', 'drawing-0', 'drawing-1'].filter((id) =>
+    restartedClient.getQueryData(itemKeys.detail(id)),
+  );
+  expect(restoredIds).toEqual(['playlist', 'drawing-1']);
+});
+
+test('does not rewrite the file for an invalidation', async () => {
+  const { queryClient } = await startCache();
+  queryClient.setQueryData(queryKey, TEAMS);
+  await jest.runAllTimersAsync();
+  const writeText = jest.spyOn(device.adapters.fileStore, 'writeText');
+
+  await queryClient.invalidateQueries();
+  await jest.runAllTimersAsync();
+
+  expect(writeText).not.toHaveBeenCalled();
 });
 
 test('does not restore the cache of another user', async () => {

@@ -4,6 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { createSliderProps } from '@/components/ui/slider-props';
 import { MIN_TOUCH_TARGET, RADIUS } from '@/constants/theme';
 import { createThemedStyles } from '@/context/theme-context';
 import type { Timeline } from '@/domain/drawing/animation/timeline';
@@ -54,20 +55,11 @@ export function Scrubber({ timeline: { duration, steps }, playback }: ScrubberPr
   return (
     <GestureDetector gesture={Gesture.Race(pan, tap)} touchAction="pan-y">
       <View
-        accessible
-        role="slider"
         aria-label="Animation position"
         aria-valuetext={`Frame ${stepIndex + 1} of ${steps.length}`}
-        accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-        onAccessibilityAction={({ nativeEvent }) =>
-          showStep(
-            clamp(
-              stepIndex + (nativeEvent.actionName === 'increment' ? 1 : -1),
-              0,
-              steps.length - 1,
-            ),
-          )
-        }
+        {...createSliderProps((direction) =>
+          showStep(clamp(stepIndex + direction, 0, steps.length - 1)),
+        )}
         onLayout={handleLayout}
         style={styles.target}
       >

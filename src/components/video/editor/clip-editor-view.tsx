@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
@@ -62,7 +63,8 @@ export function ClipEditorView({
     else if (editor.hasUnsavedChanges()) showSheet('leave');
     else onClose();
   }
-  useBackButton(true, requestClose);
+  // A tapped notification can open another screen above this one.
+  useBackButton(useIsFocused(), requestClose);
 
   return (
     <Screen

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
+import { createSliderProps } from '@/components/ui/slider-props';
 import { MIN_TOUCH_TARGET, RADIUS } from '@/constants/theme';
 import { createThemedStyles } from '@/context/theme-context';
 import { moveEdge, type Edge } from '@/domain/video/clip-range';
@@ -42,17 +43,11 @@ export function TrimHandle({ edge, x, scale, trimming }: TrimHandleProps): React
   return (
     <GestureDetector gesture={pan}>
       <View
-        accessible
-        role="slider"
         aria-label={isStart ? 'Start handle' : 'End handle'}
         aria-valuetext={formatPreciseTime(range[edge])}
-        accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-        onAccessibilityAction={({ nativeEvent }) =>
-          commit(
-            moveBy(ACCESSIBILITY_STEP_MS * (nativeEvent.actionName === 'increment' ? 1 : -1)),
-            edge,
-          )
-        }
+        {...createSliderProps((direction) =>
+          commit(moveBy(ACCESSIBILITY_STEP_MS * direction), edge),
+        )}
         style={[
           styles.target,
           { left: isStart ? x + TARGET_INSET - MIN_TOUCH_TARGET : x - TARGET_INSET },

@@ -5,6 +5,7 @@ import Animated from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
 import { AppText } from '@/components/ui/app-text';
+import { createSliderProps } from '@/components/ui/slider-props';
 import { MIN_TOUCH_TARGET, RADIUS, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/context/theme-context';
 import { formatVideoTime } from '@/domain/video/format-media';
@@ -48,17 +49,11 @@ export function SeekBar({ playback, marks }: SeekBarProps): ReactElement {
       </AppText>
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <View
-          accessible
-          role="slider"
           aria-label="Position"
           aria-valuetext={`${position} of ${duration}`}
-          accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-          onAccessibilityAction={({ nativeEvent }) =>
-            playback.seek(
-              playback.store.getState().positionMs +
-                ACCESSIBILITY_STEP_MS * (nativeEvent.actionName === 'increment' ? 1 : -1),
-            )
-          }
+          {...createSliderProps((direction) =>
+            playback.seek(playback.store.getState().positionMs + ACCESSIBILITY_STEP_MS * direction),
+          )}
           onLayout={handleLayout}
           style={styles.target}
         >

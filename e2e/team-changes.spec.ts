@@ -67,8 +67,10 @@ test('a demoted coach loses staff-only items at once, and the team keeps their d
   await ownerPage.getByRole('button', { name: 'Save' }).click();
   await expect(getItemCard(staffPage, 'Lineup')).toHaveCount(0);
 
+  await ownerPage.getByRole('tab', { name: 'Chat' }).click();
+  await ownerPage.getByRole('button', { name: /^Robin Adeyemi: Hello/ }).waitFor();
   await unwrap(staff.api.DELETE('/me'));
-  await expect(ownerPage.getByText('No players yet')).toBeVisible();
+  await expect(ownerPage.getByRole('button', { name: /^Deleted user: Hello/ })).toBeVisible();
   await ownerPage.getByRole('tab', { name: 'Library' }).click();
   await expect(getItemCard(ownerPage, 'Rondo')).toBeVisible();
 });

@@ -58,9 +58,9 @@ export function MemberForm({
         onSubmitEditing={() => void submit()}
       />
       {member.accountRole === 'player' && (
-        <AppText variant="small" color="textSecondary">
-          To join the staff, they first switch to a coach account in their Profile.
-        </AppText>
+        <Field label="Role" hint="To join the staff, they first switch to a coach account in their Profile.">
+          <AppText>{TEAM_ROLE_LABELS.player}</AppText>
+        </Field>
       )}
       {member.accountRole === 'coach' && role.value && (
         <Field label="Role" hint={describeRole(member, role.value)}>

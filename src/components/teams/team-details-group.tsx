@@ -31,7 +31,7 @@ export function TeamDetailsGroup({ team }: { team: Team }): ReactElement {
       <RowGroup title="Team">
         {canEdit && (
           <ListRow
-            icon="pencil-outline"
+            icon="create-outline"
             title="Name and level"
             onPress={() => setOpenSheet('details')}
           />

@@ -32,7 +32,7 @@ export function PlayerHomeScreen({ navigation }: TabScreenProps<'Home'>): ReactE
                 : 'Ask your coach for the team’s code to see its calendar, chat, drills and video.'
             }
             action={{
-              label: 'Join with code',
+              label: isWaiting ? 'Enter another code' : 'Join with code',
               icon: 'keypad-outline',
               onPress: () => navigation.navigate('JoinTeam'),
             }}

@@ -144,6 +144,8 @@ export function createTeamChat(options: TeamChatOptions): TeamChat {
         thread.update((known) => applyDeletion(known, frame.id, frame.deletionNumber));
         return catchUpIfBehind(frame);
       case 'team:changed':
+        // An author may have changed their name or deleted their account.
+        void catchUp();
         return onTeamChange();
       case 'heartbeat':
         return catchUpIfBehind(frame);

@@ -228,6 +228,17 @@ describe('catching up', () => {
   });
 });
 
+test('a team change replaces the name of an author who deleted their account', async () => {
+  const app = await startChat();
+  const message = app.server.postMessage(app.team.id, teammate, 'Hello');
+  await advanceTime();
+  Object.assign(message, { authorId: null, authorName: 'Deleted user' });
+  app.server.broadcastFrame(app.team.id, { type: 'team:changed' });
+  await advanceTime();
+  const { thread } = app.services.chat.getTeamChat(app.team.id);
+  expect(thread.get()?.messages).toMatchObject([{ authorName: 'Deleted user' }]);
+});
+
 test("a notice invalidates the team's queries", async () => {
   const app = await startChat();
   const { queryClient } = app.services;

@@ -58,7 +58,10 @@ export function MemberForm({
         onSubmitEditing={() => void submit()}
       />
       {member.accountRole === 'player' && (
-        <Field label="Role" hint="To join the staff, they first switch to a coach account in their Profile.">
+        <Field
+          label="Role"
+          hint="To join the staff, they first switch to a coach account in their Profile."
+        >
           <AppText>{TEAM_ROLE_LABELS.player}</AppText>
         </Field>
       )}

@@ -11,8 +11,15 @@ test.each([
   ['a join', ({ team }) => addPlayer(server, team)],
   ['a new event', ({ team, owner }) => createEvent(owner, team)],
   ['a new team name', ({ team, owner }) => owner.patch(`/teams/${team.id}`, { name: 'Wolves' })],
-  ['a jersey number', ({ team, owner, staff }) => owner.patch(`/teams/${team.id}/members/${staff.id}`, { jerseyNumber: 7 })],
-  ['a transfer', ({ team, owner, staff }) => owner.post(`/teams/${team.id}/transfer`, { userId: staff.id })],
+  [
+    'a jersey number',
+    ({ team, owner, staff }) =>
+      owner.patch(`/teams/${team.id}/members/${staff.id}`, { jerseyNumber: 7 }),
+  ],
+  [
+    'a transfer',
+    ({ team, owner, staff }) => owner.post(`/teams/${team.id}/transfer`, { userId: staff.id }),
+  ],
   ['a removal', ({ team, owner, staff }) => owner.delete(`/teams/${team.id}/members/${staff.id}`)],
   ["a member's new name", ({ staff }) => staff.patch('/me', { displayName: 'Robin' })],
   ['a deleted account', ({ staff }) => staff.delete('/me')],

@@ -31,11 +31,18 @@ export function TextBubble({ row, onPress }: TextBubbleProps): ReactElement {
   const isFilled = isOwn && body !== '';
   const metaColor = isFilled ? 'onPrimary' : 'textSecondary';
   const label = `${isOwn ? 'You' : row.authorName}: ${summarizeMessage(row)}, ${time}`;
+  const parts = splitLinks(body);
+  // A screen reader treats the bubble as one element, so it cannot reach the links inside.
+  const linkActions = [
+    ...new Set(parts.filter(({ isLink }) => isLink).map(({ text }) => text)),
+  ].map((url) => ({ name: url, label: `Open ${url}` }));
 
   return (
     <Touchable
       label={isOwn ? `${label}, ${mark.label}` : label}
       accessibilityHint="Shows the message’s options"
+      accessibilityActions={linkActions}
+      onAccessibilityAction={({ nativeEvent }) => void openURL(nativeEvent.actionName)}
       hitSlop={body === '' ? SPACING.md : 2}
       onPress={onPress}
       onLongPress={onPress}
@@ -43,7 +50,7 @@ export function TextBubble({ row, onPress }: TextBubbleProps): ReactElement {
     >
       {body !== '' && (
         <AppText color={isOwn ? 'onPrimary' : 'text'} style={styles.body}>
-          {splitLinks(body).map(({ text, isLink }, index) =>
+          {parts.map(({ text, isLink }, index) =>
             isLink ? (
               <Text key={index} role="link" style={styles.link} onPress={() => void openURL(text)}>
                 {text}

@@ -8,13 +8,20 @@ import { RADIUS, SCREEN_GUTTER, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/context/theme-context';
 import { usePushPrompt } from '@/hooks/notifications/use-push-prompt';
 
+/** The message shares its row with two buttons. */
+const MAX_MESSAGE_FONT_SCALE = 1.4;
+
 export function PushPrompt(): ReactNode {
   const styles = useStyles();
   const { isVisible, accept, dismiss } = usePushPrompt();
   if (!isVisible) return null;
   return (
     <View style={styles.prompt}>
-      <AppText variant="small" style={styles.message}>
+      <AppText
+        variant="small"
+        maxFontSizeMultiplier={MAX_MESSAGE_FONT_SCALE}
+        style={styles.message}
+      >
         Get notified of messages and schedule changes.
       </AppText>
       <Button

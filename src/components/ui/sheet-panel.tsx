@@ -3,6 +3,7 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
+  type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
 import {
   useEffect,
@@ -20,6 +21,7 @@ import { AppText } from '@/components/ui/app-text';
 import { IconButton } from '@/components/ui/icon-button';
 import { DURATION_MS, RADIUS, SCREEN_GUTTER, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/context/theme-context';
+import { useFocusedInputScrolling } from '@/hooks/use-focused-input-scrolling';
 
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
 const ANIMATION_CONFIG = { duration: DURATION_MS.normal };
@@ -58,6 +60,8 @@ export function SheetPanel({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheet>(null);
+  const { scrollRef, contentRef, onLayout } =
+    useFocusedInputScrolling<BottomSheetScrollViewMethods>();
   const handleHidden = useEffectEvent(onHidden);
   // BottomSheet calls the `onClose` that it had when the animation began, so the event goes through
   // state, where `isOpen` tells a swipe by the user from the end of a requested close.
@@ -144,8 +148,14 @@ export function SheetPanel({
           {height === 'full' ? (
             <View style={[styles.fill, contentStyle]}>{content}</View>
           ) : (
-            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-              <View style={contentStyle}>{content}</View>
+            <BottomSheetScrollView
+              ref={scrollRef}
+              onLayout={onLayout}
+              keyboardShouldPersistTaps="handled"
+            >
+              <View ref={contentRef} collapsable={false} style={contentStyle}>
+                {content}
+              </View>
             </BottomSheetScrollView>
           )}
         </BottomSheet>

@@ -1,9 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AgendaView } from '@/components/calendar/agenda-view';
 import { MonthView } from '@/components/calendar/month-view';
 import { SubscribeSheet } from '@/components/calendar/subscribe-sheet';
+import { MAX_FONT_SCALE } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { SegmentedControl } from '@/components/ui/segmented-control';
@@ -20,6 +21,9 @@ import { useOpenEvent } from '@/screens/calendar/use-open-event';
 import { TeamTabScreen } from '@/screens/teams/team-tab-screen';
 import type { TabScreenProps } from '@/types/routes';
 
+/** At the default text size. With less room, Subscribe wraps to its own line. */
+const MIN_VIEWS_WIDTH = 130;
+
 const VIEW_OPTIONS = [
   { value: 'month', label: 'Month' },
   { value: 'agenda', label: 'Agenda' },
@@ -27,6 +31,7 @@ const VIEW_OPTIONS = [
 
 export function CalendarScreen({ navigation, route }: TabScreenProps<'Calendar'>): ReactElement {
   const team = useOpenTeam();
+  const { fontScale } = useWindowDimensions();
   const today = getDayInZone(useNow(), team.timeZone);
   const selectedDay = route.params?.day ?? today;
   const [view, setView] = useCalendarView();
@@ -53,7 +58,12 @@ export function CalendarScreen({ navigation, route }: TabScreenProps<'Calendar'>
       }
       header={
         <View style={styles.header}>
-          <View style={styles.views}>
+          <View
+            style={[
+              styles.views,
+              { minWidth: MIN_VIEWS_WIDTH * Math.min(fontScale, MAX_FONT_SCALE) },
+            ]}
+          >
             <SegmentedControl label="View" options={VIEW_OPTIONS} value={view} onChange={setView} />
           </View>
           <Button
@@ -95,5 +105,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SCREEN_GUTTER,
     paddingVertical: SPACING.xs,
   },
-  views: { flex: 1, minWidth: 130 },
+  views: { flex: 1 },
 });

@@ -1,12 +1,7 @@
 import type { Shape } from '@/contracts/api.gen';
 import { projectPoint, projectShapePoints, type Canvas } from '@/domain/drawing/canvas';
-import {
-  getAngle,
-  getBounds,
-  getDistance,
-  offsetVector,
-  type Vector,
-} from '@/domain/drawing/geometry';
+import { traceCircleUnion, type Circle } from '@/domain/drawing/circle-union';
+import { getBounds, getDistance } from '@/domain/drawing/geometry';
 import { createCurve } from '@/domain/drawing/polyline';
 import {
   createPath,
@@ -19,10 +14,6 @@ import {
 } from '@/domain/drawing/svg-elements';
 
 const DEFAULT_CIRCLE_RADIUS = 36;
-
-interface Circle extends Vector {
-  radius: number;
-}
 
 /** A circle or spotlight is centred on its position, and its last point lies on the rim. */
 export function getCircle(shape: Shape, canvas: Canvas): Circle {
@@ -81,23 +72,6 @@ export function createSpotlightElements(shape: Shape, canvas: Canvas): PathEleme
   ];
 }
 
-/** The area that two circles share; empty when they do not overlap. */
-function traceIntersection(first: Circle, second: Circle): string {
-  const distance = getDistance(first, second);
-  if (distance >= first.radius + second.radius) return '';
-  const [small, large] = first.radius < second.radius ? [first, second] : [second, first];
-  if (distance <= large.radius - small.radius) return traceCircle(small.x, small.y, small.radius);
-  const chordDistance = (distance ** 2 + large.radius ** 2 - small.radius ** 2) / (2 * distance);
-  const halfChord = Math.sqrt(Math.max(0, large.radius ** 2 - chordDistance ** 2));
-  const start = offsetVector(large, getAngle(large, small), chordDistance, -halfChord);
-  const end = offsetVector(large, getAngle(large, small), chordDistance, halfChord);
-  const largeArcFlag = chordDistance > distance ? 1 : 0;
-  return (
-    formatPath`M${start.x} ${start.y}A${large.radius} ${large.radius} 0 0 1 ${end.x} ${end.y}` +
-    formatPath`A${small.radius} ${small.radius} 0 ${largeArcFlag} 1 ${start.x} ${start.y}Z`
-  );
-}
-
 /** One shade for all the spotlights among `shapes`, so that none darkens another's opening. */
 export function createShadeElements(shapes: readonly Shape[], canvas: Canvas): PathElement[] {
   const openings = shapes
@@ -108,11 +82,7 @@ export function createShadeElements(shapes: readonly Shape[], canvas: Canvas): P
     createPath(
       [
         traceBox(0, 0, canvas.width, canvas.height),
-        ...openings.map(({ x, y, radius }) => traceCircle(x, y, radius)),
-        // The even-odd rule would shade the overlap of two openings again.
-        ...openings.flatMap((first, index) =>
-          openings.slice(0, index).map((second) => traceIntersection(first, second)),
-        ),
+        ...traceCircleUnion(openings),
       ],
       { fill: canvas.palette.shadow, fillOpacity: 0.55, fillRule: 'evenodd' },
     ),

@@ -96,7 +96,7 @@ function PlanChooser({ drawing, onClose, onOpenPlan, onNewPlan }: PlanChooserPro
             list={plans}
             onPressItem={choosePlan}
             getFootnote={({ nextEvent }) =>
-              nextEvent ? formatEventStart(nextEvent) : 'No upcoming event'
+              nextEvent ? formatEventStart(nextEvent) : 'Not scheduled'
             }
             getBadge={({ id }) =>
               addToPlan.isPending && id === addToPlan.variables ? ADDING_BADGE : undefined

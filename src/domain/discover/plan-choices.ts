@@ -1,5 +1,9 @@
+import { format, parseISO } from 'date-fns';
+import { daysInWeek } from 'date-fns/constants';
+
 import type { CalendarEvent, ItemSummary } from '@/contracts/api.gen';
-import { formatDayAndTime } from '@/domain/calendar/describe-event';
+import { formatShortDay } from '@/domain/calendar/describe-event';
+import { countDays, formatClockTime, getDay, getDayInZone } from '@/domain/calendar/wall-clock';
 import { findPlanEvent } from '@/domain/plans/plan-events';
 
 export type PlanChoice = ItemSummary & { nextEvent: CalendarEvent | undefined };
@@ -20,7 +24,10 @@ export function listPlanChoices(
     .sort((first, second) => getStartMs(first) - getStartMs(second));
 }
 
-/** For example "Tue 12 Jan, 6:00 PM", in the team's zone. */
-export function formatEventStart({ localStartsAt }: CalendarEvent): string {
-  return formatDayAndTime(localStartsAt);
+/** Fits a card on a small phone: "Today, 6:00 PM", "Tue, 6:00 PM", or "Tue 19 Jan" from a week ahead. */
+export function formatEventStart({ localStartsAt, timeZone }: CalendarEvent, now = new Date()): string {
+  const day = getDay(localStartsAt);
+  const dayCount = countDays(getDayInZone(now, timeZone), day);
+  if (dayCount >= daysInWeek) return formatShortDay(day);
+  return `${dayCount === 0 ? 'Today' : format(parseISO(day), 'EEE')}, ${formatClockTime(localStartsAt)}`;
 }

@@ -1,5 +1,5 @@
 import type { ItemSummary } from '@/contracts/api.gen';
-import { listPlanChoices } from '@/domain/discover/plan-choices';
+import { formatEventStart, listPlanChoices } from '@/domain/discover/plan-choices';
 
 import { buildEvent } from '../../support/calendar-builders';
 
@@ -34,4 +34,13 @@ test('a plan in both libraries is listed once', () => {
 
 test('a read-only plan is left out', () => {
   expect(listIds([buildPlan('read-only', false)], [])).toEqual([]);
+});
+
+test.each([
+  ['2027-03-10', /^Today, 6:00/],
+  ['2027-03-16', /^Tue, 6:00/],
+  ['2027-03-17', /^Wed 17 Mar$/],
+])('an event on %s is labelled %s', (day, expected) => {
+  const event = buildEvent({ localStartsAt: `${day}T18:00`, timeZone: 'UTC' });
+  expect(formatEventStart(event, new Date(NOW_MS))).toMatch(expected);
 });

@@ -34,18 +34,25 @@ async function deleteFile(path: string): Promise<void> {
   await (await caches.open(CACHE_NAME)).delete(KEY_PREFIX + path);
 }
 
+async function getUri(path: string): Promise<string | null> {
+  const blob = await readBlob(path);
+  if (!blob) return null;
+  const uri = objectUrls.get(path) ?? URL.createObjectURL(blob);
+  objectUrls.set(path, uri);
+  return uri;
+}
+
 export const browserMediaFileStore: MediaFileStore = {
   deleteFile,
+  getUri,
   getSize: async (uri) => (await fetchBlob(uri)).size,
   discardFile: async (uri) => URL.revokeObjectURL(uri),
   moveFile: async (uri, path) => writeBlob(path, await fetchBlob(uri)),
 
-  async getUri(path) {
-    const blob = await readBlob(path);
-    if (!blob) return null;
-    const uri = objectUrls.get(path) ?? URL.createObjectURL(blob);
-    objectUrls.set(path, uri);
-    return uri;
+  async exportFile(path) {
+    const href = await getUri(path);
+    if (!href) throw new Error(`No file at path ${path}`);
+    Object.assign(document.createElement('a'), { href, download: 'video.mp4' }).click();
   },
 
   async readBytes(path, offset, length) {

@@ -21,4 +21,6 @@ export const browserVideoThumbnails: VideoThumbnails = {
     video.load();
     return URL.createObjectURL(await canvas.convertToBlob({ type: 'image/jpeg' }));
   },
+  // A page cannot clear the browser's HTTP cache.
+  clearCache: async () => undefined,
 };

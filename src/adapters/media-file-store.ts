@@ -1,4 +1,5 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
 
 import type { MediaFileStore } from '@/types/media-adapters';
 
@@ -26,6 +27,7 @@ export const mediaFileStore: MediaFileStore = {
   moveFile,
   getSize: async (uri) => new File(uri).size,
   discardFile: async (uri) => deleteIfPresent(new File(uri)),
+  exportFile: (path) => shareAsync(getFile(path).uri),
   deleteFile: async (path) => deleteIfPresent(getFile(path)),
   deleteDirectory: async (directoryPath) => deleteIfPresent(getDirectory(directoryPath)),
 

@@ -65,7 +65,7 @@ export function createServices({ adapters, apiBaseUrl }: ServiceOptions): Servic
     api,
     apiBaseUrl,
     uploads,
-    fileStore: adapters.mediaFileStore,
+    adapters,
   });
   const playlistDownloads = createPlaylistDownloadService({
     api,

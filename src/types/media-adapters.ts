@@ -37,6 +37,8 @@ export interface MediaFileStore {
   readBytes(path: string, offset: number, length: number): Promise<Uint8Array<ArrayBuffer>>;
   /** A file appears at `path` only when the download is complete. */
   downloadFile(url: string, path: string, options: DownloadOptions): Promise<void>;
+  /** Opens the system share sheet, which can save the file elsewhere. The file stays at `path`. */
+  exportFile(path: string): Promise<void>;
   listFiles(directoryPath: string): Promise<StoredFile[]>;
   deleteFile(path: string): Promise<void>;
   deleteDirectory(directoryPath: string): Promise<void>;
@@ -45,6 +47,8 @@ export interface MediaFileStore {
 export interface VideoThumbnails {
   /** Resolves to the URI of a temporary JPEG. Android returns the nearest key frame. */
   createThumbnail(videoUri: string, timeMs: number): Promise<string>;
+  /** Deletes the thumbnails that were cached for display. */
+  clearCache(): Promise<void>;
 }
 
 export interface KeepAwake {

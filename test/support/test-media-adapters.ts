@@ -40,6 +40,7 @@ export function createTestMediaAdapters() {
       downloadFile: jest.fn(
         async (_url, path) => void mediaFiles.set(STORE_URI + path, new Uint8Array(1)),
       ),
+      exportFile: jest.fn(async () => {}),
       listFiles: async (directoryPath) =>
         listUris(directoryPath).map((uri) => ({
           name: uri.split('/').at(-1)!,
@@ -51,6 +52,7 @@ export function createTestMediaAdapters() {
     },
     videoThumbnails: {
       createThumbnail: jest.fn(async () => createTemporaryFile(new Uint8Array(8), 'jpg')),
+      clearCache: jest.fn(async () => {}),
     },
     keepAwake: { activate: jest.fn(async () => {}), deactivate: jest.fn(async () => {}) },
     networkType: {

@@ -5,6 +5,7 @@ import { DeleteVideoSheet } from '@/components/video/delete-video-sheet';
 import { RenameVideoSheet } from '@/components/video/rename-video-sheet';
 import { VideoAccessSheet } from '@/components/video/video-access-sheet';
 import { getVideoTitle, type VideoEntry } from '@/domain/video/video-entry';
+import { useExportVideo } from '@/hooks/video/use-export-video';
 
 export type VideoSheetName = 'menu' | 'rename' | 'access' | 'delete';
 
@@ -17,6 +18,7 @@ interface VideoSheetsProps {
 /** The owner's menu for a video, and the sheets that it leads to. */
 export function VideoSheets({ video, openSheet, onChange }: VideoSheetsProps): ReactElement {
   const close = (): void => onChange(null);
+  const exportVideo = useExportVideo(video);
   const isEditable = video.status !== 'failed' && video.upload?.isRegistered !== false;
   return (
     <>
@@ -35,6 +37,7 @@ export function VideoSheets({ video, openSheet, onChange }: VideoSheetsProps): R
             icon: 'people-outline',
             onPress: () => onChange('access'),
           },
+          exportVideo !== undefined && { label: 'Save a copy', icon: 'download-outline', onPress: exportVideo },
           {
             label: 'Delete video',
             icon: 'trash-outline',

@@ -4,7 +4,9 @@ import { Notice } from '@/components/ui/notice';
 import { UploadProgress } from '@/components/video/upload-progress';
 import { useServices } from '@/context/services-context';
 import { zMediaFailureCode } from '@/contracts/zod.gen';
+import { findExceededLimit } from '@/domain/video/import-limits';
 import type { VideoEntry } from '@/domain/video/video-entry';
+import { useExportVideo } from '@/hooks/video/use-export-video';
 import { getCodeMessage } from '@/services/api/error-messages';
 
 interface VideoStatusProps {
@@ -15,6 +17,7 @@ interface VideoStatusProps {
 /** What stands between a video and being ready. */
 export function VideoStatus({ video, onDelete }: VideoStatusProps): ReactElement | null {
   const { uploads } = useServices();
+  const exportVideo = useExportVideo(video);
   const { id, status, upload, failureCode } = video;
 
   if (status === 'ready') return null;
@@ -23,14 +26,14 @@ export function VideoStatus({ video, onDelete }: VideoStatusProps): ReactElement
   }
   if (status === 'failed') {
     // The same file would fail the server's check again; any other cause can pass.
-    const canRetry = upload && !zMediaFailureCode.safeParse(failureCode).success;
+    const canRetry = upload && !zMediaFailureCode.safeParse(failureCode).success && !findExceededLimit(upload.sizeBytes, upload.durationMs);
     const retry = { label: 'Try again', onPress: () => uploads.resume(id) };
     return (
       <Notice
         tone="error"
         title="Upload failed"
         message={getCodeMessage(failureCode ?? '')}
-        action={canRetry ? retry : undefined}
+        action={canRetry ? retry : exportVideo && { label: 'Save a copy', onPress: exportVideo }}
       />
     );
   }

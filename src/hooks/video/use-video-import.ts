@@ -1,15 +1,13 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 
 import { useAdapters, useServices } from '@/context/services-context';
-import type { LocalUpload } from '@/domain/video/local-upload';
+import { isInProgress, type LocalUpload } from '@/domain/video/local-upload';
 import { getErrorMessage } from '@/services/api/error-messages';
 import { TRANSIENT_QUERY } from '@/services/storage/query-cache';
-import { importVideo } from '@/services/video/import-video';
+import { importVideo, type VideoOrigin } from '@/services/video/import-video';
 import type { PickedVideo } from '@/types/media-adapters';
 
 const CAMERA_DENIED_KEY = ['camera-denied'];
-
-type VideoOrigin = 'gallery' | 'camera';
 
 interface VideoImport {
   start(origin: VideoOrigin): void;
@@ -46,8 +44,9 @@ export function useVideoImport(): VideoImport {
     async mutationFn(origin: VideoOrigin) {
       const video = await (origin === 'camera' ? recordVideo() : mediaPicker.pickVideo());
       if (!video) return undefined;
-      const id = await importVideo(uploads, adapters, video);
-      return uploads.connection.getState().isCellular ? uploads.records.getState()[id] : undefined;
+      const id = await importVideo(uploads, adapters, video, origin);
+      const upload = uploads.records.getState()[id];
+      return uploads.connection.getState().isCellular && isInProgress(upload) ? upload : undefined;
     },
   });
 

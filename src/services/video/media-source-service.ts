@@ -1,11 +1,14 @@
+import { onlineManager } from '@tanstack/react-query';
+
 import type { MediaUrl } from '@/contracts/api.gen';
 import type { UserScopedService } from '@/services/account/user-scoped-service';
 import { ApiError, isUnavailableError, NO_RESPONSE_STATUS } from '@/services/api/api-error';
 import type { Api } from '@/services/api/create-api';
 import { unwrap } from '@/services/api/unwrap';
+import { createBackgroundSync } from '@/services/background-sync';
 import { createDownloadCache, type DownloadCache } from '@/services/video/download-cache';
 import type { UploadQueue } from '@/services/video/upload-queue';
-import type { MediaFileStore } from '@/types/media-adapters';
+import type { MediaAdapters } from '@/types/media-adapters';
 
 /** A new URL is valid for at least 10 minutes. Counting from its arrival needs no correct clock. */
 const URL_REUSE_MS = 5 * 60_000;
@@ -33,16 +36,16 @@ interface MediaSourceDependencies {
   api: Api;
   apiBaseUrl: string;
   uploads: UploadQueue;
-  fileStore: MediaFileStore;
+  adapters: Pick<MediaAdapters, 'mediaFileStore' | 'videoThumbnails'>;
 }
 
 export function createMediaSourceService({
   api,
   apiBaseUrl,
   uploads,
-  fileStore,
+  adapters,
 }: MediaSourceDependencies): MediaSourceService {
-  const cache = createDownloadCache(fileStore);
+  const cache = createDownloadCache(adapters.mediaFileStore);
   const signedUrls = new Map<string, { mediaUrl: MediaUrl; receivedAt: number }>();
 
   async function getMediaUrl(key: string): Promise<MediaUrl> {
@@ -69,6 +72,11 @@ export function createMediaSourceService({
       }
     }
   }
+
+  // An app can stay in memory for weeks, so a check at its start alone would keep revoked video.
+  const accessCheck = createBackgroundSync(async () => {
+    if (onlineManager.isOnline()) await checkAccess(Object.keys(cache.files.getState()));
+  });
 
   async function getSize(key: string): Promise<number> {
     return (cache.files.getState()[key] ?? (await getMediaUrl(key))).sizeBytes;
@@ -114,12 +122,15 @@ export function createMediaSourceService({
 
     async start(userId) {
       await cache.start(userId);
-      void checkAccess(Object.keys(cache.files.getState()));
+      accessCheck.start();
     },
     stop() {
+      accessCheck.stop();
       cache.stop();
       signedUrls.clear();
     },
-    clear: cache.clear,
+    async clear(userId) {
+      await Promise.all([cache.clear?.(userId), adapters.videoThumbnails.clearCache()]);
+    },
   };
 }

@@ -12,15 +12,15 @@ import type { Adapters } from '@/types/adapters';
 
 const KEEP_AWAKE_TAG = 'video-upload';
 
-type FileDetails = Partial<Pick<LocalUpload, 'durationMs' | 'fileName' | 'thumbnailKey'>>;
+type FileDetails = Partial<Pick<LocalUpload, 'durationMs' | 'fileName' | 'thumbnailKey' | 'failureCode'>>;
 
 export interface UploadQueue
   extends UserScopedService, Pick<UploadRunner, 'connection' | 'activities'> {
   records: StoreApi<RecordsById<LocalUpload>>;
   /**
    * Moves the file at `uri` into the app's storage and returns its storage key. A video starts to
-   * upload at once; a voiceover or thumbnail when a clip that uses it is saved. Rejects with
-   * StorageWriteError.
+   * upload at once; a voiceover or thumbnail when a clip that uses it is saved. A file with a
+   * `failureCode` is only stored. Rejects with StorageWriteError.
    */
   addFile(kind: LocalUpload['kind'], uri: string, details?: FileDetails): Promise<string>;
   pause(id: string): void;
@@ -103,6 +103,7 @@ export function createUploadQueue({ api, queryClient, adapters }: QueueDependenc
       await fileStore.moveFile(uri, path).catch((cause: unknown) => {
         throw new StorageWriteError(`Moving a ${kind} of ${sizeBytes} bytes failed`, { cause });
       });
+      const initialStatus = kind === 'video' ? 'queued' : 'paused';
       await uploads.put({
         id,
         kind,
@@ -112,12 +113,12 @@ export function createUploadQueue({ api, queryClient, adapters }: QueueDependenc
         fileName: null,
         thumbnailKey: null,
         allowsCellular: false,
+        failureCode: null,
         ...details,
         createdAt: new Date().toISOString(),
-        status: kind === 'video' ? 'queued' : 'paused',
+        status: details?.failureCode ? 'failed' : initialStatus,
         isRegistered: false,
         uploadedBytes: 0,
-        failureCode: null,
       });
       return id;
     },

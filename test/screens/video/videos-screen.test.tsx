@@ -55,6 +55,22 @@ it('disables only Record when the camera is refused', async () => {
   expect(app.adapters.mediaPicker.recordVideo).not.toHaveBeenCalled();
 });
 
+it('keeps a recording that is over a limit, and offers to save a copy', async () => {
+  const { adapters, api, device } = await renderVideos();
+  const content = new Uint8Array(2048);
+  const uri = device.createTemporaryFile(content);
+  jest
+    .mocked(adapters.mediaPicker.recordVideo)
+    .mockResolvedValueOnce({ uri, fileName: null, durationMs: 61 * 60_000 });
+
+  await press('Record');
+  await press('Save a copy');
+
+  const [[path]] = jest.mocked(adapters.mediaFileStore.exportFile).mock.calls;
+  expect(device.mediaFiles.get(await adapters.mediaFileStore.getUri(path))).toBe(content);
+  expect(api.listRequests('POST /uploads')).toEqual([]);
+});
+
 it('shows "Preparing video" while the picker exports', async () => {
   const { adapters } = await renderVideos();
   jest.mocked(adapters.mediaPicker.pickVideo).mockReturnValueOnce(new Promise(() => {}));

@@ -100,6 +100,25 @@ it('evicts a download that the server refuses', async () => {
   expect(services.mediaSources.downloads.getState()).toEqual({});
 });
 
+it('evicts a refused download on reconnecting, without a restart', async () => {
+  const { api, device, keys, mediaSources, stop } = await startWithFiles(100);
+  await mediaSources.download(keys);
+  stop();
+  device.setOnline(false);
+  await startTestApp({ api, device });
+  api.override(URL_ROUTE, () => respondWithProblem(403, 'forbidden'));
+
+  device.setOnline(true);
+
+  await waitFor(() => expect(device.mediaFiles.size).toBe(0));
+});
+
+it('deletes the cached thumbnails at sign-out', async () => {
+  const { adapters, services } = await startWithFiles();
+  await services.session.end();
+  expect(adapters.videoThumbnails.clearCache).toHaveBeenCalled();
+});
+
 it('deletes the downloads at sign-out', async () => {
   const { device, keys, mediaSources, services } = await startWithFiles(100);
   await mediaSources.download(keys);

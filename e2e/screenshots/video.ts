@@ -2,7 +2,9 @@ import { readFileSync } from 'node:fs';
 
 import { addStaff, createTeam } from '../../dev/api/teams';
 import { uploadFile } from '../../dev/api/video';
+import { getApiBaseUrl } from '../support/addresses';
 import { createCoach, expect, test } from '../support/fixtures';
+import { goOffline } from '../support/network';
 import { captureScreen } from '../support/screenshot';
 import {
   createPaddedVideo,
@@ -29,8 +31,38 @@ test('video import', async ({ openApp }) => {
   await expect(page.getByText('2 MB of 5.5 MB')).toBeVisible();
   await captureScreen(page, 'videos-uploading');
 
+  await page.getByRole('button', { name: 'Pause upload' }).click();
+  await expect(page.getByText('Paused')).toBeVisible();
+  await captureScreen(page, 'videos-paused');
+
   await page.getByRole('button', { name: 'Cancel upload' }).click();
   await captureScreen(page, 'cancel-upload');
+});
+
+test('video list states', async ({ openApp }) => {
+  const page = await openApp(await createCoach());
+  const isListRequest = (url: URL) => url.origin === getApiBaseUrl() && url.pathname === '/videos';
+  await page.route(isListRequest, () => undefined);
+  await page.goto('/videos');
+  await page.getByRole('button', { name: 'Import video' }).waitFor();
+  await captureScreen(page, 'videos-loading');
+
+  await page.route(isListRequest, (route) => route.abort());
+  await page.reload();
+  await expect(page.getByText('Couldn’t load this')).toBeVisible();
+  await captureScreen(page, 'videos-error');
+
+  await page.unroute(isListRequest);
+  await page.getByRole('button', { name: 'Retry' }).click();
+  const fileChooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: 'Import video' }).click();
+  await expect(page.getByText('Preparing video')).toBeVisible();
+  await captureScreen(page, 'videos-preparing');
+
+  await goOffline(page);
+  await (await fileChooser).setFiles(GAME_VIDEO_PATH);
+  await expect(page.getByText('Waiting for a connection')).toBeVisible();
+  await captureScreen(page, 'videos-offline');
 });
 
 test('video list', async ({ openApp }) => {

@@ -30,10 +30,12 @@ export type RootStackParams = {
   JoinTeam: { code?: string } | undefined;
 
   Videos: undefined;
-  VideoReview: { videoId: string };
+  VideoReview: { videoId: string; startMs?: number };
   /** Edits `itemId`, or starts `newClip`. */
   ClipEditor: {
     itemId?: string;
+    /** Opens in Voice, and starts the countdown unless the clip has a voiceover. */
+    isNarrating?: boolean;
     newClip?: { videoId: string; sport: Sport; range: { startMs: number; endMs: number } };
   };
   ClipViewer: { itemId: string };

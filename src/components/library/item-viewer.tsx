@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { DrawingViewer } from '@/components/drawing/drawing-viewer';
 import { PlanViewer } from '@/components/plans/plan-viewer';
 import { type PlaylistActions, PlaylistOverview } from '@/components/playlists/playlist-overview';
+import { ClipFacts } from '@/components/video/clip-facts';
 import { ClipPlayer } from '@/components/video/player/clip-player';
 import type { Item } from '@/contracts/api.gen';
 
@@ -30,7 +31,7 @@ export function ItemViewer({
   onOpenWatched,
 }: ItemViewerProps): ReactElement {
   if (item.itemType === 'drawing') return <DrawingViewer drawing={item} />;
-  if (item.itemType === 'clip') return <ClipPlayer clip={item} onFullScreen={onFullScreen} />;
+  if (item.itemType === 'clip') return (<><ClipPlayer clip={item} onFullScreen={onFullScreen} /><ClipFacts clip={item} /></>);
   if (item.itemType === 'plan')
     return (
       <PlanViewer plan={item} eventId={eventId} onOpenTimer={onOpenTimer} onOpenItem={onOpenItem} />

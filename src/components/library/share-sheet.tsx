@@ -20,6 +20,8 @@ interface ShareSheetProps {
   audience?: TeamAudience;
   isOpen: boolean;
   onClose: () => void;
+  /** Runs in place of `onClose` when the user finishes the form. */
+  onDone?: () => void;
 }
 
 type ContentProps = Omit<ShareSheetProps, 'isOpen'>;
@@ -75,6 +77,7 @@ function ShareOptions({
   teamId,
   audience,
   onClose,
+  onDone = onClose,
 }: Omit<ContentProps, 'itemId'> & { item: Item }): ReactElement {
   return (
     <QueryView query={useItemSharing(item.id)} skeleton={<SkeletonRows rowCount={3} />}>
@@ -84,7 +87,7 @@ function ShareOptions({
           sharing={sharing}
           initialTeamId={teamId}
           initialAudience={audience}
-          onDone={onClose}
+          onDone={onDone}
         />
       )}
     </QueryView>

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
+import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { ErrorNotice } from '@/components/ui/error-notice';
 import { ListRow } from '@/components/ui/list-row';
@@ -91,7 +92,7 @@ function ReportForm({ onClose, onReported, ...target }: ReportFormProps): ReactE
             : undefined
         }
       />
-      <Notice icon="eye-off" message={CONSEQUENCES[target.targetType]} />
+      <AppText variant="small" color="textSecondary">{CONSEQUENCES[target.targetType]}</AppText>
       <ErrorNotice error={report.error} />
       <Button
         label="Send report"

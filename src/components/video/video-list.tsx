@@ -1,11 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ComponentProps, ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { EmptyView } from '@/components/ui/empty-view';
 import { QueryView } from '@/components/ui/query-view';
 import { Skeleton } from '@/components/ui/skeleton';
 import { VideoCard } from '@/components/video/video-card';
+import { VideoIntroduction } from '@/components/video/video-introduction';
 import { THUMBNAIL_HEIGHT } from '@/components/video/video-thumbnail';
 import { RADIUS, SCREEN_GUTTER, SPACING } from '@/constants/theme';
 import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
@@ -32,13 +32,7 @@ export function VideoList({ list, ...cardProps }: VideoListProps): ReactElement 
     <QueryView query={list} skeleton={skeleton}>
       {(videos) =>
         videos.length === 0 ? (
-          <ScrollView contentContainerStyle={styles.empty}>
-            <EmptyView
-              icon="film-outline"
-              title="Import your first video"
-              message="Bring in a game or practice of up to 60 minutes and 2 GB, then cut it into clips for your team."
-            />
-          </ScrollView>
+<VideoIntroduction />
         ) : (
           <FlashList
             {...refreshProps}
@@ -58,5 +52,4 @@ export function VideoList({ list, ...cardProps }: VideoListProps): ReactElement 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SCREEN_GUTTER, paddingTop: SPACING.xs },
   skeleton: { gap: SPACING.md },
-  empty: { flexGrow: 1 },
 });

@@ -1,8 +1,7 @@
-import { useMemo, useRef, useState, type Dispatch, type SetStateAction } from 'react';
+import { useMemo, useState, type Dispatch, type SetStateAction } from 'react';
 
 import type { ClipBody } from '@/contracts/api.gen';
 import {
-  getCoverMs,
   NO_VOICEOVER,
   toStorableClip,
   type Voiceover,
@@ -10,9 +9,9 @@ import {
 import { createClipTimeline } from '@/domain/video/clip-timeline';
 import { useDetailsForm, type DetailsForm } from '@/hooks/library/use-details-form';
 import type { ItemEditor } from '@/hooks/library/use-item-editor';
+import { useClipCover } from '@/hooks/video/use-clip-cover';
 import { useClipPlayback, type PlaybackSession } from '@/hooks/video/use-clip-playback';
 import { useClipSource, type ClipSource } from '@/hooks/video/use-clip-source';
-import { useCreateCover } from '@/hooks/video/use-create-cover';
 import { useAspectRatio } from '@/hooks/video/use-video-frames';
 import {
   useVoiceoverRecording,
@@ -49,9 +48,8 @@ export function useClipEditor(initialBody: ClipBody, itemEditor: ItemEditor<Clip
   const [replacedVoiceover, setReplacedVoiceover] = useState<Voiceover | null>(null);
   const [pendingEdit, setPendingEdit] = useState<{ apply: () => void } | null>(null);
   const [warnedVoiceoverKey, setWarnedVoiceoverKey] = useState<string | null>(null);
-  const hasChosenCover = useRef(false);
-  const createCover = useCreateCover();
   const source = useClipSource(itemEditor, initialBody.sourceVideoId);
+  const cover = useClipCover({ initialBody, clip, setClip, file: source.file });
   const { startMs, endMs, annotations, voiceoverKey, voiceoverMs } = clip;
 
   // While recording, the recorder takes the place of the voiceover for the whole clip.
@@ -86,14 +84,6 @@ export function useClipEditor(initialBody: ClipBody, itemEditor: ItemEditor<Clip
     onTake: (take) => setVoiceover(take, replacedVoiceover ?? { voiceoverKey, voiceoverMs }),
   });
 
-  async function addCover(): Promise<Partial<ClipBody>> {
-    const isTrimmed = startMs !== initialBody.startMs || endMs !== initialBody.endMs;
-    const isCoverCurrent = clip.thumbnailKey && (hasChosenCover.current || !isTrimmed);
-    if (isCoverCurrent || !source.file) return {};
-    const thumbnailKey = await createCover(source.file, getCoverMs(clip));
-    return thumbnailKey ? { thumbnailKey } : {};
-  }
-
   return {
     ...details,
     clip,
@@ -126,14 +116,7 @@ export function useClipEditor(initialBody: ClipBody, itemEditor: ItemEditor<Clip
         playback.seek(playback.store.getState().positionMs);
       },
     },
-    async chooseCover() {
-      const thumbnailKey =
-        source.file && (await createCover(source.file, playback.store.getState().videoMs));
-      if (!thumbnailKey) return false;
-      hasChosenCover.current = true;
-      setClip((current) => ({ ...current, thumbnailKey }));
-      return true;
-    },
-    save: () => details.save(addCover),
+    chooseCover: () => cover.chooseFrame(playback.store.getState().videoMs),
+    save: () => details.save(cover.refresh),
   };
 }

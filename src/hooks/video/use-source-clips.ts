@@ -30,13 +30,14 @@ export function useSourceClips(videoId: string): QueryState<SourceClip[]> {
     const clipsById = new Map(storedClips?.map((clip) => [clip.id, clip]));
     for (const [id, { edit }] of localStates) {
       if (edit.body.itemType !== 'clip' || edit.body.sourceVideoId !== videoId) continue;
-      const { title, startMs, endMs, thumbnailKey } = edit.body;
+      const { title, startMs, endMs, voiceoverKey, thumbnailKey } = edit.body;
       const thumbnailUrl = clipsById.get(id)?.thumbnailUrl ?? null;
       clipsById.set(id, {
         id,
         title: title || 'Untitled',
         startMs,
         endMs,
+        voiceoverKey,
         thumbnailKey,
         thumbnailUrl,
       });

@@ -10,6 +10,7 @@ import { ShareSheet } from '@/components/library/share-sheet';
 import { ItemSafetyMenu } from '@/components/moderation/item-safety-menu';
 import { AddToPlaylistButton } from '@/components/playlists/add-to-playlist-button';
 import { Button } from '@/components/ui/button';
+import { SourceVideoRow } from '@/components/video/source-video-row';
 import { SPACING } from '@/constants/theme';
 import { isUnsavedNewItem } from '@/domain/library/local-edit';
 import { useItem } from '@/hooks/library/use-item';
@@ -84,6 +85,12 @@ export function ItemDetailScreen({
             onPlayPlaylist={(clipId) => navigation.navigate('PlaylistViewer', { itemId, clipId })}
             onOpenWatched={(teamId) => navigation.navigate('WatchedGrid', { itemId, teamId })}
           />
+          {loadedItem.itemType === 'clip' && (
+            <SourceVideoRow
+              clip={loadedItem}
+              onOpen={(videoId) => navigation.push('VideoReview', { videoId, startMs: loadedItem.startMs })}
+            />
+          )}
           {loadedItem.itemType === 'clip' &&
             loadedItem.canEdit &&
             !(localState && isUnsavedNewItem(localState)) && (

@@ -12,7 +12,7 @@ export function ClipEditorScreen({
   route,
   navigation,
 }: RootScreenProps<'ClipEditor'>): ReactElement {
-  const { itemId, newClip } = route.params;
+  const { itemId, newClip, isNarrating = false } = route.params;
   const itemEditor = useItemEditor({
     itemType: 'clip',
     itemId,
@@ -28,6 +28,7 @@ export function ClipEditorScreen({
       <ClipEditorView
         initialBody={query.data}
         itemEditor={itemEditor}
+        isNarrating={isNarrating}
         onClose={navigation.goBack}
       />
     );

@@ -28,7 +28,7 @@ export function VideoReviewScreen({
   route,
   navigation,
 }: RootScreenProps<'VideoReview'>): ReactElement {
-  const { videoId } = route.params;
+  const { videoId, startMs = 0 } = route.params;
   const query = useSourceVideo(videoId);
   const isLandscape = useLandscape();
   const [chosenSport, setChosenSport] = useState<Sport>();
@@ -37,6 +37,10 @@ export function VideoReviewScreen({
   const sport = chosenSport ?? (videoTeam ?? currentTeam)?.sport;
   const editClip = useCallback(
     ({ id }: SourceClip) => navigation.navigate('ClipEditor', { itemId: id }),
+    [navigation],
+  );
+  const narrateClip = useCallback(
+    ({ id }: SourceClip) => navigation.navigate('ClipEditor', { itemId: id, isNarrating: true }),
     [navigation],
   );
 
@@ -62,7 +66,9 @@ export function VideoReviewScreen({
         video={video}
         sport={sport}
         isLandscape={isLandscape}
+        startMs={startMs}
         onEditClip={editClip}
+        onNarrateClip={narrateClip}
         onCreatePlaylist={(clipIds) =>
           navigation.navigate('PlaylistBuilder', { sport, title: getVideoTitle(video), clipIds })
         }

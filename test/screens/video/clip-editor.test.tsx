@@ -29,9 +29,9 @@ function seedClip(fields: Partial<ClipBody> = {}) {
   return { api, user, clip };
 }
 
-async function renderEditor(fields?: Partial<ClipBody>) {
+async function renderEditor(fields?: Partial<ClipBody>, params = {}) {
   const { clip, ...options } = seedClip(fields);
-  const props = { navigation: { goBack: jest.fn() }, route: { params: { itemId: clip.id } } };
+  const props = { navigation: { goBack: jest.fn() }, route: { params: { itemId: clip.id, ...params } } };
   const app = await renderScreen(
     <NavigationContainer>
       <ClipEditorScreen {...(props as never as Parameters<typeof ClipEditorScreen>[0])} />
@@ -144,6 +144,25 @@ describe('the editor', () => {
     );
   });
 
+  it('gives an edited draft a cover', async () => {
+    const { clip, services } = await renderEditor({ thumbnailKey: null });
+    await press('End 1 second earlier');
+    await advanceTime(2000);
+    await advanceTime(10_000);
+
+    expect(services.drafts.drafts.getState()[clip.id]?.body).toMatchObject({
+      thumbnailKey: expect.any(String),
+    });
+  });
+
+  it('makes no draft of a clip that is only viewed', async () => {
+    const { services } = await renderEditor({ thumbnailKey: null });
+    await advanceTime(2000);
+    await advanceTime(10_000);
+
+    expect(services.drafts.drafts.getState()).toEqual({});
+  });
+
   it('plays the cut of a copy, and does not trim it', async () => {
     const { clip, device } = await renderEditor({ sourceVideoId: null });
     await press('Trim', 'radio');
@@ -172,6 +191,17 @@ describe('a voiceover', () => {
 
     await advanceTime(8000);
     expect(await screen.findByText('7 s of 7 s')).toBeOnTheScreen();
+  });
+
+  it('counts down by itself when the editor is opened to narrate', async () => {
+    await renderEditor({}, { isNarrating: true });
+    expect(await screen.findByText('Get ready')).toBeOnTheScreen();
+  });
+
+  it('is not recorded over when the editor is opened to narrate', async () => {
+    await renderEditor({ voiceoverKey: randomUUID(), voiceoverMs: 4000 }, { isNarrating: true });
+    await advanceTime(1000);
+    expect(screen.getByText('Voiceover saved')).toBeOnTheScreen();
   });
 
   it('leaves out the time that the video buffers', async () => {

@@ -19,6 +19,7 @@ export async function listSourceClips(
       title: items.title,
       startMs: sql<number>`(${items.content} ->> 'startMs')::int`,
       endMs: sql<number>`(${items.content} ->> 'endMs')::int`,
+      voiceoverKey: items.voiceoverKey,
       thumbnailKey: items.thumbnailKey,
       createdAt: items.createdAt,
     })

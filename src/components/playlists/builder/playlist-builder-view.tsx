@@ -148,8 +148,13 @@ export function PlaylistBuilderView({
       <ShareSheet
         itemId={itemEditor.itemId}
         teamId={teamId}
+        audience={itemEditor.isNew && teamId ? 'team' : undefined}
         isOpen={openSheet === 'share'}
         onClose={closeSheet}
+        onDone={() => {
+ closeSheet();
+ onSaved();
+ }}
       />
       <LeaveEditorMenu
         isOpen={openSheet === 'leave'}

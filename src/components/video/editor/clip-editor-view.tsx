@@ -21,12 +21,14 @@ type SheetName = 'details' | 'save' | 'leave';
 interface ClipEditorViewProps {
   initialBody: ClipBody;
   itemEditor: ItemEditor<ClipBody>;
+  isNarrating: boolean;
   onClose: () => void;
 }
 
 export function ClipEditorView({
   initialBody,
   itemEditor,
+  isNarrating,
   onClose,
 }: ClipEditorViewProps): ReactElement {
   const showToast = useShowToast();
@@ -86,7 +88,7 @@ export function ClipEditorView({
       }
       layout="fixed"
     >
-      <ClipWorkspace editor={editor} isLandscape={isLandscape} />
+      <ClipWorkspace editor={editor} isLandscape={isLandscape} isNarrating={isNarrating} />
       <ClipDetailsSheet
         editor={editor}
         isOpen={openSheet === 'details' || openSheet === 'save'}

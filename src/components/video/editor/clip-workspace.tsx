@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { ShapeCanvas } from '@/components/drawing/shape-canvas';
@@ -28,17 +28,33 @@ type Mode = (typeof MODES)[number]['value'];
 interface ClipWorkspaceProps {
   editor: ClipEditor;
   isLandscape: boolean;
+  /** Opens in Voice, and starts the first take as soon as the video has loaded. */
+  isNarrating: boolean;
 }
 
-export function ClipWorkspace({ editor, isLandscape }: ClipWorkspaceProps): ReactElement {
+export function ClipWorkspace({ editor, isLandscape, isNarrating }: ClipWorkspaceProps): ReactElement {
   const { clip, source, session, aspectRatio, voiceover } = editor;
-  const [mode, setMode] = useState<Mode>(clip.sourceVideoId ? 'trim' : 'draw');
+  const defaultMode = clip.sourceVideoId ? 'trim' : 'draw';
+  const [mode, setMode] = useState<Mode>(isNarrating ? 'voice' : defaultMode);
   const trimming = useTrimming(editor);
   const freezeFrames = useFreezeFrameEditor(editor);
   const { shapeEditor, tool } = freezeFrames;
   const isRecording = voiceover.phase.name !== 'idle';
   const isDrawing = mode === 'draw' && freezeFrames.current !== null;
   const hasNoVideo = !source.file && !source.isLoading;
+
+  const startFirstTake = useEffectEvent(() => {
+    if (mode === 'voice' && !clip.voiceoverKey) void voiceover.start();
+  });
+  useEffect(() => {
+    if (!isNarrating) return;
+    const unsubscribe = session.playback.store.subscribe(({ video }) => {
+      if (!video) return;
+      unsubscribe();
+      startFirstTake();
+    });
+    return unsubscribe;
+  }, [isNarrating, session.playback]);
 
   return (
     <VideoWorkspace
@@ -92,6 +108,6 @@ export function ClipWorkspace({ editor, isLandscape }: ClipWorkspaceProps): Reac
 const styles = StyleSheet.create({
   inert: { pointerEvents: 'none' },
   controls: { gap: SPACING.sm, paddingHorizontal: SCREEN_GUTTER },
-  panel: { gap: SPACING.md, paddingHorizontal: SCREEN_GUTTER, paddingVertical: SPACING.md },
-  centered: { flexGrow: 1, justifyContent: 'center', gap: SPACING.xl },
+  panel: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: SCREEN_GUTTER, paddingVertical: SPACING.md },
+  centered: { justifyContent: 'center', gap: SPACING.xl },
 });

@@ -1,11 +1,10 @@
 import { useState, type ReactElement } from 'react';
 
 import { ActionMenu } from '@/components/ui/action-menu';
-import { AppText } from '@/components/ui/app-text';
-import { Button } from '@/components/ui/button';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { FreezeFrameList } from '@/components/video/editor/freeze-frame-list';
 import { FreezeFrameTools } from '@/components/video/editor/freeze-frame-tools';
+import { ModePrompt } from '@/components/video/editor/mode-prompt';
 import { ShareFreezeFrameSheet } from '@/components/video/editor/share-freeze-frame-sheet';
 import { ExcludedFreezeFrameNotice } from '@/components/video/editor/trim-panel';
 import { LIMITS } from '@/contracts/limits.gen';
@@ -35,19 +34,9 @@ export function DrawPanel({ editor, freezeFrames }: DrawPanelProps): ReactElemen
           onOpenMenu={() => setOpenSheet('menu')}
         />
       ) : (
-        <>
-          <Button
-            label="Freeze this frame"
-            icon="snow-outline"
-            isDisabled={!canAdd || editor.aspectRatio === null}
-            onPress={freezeFrames.add}
-          />
-          <AppText variant="small" color="textSecondary" align="center">
-            {canAdd
-              ? 'The clip stops on a freeze-frame and shows what you draw there.'
-              : `A clip has up to ${LIMITS.freezeFrameMaxCount} freeze-frames. Delete one to add another.`}
-          </AppText>
-        </>
+<ModePrompt icon="snow" color="warning" label="Freeze this frame" hint={canAdd
+              ? 'The clip stops here and shows what you draw.'
+              : `A clip has up to ${LIMITS.freezeFrameMaxCount} freeze-frames. Delete one to add another.`} isDisabled={!canAdd || editor.aspectRatio === null} onPress={freezeFrames.add} />
       )}
       <FreezeFrameList editor={editor} selectedAtMs={current?.atMs} />
       <ExcludedFreezeFrameNotice clip={clip} />

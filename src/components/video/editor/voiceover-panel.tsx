@@ -2,7 +2,6 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
@@ -10,6 +9,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
 import { PermissionNotice } from '@/components/ui/permission-notice';
+import { ModePrompt } from '@/components/video/editor/mode-prompt';
 import { SPACING } from '@/constants/theme';
 import { formatSeconds } from '@/domain/video/clip-time';
 import type { ClipEditor } from '@/hooks/video/use-clip-editor';
@@ -74,13 +74,7 @@ export function VoiceoverPanel({ editor }: { editor: ClipEditor }): ReactElement
           </View>
         </>
       ) : (
-        <>
-          <Button label="Record voiceover" icon="mic" {...recordProps} />
-          <AppText variant="small" color="textSecondary" align="center">
-            The clip plays with its freeze-frames while you speak, for up to{' '}
-            {formatSeconds(durationMs)}. Trim and draw first.
-          </AppText>
-        </>
+<ModePrompt icon="mic" color="error" label="Record voiceover" hint={`Speak over the clip for up to ${formatSeconds(durationMs)}. Trim and draw first.`} {...recordProps} />
       )}
       <ConfirmSheet
         isOpen={isDeleting}

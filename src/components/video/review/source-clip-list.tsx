@@ -11,25 +11,27 @@ import { ClipThumbnail } from '@/components/video/clip-thumbnail';
 import { SCREEN_GUTTER, SPACING } from '@/constants/theme';
 import type { SourceClip } from '@/contracts/api.gen';
 import { QUICK_CLIP_MS } from '@/domain/video/clip-range';
-import { formatRange, formatSeconds } from '@/domain/video/clip-time';
+import { formatRange } from '@/domain/video/clip-time';
 import { useLocalState } from '@/hooks/library/use-local-states';
 import { useThumbnailSource } from '@/hooks/video/use-thumbnail-source';
 import type { QueryState } from '@/types/query-state';
 
 interface RowCallbacks {
   onEdit: (clip: SourceClip) => void;
+  onNarrate: (clip: SourceClip) => void;
   onOpenMenu: (clip: SourceClip) => void;
 }
 
 const SourceClipRow = memo(function SourceClipRow({
   clip,
   onEdit,
+  onNarrate,
   onOpenMenu,
 }: RowCallbacks & { clip: SourceClip }): ReactElement {
   const source = useThumbnailSource(clip);
   const localState = useLocalState(clip.id);
   const isDraft = localState !== undefined && localState.edit !== localState.write;
-  const subtitle = [formatRange(clip), formatSeconds(clip.endMs - clip.startMs), isDraft && 'Draft']
+  const subtitle = [formatRange(clip), isDraft && 'Draft']
     .filter(Boolean)
     .join(' · ');
   return (
@@ -41,14 +43,21 @@ const SourceClipRow = memo(function SourceClipRow({
       >
         <ClipThumbnail source={source} />
         <View style={styles.texts}>
-          <AppText variant="bodyStrong" numberOfLines={1}>
+          <AppText variant="smallStrong" numberOfLines={2}>
             {clip.title}
           </AppText>
-          <AppText variant="small" color="textSecondary" isTabular>
+          <AppText variant="caption" color="textSecondary" isTabular>
             {subtitle}
           </AppText>
         </View>
       </Touchable>
+      <IconButton
+        icon={clip.voiceoverKey ? 'mic' : 'mic-outline'}
+        label={clip.voiceoverKey ? `Voiceover of ${clip.title}` : `Narrate ${clip.title}`}
+        variant={clip.voiceoverKey ? 'plain' : 'outlined'}
+        color={clip.voiceoverKey ? 'success' : 'text'}
+        onPress={() => onNarrate(clip)}
+      />
       <IconButton
         icon="ellipsis-horizontal"
         label={`Options for ${clip.title}`}
@@ -72,6 +81,7 @@ export function SourceClipList({
           renderItem={({ item }) => <SourceClipRow clip={item} {...callbacks} />}
           // A new clip must appear at the top, not above the visible rows.
           maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={clips.length === 0 ? styles.empty : undefined}
           ListEmptyComponent={
             <EmptyView
               title="No clips yet"
@@ -92,6 +102,7 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.sm,
     paddingVertical: 6,
   },
-  clip: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  clip: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md, marginRight: SPACING.xs },
   texts: { flex: 1 },
+  empty: { flexGrow: 1 },
 });

@@ -1,4 +1,4 @@
-import { useCallback, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -25,21 +25,27 @@ const JUMP_SECONDS = 10;
 interface VideoReviewProps {
   video: ClippableVideo;
   sport: Sport;
+  /** The time in the video to open at. */
+  startMs: number;
   isLandscape: boolean;
   onCreateClip: (range: TimeRange) => void;
   onCreatePlaylist: (clipIds: string[]) => void;
   /** Stable. */
   onEditClip: (clip: SourceClip) => void;
+  /** Stable. */
+  onNarrateClip: (clip: SourceClip) => void;
 }
 
 /** Plays a whole game, for marking clips in one viewing. */
 export function VideoReview({
   video,
   sport,
+  startMs,
   isLandscape,
   onCreateClip,
   onCreatePlaylist,
   onEditClip,
+  onNarrateClip,
 }: VideoReviewProps): ReactElement {
   const { session, aspectRatio, clipLastSeconds } = useVideoReview(video, sport);
   const { playback } = session;
@@ -52,6 +58,7 @@ export function VideoReview({
     setSelectedClip(clip);
     setIsMenuOpen(true);
   }, []);
+  useEffect(() => playback.seek(startMs), [playback, startMs]);
 
   return (
     <VideoWorkspace
@@ -81,7 +88,7 @@ export function VideoReview({
         <SourceClipHeader clips={clips.data ?? []} onCreatePlaylist={onCreatePlaylist} />
       </View>
       <View style={styles.list}>
-        <SourceClipList query={clips} onEdit={onEditClip} onOpenMenu={openMenu} />
+        <SourceClipList query={clips} onEdit={onEditClip} onNarrate={onNarrateClip} onOpenMenu={openMenu} />
       </View>
       <Button
         label="Clip that"

@@ -36,6 +36,7 @@ export const sourceClipSchema = z
     title: z.string(),
     startMs: z.int(),
     endMs: z.int(),
+    voiceoverKey: idSchema.nullable(),
     thumbnailKey: idSchema.nullable(),
     thumbnailUrl: thumbnailUrlSchema,
   })

@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+
+import { ListRow } from '@/components/ui/list-row';
+import { RowGroup } from '@/components/ui/row-group';
+import type { Clip } from '@/contracts/api.gen';
+import { formatRange } from '@/domain/video/clip-time';
+import { getVideoTitle, isClippable } from '@/domain/video/video-entry';
+import { useSourceVideo } from '@/hooks/video/use-source-video';
+
+interface SourceVideoRowProps {
+  clip: Clip;
+  onOpen: (videoId: string) => void;
+}
+
+/** Leads from a clip to its moment in the full video, for a coach who may open that video. */
+export function SourceVideoRow({ clip, onOpen }: SourceVideoRowProps): ReactNode {
+  const video = useSourceVideo(clip.canEdit ? clip.sourceVideoId : null).data;
+  if (!video || !isClippable(video)) return null;
+  return (
+    <RowGroup>
+      <ListRow
+        icon="film-outline"
+        title="Watch in the full video"
+        subtitle={`${getVideoTitle(video)} · ${formatRange(clip)}`}
+        onPress={() => onOpen(video.id)}
+      />
+    </RowGroup>
+  );
+}

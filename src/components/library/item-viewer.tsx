@@ -31,7 +31,13 @@ export function ItemViewer({
   onOpenWatched,
 }: ItemViewerProps): ReactElement {
   if (item.itemType === 'drawing') return <DrawingViewer drawing={item} />;
-  if (item.itemType === 'clip') return (<><ClipPlayer clip={item} onFullScreen={onFullScreen} /><ClipFacts clip={item} /></>);
+  if (item.itemType === 'clip')
+    return (
+      <>
+        <ClipPlayer clip={item} onFullScreen={onFullScreen} />
+        <ClipFacts clip={item} />
+      </>
+    );
   if (item.itemType === 'plan')
     return (
       <PlanViewer plan={item} eventId={eventId} onOpenTimer={onOpenTimer} onOpenItem={onOpenItem} />

@@ -92,7 +92,9 @@ function ReportForm({ onClose, onReported, ...target }: ReportFormProps): ReactE
             : undefined
         }
       />
-      <AppText variant="small" color="textSecondary">{CONSEQUENCES[target.targetType]}</AppText>
+      <AppText variant="small" color="textSecondary">
+        {CONSEQUENCES[target.targetType]}
+      </AppText>
       <ErrorNotice error={report.error} />
       <Button
         label="Send report"

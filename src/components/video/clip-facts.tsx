@@ -13,7 +13,10 @@ export function ClipFacts({ clip }: { clip: Clip }): ReactElement {
   const { annotations, voiceoverMs } = clip;
   const facts = [
     { label: 'Length', value: formatVideoTime(getPlayedMs(clip)) },
-    { label: annotations.length === 1 ? 'Freeze-frame' : 'Freeze-frames', value: annotations.length },
+    {
+      label: annotations.length === 1 ? 'Freeze-frame' : 'Freeze-frames',
+      value: annotations.length,
+    },
     { label: 'Voiceover', value: voiceoverMs ? formatVideoTime(voiceoverMs) : 'None' },
   ];
   return (

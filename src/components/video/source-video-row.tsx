@@ -21,7 +21,7 @@ export function SourceVideoRow({ clip, onOpen }: SourceVideoRowProps): ReactNode
       <ListRow
         icon="film-outline"
         title="Watch in the full video"
-        subtitle={`${getVideoTitle(video)} · ${formatRange(clip)}`}
+        subtitle={`${formatRange(clip)} · ${getVideoTitle(video)}`}
         onPress={() => onOpen(video.id)}
       />
     </RowGroup>

@@ -10,7 +10,14 @@ import type { Shape } from '@/contracts/api.gen';
 import { useCurrentTeam } from '@/hooks/teams/use-current-team';
 
 const FREEZE_FRAME_SHAPES: Shape[] = [
-  { id: 'light', type: 'spotlight', style: 'default', x: 0.4, y: 0.55, points: [{ x: 0.52, y: 0.55 }] },
+  {
+    id: 'light',
+    type: 'spotlight',
+    style: 'default',
+    x: 0.4,
+    y: 0.55,
+    points: [{ x: 0.52, y: 0.55 }],
+  },
   { id: 'attacker', type: 'player', style: 'home', x: 0.4, y: 0.55, label: '9' },
   { id: 'defender', type: 'player', style: 'away', x: 0.6, y: 0.62, label: 'X' },
   {
@@ -19,7 +26,11 @@ const FREEZE_FRAME_SHAPES: Shape[] = [
     style: 'run',
     x: 0.4,
     y: 0.55,
-    points: [{ x: 0.4, y: 0.55 }, { x: 0.56, y: 0.36 }, { x: 0.78, y: 0.4 }],
+    points: [
+      { x: 0.4, y: 0.55 },
+      { x: 0.56, y: 0.36 },
+      { x: 0.78, y: 0.4 },
+    ],
   },
 ];
 
@@ -38,15 +49,32 @@ export function VideoIntroduction(): ReactElement {
         <AppText color="textSecondary">A game or practice, up to 60 minutes and 2 GB.</AppText>
       </View>
       <RowGroup>
-        <ListRow icon="cut-outline" title="Clip as you watch" subtitle="One tap keeps what just happened." />
-        <ListRow icon="mic-outline" title="Draw and narrate" subtitle="Freeze a frame and talk it through." />
-        <ListRow icon="eye-outline" title="Share a playlist" subtitle="See which players have watched it." />
+        <ListRow
+          icon="cut-outline"
+          title="Clip as you watch"
+          subtitle="One tap keeps what just happened."
+        />
+        <ListRow
+          icon="mic-outline"
+          title="Draw and narrate"
+          subtitle="Freeze a frame and talk it through."
+        />
+        <ListRow
+          icon="eye-outline"
+          title="Share a playlist"
+          subtitle="See which players have watched it."
+        />
       </RowGroup>
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.lg, paddingHorizontal: SCREEN_GUTTER, paddingTop: SPACING.xs, paddingBottom: SPACING.lg },
+  content: {
+    gap: SPACING.lg,
+    paddingHorizontal: SCREEN_GUTTER,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.lg,
+  },
   picture: { aspectRatio: 2, overflow: 'hidden', borderRadius: RADIUS.card },
 });

@@ -32,7 +32,7 @@ export function VideoList({ list, ...cardProps }: VideoListProps): ReactElement 
     <QueryView query={list} skeleton={skeleton}>
       {(videos) =>
         videos.length === 0 ? (
-<VideoIntroduction />
+          <VideoIntroduction />
         ) : (
           <FlashList
             {...refreshProps}

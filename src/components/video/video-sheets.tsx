@@ -37,7 +37,11 @@ export function VideoSheets({ video, openSheet, onChange }: VideoSheetsProps): R
             icon: 'people-outline',
             onPress: () => onChange('access'),
           },
-          exportVideo !== undefined && { label: 'Save a copy', icon: 'download-outline', onPress: exportVideo },
+          exportVideo !== undefined && {
+            label: 'Save a copy',
+            icon: 'download-outline',
+            onPress: exportVideo,
+          },
           {
             label: 'Delete video',
             icon: 'trash-outline',

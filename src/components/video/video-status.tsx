@@ -26,7 +26,10 @@ export function VideoStatus({ video, onDelete }: VideoStatusProps): ReactElement
   }
   if (status === 'failed') {
     // The same file would fail the server's check again; any other cause can pass.
-    const canRetry = upload && !zMediaFailureCode.safeParse(failureCode).success && !findExceededLimit(upload.sizeBytes, upload.durationMs);
+    const canRetry =
+      upload &&
+      !zMediaFailureCode.safeParse(failureCode).success &&
+      !findExceededLimit(upload.sizeBytes, upload.durationMs);
     const retry = { label: 'Try again', onPress: () => uploads.resume(id) };
     return (
       <Notice

@@ -25,7 +25,10 @@ export function listPlanChoices(
 }
 
 /** Fits a card on a small phone: "Today, 6:00 PM", "Tue, 6:00 PM", or "Tue 19 Jan" from a week ahead. */
-export function formatEventStart({ localStartsAt, timeZone }: CalendarEvent, now = new Date()): string {
+export function formatEventStart(
+  { localStartsAt, timeZone }: CalendarEvent,
+  now = new Date(),
+): string {
   const day = getDay(localStartsAt);
   const dayCount = countDays(getDayInZone(now, timeZone), day);
   if (dayCount >= daysInWeek) return formatShortDay(day);

@@ -1,4 +1,10 @@
-import { findNearest, getAngle, getDistance, offsetVector, type Vector } from '@/domain/drawing/geometry';
+import {
+  findNearest,
+  getAngle,
+  getDistance,
+  offsetVector,
+  type Vector,
+} from '@/domain/drawing/geometry';
 import { formatPath, traceCircle } from '@/domain/drawing/svg-elements';
 
 const FULL_TURN = 2 * Math.PI;

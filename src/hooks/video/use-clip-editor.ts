@@ -1,11 +1,7 @@
 import { useMemo, useState, type Dispatch, type SetStateAction } from 'react';
 
 import type { ClipBody } from '@/contracts/api.gen';
-import {
-  NO_VOICEOVER,
-  toStorableClip,
-  type Voiceover,
-} from '@/domain/video/clip-editing';
+import { NO_VOICEOVER, toStorableClip, type Voiceover } from '@/domain/video/clip-editing';
 import { createClipTimeline } from '@/domain/video/clip-timeline';
 import { useDetailsForm, type DetailsForm } from '@/hooks/library/use-details-form';
 import type { ItemEditor } from '@/hooks/library/use-item-editor';

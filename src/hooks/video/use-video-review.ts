@@ -25,7 +25,7 @@ interface VideoReview {
 }
 
 function createTitle(video: ClippableVideo, startMs: number): string {
-  const time = `${formatVideoTime(startMs)} · `;
+  const time = `At ${formatVideoTime(startMs)} · `;
   // The limit must not split a character that takes two code units.
   return (time + getVideoTitle(video))
     .slice(0, LIMITS.titleMaxLength)

@@ -88,7 +88,9 @@ export function ItemDetailScreen({
           {loadedItem.itemType === 'clip' && (
             <SourceVideoRow
               clip={loadedItem}
-              onOpen={(videoId) => navigation.push('VideoReview', { videoId, startMs: loadedItem.startMs })}
+              onOpen={(videoId) =>
+                navigation.push('VideoReview', { videoId, startMs: loadedItem.startMs })
+              }
             />
           )}
           {loadedItem.itemType === 'clip' &&

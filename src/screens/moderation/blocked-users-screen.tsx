@@ -49,7 +49,7 @@ export function BlockedUsersScreen({ navigation }: RootScreenProps<'BlockedUsers
               message="To block someone, tap one of their messages, or the flag on something they shared."
             />
           ) : (
-            <RowGroup footnote="You don’t see their messages or what they publish. Team libraries and schedule changes still show.">
+            <RowGroup footnote="You don’t see their messages or what they publish. Team libraries and schedule changes still show, and coaches still see reported messages.">
               {users.map((user) => (
                 <BlockedUserRow key={user.userId} user={user} />
               ))}

@@ -147,6 +147,8 @@ export function createTeamChat(options: TeamChatOptions): TeamChat {
         // An author may have changed their name or deleted their account.
         void catchUp();
         return onTeamChange();
+      case 'reports:changed':
+        return void catchUp();
       case 'heartbeat':
         return catchUpIfBehind(frame);
     }

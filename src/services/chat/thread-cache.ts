@@ -11,7 +11,7 @@ import {
 import type { Api } from '@/services/api/create-api';
 import { unwrap } from '@/services/api/unwrap';
 
-/** A catch-up reads these again, because names, report flags and cards change without a frame. */
+/** A catch-up reads these again, because no frame carries a changed name, report flag or card. */
 export const RECENT_MESSAGE_COUNT = 50;
 
 type MessageQuery = operations['listMessages']['parameters']['query'];

@@ -12,7 +12,9 @@ import type { Adapters } from '@/types/adapters';
 
 const KEEP_AWAKE_TAG = 'video-upload';
 
-type FileDetails = Partial<Pick<LocalUpload, 'durationMs' | 'fileName' | 'thumbnailKey' | 'failureCode'>>;
+type FileDetails = Partial<
+  Pick<LocalUpload, 'durationMs' | 'fileName' | 'thumbnailKey' | 'failureCode'>
+>;
 
 export interface UploadQueue
   extends UserScopedService, Pick<UploadRunner, 'connection' | 'activities'> {

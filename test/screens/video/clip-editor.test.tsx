@@ -31,7 +31,10 @@ function seedClip(fields: Partial<ClipBody> = {}) {
 
 async function renderEditor(fields?: Partial<ClipBody>, params = {}) {
   const { clip, ...options } = seedClip(fields);
-  const props = { navigation: { goBack: jest.fn() }, route: { params: { itemId: clip.id, ...params } } };
+  const props = {
+    navigation: { goBack: jest.fn() },
+    route: { params: { itemId: clip.id, ...params } },
+  };
   const app = await renderScreen(
     <NavigationContainer>
       <ClipEditorScreen {...(props as never as Parameters<typeof ClipEditorScreen>[0])} />

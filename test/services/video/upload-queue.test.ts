@@ -147,7 +147,12 @@ describe('a video upload', () => {
 describe('importVideo', () => {
   function importFile({ services, adapters, device }, durationMs = 600_000) {
     const uri = device.createTemporaryFile(new Uint8Array(10));
-    return importVideo(services.uploads, adapters, { uri, fileName: 'Game.mov', durationMs }, 'gallery');
+    return importVideo(
+      services.uploads,
+      adapters,
+      { uri, fileName: 'Game.mov', durationMs },
+      'gallery',
+    );
   }
 
   it('registers the video with its uploaded thumbnail', async () => {

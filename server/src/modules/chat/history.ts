@@ -75,7 +75,8 @@ export async function listMessages(
         after === undefined ? undefined : gt(messages.sequenceNumber, after),
         before === undefined ? undefined : lt(messages.sequenceNumber, before),
         createKeysetCondition(cursor, [messages.sequenceNumber], direction, sortKeySchema),
-        isVisibleTo(userId),
+        // A coach must be able to act on a report, whoever they have blocked.
+        isVisibleTo(userId, isCoachRole(role) ? isReported : undefined),
       ),
     )
     .orderBy({ asc, desc }[direction](messages.sequenceNumber))

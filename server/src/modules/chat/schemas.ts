@@ -98,6 +98,10 @@ const teamChangedFrameSchema = z
   .object({ type: z.literal('team:changed') })
   .meta({ id: 'TeamChangedFrame' });
 
+const reportsChangedFrameSchema = z
+  .object({ type: z.literal('reports:changed') })
+  .meta({ id: 'ReportsChangedFrame' });
+
 const heartbeatFrameSchema = z
   .object({
     type: z.literal('heartbeat'),
@@ -113,6 +117,7 @@ export const serverFrameSchema = z
     messageNewFrameSchema,
     messageDeletedFrameSchema,
     teamChangedFrameSchema,
+    reportsChangedFrameSchema,
     heartbeatFrameSchema,
   ])
   .meta({ id: 'ServerFrame' });

@@ -1,4 +1,4 @@
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, ne, sql } from 'drizzle-orm';
 
 import type { Executor } from '../../db/client.js';
 import { memberships } from '../../db/schema/teams.js';
@@ -14,7 +14,8 @@ export type SocketFilter =
 export type ChatSignal =
   | { type: 'advanced'; positions: ThreadAdvance[] }
   | { type: 'revoked'; filter: SocketFilter }
-  | { type: 'team_changed'; teamId: string };
+  | { type: 'team_changed'; teamId: string }
+  | { type: 'reports_changed'; teamId: string; coachId: string };
 
 /** Reaches every process, this one included. Inside a transaction it is sent on commit. */
 export async function publishSignal(executor: Executor, signal: ChatSignal): Promise<void> {
@@ -38,4 +39,15 @@ export async function publishMemberChange(executor: Executor, userId: string): P
     .from(memberships)
     .where(eq(memberships.userId, userId));
   for (const { teamId } of rows) await publishTeamChange(executor, teamId);
+}
+
+/** Tells the open apps of the team's coaches to read the report flags again, on commit. */
+export async function publishReportChange(executor: Executor, teamId: string): Promise<void> {
+  const coaches = await executor
+    .select({ coachId: memberships.userId })
+    .from(memberships)
+    .where(and(eq(memberships.teamId, teamId), ne(memberships.role, 'player')));
+  for (const { coachId } of coaches) {
+    await publishSignal(executor, { type: 'reports_changed', teamId, coachId });
+  }
 }

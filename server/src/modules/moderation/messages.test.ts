@@ -39,6 +39,34 @@ describe('a reported message', () => {
     expect((await getMessagePage(owner, team)).data).toMatchObject([{ isReported: false }]);
   });
 
+  it("is announced on the coaches' sockets only, as is the report's withdrawal", async () => {
+    const { team, owner, staff, player } = await createTeamWithMembers(server);
+    const [{ id }] = await postMessages(server, staff, team, ['Rude']);
+    const [coachChat, playerChat] = await Promise.all(
+      [owner, player].map((user) => openChat(server, user, team)),
+    );
+
+    const report = expectStatus(await reportMessage(player, id), 201);
+    await coachChat.waitForFrames('reports:changed');
+    await player.delete(`/reports/${report.id}`);
+    await coachChat.waitForFrames('reports:changed', 2);
+
+    // The acknowledgement follows every frame that was sent before it.
+    await playerChat.sendMessage('Sorry');
+    expect(playerChat.listFrames('reports:changed')).toEqual([]);
+  });
+
+  it('stays visible to a coach who has blocked its author, unlike their other messages', async () => {
+    const { team, owner, staff } = await createReportedMessage();
+    await postMessages(server, staff, team, ['Not reported']);
+
+    await owner.put(`/me/blocks/${staff.id}`);
+
+    expect((await getMessagePage(owner, team)).data).toMatchObject([
+      { body: 'Rude', isReported: true },
+    ]);
+  });
+
   it('reaches the operator although its author deletes it', async () => {
     const { staff, messageId } = await createReportedMessage();
 
@@ -66,12 +94,14 @@ it('refuses a report from outside the team, and one of an unknown message', asyn
   expectStatus(await reportMessage(player, randomUUID()), 404);
 });
 
-it("hides a blocked user's messages", async () => {
-  const { team, owner, staff } = await createReportedMessage();
+it("hides a blocked user's messages from a player, also the reported ones", async () => {
+  const { team, owner, staff, player } = await createTeamWithMembers(server);
+  const [{ id }] = await postMessages(server, staff, team, ['Rude']);
+  await reportMessage(owner, id);
 
-  await owner.put(`/me/blocks/${staff.id}`);
+  await player.put(`/me/blocks/${staff.id}`);
 
-  expect(getBodies((await getMessagePage(owner, team)).data)).not.toContain('Rude');
+  expect(getBodies((await getMessagePage(player, team)).data)).not.toContain('Rude');
 });
 
 it("closes a suspended user's chat socket", async () => {

@@ -5,14 +5,19 @@ import { getFirstRow } from '../../db/rows.js';
 import { messages } from '../../db/schema/chat.js';
 import { reports } from '../../db/schema/moderation.js';
 import { ApiError, createValidationError } from '../../lib/api-error.js';
+import { publishReportChange } from '../chat/signals.js';
 import { requireItemAccess } from '../items/access.js';
+import { enqueuePush } from '../notifications/push-job.js';
 import { requireTeamMember } from '../teams/guards.js';
 import type { Report, ReportBody } from './schemas.js';
 
 type ReportTarget = Pick<
   typeof reports.$inferInsert,
   'itemId' | 'messageId' | 'authorId' | 'excerpt'
->;
+> & {
+  /** The team of a message. */
+  teamId?: string;
+};
 
 async function getItemTarget(
   database: Database,
@@ -31,7 +36,7 @@ async function getMessageTarget(
   const [message] = await database.select().from(messages).where(eq(messages.id, messageId));
   if (!message) throw new ApiError('not_found', `Message ${messageId} does not exist`);
   await requireTeamMember(database, message.teamId, userId);
-  return { messageId, authorId: message.authorId, excerpt: message.body };
+  return { messageId, teamId: message.teamId, authorId: message.authorId, excerpt: message.body };
 }
 
 /** A user has one report per target, so a repeated request returns the first. */
@@ -47,14 +52,20 @@ export async function createReport(
   // An item that the user has reported is hidden from them, so its access check would now fail.
   if ((await database.$count(reports, isSameReport)) === 0) {
     const getTarget = targetType === 'item' ? getItemTarget : getMessageTarget;
-    const target = await getTarget(database, reporterId, targetId);
+    const { teamId, ...target } = await getTarget(database, reporterId, targetId);
     if (target.authorId === reporterId) {
       throw createValidationError('targetId', `expected another user's ${targetType}`);
     }
-    await database
-      .insert(reports)
-      .values({ ...target, reporterId, reason, details })
-      .onConflictDoNothing();
+    await database.transaction(async (transaction) => {
+      const [report] = await transaction
+        .insert(reports)
+        .values({ ...target, reporterId, reason, details })
+        .onConflictDoNothing()
+        .returning({ id: reports.id });
+      if (!report || !teamId) return;
+      await publishReportChange(transaction, teamId);
+      await enqueuePush(transaction, { subject: 'report', teamId, reportId: report.id });
+    });
   }
   return getFirstRow(await database.select().from(reports).where(isSameReport));
 }
@@ -65,8 +76,12 @@ export async function withdrawReport(
   reporterId: string,
   reportId: string,
 ): Promise<void> {
-  const { rowCount } = await database
+  const [report] = await database
     .delete(reports)
-    .where(and(eq(reports.id, reportId), eq(reports.reporterId, reporterId)));
-  if (rowCount === 0) throw new ApiError('not_found', `The caller has no report ${reportId}`);
+    .where(and(eq(reports.id, reportId), eq(reports.reporterId, reporterId)))
+    .returning();
+  if (!report) throw new ApiError('not_found', `The caller has no report ${reportId}`);
+  if (!report.messageId) return;
+  const [message] = await database.select().from(messages).where(eq(messages.id, report.messageId));
+  if (message) await publishReportChange(database, message.teamId);
 }

@@ -1,10 +1,10 @@
-import { and, between, desc, eq, ne, notExists, type SQL } from 'drizzle-orm';
+import { and, between, desc, eq, ne, notExists, notInArray, type SQL } from 'drizzle-orm';
 
 import type { Database } from '../../db/client.js';
 import { users } from '../../db/schema/accounts.js';
 import { messages } from '../../db/schema/chat.js';
 import { items } from '../../db/schema/items.js';
-import { userBlocks } from '../../db/schema/moderation.js';
+import { reports, userBlocks } from '../../db/schema/moderation.js';
 import { shares } from '../../db/schema/shares.js';
 import { memberships } from '../../db/schema/teams.js';
 import { isUnreadByMember } from '../chat/read-cursors.js';
@@ -106,6 +106,22 @@ async function composeForJoin(
   );
 }
 
+/** Names nobody, and skips a coach who wrote or reported the message. */
+async function composeForReport(
+  database: Database,
+  { teamId, reportId }: TriggerOf<'report'>,
+): Promise<PushNotification[]> {
+  const [report] = await database.select().from(reports).where(eq(reports.id, reportId));
+  if (!report) return [];
+  const involvedIds = [report.reporterId, report.authorId].filter((id) => id !== null);
+  return composeForMembers(
+    database,
+    and(isCoach, notInArray(memberships.userId, involvedIds)),
+    'A message in the chat was reported',
+    { subject: 'message', teamId },
+  );
+}
+
 export async function composeNotifications(
   database: Database,
   trigger: PushTrigger,
@@ -120,6 +136,8 @@ export async function composeNotifications(
     }
     case 'item':
       return composeForItem(database, trigger);
+    case 'report':
+      return composeForReport(database, trigger);
     case 'join':
     case 'join_request':
       return composeForJoin(database, trigger);

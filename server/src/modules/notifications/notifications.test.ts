@@ -226,6 +226,16 @@ describe('the relay', () => {
   });
 });
 
+test('a reported message notifies the coaches other than its author', async () => {
+  const { team, staff, player } = await createRegisteredTeam();
+  const [{ id: targetId }] = await postMessages(server, staff, team, ['Rude']);
+
+  await player.post('/reports', { targetType: 'message', targetId, reason: 'harassment' });
+
+  const entries = (await listSentEntries()).filter(({ message }) => message.includes('reported'));
+  expect(entries.flatMap(({ tokens }) => tokens)).toEqual(['owner']);
+});
+
 describe('settings', () => {
   test('a team can be muted and unmuted', async () => {
     const { team, player } = await createTeamWithMembers(server);

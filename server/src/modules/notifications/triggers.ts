@@ -6,6 +6,7 @@ export type PushTrigger = { teamId: string } & (
   | { subject: 'message'; firstSequenceNumber: number; lastSequenceNumber: number }
   | { subject: 'event'; actorId: string; eventId?: string; summary: string }
   | { subject: 'item'; actorId: string; itemId: string }
+  | { subject: 'report'; reportId: string }
   | { subject: 'join' | 'join_request'; userId: string }
 );
 

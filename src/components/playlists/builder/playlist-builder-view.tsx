@@ -152,9 +152,9 @@ export function PlaylistBuilderView({
         isOpen={openSheet === 'share'}
         onClose={closeSheet}
         onDone={() => {
- closeSheet();
- onSaved();
- }}
+          closeSheet();
+          onSaved();
+        }}
       />
       <LeaveEditorMenu
         isOpen={openSheet === 'leave'}

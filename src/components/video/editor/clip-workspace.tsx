@@ -32,7 +32,11 @@ interface ClipWorkspaceProps {
   isNarrating: boolean;
 }
 
-export function ClipWorkspace({ editor, isLandscape, isNarrating }: ClipWorkspaceProps): ReactElement {
+export function ClipWorkspace({
+  editor,
+  isLandscape,
+  isNarrating,
+}: ClipWorkspaceProps): ReactElement {
   const { clip, source, session, aspectRatio, voiceover } = editor;
   const defaultMode = clip.sourceVideoId ? 'trim' : 'draw';
   const [mode, setMode] = useState<Mode>(isNarrating ? 'voice' : defaultMode);
@@ -108,6 +112,11 @@ export function ClipWorkspace({ editor, isLandscape, isNarrating }: ClipWorkspac
 const styles = StyleSheet.create({
   inert: { pointerEvents: 'none' },
   controls: { gap: SPACING.sm, paddingHorizontal: SCREEN_GUTTER },
-  panel: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: SCREEN_GUTTER, paddingVertical: SPACING.md },
+  panel: {
+    flexGrow: 1,
+    gap: SPACING.md,
+    paddingHorizontal: SCREEN_GUTTER,
+    paddingVertical: SPACING.md,
+  },
   centered: { justifyContent: 'center', gap: SPACING.xl },
 });

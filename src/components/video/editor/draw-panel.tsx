@@ -34,9 +34,18 @@ export function DrawPanel({ editor, freezeFrames }: DrawPanelProps): ReactElemen
           onOpenMenu={() => setOpenSheet('menu')}
         />
       ) : (
-<ModePrompt icon="snow" color="warning" label="Freeze this frame" hint={canAdd
+        <ModePrompt
+          icon="snow"
+          color="warning"
+          label="Freeze this frame"
+          hint={
+            canAdd
               ? 'The clip stops here and shows what you draw.'
-              : `A clip has up to ${LIMITS.freezeFrameMaxCount} freeze-frames. Delete one to add another.`} isDisabled={!canAdd || editor.aspectRatio === null} onPress={freezeFrames.add} />
+              : `A clip has up to ${LIMITS.freezeFrameMaxCount} freeze-frames. Delete one to add another.`
+          }
+          isDisabled={!canAdd || editor.aspectRatio === null}
+          onPress={freezeFrames.add}
+        />
       )}
       <FreezeFrameList editor={editor} selectedAtMs={current?.atMs} />
       <ExcludedFreezeFrameNotice clip={clip} />

@@ -74,7 +74,13 @@ export function VoiceoverPanel({ editor }: { editor: ClipEditor }): ReactElement
           </View>
         </>
       ) : (
-<ModePrompt icon="mic" color="error" label="Record voiceover" hint={`Speak over the clip for up to ${formatSeconds(durationMs)}. Trim and draw first.`} {...recordProps} />
+        <ModePrompt
+          icon="mic"
+          color="error"
+          label="Record voiceover"
+          hint={`Up to ${formatSeconds(durationMs)}. Trim and draw first.`}
+          {...recordProps}
+        />
       )}
       <ConfirmSheet
         isOpen={isDeleting}

@@ -31,9 +31,7 @@ const SourceClipRow = memo(function SourceClipRow({
   const source = useThumbnailSource(clip);
   const localState = useLocalState(clip.id);
   const isDraft = localState !== undefined && localState.edit !== localState.write;
-  const subtitle = [formatRange(clip), isDraft && 'Draft']
-    .filter(Boolean)
-    .join(' · ');
+  const subtitle = [formatRange(clip), isDraft && 'Draft'].filter(Boolean).join(' · ');
   return (
     <View style={styles.row}>
       <Touchable
@@ -102,7 +100,13 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.sm,
     paddingVertical: 6,
   },
-  clip: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md, marginRight: SPACING.xs },
+  clip: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    marginRight: SPACING.xs,
+  },
   texts: { flex: 1 },
   empty: { flexGrow: 1 },
 });

@@ -88,7 +88,12 @@ export function VideoReview({
         <SourceClipHeader clips={clips.data ?? []} onCreatePlaylist={onCreatePlaylist} />
       </View>
       <View style={styles.list}>
-        <SourceClipList query={clips} onEdit={onEditClip} onNarrate={onNarrateClip} onOpenMenu={openMenu} />
+        <SourceClipList
+          query={clips}
+          onEdit={onEditClip}
+          onNarrate={onNarrateClip}
+          onOpenMenu={openMenu}
+        />
       </View>
       <Button
         label="Clip that"

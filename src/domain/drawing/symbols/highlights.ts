@@ -79,12 +79,10 @@ export function createShadeElements(shapes: readonly Shape[], canvas: Canvas): P
     .map((shape) => getCircle(shape, canvas));
   if (openings.length === 0) return [];
   return [
-    createPath(
-      [
-        traceBox(0, 0, canvas.width, canvas.height),
-        ...traceCircleUnion(openings),
-      ],
-      { fill: canvas.palette.shadow, fillOpacity: 0.55, fillRule: 'evenodd' },
-    ),
+    createPath([traceBox(0, 0, canvas.width, canvas.height), ...traceCircleUnion(openings)], {
+      fill: canvas.palette.shadow,
+      fillOpacity: 0.55,
+      fillRule: 'evenodd',
+    }),
   ];
 }

@@ -103,6 +103,10 @@ export class ChatGateway {
       this.rooms.get(signal.teamId)?.broadcastTeamChange();
       return;
     }
+    if (signal.type === 'reports_changed') {
+      this.rooms.get(signal.teamId)?.sendReportChange(signal.coachId);
+      return;
+    }
     for (const connection of this.listConnections()) {
       if (matchesFilter(connection.identity, signal.filter)) {
         connection.abort(CLOSE_CODE.accessRevoked);

@@ -52,6 +52,13 @@ export class ChatRoom {
     for (const connection of this.connections) connection.sendFrames([frame]);
   }
 
+  sendReportChange(coachId: string): void {
+    const frame = encodeFrame({ type: 'reports:changed' });
+    for (const connection of this.connections) {
+      if (connection.identity.userId === coachId) connection.sendFrames([frame]);
+    }
+  }
+
   private async catchUp(): Promise<void> {
     const { database, teamId, delivered, committed } = this;
     this.isCatchingUp = true;

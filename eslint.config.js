@@ -133,6 +133,10 @@ module.exports = defineConfig([
           selector: "BinaryExpression[left.property.name='OS'][right.value='web']",
           message: 'The app targets phones. Browser stand-ins belong in dev/.',
         },
+        {
+          selector: "ImportDeclaration[source.value='date-fns']",
+          message: 'Metro would bundle and run all of date-fns. Import date-fns/<function>.',
+        },
       ],
     },
   },

@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { useState, type ReactElement } from 'react';
 
 import { MemberForm } from '@/components/roster/member-form';

@@ -1,4 +1,4 @@
-import { addDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
 
 import { ATTENDANCE_STATUSES, type AttendanceStatus } from '@/constants/calendar';
 import type { CalendarEvent, Rsvp } from '@/contracts/api.gen';

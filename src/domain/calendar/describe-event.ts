@@ -1,4 +1,6 @@
-import { format, isSameYear, parseISO } from 'date-fns';
+import { format } from 'date-fns/format';
+import { isSameYear } from 'date-fns/isSameYear';
+import { parseISO } from 'date-fns/parseISO';
 
 import type { CalendarEvent } from '@/contracts/api.gen';
 import { getFirstDay, getLastDay, isMultiDay } from '@/domain/calendar/event-days';

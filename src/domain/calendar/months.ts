@@ -1,4 +1,7 @@
-import { addMonths, format, getDaysInMonth, parseISO } from 'date-fns';
+import { addMonths } from 'date-fns/addMonths';
+import { format } from 'date-fns/format';
+import { getDaysInMonth } from 'date-fns/getDaysInMonth';
+import { parseISO } from 'date-fns/parseISO';
 
 import { WEEKDAY_NAMES } from '@/constants/calendar';
 import { getWeekday, shiftDay } from '@/domain/calendar/wall-clock';

@@ -1,4 +1,5 @@
-import { differenceInMinutes, isSameDay } from 'date-fns';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { isSameDay } from 'date-fns/isSameDay';
 
 import type { Message, User } from '@/contracts/api.gen';
 import { formatDayLabel } from '@/domain/chat/message-text';

@@ -1,4 +1,4 @@
-import { differenceInMinutes } from 'date-fns';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 
 import type { CalendarEvent, Drawing, Plan, PlanBlock, PlanBody, Sport } from '@/contracts/api.gen';
 import { LIMITS } from '@/contracts/limits.gen';

@@ -1,4 +1,5 @@
-import { format, parseISO } from 'date-fns';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import { minutesInHour } from 'date-fns/constants';
 
 import type { CalendarEvent, PlanBlock } from '@/contracts/api.gen';

@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 
 import type { SourceVideo, User } from '@/contracts/api.gen';
 import { LIMITS } from '@/contracts/limits.gen';

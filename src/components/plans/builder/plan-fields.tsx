@@ -1,4 +1,5 @@
-import { format, parseISO } from 'date-fns';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement, Ref } from 'react';
 import type { Control } from 'react-hook-form';
 import { StyleSheet, type TextInput, View } from 'react-native';

@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
-
 import Fastify, { type FastifyInstance } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
-
 import type { Config } from './config.js';
+import type { ServerContext } from './context.js';
 import type { Database } from './db/client.js';
 import { createLoggerOptions } from './lib/logger.js';
 import { serializerCompiler } from './lib/raw-json.js';
@@ -14,15 +13,15 @@ import { chatRoutes } from './modules/chat/routes.js';
 import { chatSocketRoutes } from './modules/chat/sockets/routes.js';
 import { discoverRoutes } from './modules/discover/routes.js';
 import { healthRoutes } from './modules/health/routes.js';
+import { hubRoutes } from './modules/hub/routes.js';
 import { libraryRoutes } from './modules/items/library-routes.js';
 import { itemRoutes } from './modules/items/routes.js';
-import { notificationRoutes } from './modules/notifications/routes.js';
+import { mediaRoutes } from './modules/media/routes/media-routes.js';
 import { moderationRoutes } from './modules/moderation/routes.js';
+import { notificationRoutes } from './modules/notifications/routes.js';
+import { playlistRoutes } from './modules/playlists/routes.js';
 import { policyRoutes } from './modules/policies/routes.js';
 import { shareRoutes } from './modules/shares/routes.js';
-import { hubRoutes } from './modules/hub/routes.js';
-import { mediaRoutes } from './modules/media/routes/media-routes.js';
-import { playlistRoutes } from './modules/playlists/routes.js';
 import { teamRoutes } from './modules/teams/routes.js';
 import { authenticationPlugin } from './plugins/authentication.js';
 import { drainingPlugin } from './plugins/draining.js';
@@ -38,9 +37,7 @@ declare module 'fastify' {
   }
 }
 
-interface ServerDependencies {
-  config: Config;
-  database: Database;
+interface ServerDependencies extends ServerContext {
   /** Defaults to standard output. */
   logStream?: { write: (line: string) => void };
 }

@@ -1,5 +1,4 @@
-import { expect, it } from 'vitest';
-
+import { expect, test } from 'vitest';
 import { configSchema, parseEnvironment } from './config.js';
 
 const REQUIRED = {
@@ -10,30 +9,30 @@ const REQUIRED = {
   PASSKEY_ORIGINS: 'https://drillside.test, android:apk-key-hash:Ab-c_d',
 };
 
-const parse = (overrides) => parseEnvironment(configSchema, { ...REQUIRED, ...overrides });
+const parseConfig = (overrides) => parseEnvironment(configSchema, { ...REQUIRED, ...overrides });
 
-it('splits comma-separated lists', () => {
-  expect(parse({}).PASSKEY_ORIGINS).toEqual([
+test('splits comma-separated lists', () => {
+  expect(parseConfig({}).PASSKEY_ORIGINS).toEqual([
     'https://drillside.test',
     'android:apk-key-hash:Ab-c_d',
   ]);
 });
 
-it('removes the trailing slash of an origin', () => {
-  expect(parse({ PASSKEY_ORIGINS: 'https://drillside.test/' }).PASSKEY_ORIGINS).toEqual([
+test('removes the trailing slash of an origin', () => {
+  expect(parseConfig({ PASSKEY_ORIGINS: 'https://drillside.test/' }).PASSKEY_ORIGINS).toEqual([
     'https://drillside.test',
   ]);
 });
 
-it('uses the default for an empty variable', () => {
-  expect(parse({ PORT: '' }).PORT).toBe(4000);
+test('uses the default for an empty variable', () => {
+  expect(parseConfig({ PORT: '' }).PORT).toBe(4000);
 });
 
-it.each(Object.keys(REQUIRED))('names %s when it is missing', (name) => {
-  expect(() => parse({ [name]: undefined })).toThrow(`${name}: is required`);
+test.each(Object.keys(REQUIRED))('names %s when it is missing', (name) => {
+  expect(() => parseConfig({ [name]: undefined })).toThrow(`${name}: is required`);
 });
 
-it.each([
+test.each([
   ['DATABASE_URL', 'mysql://database.invalid'],
   ['MEDIA_SIGNING_SECRET', 'too-short'],
   ['PASSKEY_RP_ID', 'https://drillside.test'],
@@ -43,5 +42,5 @@ it.each([
   ['ANDROID_CERTIFICATE_FINGERPRINTS', 'AB:CD'],
   ['REQUESTS_PER_MINUTE', '0'],
 ])('names %s when it is %j', (name, value) => {
-  expect(() => parse({ [name]: value })).toThrow(`${name}: `);
+  expect(() => parseConfig({ [name]: value })).toThrow(`${name}: `);
 });

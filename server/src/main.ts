@@ -1,5 +1,4 @@
 import closeWithGrace from 'close-with-grace';
-
 import { createServer } from './app.js';
 import { exitWithError } from './cli/exit-with-error.js';
 import { configSchema, parseEnvironment } from './config.js';
@@ -16,7 +15,7 @@ async function startServer(): Promise<void> {
   const database = createDatabase(config.DATABASE_URL, config.DATABASE_POOL_SIZE);
   await requireMigratedDatabase(database);
   const app = await createServer({ config, database });
-  const stopJobRunner = startJobRunner({ config, database, logger: app.log });
+  const stopJobRunner = startJobRunner(app);
 
   closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger: app.log }, async ({ signal, err }) => {
     app.log[err ? 'fatal' : 'info']({ signal, err }, 'Shutting down');

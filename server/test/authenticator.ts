@@ -1,5 +1,4 @@
 import { createHash, generateKeyPairSync, randomBytes, sign } from 'node:crypto';
-
 import { isoCBOR } from '@simplewebauthn/server/helpers';
 
 export const PASSKEY_RP_ID = 'drillside.test';
@@ -9,8 +8,8 @@ const USER_PRESENT = 0x01;
 const USER_VERIFIED = 0x04;
 const HAS_CREDENTIAL_DATA = 0x40;
 
-const hash = (data) => createHash('sha256').update(data).digest();
-const encode = (bytes) => Buffer.from(bytes).toString('base64url');
+const computeHash = (data) => createHash('sha256').update(data).digest();
+const encodeBase64Url = (bytes) => Buffer.from(bytes).toString('base64url');
 
 function encodeCoseKey(publicKey) {
   const { x, y } = publicKey.export({ format: 'jwk' });
@@ -33,13 +32,17 @@ export function createAuthenticator({
 } = {}) {
   const { publicKey, privateKey } = generateKeyPairSync('ec', { namedCurve: 'P-256' });
   const flags = USER_PRESENT | (verifiesUser ? USER_VERIFIED : 0);
-  const credential = { id: encode(credentialId), rawId: encode(credentialId), type: 'public-key' };
+  const credential = {
+    id: encodeBase64Url(credentialId),
+    rawId: encodeBase64Url(credentialId),
+    type: 'public-key',
+  };
 
   const createClientData = (type, challenge) =>
     Buffer.from(JSON.stringify({ type, challenge, origin }));
   // The signature counter stays 0, as on synced passkeys.
   const createHeader = (rpId, headerFlags) =>
-    Buffer.concat([hash(rpId), Buffer.of(headerFlags), Buffer.alloc(4)]);
+    Buffer.concat([computeHash(rpId), Buffer.of(headerFlags), Buffer.alloc(4)]);
 
   return {
     credentialId,
@@ -54,8 +57,8 @@ export function createAuthenticator({
       ]);
       const attestation = new Map(Object.entries({ fmt: 'none', attStmt: new Map(), authData }));
       const response = {
-        clientDataJSON: encode(createClientData('webauthn.create', options.challenge)),
-        attestationObject: encode(isoCBOR.encode(attestation)),
+        clientDataJSON: encodeBase64Url(createClientData('webauthn.create', options.challenge)),
+        attestationObject: encodeBase64Url(isoCBOR.encode(attestation)),
       };
       return { ...credential, response };
     },
@@ -64,9 +67,11 @@ export function createAuthenticator({
       const authData = createHeader(options.rpId, flags);
       const clientData = createClientData('webauthn.get', options.challenge);
       const response = {
-        clientDataJSON: encode(clientData),
-        authenticatorData: encode(authData),
-        signature: encode(sign('sha256', Buffer.concat([authData, hash(clientData)]), privateKey)),
+        clientDataJSON: encodeBase64Url(clientData),
+        authenticatorData: encodeBase64Url(authData),
+        signature: encodeBase64Url(
+          sign('sha256', Buffer.concat([authData, computeHash(clientData)]), privateKey),
+        ),
       };
       return { ...credential, response };
     },

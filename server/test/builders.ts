@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-
 import { createAuthenticator } from './authenticator.js';
 import { createClient, expectStatus } from './client.js';
 

@@ -1,4 +1,4 @@
-import { expectStatus } from './client.js';
+import { expectStatus, getJson } from './client.js';
 
 /** 4 March 2098 is a Tuesday; North America's clocks go forward on the 9th. */
 export const EVENT_BODY = {
@@ -16,5 +16,9 @@ export async function createEvent(coach, team, overrides = {}) {
 }
 
 export async function listEvents(user, team, query = '') {
-  return expectStatus(await user.get(`/teams/${team.id}/events?${query}`), 200).data;
+  return (await getJson(user, `/teams/${team.id}/events?${query}`)).data;
+}
+
+export function getEvent(user, { id }) {
+  return getJson(user, `/events/${id}`);
 }

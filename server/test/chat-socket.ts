@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-
 import { onTestFinished } from 'vitest';
 import WebSocket from 'ws';
+import { appendMessages } from '../src/modules/chat/append-messages.js';
+import { getJson } from './client.js';
 
-import { expectStatus } from './client.js';
+export const ACCESS_REVOKED_CLOSE_CODE = 4403;
 
 export function createSocket(origin, teamId, token?, options = {}) {
   const url = `${origin.replace('http', 'ws')}/ws?team=${teamId}`;
@@ -61,7 +62,7 @@ export async function postMessages(server, user, team, bodies) {
 }
 
 export async function getMessagePage(user, team, query = '') {
-  return expectStatus(await user.get(`/teams/${team.id}/messages?${query}`), 200);
+  return await getJson(user, `/teams/${team.id}/messages?${query}`);
 }
 
 export function createBodies(count, prefix = 'Message') {
@@ -70,4 +71,10 @@ export function createBodies(count, prefix = 'Message') {
 
 export function getBodies(messages) {
   return messages.map(({ body }) => body);
+}
+
+/** Stores a message without a socket, so no process learns of it. */
+export function storeMessage(server, author, team, body) {
+  const draft = { type: 'message:send', clientId: randomUUID(), authorId: author.id, body };
+  return appendMessages(server.database, team.id, [draft]);
 }

@@ -1,5 +1,4 @@
 import { expect } from 'vitest';
-
 import type { TestServer } from './test-server.js';
 
 /** Sends requests to a test server or a server process, with the bearer token if one is given. */
@@ -28,4 +27,26 @@ export function expectProblem(response, status, code) {
   const problem = expectStatus(response, status);
   expect(problem.code).toBe(code);
   return problem;
+}
+
+/** Expects 200 and returns the parsed body. */
+export async function getJson(client, path, query?) {
+  const search = query ? `?${new URLSearchParams(query).toString()}` : '';
+  return expectStatus(await client.get(path + search), 200);
+}
+
+export function getSortedStatuses(responses) {
+  return responses.map((response) => response.statusCode).sort();
+}
+
+/** Follows `nextCursor` to the end, awaiting `betweenPages` before each further page. */
+export async function listAllIds(user, path, query = {}, betweenPages = async () => {}) {
+  let page = await getJson(user, path, query);
+  const rows = [...page.data];
+  while (page.nextCursor) {
+    await betweenPages();
+    page = await getJson(user, path, { ...query, cursor: page.nextCursor });
+    rows.push(...page.data);
+  }
+  return rows.map((row) => row.id);
 }

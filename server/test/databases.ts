@@ -1,7 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { existsSync, readFileSync } from 'node:fs';
 import { parseEnv } from 'node:util';
-
 import pg from 'pg';
 
 const ENV_FILE = new URL('../.env', import.meta.url);

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-
-import { expectStatus } from './client.js';
+import { createCoach } from './builders.js';
+import { expectStatus, getJson } from './client.js';
 
 export function createShape(overrides = {}) {
   return { id: 'player-1', type: 'player', x: 0.25, y: 0.5, style: 'home', ...overrides };
@@ -37,7 +37,7 @@ export function createPlanBody(children = [], overrides = {}) {
   };
 }
 
-export async function createItem(user, body) {
+async function createItem(user, body) {
   return expectStatus(await user.put(`/items/${randomUUID()}`, body), 201);
 }
 
@@ -61,7 +61,7 @@ export function createPlaylist(user, clips = [], overrides = {}) {
 }
 
 export async function getItem(user, { id }) {
-  return expectStatus(await user.get(`/items/${id}`), 200);
+  return await getJson(user, `/items/${id}`);
 }
 
 /** Saves the item as it was read, with `changes`. Returns the response. */
@@ -90,22 +90,13 @@ export async function saveFromDiscover(user, { id }) {
   return expectStatus(await user.post(`/discover/${id}/save`), 201);
 }
 
-export async function getPage(user, path, query = {}) {
-  return expectStatus(await user.get(`${path}?${new URLSearchParams(query).toString()}`), 200);
-}
-
 export async function listTitles(user, path, query = {}) {
-  return (await getPage(user, path, query)).data.map((summary) => summary.title);
+  return (await getJson(user, path, query)).data.map((summary) => summary.title);
 }
 
-/** Follows `nextCursor` to the end, awaiting `betweenPages` before each further page. */
-export async function listAllIds(user, path, query, betweenPages = async () => {}) {
-  let page = await getPage(user, path, query);
-  const summaries = [...page.data];
-  while (page.nextCursor) {
-    await betweenPages();
-    page = await getPage(user, path, { ...query, cursor: page.nextCursor });
-    summaries.push(...page.data);
-  }
-  return summaries.map((summary) => summary.id);
+/** A new author's published drawing, and another coach who can find it in Discover. */
+export async function createPublishedDrawing(server) {
+  const [author, reader] = [await createCoach(server, 'Avery Author'), await createCoach(server)];
+  const drawing = await createDrawing(author);
+  return { author, reader, drawing, share: await publishItem(author, drawing) };
 }

@@ -2,7 +2,6 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
-
 import { afterAll, beforeAll, onTestFinished } from 'vitest';
 
 const SERVER_DIRECTORY = fileURLToPath(new URL('..', import.meta.url));

@@ -1,11 +1,10 @@
 import { beforeAll, expect, test } from 'vitest';
-
 import { type CreateCaller, createScenario, STATUS_CASES } from '../../test/fakes/status-cases.js';
 import { createUser } from './builders.js';
 import { createClient } from './client.js';
 import { setUpTestServer } from './test-server.js';
 
-// The app's in-memory API runs the same cases, which keeps it faithful to this server.
+// The app's in-memory API runs the same cases, which keeps its status codes equal to these.
 const server = setUpTestServer();
 
 const createCaller: CreateCaller = async (role) => {

@@ -1,11 +1,9 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-
 import type { FastifyInstance } from 'fastify';
 import { runOnce } from 'graphile-worker';
 import { afterAll, beforeAll, inject } from 'vitest';
-
 import { createServer } from '../src/app.js';
 import { type Config, configSchema, parseEnvironment } from '../src/config.js';
 import { createDatabase, type Database } from '../src/db/client.js';
@@ -51,8 +49,7 @@ export class TestServer {
 
   /** Runs the jobs that are due, including those that they enqueue. */
   async runJobs() {
-    const context = { config: this.config, database: this.database, logger: this.app.log };
-    await runOnce({ ...createRunnerOptions(context), pgPool: this.database.$client });
+    await runOnce({ ...createRunnerOptions(this.app), pgPool: this.database.$client });
   }
 
   async stop() {

@@ -5,7 +5,7 @@ import type { PlayerId, Position } from './play';
 /** A player at the freeze-frame's time, a player at another time, or a spot on the pitch. */
 export type Anchor = PlayerId | { player: PlayerId; time: number } | Position;
 
-export type Mark =
+type Mark =
   | { type: 'circle' | 'spotlight'; at: Anchor }
   | { type: 'text'; at: Anchor; label: string }
   | { type: 'arrow'; style: 'run' | 'pass' | 'shot'; through: [Anchor, ...Anchor[]] };

@@ -1,6 +1,5 @@
 import { writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
-
 import { createServer } from '../app.js';
 import { configSchema, parseEnvironment } from '../config.js';
 import { createDatabase } from '../db/client.js';

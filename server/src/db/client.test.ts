@@ -1,5 +1,4 @@
-import { afterEach, beforeEach, expect, it } from 'vitest';
-
+import { afterEach, beforeEach, expect, test } from 'vitest';
 import { createCoach, createTeam } from '../../test/builders.js';
 import { createClient, expectProblem, expectStatus } from '../../test/client.js';
 import { startDatabaseProxy } from '../../test/database-proxy.js';
@@ -16,14 +15,14 @@ beforeEach(async () => {
 });
 afterEach(() => proxy.stop());
 
-it('gives 503 while the database is unreachable and recovers without a restart', async () => {
+test('gives 503 while the database is unreachable and recovers without a restart', async () => {
   proxy.cutAll();
   expectProblem(await coach.get('/me'), 503, 'service_unavailable');
   proxy.restore();
   expectStatus(await coach.get('/me'), 200);
 });
 
-it('is live but not ready while the database refuses connections', async () => {
+test('is live but not ready while the database refuses connections', async () => {
   const client = createClient(peer);
   expectStatus(await client.get('/health/ready'), 200);
   proxy.stop();
@@ -31,7 +30,7 @@ it('is live but not ready while the database refuses connections', async () => {
   expectProblem(await client.get('/health/ready'), 503, 'service_unavailable');
 });
 
-it('loses no pool capacity to connections that are cut at BEGIN', async () => {
+test('loses no pool capacity to connections that are cut at BEGIN', async () => {
   proxy.cutOnText('begin');
   for (let attempt = 0; attempt < peer.config.DATABASE_POOL_SIZE; attempt += 1) {
     expectProblem(await coach.post('/teams', teamBody), 503, 'service_unavailable');
@@ -40,7 +39,7 @@ it('loses no pool capacity to connections that are cut at BEGIN', async () => {
   await createTeam(coach);
 });
 
-it('keeps nothing of a transaction whose connection is cut midway', async () => {
+test('keeps nothing of a transaction whose connection is cut midway', async () => {
   proxy.cutOnText('insert into "memberships"');
   expectProblem(await coach.post('/teams', teamBody), 503, 'service_unavailable');
   const { rowCount } = await server.database.$client.query(

@@ -2,7 +2,7 @@ import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
-const CASING = 'snake_case';
+export const COLUMN_CASING = 'snake_case';
 
 export type Database = NodePgDatabase & { $client: pg.Pool };
 export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
@@ -17,7 +17,7 @@ function ignoreConnectionError(): void {}
 export function createDatabase(connectionString: string, poolSize: number): Database {
   const pool = new pg.Pool({
     connectionString,
-    // One connection outlives the idle timeout, and with it any session-level advisory lock.
+    // One connection is exempt from the idle timeout, so it keeps a session-level advisory lock.
     min: 1,
     max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
@@ -28,13 +28,13 @@ export function createDatabase(connectionString: string, poolSize: number): Data
   pool.on('error', ignoreConnectionError);
   pool.on('connect', (client) => client.on('error', ignoreConnectionError));
 
-  const database = drizzle({ client: pool, casing: CASING });
+  const database = drizzle({ client: pool, casing: COLUMN_CASING });
   // Drizzle 0.45 does not release a pooled connection when BEGIN fails, so every database restart
   // would shrink the pool. Acquiring the connection here guarantees its release.
   database.transaction = async (run, config) => {
     const client = await pool.connect();
     try {
-      return await drizzle({ client, casing: CASING }).transaction(run, config);
+      return await drizzle({ client, casing: COLUMN_CASING }).transaction(run, config);
     } finally {
       client.release();
     }

@@ -5,6 +5,7 @@ export const SQL_STATE = {
   foreignKeyViolation: '23503',
   uniqueViolation: '23505',
   deadlockDetected: '40P01',
+  undefinedTable: '42P01',
 } as const;
 
 // Connection exceptions, too many connections, server shutdown or start-up, and socket errors.

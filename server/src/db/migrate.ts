@@ -1,15 +1,12 @@
 import { fileURLToPath } from 'node:url';
-
 import { sql } from 'drizzle-orm';
 import { readMigrationFiles } from 'drizzle-orm/migrator';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import { runMigrations } from 'graphile-worker';
-
 import { createDatabase, type Database } from './client.js';
-import { getSqlState } from './errors.js';
+import { getSqlState, SQL_STATE } from './errors.js';
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
-const UNDEFINED_TABLE_SQL_STATE = '42P01';
 
 /** Applies the pending migrations of the application and of the job queue. */
 export async function migrateDatabase(databaseUrl: string): Promise<void> {
@@ -26,7 +23,7 @@ async function countAppliedMigrations(database: Database): Promise<number> {
   try {
     return await database.$count(sql`drizzle.__drizzle_migrations`);
   } catch (error) {
-    if (getSqlState(error) === UNDEFINED_TABLE_SQL_STATE) return 0;
+    if (getSqlState(error) === SQL_STATE.undefinedTable) return 0;
     throw error;
   }
 }

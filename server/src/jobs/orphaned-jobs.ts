@@ -1,8 +1,7 @@
 import { sql } from 'drizzle-orm';
 import type { WorkerEvents } from 'graphile-worker';
-
+import type { BackgroundContext } from '../context.js';
 import { createDatabase, type Database } from '../db/client.js';
-import type { JobContext } from './job.js';
 
 const RECOVERY_INTERVAL_MS = 10_000;
 
@@ -17,12 +16,12 @@ async function unlockOrphanedJobs(connection: Database, ownPoolId: string): Prom
 }
 
 /**
- * graphile-worker leaves the jobs of a killed process locked for four hours. Each live worker pool
+ * graphile-worker leaves the jobs of a killed process locked for four hours. Each running worker pool
  * therefore holds an advisory lock on its id, which PostgreSQL releases with the connection, and
  * jobs of a pool without that lock are unlocked. Returns a function that stops the recovery.
  */
 export function startOrphanedJobRecovery(
-  { config, logger }: JobContext,
+  { config, log }: BackgroundContext,
   events: WorkerEvents,
 ): () => Promise<void> {
   const connection = createDatabase(config.DATABASE_URL, 1);
@@ -31,7 +30,7 @@ export function startOrphanedJobRecovery(
   events.once('pool:create', ({ workerPool }) => {
     const recoverJobs = (): void => {
       unlockOrphanedJobs(connection, workerPool.id).catch((error: unknown) =>
-        logger.warn({ err: error }, 'Job recovery failed'),
+        log.warn({ err: error }, 'Job recovery failed'),
       );
     };
     recoverJobs();

@@ -1,67 +1,82 @@
+import { EventEmitter } from 'node:events';
 import { sql } from 'drizzle-orm';
-import { beforeEach, expect, it, onTestFinished } from 'vitest';
-
+import { run } from 'graphile-worker';
+import { expect, onTestFinished, test } from 'vitest';
 import { setUpTestServer } from '../../test/test-server.js';
-import { deleteExpiredCredentialsJob as job } from '../modules/accounts/cleanup-job.js';
+import { deleteExpiredInvitesJob as job } from '../modules/teams/cleanup-job.js';
 import { enqueueJob } from './job.js';
-import { startJobRunner } from './runner.js';
+import { startOrphanedJobRecovery } from './orphaned-jobs.js';
+import { createRunnerOptions, startJobRunner } from './runner.js';
 
 const server = setUpTestServer({ JOB_CONCURRENCY: '1' });
 
-beforeEach(async () => {
-  await server.database.execute(sql`delete from graphile_worker._private_jobs`);
-});
-
-async function listJobKeys() {
+async function listJobIds() {
   const { rows } = await server.database.execute(
-    sql`select key from graphile_worker.jobs where key is not null order by key`,
+    sql`select id from graphile_worker.jobs where task_identifier = ${job.name} order by id`,
   );
-  return rows.map(({ key }) => key);
+  return rows.map(({ id }) => id);
 }
 
-function startRunner() {
-  onTestFinished(
-    startJobRunner({
-      config: server.config,
-      database: server.database,
-      logger: server.app.log,
-    }),
-  );
+async function countSessionLocks() {
+  const { rowCount } = await server.database.execute(sql`
+    select from pg_locks join pg_database on pg_database.oid = pg_locks.database
+    where locktype = 'advisory' and datname = current_database()`);
+  return rowCount;
 }
 
-async function enqueueLockedJob(poolId) {
-  await enqueueJob(server.database, job, undefined, { jobKey: poolId });
-  await server.database.execute(
-    sql`update graphile_worker._private_jobs set locked_at = now(), locked_by = key where key = ${poolId}`,
-  );
-}
-
-it('discards a job whose transaction rolls back', async () => {
-  const transaction = server.database.transaction(async (executor) => {
-    await enqueueJob(executor, job, undefined, { jobKey: 'discarded' });
-    executor.rollback();
+/** Starts a worker pool that locks a new job until the test ends. Resolves to the job's id. */
+async function lockJobInPool(events = new EventEmitter()) {
+  let reportJobId, finishJob;
+  const jobId = new Promise((resolve) => (reportJobId = resolve));
+  const jobResult = new Promise((resolve) => (finishJob = resolve));
+  await enqueueJob(server.database, job, undefined);
+  const runner = await run({
+    ...createRunnerOptions(server.app),
+    connectionString: server.config.DATABASE_URL,
+    concurrency: 1,
+    events,
+    parsedCronItems: [],
+    taskList: {
+      [job.name]: (_payload, helpers) => {
+        reportJobId(helpers.job.id);
+        return jobResult;
+      },
+    },
   });
-  await expect(transaction).rejects.toThrow('Rollback');
-  expect(await listJobKeys()).toEqual([]);
+  onTestFinished(() => {
+    finishJob();
+    return runner.stop();
+  });
+  return jobId;
+}
+
+test('discards a job whose transaction rolls back', async () => {
+  const result = server.database.transaction(async (transaction) => {
+    await enqueueJob(transaction, job, undefined);
+    transaction.rollback();
+  });
+
+  await expect(result).rejects.toThrow('Rollback');
+  expect(await listJobIds()).toEqual([]);
 });
 
-it('runs a due job and leaves a later one', async () => {
-  startRunner();
-  await enqueueJob(server.database, job, undefined, {
-    jobKey: 'later',
-    runAt: new Date('2098-01-01'),
-  });
-  await enqueueJob(server.database, job, undefined, { jobKey: 'due' });
-  await expect.poll(listJobKeys).toEqual(['later']);
+test('runs an enqueued job', async () => {
+  await enqueueJob(server.database, job, undefined);
+  expect(await listJobIds()).toHaveLength(1);
+
+  onTestFinished(startJobRunner(server.app));
+
+  await expect.poll(listJobIds).toEqual([]);
 });
 
-it("runs a dead worker pool's locked job and leaves a live pool's", async () => {
-  const livePool = await server.database.$client.connect();
-  onTestFinished(() => livePool.release(true));
-  await livePool.query("select pg_advisory_lock(hashtextextended('live-pool', 0))");
-  await enqueueLockedJob('live-pool');
-  await enqueueLockedJob('dead-pool');
+test('recovers only the job of a worker pool that holds no advisory lock', async () => {
+  const events = new EventEmitter();
+  onTestFinished(startOrphanedJobRecovery(server.app, events));
+  const ownedJobId = await lockJobInPool(events);
+  await expect.poll(countSessionLocks).toBe(1);
+  await lockJobInPool();
 
-  startRunner();
-  await expect.poll(listJobKeys).toEqual(['live-pool']);
+  onTestFinished(startJobRunner(server.app));
+
+  await expect.poll(listJobIds).toEqual([ownedJobId]);
 });

@@ -1,6 +1,5 @@
 import { EventEmitter } from 'node:events';
 import { setTimeout as delay } from 'node:timers/promises';
-
 import {
   Logger,
   parseCronItems,
@@ -10,11 +9,11 @@ import {
   type WorkerEvents,
 } from 'graphile-worker';
 import type pg from 'pg';
-
+import type { BackgroundContext } from '../context.js';
 import { createDatabase } from '../db/client.js';
 import { unwrapQueryError } from '../db/errors.js';
 import { JOBS } from './job-list.js';
-import type { Job, JobContext } from './job.js';
+import type { Job } from './job.js';
 import { startOrphanedJobRecovery } from './orphaned-jobs.js';
 
 const RESTART_DELAY_MS = 1000;
@@ -25,7 +24,7 @@ const LOG_LEVEL_BY_WORKER_LEVEL = {
   debug: 'trace',
 } as const;
 
-function createTask(job: Job, context: JobContext): Task {
+function createTask(job: Job, context: BackgroundContext): Task {
   return async (payload) => {
     try {
       await job.run(context, payload);
@@ -36,11 +35,11 @@ function createTask(job: Job, context: JobContext): Task {
   };
 }
 
-export function createRunnerOptions(context: JobContext): RunnerOptions {
+export function createRunnerOptions(context: BackgroundContext): RunnerOptions {
   return {
     taskList: Object.fromEntries(JOBS.map((job) => [job.name, createTask(job, context)])),
     logger: new Logger(
-      () => (level, message) => context.logger[LOG_LEVEL_BY_WORKER_LEVEL[level]](message),
+      () => (level, message) => context.log[LOG_LEVEL_BY_WORKER_LEVEL[level]](message),
     ),
     noHandleSignals: true,
   };
@@ -48,7 +47,7 @@ export function createRunnerOptions(context: JobContext): RunnerOptions {
 
 /** Runs one worker pool until `stopRequest` resolves. Rejects when the pool loses the database. */
 async function runWorkerPool(
-  context: JobContext,
+  context: BackgroundContext,
   pgPool: pg.Pool,
   stopRequest: Promise<void>,
 ): Promise<void> {
@@ -74,7 +73,11 @@ async function runWorkerPool(
     if (!outcome) return await runner.stop();
 
     // Not awaited: a pool that has failed to record several results may never finish stopping.
-    runner.stop().catch((error: unknown) => context.logger.warn({ err: error }, 'Stop failed'));
+    runner
+      .stop()
+      .catch((error: unknown) =>
+        context.log.warn({ err: error }, 'Stopping the failed worker pool failed'),
+      );
     throw outcome.error;
   } finally {
     await stopRecovery();
@@ -86,7 +89,7 @@ async function runWorkerPool(
  * therefore replaced, and its successor recovers those jobs like the jobs of a killed process.
  * Returns a function that stops the runner after its running jobs have finished.
  */
-export function startJobRunner(context: JobContext): () => Promise<void> {
+export function startJobRunner(context: BackgroundContext): () => Promise<void> {
   const { DATABASE_URL, JOB_CONCURRENCY } = context.config;
   // A separate pool, because the runner holds one connection for LISTEN.
   const pgPool = createDatabase(DATABASE_URL, JOB_CONCURRENCY + 1).$client;
@@ -100,7 +103,7 @@ export function startJobRunner(context: JobContext): () => Promise<void> {
       try {
         await runWorkerPool(context, pgPool, stopRequest);
       } catch (error) {
-        context.logger.warn({ err: error }, 'The job runner failed; restarting it');
+        context.log.warn({ err: error }, 'The job runner failed; restarting it');
         await delay(RESTART_DELAY_MS);
       }
     }

@@ -1,4 +1,4 @@
-/** Every `code` of an error response, with its HTTP status. The app maps a code to the user's words. */
+/** Every `code` of an error response, with its HTTP status. The app maps each code to a message. */
 export const STATUS_BY_ERROR_CODE = {
   validation_failed: 400,
   unauthenticated: 401,

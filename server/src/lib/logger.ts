@@ -1,5 +1,4 @@
 import type { FastifyRequest, FastifyServerOptions } from 'fastify';
-
 import type { Config } from '../config.js';
 import { unwrapQueryError } from '../db/errors.js';
 

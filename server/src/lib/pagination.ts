@@ -1,6 +1,5 @@
 import { type AnyColumn, type SQL, sql } from 'drizzle-orm';
 import { z } from 'zod';
-
 import { LIMITS } from '../limits.js';
 import { createValidationError } from './api-error.js';
 import { idSchema } from './schemas.js';

@@ -1,5 +1,4 @@
 import { z } from 'zod';
-
 import { levelEnum, sportEnum } from '../db/schema/teams.js';
 import { type ErrorCode, STATUS_BY_ERROR_CODE } from './error-codes.js';
 

@@ -1,6 +1,5 @@
 import type { FastifyRequest } from 'fastify';
 import fastifyPlugin from 'fastify-plugin';
-
 import type { UserRow } from '../db/schema/accounts.js';
 import { ApiError } from '../lib/api-error.js';
 import { createSessionResolver } from '../modules/accounts/sessions.js';

@@ -4,13 +4,16 @@ import {
   hasZodFastifySchemaValidationErrors,
   isResponseSerializationError,
 } from 'fastify-type-provider-zod';
-
 import { getSqlState, isDatabaseUnavailable, SQL_STATE } from '../db/errors.js';
 import { ApiError } from '../lib/api-error.js';
 import type { Problem } from '../lib/schemas.js';
 
 const MAX_REPORTED_ISSUE_COUNT = 20;
-const CONFLICT_SQL_STATES = new Set<string | undefined>(Object.values(SQL_STATE));
+const CONFLICT_SQL_STATES = new Set<string | undefined>([
+  SQL_STATE.foreignKeyViolation,
+  SQL_STATE.uniqueViolation,
+  SQL_STATE.deadlockDetected,
+]);
 // Class 22 is a value that its column cannot hold, such as the year 0.
 const DATA_EXCEPTION_CLASS = '22';
 

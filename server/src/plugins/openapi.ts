@@ -1,7 +1,6 @@
 import fastifySwagger from '@fastify/swagger';
 import fastifyPlugin from 'fastify-plugin';
 import { jsonSchemaTransform, jsonSchemaTransformObject } from 'fastify-type-provider-zod';
-
 import { problemSchema } from '../lib/schemas.js';
 import { LIMITS } from '../limits.js';
 

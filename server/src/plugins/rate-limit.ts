@@ -1,6 +1,5 @@
 import fastifyRateLimit, { normalizeIP } from '@fastify/rate-limit';
 import fastifyPlugin from 'fastify-plugin';
-
 import { ApiError } from '../lib/api-error.js';
 
 /** Counts per account, or per address on public routes. Each process keeps its own counters. */

@@ -1,5 +1,4 @@
 import { beforeAll, describe, expect, test } from 'vitest';
-
 import { addStaff, createCoach, createTeam } from '../builders.js';
 import { createClient, expectStatus } from '../client.js';
 import { setUpTestServer } from '../test-server.js';
@@ -46,7 +45,7 @@ test.each(listCases(protectedOperations))(
   },
 );
 
-async function createRivalCoach() {
+async function createOtherTeamOwner() {
   const coach = await createCoach(server);
   await createTeam(coach);
   return coach;
@@ -60,7 +59,7 @@ async function createRemovedCoach() {
 }
 
 describe.each([
-  ["another team's owner", createRivalCoach],
+  ["another team's owner", createOtherTeamOwner],
   ['a removed coach', createRemovedCoach],
 ])('%s', (_description, createOutsider) => {
   let outsider;
@@ -81,10 +80,10 @@ describe.each([
       const ids = [...Object.values(fieldIds), ...Object.values(pathIds)];
       // Without filters, a list returns all that it can.
       const input = { ...operation.createInput(scenario), query: {} };
-      const namesTeamResource = ids.some((id) => JSON.stringify(input).includes(id));
+      const referencesTeamResource = ids.some((id) => JSON.stringify(input).includes(id));
       const response = await sendInput(outsider, operation, input);
 
-      if (namesTeamResource) expectStatus(response, STATUS_EXCEPTIONS[operation.name] ?? 403);
+      if (referencesTeamResource) expectStatus(response, STATUS_EXCEPTIONS[operation.name] ?? 403);
       for (const secret of [PRIVATE_TEXT, team.inviteCode, ...members.map(({ email }) => email)]) {
         expect(response.body).not.toContain(secret);
       }

@@ -1,6 +1,5 @@
 import { beforeAll, expect, test } from 'vitest';
-
-import { expectStatus } from '../client.js';
+import { getJson } from '../client.js';
 import { setUpTestServer } from '../test-server.js';
 import { generateMutations } from './mutations.js';
 import { listCases, OPERATIONS, sendInput } from './operations.js';
@@ -23,7 +22,7 @@ function isAcceptable({ statusCode, headers }) {
 }
 
 test.each(listCases(OPERATIONS))(
-  '%s accepts or refuses hostile values, without a 5xx',
+  '%s accepts or refuses invalid and extreme values, without a 5xx',
   async (_name, operation) => {
     const failures = [];
     for (const { field, value, input } of generateMutations(operation, scenario)) {
@@ -38,7 +37,7 @@ test.each(listCases(OPERATIONS))(
 
 test("the log holds no token, signed URL, e-mail address or team's text", async () => {
   const { owner, members, pathIds } = scenario;
-  const { url } = expectStatus(await owner.get(`/media/${pathIds.videos}`), 200);
+  const { url } = await getJson(owner, `/media/${pathIds.videos}`);
   await owner.get(url);
   for (const operation of OPERATIONS.filter(({ method }) => method === 'GET')) {
     await sendInput(owner, operation, operation.createInput(scenario));

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-
 import { computeSha256 } from '../../src/lib/tokens.js';
 
 const SEED = process.env.INPUT_SEED ?? 'drillside';
@@ -80,7 +79,7 @@ function replaceField(body, path, json) {
 
 const VALUES_BY_LOCATION = { params: URL_VALUES, query: URL_VALUES, headers: HEADER_VALUES };
 
-/** Yields valid inputs of `operation`, in each of which one field has a hostile value. */
+/** Yields valid inputs of `operation`, in each of which one field has an invalid or extreme value. */
 export function* generateMutations(operation, scenario) {
   const template = operation.createInput(scenario);
 

@@ -1,15 +1,12 @@
-import { randomUUID } from 'node:crypto';
-
-import { appendMessages } from '../../src/modules/chat/append-messages.js';
 import { createCoach, createTeamWithMembers } from '../builders.js';
 import { createEvent } from '../calendar-builders.js';
-import { expectStatus } from '../client.js';
+import { storeMessage } from '../chat-socket.js';
+import { expectStatus, getJson } from '../client.js';
 import {
   createDrawing,
   createPlan,
   createPlaylist,
   editItem,
-  getPage,
   shareItem,
 } from '../item-builders.js';
 import {
@@ -18,7 +15,7 @@ import {
   uploadThumbnail,
   uploadVideo,
   uploadVoiceover,
-} from '../media.js';
+} from '../media-builders.js';
 
 /** In the team's name, every title and the message. */
 export const PRIVATE_TEXT = 'Confidential';
@@ -41,9 +38,7 @@ async function createSharedItems(server, owner, team) {
 }
 
 async function createMessage(server, team, author) {
-  const { inserted } = await appendMessages(server.database, team.id, [
-    { type: 'message:send', clientId: randomUUID(), authorId: author.id, body: PRIVATE_TEXT },
-  ]);
+  const { inserted } = await storeMessage(server, author, team, PRIVATE_TEXT);
   return inserted[0];
 }
 
@@ -87,7 +82,7 @@ export async function createScenario(server) {
     events: event.id,
     'calendar-feeds': feed.url.split('/').at(-2),
     messages: message.id,
-    revisions: (await getPage(owner, `/items/${drawing.id}/revisions`)).data[0].id,
+    revisions: (await getJson(owner, `/items/${drawing.id}/revisions`)).data[0].id,
     discover: drawing.id,
     playlists: playlist.id,
     views: clip.id,
@@ -96,7 +91,7 @@ export async function createScenario(server) {
     media: clip.videoKey,
     uploads: await createUpload(owner, Buffer.alloc(2)),
     reports: expectStatus(await owner.post('/reports', reportBody), 201).id,
-    passkeys: (await getPage(owner, '/me/passkeys')).data[0].id,
+    passkeys: (await getJson(owner, '/me/passkeys')).data[0].id,
     blocks: (await createCoach(server)).id,
   };
   return { team, owner, members: [owner, staff, player], fieldIds, pathIds };

@@ -1,13 +1,11 @@
 import { randomUUID } from 'node:crypto';
-
 import { afterAll, afterEach, expect, test } from 'vitest';
-
 import { createCoach, createTeam } from '../builders.js';
 import { openChat } from '../chat-socket.js';
-import { createClient, expectStatus } from '../client.js';
+import { createClient, expectStatus, listAllIds } from '../client.js';
 import { startDatabaseProxy } from '../database-proxy.js';
-import { createDrawingBody, listAllIds } from '../item-builders.js';
-import { saveClip, uploadVideo } from '../media.js';
+import { createDrawingBody } from '../item-builders.js';
+import { createClip, uploadVideo } from '../media-builders.js';
 import { setUpServerProcess } from '../server-process.js';
 import { setUpTestServer } from '../test-server.js';
 import { waitUntilCut, waitUntilJobsFinish } from './support.js';
@@ -57,7 +55,7 @@ test('concurrent saves get 503 during two outages, and each is stored once after
   );
 
   expect(new Set(failures.map(String))).toEqual(new Set(['503,service_unavailable,5']));
-  expect((await listAllIds(client, '/items', {})).sort()).toEqual(savedIds.flat().sort());
+  expect((await listAllIds(client, '/items')).sort()).toEqual(savedIds.flat().sort());
 });
 
 test.each([
@@ -70,7 +68,7 @@ test.each([
   const logOffset = serverProcess.logLines.length;
 
   proxy.cutAllOnText(statement);
-  const clip = expectStatus(await saveClip(coach, sourceId), 201);
+  const clip = await createClip(coach, sourceId);
   await expect
     .poll(() => serverProcess.logLines.slice(logOffset).join())
     .toMatch(/Failed to (fail|complete) jobs/);

@@ -1,15 +1,12 @@
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
-
 import { expect, test } from 'vitest';
-
 import { createCoach } from '../builders.js';
 import { getDatabaseUrl } from '../databases.js';
-import { createUpload } from '../media.js';
+import { createUpload, getUploadOffset, openChunkRequest } from '../media-builders.js';
 import { startServerProcess } from '../server-process.js';
 import { setUpTestServer } from '../test-server.js';
-import { getUploadOffset, openChunkRequest } from './support.js';
 
 const server = setUpTestServer();
 

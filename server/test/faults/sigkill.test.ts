@@ -1,30 +1,24 @@
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { existsSync, readFileSync } from 'node:fs';
-
 import { expect, test, vi } from 'vitest';
-
 import { createCoach, createTeam } from '../builders.js';
-import { createClient, expectStatus } from '../client.js';
-import { createDrawing, listAllIds } from '../item-builders.js';
+import { createClient, expectStatus, listAllIds } from '../client.js';
+import { createDrawing } from '../item-builders.js';
 import {
+  createClip,
   createCutClip,
   createUpload,
   downloadMedia,
   getMediaPath,
-  saveClip,
+  getUploadOffset,
+  openChunkRequest,
   sendChunk,
   uploadVideo,
-} from '../media.js';
+} from '../media-builders.js';
 import { startServerProcess } from '../server-process.js';
 import { setUpTestServer } from '../test-server.js';
-import {
-  getUploadOffset,
-  lockRows,
-  openChunkRequest,
-  waitUntilCut,
-  waitUntilJobsFinish,
-} from './support.js';
+import { lockRows, waitUntilCut, waitUntilJobsFinish } from './support.js';
 
 // Some tests start two processes, one after the other.
 vi.setConfig({ testTimeout: 150_000 });
@@ -62,7 +56,7 @@ test('a cut that is killed before its commit finishes after a restart', async ()
   const coach = await createCoach(server);
   const sourceId = await uploadVideo(server, coach);
   const uninterruptedClip = await createCutClip(server, coach, sourceId);
-  const clip = expectStatus(await saveClip(coach, sourceId), 201);
+  const clip = await createClip(coach, sourceId);
 
   await killDuringJob(clip.videoKey);
   await startServerProcess(server);
@@ -85,12 +79,12 @@ test('an account deletion that is killed before its commit deletes nothing', asy
   await Promise.all([expect(deletion).rejects.toThrow(), serverProcess.stop('SIGKILL')]);
   await lock.release();
 
-  expect(await listAllIds(coach, '/teams', {})).toEqual([team.id]);
-  expect(await listAllIds(coach, '/items', {})).toEqual([drawing.id]);
+  expect(await listAllIds(coach, '/teams')).toEqual([team.id]);
+  expect(await listAllIds(coach, '/items')).toEqual([drawing.id]);
   expectStatus(await coach.delete('/me'), 204);
 });
 
-test("a deleted account's files go after a restart, when their removal was killed", async () => {
+test("a deleted account's files are removed after a restart, when their removal was killed", async () => {
   const coach = await createCoach(server);
   const sourceId = await uploadVideo(server, coach);
   const { videoKey } = await createCutClip(server, coach, sourceId);

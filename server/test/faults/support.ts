@@ -1,8 +1,5 @@
-import { request } from 'node:http';
-
 import { expect, onTestFinished } from 'vitest';
-
-import { expectStatus } from '../client.js';
+import { getItem } from '../item-builders.js';
 
 // A new process first has to start its worker threads, which is slow on a busy machine.
 const JOB_POLL_OPTIONS = { timeout: 50_000 };
@@ -32,29 +29,9 @@ export async function lockRows(server, table, column, value) {
   };
 }
 
-/** Opens the request for all of `content` from `start`. The caller writes its body. */
-export async function openChunkRequest(target, user, uploadId, content, start = 0) {
-  return request(`${await target.listen()}/uploads/${uploadId}`, {
-    method: 'PUT',
-    headers: {
-      authorization: `Bearer ${user.token}`,
-      'content-type': 'application/octet-stream',
-      'content-length': content.length - start,
-      'content-range': `bytes ${start}-${content.length - 1}/${content.length}`,
-    },
-  });
-}
-
-export async function getUploadOffset(user, uploadId) {
-  return Number((await user.send('HEAD', `/uploads/${uploadId}`)).headers['upload-offset']);
-}
-
 export function waitUntilCut(user, clip) {
   return expect
-    .poll(
-      async () => expectStatus(await user.get(`/items/${clip.id}`), 200).videoStatus,
-      JOB_POLL_OPTIONS,
-    )
+    .poll(async () => (await getItem(user, clip)).videoStatus, JOB_POLL_OPTIONS)
     .toBe('ready');
 }
 

@@ -1,5 +1,4 @@
 import { expect, test } from 'vitest';
-
 import { createAuthenticator } from '../authenticator.js';
 import {
   addPlayer,
@@ -9,14 +8,19 @@ import {
   createTeam,
   requestSignInOptions,
 } from '../builders.js';
-import { getBodies, openChat } from '../chat-socket.js';
-import { createClient, expectProblem, expectStatus } from '../client.js';
-import { createUpload, readFixture, saveClip, sendChunk } from '../media.js';
+import { ACCESS_REVOKED_CLOSE_CODE, getBodies, openChat } from '../chat-socket.js';
+import {
+  createClient,
+  expectProblem,
+  expectStatus,
+  getJson,
+  getSortedStatuses,
+} from '../client.js';
+import { createClip, createUpload, readFixture, sendChunk } from '../media-builders.js';
 import { setUpServerProcess } from '../server-process.js';
 import { setUpTestServer } from '../test-server.js';
 import { waitUntilCut } from './support.js';
 
-const ACCESS_REVOKED = 4403;
 const server = setUpTestServer({ WRONG_INVITE_CODES_PER_ACCOUNT: '3' });
 const first = setUpServerProcess(server);
 const second = setUpServerProcess(server);
@@ -39,7 +43,7 @@ test('a sign-in that starts on one process finishes on the other', async () => {
   });
 
   const client = createClient(first, expectStatus(response, 201).token);
-  expect(expectStatus(await client.get('/me'), 200).email).toBe(email);
+  expect((await getJson(client, '/me')).email).toBe(email);
 });
 
 test('a sign-out on one process ends the session on the other', async () => {
@@ -65,7 +69,7 @@ test('a removal on one process closes the socket and ends access on the other', 
   const chat = await openChat(second, player, team);
   expectStatus(await owner.delete(`/teams/${team.id}/members/${player.id}`), 204);
 
-  expect(await chat.closeCode).toBe(ACCESS_REVOKED);
+  expect(await chat.closeCode).toBe(ACCESS_REVOKED_CLOSE_CODE);
   expectProblem(await player.get(`/teams/${team.id}/hub`), 403, 'team_membership_required');
 });
 
@@ -74,18 +78,18 @@ test('a video whose chunks are sent to both processes at once is stored once and
   const clients = [coach, createClient(second, coach.token)];
   const content = readFixture('h264-gps.mp4');
   const id = await createUpload(coach, content);
-  const clip = expectStatus(await saveClip(coach, id), 201);
+  const clip = await createClip(coach, id);
 
   for (let start = 0; start < content.length; start += 20_000) {
     const end = Math.min(start + 20_000, content.length);
     const responses = await Promise.all(
       clients.map((client) => sendChunk(client, id, content, start, end)),
     );
-    expect(responses.map((response) => response.statusCode).sort()).toEqual([204, 409]);
+    expect(getSortedStatuses(responses)).toEqual([204, 409]);
   }
 
   await waitUntilCut(coach, clip);
-  const { url } = expectStatus(await coach.get(`/media/${id}`), 200);
+  const { url } = await getJson(coach, `/media/${id}`);
   expect((await createClient(second).get(url)).rawPayload.equals(content)).toBe(true);
 });
 
@@ -96,5 +100,5 @@ test('the limit on wrong invite codes counts both processes together', async () 
       createClient(target, token).post('/teams/join', { code: 'ZZZZZZ' }),
     ),
   );
-  expect(responses.map(({ statusCode }) => statusCode).sort()).toEqual([404, 404, 404, 429, 429]);
+  expect(getSortedStatuses(responses)).toEqual([404, 404, 404, 429, 429]);
 });

@@ -1,5 +1,4 @@
 import { bigint, index, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-
 import { timestampColumn } from '../columns.js';
 
 export const userRoleEnum = pgEnum('user_role', ['coach', 'player']);

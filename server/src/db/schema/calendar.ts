@@ -2,7 +2,6 @@ import { sql } from 'drizzle-orm';
 import {
   boolean,
   check,
-  foreignKey,
   index,
   integer,
   pgEnum,
@@ -11,10 +10,9 @@ import {
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
-
 import { timestampColumn } from '../columns.js';
 import { items } from './items.js';
-import { memberships, teams } from './teams.js';
+import { createMembershipForeignKey, teams } from './teams.js';
 
 export const eventTypeEnum = pgEnum('event_type', ['practice', 'game', 'meeting', 'other']);
 export const rsvpStatusEnum = pgEnum('rsvp_status', ['yes', 'no', 'maybe']);
@@ -61,11 +59,7 @@ export const rsvps = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.eventId, table.userId] }),
-    foreignKey({
-      name: 'rsvps_membership_fk',
-      columns: [table.teamId, table.userId],
-      foreignColumns: [memberships.teamId, memberships.userId],
-    }).onDelete('cascade'),
+    createMembershipForeignKey('rsvps_membership_fk', table),
     index('rsvps_membership_index').on(table.teamId, table.userId),
   ],
 );
@@ -80,11 +74,7 @@ export const calendarFeeds = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.teamId, table.userId] }),
-    foreignKey({
-      name: 'calendar_feeds_membership_fk',
-      columns: [table.teamId, table.userId],
-      foreignColumns: [memberships.teamId, memberships.userId],
-    }).onDelete('cascade'),
+    createMembershipForeignKey('calendar_feeds_membership_fk', table),
   ],
 );
 

@@ -1,19 +1,9 @@
 import { sql } from 'drizzle-orm';
-import {
-  foreignKey,
-  integer,
-  pgEnum,
-  pgTable,
-  primaryKey,
-  text,
-  uniqueIndex,
-  uuid,
-} from 'drizzle-orm/pg-core';
-
+import { integer, pgEnum, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { timestampColumn } from '../columns.js';
 import { users } from './accounts.js';
 import { itemTypeEnum } from './items.js';
-import { memberships, teams } from './teams.js';
+import { createMembershipForeignKey, teams } from './teams.js';
 
 export const messageKindEnum = pgEnum('message_kind', ['text', 'notice']);
 
@@ -68,10 +58,6 @@ export const readCursors = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.teamId, table.userId] }),
-    foreignKey({
-      name: 'read_cursors_membership_fk',
-      columns: [table.teamId, table.userId],
-      foreignColumns: [memberships.teamId, memberships.userId],
-    }).onDelete('cascade'),
+    createMembershipForeignKey('read_cursors_membership_fk', table),
   ],
 );

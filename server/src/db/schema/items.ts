@@ -14,7 +14,6 @@ import {
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
-
 import type { ItemContent, ItemPreview } from '../../modules/items/schemas/content.js';
 import type { Frame } from '../../modules/items/schemas/shape.js';
 import { timestampColumn } from '../columns.js';

@@ -1,5 +1,4 @@
 import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-
 import { timestampColumn } from '../columns.js';
 import { drawingKindEnum, itemTypeEnum, tsvector } from './items.js';
 import { shares } from './shares.js';

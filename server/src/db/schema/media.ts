@@ -11,7 +11,6 @@ import {
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
-
 import { timestampColumn } from '../columns.js';
 import { users } from './accounts.js';
 import { teams } from './teams.js';

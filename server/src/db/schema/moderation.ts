@@ -9,7 +9,6 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
-
 import { timestampColumn } from '../columns.js';
 import { users } from './accounts.js';
 

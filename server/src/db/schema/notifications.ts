@@ -1,7 +1,6 @@
-import { foreignKey, pgEnum, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
-
+import { pgEnum, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { sessions } from './accounts.js';
-import { memberships } from './teams.js';
+import { createMembershipForeignKey } from './teams.js';
 
 export const pushPlatformEnum = pgEnum('push_platform', ['ios', 'android']);
 
@@ -19,11 +18,7 @@ export const teamMutes = pgTable(
   { teamId: uuid().notNull(), userId: uuid().notNull() },
   (table) => [
     primaryKey({ columns: [table.teamId, table.userId] }),
-    foreignKey({
-      name: 'team_mutes_membership_fk',
-      columns: [table.teamId, table.userId],
-      foreignColumns: [memberships.teamId, memberships.userId],
-    }).onDelete('cascade'),
+    createMembershipForeignKey('team_mutes_membership_fk', table),
   ],
 );
 

@@ -1,5 +1,4 @@
 import { index, pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core';
-
 import { timestampColumn } from '../columns.js';
 import { users } from './accounts.js';
 import { items } from './items.js';

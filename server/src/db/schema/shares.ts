@@ -1,6 +1,5 @@
 import { sql } from 'drizzle-orm';
 import { check, index, pgEnum, pgTable, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
-
 import { timestampColumn } from '../columns.js';
 import { users } from './accounts.js';
 import { items } from './items.js';

@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import {
   boolean,
+  foreignKey,
   index,
   pgEnum,
   pgTable,
@@ -9,8 +10,9 @@ import {
   text,
   uniqueIndex,
   uuid,
+  type AnyPgColumn,
+  type ForeignKeyBuilder,
 } from 'drizzle-orm/pg-core';
-
 import { timestampColumn } from '../columns.js';
 import { users } from './accounts.js';
 
@@ -57,6 +59,18 @@ export const memberships = pgTable(
       .where(sql`role = 'owner'`),
   ],
 );
+
+/** For a table whose rows are deleted when their user leaves their team. */
+export function createMembershipForeignKey(
+  name: string,
+  { teamId, userId }: Record<'teamId' | 'userId', AnyPgColumn>,
+): ForeignKeyBuilder {
+  return foreignKey({
+    name,
+    columns: [teamId, userId],
+    foreignColumns: [memberships.teamId, memberships.userId],
+  }).onDelete('cascade');
+}
 
 export const joinRequests = pgTable(
   'join_requests',

@@ -1,6 +1,5 @@
 import { addMinutes } from 'date-fns';
 import { and, eq, gt } from 'drizzle-orm';
-
 import type { Database } from '../../db/client.js';
 import { getFirstRow } from '../../db/rows.js';
 import { passkeyChallenges } from '../../db/schema/accounts.js';

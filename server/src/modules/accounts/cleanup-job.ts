@@ -1,5 +1,4 @@
 import { lt } from 'drizzle-orm';
-
 import { passkeyChallenges, sessions } from '../../db/schema/accounts.js';
 import type { Job } from '../../jobs/job.js';
 import { getSessionCutoff } from './sessions.js';

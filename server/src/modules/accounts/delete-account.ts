@@ -1,12 +1,12 @@
 import { and, eq, ne } from 'drizzle-orm';
-
 import type { Database, Transaction } from '../../db/client.js';
 import { passkeyChallenges, users } from '../../db/schema/accounts.js';
+import { items } from '../../db/schema/items.js';
 import { memberships, teams } from '../../db/schema/teams.js';
 import { enqueueJob } from '../../jobs/job.js';
 import { ApiError } from '../../lib/api-error.js';
 import { publishMemberChange, revokeSockets } from '../chat/signals.js';
-import { deleteItemsOfOwner } from '../items/delete-item.js';
+import { deleteItems } from '../items/delete-item.js';
 import { deleteUnusedMediaJob } from '../media/jobs/delete-unused-media-job.js';
 import { lockSignedInUser } from './guards.js';
 
@@ -39,7 +39,7 @@ export async function deleteAccount(database: Database, userId: string): Promise
   await database.transaction(async (transaction) => {
     const user = await lockSignedInUser(transaction, userId);
     await deleteOwnedTeams(transaction, userId);
-    await deleteItemsOfOwner(transaction, userId);
+    await deleteItems(transaction, eq(items.ownerId, userId));
     await transaction.delete(passkeyChallenges).where(eq(passkeyChallenges.email, user.email));
     await publishMemberChange(transaction, userId);
     await transaction.delete(users).where(eq(users.id, userId));

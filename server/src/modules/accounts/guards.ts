@@ -1,5 +1,4 @@
 import { eq } from 'drizzle-orm';
-
 import type { Transaction } from '../../db/client.js';
 import { type UserRow, users } from '../../db/schema/accounts.js';
 import { ApiError } from '../../lib/api-error.js';
@@ -14,7 +13,7 @@ export function requireCoachAccount(user: Pick<UserRow, 'role'>): void {
 }
 
 /**
- * Returns the current row and holds off a role change or deletion of the account until the
+ * Returns the current row and blocks a role change or deletion of the account until the
  * transaction ends. Lock a user before any team, to avoid deadlocks.
  */
 export async function lockUser(

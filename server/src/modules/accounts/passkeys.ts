@@ -1,6 +1,5 @@
 import { and, eq } from 'drizzle-orm';
-
-import type { Config } from '../../config.js';
+import type { ServerContext } from '../../context.js';
 import type { Database, Executor, Transaction } from '../../db/client.js';
 import { passkeys, type UserRow } from '../../db/schema/accounts.js';
 import { ApiError } from '../../lib/api-error.js';
@@ -14,7 +13,7 @@ import { LIMITS } from '../../limits.js';
 import { consumeChallenge, storeChallenge } from './challenges.js';
 import { lockSignedInUser } from './guards.js';
 import type { AddPasskeyBody, Passkey, RegistrationChallenge } from './schemas.js';
-import { generateCreationOptions, type StoredCredential, verifyRegistration } from './webauthn.js';
+import { generateCreationOptions, verifyRegistration, type StoredCredential } from './webauthn.js';
 
 export async function listCredentials(
   executor: Executor,
@@ -68,8 +67,7 @@ async function requirePasskeyCapacity(executor: Executor, userId: string): Promi
 }
 
 export async function createAddPasskeyOptions(
-  database: Database,
-  config: Config,
+  { config, database }: ServerContext,
   user: UserRow,
 ): Promise<RegistrationChallenge> {
   // Checked here too, so that the phone does not store a passkey that the server then refuses.
@@ -83,8 +81,7 @@ export async function createAddPasskeyOptions(
 }
 
 export async function addPasskey(
-  database: Database,
-  config: Config,
+  { config, database }: ServerContext,
   userId: string,
   body: AddPasskeyBody,
 ): Promise<Passkey> {

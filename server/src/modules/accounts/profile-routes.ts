@@ -1,5 +1,4 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
-
 import { createPageSchema, pageQuerySchema } from '../../lib/pagination.js';
 import { idParamsSchema, noContentSchema } from '../../lib/schemas.js';
 import { deleteAccount } from './delete-account.js';
@@ -61,7 +60,7 @@ export const profileRoutes: FastifyPluginAsyncZod = async (app) => {
         response: { 200: registrationChallengeSchema },
       },
     },
-    ({ user }) => createAddPasskeyOptions(app.database, app.config, user),
+    ({ user }) => createAddPasskeyOptions(app, user),
   );
 
   app.post(
@@ -73,8 +72,7 @@ export const profileRoutes: FastifyPluginAsyncZod = async (app) => {
         response: { 201: passkeySchema },
       },
     },
-    async ({ user, body }, reply) =>
-      reply.code(201).send(await addPasskey(app.database, app.config, user.id, body)),
+    async ({ user, body }, reply) => reply.code(201).send(await addPasskey(app, user.id, body)),
   );
 
   app.delete(

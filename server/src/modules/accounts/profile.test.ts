@@ -1,6 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { describe, expect, it } from 'vitest';
-
+import { describe, expect, test } from 'vitest';
 import { createAuthenticator } from '../../../test/authenticator.js';
 import {
   addPlayer,
@@ -14,7 +13,7 @@ import {
   requestSignInOptions,
 } from '../../../test/builders.js';
 import { createEvent } from '../../../test/calendar-builders.js';
-import { createClient, expectProblem, expectStatus } from '../../../test/client.js';
+import { createClient, expectProblem, expectStatus, getJson } from '../../../test/client.js';
 import { createPlan, shareItem } from '../../../test/item-builders.js';
 import { setUpTestServer } from '../../../test/test-server.js';
 import { LIMITS } from '../../limits.js';
@@ -38,9 +37,9 @@ async function addPasskey(user, authenticator = createAuthenticator(), challenge
   });
 }
 
-const listPasskeys = async (user) => expectStatus(await user.get('/me/passkeys'), 200).data;
+const listPasskeys = async (user) => (await getJson(user, '/me/passkeys')).data;
 
-async function findTablesMentioning(text) {
+async function findTablesContaining(text) {
   const { rows } = await server.database.execute(
     sql`select tablename from pg_tables where schemaname = 'public'`,
   );
@@ -55,27 +54,27 @@ async function findTablesMentioning(text) {
 }
 
 describe('PATCH /me', () => {
-  it('changes the display name', async () => {
+  test('changes the display name', async () => {
     const coach = await createCoach(server);
     expectStatus(await coach.patch('/me', { displayName: ' Zoë ' }), 200);
-    expect(expectStatus(await coach.get('/me'), 200)).toMatchObject({
+    expect(await getJson(coach, '/me')).toMatchObject({
       displayName: 'Zoë',
       role: 'coach',
     });
   });
 
-  it('keeps the team role when a player account becomes a coach account', async () => {
+  test('keeps the team role when a player account becomes a coach account', async () => {
     const { team, player } = await createTeamWithMembers(server);
     expect(expectStatus(await player.patch('/me', { role: 'coach' }), 200).role).toBe('coach');
-    expect(expectStatus(await player.get(`/teams/${team.id}`), 200).role).toBe('player');
+    expect((await getJson(player, `/teams/${team.id}`)).role).toBe('player');
   });
 
-  it("refuses the player role for a team's staff", async () => {
+  test("refuses the player role for a team's staff", async () => {
     const { staff } = await createTeamWithMembers(server);
     expectProblem(await staff.patch('/me', { role: 'player' }), 409, 'account_coaches_team');
   });
 
-  it('allows either a switch to player or a simultaneous new team, never both', async () => {
+  test('allows either a switch to player or a simultaneous new team, never both', async () => {
     const coach = await createCoach(server);
     const responses = await Promise.all([
       coach.patch('/me', { role: 'player' }),
@@ -86,30 +85,30 @@ describe('PATCH /me', () => {
 });
 
 describe('passkeys', () => {
-  it('signs in with an added passkey', async () => {
+  test('signs in with an added passkey', async () => {
     const coach = await createCoach(server);
     const authenticator = createAuthenticator();
     expect(expectStatus(await addPasskey(coach, authenticator), 201).name).toBe('Tablet');
     expectStatus(await logIn(server, { email: coach.email, authenticator }), 200);
   });
 
-  it("refuses another user's challenge", async () => {
+  test("refuses another user's challenge", async () => {
     const [coach, other] = [await createCoach(server), await createCoach(server)];
     expectProblem(await addPasskey(coach, createAuthenticator(), other), 400, 'challenge_invalid');
   });
 
-  it('refuses a passkey that the account already has', async () => {
+  test('refuses a passkey that the account already has', async () => {
     const coach = await createCoach(server);
     expectProblem(await addPasskey(coach, coach.authenticator), 409, 'passkey_already_registered');
   });
 
-  it('refuses a passkey over the limit', async () => {
+  test('refuses a passkey over the limit', async () => {
     const coach = await createCoach(server);
     for (let count = 1; count < LIMITS.passkeyMaxCount; count += 1) await addPasskey(coach);
     expectProblem(await coach.post('/me/passkeys/options'), 409, 'passkey_limit_reached');
   });
 
-  it('no longer signs in with a removed passkey', async () => {
+  test('no longer signs in with a removed passkey', async () => {
     const coach = await createCoach(server);
     const [first] = await listPasskeys(coach);
     await addPasskey(coach);
@@ -117,7 +116,7 @@ describe('passkeys', () => {
     expectProblem(await logIn(server, coach), 401, 'passkey_unknown');
   });
 
-  it('keeps the last passkey when two are removed simultaneously', async () => {
+  test('keeps the last passkey when two are removed simultaneously', async () => {
     const coach = await createCoach(server);
     await addPasskey(coach);
     const responses = await Promise.all(
@@ -131,7 +130,7 @@ describe('passkeys', () => {
     expect(await listPasskeys(coach)).toHaveLength(1);
   });
 
-  it("does not remove another user's passkey", async () => {
+  test("does not remove another user's passkey", async () => {
     const [coach, other] = [await createCoach(server), await createCoach(server)];
     const { id } = expectStatus(await addPasskey(other), 201);
     expectProblem(await coach.delete(`/me/passkeys/${id}`), 404, 'not_found');
@@ -139,24 +138,24 @@ describe('passkeys', () => {
 });
 
 describe('DELETE /me', () => {
-  it('is refused while an owned team has other members, and deletes nothing', async () => {
+  test('is refused while an owned team has other members, and deletes nothing', async () => {
     const coach = await createCoach(server);
     await createTeam(coach);
     await addPlayer(server, await createTeam(coach));
     expectProblem(await coach.delete('/me'), 409, 'account_owns_team');
-    expect(expectStatus(await coach.get('/teams'), 200).data).toHaveLength(2);
+    expect((await getJson(coach, '/teams')).data).toHaveLength(2);
   });
 
-  it('lets the same address start again with an empty account', async () => {
+  test('lets the same address start again with an empty account', async () => {
     const coach = await createCoach(server);
     await createTeam(coach);
     expectStatus(await coach.delete('/me'), 204);
     expectProblem(await coach.get('/me'), 401, 'unauthenticated');
     const newCoach = await createUser(server, coach);
-    expect(expectStatus(await newCoach.get('/teams'), 200).data).toEqual([]);
+    expect((await getJson(newCoach, '/teams')).data).toEqual([]);
   });
 
-  it('leaves no row that mentions the user', async () => {
+  test('leaves no row that mentions the user', async () => {
     const { team, owner, staff } = await createTeamWithMembers(server);
     const plan = await createPlan(staff);
     await shareItem(staff, plan, team);
@@ -166,15 +165,15 @@ describe('DELETE /me', () => {
     await staff.post('/teams/join', { code: 'ZZZZZZ' });
     await createStaffCode(staff, await createTeam(staff));
     await requestSignInOptions(server, staff.email);
-    expect(await findTablesMentioning(staff.id)).toContain('rsvps');
+    expect(await findTablesContaining(staff.id)).toContain('rsvps');
 
     expectStatus(await staff.delete('/me'), 204);
-    expect(await findTablesMentioning(staff.id)).toEqual([]);
-    expect(await findTablesMentioning(staff.email)).toEqual([]);
-    expect(expectStatus(await owner.get(`/events/${event.id}`), 200).planId).toBeNull();
+    expect(await findTablesContaining(staff.id)).toEqual([]);
+    expect(await findTablesContaining(staff.email)).toEqual([]);
+    expect((await getJson(owner, `/events/${event.id}`)).planId).toBeNull();
   });
 
-  it('allows either the deletion or a simultaneous join of the owned team, never both', async () => {
+  test('allows either the deletion or a simultaneous join of the owned team, never both', async () => {
     const [coach, player] = [await createCoach(server), await createPlayer(server)];
     const team = await createTeam(coach);
     const responses = await Promise.all([
@@ -189,14 +188,14 @@ describe('DELETE /me', () => {
 });
 
 describe('domain association files', () => {
-  it('names the iOS app', async () => {
+  test('names the iOS app', async () => {
     const response = await createClient(server).get('/.well-known/apple-app-site-association');
     expect(expectStatus(response, 200)).toEqual({
       webcredentials: { apps: ['ABCDE12345.app.drillside'] },
     });
   });
 
-  it('names the Android app and its certificates', async () => {
+  test('names the Android app and its certificates', async () => {
     const [statement] = expectStatus(
       await createClient(server).get('/.well-known/assetlinks.json'),
       200,

@@ -1,10 +1,10 @@
-import { and, eq, ne } from 'drizzle-orm';
-
+import { and, eq } from 'drizzle-orm';
 import type { Database } from '../../db/client.js';
-import { type UserRow, users } from '../../db/schema/accounts.js';
+import { users, type UserRow } from '../../db/schema/accounts.js';
 import { memberships } from '../../db/schema/teams.js';
 import { ApiError } from '../../lib/api-error.js';
 import { publishMemberChange } from '../chat/signals.js';
+import { isCoachMembership } from '../teams/guards.js';
 import { lockSignedInUser } from './guards.js';
 import type { UpdateUserBody } from './schemas.js';
 
@@ -20,7 +20,7 @@ export async function updateUser(
     if (role === 'player') {
       const coachedTeamCount = await transaction.$count(
         memberships,
-        and(eq(memberships.userId, userId), ne(memberships.role, 'player')),
+        and(eq(memberships.userId, userId), isCoachMembership),
       );
       if (coachedTeamCount > 0) {
         throw new ApiError(

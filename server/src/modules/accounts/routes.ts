@@ -1,5 +1,4 @@
 import type { FastifyPluginAsync } from 'fastify';
-
 import { profileRoutes } from './profile-routes.js';
 import { signInRoutes } from './sign-in-routes.js';
 import { wellKnownRoutes } from './well-known-routes.js';

@@ -1,5 +1,4 @@
 import { z } from 'zod';
-
 import { userRoleEnum } from '../../db/schema/accounts.js';
 import { createTextSchema, idSchema, timestampSchema } from '../../lib/schemas.js';
 import { LIMITS } from '../../limits.js';

@@ -1,6 +1,5 @@
 import { subDays } from 'date-fns';
 import { eq, sql } from 'drizzle-orm';
-
 import type { Database, Executor } from '../../db/client.js';
 import { sessions, type UserRow, users } from '../../db/schema/accounts.js';
 import { computeSha256, generateToken } from '../../lib/tokens.js';
@@ -39,7 +38,7 @@ export function createSessionResolver(database: Database): SessionResolver {
     const [session] = await selectSession.execute({ tokenHash: computeSha256(token) });
     if (!session || session.lastUsedAt < getSessionCutoff()) return undefined;
 
-    // Recording one use a day keeps reads from writing.
+    // Updated at most once a day, so that most requests write nothing.
     const now = new Date();
     if (session.lastUsedAt < subDays(now, 1)) {
       await database.update(sessions).set({ lastUsedAt: now }).where(eq(sessions.id, session.id));

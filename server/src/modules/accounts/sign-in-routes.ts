@@ -1,5 +1,4 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
-
 import { noContentSchema } from '../../lib/schemas.js';
 import {
   loginBodySchema,
@@ -27,7 +26,7 @@ export const signInRoutes: FastifyPluginAsyncZod = async (app) => {
         response: { 200: signInOptionsSchema },
       },
     },
-    ({ body }) => createSignInOptions(app.database, app.config, body.email),
+    ({ body }) => createSignInOptions(app, body.email),
   );
 
   app.post(
@@ -40,8 +39,7 @@ export const signInRoutes: FastifyPluginAsyncZod = async (app) => {
         response: { 201: sessionSchema },
       },
     },
-    async ({ body }, reply) =>
-      reply.code(201).send(await registerUser(app.database, app.config, body)),
+    async ({ body }, reply) => reply.code(201).send(await registerUser(app, body)),
   );
 
   app.post(
@@ -50,7 +48,7 @@ export const signInRoutes: FastifyPluginAsyncZod = async (app) => {
       config,
       schema: { operationId: 'logInUser', body: loginBodySchema, response: { 200: sessionSchema } },
     },
-    ({ body }) => logInUser(app.database, app.config, body),
+    ({ body }) => logInUser(app, body),
   );
 
   app.delete(

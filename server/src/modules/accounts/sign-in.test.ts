@@ -1,10 +1,14 @@
 import { subDays, subSeconds } from 'date-fns';
 import { eq } from 'drizzle-orm';
-import { describe, expect, it } from 'vitest';
-
+import { describe, expect, test } from 'vitest';
 import { createAuthenticator } from '../../../test/authenticator.js';
 import { createCoach, createEmail, logIn, requestSignInOptions } from '../../../test/builders.js';
-import { createClient, expectProblem, expectStatus } from '../../../test/client.js';
+import {
+  createClient,
+  expectProblem,
+  expectStatus,
+  getSortedStatuses,
+} from '../../../test/client.js';
 import { setUpTestServer } from '../../../test/test-server.js';
 import { passkeyChallenges, sessions } from '../../db/schema/accounts.js';
 import { enqueueJob } from '../../jobs/job.js';
@@ -26,7 +30,7 @@ async function createRegisterBody({
   };
 }
 
-const register = (body) => anonymous.post('/auth/passkey/register', body);
+const postRegistration = (body) => anonymous.post('/auth/passkey/register', body);
 
 function setLastUse(user, dayCount) {
   return server.database
@@ -36,16 +40,16 @@ function setLastUse(user, dayCount) {
 }
 
 describe('POST /auth/passkey/options', () => {
-  it('offers registration for an unknown address', async () => {
+  test('offers registration for an unknown address', async () => {
     expect((await requestSignInOptions(server, createEmail())).mode).toBe('register');
   });
 
-  it('finds an account whatever the case and surrounding spaces', async () => {
+  test('finds an account whatever the case and surrounding spaces', async () => {
     const { email } = await createCoach(server);
     expect((await requestSignInOptions(server, `  ${email.toUpperCase()} `)).mode).toBe('login');
   });
 
-  it.each(['', 'robin', 'robin@example', 'robin@example,com', 'ro bin@example.com'])(
+  test.each(['', 'robin', 'robin@example', 'robin@example,com', 'ro bin@example.com'])(
     'refuses %j',
     async (email) => {
       expectProblem(
@@ -58,79 +62,82 @@ describe('POST /auth/passkey/options', () => {
 });
 
 describe('POST /auth/passkey/register', () => {
-  it('creates the account and a working session', async () => {
+  test('creates the account and a working session', async () => {
     const email = createEmail();
-    const { token, user } = expectStatus(await register(await createRegisterBody({ email })), 201);
+    const { token, user } = expectStatus(
+      await postRegistration(await createRegisterBody({ email })),
+      201,
+    );
     expect(user).toMatchObject({ email, displayName: 'Robin', role: 'coach' });
     expect(expectStatus(await createClient(server, token).get('/me'), 200)).toEqual(user);
   });
 
-  it('keeps the challenge usable after an invalid display name', async () => {
+  test('keeps the challenge usable after an invalid display name', async () => {
     const body = await createRegisterBody();
     expectProblem(
-      await register({ ...body, displayName: 'x'.repeat(41) }),
+      await postRegistration({ ...body, displayName: 'x'.repeat(41) }),
       400,
       'validation_failed',
     );
-    expectStatus(await register(body), 201);
+    expectStatus(await postRegistration(body), 201);
   });
 
-  it('refuses an expired challenge', async () => {
+  test('refuses an expired challenge', async () => {
     const body = await createRegisterBody();
     await server.database
       .update(passkeyChallenges)
       .set({ expiresAt: subSeconds(new Date(), 1) })
       .where(eq(passkeyChallenges.id, body.challengeId));
-    expectProblem(await register(body), 400, 'challenge_invalid');
+    expectProblem(await postRegistration(body), 400, 'challenge_invalid');
   });
 
-  it('refuses a login challenge, which would add a passkey to an existing account', async () => {
+  test('refuses a login challenge, which would add a passkey to an existing account', async () => {
     const { challengeId } = await requestSignInOptions(server, (await createCoach(server)).email);
     expectProblem(
-      await register({ ...(await createRegisterBody()), challengeId }),
+      await postRegistration({ ...(await createRegisterBody()), challengeId }),
       400,
       'challenge_invalid',
     );
   });
 
-  it('refuses a credential made for another challenge', async () => {
+  test('refuses a credential made for another challenge', async () => {
     const { challengeId } = await createRegisterBody();
     expectProblem(
-      await register({ ...(await createRegisterBody()), challengeId }),
+      await postRegistration({ ...(await createRegisterBody()), challengeId }),
       400,
       'passkey_invalid',
     );
   });
 
-  it.each([{ origin: 'https://other.test' }, { verifiesUser: false }])(
+  test.each([{ origin: 'https://other.test' }, { verifiesUser: false }])(
     'refuses an authenticator with %j',
     async (settings) => {
       const body = await createRegisterBody({ authenticator: createAuthenticator(settings) });
-      expectProblem(await register(body), 400, 'passkey_invalid');
+      expectProblem(await postRegistration(body), 400, 'passkey_invalid');
     },
   );
 
-  it('refuses a malformed attestation', async () => {
+  test('refuses a malformed attestation', async () => {
     const body = await createRegisterBody();
     body.credential.response.attestationObject = 'AAAA';
-    expectProblem(await register(body), 400, 'passkey_invalid');
+    expectProblem(await postRegistration(body), 400, 'passkey_invalid');
   });
 
-  it('creates one account from simultaneous registrations of an address', async () => {
+  test('creates one account from simultaneous registrations of an address', async () => {
     const email = createEmail();
     const bodies = [await createRegisterBody({ email }), await createRegisterBody({ email })];
-    const responses = await Promise.all(bodies.map(register));
+    const responses = await Promise.all(bodies.map(postRegistration));
     expect(responses.map((response) => response.json().code ?? 'created').sort()).toEqual([
       'created',
       'email_taken',
     ]);
   });
 
-  it("creates no account with another account's credential id", async () => {
+  test("creates no account with another account's credential id", async () => {
     const { authenticator } = await createCoach(server);
     const email = createEmail();
     expectProblem(
-      await register(await createRegisterBody({ email, authenticator })),
+      await postRegistration(await createRegisterBody({ email, authenticator })),
       409,
       'passkey_already_registered',
     );
@@ -139,19 +146,19 @@ describe('POST /auth/passkey/register', () => {
 });
 
 describe('POST /auth/passkey/login', () => {
-  it('starts a new session for the account', async () => {
+  test('starts a new session for the account', async () => {
     const coach = await createCoach(server);
     const { token } = expectStatus(await logIn(server, coach), 200);
     expect(token).not.toBe(coach.token);
     expect(expectStatus(await createClient(server, token).get('/me'), 200).id).toBe(coach.id);
   });
 
-  it("refuses another account's passkey", async () => {
+  test("refuses another account's passkey", async () => {
     const [{ email }, { authenticator }] = [await createCoach(server), await createCoach(server)];
     expectProblem(await logIn(server, { email, authenticator }), 401, 'passkey_unknown');
   });
 
-  it('refuses a signature by another key', async () => {
+  test('refuses a signature by another key', async () => {
     const coach = await createCoach(server);
     const authenticator = createAuthenticator({ credentialId: coach.authenticator.credentialId });
     expectProblem(
@@ -161,7 +168,7 @@ describe('POST /auth/passkey/login', () => {
     );
   });
 
-  it('accepts an assertion once, also when a second server gets it at the same time', async () => {
+  test('accepts an assertion once, also when a second server gets it at the same time', async () => {
     const { email, authenticator } = await createCoach(server);
     const { challengeId, options } = await requestSignInOptions(server, email);
     const body = { challengeId, credential: authenticator.createAssertion(options) };
@@ -169,17 +176,17 @@ describe('POST /auth/passkey/login', () => {
     const responses = await Promise.all(
       clients.map((client) => client.post('/auth/passkey/login', body)),
     );
-    expect(responses.map((response) => response.statusCode).sort()).toEqual([200, 400]);
+    expect(getSortedStatuses(responses)).toEqual([200, 400]);
   });
 });
 
 describe('sessions', () => {
-  it('stores no token in plain text', async () => {
+  test('stores no token in plain text', async () => {
     const { token } = await createCoach(server);
     expect(JSON.stringify(await server.database.select().from(sessions))).not.toContain(token);
   });
 
-  it('ends only the current session at sign-out', async () => {
+  test('ends only the current session at sign-out', async () => {
     const coach = await createCoach(server);
     const { token } = expectStatus(await logIn(server, coach), 200);
     expectStatus(await coach.delete('/auth/session'), 204);
@@ -187,13 +194,13 @@ describe('sessions', () => {
     expectStatus(await createClient(server, token).get('/me'), 200);
   });
 
-  it('expires after 90 days without use', async () => {
+  test('expires after 90 days without use', async () => {
     const coach = await createCoach(server);
     await setLastUse(coach, 91);
     expectProblem(await coach.get('/me'), 401, 'unauthenticated');
   });
 
-  it('is extended by use', async () => {
+  test('is extended by use', async () => {
     const coach = await createCoach(server);
     await setLastUse(coach, 89);
     expectStatus(await coach.get('/me'), 200);
@@ -204,7 +211,7 @@ describe('sessions', () => {
     expect(session.lastUsedAt.getTime()).toBeGreaterThan(subDays(new Date(), 1).getTime());
   });
 
-  it('is deleted by the cleanup job only once expired', async () => {
+  test('is deleted by the cleanup job only once expired', async () => {
     const [expired, active] = [await createCoach(server), await createCoach(server)];
     await setLastUse(expired, 91);
     await enqueueJob(server.database, deleteExpiredCredentialsJob, undefined);

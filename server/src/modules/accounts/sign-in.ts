@@ -1,15 +1,12 @@
 import { randomUUID } from 'node:crypto';
-
 import { and, eq } from 'drizzle-orm';
-
-import type { Config } from '../../config.js';
-import type { Database } from '../../db/client.js';
+import type { ServerContext } from '../../context.js';
 import { passkeys, users } from '../../db/schema/accounts.js';
 import { ApiError } from '../../lib/api-error.js';
 import { consumeChallenge, storeChallenge } from './challenges.js';
+import { lockUser } from './guards.js';
 import { insertPasskey, listCredentials } from './passkeys.js';
 import type { LoginBody, RegisterBody, Session, SignInOptions } from './schemas.js';
-import { lockUser } from './guards.js';
 import { createSession } from './sessions.js';
 import {
   generateCreationOptions,
@@ -19,8 +16,7 @@ import {
 } from './webauthn.js';
 
 export async function createSignInOptions(
-  database: Database,
-  config: Config,
+  { config, database }: ServerContext,
   email: string,
 ): Promise<SignInOptions> {
   const [user] = await database.select().from(users).where(eq(users.email, email));
@@ -37,8 +33,7 @@ export async function createSignInOptions(
 }
 
 export async function registerUser(
-  database: Database,
-  config: Config,
+  { config, database }: ServerContext,
   body: RegisterBody,
 ): Promise<Session> {
   const { challenge, userId, email } = await consumeChallenge(
@@ -63,8 +58,7 @@ export async function registerUser(
 }
 
 export async function logInUser(
-  database: Database,
-  config: Config,
+  { config, database }: ServerContext,
   body: LoginBody,
 ): Promise<Session> {
   const { challenge, userId } = await consumeChallenge(database, 'login', body.challengeId);

@@ -4,7 +4,6 @@ import {
   verifyAuthenticationResponse,
   verifyRegistrationResponse,
 } from '@simplewebauthn/server';
-
 import type { Config } from '../../config.js';
 import { ApiError } from '../../lib/api-error.js';
 import {

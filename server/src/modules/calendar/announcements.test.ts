@@ -1,6 +1,5 @@
 import { addDays, addHours } from 'date-fns';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
-
 import { createTeamWithMembers } from '../../../test/builders.js';
 import { getBodies, getMessagePage, openChat } from '../../../test/chat-socket.js';
 import { expectStatus } from '../../../test/client.js';
@@ -35,20 +34,20 @@ async function createPractice(startsAt = TOMORROW, recurrence?) {
   return {
     team,
     player,
-    update: async (changes, scope = 'this') =>
+    updateEvent: async (changes, scope = 'this') =>
       expectStatus(
         await owner.put(`/events/${event.id}?scope=${scope}`, { ...body, ...changes }),
         200,
       ),
-    remove: async () => expectStatus(await owner.delete(`/events/${event.id}`), 204),
+    deleteEvent: async () => expectStatus(await owner.delete(`/events/${event.id}`), 204),
     listNotices: async () => getBodies((await getMessagePage(player, team)).data),
   };
 }
 
 test('a cancellation reaches an open socket as a notice', async () => {
-  const { team, player, update } = await createPractice();
+  const { team, player, updateEvent } = await createPractice();
   const chat = await openChat(server, player, team);
-  await update({ isCancelled: true });
+  await updateEvent({ isCancelled: true });
   expect(await chat.waitForMessages()).toMatchObject([
     { kind: 'notice', body: 'Practice on Tue 5 Mar at 6:00 PM is cancelled.' },
   ]);
@@ -60,34 +59,34 @@ test.each([
   [{ endsAt: addHours(TOMORROW, 2).toISOString() }, 'now runs until 8:00 PM.'],
   [{ location: 'North field' }, 'is now at North field.'],
 ])("describes %j in the team's time zone", async (changes, expectedEnding) => {
-  const { update, listNotices } = await createPractice();
-  await update(changes);
+  const { updateEvent, listNotices } = await createPractice();
+  await updateEvent(changes);
   expect(await listNotices()).toEqual([`Practice on Tue 5 Mar at 6:00 PM ${expectedEnding}`]);
 });
 
 test('deleting an event counts as cancelling it', async () => {
-  const { remove, listNotices } = await createPractice();
-  await remove();
+  const { deleteEvent, listNotices } = await createPractice();
+  await deleteEvent();
   expect(await listNotices()).toEqual([expect.stringContaining('is cancelled')]);
 });
 
 test('an event that is restored is back on', async () => {
-  const { update, listNotices } = await createPractice();
-  await update({ isCancelled: true });
-  await update({ isCancelled: false });
+  const { updateEvent, listNotices } = await createPractice();
+  await updateEvent({ isCancelled: true });
+  await updateEvent({ isCancelled: false });
   expect((await listNotices())[1]).toContain('is back on');
 });
 
 test('an edit of a series posts one notice', async () => {
   const recurrence = { weekdays: [2, 4], until: '2024-03-14' };
-  const { update, listNotices } = await createPractice(TOMORROW, recurrence);
-  await update(createTimes(addHours(TOMORROW, 1)), 'following');
+  const { updateEvent, listNotices } = await createPractice(TOMORROW, recurrence);
+  await updateEvent(createTimes(addHours(TOMORROW, 1)), 'following');
   expect(await listNotices()).toEqual([expect.stringContaining('the 3 after it')]);
 });
 
 test('moving a distant event into the next 7 days posts a notice', async () => {
-  const { update, listNotices } = await createPractice(addDays(TOMORROW, 20));
-  await update(createTimes(TOMORROW));
+  const { updateEvent, listNotices } = await createPractice(addDays(TOMORROW, 20));
+  await updateEvent(createTimes(TOMORROW));
   expect(await listNotices()).toHaveLength(1);
 });
 
@@ -96,7 +95,7 @@ test.each([
   ['a past event', addDays(TOMORROW, -3), { isCancelled: true }],
   ['a change of notes', TOMORROW, { notes: 'Bring water' }],
 ])('%s posts no notice', async (_name, startsAt, changes) => {
-  const { update, listNotices } = await createPractice(startsAt);
-  await update(changes);
+  const { updateEvent, listNotices } = await createPractice(startsAt);
+  await updateEvent(changes);
   expect(await listNotices()).toEqual([]);
 });

@@ -1,13 +1,12 @@
 import { tz } from '@date-fns/tz';
 import { addDays, format, isSameDay } from 'date-fns';
-
 import type { Transaction } from '../../db/client.js';
 import type { EventRow } from '../../db/schema/calendar.js';
 import type { TeamRow } from '../../db/schema/teams.js';
 import { postNotice } from '../chat/notices.js';
 import { enqueuePush } from '../notifications/push-job.js';
 
-const NOTICE_HORIZON_DAYS = 7;
+const NOTICE_WINDOW_DAYS = 7;
 
 interface AnnouncedChange {
   previous: EventRow;
@@ -71,7 +70,7 @@ export async function announceEventChanges(
   const teamId = team.id;
   const eventId = first.current?.id;
   await enqueuePush(transaction, { subject: 'event', teamId, actorId, eventId, summary });
-  if (startsBefore(first, addDays(now, NOTICE_HORIZON_DAYS), now)) {
+  if (startsBefore(first, addDays(now, NOTICE_WINDOW_DAYS), now)) {
     await postNotice(transaction, { teamId, authorId: actorId, body: summary });
   }
 }

@@ -1,5 +1,4 @@
 import { isEqual } from 'date-fns';
-
 import type { EventRow } from '../../db/schema/calendar.js';
 import { createValidationError } from '../../lib/api-error.js';
 import type { EventBody } from './schemas.js';
@@ -27,7 +26,7 @@ export function parseEventFields(body: EventBody, timeZone: string): EventFields
   };
 }
 
-function hasMoved(previous: EventTimes, current: EventTimes): boolean {
+function hasTimeChanged(previous: EventTimes, current: EventTimes): boolean {
   return !isEqual(previous.startsAt, current.startsAt) || !isEqual(previous.endsAt, current.endsAt);
 }
 
@@ -45,7 +44,7 @@ export function applySeriesEdit(
   return {
     ...occurrence,
     ...Object.fromEntries(changedKeys.map((key) => [key, current[key]])),
-    ...(hasMoved(previous, current) &&
+    ...(hasTimeChanged(previous, current) &&
       rescheduleOccurrence(occurrence, previous, current, timeZone)),
   };
 }

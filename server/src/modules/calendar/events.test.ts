@@ -1,10 +1,8 @@
 import { randomUUID } from 'node:crypto';
-
-import { beforeEach, describe, expect, it } from 'vitest';
-
+import { beforeEach, describe, expect, test } from 'vitest';
 import { createCoach, createTeam } from '../../../test/builders.js';
 import { createEvent, EVENT_BODY, listEvents } from '../../../test/calendar-builders.js';
-import { expectProblem, expectStatus } from '../../../test/client.js';
+import { expectProblem, expectStatus, getJson } from '../../../test/client.js';
 import { setUpTestServer } from '../../../test/test-server.js';
 
 const server = setUpTestServer();
@@ -30,7 +28,7 @@ async function editEvent(event, changes, scope = 'this') {
 describe('a repeated creation', () => {
   const recurrence = { weekdays: [2], until: '2098-03-18' };
 
-  it('adds no events and keeps their ids', async () => {
+  test('adds no events and keeps their ids', async () => {
     const id = randomUUID();
     await createEvent(coach, team, { id, recurrence });
     const expectedIds = await listField('id');
@@ -38,7 +36,7 @@ describe('a repeated creation', () => {
     expect(await listField('id')).toEqual(expectedIds);
   });
 
-  it.each([
+  test.each([
     ['2098-03-11', 2],
     ['2098-03-25', 4],
   ])('applies a corrected title and an end on %s', async (until, expectedCount) => {
@@ -48,14 +46,14 @@ describe('a repeated creation', () => {
     expect(await listField('title')).toEqual(Array(expectedCount).fill('Skills'));
   });
 
-  it("refuses the id of another team's event", async () => {
+  test("refuses the id of another team's event", async () => {
     const { id } = await createEvent(coach, await createTeam(coach));
     expect((await postEvent({ id })).statusCode).toBe(409);
   });
 });
 
 describe('a single event', () => {
-  it("reads wall-clock times in the team's zone", async () => {
+  test("reads wall-clock times in the team's zone", async () => {
     expect(await createEvent(coach, team, { location: ' Rink 2 ' })).toMatchObject({
       startsAt: '2098-03-04T23:00:00.000Z',
       endsAt: '2098-03-05T00:30:00.000Z',
@@ -66,7 +64,7 @@ describe('a single event', () => {
     });
   });
 
-  it('gives the wall-clock times of instants', async () => {
+  test('gives the wall-clock times of instants', async () => {
     const event = await createEvent(coach, team, {
       startsAt: '2098-07-01T22:00:00Z',
       endsAt: '2098-07-02T04:30:00Z',
@@ -77,7 +75,7 @@ describe('a single event', () => {
     });
   });
 
-  it.each([
+  test.each([
     ['endsAt', EVENT_BODY.startsAt],
     ['endsAt', '2098-03-04T17:00'],
     ['startsAt', '2098-02-30T18:00'],
@@ -89,7 +87,7 @@ describe('a single event', () => {
     expect(problem.errors).toEqual([{ path, message: expect.any(String) }]);
   });
 
-  it('is replaced by PUT', async () => {
+  test('is replaced by PUT', async () => {
     const event = await createEvent(coach, team, { location: 'Rink 2', notes: 'Bring water' });
     const changes = {
       title: 'Final',
@@ -102,25 +100,25 @@ describe('a single event', () => {
     expect(await listEvents(coach, team)).toMatchObject([changes]);
   });
 
-  it('stays listed when cancelled', async () => {
+  test('stays listed when cancelled', async () => {
     await editEvent(await createEvent(coach, team), { isCancelled: true });
     expect(await listField('isCancelled')).toEqual([true]);
   });
 
-  it('is deleted alone, also with scope following', async () => {
+  test('is deleted alone, also with scope following', async () => {
     const [event, other] = [await createEvent(coach, team), await createEvent(coach, team)];
     expectStatus(await coach.delete(`/events/${event.id}?scope=following`), 204);
     expect(await listField('id')).toEqual([other.id]);
   });
 
-  it.each(['GET', 'PUT', 'DELETE'])('gives 404 for %s of an unknown id', async (method) => {
+  test.each(['GET', 'PUT', 'DELETE'])('gives 404 for %s of an unknown id', async (method) => {
     const body = method === 'PUT' ? EVENT_BODY : undefined;
     expectProblem(await coach.send(method, `/events/${randomUUID()}`, body), 404, 'not_found');
   });
 });
 
 describe('GET /teams/:id/events', () => {
-  it.each([
+  test.each([
     ['from=2098-03-08&to=2098-03-09', 1],
     ['from=2098-03-01&to=2098-03-07', 0],
     ['from=2098-03-10', 0],
@@ -130,22 +128,22 @@ describe('GET /teams/:id/events', () => {
     expect(await listEvents(coach, team, query)).toHaveLength(expectedCount);
   });
 
-  it('pages through events with the same start', async () => {
+  test('pages through events with the same start', async () => {
     const ids = (await Promise.all([1, 2, 3].map(() => createEvent(coach, team)))).map(
       ({ id }) => id,
     );
-    const first = expectStatus(await coach.get(`/teams/${team.id}/events?limit=2`), 200);
+    const first = await getJson(coach, `/teams/${team.id}/events?limit=2`);
     const rest = await listField('id', `cursor=${first.nextCursor}`);
     expect([...first.data.map(({ id }) => id), ...rest]).toEqual(ids.sort());
   });
 
-  it.each(['from=soon', 'to=0000-01-01'])('refuses %s', async (query) => {
+  test.each(['from=soon', 'to=0000-01-01'])('refuses %s', async (query) => {
     expectProblem(await coach.get(`/teams/${team.id}/events?${query}`), 400, 'validation_failed');
   });
 });
 
 describe('creating a series', () => {
-  it('keeps 18:00 across a clock change, through the last day', async () => {
+  test('keeps 18:00 across a clock change, through the last day', async () => {
     await createEvent(coach, team, { recurrence: { weekdays: [2], until: '2098-03-11' } });
     expect(await listField('startsAt')).toEqual([
       '2098-03-04T23:00:00.000Z',
@@ -153,7 +151,7 @@ describe('creating a series', () => {
     ]);
   });
 
-  it('starts on the first chosen weekday', async () => {
+  test('starts on the first chosen weekday', async () => {
     const first = await createEvent(coach, team, {
       recurrence: { weekdays: [7, 4], until: '2098-03-12' },
     });
@@ -161,7 +159,7 @@ describe('creating a series', () => {
     expect(await listField('localEndsAt')).toEqual(['2098-03-06T19:30', '2098-03-09T19:30']);
   });
 
-  it('keeps the duration when a clock change skips the start', async () => {
+  test('keeps the duration when a clock change skips the start', async () => {
     await createEvent(coach, team, {
       startsAt: '2098-03-02T02:30',
       endsAt: '2098-03-02T03:00',
@@ -173,7 +171,7 @@ describe('creating a series', () => {
     });
   });
 
-  it('accepts 200 events and refuses 201', async () => {
+  test('accepts 200 events and refuses 201', async () => {
     const weekdays = [1, 2, 3, 4, 5, 6, 7];
     expectStatus(await postEvent({ recurrence: { weekdays, until: '2098-09-19' } }), 201);
     expectProblem(
@@ -183,7 +181,7 @@ describe('creating a series', () => {
     );
   });
 
-  it('refuses a range without a chosen weekday', async () => {
+  test('refuses a range without a chosen weekday', async () => {
     expectProblem(
       await postEvent({ recurrence: { weekdays: [1], until: '2098-03-09' } }),
       400,
@@ -199,12 +197,12 @@ describe('editing a series on Tuesdays and Thursdays', () => {
     series = await listEvents(coach, team);
   });
 
-  it('changes one event with scope this', async () => {
+  test('changes one event with scope this', async () => {
     await editEvent(series[1], { title: 'Scrimmage' });
     expect(await listField('title')).toEqual(['Practice', 'Scrimmage', 'Practice', 'Practice']);
   });
 
-  it('gives the following events the new wall-clock time across a clock change', async () => {
+  test('gives the following events the new wall-clock time across a clock change', async () => {
     await editEvent(
       series[1],
       { startsAt: '2098-03-06T17:00', endsAt: '2098-03-06T18:00' },
@@ -218,7 +216,7 @@ describe('editing a series on Tuesdays and Thursdays', () => {
     ]);
   });
 
-  it('moves the following Tuesdays to Wednesday and leaves the Thursdays', async () => {
+  test('moves the following Tuesdays to Wednesday and leaves the Thursdays', async () => {
     await editEvent(
       series[0],
       { startsAt: '2098-03-05T18:00', endsAt: '2098-03-05T19:30' },
@@ -232,24 +230,24 @@ describe('editing a series on Tuesdays and Thursdays', () => {
     ]);
   });
 
-  it("keeps a following event's own edits to other fields", async () => {
+  test("keeps a following event's own edits to other fields", async () => {
     const ownEdits = { isCancelled: true, endsAt: '2098-03-14T01:00:00.000Z' };
     await editEvent(series[3], ownEdits);
     await editEvent(series[1], { location: 'Field 3' }, 'following');
     expect((await listEvents(coach, team))[3]).toMatchObject({ ...ownEdits, location: 'Field 3' });
   });
 
-  it('cancels the following events', async () => {
+  test('cancels the following events', async () => {
     await editEvent(series[2], { isCancelled: true }, 'following');
     expect(await listField('isCancelled')).toEqual([false, false, true, true]);
   });
 
-  it('deletes one event by default', async () => {
+  test('deletes one event by default', async () => {
     expectStatus(await coach.delete(`/events/${series[1].id}`), 204);
     expect(await listField('id')).toEqual([series[0].id, series[2].id, series[3].id]);
   });
 
-  it('deletes the following events of this series only', async () => {
+  test('deletes the following events of this series only', async () => {
     const other = await createEvent(coach, team, {
       recurrence: { weekdays: [5], until: '2098-03-07' },
     });
@@ -259,13 +257,13 @@ describe('editing a series on Tuesdays and Thursdays', () => {
 });
 
 describe('upcoming events', () => {
-  it('shows the next three in the hub, without past or cancelled ones', async () => {
+  test('shows the next three in the hub, without past or cancelled ones', async () => {
     await createEvent(coach, team, { startsAt: '2020-03-03T18:00', endsAt: '2020-03-03T19:00' });
     await editEvent(
       await createEvent(coach, team, { recurrence: { weekdays: [2], until: '2098-04-30' } }),
       { isCancelled: true },
     );
-    const { upcomingEvents } = expectStatus(await coach.get(`/teams/${team.id}/hub`), 200);
+    const { upcomingEvents } = await getJson(coach, `/teams/${team.id}/hub`);
     expect(upcomingEvents.map((event) => event.localStartsAt)).toEqual([
       '2098-03-11T18:00',
       '2098-03-18T18:00',
@@ -273,12 +271,12 @@ describe('upcoming events', () => {
     ]);
   });
 
-  it('gives each team its own next event, counting one that is in progress', async () => {
+  test('gives each team its own next event, counting one that is in progress', async () => {
     const [secondTeam] = [await createTeam(coach), await createTeam(coach)];
     await createEvent(coach, team);
     const inProgress = await createEvent(coach, team, { startsAt: '2020-01-01T00:00' });
     const secondEvent = await createEvent(coach, secondTeam);
-    const { data } = expectStatus(await coach.get('/teams'), 200);
+    const { data } = await getJson(coach, '/teams');
     expect(data.map(({ nextEvent }) => nextEvent)).toEqual([inProgress, secondEvent, null]);
   });
 });

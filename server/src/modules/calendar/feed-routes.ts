@@ -1,6 +1,5 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
-
 import { idParamsSchema } from '../../lib/schemas.js';
 import { getOrCreateFeedToken, renderFeed } from './feed.js';
 import { calendarFeedSchema, feedParamsSchema } from './schemas.js';

@@ -1,6 +1,5 @@
 import ICAL from 'ical.js';
-import { beforeEach, describe, expect, it } from 'vitest';
-
+import { beforeEach, describe, expect, test } from 'vitest';
 import { createTeam, createTeamWithMembers } from '../../../test/builders.js';
 import { createEvent, EVENT_BODY } from '../../../test/calendar-builders.js';
 import { createClient, expectProblem, expectStatus } from '../../../test/client.js';
@@ -28,7 +27,7 @@ describe('the iCalendar feed', () => {
       .map((component) => new ICAL.Event(component));
   }
 
-  it('has the right instants on both sides of a clock change', async () => {
+  test('has the right instants on both sides of a clock change', async () => {
     await createEvent(owner, team, { recurrence: { weekdays: [2], until: '2098-03-11' } });
     const times = (await parseFeed()).map((event) => [
       event.startDate.toString(),
@@ -40,7 +39,7 @@ describe('the iCalendar feed', () => {
     ]);
   });
 
-  it("keeps users' text as text", async () => {
+  test("keeps users' text as text", async () => {
     const text = `Bring; cones, 🏒 \\ ${'é'.repeat(50)}\nEND:VEVENT`;
     await owner.patch(`/teams/${team.id}`, { name: 'Red\r\nBEGIN:VEVENT' });
     await createEvent(owner, team, { title: text, location: text, notes: text });
@@ -49,7 +48,7 @@ describe('the iCalendar feed', () => {
     ).toEqual([[text, text, text]]);
   });
 
-  it('marks a cancellation as a new revision of the same event', async () => {
+  test('marks a cancellation as a new revision of the same event', async () => {
     const { id } = await createEvent(owner, team);
     await owner.put(`/events/${id}`, { ...EVENT_BODY, isCancelled: true });
     const [event] = await parseFeed();
@@ -60,18 +59,18 @@ describe('the iCalendar feed', () => {
     ]);
   });
 
-  it("has none of another team's events", async () => {
+  test("has none of another team's events", async () => {
     await createEvent(owner, await createTeam(owner));
     expect(await parseFeed()).toEqual([]);
   });
 
-  it('has one stable address per member', async () => {
+  test('has one stable address per member', async () => {
     const url = await getFeedUrl(player);
     expect(await getFeedUrl(player)).toBe(url);
     expect(await getFeedUrl(staff)).not.toBe(url);
   });
 
-  it('stops when its member is removed', async () => {
+  test('stops when its member is removed', async () => {
     const url = await getFeedUrl(player);
     await owner.delete(`/teams/${team.id}/members/${player.id}`);
     expectProblem(await requestFeed(url), 404, 'not_found');

@@ -2,7 +2,6 @@ import { subYears } from 'date-fns';
 import { secondsInHour } from 'date-fns/constants';
 import { and, eq, gt } from 'drizzle-orm';
 import { ICalCalendar, type ICalEventData, ICalEventStatus } from 'ical-generator';
-
 import type { Database } from '../../db/client.js';
 import { getFirstRow } from '../../db/rows.js';
 import { calendarFeeds, type EventRow, events } from '../../db/schema/calendar.js';

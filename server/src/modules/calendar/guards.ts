@@ -1,5 +1,4 @@
 import { eq } from 'drizzle-orm';
-
 import type { Executor, Transaction } from '../../db/client.js';
 import { type EventRow, events } from '../../db/schema/calendar.js';
 import type { TeamRow } from '../../db/schema/teams.js';

@@ -1,10 +1,8 @@
 import { randomUUID } from 'node:crypto';
-
-import { beforeEach, describe, expect, it } from 'vitest';
-
+import { beforeEach, describe, expect, test } from 'vitest';
 import { createCoach, createTeam, createTeamWithMembers } from '../../../test/builders.js';
-import { createEvent, EVENT_BODY } from '../../../test/calendar-builders.js';
-import { expectProblem, expectStatus } from '../../../test/client.js';
+import { createEvent, EVENT_BODY, getEvent } from '../../../test/calendar-builders.js';
+import { expectProblem, expectStatus, getJson } from '../../../test/client.js';
 import { createPlan, shareItem } from '../../../test/item-builders.js';
 import { setUpTestServer } from '../../../test/test-server.js';
 
@@ -17,7 +15,6 @@ beforeEach(async () => {
   }));
 });
 
-const getEvent = async (user, event) => expectStatus(await user.get(`/events/${event.id}`), 200);
 const leaveTeam = async (user) =>
   expectStatus(await user.delete(`/teams/${team.id}/members/${user.id}`), 204);
 
@@ -28,21 +25,21 @@ describe('a linked plan', () => {
     return createEvent(coach, team, { planId: plan.id });
   };
 
-  it('shows its title and summary to a reader', async () => {
+  test('shows its title and summary to a reader', async () => {
     const event = await linkPlan(owner, 'team');
-    const hub = expectStatus(await player.get(`/teams/${team.id}/hub`), 200);
+    const hub = await getJson(player, `/teams/${team.id}/hub`);
     expect(hub.upcomingEvents[0].planTitle).toBe('Pressing day');
     expect(hub.nextEventPlan.id).toBe(event.planId);
   });
 
-  it('gives a player neither title nor content of a staff plan', async () => {
+  test('gives a player neither title nor content of a staff plan', async () => {
     const event = await linkPlan(owner, 'staff');
     expect((await getEvent(player, event)).planTitle).toBeNull();
     expect((await player.get(`/teams/${team.id}/hub`)).body).not.toContain('Pressing day');
     expectStatus(await player.get(`/items/${event.planId}`), 403);
   });
 
-  it('survives an edit by a coach who cannot read it', async () => {
+  test('survives an edit by a coach who cannot read it', async () => {
     const event = await linkPlan(owner);
     const edited = expectStatus(
       await staff.put(`/events/${event.id}`, { ...event, title: 'Renamed' }),
@@ -51,7 +48,7 @@ describe('a linked plan', () => {
     expect(edited).toMatchObject({ planId: event.planId, planTitle: null });
   });
 
-  it('must exist', async () => {
+  test('must exist', async () => {
     expectProblem(
       await owner.post(`/teams/${team.id}/events`, { ...EVENT_BODY, planId: randomUUID() }),
       400,
@@ -59,7 +56,7 @@ describe('a linked plan', () => {
     );
   });
 
-  it('must belong to a coach of the team, not to one who plays in it', async () => {
+  test('must belong to a coach of the team, not to one who plays in it', async () => {
     const otherCoach = await createCoach(server);
     await createTeam(otherCoach);
     await otherCoach.post('/teams/join', { code: team.inviteCode });
@@ -68,13 +65,13 @@ describe('a linked plan', () => {
     expectProblem(await owner.put(`/events/${event.id}`, body), 400, 'plan_not_linkable');
   });
 
-  it('is unlinked when deleted', async () => {
+  test('is unlinked when deleted', async () => {
     const event = await linkPlan(owner, 'team');
     await owner.delete(`/items/${event.planId}`);
     expect((await getEvent(owner, event)).planId).toBeNull();
   });
 
-  it.each([
+  test.each([
     ['leaves', () => leaveTeam(staff)],
     ['is removed', () => owner.delete(`/teams/${team.id}/members/${staff.id}`)],
     [
@@ -85,13 +82,13 @@ describe('a linked plan', () => {
     const event = await linkPlan(staff, 'team');
     await depart();
     const { planId } = await getEvent(player, event);
-    expect(expectStatus(await player.get(`/items/${planId}`), 200)).toMatchObject({
+    expect(await getJson(player, `/items/${planId}`)).toMatchObject({
       title: 'Pressing day',
       ownerId: owner.id,
     });
   });
 
-  it('is unlinked when its author leaves without having shared it', async () => {
+  test('is unlinked when its author leaves without having shared it', async () => {
     const event = await linkPlan(staff);
     await leaveTeam(staff);
     expect((await getEvent(owner, event)).planId).toBeNull();

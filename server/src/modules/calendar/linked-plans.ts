@@ -1,10 +1,10 @@
-import { and, eq, inArray, ne } from 'drizzle-orm';
-
+import { and, eq, inArray } from 'drizzle-orm';
 import type { Transaction } from '../../db/client.js';
 import { events } from '../../db/schema/calendar.js';
 import { items } from '../../db/schema/items.js';
 import { memberships } from '../../db/schema/teams.js';
 import { ApiError } from '../../lib/api-error.js';
+import { isCoachMembership } from '../teams/guards.js';
 
 export async function requireLinkablePlan(
   transaction: Transaction,
@@ -20,7 +20,7 @@ export async function requireLinkablePlan(
         eq(items.id, planId),
         eq(items.itemType, 'plan'),
         eq(memberships.teamId, teamId),
-        ne(memberships.role, 'player'),
+        isCoachMembership,
       ),
     );
   if (!plan) {

@@ -1,10 +1,8 @@
 import { randomUUID } from 'node:crypto';
-
-import { beforeEach, describe, expect, it } from 'vitest';
-
+import { beforeEach, describe, expect, test } from 'vitest';
 import { createCoach, createTeamWithMembers } from '../../../test/builders.js';
 import { createEvent } from '../../../test/calendar-builders.js';
-import { expectProblem, expectStatus } from '../../../test/client.js';
+import { expectProblem, expectStatus, getJson } from '../../../test/client.js';
 import { createPlan, publishItem, shareItem } from '../../../test/item-builders.js';
 import { setUpTestServer } from '../../../test/test-server.js';
 
@@ -21,7 +19,7 @@ describe('PUT /events/:id/plan', () => {
   const linkPlan = (user, event, planId = plan.id) =>
     user.put(`/events/${event.id}/plan`, { planId });
 
-  it('sets the plan and no other field', async () => {
+  test('sets the plan and no other field', async () => {
     const event = await createEvent(owner, team, { location: 'Rink 2', notes: 'Bring water' });
     expect(expectStatus(await linkPlan(staff, event), 200)).toEqual({
       ...event,
@@ -30,26 +28,26 @@ describe('PUT /events/:id/plan', () => {
     });
   });
 
-  it('refuses a player', async () => {
+  test('refuses a player', async () => {
     expectStatus(await linkPlan(player, await createEvent(owner, team)), 403);
   });
 
-  it('refuses the plan of a coach outside the team', async () => {
+  test('refuses the plan of a coach outside the team', async () => {
     const foreignPlan = await createPlan(await createCoach(server));
     const response = await linkPlan(owner, await createEvent(owner, team), foreignPlan.id);
     expectProblem(response, 400, 'plan_not_linkable');
   });
 
-  it('answers 404 for an unknown event', async () => {
+  test('answers 404 for an unknown event', async () => {
     expectStatus(await linkPlan(owner, { id: randomUUID() }), 404);
   });
 });
 
 describe('GET /me/planned-events', () => {
   const listEventIds = async (user) =>
-    expectStatus(await user.get('/me/planned-events'), 200).data.map(({ id }) => id);
+    (await getJson(user, '/me/planned-events')).data.map(({ id }) => id);
 
-  it('leaves out events that have no plan, are cancelled or are long past', async () => {
+  test('leaves out events that have no plan, are cancelled or are long past', async () => {
     const planId = plan.id;
     const event = await createEvent(owner, team, { planId });
     await createEvent(owner, team);
@@ -60,12 +58,12 @@ describe('GET /me/planned-events', () => {
     expect(await listEventIds(staff)).toEqual([event.id]);
   });
 
-  it('leaves out a plan that the caller may not read', async () => {
+  test('leaves out a plan that the caller may not read', async () => {
     await createEvent(owner, team, { planId: plan.id });
     expect(await listEventIds(player)).toEqual([]);
   });
 
-  it('leaves out the events of other teams, also when their plan is readable', async () => {
+  test('leaves out the events of other teams, also when their plan is readable', async () => {
     await publishItem(owner, plan);
     await createEvent(owner, team, { planId: plan.id });
     expect(await listEventIds(await createCoach(server))).toEqual([]);

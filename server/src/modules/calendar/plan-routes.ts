@@ -1,6 +1,5 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
-
 import { createPageSchema, pageQuerySchema } from '../../lib/pagination.js';
 import { idParamsSchema, idSchema } from '../../lib/schemas.js';
 import { listPlannedEvents } from './read-events.js';

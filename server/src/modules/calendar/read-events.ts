@@ -1,10 +1,15 @@
-import { and, eq, gt, inArray, isNotNull, lt, type SQL, sql } from 'drizzle-orm';
-
+import { subDays } from 'date-fns';
+import { and, eq, gt, inArray, isNotNull, lt, sql, type SQL } from 'drizzle-orm';
 import type { Database, Executor } from '../../db/client.js';
 import { events, rsvps } from '../../db/schema/calendar.js';
 import { items } from '../../db/schema/items.js';
 import { memberships, teams } from '../../db/schema/teams.js';
-import { createKeysetCondition, createPage, type Page } from '../../lib/pagination.js';
+import {
+  createKeysetCondition,
+  createPage,
+  type Page,
+  type PageQuery,
+} from '../../lib/pagination.js';
 import { canReadItem } from '../items/access.js';
 import { requireTeamMember } from '../teams/guards.js';
 import { createEventNotFoundError } from './guards.js';
@@ -12,19 +17,19 @@ import type { CalendarEvent, EventRangeQuery } from './schemas.js';
 import { formatLocalDateTime, parseDateTime } from './wall-clock.js';
 
 /** How far back planned events are listed, so that a new plan can start from the last one. */
-const PLANNED_EVENT_HISTORY_MS = 90 * 24 * 60 * 60 * 1000;
+const PLANNED_EVENT_HISTORY_DAYS = 90;
 
 const sortColumns = [events.startsAt, events.id];
 
 const rsvpCounts = sql<CalendarEvent['rsvpCounts']>`(
   select json_build_object(
-    'yes', count(*) filter (where answer.status = 'yes'),
-    'no', count(*) filter (where answer.status = 'no'),
-    'maybe', count(*) filter (where answer.status = 'maybe'),
-    'unanswered', count(*) filter (where answer.status is null)
+    'yes', count(*) filter (where rsvp.status = 'yes'),
+    'no', count(*) filter (where rsvp.status = 'no'),
+    'maybe', count(*) filter (where rsvp.status = 'maybe'),
+    'unanswered', count(*) filter (where rsvp.status is null)
   )
   from ${memberships} player
-  left join ${rsvps} answer on answer.event_id = ${events.id} and answer.user_id = player.user_id
+  left join ${rsvps} rsvp on rsvp.event_id = ${events.id} and rsvp.user_id = player.user_id
   where player.team_id = ${events.teamId} and player.role = 'player'
 )`;
 
@@ -125,7 +130,7 @@ export async function listUpcomingEvents(
 export async function listPlannedEvents(
   database: Database,
   userId: string,
-  { cursor, limit }: Pick<EventRangeQuery, 'cursor' | 'limit'>,
+  { cursor, limit }: PageQuery,
 ): Promise<Page<CalendarEvent>> {
   const teamIds = database
     .select({ id: memberships.teamId })
@@ -133,7 +138,7 @@ export async function listPlannedEvents(
     .where(eq(memberships.userId, userId));
   const condition = and(
     inArray(events.teamId, teamIds),
-    gt(events.endsAt, new Date(Date.now() - PLANNED_EVENT_HISTORY_MS)),
+    gt(events.endsAt, subDays(new Date(), PLANNED_EVENT_HISTORY_DAYS)),
     eq(events.isCancelled, false),
     isNotNull(items.id),
     createKeysetCondition(cursor, sortColumns, 'asc'),

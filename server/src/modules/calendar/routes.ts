@@ -1,5 +1,4 @@
 import type { FastifyPluginAsync } from 'fastify';
-
 import { eventRoutes } from './event-routes.js';
 import { feedRoutes } from './feed-routes.js';
 import { planRoutes } from './plan-routes.js';

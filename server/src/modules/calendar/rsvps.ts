@@ -1,5 +1,4 @@
 import { and, eq } from 'drizzle-orm';
-
 import type { Database } from '../../db/client.js';
 import { users } from '../../db/schema/accounts.js';
 import { rsvps } from '../../db/schema/calendar.js';

@@ -1,5 +1,4 @@
 import { z } from 'zod';
-
 import { eventTypeEnum, rsvpStatusEnum } from '../../db/schema/calendar.js';
 import { pageQuerySchema } from '../../lib/pagination.js';
 import { createTextSchema, idSchema, timestampSchema } from '../../lib/schemas.js';

@@ -1,5 +1,4 @@
 import { millisecondsInDay } from 'date-fns/constants';
-
 import { ApiError } from '../../lib/api-error.js';
 import { LIMITS } from '../../limits.js';
 import type { Recurrence } from './schemas.js';
@@ -13,11 +12,11 @@ export interface EventTimes {
 /** Returns the same wall-clock times, starting on the day `dayNumber`. */
 function moveToDay(times: EventTimes, dayNumber: number, timeZone: string): EventTimes {
   const shiftMs = (dayNumber - getDayNumber(times.startsAt, timeZone)) * millisecondsInDay;
-  const shift = (instant: Date): Date =>
+  const shiftInstant = (instant: Date): Date =>
     convertToInstant(convertToWallClock(instant, timeZone) + shiftMs, timeZone);
 
-  const startsAt = shift(times.startsAt);
-  const endsAt = shift(times.endsAt);
+  const startsAt = shiftInstant(times.startsAt);
+  const endsAt = shiftInstant(times.endsAt);
   if (endsAt > startsAt) return { startsAt, endsAt };
   // A clock change moved the start past the end, so the event keeps its duration instead.
   const durationMs = times.endsAt.getTime() - times.startsAt.getTime();

@@ -1,8 +1,7 @@
-import { expect, it } from 'vitest';
-
+import { expect, test } from 'vitest';
 import { formatLocalDateTime, parseDateTime } from './wall-clock.js';
 
-it.each([
+test.each([
   ['a winter time', '2027-01-12T18:00', 'America/Toronto', '2027-01-12T23:00:00.000Z'],
   ['a summer time', '2027-07-13T18:00', 'America/Toronto', '2027-07-13T22:00:00.000Z'],
   [
@@ -46,7 +45,7 @@ it.each([
   expect(parseDateTime(text, timeZone).toISOString()).toBe(expected);
 });
 
-it("formats an instant on the zone's calendar day", () => {
+test("formats an instant on the zone's calendar day", () => {
   expect(formatLocalDateTime(new Date('2027-01-13T02:00:00Z'), 'America/Vancouver')).toBe(
     '2027-01-12T18:00',
   );

@@ -1,7 +1,5 @@
 import { randomUUID } from 'node:crypto';
-
 import { and, eq, gte, inArray, type SQL } from 'drizzle-orm';
-
 import type { Database, Transaction } from '../../db/client.js';
 import { type EventRow, events } from '../../db/schema/calendar.js';
 import { publishTeamChange } from '../chat/signals.js';

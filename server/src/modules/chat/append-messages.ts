@@ -1,5 +1,4 @@
 import { and, eq, inArray } from 'drizzle-orm';
-
 import type { Database } from '../../db/client.js';
 import { getSqlState, SQL_STATE } from '../../db/errors.js';
 import { messages } from '../../db/schema/chat.js';
@@ -17,7 +16,7 @@ interface AppendResult {
 
 // The hot path of chat: one prepared statement numbers, inserts and commits a whole batch.
 const INSERT_BATCH = `
-  with fresh as (
+  with new_drafts as (
     select draft.*, row_number() over (order by draft.index) as batch_number
     from json_to_recordset($2) as draft(
       index int, "authorId" uuid, "clientId" uuid, body text, "itemType" item_type, "itemId" uuid
@@ -29,14 +28,14 @@ const INSERT_BATCH = `
       ) is null
   ), thread as (
     insert into chat_threads (team_id, sequence_number)
-    select $1, count(*) from fresh having count(*) > 0
+    select $1, count(*) from new_drafts having count(*) > 0
     on conflict (team_id) do update
       set sequence_number = chat_threads.sequence_number + excluded.sequence_number
-    returning sequence_number - (select count(*) from fresh) as previous_number
+    returning sequence_number - (select count(*) from new_drafts) as previous_number
   ), inserted as (
     insert into messages (team_id, sequence_number, author_id, client_id, body, item_type, item_id)
     select $1, previous_number + batch_number, "authorId", "clientId", body, "itemType", "itemId"
-    from fresh, thread
+    from new_drafts, thread
     returning *
   )
   select id, team_id as "teamId", sequence_number as "sequenceNumber", client_id as "clientId",

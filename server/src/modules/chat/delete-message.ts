@@ -1,9 +1,8 @@
 import { eq } from 'drizzle-orm';
-
 import type { Database, Transaction } from '../../db/client.js';
 import { messages } from '../../db/schema/chat.js';
-import { ApiError } from '../../lib/api-error.js';
 import { requireTeamCoach, requireTeamMember } from '../teams/guards.js';
+import { requireMessage } from './guards.js';
 import { publishSignal } from './signals.js';
 import { incrementThreadCounter } from './thread-positions.js';
 
@@ -29,8 +28,7 @@ export async function deleteMessage(
   messageId: string,
   userId: string,
 ): Promise<void> {
-  const [message] = await database.select().from(messages).where(eq(messages.id, messageId));
-  if (!message) throw new ApiError('not_found', `Message ${messageId} does not exist`);
+  const message = await requireMessage(database, messageId);
 
   const requireAccess = message.authorId === userId ? requireTeamMember : requireTeamCoach;
   await requireAccess(database, message.teamId, userId);

@@ -1,8 +1,6 @@
 import { randomUUID } from 'node:crypto';
-
 import { sql } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
-
 import { addPlayer, createCoach, createTeamWithMembers } from '../../../test/builders.js';
 import {
   createBodies,
@@ -11,21 +9,21 @@ import {
   openChat,
   postMessages,
 } from '../../../test/chat-socket.js';
-import { expectProblem, expectStatus } from '../../../test/client.js';
+import { expectProblem, expectStatus, getJson } from '../../../test/client.js';
+import { createDrawing } from '../../../test/item-builders.js';
 import { setUpTestServer } from '../../../test/test-server.js';
-import { reports, userBlocks } from '../../db/schema/moderation.js';
 
 const server = setUpTestServer();
 
 /** A team whose staff coach has written `messageCount` messages. */
-async function createConversation(messageCount) {
+async function createTeamWithMessages(messageCount) {
   const members = await createTeamWithMembers(server);
   const acks = await postMessages(server, members.staff, members.team, createBodies(messageCount));
   return { ...members, messageIds: acks.map((ack) => ack.id) };
 }
 
 async function getUnreadCount(user, team) {
-  return expectStatus(await user.get(`/teams/${team.id}/hub`), 200).unreadCount;
+  return (await getJson(user, `/teams/${team.id}/hub`)).unreadCount;
 }
 
 function getNumbers(page) {
@@ -38,7 +36,7 @@ describe('history', () => {
     ['limit=2&before=4', [2, 3], [1]],
     ['limit=2&after=1', [2, 3], [4, 5]],
   ])('pages with %s', async (query, firstNumbers, secondNumbers) => {
-    const { team, player } = await createConversation(5);
+    const { team, player } = await createTeamWithMessages(5);
     const first = await getMessagePage(player, team, query);
     const second = await getMessagePage(player, team, `${query}&cursor=${first.nextCursor}`);
     expect([getNumbers(first), getNumbers(second)]).toEqual([firstNumbers, secondNumbers]);
@@ -71,7 +69,7 @@ describe('history', () => {
   });
 
   test('keeps the messages of a deleted account, without an author', async () => {
-    const { team, staff, player } = await createConversation(1);
+    const { team, staff, player } = await createTeamWithMessages(1);
     expectStatus(await staff.delete('/me'), 204);
     expect((await getMessagePage(player, team)).data).toMatchObject([
       { authorId: null, authorName: 'Deleted user', body: 'Message 1' },
@@ -102,7 +100,7 @@ describe('deleting', () => {
   });
 
   test("a player cannot delete another member's message", async () => {
-    const { player, messageIds } = await createConversation(1);
+    const { player, messageIds } = await createTeamWithMessages(1);
     expectProblem(await player.delete(`/messages/${messageIds[0]}`), 403, 'team_coach_required');
   });
 
@@ -111,7 +109,7 @@ describe('deleting', () => {
   });
 
   test('a catch-up names the earlier messages that were deleted since the last one', async () => {
-    const { team, staff, player, messageIds } = await createConversation(3);
+    const { team, staff, player, messageIds } = await createTeamWithMessages(3);
     for (const id of messageIds) await staff.delete(`/messages/${id}`);
     const page = await getMessagePage(player, team, 'after=2&afterDeletion=1');
     expect(page.deletedIds).toEqual([messageIds[1]]);
@@ -120,25 +118,25 @@ describe('deleting', () => {
 
 describe('unread counts', () => {
   test('follow the read cursor, on the hub and in the team list', async () => {
-    const { team, player } = await createConversation(3);
+    const { team, player } = await createTeamWithMessages(3);
     expectStatus(await player.put(`/teams/${team.id}/read-cursor`, { sequenceNumber: 1 }), 204);
     expect(await getUnreadCount(player, team)).toBe(2);
-    expect(expectStatus(await player.get('/teams'), 200).data[0].unreadCount).toBe(2);
+    expect((await getJson(player, '/teams')).data[0].unreadCount).toBe(2);
   });
 
   test('leave out own and deleted messages', async () => {
-    const { team, staff, player, messageIds } = await createConversation(2);
+    const { team, staff, player, messageIds } = await createTeamWithMessages(2);
     await staff.delete(`/messages/${messageIds[0]}`);
     expect([await getUnreadCount(staff, team), await getUnreadCount(player, team)]).toEqual([0, 1]);
   });
 
   test('leave out what was written before the member joined', async () => {
-    const { team } = await createConversation(2);
+    const { team } = await createTeamWithMessages(2);
     expect(await getUnreadCount(await addPlayer(server, team), team)).toBe(0);
   });
 
   test('the cursor moves neither past the end nor back', async () => {
-    const { team, player } = await createConversation(2);
+    const { team, player } = await createTeamWithMessages(2);
     await player.put(`/teams/${team.id}/read-cursor`, { sequenceNumber: 50 });
     await player.put(`/teams/${team.id}/read-cursor`, { sequenceNumber: 1 });
     expect((await getMessagePage(player, team)).readSequenceNumber).toBe(2);
@@ -147,15 +145,15 @@ describe('unread counts', () => {
 
 describe('blocks and reports', () => {
   test("a blocked author is absent from the blocker's history and unread count", async () => {
-    const { team, staff, player } = await createConversation(1);
-    await server.database.insert(userBlocks).values({ blockerId: player.id, blockedId: staff.id });
+    const { team, staff, player } = await createTeamWithMessages(1);
+    expectStatus(await player.put(`/me/blocks/${staff.id}`), 204);
     expect(await getMessagePage(player, team)).toMatchObject({ data: [], latestSequenceNumber: 1 });
     expect(await getUnreadCount(player, team)).toBe(0);
   });
 
   test("a blocked author is not delivered to the blocker's socket on any server", async () => {
     const { team, owner, staff, player } = await createTeamWithMembers(server);
-    await server.database.insert(userBlocks).values({ blockerId: player.id, blockedId: staff.id });
+    expectStatus(await player.put(`/me/blocks/${staff.id}`), 204);
     const peer = await server.startPeer();
     const readers = [await openChat(server, player, team), await openChat(peer, player, team)];
     await postMessages(server, staff, team, ['Blocked']);
@@ -166,17 +164,21 @@ describe('blocks and reports', () => {
   });
 
   test('a reported message is hidden from its reporter and flagged only to coaches', async () => {
-    const { team, owner, player, messageIds } = await createConversation(1);
-    const bystander = await addPlayer(server, team);
-    await server.database.insert(reports).values({
-      reporterId: player.id,
-      messageId: messageIds[0],
-      reason: 'spam',
-      excerpt: '',
-      details: '',
-    });
+    const { team, owner, player, messageIds } = await createTeamWithMessages(1);
+    const otherPlayer = await addPlayer(server, team);
+    const report = { targetType: 'message', targetId: messageIds[0], reason: 'spam' };
+    expectStatus(await player.post('/reports', report), 201);
     expect((await getMessagePage(player, team)).data).toEqual([]);
     expect((await getMessagePage(owner, team)).data).toMatchObject([{ isReported: true }]);
-    expect((await getMessagePage(bystander, team)).data).toMatchObject([{ isReported: false }]);
+    expect((await getMessagePage(otherPlayer, team)).data).toMatchObject([{ isReported: false }]);
   });
+});
+
+test('a card gives a reader neither the title nor the item', async () => {
+  const { team, staff, player } = await createTeamWithMembers(server);
+  const drill = await createDrawing(staff, { title: 'Rondo' });
+  const itemRef = { itemType: drill.itemType, itemId: drill.id };
+  await (await openChat(server, staff, team)).sendMessage('', { itemRef });
+  expect(JSON.stringify(await getMessagePage(player, team))).not.toContain('Rondo');
+  expectStatus(await player.get(`/items/${itemRef.itemId}`), 403);
 });

@@ -1,56 +1,18 @@
 import { and, asc, desc, eq, gt, lt, lte, sql } from 'drizzle-orm';
 import { z } from 'zod';
-
 import type { Database } from '../../db/client.js';
 import { users } from '../../db/schema/accounts.js';
 import { messages } from '../../db/schema/chat.js';
 import { createKeysetCondition, createPage } from '../../lib/pagination.js';
 import { isCoachRole, requireTeamMember } from '../teams/guards.js';
-import { convertToMessage, type DeliveryRow, messageColumns } from './message-rows.js';
+import { listDeletions } from './deliveries.js';
+import { convertToMessage, messageColumns } from './message-rows.js';
 import { getReadSequenceNumber } from './read-cursors.js';
 import type { MessagePage, MessageQuery } from './schemas.js';
 import { getThreadPosition } from './thread-positions.js';
-import { blockerIds, isReported, isVisibleTo } from './visibility.js';
+import { isReported, isVisibleTo } from './visibility.js';
 
-const DELIVERY_BATCH_SIZE = 100;
 const sortKeySchema = z.tuple([z.int32()]);
-
-interface Deletion {
-  id: string;
-  sequenceNumber: number;
-  deletionNumber: number;
-}
-
-export async function listDeletions(
-  database: Database,
-  teamId: string,
-  afterDeletion: number,
-): Promise<Deletion[]> {
-  return database
-    .select({
-      id: messages.id,
-      sequenceNumber: messages.sequenceNumber,
-      deletionNumber: sql<number>`${messages.deletionNumber}`,
-    })
-    .from(messages)
-    .where(and(eq(messages.teamId, teamId), gt(messages.deletionNumber, afterDeletion)))
-    .orderBy(messages.deletionNumber);
-}
-
-/** The next batch of messages that this process has not yet delivered to its sockets. */
-export async function listDeliveries(
-  database: Database,
-  teamId: string,
-  after: number,
-): Promise<DeliveryRow[]> {
-  return database
-    .select({ ...messageColumns, blockerIds })
-    .from(messages)
-    .leftJoin(users, eq(users.id, messages.authorId))
-    .where(and(eq(messages.teamId, teamId), gt(messages.sequenceNumber, after)))
-    .orderBy(messages.sequenceNumber)
-    .limit(DELIVERY_BATCH_SIZE);
-}
 
 /** Without `after` or `before`, returns the newest page. */
 export async function listMessages(

@@ -1,5 +1,4 @@
 import { getTableColumns } from 'drizzle-orm';
-
 import { users } from '../../db/schema/accounts.js';
 import { messages } from '../../db/schema/chat.js';
 import type { Message } from './schemas.js';

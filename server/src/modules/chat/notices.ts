@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-
 import type { Transaction } from '../../db/client.js';
 import { messages } from '../../db/schema/chat.js';
 import { publishSignal } from './signals.js';

@@ -1,5 +1,4 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
-
 import { idParamsSchema, noContentSchema } from '../../lib/schemas.js';
 import { requireTeamMember } from '../teams/guards.js';
 import { deleteMessage } from './delete-message.js';

@@ -1,5 +1,4 @@
 import { z } from 'zod';
-
 import { messageKindEnum } from '../../db/schema/chat.js';
 import { createPageSchema, pageQuerySchema } from '../../lib/pagination.js';
 import { createTextSchema, idSchema } from '../../lib/schemas.js';

@@ -1,7 +1,7 @@
-import { and, eq, ne, sql } from 'drizzle-orm';
-
+import { and, eq, sql } from 'drizzle-orm';
 import type { Executor } from '../../db/client.js';
 import { memberships } from '../../db/schema/teams.js';
+import { isCoachMembership } from '../teams/guards.js';
 import type { ThreadAdvance } from './thread-positions.js';
 
 export const CHAT_CHANNEL = 'chat';
@@ -46,7 +46,7 @@ export async function publishReportChange(executor: Executor, teamId: string): P
   const coaches = await executor
     .select({ coachId: memberships.userId })
     .from(memberships)
-    .where(and(eq(memberships.teamId, teamId), ne(memberships.role, 'player')));
+    .where(and(eq(memberships.teamId, teamId), isCoachMembership));
   for (const { coachId } of coaches) {
     await publishSignal(executor, { type: 'reports_changed', teamId, coachId });
   }

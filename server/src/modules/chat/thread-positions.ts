@@ -1,5 +1,4 @@
 import { eq, sql } from 'drizzle-orm';
-
 import type { Executor, Transaction } from '../../db/client.js';
 import { getFirstRow } from '../../db/rows.js';
 import { chatThreads } from '../../db/schema/chat.js';

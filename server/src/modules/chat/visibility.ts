@@ -1,5 +1,4 @@
 import { type AnyColumn, or, type SQL, sql } from 'drizzle-orm';
-
 import { messages } from '../../db/schema/chat.js';
 import { reports, userBlocks } from '../../db/schema/moderation.js';
 

@@ -1,13 +1,10 @@
-import { beforeAll, describe, expect, it } from 'vitest';
-
+import { beforeAll, describe, expect, test } from 'vitest';
 import { createCoach, createPlayer } from '../../../test/builders.js';
-import { expectProblem, expectStatus } from '../../../test/client.js';
+import { expectProblem, expectStatus, getJson, listAllIds } from '../../../test/client.js';
 import {
   createDrawing,
   createPlan,
   editItem,
-  getPage,
-  listAllIds,
   listTitles,
   publishItem,
   saveFromDiscover,
@@ -48,7 +45,7 @@ describe('filters', () => {
     });
   });
 
-  it.each([
+  test.each([
     [{}, ['Plan', 'System', 'Drill']],
     [{ itemType: 'plan' }, ['Plan']],
     [{ kind: 'drill' }, ['Drill']],
@@ -61,7 +58,7 @@ describe('filters', () => {
 });
 
 describe('paging', () => {
-  it.each(['newest', 'most_saved'])(
+  test.each(['newest', 'most_saved'])(
     'by %s neither repeats nor skips while others publish',
     async (sort) => {
       const drawings = await publishDrawings(sort, 5);
@@ -74,7 +71,7 @@ describe('paging', () => {
     },
   );
 
-  it('by most_saved keeps its order while others save', async () => {
+  test('by most_saved keeps its order while others save', async () => {
     const [oldest, popular, third, newest] = await publishDrawings('saving', 4);
     await saveFromDiscover(reader, popular);
 
@@ -92,19 +89,19 @@ describe('paging', () => {
     expect(ids).toEqual(getIds([popular, newest, third, oldest]));
   });
 
-  it('refuses the cursor of another sort order', async () => {
+  test('refuses the cursor of another sort order', async () => {
     await publishDrawings('cursor', 2);
-    const { nextCursor } = await getPage(reader, '/discover', { limit: 1 });
+    const { nextCursor } = await getJson(reader, '/discover', { limit: 1 });
 
     expectStatus(await reader.get(`/discover?sort=most_saved&cursor=${nextCursor}`), 400);
   });
 });
 
-it("shows the author, level, save count and the caller's copy", async () => {
+test("shows the author, level, save count and the caller's copy", async () => {
   const [drawing] = await publishDrawings('detail', 1);
   const copy = await saveFromDiscover(reader, drawing);
 
-  expect(await getPage(reader, `/discover/${drawing.id}`)).toMatchObject({
+  expect(await getJson(reader, `/discover/${drawing.id}`)).toMatchObject({
     frames: drawing.frames,
     ownerName: 'Avery Author',
     canEdit: false,
@@ -112,7 +109,7 @@ it("shows the author, level, save count and the caller's copy", async () => {
   });
 });
 
-it('drops an unpublished item', async () => {
+test('drops an unpublished item', async () => {
   const drawing = await createDrawing(author, { tags: ['unpublished'] });
   const share = await publishItem(author, drawing);
 
@@ -122,7 +119,7 @@ it('drops an unpublished item', async () => {
   expectStatus(await reader.get(`/discover/${drawing.id}`), 403);
 });
 
-it('finds a published item by its edited title and sport', async () => {
+test('finds a published item by its edited title and sport', async () => {
   const [drawing] = await publishDrawings('edited', 1);
 
   await editItem(author, drawing, { title: 'Breakout', sport: 'hockey' });
@@ -132,18 +129,18 @@ it('finds a published item by its edited title and sport', async () => {
   ]);
 });
 
-it('keeps the position of an item whose level changes', async () => {
+test('keeps the position of an item whose level changes', async () => {
   const [older, newer] = await publishDrawings('level', 2);
 
   await publishItem(author, older, { level: 'club' });
 
-  expect((await getPage(reader, '/discover', { tag: 'level' })).data).toMatchObject([
+  expect((await getJson(reader, '/discover', { tag: 'level' })).data).toMatchObject([
     { id: newer.id },
     { id: older.id, publication: { level: 'club' } },
   ]);
 });
 
-it('refuses a player account on every route', async () => {
+test('refuses a player account on every route', async () => {
   const [{ id }] = await publishDrawings('player', 1);
   const player = await createPlayer(server);
 

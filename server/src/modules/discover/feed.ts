@@ -1,6 +1,6 @@
-import { and, eq, gt, inArray, not, type SQL, sql } from 'drizzle-orm';
+import { and, eq, gt, inArray, not, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
-
+import type { ServerContext } from '../../context.js';
 import type { Database } from '../../db/client.js';
 import { listings } from '../../db/schema/listings.js';
 import { savedCopies } from '../../db/schema/shares.js';
@@ -11,7 +11,6 @@ import {
   type Page,
 } from '../../lib/pagination.js';
 import { idSchema, timestampSchema } from '../../lib/schemas.js';
-import type { ItemContext } from '../items/context.js';
 import { matchItemFilters } from '../items/filters.js';
 import { getItemSummaries } from '../items/summaries.js';
 import { findPublications, type PublicationRow } from './publications.js';
@@ -48,7 +47,7 @@ function compareRanks(first: PublicationRow, second: PublicationRow): number {
 
 /**
  * Every page ranks by the counts at the time of the first page. Otherwise an item that is saved
- * meanwhile would jump over the cursor and be skipped.
+ * meanwhile would move before the cursor and be skipped.
  */
 async function findMostSaved(
   database: Database,
@@ -90,7 +89,7 @@ async function findMostSaved(
 }
 
 export async function listPublishedItems(
-  context: ItemContext,
+  context: ServerContext,
   userId: string,
   query: DiscoverQuery,
 ): Promise<Page<DiscoverSummary>> {

@@ -1,5 +1,4 @@
 import { and, desc, eq, not, type SQL, sql } from 'drizzle-orm';
-
 import type { Executor } from '../../db/client.js';
 import { items } from '../../db/schema/items.js';
 import { listings } from '../../db/schema/listings.js';

@@ -1,5 +1,4 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
-
 import { idParamsSchema } from '../../lib/schemas.js';
 import { requireCoachAccount } from '../accounts/guards.js';
 import { getItem } from '../items/details.js';

@@ -1,12 +1,11 @@
 import { and, eq, sql } from 'drizzle-orm';
-
 import type { Database, Transaction } from '../../db/client.js';
 import { listings } from '../../db/schema/listings.js';
 import { savedCopies } from '../../db/schema/shares.js';
-import { ACCESS_LEVEL, requireItemAccess } from '../items/access.js';
+import { ACCESS_LEVEL } from '../items/access.js';
 import { copyItem } from '../items/copy-items.js';
-import { lockItem } from '../items/locks.js';
-import { removeTeamDetails } from '../items/versions.js';
+import { lockItem, requireItemAccess } from '../items/guards.js';
+import { removeTeamDetails } from '../items/team-details.js';
 import { requirePublication } from './publications.js';
 
 interface SaveCopyResult {
@@ -32,7 +31,7 @@ export function saveCopy(
   originItemId: string,
 ): Promise<SaveCopyResult> {
   return database.transaction(async (transaction) => {
-    // The second request of a double tap waits here, then finds the first one's copy.
+    // A concurrent request for the same item waits here, then finds the first one's copy.
     await lockItem(transaction, originItemId);
     const [earlierSave] = await transaction
       .select()

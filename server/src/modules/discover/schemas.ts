@@ -1,5 +1,4 @@
 import { z } from 'zod';
-
 import { createPageSchema } from '../../lib/pagination.js';
 import { levelSchema, timestampSchema } from '../../lib/schemas.js';
 import { itemSchema } from '../items/schemas/item.js';

@@ -1,11 +1,10 @@
 import { eq } from 'drizzle-orm';
-
+import type { ServerContext } from '../../context.js';
 import type { Database } from '../../db/client.js';
 import { joinRequests } from '../../db/schema/teams.js';
 import type { Page, PageQuery } from '../../lib/pagination.js';
 import { listUpcomingEvents } from '../calendar/read-events.js';
-import { getUnreadCounts } from '../chat/read-cursors.js';
-import type { ItemContext } from '../items/context.js';
+import { getUnreadCounts } from '../chat/unread-counts.js';
 import { listTeamItems } from '../items/lists.js';
 import { getItemSummaries } from '../items/summaries.js';
 import { isCoachRole } from '../teams/guards.js';
@@ -32,7 +31,7 @@ export async function listTeamSummaries(
   return { ...page, data };
 }
 
-export async function getHub(context: ItemContext, teamId: string, userId: string): Promise<Hub> {
+export async function getHub(context: ServerContext, teamId: string, userId: string): Promise<Hub> {
   const { database } = context;
   const team = await getTeam(database, teamId, userId);
   const [joinRequestCount, upcomingEvents, library, unreadCounts] = await Promise.all([

@@ -1,5 +1,4 @@
 import { z } from 'zod';
-
 import { LIMITS } from '../../limits.js';
 import { calendarEventSchema } from '../calendar/schemas.js';
 import { itemSummarySchema } from '../items/schemas/summary.js';

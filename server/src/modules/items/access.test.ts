@@ -1,5 +1,4 @@
-import { beforeAll, describe, expect, it } from 'vitest';
-
+import { beforeAll, describe, expect, test } from 'vitest';
 import {
   addStaff,
   createCoach,
@@ -17,7 +16,7 @@ import {
   putItem,
   shareItem,
 } from '../../../test/item-builders.js';
-import { saveClip, uploadVideo } from '../../../test/media.js';
+import { createClip, uploadVideo } from '../../../test/media-builders.js';
 import { setUpTestServer } from '../../../test/test-server.js';
 
 const server = setUpTestServer();
@@ -44,7 +43,7 @@ beforeAll(async () => {
 const CREATE_BY_TYPE = {
   drawing: () => createDrawing(author),
   plan: () => createPlan(author),
-  clip: async () => expectStatus(await saveClip(author, videoId), 201),
+  clip: async () => await createClip(author, videoId),
   playlist: () => createPlaylist(author),
 };
 
@@ -74,7 +73,7 @@ const CELLS = Object.entries(ACCESS_TABLE).flatMap(([callerName, row]) =>
 );
 
 describe.each(Object.keys(CREATE_BY_TYPE))('access to a %s', (itemType) => {
-  it.each(CELLS)(
+  test.each(CELLS)(
     '$callerName with share $audience gets $expected',
     async ({ callerName, audience, expected }) => {
       const caller = callers[callerName];
@@ -96,26 +95,29 @@ describe.each(Object.keys(CREATE_BY_TYPE))('access to a %s', (itemType) => {
 });
 
 describe('the routes that follow from edit access', () => {
-  it.each(CELLS)('$callerName with share $audience', async ({ callerName, audience, expected }) => {
-    const caller = callers[callerName];
-    const item = await createDrawing(author);
-    await createShare(item, audience);
-    const canEdit = expected[1] === 200;
+  test.each(CELLS)(
+    '$callerName with share $audience',
+    async ({ callerName, audience, expected }) => {
+      const caller = callers[callerName];
+      const item = await createDrawing(author);
+      await createShare(item, audience);
+      const canEdit = expected[1] === 200;
 
-    const responses = [
-      await caller.get(`/items/${item.id}/revisions`),
-      await caller.get(`/items/${item.id}/sharing`),
-      await caller.post(`/items/${item.id}/duplicate`),
-    ];
+      const responses = [
+        await caller.get(`/items/${item.id}/revisions`),
+        await caller.get(`/items/${item.id}/sharing`),
+        await caller.post(`/items/${item.id}/duplicate`),
+      ];
 
-    expect(responses.map((response) => response.statusCode)).toEqual(
-      canEdit ? [200, 200, 201] : [403, 403, 403],
-    );
-  });
+      expect(responses.map((response) => response.statusCode)).toEqual(
+        canEdit ? [200, 200, 201] : [403, 403, 403],
+      );
+    },
+  );
 });
 
 describe('removing a share', () => {
-  it.each(CELLS.filter(({ audience }) => audience !== 'none'))(
+  test.each(CELLS.filter(({ audience }) => audience !== 'none'))(
     '$callerName with share $audience',
     async ({ callerName, audience, expected }) => {
       const share = await createShare(await createDrawing(author), audience);
@@ -126,7 +128,7 @@ describe('removing a share', () => {
   );
 });
 
-it('reports canEdit to a coach and not to a player', async () => {
+test('reports canEdit to a coach and not to a player', async () => {
   const drawing = await createDrawing(author);
   await shareItem(author, drawing, team);
 

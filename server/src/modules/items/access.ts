@@ -1,13 +1,10 @@
-import { eq, getTableColumns, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
-
+import { getTableColumns, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Executor } from '../../db/client.js';
-import { type ItemRow, items, itemTombstones } from '../../db/schema/items.js';
-import { ApiError } from '../../lib/api-error.js';
+import { items, type ItemRow } from '../../db/schema/items.js';
 
 /** Each level includes the ones below it. `read` is the public's; `member` is a player's. */
 export const ACCESS_LEVEL = { none: 0, read: 1, member: 2, edit: 3, own: 4 } as const;
 
-type AccessName = Exclude<keyof typeof ACCESS_LEVEL, 'none'>;
 export type AccessibleItem = ItemRow & { accessLevel: number };
 
 function formatLevel(name: keyof typeof ACCESS_LEVEL): SQL {
@@ -62,7 +59,7 @@ export function isReportedBy(userId: string | SQLWrapper): SQL<boolean> {
 }
 
 /**
- * The user's `ACCESS_LEVEL` for the row of `items`: the one statement of who may do what.
+ * The user's `ACCESS_LEVEL` for the row of `items`: the only definition of the access rules.
  * `userId` may be a column, to test many users against one item.
  */
 export function selectAccessLevel(userId: string | SQLWrapper): SQL<number> {
@@ -99,38 +96,4 @@ export function findItemsWithAccess(
     .select({ ...getTableColumns(items), accessLevel: selectAccessLevel(userId) })
     .from(items)
     .where(condition);
-}
-
-export function requireAccessLevel(
-  item: { id: string; accessLevel: number },
-  required: AccessName,
-): void {
-  if (item.accessLevel < ACCESS_LEVEL[required]) {
-    throw new ApiError('forbidden', `The caller lacks ${required} access to item ${item.id}`);
-  }
-}
-
-export async function requireNoTombstone(executor: Executor, itemId: string): Promise<void> {
-  if (await executor.$count(itemTombstones, eq(itemTombstones.id, itemId))) {
-    throw new ApiError('item_deleted', `Item ${itemId} was deleted`);
-  }
-}
-
-/** Throws 410 for a deleted item and 404 for an id that never existed. */
-export async function throwMissingItem(executor: Executor, itemId: string): Promise<never> {
-  await requireNoTombstone(executor, itemId);
-  throw new ApiError('not_found', `Item ${itemId} does not exist`);
-}
-
-/** Throws 403, 404 or 410 unless the item exists and the user has the `required` access. */
-export async function requireItemAccess(
-  executor: Executor,
-  userId: string,
-  itemId: string,
-  required: AccessName,
-): Promise<AccessibleItem> {
-  const [item] = await findItemsWithAccess(executor, userId, eq(items.id, itemId));
-  if (!item) return throwMissingItem(executor, itemId);
-  requireAccessLevel(item, required);
-  return item;
 }

@@ -1,5 +1,5 @@
-import { and, eq, inArray, or, type SQL } from 'drizzle-orm';
-
+import { and, eq, inArray, or, sql, type SQL } from 'drizzle-orm';
+import type { Transaction } from '../../db/client.js';
 import { itemChildren, items } from '../../db/schema/items.js';
 import type { ItemContent } from './schemas/content.js';
 
@@ -63,4 +63,21 @@ export function mapChildIds<Content extends ItemContent>(
     clipId: block.clipId && mapId(block.clipId),
   }));
   return { ...content, blocks };
+}
+
+/** Replaces the rows of `parentId` in `itemChildren` with the references in `content`. */
+export async function writeChildLinks(
+  transaction: Transaction,
+  parentId: string,
+  content: ItemContent,
+): Promise<void> {
+  if (content.itemType !== 'plan' && content.itemType !== 'playlist') return;
+  await transaction.delete(itemChildren).where(eq(itemChildren.parentId, parentId));
+  const links = getChildReferences(content).map((child, position) => ({ ...child, position }));
+  // One parameter, because building a statement with four for every child is slower than running it.
+  await transaction.execute(sql`
+    insert into item_children (parent_id, child_id, child_type, position)
+    select ${parentId}::uuid, link.* from json_to_recordset(${JSON.stringify(links)})
+      as link("childId" uuid, "childType" item_type, position smallint)
+  `);
 }

@@ -1,35 +1,14 @@
-import { and, eq, sql } from 'drizzle-orm';
-
-import type { Config } from '../../config.js';
+import { and, eq } from 'drizzle-orm';
 import type { Transaction } from '../../db/client.js';
-import { type ClipMedia, itemRevisions, type ItemRow } from '../../db/schema/items.js';
+import { itemRevisions, type ClipMedia, type ItemRow } from '../../db/schema/items.js';
 import { ApiError, createValidationError } from '../../lib/api-error.js';
 import { createCut } from '../media/cuts.js';
-import { signMediaUrl } from '../media/signed-url.js';
 import { attachUpload, findMediaFile } from '../media/uploads.js';
 import type { ClipBody } from './schemas/body.js';
-import type { ClipVideo } from './schemas/item.js';
-import type { VideoStatus } from './schemas/summary.js';
 
 type VideoColumns = Pick<ClipMedia, 'sourceVideoId' | 'videoKey' | 'videoUploaderId'>;
 
 // These two expressions refer to the row of `items` in the query that embeds them.
-
-export const videoStatusColumn = sql<VideoStatus>`(
-  select cut.status from media_files cut where cut.id = items.video_key
-)`;
-
-export const clipVideoColumn = sql<ClipVideo>`(
-  select json_build_object(
-    'width', cut.width, 'height', cut.height,
-    'sizeBytes', cut.size_bytes, 'failureCode', cut.failure_code
-  )
-  from media_files cut where cut.id = items.video_key
-)`;
-
-export function createThumbnailUrl(config: Config, thumbnailKey: string | null): string | null {
-  return thumbnailKey && signMediaUrl(config.MEDIA_SIGNING_SECRET, thumbnailKey).url;
-}
 
 function hasSameVideo(body: ClipBody, { content, sourceVideoId }: ItemRow): boolean {
   const hasSameRange =

@@ -1,8 +1,8 @@
-import { type AnyColumn, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
-
+import { sql, type AnyColumn, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { items } from '../../db/schema/items.js';
 import { RawJson } from '../../lib/raw-json.js';
-import { videoStatusColumn } from './clip-media.js';
+import type { ClipVideo } from './schemas/item.js';
+import type { VideoStatus } from './schemas/summary.js';
 
 /** Null when `userId` is null, as it is after that account's deletion. */
 export function selectDisplayName<Name extends string | null = string | null>(
@@ -16,6 +16,18 @@ export function selectDisplayName<Name extends string | null = string | null>(
 export function selectRawJson(json: SQLWrapper): SQL<RawJson> {
   return sql`(${json})::text`.mapWith((text: string) => new RawJson(text));
 }
+
+const videoStatusColumn = sql<VideoStatus>`(
+  select cut.status from media_files cut where cut.id = items.video_key
+)`;
+
+export const clipVideoColumn = sql<ClipVideo>`(
+  select json_build_object(
+    'width', cut.width, 'height', cut.height,
+    'sizeBytes', cut.size_bytes, 'failureCode', cut.failure_code
+  )
+  from media_files cut where cut.id = items.video_key
+)`;
 
 /** The columns that summaries and details both read. */
 export const commonColumns = {

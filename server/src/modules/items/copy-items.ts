@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
-
+import { sql, type AnyColumn, type SQL } from 'drizzle-orm';
 import type { Transaction } from '../../db/client.js';
-import { type ItemRow, items } from '../../db/schema/items.js';
-import { type AccessibleItem, findItemsWithAccess } from './access.js';
-import { getChildReferences, mapChildIds, matchChildren } from './children.js';
-import { createVersionValues, writeChildLinks } from './versions.js';
+import { items, type ItemRow } from '../../db/schema/items.js';
+import { findItemsWithAccess, type AccessibleItem } from './access.js';
+import { getChildReferences, mapChildIds, matchChildren, writeChildLinks } from './children.js';
+import { createVersionValues } from './versions.js';
 
 /** Maps an original's id to its copy's. */
 export type CopyIds = Map<string, string>;
@@ -18,6 +18,12 @@ interface CopyOptions {
   /** The user whose access level `getChildAction` receives. */
   readerId: string;
   getChildAction: (child: AccessibleItem) => ChildAction;
+}
+
+/** The id of the copy of the item in `column`, or that item's own id when it has no copy. */
+export function selectCopyId(column: AnyColumn, copyIds: CopyIds): SQL<string> {
+  const copyIdsJson = JSON.stringify(Object.fromEntries(copyIds));
+  return sql`coalesce((${copyIdsJson}::jsonb ->> ${column}::text)::uuid, ${column})`;
 }
 
 /** A copy credits the first author, however often it is copied, but never its own owner. */

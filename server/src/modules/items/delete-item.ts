@@ -1,10 +1,8 @@
-import { eq, type SQL, sql } from 'drizzle-orm';
-
+import { eq, sql, type SQL } from 'drizzle-orm';
 import type { Database, Transaction } from '../../db/client.js';
 import { itemRevisions, items, itemTombstones } from '../../db/schema/items.js';
 import { releaseMediaFiles } from '../media/jobs/delete-unused-media-job.js';
-import { requireItemAccess } from './access.js';
-import { lockItem } from './locks.js';
+import { lockItem, requireItemAccess } from './guards.js';
 
 /** The storage keys that the matching items or their revisions use. */
 async function listMediaKeys(transaction: Transaction, condition: SQL): Promise<(string | null)[]> {
@@ -39,9 +37,4 @@ export async function deleteItem(
     await requireItemAccess(transaction, userId, itemId, 'own');
     await deleteItems(transaction, eq(items.id, itemId));
   });
-}
-
-/** For account deletion. Copies that others hold are separate items, and stay. */
-export async function deleteItemsOfOwner(transaction: Transaction, ownerId: string): Promise<void> {
-  await deleteItems(transaction, eq(items.ownerId, ownerId));
 }

@@ -1,21 +1,15 @@
 import { eq, sql } from 'drizzle-orm';
-
+import type { ServerContext } from '../../context.js';
 import { cachePreparedQuery } from '../../db/prepared-query.js';
 import { items } from '../../db/schema/items.js';
-import {
-  ACCESS_LEVEL,
-  hasStaffShare,
-  requireAccessLevel,
-  selectAccessLevel,
-  throwMissingItem,
-} from './access.js';
+import { createThumbnailUrl } from '../media/signed-url.js';
+import { ACCESS_LEVEL, hasStaffShare, selectAccessLevel } from './access.js';
 import { getChildReferences } from './children.js';
-import { clipVideoColumn, createThumbnailUrl } from './clip-media.js';
-import { commonColumns, selectDisplayName, selectRawJson } from './columns.js';
-import type { ItemContext } from './context.js';
+import { clipVideoColumn, commonColumns, selectDisplayName, selectRawJson } from './columns.js';
+import { requireAccessLevel, throwMissingItem } from './guards.js';
 import type { ItemContent, ItemPreview } from './schemas/content.js';
 import type { Item, ItemChild } from './schemas/item.js';
-import { removeTeamDetails } from './versions.js';
+import { removeTeamDetails } from './team-details.js';
 
 type Drawing = { itemType: 'drawing' };
 type ContentWithoutFrames = Exclude<ItemContent, Drawing> | Extract<ItemPreview, Drawing>;
@@ -49,7 +43,11 @@ const getDetailsQuery = cachePreparedQuery((executor) =>
     .prepare('select_item_details'),
 );
 
-async function findDetails(context: ItemContext, userId: string, ids: string[]): Promise<Detail[]> {
+async function findDetails(
+  context: ServerContext,
+  userId: string,
+  ids: string[],
+): Promise<Detail[]> {
   const rows = await getDetailsQuery(context.database).execute({ userId, ids });
   return rows.map(({ content, accessLevel, isCoachesOnly, hasCredit, authorName, ...row }) => {
     const canEdit = accessLevel >= ACCESS_LEVEL.edit;
@@ -77,7 +75,11 @@ function getChildStatus(child: Detail | undefined): ItemChild['status'] {
 }
 
 /** The item with the children that the user may read. Throws 403, 404 or 410. */
-export async function getItem(context: ItemContext, userId: string, itemId: string): Promise<Item> {
+export async function getItem(
+  context: ServerContext,
+  userId: string,
+  itemId: string,
+): Promise<Item> {
   const [detail] = await findDetails(context, userId, [itemId]);
   if (!detail) return throwMissingItem(context.database, itemId);
   requireAccessLevel({ id: itemId, accessLevel: detail.accessLevel }, 'read');

@@ -2,8 +2,9 @@ import type { Database } from '../../db/client.js';
 import type { UserRow } from '../../db/schema/accounts.js';
 import { LIMITS } from '../../limits.js';
 import { requireCoachAccount } from '../accounts/guards.js';
-import { ACCESS_LEVEL, type AccessibleItem, requireItemAccess } from './access.js';
-import { type ChildAction, copyItem } from './copy-items.js';
+import { ACCESS_LEVEL, type AccessibleItem } from './access.js';
+import { copyItem, type ChildAction } from './copy-items.js';
+import { requireItemAccess } from './guards.js';
 
 const TITLE_SUFFIX = ' (copy)';
 

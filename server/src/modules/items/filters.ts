@@ -1,5 +1,4 @@
 import { and, type AnyColumn, arrayContains, eq, type SQL } from 'drizzle-orm';
-
 import type { ItemListQuery } from './schemas/lists.js';
 import { foldText, matchSearch } from './search.js';
 

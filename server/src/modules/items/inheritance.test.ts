@@ -1,7 +1,6 @@
-import { beforeAll, describe, expect, it } from 'vitest';
-
+import { beforeAll, describe, expect, test } from 'vitest';
 import { createCoach, createTeamWithMembers } from '../../../test/builders.js';
-import { expectProblem, expectStatus } from '../../../test/client.js';
+import { expectProblem, expectStatus, getJson } from '../../../test/client.js';
 import {
   createBlock,
   createDrawing,
@@ -10,21 +9,20 @@ import {
   createPlaylist,
   editItem,
   getItem,
-  getPage,
   postShare,
   publishItem,
   putItem,
   shareItem,
 } from '../../../test/item-builders.js';
-import { createCutClip, uploadVideo } from '../../../test/media.js';
+import { createCutClip, uploadVideo } from '../../../test/media-builders.js';
 import { setUpTestServer } from '../../../test/test-server.js';
 
 const server = setUpTestServer();
-let team, owner, staff, player, stranger;
+let team, owner, staff, player, outsider;
 
 beforeAll(async () => {
   ({ team, owner, staff, player } = await createTeamWithMembers(server));
-  stranger = await createCoach(server);
+  outsider = await createCoach(server);
 });
 
 async function createSharedPlan(children, audience = 'team') {
@@ -38,7 +36,7 @@ async function getStatuses(user, parent) {
 }
 
 describe('a child of the same owner', () => {
-  it('is readable by the players who can read the plan', async () => {
+  test('is readable by the players who can read the plan', async () => {
     const drawing = await createDrawing(owner);
     const plan = await createSharedPlan([drawing]);
 
@@ -48,21 +46,21 @@ describe('a child of the same owner', () => {
     expect((await getItem(player, drawing)).canEdit).toBe(false);
   });
 
-  it('is editable by the coaches who can edit the plan', async () => {
+  test('is editable by the coaches who can edit the plan', async () => {
     const drawing = await createDrawing(owner);
     await createSharedPlan([drawing], 'staff');
 
     expectStatus(await putItem(staff, drawing, { title: 'Edited' }), 200);
   });
 
-  it('stays hidden from players when the plan is for staff', async () => {
+  test('stays hidden from players when the plan is for staff', async () => {
     const drawing = await createDrawing(owner);
     await createSharedPlan([drawing], 'staff');
 
     expectStatus(await player.get(`/items/${drawing.id}`), 403);
   });
 
-  it('inherits from a playlist and from a block that attaches it as a clip', async () => {
+  test('inherits from a playlist and from a block that attaches it as a clip', async () => {
     const videoId = await uploadVideo(server, owner);
     const clips = [
       await createCutClip(server, owner, videoId),
@@ -76,7 +74,7 @@ describe('a child of the same owner', () => {
     expect((await getItem(player, plan)).clips).toMatchObject([{ id: clips[1].id }]);
   });
 
-  it('loses that access when it leaves the plan', async () => {
+  test('loses that access when it leaves the plan', async () => {
     const drawing = await createDrawing(owner);
     const plan = await createSharedPlan([drawing]);
 
@@ -85,14 +83,14 @@ describe('a child of the same owner', () => {
     expectStatus(await player.get(`/items/${drawing.id}`), 403);
   });
 
-  it('cannot be given a share of its own by a coach who only inherits access', async () => {
+  test('cannot be given a share of its own by a coach who only inherits access', async () => {
     const drawing = await createDrawing(owner);
     await createSharedPlan([drawing], 'staff');
 
     expectStatus(await postShare(staff, drawing, { audience: 'team', teamId: team.id }), 403);
   });
 
-  it('inherits nothing through a field of another type', async () => {
+  test('inherits nothing through a field of another type', async () => {
     const privatePlan = await createPlan(owner);
     const plan = await createSharedPlan([{ id: privatePlan.id, itemType: 'drawing' }]);
 
@@ -111,21 +109,21 @@ describe('a child with a staff share', () => {
     await publishItem(owner, plan);
   });
 
-  it('is coaches-only for players and the public', async () => {
+  test('is coaches-only for players and the public', async () => {
     expect(await getStatuses(player, plan)).toEqual(['coaches_only']);
-    expect(await getStatuses(stranger, plan)).toEqual(['coaches_only']);
+    expect(await getStatuses(outsider, plan)).toEqual(['coaches_only']);
   });
 
-  it('is readable by staff', async () => {
+  test('is readable by staff', async () => {
     expect(await getStatuses(staff, plan)).toEqual(['readable']);
   });
 
-  it('appears in no detail or summary that a player or the public gets', async () => {
+  test('appears in no detail or summary that a player or the public gets', async () => {
     const responses = [
       await player.get(`/items/${plan.id}`),
       await player.get(`/teams/${team.id}/items`),
       await player.get(`/teams/${team.id}/hub`),
-      await stranger.get('/discover'),
+      await outsider.get('/discover'),
     ];
 
     for (const response of responses) {
@@ -136,7 +134,7 @@ describe('a child with a staff share', () => {
 });
 
 describe('a child of another owner', () => {
-  it('needs a share of its own', async () => {
+  test('needs a share of its own', async () => {
     const drawing = await createDrawing(staff);
     const plan = await createSharedPlan([drawing]);
     expect(await getStatuses(player, plan)).toEqual(['not_shared']);
@@ -146,15 +144,15 @@ describe('a child of another owner', () => {
     expect(await getStatuses(player, plan)).toEqual(['readable']);
   });
 
-  it('is not opened by naming its id in a plan', async () => {
-    const plan = await createPlan(stranger, [await createDrawing(owner)]);
+  test('is not opened by naming its id in a plan', async () => {
+    const plan = await createPlan(outsider, [await createDrawing(owner)]);
 
     expect(plan.drawings).toEqual([]);
   });
 });
 
 describe('saving a parent', () => {
-  it('keeps the id of a deleted drill and marks it removed', async () => {
+  test('keeps the id of a deleted drill and marks it removed', async () => {
     const drawing = await createDrawing(owner);
     const plan = await createSharedPlan([drawing]);
     await owner.delete(`/items/${drawing.id}`);
@@ -165,14 +163,14 @@ describe('saving a parent', () => {
     expect(saved.children).toEqual([{ id: drawing.id, status: 'removed' }]);
   });
 
-  it("refuses an editor who adds a private child of the plan's owner", async () => {
+  test("refuses an editor who adds a private child of the plan's owner", async () => {
     const plan = await createSharedPlan([]);
     const { blocks } = createPlanBody([await createDrawing(owner)]);
 
     expectProblem(await putItem(staff, plan, { blocks }), 409, 'child_not_editable');
   });
 
-  it('refuses an editor who can only read that child', async () => {
+  test('refuses an editor who can only read that child', async () => {
     const plan = await createSharedPlan([]);
     const drawing = await createDrawing(owner);
     await publishItem(owner, drawing);
@@ -180,7 +178,7 @@ describe('saving a parent', () => {
     expectProblem(await putItem(staff, plan, createPlanBody([drawing])), 409, 'child_not_editable');
   });
 
-  it('lets an editor add a child that they can edit', async () => {
+  test('lets an editor add a child that they can edit', async () => {
     const plan = await createSharedPlan([]);
     const drawing = await createDrawing(owner);
     await shareItem(owner, drawing, team, 'staff');
@@ -188,11 +186,11 @@ describe('saving a parent', () => {
     expectStatus(await putItem(staff, plan, createPlanBody([drawing])), 200);
   });
 
-  it('refuses a restore that would bring back a child which is private by now', async () => {
+  test('refuses a restore that would bring back a child which is private by now', async () => {
     const plan = await createSharedPlan([await createDrawing(owner)]);
     await editItem(staff, plan, { title: 'By staff' });
     await editItem(owner, plan, { blocks: [createBlock()] });
-    const [revision] = (await getPage(staff, `/items/${plan.id}/revisions`)).data;
+    const [revision] = (await getJson(staff, `/items/${plan.id}/revisions`)).data;
 
     const response = await staff.post(`/items/${plan.id}/revisions/${revision.id}/restore`);
 

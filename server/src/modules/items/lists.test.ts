@@ -1,20 +1,22 @@
-import { beforeAll, describe, expect, it, vi } from 'vitest';
-
+import { beforeAll, describe, expect, test, vi } from 'vitest';
 import { createCoach, createTeam, createTeamWithMembers } from '../../../test/builders.js';
-import { createClient, expectStatus } from '../../../test/client.js';
+import { createClient, expectStatus, getJson, listAllIds } from '../../../test/client.js';
 import {
   createBlock,
   createDrawing,
   createPlan,
   createPlaylist,
   createShape,
-  getPage,
-  listAllIds,
   listTitles,
   publishItem,
   shareItem,
 } from '../../../test/item-builders.js';
-import { createCutClip, readFixture, uploadThumbnail, uploadVideo } from '../../../test/media.js';
+import {
+  createCutClip,
+  readFixture,
+  uploadThumbnail,
+  uploadVideo,
+} from '../../../test/media-builders.js';
 import { setUpTestServer } from '../../../test/test-server.js';
 
 const server = setUpTestServer();
@@ -50,10 +52,10 @@ describe('My Library', () => {
   });
 
   async function getSummary(query) {
-    return (await getPage(coach, '/items', query)).data[0];
+    return (await getJson(coach, '/items', query)).data[0];
   }
 
-  it.each([
+  test.each([
     [{}, ['Playlist', 'Clip', 'Plan', 'System', 'Drill']],
     [{ itemType: 'drawing' }, ['System', 'Drill']],
     [{ kind: 'drill' }, ['Drill']],
@@ -64,20 +66,20 @@ describe('My Library', () => {
     expect(await listTitles(coach, '/items', query)).toEqual(expected);
   });
 
-  it('pages through every item once', async () => {
+  test('pages through every item once', async () => {
     expect(await listAllIds(coach, '/items', { limit: 2 })).toEqual(
-      await listAllIds(coach, '/items', {}),
+      await listAllIds(coach, '/items'),
     );
   });
 
-  it('gives a drawing its first frame only', async () => {
+  test('gives a drawing its first frame only', async () => {
     const summary = await getSummary({ kind: 'drill' });
 
     expect(summary).toMatchObject({ firstFrame: drill.frames[0], frameCount: 2 });
     expect(summary).not.toHaveProperty('frames');
   });
 
-  it('gives a plan its minutes and drill thumbnails', async () => {
+  test('gives a plan its minutes and drill thumbnails', async () => {
     expect(await getSummary({ itemType: 'plan' })).toMatchObject({
       blockMinutes: [20, 25],
       totalMinutes: 45,
@@ -85,7 +87,7 @@ describe('My Library', () => {
     });
   });
 
-  it.each(['clip', 'playlist'])(
+  test.each(['clip', 'playlist'])(
     'gives a %s its played length and a thumbnail URL',
     async (itemType) => {
       const { durationMs, thumbnailUrl } = await getSummary({ itemType });
@@ -97,8 +99,8 @@ describe('My Library', () => {
     },
   );
 
-  it('counts the items by type', async () => {
-    expect(await getPage(coach, '/items/counts')).toEqual({
+  test('counts the items by type', async () => {
+    expect(await getJson(coach, '/items/counts')).toEqual({
       drills: 1,
       systems: 1,
       plans: 1,
@@ -107,8 +109,8 @@ describe('My Library', () => {
     });
   });
 
-  it('lists the tags, most used first, in their commonest spelling', async () => {
-    expect((await getPage(coach, '/items/tags')).data).toEqual([
+  test('lists the tags, most used first, in their commonest spelling', async () => {
+    expect((await getJson(coach, '/items/tags')).data).toEqual([
       { tag: 'Défense', itemCount: 3 },
       { tag: 'Passing', itemCount: 1 },
     ]);
@@ -131,27 +133,27 @@ describe('the team library', () => {
     await shareItem(staff, await createDrawing(staff, { title: 'For everyone' }), team);
   });
 
-  it('shows coaches every share, newest first', async () => {
+  test('shows coaches every share, newest first', async () => {
     expect(await listTitles(staff, path)).toEqual(['For everyone', 'For staff']);
   });
 
-  it('hides staff shares from players, also in a search', async () => {
+  test('hides staff shares from players, also in a search', async () => {
     expect(await listTitles(player, path)).toEqual(['For everyone']);
     expect(await listTitles(player, path, { search: 'staff' })).toEqual([]);
   });
 
-  it('supplies the recent items of the hub', async () => {
-    expect((await getPage(player, `/teams/${team.id}/hub`)).recentItems).toMatchObject([
+  test('supplies the recent items of the hub', async () => {
+    expect((await getJson(player, `/teams/${team.id}/hub`)).recentItems).toMatchObject([
       { title: 'For everyone' },
     ]);
   });
 
-  it('refuses a non-member', async () => {
+  test('refuses a non-member', async () => {
     expectStatus(await (await createCoach(server)).get(path), 403);
   });
 });
 
-it('runs as many queries for many items and children as for one', async () => {
+test('runs as many queries for many items and children as for one', async () => {
   const coach = await createCoach(server);
   const team = await createTeam(coach);
 
@@ -169,7 +171,7 @@ it('runs as many queries for many items and children as for one', async () => {
       `/items/${plan.id}`,
       `/items/${plan.id}/sharing`,
     ];
-    for (const path of paths) await getPage(coach, path);
+    for (const path of paths) await getJson(coach, path);
     const queryCount = query.mock.calls.length;
     query.mockRestore();
     return queryCount;

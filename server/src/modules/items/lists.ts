@@ -1,5 +1,5 @@
 import { and, count, desc, eq, sql } from 'drizzle-orm';
-
+import type { ServerContext } from '../../context.js';
 import type { Database } from '../../db/client.js';
 import { items } from '../../db/schema/items.js';
 import { shares } from '../../db/schema/shares.js';
@@ -7,7 +7,6 @@ import type { TeamRole } from '../../db/schema/teams.js';
 import { createKeysetCondition, createPage, type Page } from '../../lib/pagination.js';
 import { isCoachRole } from '../teams/guards.js';
 import { canReadItem } from './access.js';
-import type { ItemContext } from './context.js';
 import { matchItemFilters } from './filters.js';
 import type { ItemListQuery, LibraryCounts, TagCount } from './schemas/lists.js';
 import type { ItemSummary } from './schemas/summary.js';
@@ -15,7 +14,7 @@ import { summarizePage } from './summaries.js';
 
 /** My Library, most recently edited first. */
 export async function listOwnItems(
-  context: ItemContext,
+  context: ServerContext,
   userId: string,
   query: ItemListQuery,
 ): Promise<Page<ItemSummary>> {
@@ -40,7 +39,7 @@ export async function listOwnItems(
 
 /** The team library as this member may see it, most recently shared first. */
 export async function listTeamItems(
-  context: ItemContext,
+  context: ServerContext,
   userId: string,
   team: { id: string; role: TeamRole },
   query: ItemListQuery,

@@ -1,22 +1,15 @@
 import { isDeepStrictEqual } from 'node:util';
-
 import { and, desc, eq, inArray, lt } from 'drizzle-orm';
-
 import type { Transaction } from '../../db/client.js';
 import { getFirstRow } from '../../db/rows.js';
-import { itemRevisions, type ItemRow, items, type ItemVersion } from '../../db/schema/items.js';
+import { itemRevisions, items, type ItemRow, type ItemVersion } from '../../db/schema/items.js';
 import { listings } from '../../db/schema/listings.js';
 import { ApiError } from '../../lib/api-error.js';
 import { LIMITS } from '../../limits.js';
 import { ACCESS_LEVEL, selectAccessLevel } from './access.js';
-import { getChildReferences, matchChildren } from './children.js';
+import { getChildReferences, matchChildren, writeChildLinks } from './children.js';
 import type { ItemContent } from './schemas/content.js';
-import {
-  createVersionValues,
-  pickListingColumns,
-  pickVersion,
-  writeChildLinks,
-} from './versions.js';
+import { createVersionValues, pickListingColumns, pickVersion } from './versions.js';
 
 /** A parent passes access to its owner's children, so adding one must not widen the editor's. */
 async function requireEditableNewChildren(

@@ -1,14 +1,7 @@
-import { beforeAll, describe, expect, it } from 'vitest';
-
+import { beforeAll, describe, expect, test } from 'vitest';
 import { createTeamWithMembers } from '../../../test/builders.js';
-import { expectStatus } from '../../../test/client.js';
-import {
-  createDrawing,
-  editItem,
-  getItem,
-  getPage,
-  shareItem,
-} from '../../../test/item-builders.js';
+import { expectStatus, getJson } from '../../../test/client.js';
+import { createDrawing, editItem, getItem, shareItem } from '../../../test/item-builders.js';
 import { setUpTestServer } from '../../../test/test-server.js';
 
 const server = setUpTestServer();
@@ -25,11 +18,11 @@ async function createSharedDrawing() {
 }
 
 async function listRevisions(user, { id }) {
-  return (await getPage(user, `/items/${id}/revisions`)).data;
+  return (await getJson(user, `/items/${id}/revisions`)).data;
 }
 
 describe('the last write wins', () => {
-  it('names the editor whose version a stale save replaced', async () => {
+  test('names the editor whose version a stale save replaced', async () => {
     const drawing = await createSharedDrawing();
     await editItem(staff, drawing, { title: 'By staff' });
 
@@ -44,7 +37,7 @@ describe('the last write wins', () => {
     });
   });
 
-  it('reports nothing when the base was current', async () => {
+  test('reports nothing when the base was current', async () => {
     const drawing = await createSharedDrawing();
 
     const saved = await editItem(staff, drawing, {
@@ -55,7 +48,7 @@ describe('the last write wins', () => {
     expect(saved).not.toHaveProperty('overwrittenEdit');
   });
 
-  it('treats a retried request as no change', async () => {
+  test('treats a retried request as no change', async () => {
     const drawing = await createSharedDrawing();
     const changes = { title: 'Second', baseUpdatedAt: drawing.updatedAt };
     const saved = await editItem(owner, drawing, changes);
@@ -64,7 +57,7 @@ describe('the last write wins', () => {
     expect(await listRevisions(owner, drawing)).toHaveLength(1);
   });
 
-  it('loses none of several concurrent versions', async () => {
+  test('loses none of several concurrent versions', async () => {
     const drawing = await createSharedDrawing();
 
     await Promise.all(['A', 'B', 'C'].map((title) => editItem(owner, drawing, { title })));
@@ -75,7 +68,7 @@ describe('the last write wins', () => {
 });
 
 describe('revisions', () => {
-  it('show the owner who overwrote whose version', async () => {
+  test('show the owner who overwrote whose version', async () => {
     const drawing = await createSharedDrawing();
     await editItem(staff, drawing, { title: 'Second' });
 
@@ -89,7 +82,7 @@ describe('revisions', () => {
     ]);
   });
 
-  it('show another editor only their own versions', async () => {
+  test('show another editor only their own versions', async () => {
     const drawing = await createSharedDrawing();
     await editItem(staff, drawing, { title: 'By staff' });
     await editItem(owner, drawing, { title: 'By owner' });
@@ -97,7 +90,7 @@ describe('revisions', () => {
     expect(await listRevisions(staff, drawing)).toMatchObject([{ title: 'By staff' }]);
   });
 
-  it('keep the last 20, newest first', async () => {
+  test('keep the last 20, newest first', async () => {
     const drawing = await createSharedDrawing();
     for (let index = 1; index <= 22; index += 1)
       await editItem(owner, drawing, { title: String(index) });
@@ -107,7 +100,7 @@ describe('revisions', () => {
     expect(titles).toEqual(Array.from({ length: 20 }, (_, index) => String(21 - index)));
   });
 
-  it('restore as a new version, which keeps the replaced one', async () => {
+  test('restore as a new version, which keeps the replaced one', async () => {
     const drawing = await createSharedDrawing();
     await editItem(owner, drawing, { title: 'Second', frames: [{ shapes: [] }] });
     const [revision] = await listRevisions(owner, drawing);
@@ -124,7 +117,7 @@ describe('revisions', () => {
     ]);
   });
 
-  it('cannot be restored by an editor who did not write them', async () => {
+  test('cannot be restored by an editor who did not write them', async () => {
     const drawing = await createSharedDrawing();
     await editItem(owner, drawing, { title: 'Second' });
     const [revision] = await listRevisions(owner, drawing);

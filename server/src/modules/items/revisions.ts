@@ -1,11 +1,9 @@
 import { and, desc, eq, type SQL } from 'drizzle-orm';
-
 import type { Database, Executor } from '../../db/client.js';
 import { itemRevisions, type ItemRow } from '../../db/schema/items.js';
 import { ApiError } from '../../lib/api-error.js';
-import { requireItemAccess } from './access.js';
 import { selectDisplayName } from './columns.js';
-import { lockItem } from './locks.js';
+import { lockItem, requireItemAccess } from './guards.js';
 import { replaceVersion } from './replace-version.js';
 import type { Revision } from './schemas/item.js';
 

@@ -1,5 +1,4 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
-
 import { createPageSchema } from '../../lib/pagination.js';
 import { idParamsSchema, idSchema, noContentSchema } from '../../lib/schemas.js';
 import { deleteItem } from './delete-item.js';

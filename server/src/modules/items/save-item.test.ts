@@ -1,9 +1,7 @@
 import { randomUUID } from 'node:crypto';
-
-import { beforeAll, describe, expect, it } from 'vitest';
-
+import { beforeAll, describe, expect, test } from 'vitest';
 import { createCoach, createPlayer, createTeamWithMembers } from '../../../test/builders.js';
-import { expectProblem, expectStatus } from '../../../test/client.js';
+import { expectProblem, expectStatus, getSortedStatuses } from '../../../test/client.js';
 import {
   createBlock,
   createDrawing,
@@ -17,7 +15,7 @@ import {
   putItem,
   shareItem,
 } from '../../../test/item-builders.js';
-import { createCutClip, uploadVideo } from '../../../test/media.js';
+import { createCutClip, uploadVideo } from '../../../test/media-builders.js';
 import { setUpTestServer } from '../../../test/test-server.js';
 
 const server = setUpTestServer();
@@ -27,7 +25,7 @@ beforeAll(async () => {
   coach = await createCoach(server);
 });
 
-const repeat = (count, value) => Array.from({ length: count }, () => value);
+const repeatValue = (count, value) => Array.from({ length: count }, () => value);
 const createShapeBody = (overrides) =>
   createDrawingBody({ frames: [{ shapes: [createShape(overrides)] }] });
 const createBlockBody = (overrides) => createPlanBody([], { blocks: [createBlock(overrides)] });
@@ -41,7 +39,7 @@ const createClipBody = (overrides) => ({
 });
 
 describe('PUT /items/:id', () => {
-  it('stores a drawing with every optional field', async () => {
+  test('stores a drawing with every optional field', async () => {
     const shapes = [
       createShape({ type: 'net', style: 'default', rotation: 90 }),
       createShape({
@@ -70,7 +68,7 @@ describe('PUT /items/:id', () => {
     });
   });
 
-  it('stores a plan that runs over its target', async () => {
+  test('stores a plan that runs over its target', async () => {
     const blocks = [createBlock({ minutes: 65, leaderName: 'Sam', playerCount: 12 })];
 
     expect(await createPlan(coach, [], { blocks, date: '2027-03-02' })).toMatchObject({
@@ -80,7 +78,7 @@ describe('PUT /items/:id', () => {
     });
   });
 
-  it('trims text and drops what PostgreSQL cannot store', async () => {
+  test('trims text and drops what PostgreSQL cannot store', async () => {
     const body = { ...createShapeBody({ label: 'F\u0000\ud800' }), title: '  Rondo\u0000 ' };
 
     const drawing = await createDrawing(coach, body);
@@ -88,13 +86,13 @@ describe('PUT /items/:id', () => {
     expect([drawing.title, drawing.frames[0].shapes[0].label]).toEqual(['Rondo', 'F\ufffd']);
   });
 
-  it('keeps the first of the tags that differ only in case or accents', async () => {
+  test('keeps the first of the tags that differ only in case or accents', async () => {
     const drawing = await createDrawing(coach, { tags: ['Défense', 'defense', 'Passing'] });
 
     expect(drawing.tags).toEqual(['Défense', 'Passing']);
   });
 
-  it('resolves a child id written in upper case', async () => {
+  test('resolves a child id written in upper case', async () => {
     const drawing = await createDrawing(coach);
 
     const plan = await createPlan(coach, [{ ...drawing, id: drawing.id.toUpperCase() }]);
@@ -102,18 +100,21 @@ describe('PUT /items/:id', () => {
     expect(plan.children).toEqual([{ id: drawing.id, status: 'readable' }]);
   });
 
-  it.each([
+  test.each([
     ['title', createDrawingBody({ title: '   ' })],
     ['title', createDrawingBody({ title: 'x'.repeat(121) })],
     ['description', createDrawingBody({ description: 'x'.repeat(4001) })],
-    ['tags', createDrawingBody({ tags: repeat(21, 'tag') })],
+    ['tags', createDrawingBody({ tags: repeatValue(21, 'tag') })],
     ['frames', createDrawingBody({ frames: [] })],
-    ['frames', createDrawingBody({ frames: repeat(31, { shapes: [] }) })],
-    ['frames.0.shapes', createDrawingBody({ frames: [{ shapes: repeat(201, createShape()) }] })],
+    ['frames', createDrawingBody({ frames: repeatValue(31, { shapes: [] }) })],
+    [
+      'frames.0.shapes',
+      createDrawingBody({ frames: [{ shapes: repeatValue(201, createShape()) }] }),
+    ],
     ['frames.0.shapes.0.x', createShapeBody({ x: 1.01 })],
-    ['frames.0.shapes.0.points', createShapeBody({ points: repeat(501, { x: 0, y: 0 }) })],
+    ['frames.0.shapes.0.points', createShapeBody({ points: repeatValue(501, { x: 0, y: 0 }) })],
     ['blocks', createPlanBody([], { blocks: [] })],
-    ['blocks', createPlanBody([], { blocks: repeat(41, createBlock()) })],
+    ['blocks', createPlanBody([], { blocks: repeatValue(41, createBlock()) })],
     ['blocks.0.minutes', createBlockBody({ minutes: 0 })],
     ['blocks.0.minutes', createBlockBody({ minutes: 121 })],
     ['date', createPlanBody([], { date: '2027-02-30' })],
@@ -137,7 +138,7 @@ describe('PUT /items/:id', () => {
     expect(problem.errors.map((error) => error.path)).toEqual([path]);
   });
 
-  it('refuses a player account', async () => {
+  test('refuses a player account', async () => {
     const player = await createPlayer(server);
 
     expectProblem(
@@ -147,25 +148,25 @@ describe('PUT /items/:id', () => {
     );
   });
 
-  it('refuses a change of type', async () => {
+  test('refuses a change of type', async () => {
     const drawing = await createDrawing(coach);
 
     expectStatus(await coach.put(`/items/${drawing.id}`, createPlanBody()), 409);
   });
 
-  it('creates one item from concurrent requests', async () => {
+  test('creates one item from concurrent requests', async () => {
     const url = `/items/${randomUUID()}`;
 
     const responses = await Promise.all(
-      repeat(3, url).map(() => coach.put(url, createDrawingBody())),
+      repeatValue(3, url).map(() => coach.put(url, createDrawingBody())),
     );
 
-    expect(responses.map((response) => response.statusCode).sort()).toEqual([200, 200, 201]);
+    expect(getSortedStatuses(responses)).toEqual([200, 200, 201]);
   });
 });
 
 describe('DELETE /items/:id', () => {
-  it('answers 410 to every later read, write and deletion', async () => {
+  test('answers 410 to every later read, write and deletion', async () => {
     const drawing = await createDrawing(coach);
 
     expectStatus(await coach.delete(`/items/${drawing.id}`), 204);
@@ -175,11 +176,11 @@ describe('DELETE /items/:id', () => {
     expectProblem(await coach.delete(`/items/${drawing.id}`), 410, 'item_deleted');
   });
 
-  it('answers 404 for an id that never existed', async () => {
+  test('answers 404 for an id that never existed', async () => {
     expectStatus(await coach.delete(`/items/${randomUUID()}`), 404);
   });
 
-  it('drops a clip from its playlists', async () => {
+  test('drops a clip from its playlists', async () => {
     const videoId = await uploadVideo(server, coach);
     const [first, second] = [
       await createCutClip(server, coach, videoId),
@@ -195,7 +196,7 @@ describe('DELETE /items/:id', () => {
     });
   });
 
-  it("happens to all of a deleted account's items, without copies for the team", async () => {
+  test("applies to all of a deleted account's items, without copies for the team", async () => {
     const { team, owner, staff } = await createTeamWithMembers(server);
     const drawing = await createDrawing(staff);
     await shareItem(staff, drawing, team);
@@ -208,7 +209,7 @@ describe('DELETE /items/:id', () => {
 });
 
 describe('POST /items/:id/duplicate', () => {
-  it('marks the title as a copy', async () => {
+  test('marks the title as a copy', async () => {
     const drawing = await createDrawing(coach);
 
     const copy = expectStatus(await coach.post(`/items/${drawing.id}/duplicate`), 201);
@@ -216,13 +217,13 @@ describe('POST /items/:id/duplicate', () => {
     expect(copy).toMatchObject({ title: 'Rondo (copy)', frames: drawing.frames, credit: null });
   });
 
-  it('keeps a title that has no room for the mark', async () => {
+  test('keeps a title that the suffix would make too long', async () => {
     const { id, title } = await createDrawing(coach, { title: 'x'.repeat(120) });
 
     expect(expectStatus(await coach.post(`/items/${id}/duplicate`), 201).title).toBe(title);
   });
 
-  it("refers to the caller's children, copies the readable ones and drops the rest", async () => {
+  test("refers to the caller's children, copies the readable ones and drops the rest", async () => {
     const { team, owner, staff } = await createTeamWithMembers(server);
     const [own, readable, unreadable] = await Promise.all(
       [staff, owner, coach].map((user) => createDrawing(user)),

@@ -1,18 +1,18 @@
 import { eq } from 'drizzle-orm';
-
 import type { Database, Transaction } from '../../db/client.js';
 import type { UserRow } from '../../db/schema/accounts.js';
-import { type ClipMedia, type ItemRow, items, type ItemVersion } from '../../db/schema/items.js';
+import { items, type ClipMedia, type ItemRow, type ItemVersion } from '../../db/schema/items.js';
 import { ApiError } from '../../lib/api-error.js';
 import { requireCoachAccount } from '../accounts/guards.js';
-import { findItemsWithAccess, requireAccessLevel, requireNoTombstone } from './access.js';
+import { findItemsWithAccess } from './access.js';
+import { writeChildLinks } from './children.js';
 import { resolveClipMedia } from './clip-media.js';
-import { lockItem } from './locks.js';
+import { lockItem, requireAccessLevel, requireNoTombstone } from './guards.js';
 import { replaceVersion } from './replace-version.js';
 import type { ItemBody } from './schemas/body.js';
 import { itemContentSchema } from './schemas/content.js';
 import { foldText } from './search.js';
-import { createVersionValues, writeChildLinks } from './versions.js';
+import { createVersionValues } from './versions.js';
 
 interface SaveResult {
   isCreated: boolean;

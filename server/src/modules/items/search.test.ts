@@ -1,5 +1,4 @@
-import { beforeAll, describe, expect, it } from 'vitest';
-
+import { beforeAll, describe, expect, test } from 'vitest';
 import { createCoach } from '../../../test/builders.js';
 import { createDrawing, editItem, listTitles, publishItem } from '../../../test/item-builders.js';
 import { setUpTestServer } from '../../../test/test-server.js';
@@ -34,7 +33,7 @@ beforeAll(async () => {
 });
 
 describe.each(['/items', '/discover'])('search in %s', (path) => {
-  it.each([
+  test.each([
     ['deja', ['Déjà vu']],
     ['DÉJ', ['Déjà vu']],
     ['De\u0301ja\u0300', ['Déjà vu']],
@@ -68,12 +67,12 @@ describe.each(['/items', '/discover'])('search in %s', (path) => {
     expect((await listTitles(coach, path, { search })).sort()).toEqual(expected);
   });
 
-  it('ignores a blank search', async () => {
+  test('ignores a blank search', async () => {
     expect(await listTitles(coach, path, { search: ' \u0000' })).toHaveLength(TITLES.length + 1);
   });
 });
 
-it('finds an item by its new title only, after a rename', async () => {
+test('finds an item by its new title only, after a rename', async () => {
   const author = await createCoach(server);
   await editItem(author, await createDrawing(author, { title: 'Before' }), { title: 'After' });
 
@@ -81,7 +80,7 @@ it('finds an item by its new title only, after a rename', async () => {
   expect(await listTitles(author, '/items', { search: 'before' })).toEqual([]);
 });
 
-it('stores and finds a word that is longer than an index entry may be', async () => {
+test('stores and finds a word that is longer than an index entry may be', async () => {
   const author = await createCoach(server);
   await createDrawing(author, { description: 'я'.repeat(4000) });
 

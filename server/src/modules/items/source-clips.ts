@@ -1,17 +1,21 @@
 import { and, desc, eq, sql } from 'drizzle-orm';
-
+import type { ServerContext } from '../../context.js';
 import { items } from '../../db/schema/items.js';
-import { createKeysetCondition, createPage, type Page } from '../../lib/pagination.js';
-import { createThumbnailUrl } from './clip-media.js';
-import type { ItemContext } from './context.js';
-import type { ItemListQuery, SourceClip } from './schemas/lists.js';
+import {
+  createKeysetCondition,
+  createPage,
+  type Page,
+  type PageQuery,
+} from '../../lib/pagination.js';
+import { createThumbnailUrl } from '../media/signed-url.js';
+import type { SourceClip } from './schemas/lists.js';
 
 /** The user's own clips of one source video, newest first. */
 export async function listSourceClips(
-  { config, database }: ItemContext,
+  { config, database }: ServerContext,
   userId: string,
   sourceVideoId: string,
-  { cursor, limit }: Pick<ItemListQuery, 'cursor' | 'limit'>,
+  { cursor, limit }: PageQuery,
 ): Promise<Page<SourceClip>> {
   const rows = await database
     .select({

@@ -1,13 +1,12 @@
 import { and, eq, lt, or, sql } from 'drizzle-orm';
-
+import type { ServerContext } from '../../context.js';
 import { cachePreparedQuery } from '../../db/prepared-query.js';
 import { itemChildren, items } from '../../db/schema/items.js';
 import { playlistViews } from '../../db/schema/playlists.js';
 import type { Page } from '../../lib/pagination.js';
+import { createThumbnailUrl } from '../media/signed-url.js';
 import { ACCESS_LEVEL, selectAccessLevel } from './access.js';
-import { createThumbnailUrl } from './clip-media.js';
 import { commonColumns, selectRawJson } from './columns.js';
-import type { ItemContext } from './context.js';
 import type { ItemSummary } from './schemas/summary.js';
 
 const PLAN_THUMBNAIL_COUNT = 3;
@@ -86,7 +85,7 @@ function addChild(parent: ItemSummary, child: ItemSummary, isWatched: boolean): 
 
 /** The summaries of those `ids` that the user may read, in two queries. */
 export async function getItemSummaries(
-  { config, database }: ItemContext,
+  { config, database }: ServerContext,
   userId: string,
   ids: string[],
 ): Promise<Map<string, ItemSummary>> {
@@ -115,7 +114,7 @@ export async function getItemSummaries(
 
 /** Replaces a page of ids with their summaries. */
 export async function summarizePage(
-  context: ItemContext,
+  context: ServerContext,
   userId: string,
   page: Page<{ id: string }>,
 ): Promise<Page<ItemSummary>> {

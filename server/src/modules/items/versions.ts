@@ -1,8 +1,5 @@
-import { eq, type SQL, sql } from 'drizzle-orm';
-
-import type { Transaction } from '../../db/client.js';
-import { itemChildren, type ItemRow, type ItemVersion } from '../../db/schema/items.js';
-import { getChildReferences } from './children.js';
+import type { SQL } from 'drizzle-orm';
+import type { ItemRow, ItemVersion } from '../../db/schema/items.js';
 import { getPlayedMs, type ItemContent, type ItemPreview } from './schemas/content.js';
 import { createSearchVector, foldText } from './search.js';
 
@@ -61,31 +58,4 @@ export function pickListingColumns({
   searchVector,
 }: VersionValues): Pick<VersionValues, 'kind' | 'sport' | 'foldedTags' | 'searchVector'> {
   return { kind, sport, foldedTags, searchVector };
-}
-
-/** Brings `itemChildren` in line with the content just written for this item. */
-export async function writeChildLinks(
-  transaction: Transaction,
-  parentId: string,
-  content: ItemContent,
-): Promise<void> {
-  if (content.itemType !== 'plan' && content.itemType !== 'playlist') return;
-  await transaction.delete(itemChildren).where(eq(itemChildren.parentId, parentId));
-  const links = getChildReferences(content).map((child, position) => ({ ...child, position }));
-  // One parameter, because building a statement with four for every child is slower than running it.
-  await transaction.execute(sql`
-    insert into item_children (parent_id, child_id, child_type, position)
-    select ${parentId}::uuid, link.* from json_to_recordset(${JSON.stringify(links)})
-      as link("childId" uuid, "childType" item_type, position smallint)
-  `);
-}
-
-/** Removes what identifies a team: its practice date and the names of its coaches. */
-export function removeTeamDetails<Content extends ItemContent>(content: Content): Content {
-  if (content.itemType !== 'plan') return content;
-  return {
-    ...content,
-    date: null,
-    blocks: content.blocks.map((block) => ({ ...block, leaderName: undefined })),
-  };
 }

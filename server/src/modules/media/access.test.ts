@@ -1,19 +1,18 @@
 import { randomUUID } from 'node:crypto';
-
-import { beforeAll, describe, expect, it } from 'vitest';
-
+import { beforeAll, describe, expect, test } from 'vitest';
 import { addStaff, createCoach, createTeamWithMembers } from '../../../test/builders.js';
-import { createClient, expectProblem, expectStatus } from '../../../test/client.js';
+import { createClient, expectProblem, expectStatus, getJson } from '../../../test/client.js';
+import { shareItem } from '../../../test/item-builders.js';
 import {
   createCutClip,
   createUpload,
   downloadMedia,
+  putClip,
   readFixture,
-  saveClip,
   uploadThumbnail,
   uploadVideo,
   uploadVoiceover,
-} from '../../../test/media.js';
+} from '../../../test/media-builders.js';
 import { setUpTestServer } from '../../../test/test-server.js';
 import { signMediaUrl } from './signed-url.js';
 
@@ -29,8 +28,7 @@ beforeAll(async () => {
 
 async function createSharedClip(overrides = {}) {
   const clip = await createCutClip(server, owner, privateId, overrides);
-  const share = { itemType: 'clip', itemId: clip.id, teamId: team.id, audience: 'team' };
-  return { clip, share: expectStatus(await owner.post('/shares', share), 201) };
+  return { clip, share: await shareItem(owner, clip, team) };
 }
 
 async function getMediaStatuses(users, key) {
@@ -39,11 +37,11 @@ async function getMediaStatuses(users, key) {
 }
 
 async function listVideoIds(user) {
-  return expectStatus(await user.get('/videos'), 200).data.map(({ id }) => id);
+  return (await getJson(user, '/videos')).data.map(({ id }) => id);
 }
 
 describe('a source video', () => {
-  it('is readable only by its owner, even when a clip of it is shared', async () => {
+  test('is readable only by its owner, even when a clip of it is shared', async () => {
     await createSharedClip();
     expect(await getMediaStatuses([owner, staff, player, outsider], privateId)).toEqual([
       200, 403, 403, 403,
@@ -52,7 +50,7 @@ describe('a source video', () => {
     expect(await listVideoIds(staff)).not.toContain(privateId);
   });
 
-  it('is readable, with its thumbnail, by the coaches of the team that it is opened to', async () => {
+  test('is readable, with its thumbnail, by the coaches of the team that it is opened to', async () => {
     const thumbnailKey = await uploadThumbnail(server, owner);
     const id = await uploadVideo(server, owner, { thumbnailKey });
 
@@ -65,34 +63,42 @@ describe('a source video', () => {
     expect(await listVideoIds(staff)).toContain(id);
   });
 
-  it('is private again after its team is cleared', async () => {
+  test('is private again after its team is cleared', async () => {
     const id = await uploadVideo(server, owner, { teamId: team.id });
     expectStatus(await owner.patch(`/videos/${id}`, { teamId: null }), 200);
     expectStatus(await staff.get(`/media/${id}`), 403);
   });
 
-  it('is closed to a team that its owner has left', async () => {
-    const leaver = await addStaff(server, owner, team);
-    const id = await uploadVideo(server, leaver, { teamId: team.id });
-    expectStatus(await leaver.delete(`/teams/${team.id}/members/${leaver.id}`), 204);
+  test('is closed to a team that its owner has left', async () => {
+    const departingCoach = await addStaff(server, owner, team);
+    const id = await uploadVideo(server, departingCoach, { teamId: team.id });
+    expectStatus(
+      await departingCoach.delete(`/teams/${team.id}/members/${departingCoach.id}`),
+      204,
+    );
     expectStatus(await owner.get(`/media/${id}`), 403);
   });
 
-  it('is changed and deleted only by its owner', async () => {
+  test('is neither changed nor deleted by another coach', async () => {
     const id = await uploadVideo(server, owner, { teamId: team.id });
     expectStatus(await staff.patch(`/videos/${id}`, { fileName: 'Mine' }), 403);
     expectStatus(await staff.delete(`/videos/${id}`), 403);
-    expect(
-      expectStatus(await owner.patch(`/videos/${id}`, { fileName: ' Period 1 ' }), 200).fileName,
-    ).toBe('Period 1');
   });
 
-  it('is listed newest first, page by page', async () => {
+  test('is renamed by its owner', async () => {
+    const id = await createUpload(owner, video);
+
+    const response = await owner.patch(`/videos/${id}`, { fileName: ' Period 1 ' });
+
+    expect(expectStatus(response, 200).fileName).toBe('Period 1');
+  });
+
+  test('is listed newest first, page by page', async () => {
     const coach = await createCoach(server);
     const ids = [await uploadVideo(server, coach), await createUpload(coach, video)];
 
-    const firstPage = expectStatus(await coach.get('/videos?limit=1'), 200);
-    const secondPage = expectStatus(await coach.get(`/videos?cursor=${firstPage.nextCursor}`), 200);
+    const firstPage = await getJson(coach, '/videos?limit=1');
+    const secondPage = await getJson(coach, `/videos?cursor=${firstPage.nextCursor}`);
 
     expect([...firstPage.data, ...secondPage.data]).toMatchObject([
       { id: ids[1], status: 'uploading' },
@@ -100,35 +106,28 @@ describe('a source video', () => {
     ]);
   });
 
-  it('cannot be clipped without access', async () => {
-    expectProblem(await saveClip(outsider, privateId), 403, 'source_video_forbidden');
+  test('cannot be clipped without access', async () => {
+    expectProblem(await putClip(outsider, privateId), 403, 'source_video_forbidden');
   });
 
-  it.each([
+  test.each([
     ['start', { startMs: 0 }],
     ['end', { endMs: 6000 }],
     ['end while omitting the source', { endMs: 6000, sourceVideoId: null }],
   ])("keeps an editor without access from changing a clip's %s", async (_name, changes) => {
     const { clip } = await createSharedClip();
-    expectProblem(
-      await saveClip(staff, privateId, changes, clip.id),
-      403,
-      'source_video_forbidden',
-    );
+    expectProblem(await putClip(staff, privateId, changes, clip.id), 403, 'source_video_forbidden');
   });
 
-  it("is not needed to change a clip's title", async () => {
+  test("is not needed to change a clip's title", async () => {
     const { clip } = await createSharedClip();
-    const saved = expectStatus(
-      await saveClip(staff, privateId, { title: 'Renamed' }, clip.id),
-      200,
-    );
+    const saved = expectStatus(await putClip(staff, privateId, { title: 'Renamed' }, clip.id), 200);
     expect(saved).toMatchObject({ videoKey: clip.videoKey, videoStatus: 'ready' });
   });
 });
 
 describe("a clip's files", () => {
-  it('are readable exactly while the clip is', async () => {
+  test('are readable exactly while the clip is', async () => {
     const attachments = {
       voiceoverKey: await uploadVoiceover(server, owner),
       voiceoverMs: 2000,
@@ -146,14 +145,14 @@ describe("a clip's files", () => {
 });
 
 describe('a signed URL', () => {
-  it('serves a range', async () => {
+  test('serves a range', async () => {
     const response = await downloadMedia(server, owner, privateId, { range: 'bytes=100-199' });
     expect(response.statusCode).toBe(206);
     expect(response.rawPayload).toEqual(video.subarray(100, 200));
     expect(response.headers['cache-control']).toMatch(/^private/);
   });
 
-  it('answers a range past the end with 416', async () => {
+  test('answers a range past the end with 416', async () => {
     const response = await downloadMedia(server, owner, privateId, {
       range: `bytes=${video.length}-`,
     });
@@ -161,12 +160,12 @@ describe('a signed URL', () => {
     expect(response.headers['content-range']).toBe(`bytes */${video.length}`);
   });
 
-  it('answers an If-Match that does not hold with 412', async () => {
+  test('answers an If-Match that does not hold with 412', async () => {
     const response = await downloadMedia(server, owner, privateId, { 'if-match': '"other"' });
     expectProblem(response, 412, 'precondition_failed');
   });
 
-  it('is refused 15 minutes after it was issued', async () => {
+  test('is refused 15 minutes after it was issued', async () => {
     const { url } = signMediaUrl(
       server.config.MEDIA_SIGNING_SECRET,
       privateId,
@@ -175,8 +174,8 @@ describe('a signed URL', () => {
     expectStatus(await createClient(server).get(url), 403);
   });
 
-  it('is refused with another key, expiry or signature', async () => {
-    const { url } = expectStatus(await owner.get(`/media/${privateId}`), 200);
+  test('is refused with another key, expiry or signature', async () => {
+    const { url } = await getJson(owner, `/media/${privateId}`);
     const alteredUrls = [
       url.replace(privateId, randomUUID()),
       url.replace('expires=', 'expires=1'),
@@ -186,7 +185,7 @@ describe('a signed URL', () => {
       expectStatus(await createClient(server).get(alteredUrl), 403);
   });
 
-  it('is not issued for an unfinished upload', async () => {
+  test('is not issued for an unfinished upload', async () => {
     expectProblem(
       await owner.get(`/media/${await createUpload(owner, video)}`),
       409,

@@ -1,5 +1,4 @@
 import type { Readable } from 'node:stream';
-
 import { ApiError, createValidationError } from '../../lib/api-error.js';
 import { LIMITS } from '../../limits.js';
 

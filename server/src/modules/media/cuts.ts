@@ -1,12 +1,11 @@
 import { and, eq } from 'drizzle-orm';
-
 import type { Transaction } from '../../db/client.js';
 import { getFirstRow } from '../../db/rows.js';
-import { type MediaFileRow, mediaFiles } from '../../db/schema/media.js';
+import { mediaFiles, type MediaFileRow } from '../../db/schema/media.js';
 import { enqueueJob } from '../../jobs/job.js';
 import { ApiError, createValidationError } from '../../lib/api-error.js';
 import { cutClipJob } from './jobs/cut-clip-job.js';
-import { createSourceAccessError, matchReadableSources } from './source-videos.js';
+import { createSourceAccessError, matchReadableSources } from './source-access.js';
 
 /** Allocates the file of a clip and enqueues its cut. The source may still be uploading. */
 export async function createCut(

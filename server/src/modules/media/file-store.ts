@@ -10,7 +10,6 @@ import {
   writeFile,
 } from 'node:fs/promises';
 import { dirname, join, resolve } from 'node:path';
-
 import type { Config } from '../../config.js';
 
 /** The only code that knows the layout of the media directory, which all processes share. */

@@ -1,14 +1,13 @@
 import { and, eq, or } from 'drizzle-orm';
-
+import type { ServerContext } from '../../context.js';
 import type { Database } from '../../db/client.js';
 import { items } from '../../db/schema/items.js';
-import { type MediaFileRow, mediaFiles } from '../../db/schema/media.js';
+import { mediaFiles, type MediaFileRow } from '../../db/schema/media.js';
 import { ApiError } from '../../lib/api-error.js';
 import { canReadItem } from '../items/access.js';
-import type { MediaContext } from './context.js';
 import type { MediaUrl } from './schemas.js';
 import { signMediaUrl } from './signed-url.js';
-import { matchReadableSources } from './source-videos.js';
+import { matchReadableSources } from './source-access.js';
 import { findMediaFile } from './uploads.js';
 
 async function canReadFile(
@@ -51,7 +50,7 @@ export function requireContentType({ id, status, contentType }: MediaFileRow): s
 }
 
 export async function getMediaUrl(
-  { config, database }: MediaContext,
+  { config, database }: ServerContext,
   userId: string,
   key: string,
 ): Promise<MediaUrl> {

@@ -1,17 +1,15 @@
 import { existsSync } from 'node:fs';
-
 import { BufferSource, EncodedPacketSink, Input, MP4, QTFF } from 'mediabunny';
-import { beforeAll, describe, expect, it } from 'vitest';
-
+import { beforeAll, describe, expect, test } from 'vitest';
 import { createCoach } from '../../../test/builders.js';
-import { expectStatus } from '../../../test/client.js';
+import { getJson } from '../../../test/client.js';
 import {
   createCutClip,
   downloadMedia,
   getMediaPath,
   readFixture,
   uploadContent,
-} from '../../../test/media.js';
+} from '../../../test/media-builders.js';
 import { setUpTestServer } from '../../../test/test-server.js';
 
 const server = setUpTestServer();
@@ -23,7 +21,7 @@ beforeAll(async () => {
 
 async function probeContent(content, overrides = {}) {
   const id = await uploadContent(server, coach, content, overrides);
-  return expectStatus(await coach.get(`/uploads/${id}`), 200);
+  return await getJson(coach, `/uploads/${id}`);
 }
 
 function truncateFixture(name) {
@@ -52,19 +50,19 @@ async function readFrame(input, seconds) {
 }
 
 describe('probing', () => {
-  it('measures the duration itself', async () => {
+  test('measures the duration itself', async () => {
     const upload = await probeContent(readFixture('silent.mp4'), { durationMs: 60_000 });
     expect(upload).toMatchObject({ status: 'ready', durationMs: 6000, failureCode: null });
   });
 
-  it("keeps a phone's duration that is a few frames longer", async () => {
+  test("keeps a phone's duration that is a few frames longer", async () => {
     const upload = await probeContent(readFixture('silent.mp4'), { durationMs: 6040 });
     expect(upload.durationMs).toBe(6040);
   });
 
   const playlist = '#EXTM3U\n#EXT-X-TARGETDURATION:6\n#EXTINF:6,\nsegment.ts\n#EXT-X-ENDLIST\n';
 
-  it.each([
+  test.each([
     ['a text file', Buffer.from('Line-up for Saturday'), 'unsupported_format'],
     ['an HLS playlist', Buffer.from(playlist), 'unsupported_format'],
     ['an MP4 that lacks its last frames', truncateFixture('h264-gps.mp4'), 'damaged_file'],
@@ -79,7 +77,7 @@ describe('probing', () => {
     expect(existsSync(getMediaPath(server, upload.id))).toBe(false);
   });
 
-  it.each([
+  test.each([
     ['voiceover', 'voiceover.m4a', 'audio/mp4'],
     ['thumbnail', 'thumbnail.jpg', 'image/jpeg'],
   ])('detects the content type of a %s', async (kind, name, contentType) => {
@@ -89,14 +87,14 @@ describe('probing', () => {
     );
   });
 
-  it.each(['voiceover', 'thumbnail'])('fails a %s that is an HTML page', async (kind) => {
+  test.each(['voiceover', 'thumbnail'])('fails a %s that is an HTML page', async (kind) => {
     const upload = await probeContent(Buffer.from('<html><body>Hello</body></html>'), { kind });
     expect(upload.failureCode).toBe('unsupported_format');
   });
 });
 
 describe('cutting', () => {
-  it.each(['h264-gps.mp4', 'portrait-hevc.mov', 'variable-frame-rate.mp4', 'silent.mp4'])(
+  test.each(['h264-gps.mp4', 'portrait-hevc.mov', 'variable-frame-rate.mp4', 'silent.mp4'])(
     'puts the requested frames of %s at the start and end',
     async (name) => {
       const { input } = await cutFixture(name);
@@ -108,13 +106,13 @@ describe('cutting', () => {
     },
   );
 
-  it.each(['camcorder.m2ts', 'matroska.mkv'])('turns %s into an MP4 with sound', async (name) => {
+  test.each(['camcorder.m2ts', 'matroska.mkv'])('turns %s into an MP4 with sound', async (name) => {
     const { input } = await cutFixture(name);
     expect(await input.getMimeType()).toMatch(/^video\/mp4; codecs="avc1.*(mp4a|ac-3)/);
     expect(await input.computeDuration()).toBeCloseTo(2, 0);
   });
 
-  it('keeps the rotation of a portrait video', async () => {
+  test('keeps the rotation of a portrait video', async () => {
     const { clip, content, input } = await cutFixture('portrait-hevc.mov');
     expect(await (await input.getPrimaryVideoTrack()).getDisplayHeight()).toBe(160);
     expect(clip.video).toEqual({
@@ -125,7 +123,7 @@ describe('cutting', () => {
     });
   });
 
-  it('drops the GPS location', async () => {
+  test('drops the GPS location', async () => {
     const { content } = await cutFixture('h264-gps.mp4');
     expect(readFixture('h264-gps.mp4').includes('+45.5017')).toBe(true);
     expect(content.includes('+45.5017')).toBe(false);

@@ -1,5 +1,4 @@
 import { z } from 'zod';
-
 import { mediaFailureCodeEnum, mediaStatusEnum } from '../../db/schema/media.js';
 import { createTextSchema, idSchema, timestampSchema } from '../../lib/schemas.js';
 import { LIMITS } from '../../limits.js';

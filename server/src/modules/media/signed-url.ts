@@ -1,5 +1,5 @@
 import { createHmac, timingSafeEqual } from 'node:crypto';
-
+import type { Config } from '../../config.js';
 import { LIMITS } from '../../limits.js';
 
 const URL_LIFETIME_SECONDS = LIMITS.mediaUrlLifetimeMinutes * 60;
@@ -41,4 +41,8 @@ export function isSignatureValid(
 
 function computeSignature(secret: string, key: string, expires: number): string {
   return createHmac('sha256', secret).update(`${key}:${expires}`).digest('base64url');
+}
+
+export function createThumbnailUrl(config: Config, thumbnailKey: string | null): string | null {
+  return thumbnailKey && signMediaUrl(config.MEDIA_SIGNING_SECRET, thumbnailKey).url;
 }

@@ -1,11 +1,8 @@
-import { and, desc, eq, exists, ne, or, type SQL, sql } from 'drizzle-orm';
-import { QueryBuilder } from 'drizzle-orm/pg-core';
-
+import { and, desc, eq, type SQL } from 'drizzle-orm';
+import type { ServerContext } from '../../context.js';
 import type { Database, Executor } from '../../db/client.js';
 import { users } from '../../db/schema/accounts.js';
-import { type MediaFileRow, mediaFiles } from '../../db/schema/media.js';
-import { memberships } from '../../db/schema/teams.js';
-import { ApiError } from '../../lib/api-error.js';
+import { mediaFiles, type MediaFileRow } from '../../db/schema/media.js';
 import {
   createKeysetCondition,
   createPage,
@@ -13,43 +10,14 @@ import {
   type PageQuery,
 } from '../../lib/pagination.js';
 import { requireTeamCoach } from '../teams/guards.js';
-import type { MediaContext } from './context.js';
 import { releaseMediaFiles } from './jobs/delete-unused-media-job.js';
 import type { SourceVideo, UpdateSourceVideo } from './schemas.js';
-import { signMediaUrl } from './signed-url.js';
-import { findMediaFile, requireOwnUpload } from './uploads.js';
-
-/** A condition on `mediaFiles`. A video is open to a team only while its owner coaches that team. */
-export function matchReadableSources(userId: string): SQL | undefined {
-  const builder = new QueryBuilder({ casing: 'snake_case' });
-  const isCoach = ne(memberships.role, 'player');
-  const coachedTeamIds = builder
-    .select({ teamId: memberships.teamId })
-    .from(memberships)
-    .where(and(eq(memberships.userId, userId), isCoach));
-  const ownerMembership = builder
-    .select({ userId: memberships.userId })
-    .from(memberships)
-    .where(
-      and(
-        eq(memberships.teamId, mediaFiles.teamId),
-        eq(memberships.userId, mediaFiles.ownerId),
-        isCoach,
-      ),
-    );
-  return and(
-    eq(mediaFiles.kind, 'video'),
-    eq(mediaFiles.isDeleted, false),
-    or(
-      eq(mediaFiles.ownerId, userId),
-      // An array, unlike IN with a subquery, lets PostgreSQL combine the owner and team indexes.
-      and(sql`${mediaFiles.teamId} = any(array(${coachedTeamIds}))`, exists(ownerMembership)),
-    ),
-  );
-}
+import { createThumbnailUrl } from './signed-url.js';
+import { createSourceAccessError, matchReadableSources } from './source-access.js';
+import { requireOwnUpload } from './uploads.js';
 
 async function selectSourceVideos(
-  { config, database }: MediaContext,
+  { config, database }: ServerContext,
   condition: SQL | undefined,
   limit: number,
 ): Promise<SourceVideo[]> {
@@ -64,21 +32,12 @@ async function selectSourceVideos(
     ...file,
     ...owner,
     storageKey: file.id,
-    thumbnailUrl:
-      file.thumbnailKey && signMediaUrl(config.MEDIA_SIGNING_SECRET, file.thumbnailKey).url,
+    thumbnailUrl: createThumbnailUrl(config, file.thumbnailKey),
   }));
 }
 
-/** The error for a source video that `matchReadableSources` did not match. */
-export async function createSourceAccessError(executor: Executor, id: string): Promise<ApiError> {
-  const file = await findMediaFile(executor, id);
-  return file?.kind === 'video' && !file.isDeleted && file.ownerId
-    ? new ApiError('source_video_forbidden', `The caller may not read source video ${id}`)
-    : new ApiError('source_video_not_found', `Source video ${id} does not exist`);
-}
-
 export async function listSourceVideos(
-  context: MediaContext,
+  context: ServerContext,
   userId: string,
   { cursor, limit }: PageQuery,
 ): Promise<Page<SourceVideo>> {
@@ -92,7 +51,7 @@ export async function listSourceVideos(
 }
 
 export async function getSourceVideo(
-  context: MediaContext,
+  context: ServerContext,
   userId: string,
   id: string,
 ): Promise<SourceVideo> {

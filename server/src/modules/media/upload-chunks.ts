@@ -1,14 +1,13 @@
 import type { FileHandle } from 'node:fs/promises';
 import { Readable } from 'node:stream';
-
-import { and, eq, sql } from 'drizzle-orm';
-
+import { and, eq } from 'drizzle-orm';
+import type { ServerContext } from '../../context.js';
+import { acquireAdvisoryLock } from '../../db/advisory-lock.js';
 import type { Database } from '../../db/client.js';
-import { type MediaFileRow, mediaFiles } from '../../db/schema/media.js';
+import { mediaFiles, type MediaFileRow } from '../../db/schema/media.js';
 import { enqueueJob } from '../../jobs/job.js';
 import { ApiError } from '../../lib/api-error.js';
-import { type ChunkRange, readBlocks } from './chunk-body.js';
-import type { MediaContext } from './context.js';
+import { readBlocks, type ChunkRange } from './chunk-body.js';
 import { FileStore } from './file-store.js';
 import { probeUploadJob } from './jobs/probe-upload-job.js';
 import { writeFully } from './write-fully.js';
@@ -35,7 +34,7 @@ async function completeUpload(database: Database, id: string): Promise<void> {
  * the file is complete, which also covers a process that was killed after writing the last byte.
  */
 export async function syncUploadOffset(
-  { config, database }: MediaContext,
+  { config, database }: ServerContext,
   upload: MediaFileRow,
 ): Promise<number> {
   if (upload.status !== 'uploading') return upload.sizeBytes;
@@ -56,9 +55,7 @@ async function appendBlock(
   position: number,
 ): Promise<void> {
   await database.transaction(async (transaction) => {
-    await transaction.execute(
-      sql`select pg_advisory_xact_lock(hashtextextended(${`upload:${uploadId}`}, 0))`,
-    );
+    await acquireAdvisoryLock(transaction, `upload:${uploadId}`);
     const { size } = await handle.stat();
     if (size !== position) throw createOffsetError(size);
     await writeFully(handle, block, position);
@@ -67,7 +64,7 @@ async function appendBlock(
 
 /** Returns the new offset. Whatever interrupts it, the file remains a prefix of the upload. */
 export async function appendChunk(
-  context: MediaContext,
+  context: ServerContext,
   upload: MediaFileRow,
   { start, length }: ChunkRange,
   body: Readable,

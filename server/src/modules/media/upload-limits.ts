@@ -1,5 +1,4 @@
 import { and, eq, ne, sum } from 'drizzle-orm';
-
 import type { Executor } from '../../db/client.js';
 import { getFirstRow } from '../../db/rows.js';
 import { mediaFiles } from '../../db/schema/media.js';

@@ -1,13 +1,23 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { appendFile, open, readFile } from 'node:fs/promises';
-import { request } from 'node:http';
-
-import { afterEach, beforeAll, describe, expect, it, vi } from 'vitest';
-
+import { afterEach, beforeAll, describe, expect, test, vi } from 'vitest';
 import { createCoach, createPlayer, createTeam } from '../../../test/builders.js';
-import { createClient, expectProblem, expectStatus } from '../../../test/client.js';
-import { createUpload, getMediaPath, readFixture, sendChunk } from '../../../test/media.js';
+import {
+  createClient,
+  expectProblem,
+  expectStatus,
+  getJson,
+  getSortedStatuses,
+} from '../../../test/client.js';
+import {
+  createUpload,
+  getMediaPath,
+  getUploadOffset,
+  openChunkRequest,
+  readFixture,
+  sendChunk,
+} from '../../../test/media-builders.js';
 import { setUpTestServer } from '../../../test/test-server.js';
 import { LIMITS } from '../../limits.js';
 
@@ -23,43 +33,25 @@ beforeAll(async () => {
 });
 afterEach(() => vi.restoreAllMocks());
 
-async function getOffset(id) {
-  return Number((await coach.send('HEAD', `/uploads/${id}`)).headers['upload-offset']);
-}
-
 async function getStatus(id) {
   await server.runJobs();
-  return expectStatus(await coach.get(`/uploads/${id}`), 200).status;
+  return (await getJson(coach, `/uploads/${id}`)).status;
 }
 
 async function expectStoredContent(id, expected) {
   expect((await readFile(getMediaPath(server, id))).equals(expected)).toBe(true);
 }
 
-/** Starts a chunk over a real socket, with chunked encoding, and leaves its body to the caller. */
-async function openChunkRequest(id, contentRange) {
-  const chunkRequest = request(`${await server.listen()}/uploads/${id}`, {
-    method: 'PUT',
-    agent: false,
-    headers: {
-      authorization: `Bearer ${coach.token}`,
-      'content-type': 'application/octet-stream',
-      'content-range': contentRange,
-    },
-  });
-  return chunkRequest.on('error', () => {});
-}
-
 describe('POST /uploads', () => {
-  it('keeps the stored bytes when it is repeated with the same id', async () => {
+  test('keeps the stored bytes when it is repeated with the same id', async () => {
     const id = await createUpload(coach, video, { id: randomUUID() });
     await sendChunk(coach, id, video, 0, 100);
 
     expect(await createUpload(coach, video, { id })).toBe(id);
-    expect(await getOffset(id)).toBe(100);
+    expect(await getUploadOffset(coach, id)).toBe(100);
   });
 
-  it("refuses the id of another user's upload", async () => {
+  test("refuses the id of another user's upload", async () => {
     const id = await createUpload(await createCoach(server), video);
     expectProblem(
       await coach.post('/uploads', { id, kind: 'video', sizeBytes: video.length }),
@@ -68,7 +60,7 @@ describe('POST /uploads', () => {
     );
   });
 
-  it.each([
+  test.each([
     [{ kind: 'video', sizeBytes: LIMITS.videoMaxBytes + 1 }, 'upload_too_large'],
     [{ kind: 'thumbnail', sizeBytes: LIMITS.thumbnailMaxBytes + 1 }, 'upload_too_large'],
     [{ kind: 'video', sizeBytes: 1, durationMs: 3_601_000 }, 'upload_too_long'],
@@ -76,32 +68,32 @@ describe('POST /uploads', () => {
     expectProblem(await coach.post('/uploads', body), 413, code);
   });
 
-  it('accepts 2 GiB and a duration a few frames over 60 minutes', async () => {
+  test('accepts 2 GiB and a duration a few frames over 60 minutes', async () => {
     const body = { kind: 'video', sizeBytes: LIMITS.videoMaxBytes, durationMs: 3_600_180 };
     expectStatus(await (await createCoach(server)).post('/uploads', body), 201);
   });
 
-  it('lets only one of two concurrent uploads through the quota', async () => {
+  test('lets only one of two concurrent uploads through the quota', async () => {
     const user = await createCoach(server);
     const body = { kind: 'video', sizeBytes: LIMITS.videoMaxBytes };
 
     const responses = await Promise.all([user.post('/uploads', body), user.post('/uploads', body)]);
 
-    expect(responses.map((response) => response.statusCode).sort()).toEqual([201, 413]);
-    expect(expectStatus(await user.get('/me/storage'), 200)).toEqual({
+    expect(getSortedStatuses(responses)).toEqual([201, 413]);
+    expect(await getJson(user, '/me/storage')).toEqual({
       usedBytes: LIMITS.videoMaxBytes,
       quotaBytes: QUOTA_BYTES,
     });
   });
 
-  it('refuses a player account', async () => {
+  test('refuses a player account', async () => {
     const response = await (
       await createPlayer(server)
     ).post('/uploads', { kind: 'video', sizeBytes: 1 });
     expectProblem(response, 403, 'coach_account_required');
   });
 
-  it('refuses a team that the caller does not coach', async () => {
+  test('refuses a team that the caller does not coach', async () => {
     const team = await createTeam(await createCoach(server));
     expectStatus(
       await coach.post('/uploads', { kind: 'video', sizeBytes: 1, teamId: team.id }),
@@ -111,32 +103,26 @@ describe('POST /uploads', () => {
 });
 
 describe('PUT /uploads/:id', () => {
-  it('resumes an upload that was cut mid-chunk to a byte-identical file', async () => {
+  test('resumes an upload that was cut mid-chunk to a byte-identical file', async () => {
     const content = randomBytes(6 * MEBIBYTE);
     const id = await createUpload(coach, content);
-    const chunkRequest = await openChunkRequest(
-      id,
-      `bytes 0-${content.length - 1}/${content.length}`,
-    );
+    const chunkRequest = await openChunkRequest(server, coach, id, content);
     chunkRequest.write(content.subarray(0, 3 * MEBIBYTE));
-    await expect.poll(() => getOffset(id)).toBeGreaterThanOrEqual(2 * MEBIBYTE);
+    await expect.poll(() => getUploadOffset(coach, id)).toBeGreaterThanOrEqual(2 * MEBIBYTE);
     chunkRequest.destroy();
 
-    expectStatus(await sendChunk(coach, id, content, await getOffset(id)), 204);
+    expectStatus(await sendChunk(coach, id, content, await getUploadOffset(coach, id)), 204);
 
     await expectStoredContent(id, content);
   });
 
-  it('refuses the rest of a stalled chunk after another request has resumed', async () => {
+  test('refuses the rest of a stalled chunk after another request has resumed', async () => {
     const content = randomBytes(4 * MEBIBYTE);
     const id = await createUpload(coach, content);
-    const stalledRequest = await openChunkRequest(
-      id,
-      `bytes 0-${content.length - 1}/${content.length}`,
-    );
+    const stalledRequest = await openChunkRequest(server, coach, id, content);
     stalledRequest.write(content.subarray(0, 3 * MEBIBYTE));
-    await expect.poll(() => getOffset(id)).toBeGreaterThanOrEqual(2 * MEBIBYTE);
-    expectStatus(await sendChunk(coach, id, content, await getOffset(id)), 204);
+    await expect.poll(() => getUploadOffset(coach, id)).toBeGreaterThanOrEqual(2 * MEBIBYTE);
+    expectStatus(await sendChunk(coach, id, content, await getUploadOffset(coach, id)), 204);
 
     const [response] = await once(stalledRequest.end(Buffer.alloc(MEBIBYTE)), 'response');
 
@@ -144,7 +130,7 @@ describe('PUT /uploads/:id', () => {
     await expectStoredContent(id, content);
   });
 
-  it.each([0, 200])('answers a chunk at byte %i with 409 and the offset', async (start) => {
+  test.each([0, 200])('answers a chunk at byte %i with 409 and the offset', async (start) => {
     const id = await createUpload(coach, video);
     expect((await sendChunk(coach, id, video, 0, 100)).headers['upload-offset']).toBe('100');
 
@@ -154,7 +140,7 @@ describe('PUT /uploads/:id', () => {
     expect(response.headers['upload-offset']).toBe('100');
   });
 
-  it('stores exactly one of two chunks that two servers receive concurrently', async () => {
+  test('stores exactly one of two chunks that two servers receive concurrently', async () => {
     const contents = [randomBytes(MEBIBYTE), randomBytes(MEBIBYTE)];
     const id = await createUpload(coach, contents[0]);
     const clients = [coach, createClient(await server.startPeer(), coach.token)];
@@ -168,7 +154,7 @@ describe('PUT /uploads/:id', () => {
     await expectStoredContent(id, contents[statuses.indexOf(204)]);
   });
 
-  it.each(['bytes 0-9/11', 'bytes 5-4/10', 'bytes 1-10/10', 'bytes 0-4/10', '0-9'])(
+  test.each(['bytes 0-9/11', 'bytes 5-4/10', 'bytes 1-10/10', 'bytes 0-4/10', '0-9'])(
     'refuses Content-Range "%s" for 10 bytes',
     async (contentRange) => {
       const content = Buffer.alloc(10);
@@ -178,21 +164,21 @@ describe('PUT /uploads/:id', () => {
     },
   );
 
-  it.each([5, 15])(
+  test.each([5, 15])(
     'stores nothing of a streamed body of %i bytes for a range of 10',
     async (length) => {
       const id = await createUpload(coach, Buffer.alloc(10));
-      const chunkRequest = await openChunkRequest(id, 'bytes 0-9/10');
+      const chunkRequest = await openChunkRequest(server, coach, id, Buffer.alloc(10));
       chunkRequest.write(Buffer.alloc(length));
 
       const [response] = await once(chunkRequest.end(), 'response');
 
       expect(response.resume().statusCode).toBe(400);
-      expect(await getOffset(id)).toBe(0);
+      expect(await getUploadOffset(coach, id)).toBe(0);
     },
   );
 
-  it('refuses a JSON body', async () => {
+  test('refuses a JSON body', async () => {
     const id = await createUpload(coach, Buffer.alloc(2));
     expectStatus(
       await coach.send('PUT', `/uploads/${id}`, {}, { 'content-range': 'bytes 0-1/2' }),
@@ -200,19 +186,19 @@ describe('PUT /uploads/:id', () => {
     );
   });
 
-  it('refuses a chunk over 16 MiB', async () => {
+  test('refuses a chunk over 16 MiB', async () => {
     const content = Buffer.alloc(LIMITS.uploadChunkMaxBytes + 1);
     expectStatus(await sendChunk(coach, await createUpload(coach, content), content), 413);
   });
 
-  it("refuses another user's upload", async () => {
+  test("refuses another user's upload", async () => {
     const id = await createUpload(await createCoach(server), video);
     expectStatus(await sendChunk(coach, id, video), 403);
     expectStatus(await coach.get(`/uploads/${id}`), 403);
     expect((await coach.send('HEAD', `/uploads/${id}`)).statusCode).toBe(403);
   });
 
-  it('reports a full disk, stays unfinished and resumes once there is space', async () => {
+  test('reports a full disk, stays unfinished and resumes once there is space', async () => {
     const id = await createUpload(coach, video);
     const handle = await open(getMediaPath(server, id));
     const prototype = Object.getPrototypeOf(handle);
@@ -230,18 +216,18 @@ describe('PUT /uploads/:id', () => {
     expectProblem(await sendChunk(coach, id, video), 507, 'server_storage_full');
     expect(await getStatus(id)).toBe('uploading');
 
-    expectStatus(await sendChunk(coach, id, video, await getOffset(id)), 204);
+    expectStatus(await sendChunk(coach, id, video, await getUploadOffset(coach, id)), 204);
     expect(await getStatus(id)).toBe('ready');
     await expectStoredContent(id, video);
   });
 });
 
 describe('HEAD /uploads/:id', () => {
-  it('finishes an upload whose process died after writing the last byte', async () => {
+  test('finishes an upload whose process was killed after writing the last byte', async () => {
     const id = await createUpload(coach, video);
     await appendFile(getMediaPath(server, id), video);
 
-    expect(await getOffset(id)).toBe(video.length);
+    expect(await getUploadOffset(coach, id)).toBe(video.length);
     expect(await getStatus(id)).toBe('ready');
   });
 });

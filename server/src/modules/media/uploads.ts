@@ -1,14 +1,13 @@
 import { addDays } from 'date-fns';
 import { and, eq } from 'drizzle-orm';
-
+import type { ServerContext } from '../../context.js';
 import type { Executor, Transaction } from '../../db/client.js';
 import { getFirstRow } from '../../db/rows.js';
-import { type MediaFileRow, mediaFiles } from '../../db/schema/media.js';
+import { mediaFiles, type MediaFileRow } from '../../db/schema/media.js';
 import { ApiError, createValidationError } from '../../lib/api-error.js';
 import { LIMITS } from '../../limits.js';
 import { lockSignedInUser, requireCoachAccount } from '../accounts/guards.js';
 import { requireTeamCoach } from '../teams/guards.js';
-import type { MediaContext } from './context.js';
 import { FileStore } from './file-store.js';
 import type { CreateUpload } from './schemas.js';
 import { checkUploadLimits, getUsedBytes } from './upload-limits.js';
@@ -39,7 +38,7 @@ export async function requireOwnUpload(
   return file;
 }
 
-/** Checks that `key` is the user's own upload. From now on, only references keep its file alive. */
+/** Checks that `key` is the user's own upload. Its file is then kept only while referenced. */
 export async function attachUpload(
   transaction: Transaction,
   userId: string,
@@ -82,7 +81,7 @@ async function renewUpload(
 
 /** Returns the upload's id. */
 export function createUpload(
-  { config, database }: MediaContext,
+  { config, database }: ServerContext,
   userId: string,
   input: CreateUpload,
 ): Promise<string> {

@@ -1,5 +1,4 @@
 import { and, desc, eq } from 'drizzle-orm';
-
 import type { Database } from '../../db/client.js';
 import { users } from '../../db/schema/accounts.js';
 import { userBlocks } from '../../db/schema/moderation.js';

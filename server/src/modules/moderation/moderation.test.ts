@@ -1,40 +1,29 @@
 import { randomUUID } from 'node:crypto';
-
-import { describe, expect, it } from 'vitest';
-
+import { describe, expect, test } from 'vitest';
 import { createCoach, createTeamWithMembers } from '../../../test/builders.js';
-import { expectStatus } from '../../../test/client.js';
+import { expectStatus, getJson, listAllIds } from '../../../test/client.js';
 import {
   createDrawing,
   createPlan,
-  getPage,
-  listAllIds,
+  createPublishedDrawing,
   listTitles,
-  publishItem,
   shareItem,
 } from '../../../test/item-builders.js';
 import { setUpTestServer } from '../../../test/test-server.js';
 
 const server = setUpTestServer();
 
-async function publishDrawing() {
-  const [author, reader] = [await createCoach(server, 'Avery Author'), await createCoach(server)];
-  const drawing = await createDrawing(author);
-  await publishItem(author, drawing);
-  return { author, reader, drawing };
-}
-
 function reportItem(user, item) {
   return user.post('/reports', { targetType: 'item', targetId: item.id, reason: 'spam' });
 }
 
 function listFeedIds(user) {
-  return listAllIds(user, '/discover', {});
+  return listAllIds(user, '/discover');
 }
 
 describe('reporting an item', () => {
-  it('hides it from the reporter only', async () => {
-    const { reader, drawing } = await publishDrawing();
+  test('hides it from the reporter only', async () => {
+    const { reader, drawing } = await createPublishedDrawing(server);
 
     expectStatus(await reportItem(reader, drawing), 201);
 
@@ -43,7 +32,7 @@ describe('reporting an item', () => {
     expect(await listFeedIds(await createCoach(server))).toContain(drawing.id);
   });
 
-  it("hides it from a player's team library", async () => {
+  test("hides it from a player's team library", async () => {
     const { team, owner, player } = await createTeamWithMembers(server);
     const drawing = await createDrawing(owner);
     await shareItem(owner, drawing, team);
@@ -53,27 +42,27 @@ describe('reporting an item', () => {
     expect(await listTitles(player, `/teams/${team.id}/items`)).toEqual([]);
   });
 
-  it('twice gives the same report', async () => {
-    const { reader, drawing } = await publishDrawing();
+  test('twice gives the same report', async () => {
+    const { reader, drawing } = await createPublishedDrawing(server);
     const report = expectStatus(await reportItem(reader, drawing), 201);
 
     expect(expectStatus(await reportItem(reader, drawing), 201)).toEqual(report);
   });
 
-  it('needs read access', async () => {
-    const { author, reader } = await publishDrawing();
+  test('needs read access', async () => {
+    const { author, reader } = await createPublishedDrawing(server);
 
     expectStatus(await reportItem(reader, await createDrawing(author)), 403);
   });
 
-  it('is refused for its owner', async () => {
-    const { author, drawing } = await publishDrawing();
+  test('is refused for its owner', async () => {
+    const { author, drawing } = await createPublishedDrawing(server);
 
     expectStatus(await reportItem(author, drawing), 400);
   });
 
-  it('can be withdrawn, by the reporter only', async () => {
-    const { author, reader, drawing } = await publishDrawing();
+  test('can be withdrawn, by the reporter only', async () => {
+    const { author, reader, drawing } = await createPublishedDrawing(server);
     const { id } = expectStatus(await reportItem(reader, drawing), 201);
 
     expectStatus(await author.delete(`/reports/${id}`), 404);
@@ -84,8 +73,8 @@ describe('reporting an item', () => {
 });
 
 describe('blocking a user', () => {
-  it('hides their published items until they are unblocked', async () => {
-    const { author, reader, drawing } = await publishDrawing();
+  test('hides their published items until they are unblocked', async () => {
+    const { author, reader, drawing } = await createPublishedDrawing(server);
 
     expectStatus(await reader.put(`/me/blocks/${author.id}`), 204);
     expect(await listFeedIds(reader)).not.toContain(drawing.id);
@@ -95,7 +84,7 @@ describe('blocking a user', () => {
     expect(await listFeedIds(reader)).toContain(drawing.id);
   });
 
-  it('leaves the team library readable', async () => {
+  test('leaves the team library readable', async () => {
     const { team, owner, player } = await createTeamWithMembers(server);
     await shareItem(owner, await createPlan(owner), team);
 
@@ -104,21 +93,24 @@ describe('blocking a user', () => {
     expect(await listTitles(player, `/teams/${team.id}/items`)).toEqual(['Tuesday']);
   });
 
-  it('lists them once, by name', async () => {
-    const { author, reader } = await publishDrawing();
+  test('lists them once, by name', async () => {
+    const { author, reader } = await createPublishedDrawing(server);
 
     await reader.put(`/me/blocks/${author.id}`);
     await reader.put(`/me/blocks/${author.id}`);
 
-    expect((await getPage(reader, '/me/blocks')).data).toEqual([
+    expect((await getJson(reader, '/me/blocks')).data).toEqual([
       { userId: author.id, displayName: 'Avery Author', blockedAt: expect.any(String) },
     ]);
   });
 
-  it('refuses oneself and an unknown user', async () => {
+  test("refuses the caller's own id", async () => {
     const coach = await createCoach(server);
 
     expectStatus(await coach.put(`/me/blocks/${coach.id}`), 400);
-    expectStatus(await coach.put(`/me/blocks/${randomUUID()}`), 404);
+  });
+
+  test('gives 404 for an unknown user', async () => {
+    expectStatus(await (await createCoach(server)).put(`/me/blocks/${randomUUID()}`), 404);
   });
 });

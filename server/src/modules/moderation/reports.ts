@@ -1,12 +1,12 @@
 import { and, eq } from 'drizzle-orm';
-
 import type { Database } from '../../db/client.js';
 import { getFirstRow } from '../../db/rows.js';
 import { messages } from '../../db/schema/chat.js';
 import { reports } from '../../db/schema/moderation.js';
 import { ApiError, createValidationError } from '../../lib/api-error.js';
+import { requireMessage } from '../chat/guards.js';
 import { publishReportChange } from '../chat/signals.js';
-import { requireItemAccess } from '../items/access.js';
+import { requireItemAccess } from '../items/guards.js';
 import { enqueuePush } from '../notifications/push-job.js';
 import { requireTeamMember } from '../teams/guards.js';
 import type { Report, ReportBody } from './schemas.js';
@@ -33,8 +33,7 @@ async function getMessageTarget(
   userId: string,
   messageId: string,
 ): Promise<ReportTarget> {
-  const [message] = await database.select().from(messages).where(eq(messages.id, messageId));
-  if (!message) throw new ApiError('not_found', `Message ${messageId} does not exist`);
+  const message = await requireMessage(database, messageId);
   await requireTeamMember(database, message.teamId, userId);
   return { messageId, teamId: message.teamId, authorId: message.authorId, excerpt: message.body };
 }

@@ -1,5 +1,4 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
-
 import { createPageSchema, pageQuerySchema } from '../../lib/pagination.js';
 import { idParamsSchema, noContentSchema } from '../../lib/schemas.js';
 import { blockUser, listBlockedUsers, unblockUser } from './blocks.js';

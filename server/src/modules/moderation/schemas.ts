@@ -1,5 +1,4 @@
 import { z } from 'zod';
-
 import { reportReasonEnum } from '../../db/schema/moderation.js';
 import { createTextSchema, idSchema, timestampSchema } from '../../lib/schemas.js';
 import { LIMITS } from '../../limits.js';

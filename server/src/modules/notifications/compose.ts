@@ -1,5 +1,4 @@
 import { and, between, desc, eq, ne, notExists, notInArray, type SQL } from 'drizzle-orm';
-
 import type { Database } from '../../db/client.js';
 import { users } from '../../db/schema/accounts.js';
 import { messages } from '../../db/schema/chat.js';
@@ -7,13 +6,12 @@ import { items } from '../../db/schema/items.js';
 import { reports, userBlocks } from '../../db/schema/moderation.js';
 import { shares } from '../../db/schema/shares.js';
 import { memberships } from '../../db/schema/teams.js';
-import { isUnreadByMember } from '../chat/read-cursors.js';
+import { isUnreadByMember } from '../chat/unread-counts.js';
+import { isCoachMembership } from '../teams/guards.js';
 import { listRecipients } from './recipients.js';
 import type { PushNotification } from './relay.js';
 import type { PushData } from './schemas.js';
 import type { PushTrigger, TriggerOf } from './triggers.js';
-
-const isCoach = ne(memberships.role, 'player');
 
 async function composeForMembers(
   database: Database,
@@ -84,7 +82,7 @@ async function composeForItem(
     database,
     and(
       ne(memberships.userId, actorId),
-      share.audience === 'team' ? undefined : isCoach,
+      share.audience === 'team' ? undefined : isCoachMembership,
       notExists(blocksOfActor),
     ),
     `${share.actorName} shared “${share.title}”`,
@@ -100,7 +98,7 @@ async function composeForJoin(
   if (!user) return [];
   return composeForMembers(
     database,
-    and(isCoach, ne(memberships.userId, userId)),
+    and(isCoachMembership, ne(memberships.userId, userId)),
     `${user.displayName} ${subject === 'join' ? 'joined the team' : 'asked to join the team'}`,
     { subject, teamId },
   );
@@ -116,7 +114,7 @@ async function composeForReport(
   const involvedIds = [report.reporterId, report.authorId].filter((id) => id !== null);
   return composeForMembers(
     database,
-    and(isCoach, notInArray(memberships.userId, involvedIds)),
+    and(isCoachMembership, notInArray(memberships.userId, involvedIds)),
     'A message in the chat was reported',
     { subject: 'message', teamId },
   );

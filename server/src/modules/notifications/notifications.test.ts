@@ -1,30 +1,27 @@
 import { randomUUID } from 'node:crypto';
-
 import { addDays, addHours } from 'date-fns';
 import Fastify from 'fastify';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
-
 import {
   addPlayer,
   createCoach,
   createPlayer,
   createTeamWithMembers,
 } from '../../../test/builders.js';
-import { openChat, postMessages } from '../../../test/chat-socket.js';
-import { expectStatus } from '../../../test/client.js';
+import { openChat, storeMessage } from '../../../test/chat-socket.js';
+import { expectStatus, getJson } from '../../../test/client.js';
 import { createDrawing, shareItem } from '../../../test/item-builders.js';
 import { setUpTestServer } from '../../../test/test-server.js';
-import { userBlocks } from '../../db/schema/moderation.js';
 import { sendPushJob } from './push-job.js';
 import { sendToRelay } from './relay.js';
 
 let requests = [];
-let answerRequest;
+let respondToRequest;
 
 // A stand-in for gorush.
 const relay = Fastify().post('/api/push', (request, reply) => {
   requests.push(request.body.notifications);
-  return answerRequest(request.body.notifications, reply);
+  return respondToRequest(request.body.notifications, reply);
 });
 
 const server = setUpTestServer(async () => ({
@@ -33,14 +30,10 @@ const server = setUpTestServer(async () => ({
 }));
 
 beforeEach(() => {
-  answerRequest = () => ({ counts: 1, logs: [], success: 'ok' });
+  respondToRequest = () => ({ counts: 1, logs: [], success: 'ok' });
 });
 
 afterAll(() => relay.close());
-
-function getJobContext() {
-  return { config: server.config, database: server.database, logger: server.app.log };
-}
 
 async function registerToken(user, token, platform = 'android') {
   expectStatus(await user.put('/me/push-token', { token, platform }), 204);
@@ -64,19 +57,19 @@ async function listNotifiedTokens() {
   return (await listSentEntries()).flatMap((entry) => entry.tokens).sort();
 }
 
-/** The socket enqueues this job shortly after the commit; running it here avoids that race. */
+/** Runs the job that a socket enqueues after a commit, once the test has changed the recipients. */
 async function runMessageJob(team, lastSequenceNumber = 1) {
   const trigger = { teamId: team.id, firstSequenceNumber: 1, lastSequenceNumber };
-  await sendPushJob.run(getJobContext(), { subject: 'message', ...trigger });
+  await sendPushJob.run(server.app, { subject: 'message', ...trigger });
   return requests.flat();
 }
 
 describe('messages', () => {
-  let quietServer;
-
-  async function postWithoutJob(user, team, bodies) {
-    quietServer ??= await server.startPeer({ PUSH_RELAY_URL: '' });
-    return postMessages(quietServer, user, team, bodies);
+  async function storeMessages(author, team, bodies) {
+    const rows = [];
+    for (const body of bodies)
+      rows.push(...(await storeMessage(server, author, team, body)).inserted);
+    return rows;
   }
 
   test("notify the other members in gorush's format", async () => {
@@ -111,33 +104,29 @@ describe('messages', () => {
       'was removed',
       ({ team, owner, player }) => owner.delete(`/teams/${team.id}/members/${player.id}`),
     ],
-    [
-      'blocked the author',
-      ({ owner, player }) =>
-        server.database.insert(userBlocks).values({ blockerId: player.id, blockedId: owner.id }),
-    ],
+    ['blocked the author', ({ owner, player }) => player.put(`/me/blocks/${owner.id}`)],
     [
       'gave their phone to another user',
       async () => registerToken(await createPlayer(server), 'player'),
     ],
   ])('do not notify a member who %s', async (_name, prepare) => {
     const members = await createRegisteredTeam();
-    await postWithoutJob(members.owner, members.team, ['Hello']);
+    await storeMessages(members.owner, members.team, ['Hello']);
     await prepare(members);
     expect(await runMessageJob(members.team)).toMatchObject([{ tokens: ['staff'] }]);
   });
 
   test('a burst notifies once, with the newest message that still exists, shortened', async () => {
     const { team, owner } = await createRegisteredTeam();
-    const acks = await postWithoutJob(owner, team, ['First', 'x'.repeat(4000), 'Deleted']);
-    await owner.delete(`/messages/${acks[2].id}`);
+    const rows = await storeMessages(owner, team, ['First', 'x'.repeat(4000), 'Deleted']);
+    await owner.delete(`/messages/${rows[2].id}`);
     const message = expect.stringMatching(/: x{200,240}…$/);
     expect(await runMessageJob(team, 3)).toMatchObject([{ message }, { message }]);
   });
 });
 
 describe('shared items', () => {
-  async function createDrill(owner, team) {
+  async function createDrillSharer(owner, team) {
     const drill = await createDrawing(owner);
     return (audience) => shareItem(owner, drill, team, audience);
   }
@@ -147,17 +136,17 @@ describe('shared items', () => {
     ['staff', ['staff']],
   ])('a share with %s notifies %j, and repeating it nobody', async (audience, expectedTokens) => {
     const { team, owner } = await createRegisteredTeam();
-    const share = await createDrill(owner, team);
-    await share(audience);
-    await share(audience);
+    const shareDrill = await createDrillSharer(owner, team);
+    await shareDrill(audience);
+    await shareDrill(audience);
     expect(await listNotifiedTokens()).toEqual(expectedTokens);
   });
 
   test('a share that is narrowed before the job runs does not reach players', async () => {
     const { team, owner } = await createRegisteredTeam();
-    const share = await createDrill(owner, team);
-    await share('team');
-    await share('staff');
+    const shareDrill = await createDrillSharer(owner, team);
+    await shareDrill('team');
+    await shareDrill('staff');
     expect(await listNotifiedTokens()).toEqual(['staff']);
   });
 });
@@ -196,7 +185,7 @@ describe('the relay', () => {
       message: 'Hello',
       data: { subject: 'join', teamId: randomUUID() },
     });
-    return sendToRelay(getJobContext(), server.config.PUSH_RELAY_URL, notifications);
+    return sendToRelay(server.app, server.config.PUSH_RELAY_URL, notifications);
   }
 
   test('gets at most 100 entries a request', async () => {
@@ -206,13 +195,13 @@ describe('the relay', () => {
   });
 
   test('fails the job with an error status, so that it is retried', async () => {
-    answerRequest = (_entries, reply) => reply.code(503).send();
+    respondToRequest = (_entries, reply) => reply.code(503).send();
     await expect(sendMany(1)).rejects.toThrow('status 503');
   });
 
   test('removes a token that it reports as unregistered, and no other', async () => {
     const { team } = await createRegisteredTeam();
-    answerRequest = (entries) => ({
+    respondToRequest = (entries) => ({
       logs: entries.map(({ notif_id, tokens }) => ({
         notif_id,
         error: tokens[0] === 'staff' ? 'Unregistered' : 'TooManyRequests',
@@ -242,7 +231,7 @@ describe('settings', () => {
     const url = `/teams/${team.id}/notification-settings`;
     for (const isMuted of [true, true, false]) {
       expectStatus(await player.put(url, { isMuted }), 200);
-      expect(expectStatus(await player.get(url), 200)).toEqual({ isMuted });
+      expect(await getJson(player, url)).toEqual({ isMuted });
     }
   });
 

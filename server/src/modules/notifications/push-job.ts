@@ -4,7 +4,7 @@ import { composeNotifications } from './compose.js';
 import { sendToRelay } from './relay.js';
 import type { PushTrigger } from './triggers.js';
 
-/** With the queue's exponential backoff, this gives up after about ten minutes. */
+/** With the queue's exponential backoff, the last attempt is after about ten minutes. */
 const MAX_ATTEMPTS = 7;
 
 export const sendPushJob: Job<PushTrigger> = {

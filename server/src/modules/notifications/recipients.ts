@@ -1,5 +1,4 @@
 import { and, eq, isNull, type SQL } from 'drizzle-orm';
-
 import type { Database } from '../../db/client.js';
 import { sessions } from '../../db/schema/accounts.js';
 import { type PushTokenRow, pushTokens, teamMutes } from '../../db/schema/notifications.js';

@@ -1,9 +1,8 @@
 import { inArray } from 'drizzle-orm';
 import { z } from 'zod';
-
-import { type PushTokenRow, pushTokens } from '../../db/schema/notifications.js';
-import type { JobContext } from '../../jobs/job.js';
-import { type PushData, pushDataSchema } from './schemas.js';
+import type { BackgroundContext } from '../../context.js';
+import { pushTokens, type PushTokenRow } from '../../db/schema/notifications.js';
+import { pushDataSchema, type PushData } from './schemas.js';
 
 const MAX_ENTRIES_PER_REQUEST = 100;
 const REQUEST_TIMEOUT_MS = 30_000;
@@ -11,7 +10,7 @@ const REQUEST_TIMEOUT_MS = 30_000;
 const MAX_MESSAGE_LENGTH = 240;
 const PLATFORM_NUMBERS = { ios: 1, android: 2 } as const;
 // How APNs and FCM report a token whose app has been removed.
-const DEAD_TOKEN_PATTERN = /unregistered|not.?registered|requested entity was not found/i;
+const UNREGISTERED_TOKEN_PATTERN = /unregistered|not.?registered|requested entity was not found/i;
 
 const relayResponseSchema = z.object({
   logs: z.array(z.object({ notif_id: z.string().optional(), error: z.string() })).nullish(),
@@ -44,9 +43,9 @@ function createEntry({ device, title, message, data }: PushNotification, appId?:
   };
 }
 
-/** Posts in gorush's format, and deletes the tokens that the relay reports as dead. */
+/** Posts in gorush's format, and deletes the tokens that the relay reports as unregistered. */
 export async function sendToRelay(
-  { config, database, logger }: JobContext,
+  { config, database, log }: BackgroundContext,
   relayUrl: string,
   notifications: PushNotification[],
 ): Promise<void> {
@@ -59,19 +58,19 @@ export async function sendToRelay(
       body: JSON.stringify({ notifications: entries }),
       signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
     });
-    if (!response.ok) throw new Error(`The push relay answered with status ${response.status}`);
+    if (!response.ok) throw new Error(`PUSH_RELAY_URL responded with status ${response.status}`);
 
     const failures = relayResponseSchema.safeParse(await response.json()).data?.logs ?? [];
     if (failures.length === 0) continue;
-    logger.warn({ errors: failures.map(({ error }) => error) }, 'Push delivery failed');
-    const deadTokens = batch
+    log.warn({ errors: failures.map(({ error }) => error) }, 'Push delivery failed');
+    const unregisteredTokens = batch
       .filter(({ device }) =>
         failures.some(
           (failure) =>
-            failure.notif_id === device.sessionId && DEAD_TOKEN_PATTERN.test(failure.error),
+            failure.notif_id === device.sessionId && UNREGISTERED_TOKEN_PATTERN.test(failure.error),
         ),
       )
       .map(({ device }) => device.token);
-    await database.delete(pushTokens).where(inArray(pushTokens.token, deadTokens));
+    await database.delete(pushTokens).where(inArray(pushTokens.token, unregisteredTokens));
   }
 }

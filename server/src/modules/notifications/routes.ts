@@ -1,9 +1,9 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
-
 import { idParamsSchema, noContentSchema } from '../../lib/schemas.js';
 import { requireTeamMember } from '../teams/guards.js';
+import { savePushToken } from './push-tokens.js';
 import { notificationSettingsSchema, pushTokenSchema } from './schemas.js';
-import { isTeamMuted, savePushToken, setTeamMuted } from './settings.js';
+import { isTeamMuted, setTeamMuted } from './team-mutes.js';
 
 export const notificationRoutes: FastifyPluginAsyncZod = async (app) => {
   app.put(

@@ -1,5 +1,4 @@
 import { z } from 'zod';
-
 import { pushPlatformEnum } from '../../db/schema/notifications.js';
 import { idSchema } from '../../lib/schemas.js';
 import { itemTypeSchema } from '../items/schemas/content.js';

@@ -1,14 +1,9 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
-import { z } from 'zod';
-
 import { createPageSchema, pageQuerySchema } from '../../lib/pagination.js';
-import { idParamsSchema, idSchema, noContentSchema, timestampSchema } from '../../lib/schemas.js';
-import { getPlaylistProgress, playlistProgressSchema } from './progress.js';
+import { idParamsSchema, idSchema, noContentSchema } from '../../lib/schemas.js';
+import { getPlaylistProgress } from './progress.js';
+import { playlistProgressSchema, playlistViewSchema } from './schemas.js';
 import { listPlaylistViews, markClipWatched } from './views.js';
-
-const playlistViewSchema = z
-  .object({ playlistId: z.uuid(), userId: z.uuid(), clipId: z.uuid(), watchedAt: timestampSchema })
-  .meta({ id: 'PlaylistView' });
 
 export const playlistRoutes: FastifyPluginAsyncZod = async (app) => {
   app.put(

@@ -1,7 +1,4 @@
-import { randomUUID } from 'node:crypto';
-
-import { beforeAll, describe, expect, it } from 'vitest';
-
+import { beforeAll, describe, expect, test } from 'vitest';
 import {
   addPlayer,
   addStaff,
@@ -9,8 +6,9 @@ import {
   createTeam,
   createTeamWithMembers,
 } from '../../../test/builders.js';
-import { expectStatus } from '../../../test/client.js';
-import { createUpload, saveClip } from '../../../test/media.js';
+import { expectStatus, getJson } from '../../../test/client.js';
+import { createPlaylist, shareItem } from '../../../test/item-builders.js';
+import { createClip, createUpload } from '../../../test/media-builders.js';
 import { setUpTestServer } from '../../../test/test-server.js';
 
 const server = setUpTestServer();
@@ -20,17 +18,11 @@ beforeAll(async () => {
   ({ team, owner, staff, player } = await createTeamWithMembers(server));
 });
 
-function shareItem(coach, { id, itemType }, teamId, audience = 'team') {
-  return coach.post('/shares', { itemType, itemId: id, teamId, audience });
-}
-
 async function createSharedPlaylist(coach = owner) {
   const sourceId = await createUpload(coach, Buffer.alloc(1));
-  const clipIds = [randomUUID(), randomUUID()];
-  for (const clipId of clipIds) expectStatus(await saveClip(coach, sourceId, {}, clipId), 201);
-  const body = { itemType: 'playlist', title: 'Film session', sport: 'soccer', clipIds };
-  const playlist = expectStatus(await coach.put(`/items/${randomUUID()}`, body), 201);
-  expectStatus(await shareItem(coach, playlist, team.id), 201);
+  const clips = [await createClip(coach, sourceId), await createClip(coach, sourceId)];
+  const playlist = await createPlaylist(coach, clips);
+  await shareItem(coach, playlist, team);
   return playlist;
 }
 
@@ -39,15 +31,15 @@ function markWatched(user, playlist, clipId = playlist.clipIds[0]) {
 }
 
 async function listViews(user, playlist, query = `teamId=${team.id}`) {
-  return expectStatus(await user.get(`/playlists/${playlist.id}/views?${query}`), 200);
+  return await getJson(user, `/playlists/${playlist.id}/views?${query}`);
 }
 
 async function findTeamSummary(user, matches) {
-  return expectStatus(await user.get(`/teams/${team.id}/items`), 200).data.find(matches);
+  return (await getJson(user, `/teams/${team.id}/items`)).data.find(matches);
 }
 
 describe('PUT /playlists/:id/views/:clipId', () => {
-  it('is idempotent', async () => {
+  test('is idempotent', async () => {
     const playlist = await createSharedPlaylist();
     expectStatus(await markWatched(player, playlist), 204);
     const firstPage = await listViews(player, playlist);
@@ -58,22 +50,22 @@ describe('PUT /playlists/:id/views/:clipId', () => {
     expect(await listViews(player, playlist)).toEqual(firstPage);
   });
 
-  it('refuses a user who cannot read the playlist', async () => {
+  test('refuses a user who cannot read the playlist', async () => {
     expectStatus(await markWatched(await createCoach(server), await createSharedPlaylist()), 403);
   });
 
-  it('refuses a clip that is not in the playlist', async () => {
+  test('refuses a clip that is not in the playlist', async () => {
     const [playlist, otherPlaylist] = [await createSharedPlaylist(), await createSharedPlaylist()];
     expectStatus(await markWatched(player, playlist, otherPlaylist.clipIds[0]), 404);
   });
 
-  it('refuses a player a clip that is for coaches only', async () => {
+  test('refuses a player a clip that is for coaches only', async () => {
     const playlist = await createSharedPlaylist();
-    await shareItem(owner, playlist.clips[0], team.id, 'staff');
+    await shareItem(owner, playlist.clips[0], team, 'staff');
     expectStatus(await markWatched(player, playlist), 403);
   });
 
-  it("counts in the viewer's own summary of the playlist", async () => {
+  test("counts in the viewer's own summary of the playlist", async () => {
     const playlist = await createSharedPlaylist();
     await markWatched(player, playlist);
     const isPlaylist = ({ id }) => id === playlist.id;
@@ -86,10 +78,10 @@ describe('PUT /playlists/:id/views/:clipId', () => {
 });
 
 describe('GET /playlists/:id/views', () => {
-  it("shows a coach their team's marks and a player only their own", async () => {
+  test("shows a coach their team's marks and a player only their own", async () => {
     const playlist = await createSharedPlaylist();
     const otherTeam = await createTeam(owner);
-    await shareItem(owner, playlist, otherTeam.id);
+    await shareItem(owner, playlist, otherTeam);
     const [teammate, otherPlayer] = [
       await addPlayer(server, team),
       await addPlayer(server, otherTeam),
@@ -104,7 +96,7 @@ describe('GET /playlists/:id/views', () => {
     expectStatus(await staff.get(`/playlists/${playlist.id}/views?teamId=${otherTeam.id}`), 403);
   });
 
-  it('continues from a cursor', async () => {
+  test('continues from a cursor', async () => {
     const playlist = await createSharedPlaylist();
     for (const clipId of playlist.clipIds) await markWatched(player, playlist, clipId);
 
@@ -116,18 +108,15 @@ describe('GET /playlists/:id/views', () => {
     );
   });
 
-  it("has the marks on the copy that replaces a departed coach's playlist", async () => {
-    const leaver = await addStaff(server, owner, team);
-    const playlist = await createSharedPlaylist(leaver);
+  test("has the marks on the copy that replaces a departed coach's playlist", async () => {
+    const departingCoach = await addStaff(server, owner, team);
+    const playlist = await createSharedPlaylist(departingCoach);
     await markWatched(player, playlist);
 
-    expectStatus(await owner.delete(`/teams/${team.id}/members/${leaver.id}`), 204);
+    expectStatus(await owner.delete(`/teams/${team.id}/members/${departingCoach.id}`), 204);
 
-    const [{ id: copyId }] = expectStatus(
-      await owner.get('/items?itemType=playlist&limit=1'),
-      200,
-    ).data;
-    const copy = expectStatus(await owner.get(`/items/${copyId}`), 200);
+    const [{ id: copyId }] = (await getJson(owner, '/items?itemType=playlist&limit=1')).data;
+    const copy = await getJson(owner, `/items/${copyId}`);
     expect((await listViews(owner, copy)).data).toMatchObject([
       { userId: player.id, clipId: copy.clipIds[0] },
     ]);
@@ -136,12 +125,12 @@ describe('GET /playlists/:id/views', () => {
 
 describe('GET /playlists/:id/progress', () => {
   async function listTeamProgress(user, playlist) {
-    return expectStatus(await user.get(`/playlists/${playlist.id}/progress`), 200).teams;
+    return (await getJson(user, `/playlists/${playlist.id}/progress`)).teams;
   }
 
-  it('lists the players, with and without marks, and no coach', async () => {
+  test('lists the players, with and without marks, and no coach', async () => {
     const playlist = await createSharedPlaylist();
-    const newcomer = await addPlayer(server, team);
+    const newPlayer = await addPlayer(server, team);
     await markWatched(player, playlist, playlist.clipIds[1]);
 
     const [{ clipIds, players }] = await listTeamProgress(staff, playlist);
@@ -150,31 +139,31 @@ describe('GET /playlists/:id/progress', () => {
       players.map((row) => [row.userId, row.watchedIndexes]),
     );
     expect(clipIds).toEqual(playlist.clipIds);
-    expect(indexesByUserId).toMatchObject({ [player.id]: [1], [newcomer.id]: [] });
+    expect(indexesByUserId).toMatchObject({ [player.id]: [1], [newPlayer.id]: [] });
     expect(indexesByUserId).not.toHaveProperty(owner.id);
   });
 
-  it('leaves out a clip that is for coaches only', async () => {
+  test('leaves out a clip that is for coaches only', async () => {
     const playlist = await createSharedPlaylist();
-    await shareItem(owner, playlist.clips[0], team.id, 'staff');
+    await shareItem(owner, playlist.clips[0], team, 'staff');
     expect(await listTeamProgress(owner, playlist)).toMatchObject([
       { clipIds: [playlist.clipIds[1]] },
     ]);
   });
 
-  it('leaves out a team whose players do not have the playlist', async () => {
+  test('leaves out a team whose players do not have the playlist', async () => {
     const playlist = await createSharedPlaylist();
-    await shareItem(owner, playlist, team.id, 'staff');
+    await shareItem(owner, playlist, team, 'staff');
     expect(await listTeamProgress(owner, playlist)).toEqual([]);
   });
 
-  it('leaves out a team that the caller does not coach', async () => {
+  test('leaves out a team that the caller does not coach', async () => {
     const playlist = await createSharedPlaylist();
-    await shareItem(owner, playlist, (await createTeam(owner)).id);
+    await shareItem(owner, playlist, await createTeam(owner));
     expect(await listTeamProgress(staff, playlist)).toMatchObject([{ teamId: team.id }]);
   });
 
-  it('refuses a player', async () => {
+  test('refuses a player', async () => {
     expectStatus(await player.get(`/playlists/${(await createSharedPlaylist()).id}/progress`), 403);
   });
 });

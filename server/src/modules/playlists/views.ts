@@ -1,8 +1,7 @@
-import { and, eq, inArray, type SQL, sql } from 'drizzle-orm';
+import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
-
 import type { Database, Transaction } from '../../db/client.js';
-import { type PlaylistViewRow, playlistViews } from '../../db/schema/playlists.js';
+import { playlistViews, type PlaylistViewRow } from '../../db/schema/playlists.js';
 import { memberships } from '../../db/schema/teams.js';
 import { ApiError } from '../../lib/api-error.js';
 import {
@@ -12,8 +11,8 @@ import {
   type PageQuery,
 } from '../../lib/pagination.js';
 import { idSchema } from '../../lib/schemas.js';
-import { requireItemAccess } from '../items/access.js';
-import type { CopyIds } from '../items/copy-items.js';
+import { selectCopyId, type CopyIds } from '../items/copy-items.js';
+import { requireItemAccess } from '../items/guards.js';
 import { isCoachRole, requireTeamMember } from '../teams/guards.js';
 
 /** Returns the playlist's clip ids. */
@@ -85,14 +84,13 @@ export async function copyPlaylistViews(
   teamId: string,
   copyIds: CopyIds,
 ): Promise<void> {
-  const copyIdsJson = sql`${JSON.stringify(Object.fromEntries(copyIds))}::jsonb`;
   const originalIds = [...copyIds.keys()];
   await transaction.execute(sql`
     insert into ${playlistViews} (playlist_id, user_id, clip_id, watched_at)
     select
-      coalesce((${copyIdsJson} ->> playlist_id::text)::uuid, playlist_id),
+      ${selectCopyId(playlistViews.playlistId, copyIds)},
       user_id,
-      coalesce((${copyIdsJson} ->> clip_id::text)::uuid, clip_id),
+      ${selectCopyId(playlistViews.clipId, copyIds)},
       watched_at
     from ${playlistViews}
     where (playlist_id in ${originalIds} or clip_id in ${originalIds}) and ${matchTeamViewers(teamId)}

@@ -1,13 +1,11 @@
-import { expect, it } from 'vitest';
-
-import { createClient, expectStatus } from '../../../test/client.js';
-import { getPage } from '../../../test/item-builders.js';
+import { expect, test } from 'vitest';
+import { createClient, expectStatus, getJson } from '../../../test/client.js';
 import { setUpTestServer } from '../../../test/test-server.js';
 
 const server = setUpTestServer({ SUPPORT_EMAIL: "o'neil@example.test" });
 
-it('gives the policies and the support address without a token', async () => {
-  const { supportEmail, policies } = await getPage(createClient(server), '/policies');
+test('gives the policies and the support address without a token', async () => {
+  const { supportEmail, policies } = await getJson(createClient(server), '/policies');
 
   expect(supportEmail).toBe("o'neil@example.test");
   expect(policies.map((policy) => policy.id)).toEqual([
@@ -17,7 +15,7 @@ it('gives the policies and the support address without a token', async () => {
   ]);
 });
 
-it.each([
+test.each([
   ['community-rules', 'Community rules'],
   ['privacy', 'Your data'],
   ['delete-account', 'Delete your account'],
@@ -29,6 +27,6 @@ it.each([
   expect(response.body).toContain('href="mailto:o&#39;neil@example.test"');
 });
 
-it('answers 404 for an unknown page', async () => {
+test('answers 404 for an unknown page', async () => {
   expectStatus(await createClient(server).get('/policies/unknown'), 404);
 });

@@ -1,5 +1,4 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
-
 import { ApiError } from '../../lib/api-error.js';
 import { COMMUNITY_RULES } from './documents/community-rules.js';
 import { DELETE_ACCOUNT } from './documents/delete-account.js';
@@ -26,7 +25,7 @@ export const policyRoutes: FastifyPluginAsyncZod = async (app) => {
     { config, schema: { hide: true, params: policyParamsSchema } },
     async ({ params }, reply) => {
       const policy = policies.policies.find(({ id }) => id === params.id);
-      if (!policy) throw new ApiError('not_found', 'No policy has this id');
+      if (!policy) throw new ApiError('not_found', 'id matches no policy');
       return reply.type('text/html; charset=utf-8').send(renderPolicyPage(policy, policies));
     },
   );

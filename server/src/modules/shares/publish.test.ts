@@ -1,7 +1,6 @@
-import { beforeAll, describe, expect, it } from 'vitest';
-
+import { beforeAll, describe, expect, test } from 'vitest';
 import { createCoach, createTeamWithMembers } from '../../../test/builders.js';
-import { expectProblem, expectStatus } from '../../../test/client.js';
+import { expectProblem, expectStatus, getJson } from '../../../test/client.js';
 import {
   createBlock,
   createDrawing,
@@ -9,13 +8,12 @@ import {
   createPlaylist,
   editItem,
   getItem,
-  getPage,
   postShare,
   publishItem,
   saveFromDiscover,
   shareItem,
 } from '../../../test/item-builders.js';
-import { createCutClip, saveClip, uploadVideo } from '../../../test/media.js';
+import { createClip, createCutClip, uploadVideo } from '../../../test/media-builders.js';
 import { setUpTestServer } from '../../../test/test-server.js';
 
 const server = setUpTestServer();
@@ -29,37 +27,33 @@ beforeAll(async () => {
 
 const PUBLIC_SHARE = { audience: 'public', level: 'youth' };
 
-async function createClip(user) {
-  return expectStatus(await saveClip(user, videoId), 201);
-}
-
 async function getDiscoverSharing(user, item) {
-  return (await getPage(user, `/items/${item.id}/sharing`)).discover;
+  return (await getJson(user, `/items/${item.id}/sharing`)).discover;
 }
 
 describe('video consent', () => {
-  it.each([
+  test.each([
     ['clip', (clip) => clip],
     ['playlist', (clip) => createPlaylist(owner, [clip])],
     ['plan with a clip', (clip) => createPlan(owner, [clip])],
   ])('is required to publish a %s', async (_name, createPublishedItem) => {
-    const item = await createPublishedItem(await createClip(owner));
+    const item = await createPublishedItem(await createClip(owner, videoId));
 
     expect((await getDiscoverSharing(owner, item)).needsVideoConsent).toBe(true);
     expectProblem(await postShare(owner, item, PUBLIC_SHARE), 400, 'video_consent_required');
   });
 
-  it('is not asked for an item without video', async () => {
+  test('is not asked for an item without video', async () => {
     const plan = await createPlan(owner, [await createDrawing(owner)]);
 
     expectStatus(await postShare(owner, plan, PUBLIC_SHARE), 201);
   });
 
-  it('keeps a clip that was added later private until the owner confirms again', async () => {
-    const playlist = await createPlaylist(owner, [await createClip(owner)]);
+  test('keeps a clip that was added later private until the owner confirms again', async () => {
+    const playlist = await createPlaylist(owner, [await createClip(owner, videoId)]);
     await publishItem(owner, playlist);
     await editItem(owner, playlist, {
-      clipIds: [...playlist.clipIds, (await createClip(owner)).id],
+      clipIds: [...playlist.clipIds, (await createClip(owner, videoId)).id],
     });
     expect((await getItem(reader, playlist)).clips).toHaveLength(1);
 
@@ -68,8 +62,8 @@ describe('video consent', () => {
     expect((await getItem(reader, playlist)).clips).toHaveLength(2);
   });
 
-  it('ends when the clip gets another source video', async () => {
-    const clip = await createClip(owner);
+  test('ends when the clip gets another source video', async () => {
+    const clip = await createClip(owner, videoId);
     await publishItem(owner, clip);
 
     await editItem(owner, clip, { sourceVideoId: await uploadVideo(server, owner) });
@@ -77,7 +71,7 @@ describe('video consent', () => {
     expectStatus(await reader.get(`/items/${clip.id}`), 403);
   });
 
-  it('outlasts the deletion of the source video', async () => {
+  test('remains after the deletion of the source video', async () => {
     const sourceVideoId = await uploadVideo(server, owner);
     const clip = await createCutClip(server, owner, sourceVideoId);
     await publishItem(owner, clip);
@@ -90,8 +84,8 @@ describe('video consent', () => {
 });
 
 describe("a clip of someone else's video", () => {
-  it('cannot be published', async () => {
-    const clip = await createClip(staff);
+  test('cannot be published', async () => {
+    const clip = await createClip(staff, videoId);
 
     expect((await getDiscoverSharing(staff, clip)).refusal).toBe('clip_not_publishable');
     expectProblem(
@@ -101,8 +95,8 @@ describe("a clip of someone else's video", () => {
     );
   });
 
-  it('does not become public through a playlist', async () => {
-    const clip = await createClip(staff);
+  test('does not become public through a playlist', async () => {
+    const clip = await createClip(staff, videoId);
     const playlist = await createPlaylist(staff, [clip]);
 
     await publishItem(staff, playlist);
@@ -113,8 +107,8 @@ describe("a clip of someone else's video", () => {
     expectStatus(await reader.get(`/items/${clip.id}`), 403);
   });
 
-  it('includes a copy saved from Discover', async () => {
-    const clip = await createClip(owner);
+  test('includes a copy saved from Discover', async () => {
+    const clip = await createClip(owner, videoId);
     await publishItem(owner, clip);
     const copy = await saveFromDiscover(reader, clip);
 
@@ -126,7 +120,7 @@ describe("a clip of someone else's video", () => {
   });
 });
 
-it("publishes nothing of a plan's team", async () => {
+test("publishes nothing of a plan's team", async () => {
   const plan = await createPlan(owner, [], {
     date: '2027-03-02',
     blocks: [createBlock({ leaderName: 'Sam Staff' })],

@@ -1,5 +1,4 @@
 import { and, eq, inArray, isNull, not, or } from 'drizzle-orm';
-
 import type { Executor, Transaction } from '../../db/client.js';
 import { getFirstRow } from '../../db/rows.js';
 import type { UserRow } from '../../db/schema/accounts.js';

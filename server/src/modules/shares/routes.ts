@@ -1,5 +1,4 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
-
 import { idParamsSchema, noContentSchema } from '../../lib/schemas.js';
 import { itemSharingSchema, shareBodySchema, shareSchema } from './schemas.js';
 import { deleteShare, saveShare } from './shares.js';

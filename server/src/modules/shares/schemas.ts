@@ -1,9 +1,9 @@
 import { z } from 'zod';
-
+import { audienceEnum } from '../../db/schema/shares.js';
 import { idSchema, levelSchema, sportSchema, timestampSchema } from '../../lib/schemas.js';
 import { itemTypeSchema } from '../items/schemas/content.js';
 
-const audienceSchema = z.enum(['staff', 'team', 'public']).meta({ id: 'Audience' });
+const audienceSchema = z.enum(audienceEnum.enumValues).meta({ id: 'Audience' });
 
 const itemFields = { itemType: itemTypeSchema, itemId: idSchema };
 

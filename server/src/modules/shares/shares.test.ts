@@ -1,14 +1,11 @@
 import { randomUUID } from 'node:crypto';
-
-import { beforeAll, describe, expect, it } from 'vitest';
-
+import { beforeAll, describe, expect, test } from 'vitest';
 import { createCoach, createTeam, createTeamWithMembers } from '../../../test/builders.js';
-import { expectProblem, expectStatus } from '../../../test/client.js';
+import { expectProblem, expectStatus, getJson } from '../../../test/client.js';
 import {
   createDrawing,
   createPlan,
   getItem,
-  getPage,
   postShare,
   shareItem,
 } from '../../../test/item-builders.js';
@@ -22,12 +19,12 @@ beforeAll(async () => {
 });
 
 async function getSharing(user, item) {
-  const { teams, discover } = await getPage(user, `/items/${item.id}/sharing`);
+  const { teams, discover } = await getJson(user, `/items/${item.id}/sharing`);
   return { teams, discover, team: teams.find(({ teamId }) => teamId === team.id) };
 }
 
 describe('POST /shares', () => {
-  it("replaces the item's share for that team", async () => {
+  test("replaces the item's share for that team", async () => {
     const drawing = await createDrawing(owner);
     const first = await shareItem(owner, drawing, team, 'team');
 
@@ -37,7 +34,7 @@ describe('POST /shares', () => {
     expectStatus(await player.get(`/items/${drawing.id}`), 403);
   });
 
-  it('refuses a team in which the owner only plays', async () => {
+  test('refuses a team in which the owner only plays', async () => {
     const coach = await createCoach(server);
     await coach.post('/teams/join', { code: team.inviteCode });
 
@@ -49,7 +46,7 @@ describe('POST /shares', () => {
     expectProblem(response, 403, 'team_coach_required');
   });
 
-  it.each(['team', 'public'])(
+  test.each(['team', 'public'])(
     "refuses an editor who widens a colleague's item to a new %s audience",
     async (audience) => {
       const drawing = await createDrawing(owner);
@@ -63,7 +60,7 @@ describe('POST /shares', () => {
     },
   );
 
-  it.each([
+  test.each([
     ['teamId', { audience: 'team' }],
     ['level', { audience: 'public' }],
     ['itemType', { audience: 'public', level: 'youth', itemType: 'plan' }],
@@ -75,7 +72,7 @@ describe('POST /shares', () => {
 });
 
 describe('DELETE /shares/:id', () => {
-  it('ends the access at once', async () => {
+  test('ends the access at once', async () => {
     const drawing = await createDrawing(owner);
     const share = await shareItem(owner, drawing, team);
 
@@ -84,13 +81,13 @@ describe('DELETE /shares/:id', () => {
     expectStatus(await player.get(`/items/${drawing.id}`), 403);
   });
 
-  it('answers 404 for an unknown share', async () => {
+  test('answers 404 for an unknown share', async () => {
     expectStatus(await owner.delete(`/shares/${randomUUID()}`), 404);
   });
 });
 
 describe('GET /items/:id/sharing', () => {
-  it('tells the owner how many people each team share reaches', async () => {
+  test('tells the owner how many people each team share reaches', async () => {
     const members = await createTeamWithMembers(server);
     const drawing = await createDrawing(members.owner);
 
@@ -101,7 +98,7 @@ describe('GET /items/:id/sharing', () => {
     ]);
   });
 
-  it('shows another editor only the shares that they may change', async () => {
+  test('shows another editor only the shares that they may change', async () => {
     const drawing = await createDrawing(owner);
     const share = await shareItem(owner, drawing, team);
     await shareItem(owner, drawing, await createTeam(owner));
@@ -110,7 +107,7 @@ describe('GET /items/:id/sharing', () => {
     expect(await getSharing(staff, drawing)).toMatchObject({ teams: [{ share }], discover: null });
   });
 
-  it('predicts which children the players will read', async () => {
+  test('predicts which children the players will read', async () => {
     const children = await Promise.all(
       [owner, owner, staff, staff].map((user) => createDrawing(user)),
     );
@@ -135,7 +132,7 @@ describe('GET /items/:id/sharing', () => {
     ]);
   });
 
-  it('withholds the title of a child that the caller may not read', async () => {
+  test('withholds the title of a child that the caller may not read', async () => {
     const plan = await createPlan(owner, [await createDrawing(staff), await createDrawing(owner)]);
 
     expect((await getSharing(owner, plan)).team.children).toMatchObject([
@@ -144,7 +141,7 @@ describe('GET /items/:id/sharing', () => {
     ]);
   });
 
-  it('names the shared plans through which a drill is visible', async () => {
+  test('names the shared plans through which a drill is visible', async () => {
     const drawing = await createDrawing(owner);
     await createPlan(owner, [drawing], { title: 'Private' });
     await shareItem(owner, await createPlan(owner, [drawing]), team);

@@ -1,13 +1,11 @@
 import { and, eq } from 'drizzle-orm';
-
 import type { Database, Transaction } from '../../db/client.js';
 import { getFirstRow } from '../../db/rows.js';
 import type { UserRow } from '../../db/schema/accounts.js';
-import { type ItemRow, items } from '../../db/schema/items.js';
-import { type ShareRow, shares } from '../../db/schema/shares.js';
+import { items, type ItemRow } from '../../db/schema/items.js';
+import { shares, type ShareRow } from '../../db/schema/shares.js';
 import { ApiError, createValidationError } from '../../lib/api-error.js';
-import { requireItemAccess } from '../items/access.js';
-import { lockItem } from '../items/locks.js';
+import { lockItem, requireItemAccess } from '../items/guards.js';
 import { enqueuePush } from '../notifications/push-job.js';
 import { lockTeam, requireTeamCoach } from '../teams/guards.js';
 import { publishItem } from './publish.js';
@@ -47,7 +45,7 @@ async function shareWithTeam(
 /** Creates the item's share for a team or the public, or replaces the existing one. */
 export function saveShare(database: Database, user: UserRow, body: ShareBody): Promise<Share> {
   return database.transaction(async (transaction) => {
-    // The team lock keeps a share from being added while its owner's shares are handed over.
+    // The team lock keeps a share from being added while its owner's shares are reassigned.
     if (body.audience !== 'public') await lockTeam(transaction, body.teamId);
     await lockItem(transaction, body.itemId);
     const item = await requireItemAccess(

@@ -1,28 +1,33 @@
-import { and, eq, inArray, ne, sql } from 'drizzle-orm';
-
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { Database } from '../../db/client.js';
-import { itemChildren, type ItemRow, items } from '../../db/schema/items.js';
-import { type ShareRow, shares } from '../../db/schema/shares.js';
+import { itemChildren, items, type ItemRow } from '../../db/schema/items.js';
+import { shares, type ShareRow } from '../../db/schema/shares.js';
 import { memberships, teams } from '../../db/schema/teams.js';
-import { canReadItem, isPublishable, requireItemAccess } from '../items/access.js';
+import { canReadItem, isPublishable } from '../items/access.js';
 import { childJoinCondition } from '../items/children.js';
+import { requireItemAccess } from '../items/guards.js';
+import { isCoachMembership } from '../teams/guards.js';
 import { canPublishItem, findClipIdsWithoutConsent } from './publish.js';
 import type { ItemSharing, SharedChild, TeamSharing } from './schemas.js';
 
 type DestinationFields = 'share' | 'children' | 'parents';
-type Relative = Pick<ItemRow, 'id' | 'itemType' | 'title'>;
+type ItemLabel = Pick<ItemRow, 'id' | 'itemType' | 'title'>;
 type Child = Omit<SharedChild, 'visibility'> &
   Pick<ItemRow, 'ownerId' | 'takenDownAt'> & { isPublishable: boolean };
 
-interface Family {
+interface ItemGraph {
   item: ItemRow;
   children: Child[];
-  parents: Relative[];
+  parents: ItemLabel[];
   shares: ShareRow[];
 }
 
 /** The item, its children, the parents that it inherits from, and the shares of them all. */
-async function loadFamily(database: Database, userId: string, item: ItemRow): Promise<Family> {
+async function loadItemGraph(
+  database: Database,
+  userId: string,
+  item: ItemRow,
+): Promise<ItemGraph> {
   const children = await database
     .select({
       id: items.id,
@@ -43,40 +48,40 @@ async function loadFamily(database: Database, userId: string, item: ItemRow): Pr
     .where(and(eq(itemChildren.childId, item.id), eq(itemChildren.childType, item.itemType)))
     .orderBy(items.title);
   const ids = [item, ...children, ...parents].map(({ id }) => id);
-  const familyShares = await database.select().from(shares).where(inArray(shares.itemId, ids));
-  return { item, children, parents, shares: familyShares };
+  const graphShares = await database.select().from(shares).where(inArray(shares.itemId, ids));
+  return { item, children, parents, shares: graphShares };
 }
 
-/** Predicts the access module's answer for a share that may not exist yet. */
+/** Predicts the result of `selectAccessLevel` for a share that may not exist yet. */
 function getChildVisibility(
-  family: Family,
+  graph: ItemGraph,
   child: Child,
   teamId: string | null,
 ): SharedChild['visibility'] {
   if (child.takenDownAt || (teamId === null && !child.isPublishable)) return 'not_publishable';
 
-  const childShares = family.shares.filter((share) => share.itemId === child.id);
+  const childShares = graph.shares.filter((share) => share.itemId === child.id);
   const ownShare = childShares.find((share) => share.teamId === teamId);
   if (ownShare) return ownShare.audience === 'staff' ? 'coaches_only' : 'visible';
-  if (child.ownerId !== family.item.ownerId) return 'needs_own_share';
+  if (child.ownerId !== graph.item.ownerId) return 'needs_own_share';
   return childShares.some((share) => share.audience === 'staff') ? 'coaches_only' : 'visible';
 }
 
 /** `teamId` is null for Discover. */
 function describeDestination(
-  family: Family,
+  graph: ItemGraph,
   teamId: string | null,
 ): Pick<TeamSharing, DestinationFields> {
   const findShare = (itemId: string): ShareRow | undefined =>
-    family.shares.find((share) => share.itemId === itemId && share.teamId === teamId);
-  const share = findShare(family.item.id);
+    graph.shares.find((share) => share.itemId === itemId && share.teamId === teamId);
+  const share = findShare(graph.item.id);
   return {
-    share: share ? { ...share, itemType: family.item.itemType } : null,
-    children: family.children.map((child) => ({
+    share: share ? { ...share, itemType: graph.item.itemType } : null,
+    children: graph.children.map((child) => ({
       ...child,
-      visibility: getChildVisibility(family, child, teamId),
+      visibility: getChildVisibility(graph, child, teamId),
     })),
-    parents: family.parents.flatMap((parent) => {
+    parents: graph.parents.flatMap((parent) => {
       const audience = findShare(parent.id)?.audience;
       return audience ? [{ ...parent, audience }] : [];
     }),
@@ -90,7 +95,7 @@ function findCoachedTeams(
   const coachedTeamIds = database
     .select({ id: memberships.teamId })
     .from(memberships)
-    .where(and(eq(memberships.userId, userId), ne(memberships.role, 'player')));
+    .where(and(eq(memberships.userId, userId), isCoachMembership));
   return database
     .select({
       teamId: teams.id,
@@ -107,16 +112,16 @@ function findCoachedTeams(
     .orderBy(teams.name);
 }
 
-async function describeDiscover(
+async function describePublicSharing(
   database: Database,
-  family: Family,
+  graph: ItemGraph,
 ): Promise<ItemSharing['discover']> {
-  const { item } = family;
+  const { item } = graph;
   const clipRefusal = (await canPublishItem(database, item.id)) ? null : 'clip_not_publishable';
   return {
     refusal: item.takenDownAt ? 'item_taken_down' : clipRefusal,
     needsVideoConsent: (await findClipIdsWithoutConsent(database, item)).length > 0,
-    ...describeDestination(family, null),
+    ...describeDestination(graph, null),
   };
 }
 
@@ -127,14 +132,14 @@ export async function getItemSharing(
   itemId: string,
 ): Promise<ItemSharing> {
   const item = await requireItemAccess(database, userId, itemId, 'edit');
-  const family = await loadFamily(database, userId, item);
+  const graph = await loadItemGraph(database, userId, item);
   const coachedTeams = (await findCoachedTeams(database, userId)).map((team) => ({
     ...team,
-    ...describeDestination(family, team.teamId),
+    ...describeDestination(graph, team.teamId),
   }));
 
   if (item.ownerId !== userId) {
     return { teams: coachedTeams.filter((team) => team.share !== null), discover: null };
   }
-  return { teams: coachedTeams, discover: await describeDiscover(database, family) };
+  return { teams: coachedTeams, discover: await describePublicSharing(database, graph) };
 }

@@ -1,5 +1,4 @@
 import { createHash } from 'node:crypto';
-
 import { type ItemBody, itemBodySchema } from '../items/schemas/body.js';
 import { compileDiagram } from './notation/compile-diagram.js';
 import type { StarterDrawing, StarterItem } from './starter-item.js';

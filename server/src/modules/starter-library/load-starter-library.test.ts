@@ -1,8 +1,8 @@
 import { eq } from 'drizzle-orm';
-import { beforeAll, expect, it } from 'vitest';
-
+import { beforeAll, expect, test } from 'vitest';
 import { createCoach } from '../../../test/builders.js';
-import { getItem, getPage, listTitles, saveFromDiscover } from '../../../test/item-builders.js';
+import { getJson } from '../../../test/client.js';
+import { getItem, listTitles, saveFromDiscover } from '../../../test/item-builders.js';
 import { setUpTestServer } from '../../../test/test-server.js';
 import { users } from '../../db/schema/accounts.js';
 import { itemRevisions, items } from '../../db/schema/items.js';
@@ -26,7 +26,7 @@ let initialFeed;
 beforeAll(async () => {
   coach = await createCoach(server);
   await loadStarterLibrary(server.database);
-  initialFeed = (await getPage(coach, '/discover', { limit: 100 })).data;
+  initialFeed = (await getJson(coach, '/discover', { limit: 100 })).data;
 });
 
 function listFeedTitles() {
@@ -44,7 +44,7 @@ function readTables() {
   );
 }
 
-it('publishes every item at its level, credited to Drillside', () => {
+test('publishes every item at its level, credited to Drillside', () => {
   expect(Object.fromEntries(initialFeed.map((summary) => [summary.title, summary]))).toMatchObject(
     Object.fromEntries(
       STARTER_ITEMS.map(({ title, level }) => [
@@ -55,7 +55,7 @@ it('publishes every item at its level, credited to Drillside', () => {
   );
 });
 
-it('changes no row when it runs again', async () => {
+test('changes no row when it runs again', async () => {
   const expectedRows = await readTables();
 
   await loadStarterLibrary(server.database);
@@ -63,16 +63,16 @@ it('changes no row when it runs again', async () => {
   expect(await readTables()).toEqual(expectedRows);
 });
 
-it('updates an item that an earlier release loaded with other content', async () => {
+test('updates an item that an earlier release loaded with other content', async () => {
   const id = getStarterItemId(BOX_INBOUND);
   await server.database.update(items).set({ title: 'Earlier title' }).where(eq(items.id, id));
 
   await loadStarterLibrary(server.database);
 
-  expect((await getPage(coach, `/discover/${id}`)).title).toBe(BOX_INBOUND.title);
+  expect((await getJson(coach, `/discover/${id}`)).title).toBe(BOX_INBOUND.title);
 });
 
-it('gives a coach who saves a plan their own copies of its drills', async () => {
+test('gives a coach who saves a plan their own copies of its drills', async () => {
   const copy = await saveFromDiscover(coach, { id: getStarterItemId(YOUTH_SKILLS_PRACTICE) });
 
   const plan = await getItem(coach, copy);
@@ -86,7 +86,7 @@ it('gives a coach who saves a plan their own copies of its drills', async () => 
   );
 });
 
-it('does not republish a taken-down item until it is reinstated', async () => {
+test('does not republish a taken-down item until it is reinstated', async () => {
   await takeDownItem(server.database, getStarterItemId(MID_BLOCK));
   await loadStarterLibrary(server.database);
   expect(await listFeedTitles()).not.toContain(MID_BLOCK.title);
@@ -96,7 +96,7 @@ it('does not republish a taken-down item until it is reinstated', async () => {
   expect(await listFeedTitles()).toContain(MID_BLOCK.title);
 });
 
-it('does not recreate a purged item', async () => {
+test('does not recreate a purged item', async () => {
   await purgeItem(server.database, getStarterItemId(CLAIM_AND_COUNTER));
 
   await loadStarterLibrary(server.database);
@@ -104,7 +104,7 @@ it('does not recreate a purged item', async () => {
   expect(await listFeedTitles()).not.toContain(CLAIM_AND_COUNTER.title);
 });
 
-it('publishes nothing until a suspended author is reinstated', async () => {
+test('publishes nothing until a suspended author is reinstated', async () => {
   await suspendAccount(server.database, STARTER_AUTHOR_ID);
   await loadStarterLibrary(server.database);
   expect(await listFeedTitles()).toEqual([]);

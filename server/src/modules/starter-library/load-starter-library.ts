@@ -1,5 +1,4 @@
 import { and, eq, isNotNull } from 'drizzle-orm';
-
 import type { Database } from '../../db/client.js';
 import { getFirstRow } from '../../db/rows.js';
 import { type UserRow, users } from '../../db/schema/accounts.js';

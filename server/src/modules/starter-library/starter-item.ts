@@ -1,5 +1,4 @@
 import type { z } from 'zod';
-
 import type { levelSchema } from '../../lib/schemas.js';
 import type { Diagram, DrawingBody } from './notation/diagram.js';
 

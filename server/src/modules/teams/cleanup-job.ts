@@ -1,5 +1,4 @@
 import { lt } from 'drizzle-orm';
-
 import { inviteCodeFailures, staffInvites } from '../../db/schema/teams.js';
 import type { Job } from '../../jobs/job.js';
 import { getFailureWindowStart } from './wrong-code-limit.js';

@@ -1,7 +1,6 @@
-import { and, eq, type SQL } from 'drizzle-orm';
-
+import { and, eq, ne, type SQL } from 'drizzle-orm';
 import type { Executor, Transaction } from '../../db/client.js';
-import { memberships, type TeamRole, type TeamRow, teams } from '../../db/schema/teams.js';
+import { memberships, teams, type TeamRole, type TeamRow } from '../../db/schema/teams.js';
 import { ApiError } from '../../lib/api-error.js';
 
 export interface TeamAccess {
@@ -12,6 +11,9 @@ export interface TeamAccess {
 export function isCoachRole(role: TeamRole): boolean {
   return role !== 'player';
 }
+
+/** `isCoachRole` as a condition on `memberships`. */
+export const isCoachMembership = ne(memberships.role, 'player');
 
 export function matchMembership(teamId: string, userId: string): SQL | undefined {
   return and(eq(memberships.teamId, teamId), eq(memberships.userId, userId));

@@ -1,8 +1,6 @@
 import { randomInt } from 'node:crypto';
-
 import { addDays } from 'date-fns';
 import { and, eq, gt, isNull, or } from 'drizzle-orm';
-
 import type { Database, Executor, Transaction } from '../../db/client.js';
 import { staffInvites, type TeamRow, teams } from '../../db/schema/teams.js';
 import { LIMITS } from '../../limits.js';

@@ -1,5 +1,4 @@
 import { and, eq } from 'drizzle-orm';
-
 import type { Database, Transaction } from '../../db/client.js';
 import { getFirstRow } from '../../db/rows.js';
 import { users } from '../../db/schema/accounts.js';

@@ -1,5 +1,4 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
-
 import { createPageSchema, pageQuerySchema } from '../../lib/pagination.js';
 import { idParamsSchema, noContentSchema } from '../../lib/schemas.js';
 import {
@@ -30,12 +29,7 @@ export const joinRoutes: FastifyPluginAsyncZod = async (app) => {
       },
     },
     async ({ user, ip, body }, reply) => {
-      const result = await joinTeam(
-        app.database,
-        app.config,
-        { userId: user.id, ipAddress: ip },
-        body.code,
-      );
+      const result = await joinTeam(app, { userId: user.id, ipAddress: ip }, body.code);
       return result.status === 'joined'
         ? reply.code(200).send(result.team)
         : reply.code(202).send(result.request);

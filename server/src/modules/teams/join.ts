@@ -1,18 +1,18 @@
-import type { Config } from '../../config.js';
-import type { Database, Transaction } from '../../db/client.js';
+import type { ServerContext } from '../../context.js';
+import type { Transaction } from '../../db/client.js';
 import type { UserRow } from '../../db/schema/accounts.js';
 import { ApiError } from '../../lib/api-error.js';
 import { lockSignedInUser, requireCoachAccount } from '../accounts/guards.js';
-import { findAndLockInvite, type Invite, redeemStaffInvite } from './invite-codes.js';
+import { findAndLockInvite, redeemStaffInvite, type Invite } from './invite-codes.js';
 import { createJoinRequest } from './join-requests.js';
 import { addMember, findMember, setMemberRole } from './membership-changes.js';
 import { requireNotRemoved } from './removed-members.js';
 import type { PendingJoin, Team } from './schemas.js';
 import { getTeam } from './teams.js';
 import {
-  type CodeAttempt,
   recordWrongCode,
   requireCodeAttemptAllowed,
+  type CodeAttempt,
 } from './wrong-code-limit.js';
 
 type JoinResult = { status: 'joined'; team: Team } | { status: 'pending'; request: PendingJoin };
@@ -60,8 +60,7 @@ async function acceptInvite(
 }
 
 export async function joinTeam(
-  database: Database,
-  config: Config,
+  { config, database }: ServerContext,
   attempt: CodeAttempt,
   code: string,
 ): Promise<JoinResult> {

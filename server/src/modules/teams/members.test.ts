@@ -1,9 +1,7 @@
 import { randomUUID } from 'node:crypto';
-
-import { beforeEach, describe, expect, it } from 'vitest';
-
+import { beforeEach, describe, expect, test } from 'vitest';
 import { addStaff, createTeamWithMembers } from '../../../test/builders.js';
-import { expectProblem, expectStatus } from '../../../test/client.js';
+import { expectProblem, expectStatus, getJson, getSortedStatuses } from '../../../test/client.js';
 import { setUpTestServer } from '../../../test/test-server.js';
 
 const server = setUpTestServer();
@@ -17,12 +15,12 @@ const getMemberPath = (user) => `/teams/${team.id}/members/${user.id}`;
 const transferTo = (user) => owner.post(`/teams/${team.id}/transfer`, { userId: user.id });
 
 async function getRoles() {
-  const { data } = expectStatus(await player.get(`/teams/${team.id}/members`), 200);
+  const { data } = await getJson(player, `/teams/${team.id}/members`);
   return Object.fromEntries(data.map(({ userId, role }) => [userId, role]));
 }
 
 describe('GET /teams/:id/members', () => {
-  it('lists every member with their role', async () => {
+  test('lists every member with their role', async () => {
     expect(await getRoles()).toEqual({
       [owner.id]: 'owner',
       [staff.id]: 'staff',
@@ -30,7 +28,7 @@ describe('GET /teams/:id/members', () => {
     });
   });
 
-  it('shows display names and no e-mail address', async () => {
+  test('shows display names and no e-mail address', async () => {
     const { body } = await owner.get(`/teams/${team.id}/members`);
     expect(body).toContain(player.displayName);
     expect(body).not.toContain(player.email);
@@ -38,21 +36,23 @@ describe('GET /teams/:id/members', () => {
 });
 
 describe('PATCH /teams/:id/members/:userId', () => {
-  it.each([0, 99, null])('sets the jersey number to %j', async (jerseyNumber) => {
+  test.each([0, 99, null])('sets the jersey number to %j', async (jerseyNumber) => {
     await owner.patch(getMemberPath(player), { jerseyNumber: 7 });
     expectStatus(await owner.patch(getMemberPath(player), { jerseyNumber }), 200);
-    const { data } = expectStatus(await player.get(`/teams/${team.id}/members`), 200);
+    const { data } = await getJson(player, `/teams/${team.id}/members`);
     expect(data.find(({ userId }) => userId === player.id).jerseyNumber).toBe(jerseyNumber);
   });
 
-  it.each([{ jerseyNumber: -1 }, { jerseyNumber: 100 }, { jerseyNumber: 1.5 }, { role: 'owner' }])(
-    'refuses %j',
-    async (body) => {
-      expectProblem(await owner.patch(getMemberPath(staff), body), 400, 'validation_failed');
-    },
-  );
+  test.each([
+    { jerseyNumber: -1 },
+    { jerseyNumber: 100 },
+    { jerseyNumber: 1.5 },
+    { role: 'owner' },
+  ])('refuses %j', async (body) => {
+    expectProblem(await owner.patch(getMemberPath(staff), body), 400, 'validation_failed');
+  });
 
-  it('changes the role and keeps the jersey number', async () => {
+  test('changes the role and keeps the jersey number', async () => {
     await owner.patch(getMemberPath(staff), { jerseyNumber: 4 });
     expect(
       expectStatus(await owner.patch(getMemberPath(staff), { role: 'player' }), 200).jerseyNumber,
@@ -60,7 +60,7 @@ describe('PATCH /teams/:id/members/:userId', () => {
     expect((await getRoles())[staff.id]).toBe('player');
   });
 
-  it('promotes a player only once they have a coach account', async () => {
+  test('promotes a player only once they have a coach account', async () => {
     expectProblem(
       await owner.patch(getMemberPath(player), { role: 'staff' }),
       409,
@@ -70,7 +70,7 @@ describe('PATCH /teams/:id/members/:userId', () => {
     expectStatus(await owner.patch(getMemberPath(player), { role: 'staff' }), 200);
   });
 
-  it("does not change the owner's role", async () => {
+  test("does not change the owner's role", async () => {
     expectProblem(
       await owner.patch(getMemberPath(owner), { role: 'staff' }),
       409,
@@ -78,25 +78,25 @@ describe('PATCH /teams/:id/members/:userId', () => {
     );
   });
 
-  it('gives 404 for a user outside the team', async () => {
+  test('gives 404 for a user outside the team', async () => {
     expectProblem(await owner.patch(getMemberPath({ id: randomUUID() }), {}), 404, 'not_found');
   });
 });
 
 describe('DELETE /teams/:id/members/:userId', () => {
-  it('lets a member leave and join again', async () => {
+  test('lets a member leave and join again', async () => {
     expectStatus(await player.delete(getMemberPath(player)), 204);
     expectStatus(await player.get(`/teams/${team.id}`), 403);
     expectStatus(await player.post('/teams/join', { code: team.inviteCode }), 200);
   });
 
-  it('does not let the owner leave', async () => {
+  test('does not let the owner leave', async () => {
     expectProblem(await owner.delete(getMemberPath(owner)), 409, 'ownership_transfer_required');
   });
 });
 
 describe('POST /teams/:id/transfer', () => {
-  it('makes the former owner staff', async () => {
+  test('makes the former owner staff', async () => {
     expect(expectStatus(await transferTo(staff), 200)).toMatchObject({
       ownerId: staff.id,
       role: 'staff',
@@ -104,25 +104,25 @@ describe('POST /teams/:id/transfer', () => {
     expect(await getRoles()).toMatchObject({ [owner.id]: 'staff', [staff.id]: 'owner' });
   });
 
-  it('changes nothing for a transfer to the owner', async () => {
+  test('changes nothing for a transfer to the owner', async () => {
     expect(expectStatus(await transferTo(owner), 200)).toMatchObject({
       ownerId: owner.id,
       role: 'owner',
     });
   });
 
-  it('refuses a player account', async () => {
+  test('refuses a player account', async () => {
     expectProblem(await transferTo(player), 409, 'member_not_coach_account');
   });
 
-  it('accepts one of two simultaneous transfers', async () => {
+  test('accepts one of two simultaneous transfers', async () => {
     const responses = await Promise.all(
       [staff, await addStaff(server, owner, team)].map(transferTo),
     );
-    expect(responses.map((response) => response.statusCode).sort()).toEqual([200, 403]);
+    expect(getSortedStatuses(responses)).toEqual([200, 403]);
   });
 
-  it.each([
+  test.each([
     ['leaves', () => staff.delete(getMemberPath(staff))],
     ['deletes their account', () => staff.delete('/me')],
   ])(

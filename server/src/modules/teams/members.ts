@@ -1,5 +1,4 @@
 import { and, eq, getTableColumns } from 'drizzle-orm';
-
 import type { Database, Executor, Transaction } from '../../db/client.js';
 import { users } from '../../db/schema/accounts.js';
 import { memberships, removedMembers, teams } from '../../db/schema/teams.js';

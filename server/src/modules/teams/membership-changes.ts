@@ -1,5 +1,4 @@
 import { and, eq } from 'drizzle-orm';
-
 import type { Executor, Transaction } from '../../db/client.js';
 import { joinRequests, memberships, type TeamRole } from '../../db/schema/teams.js';
 import { ApiError } from '../../lib/api-error.js';
@@ -8,7 +7,7 @@ import { unlinkPlansOfOwner } from '../calendar/linked-plans.js';
 import { advanceReadCursor } from '../chat/read-cursors.js';
 import { publishTeamChange, revokeSockets } from '../chat/signals.js';
 import { enqueuePush } from '../notifications/push-job.js';
-import { handOverSharedItems } from '../shares/hand-over.js';
+import { reassignSharedItems } from '../shares/reassign-items.js';
 import { isCoachRole, matchMembership } from './guards.js';
 import { countMembers } from './teams.js';
 
@@ -52,14 +51,14 @@ export async function addMember(transaction: Transaction, member: Member): Promi
   await requireTeamCapacity(transaction, teamId);
   await transaction.insert(memberships).values(member);
   await deleteJoinRequest(transaction, teamId, userId);
-  // What was written before they joined is history, not unread.
+  // Messages from before the join do not count as unread.
   await advanceReadCursor(transaction, teamId, userId);
   await enqueuePush(transaction, { subject: 'join', teamId, userId });
   await publishTeamChange(transaction, teamId);
 }
 
-async function handOverCoachContent(transaction: Transaction, coach: Member): Promise<void> {
-  await handOverSharedItems(transaction, coach);
+async function reassignCoachContent(transaction: Transaction, coach: Member): Promise<void> {
+  await reassignSharedItems(transaction, coach);
   await unlinkPlansOfOwner(transaction, coach.teamId, coach.userId);
 }
 
@@ -69,7 +68,7 @@ export async function setMemberRole(
   role: TeamRole,
 ): Promise<void> {
   if (isCoachRole(member.role) && !isCoachRole(role)) {
-    await handOverCoachContent(transaction, member);
+    await reassignCoachContent(transaction, member);
   }
   await transaction
     .update(memberships)
@@ -79,7 +78,7 @@ export async function setMemberRole(
 }
 
 export async function deleteMember(transaction: Transaction, member: Member): Promise<void> {
-  if (isCoachRole(member.role)) await handOverCoachContent(transaction, member);
+  if (isCoachRole(member.role)) await reassignCoachContent(transaction, member);
   await transaction.delete(memberships).where(matchMembership(member.teamId, member.userId));
   await revokeSockets(transaction, { teamId: member.teamId, userId: member.userId });
   await publishTeamChange(transaction, member.teamId);

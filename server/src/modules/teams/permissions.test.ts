@@ -1,5 +1,4 @@
-import { beforeAll, describe, expect, it } from 'vitest';
-
+import { beforeAll, describe, expect, test } from 'vitest';
 import { addPlayer, createCoach, createTeamWithMembers } from '../../../test/builders.js';
 import { createEvent, EVENT_BODY } from '../../../test/calendar-builders.js';
 import { setUpTestServer } from '../../../test/test-server.js';
@@ -62,11 +61,11 @@ beforeAll(async () => {
 });
 
 describe.each(CASES)('%s %s', (method, path, lowestRole, status, body) => {
-  it.each(ROLES.slice(0, ROLES.indexOf(lowestRole)))('refuses %s', async (role) => {
+  test.each(ROLES.slice(0, ROLES.indexOf(lowestRole)))('refuses %s', async (role) => {
     expect(await getStatus(sharedFixture, role, method, path, body)).toBe(403);
   });
 
-  it(`allows ${lowestRole}`, async () => {
+  test(`allows ${lowestRole}`, async () => {
     const isDestructive = method === 'DELETE' || /approve|transfer/.test(path);
     const fixture = isDestructive ? await createFixture() : sharedFixture;
     expect(await getStatus(fixture, lowestRole, method, path, body)).toBe(status);

@@ -1,5 +1,4 @@
 import { and, desc, eq, type SQL } from 'drizzle-orm';
-
 import type { Database, Transaction } from '../../db/client.js';
 import { users } from '../../db/schema/accounts.js';
 import { removedMembers } from '../../db/schema/teams.js';

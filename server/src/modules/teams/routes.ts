@@ -1,5 +1,4 @@
 import type { FastifyPluginAsync } from 'fastify';
-
 import { joinRoutes } from './join-routes.js';
 import { memberRoutes } from './member-routes.js';
 import { teamSettingsRoutes } from './settings-routes.js';

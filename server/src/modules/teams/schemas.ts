@@ -1,5 +1,4 @@
 import { z } from 'zod';
-
 import { teamRoleEnum } from '../../db/schema/teams.js';
 import {
   createTextSchema,

@@ -1,5 +1,4 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
-
 import { idParamsSchema, noContentSchema } from '../../lib/schemas.js';
 import { createStaffInvite } from './invite-codes.js';
 import {

@@ -1,34 +1,32 @@
 import { randomUUID } from 'node:crypto';
-
-import { beforeAll, describe, expect, it } from 'vitest';
-
+import { beforeAll, describe, expect, test } from 'vitest';
 import {
   createCoach,
   createPlayer,
   createTeam,
   createTeamWithMembers,
 } from '../../../test/builders.js';
-import { expectProblem, expectStatus } from '../../../test/client.js';
+import { expectProblem, expectStatus, getJson } from '../../../test/client.js';
 import { setUpTestServer } from '../../../test/test-server.js';
 
 const server = setUpTestServer();
 const body = { name: 'U14 Red', sport: 'soccer', level: 'youth' };
 
 describe('POST /teams', () => {
-  it('updates the first team when the request repeats its id', async () => {
+  test('updates the first team when the request repeats its id', async () => {
     const coach = await createCoach(server);
     const { id, inviteCode } = await createTeam(coach, { id: randomUUID() });
     await createTeam(coach, { id, name: 'Wolves' });
-    const { data: teams } = expectStatus(await coach.get('/teams'), 200);
+    const { data: teams } = await getJson(coach, '/teams');
     expect(teams).toMatchObject([{ id, inviteCode, name: 'Wolves' }]);
   });
 
-  it('refuses the id of a team that the caller does not own', async () => {
+  test('refuses the id of a team that the caller does not own', async () => {
     const { team, staff } = await createTeamWithMembers(server);
     expectProblem(await staff.post('/teams', { ...body, id: team.id }), 403, 'team_owner_required');
   });
 
-  it('makes the coach the owner and issues a code without look-alike characters', async () => {
+  test('makes the coach the owner and issues a code without look-alike characters', async () => {
     const coach = await createCoach(server);
     const team = expectStatus(await coach.post('/teams', { ...body, name: '  U14 Red ' }), 201);
     expect(team).toMatchObject({
@@ -42,12 +40,12 @@ describe('POST /teams', () => {
     expect(team.inviteCode).toMatch(/^[^01OILZ]{6}$/);
   });
 
-  it('refuses a player account', async () => {
+  test('refuses a player account', async () => {
     const player = await createPlayer(server);
     expectProblem(await player.post('/teams', body), 403, 'coach_account_required');
   });
 
-  it.each([
+  test.each([
     ['name', '   '],
     ['name', 'x'.repeat(61)],
     ['sport', 'chess'],
@@ -63,32 +61,32 @@ describe('POST /teams', () => {
     expect(problem.errors).toEqual([{ path, message: expect.any(String) }]);
   });
 
-  it('stores a name with a NUL character and a lone surrogate', async () => {
+  test('stores a name with a NUL character and a lone surrogate', async () => {
     const team = await createTeam(await createCoach(server), { name: 'Re\0d \ud83c' });
     expect(team.name).toBe('Red \ufffd');
   });
 });
 
 describe('GET /teams', () => {
-  it("lists only the caller's teams, with the caller's role and the member count", async () => {
+  test("lists only the caller's teams, with the caller's role and the member count", async () => {
     const { team, staff } = await createTeamWithMembers(server);
     const ownTeam = await createTeam(staff);
-    expect(expectStatus(await staff.get('/teams'), 200).data).toMatchObject([
+    expect((await getJson(staff, '/teams')).data).toMatchObject([
       { id: team.id, role: 'staff', memberCount: 3 },
       { id: ownTeam.id, role: 'owner', memberCount: 1 },
     ]);
   });
 
-  it('pages by cursor', async () => {
+  test('pages by cursor', async () => {
     const coach = await createCoach(server);
     const teams = [await createTeam(coach), await createTeam(coach), await createTeam(coach)];
-    const first = expectStatus(await coach.get('/teams?limit=2'), 200);
-    const second = expectStatus(await coach.get(`/teams?limit=2&cursor=${first.nextCursor}`), 200);
+    const first = await getJson(coach, '/teams?limit=2');
+    const second = await getJson(coach, `/teams?limit=2&cursor=${first.nextCursor}`);
     expect([...first.data, ...second.data].map(({ id }) => id)).toEqual(teams.map(({ id }) => id));
     expect(second.nextCursor).toBeNull();
   });
 
-  it.each(['cursor=abc', `cursor=${btoa('[1,2]')}`, 'limit=101', 'limit=0'])(
+  test.each(['cursor=abc', `cursor=${btoa('[1,2]')}`, 'limit=101', 'limit=0'])(
     'refuses %s',
     async (query) => {
       const coach = await createCoach(server);
@@ -103,14 +101,12 @@ describe('reading a team', () => {
     members = await createTeamWithMembers(server);
   });
 
-  it('shows the invite code to staff', async () => {
+  test('shows the invite code to staff', async () => {
     const { team, staff } = members;
-    expect(expectStatus(await staff.get(`/teams/${team.id}`), 200).inviteCode).toBe(
-      team.inviteCode,
-    );
+    expect((await getJson(staff, `/teams/${team.id}`)).inviteCode).toBe(team.inviteCode);
   });
 
-  it.each(['/teams', '/teams/:id', '/teams/:id/hub'])(
+  test.each(['/teams', '/teams/:id', '/teams/:id/hub'])(
     'hides the invite code from a player in %s',
     async (path) => {
       const response = await members.player.get(path.replace(':id', members.team.id));
@@ -119,13 +115,13 @@ describe('reading a team', () => {
     },
   );
 
-  it('gives 404 for an unknown team', async () => {
+  test('gives 404 for an unknown team', async () => {
     expectProblem(await members.owner.get(`/teams/${randomUUID()}`), 404, 'not_found');
   });
 });
 
 describe('PATCH /teams/:id', () => {
-  it('lets staff change name, level and time zone', async () => {
+  test('lets staff change name, level and time zone', async () => {
     const { team, staff } = await createTeamWithMembers(server);
     const changes = { name: 'U15 Red', level: 'club', timeZone: 'America/Toronto' };
     expect(expectStatus(await staff.patch(`/teams/${team.id}`, changes), 200)).toMatchObject(
@@ -133,7 +129,7 @@ describe('PATCH /teams/:id', () => {
     );
   });
 
-  it('keeps the approval setting for the owner', async () => {
+  test('keeps the approval setting for the owner', async () => {
     const { team, staff } = await createTeamWithMembers(server);
     expectProblem(
       await staff.patch(`/teams/${team.id}`, { requiresApproval: true }),
@@ -142,7 +138,7 @@ describe('PATCH /teams/:id', () => {
     );
   });
 
-  it('never changes the sport', async () => {
+  test('never changes the sport', async () => {
     const coach = await createCoach(server);
     const team = await createTeam(coach);
     expect(expectStatus(await coach.patch(`/teams/${team.id}`, { sport: 'hockey' }), 200)).toEqual(
@@ -152,7 +148,7 @@ describe('PATCH /teams/:id', () => {
 });
 
 describe('DELETE /teams/:id', () => {
-  it('removes the team for all members', async () => {
+  test('removes the team for all members', async () => {
     const { team, owner, player } = await createTeamWithMembers(server);
     expectStatus(await owner.delete(`/teams/${team.id}`), 204);
     expectProblem(await player.get(`/teams/${team.id}`), 404, 'not_found');

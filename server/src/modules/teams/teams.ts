@@ -1,6 +1,5 @@
 import { and, eq } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
-
 import type { Database, Executor, Transaction } from '../../db/client.js';
 import { getFirstRow } from '../../db/rows.js';
 import { memberships, teams } from '../../db/schema/teams.js';

@@ -1,6 +1,5 @@
 import { subMinutes } from 'date-fns';
-import { beforeAll, beforeEach, expect, it } from 'vitest';
-
+import { beforeAll, beforeEach, expect, test } from 'vitest';
 import { createCoach, createPlayer, createTeam } from '../../../test/builders.js';
 import { expectProblem, expectStatus } from '../../../test/client.js';
 import { setUpTestServer } from '../../../test/test-server.js';
@@ -20,7 +19,7 @@ beforeEach(async () => {
   await server.database.delete(inviteCodeFailures);
 });
 
-function join(user, code, { target = server, remoteAddress = '192.0.2.1' } = {}) {
+function joinTeam(user, code, { target = server, remoteAddress = '192.0.2.1' } = {}) {
   const headers = { authorization: `Bearer ${user.token}` };
   return target.app.inject({
     method: 'POST',
@@ -34,42 +33,42 @@ function join(user, code, { target = server, remoteAddress = '192.0.2.1' } = {})
 /** Alternates between the two servers. Returns how many attempts were answered with 404. */
 async function sendWrongCodes(users) {
   const responses = await Promise.all(
-    users.map((user, index) => join(user, 'ZZZZZZ', { target: index % 2 ? peer : server })),
+    users.map((user, index) => joinTeam(user, 'ZZZZZZ', { target: index % 2 ? peer : server })),
   );
   return responses.filter((response) => response.statusCode === 404).length;
 }
 
-it('holds the account limit under simultaneous attempts on two servers', async () => {
+test('holds the account limit under simultaneous attempts on two servers', async () => {
   expect(await sendWrongCodes(Array(6).fill(await createPlayer(server)))).toBe(3);
 });
 
-it('holds the address limit under simultaneous attempts on two servers', async () => {
+test('holds the address limit under simultaneous attempts on two servers', async () => {
   const players = await Promise.all(Array.from({ length: 7 }, () => createPlayer(server)));
   expect(await sendWrongCodes(players)).toBe(5);
 });
 
-it('refuses even the right code over the limit, and says when to retry', async () => {
+test('refuses even the right code over the limit, and says when to retry', async () => {
   const player = await createPlayer(server);
   await sendWrongCodes(Array(3).fill(player));
-  const response = await join(player, team.inviteCode, { remoteAddress: '192.0.2.2' });
+  const response = await joinTeam(player, team.inviteCode, { remoteAddress: '192.0.2.2' });
   expectProblem(response, 429, 'too_many_wrong_codes');
   expect(Number(response.headers['retry-after'])).toBeGreaterThan(0);
 });
 
-it('limits no other address', async () => {
+test('limits no other address', async () => {
   await sendWrongCodes([
     ...Array(3).fill(await createPlayer(server)),
     ...Array(3).fill(await createPlayer(server)),
   ]);
   expectStatus(
-    await join(await createPlayer(server), team.inviteCode, { remoteAddress: '192.0.2.2' }),
+    await joinTeam(await createPlayer(server), team.inviteCode, { remoteAddress: '192.0.2.2' }),
     200,
   );
 });
 
-it('stops counting a wrong code after 15 minutes', async () => {
+test('stops counting a wrong code after 15 minutes', async () => {
   const player = await createPlayer(server);
   await sendWrongCodes(Array(3).fill(player));
   await server.database.update(inviteCodeFailures).set({ failedAt: subMinutes(new Date(), 15) });
-  expectStatus(await join(player, team.inviteCode), 200);
+  expectStatus(await joinTeam(player, team.inviteCode), 200);
 });

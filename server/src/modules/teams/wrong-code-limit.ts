@@ -1,8 +1,8 @@
 import { normalizeIP } from '@fastify/rate-limit';
 import { differenceInSeconds, subMinutes } from 'date-fns';
-import { and, desc, eq, gt, type SQL, sql } from 'drizzle-orm';
-
+import { and, desc, eq, gt, type SQL } from 'drizzle-orm';
 import type { Config } from '../../config.js';
+import { acquireAdvisoryLock } from '../../db/advisory-lock.js';
 import type { Transaction } from '../../db/client.js';
 import { inviteCodeFailures } from '../../db/schema/teams.js';
 import { ApiError } from '../../lib/api-error.js';
@@ -23,7 +23,7 @@ function hashAddress(ipAddress: string): string {
   return computeSha256(normalizeIP(ipAddress));
 }
 
-async function requireFewerFailures(
+async function requireBelowFailureLimit(
   transaction: Transaction,
   condition: SQL,
   maxCount: number,
@@ -56,14 +56,14 @@ export async function requireCodeAttemptAllowed(
   { userId, ipAddress }: CodeAttempt,
 ): Promise<void> {
   const addressHash = hashAddress(ipAddress);
-  await transaction.execute(sql`select pg_advisory_xact_lock(hashtextextended(${addressHash}, 0))`);
-  await requireFewerFailures(
+  await acquireAdvisoryLock(transaction, `address:${addressHash}`);
+  await requireBelowFailureLimit(
     transaction,
     eq(inviteCodeFailures.userId, userId),
     config.WRONG_INVITE_CODES_PER_ACCOUNT,
     'account',
   );
-  await requireFewerFailures(
+  await requireBelowFailureLimit(
     transaction,
     eq(inviteCodeFailures.addressHash, addressHash),
     config.WRONG_INVITE_CODES_PER_ADDRESS,

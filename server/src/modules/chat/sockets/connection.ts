@@ -1,16 +1,14 @@
 import type { Duplex } from 'node:stream';
 import { setTimeout as delay } from 'node:timers/promises';
-
 import type { WebSocket } from '@fastify/websocket';
-
 import type { MessageSendFrame, ServerFrame } from '../schemas.js';
 import { decodeFrame, encodeFrame } from './frames.js';
 import type { SendRateLimiter } from './send-rate-limiter.js';
 
-/** A reader further behind than this is dropped; it reconnects and catches up over HTTP. */
+/** A socket with more unsent bytes is terminated. Its client then fetches the rest over HTTP. */
 const MAX_BUFFERED_BYTES = 4 * 1024 ** 2;
-/** With this many messages unanswered, the socket is not read, so TCP slows the sender. */
-const MAX_UNANSWERED_COUNT = 200;
+/** With this many messages unacknowledged, the socket is not read, so TCP slows the sender. */
+const MAX_UNACKNOWLEDGED_COUNT = 200;
 
 export const CLOSE_CODE = { tryAgainLater: 1013, accessRevoked: 4403 } as const;
 
@@ -26,7 +24,7 @@ interface ConnectionOptions {
   /** The TCP stream under `socket`. */
   stream: Duplex;
   rateLimiter: SendRateLimiter;
-  /** Receives the messages in order. Each must get one call of `answerMessage`. */
+  /** Receives the messages in order. Each must get one call of `replyToMessage`. */
   onMessage: (frame: MessageSendFrame) => void;
 }
 
@@ -36,8 +34,8 @@ export class ChatConnection {
   /** Set when the server closes the socket. Its remaining messages must not be stored. */
   isAborted = false;
   private readonly socket: WebSocket;
-  private readonly inbox: MessageSendFrame[] = [];
-  private unansweredCount = 0;
+  private readonly pendingFrames: MessageSendFrame[] = [];
+  private unacknowledgedCount = 0;
   private isResponsive = true;
 
   constructor(private readonly options: ConnectionOptions) {
@@ -46,12 +44,12 @@ export class ChatConnection {
     this.socket.on('message', (data) => this.receiveFrame(data.toString()));
     this.socket.on('pong', () => (this.isResponsive = true));
     // The automatic pongs fill the send buffer as any other frame does.
-    this.socket.on('ping', () => this.dropIfSlow());
+    this.socket.on('ping', () => this.terminateIfBufferFull());
   }
 
   /** Frames sent in the same tick leave in one system call. */
   sendFrames(frames: Buffer[]): void {
-    this.dropIfSlow();
+    this.terminateIfBufferFull();
     if (!this.isOpen()) return;
     const { stream } = this.options;
     if (stream.writableCorked === 0) {
@@ -61,15 +59,15 @@ export class ChatConnection {
     for (const frame of frames) this.socket.send(frame, { binary: false });
   }
 
-  answerMessage(frame: ServerFrame): void {
+  replyToMessage(frame: ServerFrame): void {
     this.sendFrames([encodeFrame(frame)]);
-    this.unansweredCount -= 1;
-    if (this.socket.isPaused && this.unansweredCount < MAX_UNANSWERED_COUNT / 2) {
+    this.unacknowledgedCount -= 1;
+    if (this.socket.isPaused && this.unacknowledgedCount < MAX_UNACKNOWLEDGED_COUNT / 2) {
       this.socket.resume();
     }
   }
 
-  /** Drops the socket if it has not answered the previous heartbeat. */
+  /** Terminates the socket if it has not answered the previous heartbeat. */
   sendHeartbeat(frame: Buffer): void {
     if (!this.isResponsive && !this.socket.isPaused) {
       this.socket.terminate();
@@ -90,7 +88,7 @@ export class ChatConnection {
     return this.socket.readyState === this.socket.OPEN;
   }
 
-  private dropIfSlow(): void {
+  private terminateIfBufferFull(): void {
     if (this.socket.bufferedAmount > MAX_BUFFERED_BYTES) this.socket.terminate();
   }
 
@@ -102,19 +100,19 @@ export class ChatConnection {
       this.sendFrames([encodeFrame(frame)]);
       return;
     }
-    this.unansweredCount += 1;
-    if (this.unansweredCount >= MAX_UNANSWERED_COUNT) this.socket.pause();
-    this.inbox.push(frame);
-    if (this.inbox.length === 1) void this.drainInbox();
+    this.unacknowledgedCount += 1;
+    if (this.unacknowledgedCount >= MAX_UNACKNOWLEDGED_COUNT) this.socket.pause();
+    this.pendingFrames.push(frame);
+    if (this.pendingFrames.length === 1) void this.drainPendingFrames();
   }
 
-  private async drainInbox(): Promise<void> {
+  private async drainPendingFrames(): Promise<void> {
     const { rateLimiter, onMessage } = this.options;
-    for (let frame = this.inbox[0]; frame && this.isOpen(); frame = this.inbox[0]) {
+    for (let frame = this.pendingFrames[0]; frame && this.isOpen(); frame = this.pendingFrames[0]) {
       const delayMs = rateLimiter.reserveDelayMs(this.identity.userId, Date.now());
       if (delayMs > 0) await delay(delayMs, undefined, { ref: false });
       if (this.isOpen()) onMessage(frame);
-      this.inbox.shift();
+      this.pendingFrames.shift();
     }
   }
 }

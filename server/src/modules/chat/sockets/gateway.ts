@@ -1,14 +1,12 @@
 import type { Duplex } from 'node:stream';
-
 import type { WebSocket } from '@fastify/websocket';
-
+import type { BackgroundContext } from '../../../context.js';
 import { getFirstRow } from '../../../db/rows.js';
-import type { JobContext } from '../../../jobs/job.js';
 import { LIMITS } from '../../../limits.js';
 import type { DeliveryRow } from '../message-rows.js';
 import type { ChatSignal, SocketFilter } from '../signals.js';
 import type { ThreadAdvance, ThreadPosition } from '../thread-positions.js';
-import { CommitAnnouncer } from './commit-announcer.js';
+import { CommitPublisher } from './commit-publisher.js';
 import { ChatConnection, CLOSE_CODE, type SocketIdentity } from './connection.js';
 import { MessageWriter } from './message-writer.js';
 import { ChatRoom } from './room.js';
@@ -22,27 +20,27 @@ function matchesFilter(identity: SocketIdentity, filter: SocketFilter): boolean 
   );
 }
 
-/** This process's chat sockets, kept in step with the database and the other processes. */
+/** This process's chat sockets, synchronized with the database and the other processes. */
 export class ChatGateway {
   private readonly rooms = new Map<string, ChatRoom>();
   private readonly rateLimiter: SendRateLimiter;
   private readonly writer: MessageWriter;
-  private readonly announcer: CommitAnnouncer;
+  private readonly publisher: CommitPublisher;
   private readonly listener: SignalListener;
   private heartbeatTimer: NodeJS.Timeout | undefined;
 
-  constructor(private readonly context: JobContext) {
-    const { config, database, logger } = context;
+  constructor(private readonly context: BackgroundContext) {
+    const { config, database, log } = context;
     this.rateLimiter = new SendRateLimiter(config.CHAT_MESSAGES_PER_MINUTE);
-    this.announcer = new CommitAnnouncer(context);
-    this.writer = new MessageWriter(database, logger, (teamId, rows) =>
+    this.publisher = new CommitPublisher(context);
+    this.writer = new MessageWriter(database, log, (teamId, rows) =>
       this.handleCommit(teamId, rows),
     );
     this.listener = new SignalListener({
       databaseUrl: config.DATABASE_URL,
-      logger,
+      log,
       onSignal: (signal) => this.handleSignal(signal),
-      onListening: () => void this.reconcile(this.listConnections()),
+      onListening: () => void this.reconcileConnections(this.listConnections()),
     });
   }
 
@@ -54,7 +52,7 @@ export class ChatGateway {
   async stop(): Promise<void> {
     clearInterval(this.heartbeatTimer);
     await this.writer.waitUntilIdle();
-    await Promise.all([this.announcer.flush(), this.listener.stop()]);
+    await Promise.all([this.publisher.flush(), this.listener.stop()]);
   }
 
   /** `position` is the thread as the handshake read it. */
@@ -64,7 +62,7 @@ export class ChatGateway {
     socket: WebSocket,
     stream: Duplex,
   ): void {
-    const { database, logger } = this.context;
+    const { database, log } = this.context;
     const connection: ChatConnection = new ChatConnection({
       identity,
       socket,
@@ -72,7 +70,7 @@ export class ChatGateway {
       rateLimiter: this.rateLimiter,
       onMessage: (frame) => this.writer.enqueueMessage(connection, frame),
     });
-    const room = this.rooms.get(identity.teamId) ?? new ChatRoom(database, logger, position);
+    const room = this.rooms.get(identity.teamId) ?? new ChatRoom(database, log, position);
     this.rooms.set(identity.teamId, room);
     room.connections.add(connection);
     socket.on('close', () => {
@@ -80,7 +78,7 @@ export class ChatGateway {
       if (room.connections.size === 0) this.rooms.delete(identity.teamId);
     });
     // A signal that arrived during the handshake did not find this socket.
-    void this.reconcile([connection]);
+    void this.reconcileConnections([connection]);
   }
 
   private listConnections(): ChatConnection[] {
@@ -91,7 +89,7 @@ export class ChatGateway {
     this.rooms.get(teamId)?.deliverBatch(rows);
     const firstSequenceNumber = getFirstRow(rows).sequenceNumber;
     const lastSequenceNumber = firstSequenceNumber + rows.length - 1;
-    this.announcer.announceCommit({ teamId, firstSequenceNumber, lastSequenceNumber });
+    this.publisher.publishCommit({ teamId, firstSequenceNumber, lastSequenceNumber });
   }
 
   private handleSignal(signal: ChatSignal): void {
@@ -122,13 +120,13 @@ export class ChatGateway {
     for (const room of this.rooms.values()) room.sendHeartbeat();
     this.rateLimiter.removeIdleAccounts(Date.now());
     void this.listener.probeConnection();
-    void this.reconcile(this.listConnections());
+    void this.reconcileConnections(this.listConnections());
   }
 
   /** Repairs the effect of any missed signal: closes revoked sockets, then delivers the rest. */
-  private async reconcile(connections: ChatConnection[]): Promise<void> {
+  private async reconcileConnections(connections: ChatConnection[]): Promise<void> {
     if (connections.length === 0) return;
-    const { database, logger } = this.context;
+    const { database, log } = this.context;
     try {
       const identities = connections.map(({ identity }) => identity);
       const { isAllowed, positions } = await getSocketAccess(database, identities);
@@ -137,7 +135,7 @@ export class ChatGateway {
       }
       this.advanceRooms(positions);
     } catch (error) {
-      logger.warn({ err: error }, 'Checking chat sockets failed; the next heartbeat retries');
+      log.warn({ err: error }, 'Checking chat sockets failed; the next heartbeat retries');
     }
   }
 }

@@ -1,5 +1,4 @@
 import type { FastifyBaseLogger } from 'fastify';
-
 import type { Database } from '../../../db/client.js';
 import { appendMessages } from '../append-messages.js';
 import type { DeliveryRow } from '../message-rows.js';
@@ -15,7 +14,7 @@ interface QueuedMessage {
 
 /**
  * Runs one insert at a time per team. Messages that arrive meanwhile form the next batch, so a
- * quiet chat waits for nothing and a busy one commits many messages at once.
+ * single message is not delayed, and under load one commit stores many.
  */
 export class MessageWriter {
   private readonly queues = new Map<string, QueuedMessage[]>();
@@ -23,7 +22,7 @@ export class MessageWriter {
 
   constructor(
     private readonly database: Database,
-    private readonly logger: FastifyBaseLogger,
+    private readonly log: FastifyBaseLogger,
     private readonly onCommit: (teamId: string, rows: DeliveryRow[]) => void,
   ) {}
 
@@ -53,7 +52,7 @@ export class MessageWriter {
         await this.writeBatch(teamId, batch);
       } catch (error) {
         // Storing a sender's later messages would reorder them. The app resends after reconnecting.
-        this.logger.error({ err: error, teamId }, 'Storing chat messages failed');
+        this.log.error({ err: error, teamId }, 'Storing chat messages failed');
         for (const { connection } of batch) connection.abort(CLOSE_CODE.tryAgainLater);
       }
     }
@@ -71,9 +70,9 @@ export class MessageWriter {
       if (row) {
         const { id, sequenceNumber } = row;
         const sentAt = row.sentAt.toISOString();
-        connection.answerMessage({ type: 'message:ack', clientId, id, sequenceNumber, sentAt });
+        connection.replyToMessage({ type: 'message:ack', clientId, id, sequenceNumber, sentAt });
       } else {
-        connection.answerMessage({
+        connection.replyToMessage({
           type: 'message:error',
           clientId,
           code: 'team_membership_required',

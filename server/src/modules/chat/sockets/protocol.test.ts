@@ -1,9 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-
 import { sql } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
-
 import { createCoach, createTeamWithMembers } from '../../../../test/builders.js';
 import {
   createBodies,
@@ -92,7 +90,7 @@ describe('sending', () => {
     expect((await getMessagePage(owner, team)).latestSequenceNumber).toBe(2);
   });
 
-  test("does not confuse two authors' equal client ids", async () => {
+  test('stores the messages of two authors that have the same clientId', async () => {
     const { sender, reader } = await openTeamChats();
     const { clientId } = await sender.sendMessage('Coach');
     expect((await reader.sendMessage('Player', { clientId })).sequenceNumber).toBe(2);
@@ -118,14 +116,14 @@ describe('sending', () => {
     expect((await getMessagePage(owner, team)).latestSequenceNumber).toBe(50);
   });
 
-  test('delays a burst over the rate limit and keeps its order', async () => {
+  test('delivers a burst over the rate limit completely and in order', async () => {
     const { sender, reader } = await openTeamChats();
     const bodies = createBodies(server.config.CHAT_MESSAGES_PER_MINUTE + 6);
     for (const body of bodies) sender.queueMessage(body);
     expect(getBodies(await reader.waitForMessages(bodies.length))).toEqual(bodies);
   });
 
-  test('closes the socket when a write fails, so that no later message overtakes it', async () => {
+  test('closes the socket when a write fails, so that no later message is stored first', async () => {
     const { team, owner, sender } = await openTeamChats();
     await server.database.execute(sql`alter table messages add check (body <> 'Unstorable')`);
     sender.queueMessage('Unstorable');
@@ -153,7 +151,7 @@ describe('invalid frames', () => {
     expect(await sender.waitForFrames('message:error')).toMatchObject([{ clientId, code }]);
   });
 
-  test('a malformed frame harms no socket', async () => {
+  test('a malformed frame closes no socket', async () => {
     const { sender, reader } = await openTeamChats();
     const frames = ['{', 'null', '[]', '{"type":"dance"}', Buffer.from([0xff, 0])];
     for (const frame of frames) sender.socket.send(frame);

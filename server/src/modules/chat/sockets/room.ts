@@ -1,7 +1,6 @@
 import type { FastifyBaseLogger } from 'fastify';
-
 import type { Database } from '../../../db/client.js';
-import { listDeletions, listDeliveries } from '../history.js';
+import { listDeletions, listDeliveries, type Deletion } from '../deliveries.js';
 import { convertToMessage, type DeliveryRow } from '../message-rows.js';
 import type { ThreadPosition } from '../thread-positions.js';
 import type { ChatConnection } from './connection.js';
@@ -18,11 +17,11 @@ export class ChatRoom {
   private readonly teamId: string;
   private readonly delivered: Counters;
   private readonly committed: Counters;
-  private isCatchingUp = false;
+  private isDelivering = false;
 
   constructor(
     private readonly database: Database,
-    private readonly logger: FastifyBaseLogger,
+    private readonly log: FastifyBaseLogger,
     { teamId, ...counters }: ThreadPosition,
   ) {
     this.teamId = teamId;
@@ -39,7 +38,7 @@ export class ChatRoom {
   advanceTo({ sequenceNumber = 0, deletionNumber = 0 }: Partial<Counters>): void {
     this.committed.sequenceNumber = Math.max(this.committed.sequenceNumber, sequenceNumber);
     this.committed.deletionNumber = Math.max(this.committed.deletionNumber, deletionNumber);
-    if (!this.isCatchingUp) void this.catchUp();
+    if (!this.isDelivering) void this.deliverCommitted();
   }
 
   sendHeartbeat(): void {
@@ -59,9 +58,9 @@ export class ChatRoom {
     }
   }
 
-  private async catchUp(): Promise<void> {
+  private async deliverCommitted(): Promise<void> {
     const { database, teamId, delivered, committed } = this;
-    this.isCatchingUp = true;
+    this.isDelivering = true;
     try {
       while (this.connections.size > 0) {
         if (delivered.sequenceNumber < committed.sequenceNumber) {
@@ -79,9 +78,9 @@ export class ChatRoom {
         }
       }
     } catch (error) {
-      this.logger.warn({ err: error, teamId }, 'Chat catch-up failed; the next heartbeat retries');
+      this.log.warn({ err: error, teamId }, 'Chat delivery failed; the next heartbeat retries');
     } finally {
-      this.isCatchingUp = false;
+      this.isDelivering = false;
     }
   }
 
@@ -100,7 +99,7 @@ export class ChatRoom {
     }
   }
 
-  private broadcastDeletions(deletions: { id: string; deletionNumber: number }[]): void {
+  private broadcastDeletions(deletions: Deletion[]): void {
     for (const { id, deletionNumber } of deletions) {
       this.delivered.deletionNumber = deletionNumber;
       const frame = encodeFrame({ type: 'message:deleted', id, deletionNumber });

@@ -1,7 +1,6 @@
 import fastifyWebsocket from '@fastify/websocket';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
-
 import { idSchema } from '../../../lib/schemas.js';
 import { LIMITS } from '../../../limits.js';
 import { requireTeamMember } from '../../teams/guards.js';
@@ -12,7 +11,7 @@ import { ChatGateway } from './gateway.js';
 const CLOSE_TIMEOUT_MS = 2000;
 
 export const chatSocketRoutes: FastifyPluginAsyncZod = async (app) => {
-  const gateway = new ChatGateway({ config: app.config, database: app.database, logger: app.log });
+  const gateway = new ChatGateway(app);
   const options = {
     maxPayload: LIMITS.chatFrameMaxBytes,
     closeTimeout: CLOSE_TIMEOUT_MS,

@@ -22,7 +22,7 @@ describe('SendRateLimiter', () => {
     expect(reserveMany(limiter, 'a', 2, 20_000)).toEqual([0, 20_000]);
   });
 
-  test('keeps the debt of a busy account when idle accounts are removed', () => {
+  test('keeps the delay of an active account when idle accounts are removed', () => {
     const limiter = new SendRateLimiter(3);
     reserveMany(limiter, 'a', 3, 0);
     limiter.removeIdleAccounts(1);

@@ -1,6 +1,5 @@
 import type { FastifyBaseLogger } from 'fastify';
 import pg from 'pg';
-
 import { CHAT_CHANNEL, type ChatSignal } from '../signals.js';
 
 const RECONNECT_DELAY_MS = 250;
@@ -8,7 +7,7 @@ const QUERY_TIMEOUT_MS = 10_000;
 
 interface SignalListenerOptions {
   databaseUrl: string;
-  logger: FastifyBaseLogger;
+  log: FastifyBaseLogger;
   onSignal: (signal: ChatSignal) => void;
   /** Called after each LISTEN: PostgreSQL does not replay what was sent while nobody listened. */
   onListening: () => void;
@@ -57,7 +56,7 @@ export class SignalListener {
 
   private replaceClient(client: pg.Client, error: unknown): void {
     if (client !== this.client) return;
-    this.options.logger.warn({ err: error }, 'Chat LISTEN connection failed; reconnecting');
+    this.options.log.warn({ err: error }, 'Chat LISTEN connection failed; reconnecting');
     void this.stop();
     this.reconnectTimer = setTimeout(() => void this.start(), RECONNECT_DELAY_MS);
   }

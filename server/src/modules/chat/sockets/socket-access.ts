@@ -1,5 +1,4 @@
 import { and, eq, gt, sql } from 'drizzle-orm';
-
 import type { Database } from '../../../db/client.js';
 import { sessions } from '../../../db/schema/accounts.js';
 import { chatThreads } from '../../../db/schema/chat.js';

@@ -1,5 +1,4 @@
 import { z } from 'zod';
-
 import { createTextSchema, idSchema, sportSchema, timestampSchema } from '../../../lib/schemas.js';
 import { LIMITS } from '../../../limits.js';
 import {

@@ -1,14 +1,12 @@
 import { z } from 'zod';
-
+import { drawingKindEnum, itemTypeEnum } from '../../../db/schema/items.js';
 import { createTextSchema, idSchema } from '../../../lib/schemas.js';
 import { LIMITS } from '../../../limits.js';
 import { frameSchema, shapesSchema } from './shape.js';
 
-export const itemTypeSchema = z
-  .enum(['drawing', 'plan', 'clip', 'playlist'])
-  .meta({ id: 'ItemType' });
+export const itemTypeSchema = z.enum(itemTypeEnum.enumValues).meta({ id: 'ItemType' });
 
-export const drawingKindSchema = z.enum(['drill', 'system']).meta({ id: 'DrawingKind' });
+export const drawingKindSchema = z.enum(drawingKindEnum.enumValues).meta({ id: 'DrawingKind' });
 
 const surfaceSchema = z.enum(['full', 'half']).meta({ id: 'Surface' });
 

@@ -1,5 +1,4 @@
 import { z } from 'zod';
-
 import { timestampSchema } from '../../../lib/schemas.js';
 import { mediaFailureCodeSchema } from '../../media/schemas.js';
 import { clipMediaFields } from './body.js';

@@ -1,5 +1,4 @@
 import { z } from 'zod';
-
 import { createPageSchema, pageQuerySchema } from '../../../lib/pagination.js';
 import { createTextSchema, idSchema, sportSchema } from '../../../lib/schemas.js';
 import { LIMITS } from '../../../limits.js';

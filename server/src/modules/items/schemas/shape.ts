@@ -1,5 +1,4 @@
 import { z } from 'zod';
-
 import { RawJson } from '../../../lib/raw-json.js';
 import { createTextSchema } from '../../../lib/schemas.js';
 import { LIMITS } from '../../../limits.js';

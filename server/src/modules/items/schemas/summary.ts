@@ -1,5 +1,4 @@
 import { z } from 'zod';
-
 import { sportSchema, timestampSchema } from '../../../lib/schemas.js';
 import { drawingContentSchema, planContentSchema } from './content.js';
 import { storedFrameSchema } from './shape.js';

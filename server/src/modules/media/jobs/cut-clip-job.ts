@@ -1,9 +1,8 @@
 import { and, eq, type SQL } from 'drizzle-orm';
-
+import type { ServerContext } from '../../../context.js';
 import type { Database } from '../../../db/client.js';
-import { type MediaFailureCode, mediaFiles } from '../../../db/schema/media.js';
+import { mediaFiles, type MediaFailureCode } from '../../../db/schema/media.js';
 import type { Job } from '../../../jobs/job.js';
-import type { MediaContext } from '../context.js';
 import { FileStore } from '../file-store.js';
 import { cutClipInWorker } from '../processing/worker-pool.js';
 import { getUsedBytes } from '../upload-limits.js';
@@ -34,14 +33,14 @@ async function failCut(
 
 /** A cut's size is unknown beforehand, so the last one may pass the quota. */
 async function isOverQuota(
-  { config, database }: MediaContext,
+  { config, database }: ServerContext,
   ownerId: string | null,
 ): Promise<boolean> {
   return ownerId !== null && (await getUsedBytes(database, ownerId)) > config.STORAGE_QUOTA_BYTES;
 }
 
 function writeCut(
-  { config, database }: MediaContext,
+  { config, database }: ServerContext,
   { id, sourceId, startMs, endMs }: PendingCut,
 ): Promise<void> {
   const fileStore = new FileStore(config);

@@ -1,12 +1,11 @@
 import { subDays } from 'date-fns';
 import { and, eq, inArray, isNull, lt, ne, notExists, or, type SQL } from 'drizzle-orm';
 import { alias, type PgColumn } from 'drizzle-orm/pg-core';
-
+import type { ServerContext } from '../../../context.js';
 import type { Executor } from '../../../db/client.js';
 import { itemRevisions, items } from '../../../db/schema/items.js';
 import { mediaFiles } from '../../../db/schema/media.js';
 import { enqueueJob, type Job } from '../../../jobs/job.js';
-import type { MediaContext } from '../context.js';
 import { FileStore } from '../file-store.js';
 
 const BATCH_SIZE = 100;
@@ -60,7 +59,7 @@ function matchUnreferencedFiles(executor: Executor): SQL | undefined {
 
 /** Returns the number of deleted files. A crash leaves their rows, so a later run repeats it. */
 function deleteBatch(
-  { config, database }: MediaContext,
+  { config, database }: ServerContext,
   condition: SQL | undefined,
 ): Promise<number> {
   return database.transaction(async (transaction) => {
@@ -85,7 +84,7 @@ function deleteBatch(
   });
 }
 
-/** Deletes the files that nothing keeps alive: those among `keys`, or without `keys` all of them. */
+/** Deletes the files that nothing refers to: those among `keys`, or without `keys` all of them. */
 export const deleteUnusedMediaJob: Job<{ keys?: string[] }> = {
   name: 'delete_unused_media',
   schedule: '23 * * * *',

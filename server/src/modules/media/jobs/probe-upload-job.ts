@@ -1,5 +1,4 @@
 import { and, eq } from 'drizzle-orm';
-
 import { type MediaFileRow, mediaFiles } from '../../../db/schema/media.js';
 import { enqueueJob, type Job } from '../../../jobs/job.js';
 import { LIMITS } from '../../../limits.js';

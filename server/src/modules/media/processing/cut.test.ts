@@ -2,12 +2,10 @@ import { mkdtemp, open, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
-
-import { expect, it, onTestFinished, vi } from 'vitest';
-
+import { expect, test, onTestFinished, vi } from 'vitest';
 import { cutClip } from './cut.js';
 
-it('rejects on a full disk, so that the job retries instead of failing or finishing the clip', async () => {
+test('rejects on a full disk, so that the job retries instead of failing or finishing the clip', async () => {
   const sourcePath = fileURLToPath(
     new URL('../../../../test/fixtures/silent.mp4', import.meta.url),
   );

@@ -21,7 +21,7 @@ export function probeFile({ kind, path }: ProbeTask): Promise<ProcessingResult> 
 
 async function probeVideo(input: Input): Promise<ProcessingResult> {
   const track = await input.getPrimaryVideoTrack();
-  if (!track) return describeMissingTrack(input);
+  if (!track) return classifyMissingTrack(input);
   const codec = await track.getCodec();
   if (!codec || !PLAYABLE_VIDEO_CODECS.includes(codec)) return { failureCode: 'unsupported_codec' };
   if (await isTruncated(track)) return { failureCode: 'damaged_file' };
@@ -38,7 +38,7 @@ async function probeVideo(input: Input): Promise<ProcessingResult> {
 
 async function probeAudio(input: Input): Promise<ProcessingResult> {
   const track = await input.getPrimaryAudioTrack();
-  if (!track) return describeMissingTrack(input);
+  if (!track) return classifyMissingTrack(input);
   if (!(await track.getCodec())) return { failureCode: 'unsupported_codec' };
   if (await isTruncated(track)) return { failureCode: 'damaged_file' };
 
@@ -62,7 +62,7 @@ async function probeImage(path: string): Promise<ProcessingResult> {
 }
 
 /** A container with no track at all lost its index, which cameras write last. */
-async function describeMissingTrack(input: Input): Promise<ProcessingResult> {
+async function classifyMissingTrack(input: Input): Promise<ProcessingResult> {
   const tracks = await input.getTracks();
   return { failureCode: tracks.length === 0 ? 'damaged_file' : 'missing_track' };
 }

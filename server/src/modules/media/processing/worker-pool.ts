@@ -1,7 +1,5 @@
 import { extname } from 'node:path';
-
 import { Piscina } from 'piscina';
-
 import type { CutTask, ProbeTask, ProcessingResult } from './types.js';
 
 const TASK_TIMEOUT_MS = 5 * 60_000;

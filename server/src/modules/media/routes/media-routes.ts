@@ -1,5 +1,4 @@
 import type { FastifyPluginAsync } from 'fastify';
-
 import { playbackRoutes } from './playback-routes.js';
 import { sourceVideoRoutes } from './source-video-routes.js';
 import { uploadRoutes } from './upload-routes.js';

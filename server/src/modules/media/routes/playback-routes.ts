@@ -1,7 +1,6 @@
 import send from '@fastify/send';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
-
 import { ApiError } from '../../../lib/api-error.js';
 import { idSchema } from '../../../lib/schemas.js';
 import { LIMITS } from '../../../limits.js';

@@ -1,8 +1,6 @@
 import { Readable } from 'node:stream';
-
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
-
 import { ApiError } from '../../../lib/api-error.js';
 import { idParamsSchema, noContentSchema } from '../../../lib/schemas.js';
 import { checkBodyLength, parseChunkRange } from '../chunk-body.js';

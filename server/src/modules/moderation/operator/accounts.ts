@@ -1,5 +1,4 @@
 import { and, eq, inArray, isNull } from 'drizzle-orm';
-
 import type { Database } from '../../../db/client.js';
 import { sessions, users } from '../../../db/schema/accounts.js';
 import { calendarFeeds } from '../../../db/schema/calendar.js';

@@ -1,19 +1,16 @@
 import { randomUUID } from 'node:crypto';
-
-import { describe, expect, it } from 'vitest';
-
+import { describe, expect, test } from 'vitest';
 import { createCoach, createTeam, logIn } from '../../../../test/builders.js';
-import { createClient, expectProblem, expectStatus } from '../../../../test/client.js';
+import { createClient, expectProblem, expectStatus, listAllIds } from '../../../../test/client.js';
 import {
-  createDrawing,
   createPlan,
-  listAllIds,
+  createPublishedDrawing,
   listTitles,
   postShare,
   publishItem,
   saveFromDiscover,
 } from '../../../../test/item-builders.js';
-import { createCutClip, uploadVideo } from '../../../../test/media.js';
+import { createCutClip, uploadVideo } from '../../../../test/media-builders.js';
 import { setUpTestServer } from '../../../../test/test-server.js';
 import { runOperatorCommand } from './commands.js';
 
@@ -30,13 +27,8 @@ async function listReportIds() {
 }
 
 async function reportDrawing(reason = 'spam') {
-  const [author, reporter, reader] = [
-    await createCoach(server, 'Avery Author'),
-    await createCoach(server),
-    await createCoach(server),
-  ];
-  const drawing = await createDrawing(author);
-  await publishItem(author, drawing);
+  const { author, reader, drawing } = await createPublishedDrawing(server);
+  const reporter = await createCoach(server);
   const body = { targetType: 'item', targetId: drawing.id, reason, details: 'An advert' };
   return {
     author,
@@ -47,7 +39,7 @@ async function reportDrawing(reason = 'spam') {
 }
 
 describe('reports', () => {
-  it('lists child safety reports first, with what was reported', async () => {
+  test('lists child safety reports first, with what was reported', async () => {
     await reportDrawing();
     const { author, drawing } = await reportDrawing('child_safety');
 
@@ -60,7 +52,7 @@ describe('reports', () => {
     });
   });
 
-  it('keeps a report whose item the author deleted', async () => {
+  test('keeps a report whose item the author deleted', async () => {
     const { author, drawing, report } = await reportDrawing();
 
     await author.delete(`/items/${drawing.id}`);
@@ -68,7 +60,7 @@ describe('reports', () => {
     expect(await listReportIds()).toContain(report.id);
   });
 
-  it('drops a dismissed report', async () => {
+  test('drops a dismissed report', async () => {
     const { report } = await reportDrawing();
 
     await runCommand('dismiss', report.id);
@@ -77,7 +69,7 @@ describe('reports', () => {
   });
 });
 
-it("show-item prints a URL that serves a clip's video", async () => {
+test("show-item prints a URL that serves a clip's video", async () => {
   const coach = await createCoach(server);
   const clip = await createCutClip(server, coach, await uploadVideo(server, coach));
 
@@ -87,16 +79,16 @@ it("show-item prints a URL that serves a clip's video", async () => {
 });
 
 describe('take-down-item', () => {
-  it('hides the item and closes its reports', async () => {
+  test('hides the item and closes its reports', async () => {
     const { reader, drawing, report } = await reportDrawing();
 
     await runCommand('take-down-item', drawing.id);
 
-    expect(await listAllIds(reader, '/discover', {})).not.toContain(drawing.id);
+    expect(await listAllIds(reader, '/discover')).not.toContain(drawing.id);
     expect(await listReportIds()).not.toContain(report.id);
   });
 
-  it('cannot be undone by publishing the item, a duplicate or a parent', async () => {
+  test('cannot be undone by publishing the item, a duplicate or a parent', async () => {
     const { author, reader, drawing } = await reportDrawing();
     await runCommand('take-down-item', drawing.id);
     const duplicate = expectStatus(await author.post(`/items/${drawing.id}/duplicate`), 201);
@@ -113,7 +105,7 @@ describe('take-down-item', () => {
     }
   });
 
-  it('is undone by reinstate-item', async () => {
+  test('is undone by reinstate-item', async () => {
     const { author, reader, drawing } = await reportDrawing();
     await runCommand('take-down-item', drawing.id);
 
@@ -125,7 +117,7 @@ describe('take-down-item', () => {
 });
 
 describe('purge-item', () => {
-  it('deletes the copies of copies', async () => {
+  test('deletes the copies of copies', async () => {
     const { reader, drawing } = await reportDrawing();
     const copy = await saveFromDiscover(reader, drawing);
     await reader.post(`/items/${copy.id}/duplicate`);
@@ -134,7 +126,7 @@ describe('purge-item', () => {
     expect(await listTitles(reader, '/items')).toEqual([]);
   });
 
-  it('spares the original of a purged copy', async () => {
+  test('keeps the original of a purged copy', async () => {
     const { reader, drawing } = await reportDrawing();
 
     await runCommand('purge-item', (await saveFromDiscover(reader, drawing)).id);
@@ -144,7 +136,7 @@ describe('purge-item', () => {
 });
 
 describe('accounts', () => {
-  it('suspend signs the user out and refuses their sign-in', async () => {
+  test('suspend signs the user out and refuses their sign-in', async () => {
     const coach = await createCoach(server);
 
     await runCommand('suspend', coach.id);
@@ -153,7 +145,7 @@ describe('accounts', () => {
     expectProblem(await logIn(server, coach), 403, 'account_suspended');
   });
 
-  it('suspend ends their calendar feeds', async () => {
+  test('suspend ends their calendar feeds', async () => {
     const coach = await createCoach(server);
     const team = await createTeam(coach);
     const { url } = expectStatus(await coach.post(`/teams/${team.id}/calendar-feed`), 200);
@@ -163,15 +155,15 @@ describe('accounts', () => {
     expectProblem(await createClient(server).get(new URL(url).pathname), 404, 'not_found');
   });
 
-  it('suspend unpublishes their items', async () => {
+  test('suspend unpublishes their items', async () => {
     const { author, reader, drawing } = await reportDrawing();
 
     await runCommand('suspend', author.id);
 
-    expect(await listAllIds(reader, '/discover', {})).not.toContain(drawing.id);
+    expect(await listAllIds(reader, '/discover')).not.toContain(drawing.id);
   });
 
-  it('reinstate-account allows sign-in again', async () => {
+  test('reinstate-account allows sign-in again', async () => {
     const coach = await createCoach(server);
     await runCommand('suspend', coach.id);
 
@@ -180,7 +172,7 @@ describe('accounts', () => {
     expectStatus(await logIn(server, coach), 200);
   });
 
-  it('delete-account takes an e-mail address in any case', async () => {
+  test('delete-account takes an e-mail address in any case', async () => {
     const { author, reader, drawing } = await reportDrawing();
 
     await runCommand('delete-account', author.email.toUpperCase());
@@ -189,7 +181,7 @@ describe('accounts', () => {
   });
 });
 
-it.each([
+test.each([
   [[], 'Usage:'],
   [['suspend'], 'Usage:'],
   [['take-down-item', 'abc'], '<item-id> must be a UUID, got abc'],

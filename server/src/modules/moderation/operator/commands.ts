@@ -1,6 +1,6 @@
+import type { ServerContext } from '../../../context.js';
 import { idSchema } from '../../../lib/schemas.js';
 import { deleteAccount } from '../../accounts/delete-account.js';
-import type { ItemContext } from '../../items/context.js';
 import { getUserId, reinstateAccount, suspendAccount } from './accounts.js';
 import {
   describeItem,
@@ -16,7 +16,7 @@ interface Command {
   parameter?: 'report-id' | 'item-id' | 'message-id' | 'account';
   summary: string;
   /** `id` is the validated argument; an account's e-mail address is already resolved to its id. */
-  run: (context: ItemContext, id: string) => Promise<object | void>;
+  run: (context: ServerContext, id: string) => Promise<object | void>;
 }
 
 const COMMANDS: Command[] = [
@@ -91,7 +91,7 @@ const USAGE = [
 ].join('\n');
 
 async function resolveArgument(
-  context: ItemContext,
+  context: ServerContext,
   { parameter }: Command,
   argument: string,
 ): Promise<string> {
@@ -104,7 +104,7 @@ async function resolveArgument(
 
 /** Returns the text to print. It is JSON, which escapes the control characters in users' text. */
 export async function runOperatorCommand(
-  context: ItemContext,
+  context: ServerContext,
   [name, ...commandArguments]: string[],
 ): Promise<string> {
   const command = COMMANDS.find((candidate) => candidate.name === name);

@@ -1,15 +1,13 @@
 import { arrayContains, eq, inArray, sql } from 'drizzle-orm';
-
+import type { ServerContext } from '../../../context.js';
 import type { Database, Executor } from '../../../db/client.js';
-import { messages } from '../../../db/schema/chat.js';
-import { type ItemRow, items } from '../../../db/schema/items.js';
+import { items, type ItemRow } from '../../../db/schema/items.js';
 import { reports } from '../../../db/schema/moderation.js';
 import { shares } from '../../../db/schema/shares.js';
 import { eraseMessage } from '../../chat/delete-message.js';
-import { throwMissingItem } from '../../items/access.js';
-import type { ItemContext } from '../../items/context.js';
+import { requireMessage } from '../../chat/guards.js';
 import { deleteItems } from '../../items/delete-item.js';
-import { lockItem } from '../../items/locks.js';
+import { lockItem, throwMissingItem } from '../../items/guards.js';
 import { pickVersion } from '../../items/versions.js';
 import { signMediaUrl } from '../../media/signed-url.js';
 import { resolveReports } from './review.js';
@@ -21,7 +19,7 @@ async function requireItem(executor: Executor, itemId: string): Promise<ItemRow>
 
 /** The item's content, with signed URLs of its media files, for review. */
 export async function describeItem(
-  { database, config }: ItemContext,
+  { database, config }: ServerContext,
   itemId: string,
 ): Promise<object> {
   const item = await requireItem(database, itemId);
@@ -37,7 +35,7 @@ export async function describeItem(
   };
 }
 
-/** Leaves the item to its owner alone: it loses its shares and cannot be shared again. */
+/** Deletes the shares of the item and refuses new ones, so only its owner can read it. */
 export async function takeDownItem(database: Database, itemId: string): Promise<void> {
   await database.transaction(async (transaction) => {
     await lockItem(transaction, itemId);
@@ -69,9 +67,7 @@ export function purgeItem(database: Database, itemId: string): Promise<number> {
 
 export async function takeDownMessage(database: Database, messageId: string): Promise<void> {
   await database.transaction(async (transaction) => {
-    if ((await transaction.$count(messages, eq(messages.id, messageId))) === 0) {
-      throw new Error(`Message ${messageId} does not exist`);
-    }
+    await requireMessage(transaction, messageId);
     await eraseMessage(transaction, messageId);
     await resolveReports(transaction, eq(reports.messageId, messageId));
   });

@@ -1,5 +1,4 @@
 import { and, desc, eq, isNull, type SQL, sql } from 'drizzle-orm';
-
 import type { Database, Executor } from '../../../db/client.js';
 import { users } from '../../../db/schema/accounts.js';
 import { reports } from '../../../db/schema/moderation.js';

@@ -1,5 +1,4 @@
 import { isDeepStrictEqual } from 'node:util';
-
 import type { Diagram, Move, Pass, Position, Shape } from './diagram.js';
 import { getExtent } from './surface-extent.js';
 

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
-
+import { Agent, request } from 'node:http';
+import { onTestFinished } from 'vitest';
 import { FileStore } from '../src/modules/media/file-store.js';
-import { createClient, expectStatus } from './client.js';
+import { createClient, expectStatus, getJson } from './client.js';
 
 export function readFixture(name) {
   return readFileSync(new URL(`./fixtures/${name}`, import.meta.url));
@@ -46,20 +47,48 @@ export function uploadThumbnail(server, user) {
   return uploadContent(server, user, readFixture('thumbnail.jpg'), { kind: 'thumbnail' });
 }
 
-export function saveClip(user, sourceVideoId, overrides = {}, id = randomUUID()) {
+export function putClip(user, sourceVideoId, overrides = {}, id = randomUUID()) {
   const body = { itemType: 'clip', title: 'Breakout', sport: 'soccer', startMs: 2500, endMs: 4500 };
   return user.put(`/items/${id}`, { ...body, sourceVideoId, ...overrides });
 }
 
+/** Returns the clip before its cut has run. */
+export async function createClip(user, sourceVideoId, overrides = {}) {
+  return expectStatus(await putClip(user, sourceVideoId, overrides), 201);
+}
+
 /** Saves a clip, runs its cut and returns the stored item. */
 export async function createCutClip(server, user, sourceVideoId, overrides = {}) {
-  const { id } = expectStatus(await saveClip(user, sourceVideoId, overrides), 201);
+  const { id } = await createClip(user, sourceVideoId, overrides);
   await server.runJobs();
-  return expectStatus(await user.get(`/items/${id}`), 200);
+  return await getJson(user, `/items/${id}`);
 }
 
 /** Follows the signed URL without a token, as a video player does. */
 export async function downloadMedia(server, user, key, headers = {}) {
-  const { url } = expectStatus(await user.get(`/media/${key}`), 200);
+  const { url } = await getJson(user, `/media/${key}`);
   return createClient(server).send('GET', url, undefined, headers);
+}
+
+export async function getUploadOffset(user, uploadId) {
+  return Number((await user.send('HEAD', `/uploads/${uploadId}`)).headers['upload-offset']);
+}
+
+/**
+ * Opens a request over a real socket for all of `content` from `start`, with chunked transfer
+ * encoding. The caller writes its body.
+ */
+export async function openChunkRequest(server, user, uploadId, content, start = 0) {
+  const chunkRequest = request(`${await server.listen()}/uploads/${uploadId}`, {
+    method: 'PUT',
+    agent: new Agent({ keepAlive: true }),
+    headers: {
+      authorization: `Bearer ${user.token}`,
+      'content-type': 'application/octet-stream',
+      'content-range': `bytes ${start}-${content.length - 1}/${content.length}`,
+    },
+  });
+  onTestFinished(() => void chunkRequest.destroy());
+  // Tests interrupt this request on purpose.
+  return chunkRequest.on('error', () => undefined);
 }

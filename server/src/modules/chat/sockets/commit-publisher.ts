@@ -1,4 +1,4 @@
-import type { JobContext } from '../../../jobs/job.js';
+import type { BackgroundContext } from '../../../context.js';
 import { enqueuePush } from '../../notifications/push-job.js';
 import { publishSignal } from '../signals.js';
 
@@ -13,16 +13,16 @@ interface CommittedRange {
 }
 
 /**
- * Tells the other processes and the push queue about committed messages, in batches. NOTIFY takes
+ * Publishes committed messages to the other processes and the push queue, in batches. NOTIFY takes
  * a database-wide lock at commit, so sending it inside each insert would serialize all teams.
  */
-export class CommitAnnouncer {
+export class CommitPublisher {
   private readonly pendingRanges = new Map<string, CommittedRange>();
   private flushTimer: NodeJS.Timeout | undefined;
 
-  constructor(private readonly context: JobContext) {}
+  constructor(private readonly context: BackgroundContext) {}
 
-  announceCommit(range: CommittedRange): void {
+  publishCommit(range: CommittedRange): void {
     const { firstSequenceNumber } = this.pendingRanges.get(range.teamId) ?? range;
     this.pendingRanges.set(range.teamId, { ...range, firstSequenceNumber });
     this.flushTimer ??= setTimeout(() => void this.flush(), FLUSH_DELAY_MS);
@@ -37,7 +37,7 @@ export class CommitAnnouncer {
       await this.signalProcesses(ranges);
       await this.enqueuePushes(ranges);
     } catch (error) {
-      this.context.logger.warn({ err: error }, 'Announcing chat messages failed');
+      this.context.log.warn({ err: error }, 'Publishing chat commits failed');
     }
   }
 

@@ -1,17 +1,19 @@
-import { randomUUID } from 'node:crypto';
 import { promisify } from 'node:util';
-
 import { sql } from 'drizzle-orm';
 import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
-
 import { createTeamWithMembers, logIn } from '../../../../test/builders.js';
-import { createBodies, getBodies, getMessagePage, openChat } from '../../../../test/chat-socket.js';
+import {
+  ACCESS_REVOKED_CLOSE_CODE,
+  createBodies,
+  getBodies,
+  getMessagePage,
+  openChat,
+  storeMessage,
+} from '../../../../test/chat-socket.js';
 import { expectStatus } from '../../../../test/client.js';
 import { setUpTestServer } from '../../../../test/test-server.js';
 import { LIMITS } from '../../../limits.js';
-import { appendMessages } from '../append-messages.js';
 
-const ACCESS_REVOKED = 4403;
 const server = setUpTestServer({ CHAT_MESSAGES_PER_MINUTE: '100000' });
 let peer;
 
@@ -96,14 +98,14 @@ describe('a socket on the other server closes', () => {
     const chats = await openTeamChats();
     await chats.reader.sendMessage('Connected');
     expectStatus(await revoke(chats), 204);
-    expect(await chats.reader.closeCode).toBe(ACCESS_REVOKED);
+    expect(await chats.reader.closeCode).toBe(ACCESS_REVOKED_CLOSE_CODE);
   });
 
   test('on a removal that a dropped LISTEN connection missed', async () => {
     const { team, owner, player, reader } = await openTeamChats();
     await terminateListenConnections();
     await owner.delete(`/teams/${team.id}/members/${player.id}`);
-    expect(await reader.closeCode).toBe(ACCESS_REVOKED);
+    expect(await reader.closeCode).toBe(ACCESS_REVOKED_CLOSE_CODE);
   });
 });
 
@@ -118,9 +120,7 @@ test("sign-out leaves the socket of the user's other session open", async () => 
 test('a draft of a former member is not stored', async () => {
   const { team, owner, player } = await createTeamWithMembers(server);
   await owner.delete(`/teams/${team.id}/members/${player.id}`);
-  const result = await appendMessages(server.database, team.id, [
-    { type: 'message:send', clientId: randomUUID(), authorId: player.id, body: 'Late' },
-  ]);
+  const result = await storeMessage(server, player, team, 'Late');
   expect(result).toEqual({ inserted: [], stored: [undefined] });
 });
 
@@ -135,13 +135,11 @@ describe('heartbeats', () => {
     ]);
   });
 
-  test('deliver a message whose server died before announcing it', async () => {
+  test('deliver a message whose commit was never published', async () => {
     const { team, owner } = await createTeamWithMembers(server);
     const chat = await openChat(server, owner, team);
     await chat.sendMessage('Announced');
-    await appendMessages(server.database, team.id, [
-      { type: 'message:send', clientId: randomUUID(), authorId: owner.id, body: 'Unannounced' },
-    ]);
+    await storeMessage(server, owner, team, 'Unannounced');
     vi.advanceTimersByTime(LIMITS.chatHeartbeatIntervalMs);
     expect(getBodies(await chat.waitForMessages(2))).toEqual(['Announced', 'Unannounced']);
   });

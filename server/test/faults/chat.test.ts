@@ -1,23 +1,21 @@
 import { randomUUID } from 'node:crypto';
-
 import { expect, onTestFinished, test } from 'vitest';
-
-import { createTeamWithMembers } from '../../../../test/builders.js';
-import { createBodies, getBodies, getMessagePage, openChat } from '../../../../test/chat-socket.js';
-import { startDatabaseProxy } from '../../../../test/database-proxy.js';
-import { startServerProcess } from '../../../../test/server-process.js';
-import { setUpTestServer } from '../../../../test/test-server.js';
+import { createTeamWithMembers } from '../builders.js';
+import { createBodies, getBodies, getMessagePage, openChat } from '../chat-socket.js';
+import { startDatabaseProxy } from '../database-proxy.js';
+import { startServerProcess } from '../server-process.js';
+import { setUpTestServer } from '../test-server.js';
 
 const server = setUpTestServer();
 
 test('after SIGKILL, resending 50 messages stores each once and repeats the acknowledgements', async () => {
   const { team, owner } = await createTeamWithMembers(server);
   const queue = createBodies(50).map((body) => ({ body, clientId: randomUUID() }));
-  const doomedServer = await startServerProcess(server);
-  const chat = await openChat(doomedServer, owner, team);
+  const serverProcess = await startServerProcess(server);
+  const chat = await openChat(serverProcess, owner, team);
   for (const { body, clientId } of queue.slice(0, 30)) chat.queueMessage(body, { clientId });
   await chat.waitForFrames('message:ack');
-  await doomedServer.stop('SIGKILL');
+  await serverProcess.stop('SIGKILL');
   await chat.closeCode;
 
   const reconnected = await openChat(server, owner, team);

@@ -1,25 +1,23 @@
-import { describe, expect, it } from 'vitest';
-
+import { describe, expect, test } from 'vitest';
 import { createTeam, createTeamWithMembers } from '../../../test/builders.js';
 import { createEvent, listEvents } from '../../../test/calendar-builders.js';
 import { getMessagePage, openChat } from '../../../test/chat-socket.js';
-import { expectStatus } from '../../../test/client.js';
+import { expectStatus, getJson } from '../../../test/client.js';
 import {
   createDrawing,
   createPlan,
   createPlaylist,
   getItem,
-  getPage,
   postShare,
   shareItem,
 } from '../../../test/item-builders.js';
-import { createCutClip, downloadMedia, uploadVideo } from '../../../test/media.js';
+import { createCutClip, downloadMedia, uploadVideo } from '../../../test/media-builders.js';
 import { setUpTestServer } from '../../../test/test-server.js';
 
 const server = setUpTestServer();
 
 async function listLibrary(user, team) {
-  return (await getPage(user, `/teams/${team.id}/items`)).data;
+  return (await getJson(user, `/teams/${team.id}/items`)).data;
 }
 
 function removeStaff({ team, owner, staff }) {
@@ -27,7 +25,7 @@ function removeStaff({ team, owner, staff }) {
 }
 
 describe('when a coach departs', () => {
-  it.each([
+  test.each([
     ['leaves', ({ team, staff }) => staff.delete(`/teams/${team.id}/members/${staff.id}`)],
     ['is removed', removeStaff],
     [
@@ -55,7 +53,7 @@ describe('when a coach departs', () => {
     expectStatus(await staff.get(`/items/${plan.id}`), 200);
   });
 
-  it('their other shares stay as they are', async () => {
+  test('their other shares stay as they are', async () => {
     const members = await createTeamWithMembers(server);
     const { team, staff } = members;
     const otherTeam = await createTeam(staff);
@@ -68,7 +66,7 @@ describe('when a coach departs', () => {
     expect(await listLibrary(staff, otherTeam)).toMatchObject([{ id: drawing.id }]);
   });
 
-  it("a colleague's plan points at the one copy of their drill", async () => {
+  test("a colleague's plan points at the one copy of their drill", async () => {
     const members = await createTeamWithMembers(server);
     const { team, owner, staff, player } = members;
     const drawing = await createDrawing(staff);
@@ -79,14 +77,14 @@ describe('when a coach departs', () => {
 
     await removeStaff(members);
 
-    const copies = (await getPage(owner, '/items', { itemType: 'drawing' })).data;
+    const copies = (await getJson(owner, '/items', { itemType: 'drawing' })).data;
     expect(copies).toHaveLength(1);
     expect((await getItem(player, plan)).children).toEqual([
       { id: copies[0].id, status: 'readable' },
     ]);
   });
 
-  it("the team's events and chat cards point at the copy", async () => {
+  test("the team's events and chat cards point at the copy", async () => {
     const members = await createTeamWithMembers(server);
     const { team, staff, player } = members;
     const plan = await createPlan(staff);
@@ -104,7 +102,7 @@ describe('when a coach departs', () => {
     ]);
   });
 
-  it('the copy of a playlist still plays', async () => {
+  test('the copy of a playlist still plays', async () => {
     const members = await createTeamWithMembers(server);
     const { team, staff, player } = members;
     const clip = await createCutClip(server, staff, await uploadVideo(server, staff));
@@ -116,7 +114,7 @@ describe('when a coach departs', () => {
     expect((await downloadMedia(server, player, clips[0].videoKey)).statusCode).toBe(200);
   });
 
-  it('a staff share stays hidden from players', async () => {
+  test('a staff share stays hidden from players', async () => {
     const members = await createTeamWithMembers(server);
     const { team, owner, staff, player } = members;
     await shareItem(staff, await createDrawing(staff), team, 'staff');
@@ -127,7 +125,7 @@ describe('when a coach departs', () => {
     expect(await listLibrary(player, team)).toEqual([]);
   });
 
-  it("a child that is coaches-only through another team's share stays so", async () => {
+  test("a child that is coaches-only through another team's share stays so", async () => {
     const members = await createTeamWithMembers(server);
     const { team, staff, player } = members;
     const drawing = await createDrawing(staff);
@@ -140,7 +138,7 @@ describe('when a coach departs', () => {
     expect((await getItem(player, copy)).children).toMatchObject([{ status: 'coaches_only' }]);
   });
 
-  it("a private drill of the team's owner is not opened by the copy of a plan that names it", async () => {
+  test("a private drill of the team's owner is not opened by the copy of a plan that names it", async () => {
     const members = await createTeamWithMembers(server);
     const { team, owner, staff, player } = members;
     const privateDrawing = await createDrawing(owner);
@@ -151,7 +149,7 @@ describe('when a coach departs', () => {
     expectStatus(await player.get(`/items/${privateDrawing.id}`), 403);
   });
 
-  it('a share that races the removal is either copied or refused', async () => {
+  test('a share concurrent with the removal is either copied or refused', async () => {
     const members = await createTeamWithMembers(server);
     const { team, owner, staff } = members;
     const drawing = await createDrawing(staff);
@@ -166,7 +164,7 @@ describe('when a coach departs', () => {
   });
 });
 
-it('makes no copies when ownership is transferred', async () => {
+test('makes no copies when ownership is transferred', async () => {
   const { team, owner, staff } = await createTeamWithMembers(server);
   const drawing = await createDrawing(owner);
   await shareItem(owner, drawing, team);

@@ -1,7 +1,4 @@
-import { and, eq, inArray, type SQL, sql } from 'drizzle-orm';
-import { toSnakeCase } from 'drizzle-orm/casing';
-import type { PgColumn } from 'drizzle-orm/pg-core';
-
+import { and, eq, inArray } from 'drizzle-orm';
 import type { Transaction } from '../../db/client.js';
 import { getFirstRow } from '../../db/rows.js';
 import { events } from '../../db/schema/calendar.js';
@@ -10,29 +7,34 @@ import { itemChildren, items } from '../../db/schema/items.js';
 import { shares } from '../../db/schema/shares.js';
 import { teams } from '../../db/schema/teams.js';
 import { hasStaffShare } from '../items/access.js';
-import { mapChildIds } from '../items/children.js';
-import { type ChildAction, type CopyIds, copyItems } from '../items/copy-items.js';
-import { lockItem } from '../items/locks.js';
-import { writeChildLinks } from '../items/versions.js';
+import { mapChildIds, writeChildLinks } from '../items/children.js';
+import { copyItems, selectCopyId, type ChildAction, type CopyIds } from '../items/copy-items.js';
+import { lockItem } from '../items/guards.js';
 import { copyPlaylistViews } from '../playlists/views.js';
 
-/** In the rows that match `scope`, replaces each original's id in `column` with its copy's. */
-async function repointItemIds(
+/** Makes the team's shares, events and chat cards refer to the copies. */
+async function updateTeamReferences(
   transaction: Transaction,
-  column: PgColumn,
-  scope: SQL | undefined,
+  teamId: string,
   copyIds: CopyIds,
 ): Promise<void> {
-  const columnName = sql.identifier(toSnakeCase(column.name));
-  await transaction.execute(sql`
-    update ${column.table} set ${columnName} = copy.value::uuid
-    from jsonb_each_text(${JSON.stringify(Object.fromEntries(copyIds))}) as copy
-    where ${and(sql`${column} = copy.key::uuid`, scope)}
-  `);
+  const originalIds = [...copyIds.keys()];
+  await transaction
+    .update(shares)
+    .set({ itemId: selectCopyId(shares.itemId, copyIds) })
+    .where(and(eq(shares.teamId, teamId), inArray(shares.itemId, originalIds)));
+  await transaction
+    .update(events)
+    .set({ planId: selectCopyId(events.planId, copyIds) })
+    .where(and(eq(events.teamId, teamId), inArray(events.planId, originalIds)));
+  await transaction
+    .update(messages)
+    .set({ itemId: selectCopyId(messages.itemId, copyIds) })
+    .where(and(eq(messages.teamId, teamId), inArray(messages.itemId, originalIds)));
 }
 
-/** Points the plans and playlists of the team library at the copies. */
-async function repointParents(
+/** Makes the plans and playlists of the team library refer to the copies. */
+async function updateParentReferences(
   transaction: Transaction,
   teamId: string,
   copyIds: CopyIds,
@@ -58,7 +60,7 @@ async function repointParents(
 }
 
 /** A child that was for coaches only, through another team's share, must not reach the players. */
-async function keepCoachesOnly(
+async function addStaffShares(
   transaction: Transaction,
   teamId: string,
   copyIds: CopyIds,
@@ -79,7 +81,7 @@ async function keepCoachesOnly(
  * Replaces what a departing coach shared to the team with copies that the team's owner owns.
  * The caller holds the team's lock.
  */
-export async function handOverSharedItems(
+export async function reassignSharedItems(
   transaction: Transaction,
   { teamId, userId }: { teamId: string; userId: string },
 ): Promise<void> {
@@ -104,12 +106,10 @@ export async function handOverSharedItems(
     },
   });
 
-  await repointItemIds(transaction, shares.itemId, eq(shares.teamId, teamId), copyIds);
-  await repointItemIds(transaction, events.planId, eq(events.teamId, teamId), copyIds);
-  await repointItemIds(transaction, messages.itemId, eq(messages.teamId, teamId), copyIds);
-  await keepCoachesOnly(transaction, teamId, copyIds);
+  await updateTeamReferences(transaction, teamId, copyIds);
+  await addStaffShares(transaction, teamId, copyIds);
   await copyPlaylistViews(transaction, teamId, copyIds);
-  await repointParents(
+  await updateParentReferences(
     transaction,
     teamId,
     new Map([...copyIds].filter(([id]) => libraryIds.has(id))),

@@ -1,0 +1,50 @@
+import { eq } from 'drizzle-orm';
+import { acquireAdvisoryLock } from '../../db/advisory-lock.js';
+import type { Executor, Transaction } from '../../db/client.js';
+import { items, itemTombstones } from '../../db/schema/items.js';
+import { ApiError } from '../../lib/api-error.js';
+import { ACCESS_LEVEL, findItemsWithAccess, type AccessibleItem } from './access.js';
+
+type AccessName = Exclude<keyof typeof ACCESS_LEVEL, 'none'>;
+
+export function requireAccessLevel(
+  item: { id: string; accessLevel: number },
+  required: AccessName,
+): void {
+  if (item.accessLevel < ACCESS_LEVEL[required]) {
+    throw new ApiError('forbidden', `The caller lacks ${required} access to item ${item.id}`);
+  }
+}
+
+export async function requireNoTombstone(executor: Executor, itemId: string): Promise<void> {
+  if (await executor.$count(itemTombstones, eq(itemTombstones.id, itemId))) {
+    throw new ApiError('item_deleted', `Item ${itemId} was deleted`);
+  }
+}
+
+/** Throws 410 for a deleted item and 404 for an id that never existed. */
+export async function throwMissingItem(executor: Executor, itemId: string): Promise<never> {
+  await requireNoTombstone(executor, itemId);
+  throw new ApiError('not_found', `Item ${itemId} does not exist`);
+}
+
+/** Throws 403, 404 or 410 unless the item exists and the user has the `required` access. */
+export async function requireItemAccess(
+  executor: Executor,
+  userId: string,
+  itemId: string,
+  required: AccessName,
+): Promise<AccessibleItem> {
+  const [item] = await findItemsWithAccess(executor, userId, eq(items.id, itemId));
+  if (!item) return throwMissingItem(executor, itemId);
+  requireAccessLevel(item, required);
+  return item;
+}
+
+/**
+ * Serialises the writers of one item id until the transaction ends. It is an advisory lock because
+ * the row may not exist yet. Lock a team before any item, to avoid deadlocks.
+ */
+export async function lockItem(transaction: Transaction, itemId: string): Promise<void> {
+  await acquireAdvisoryLock(transaction, `item:${itemId}`);
+}

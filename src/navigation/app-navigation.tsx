@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useMemo, useState, type ReactNode } from 'react';
 
+import { DrillPrefetch } from '@/components/library/drill-prefetch';
 import { UpcomingPlanPrefetch } from '@/components/plans/upcoming-plan-prefetch';
 import { useTheme } from '@/context/theme-context';
 import { useSession } from '@/hooks/account/use-session';
@@ -35,6 +36,7 @@ export function AppNavigation({ signInFooter }: { signInFooter?: ReactNode }): R
       />
       {session.status === 'signedIn' && <TeamActivity />}
       {session.status === 'signedIn' && <UpcomingPlanPrefetch />}
+      {session.status === 'signedIn' && <DrillPrefetch />}
     </NavigationContainer>
   );
 }

@@ -47,6 +47,8 @@ export function RootNavigator({ user, signInFooter }: RootNavigatorProps): React
   const isCoach = user?.role === 'coach';
   return (
     <Stack.Navigator
+      // A link that was opened while signed out is followed after sign-in.
+      UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
       screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
     >
       {user ? (

@@ -55,13 +55,15 @@ export function DrawingPlayer({
   return (
     <View style={[styles.player, stageHeight === undefined && styles.fill, style]}>
       <View
-        accessible
-        role="img"
-        aria-label={`Frame ${stepIndex + 1} of ${frames.length}: ${summary}`}
         onLayout={handleLayout}
-        style={[styles.stage, stageHeight === undefined ? styles.fill : { height: stageHeight }]}
+        style={stageHeight === undefined ? styles.fill : { height: stageHeight }}
       >
-        {size && <AnimationStage {...{ canvas, timeline, size, time, stepIndex }} />}
+        {size && (
+          <AnimationStage
+            {...{ canvas, timeline, size, time, stepIndex }}
+            label={`Frame ${stepIndex + 1} of ${frames.length}: ${summary}`}
+          />
+        )}
       </View>
       {(isAnimated || renderAccessory) && (
         <View style={styles.controlRow}>
@@ -96,7 +98,6 @@ export function DrawingPlayer({
 const useStyles = createThemedStyles(({ colors }) => ({
   player: { overflow: 'hidden', backgroundColor: colors.card },
   fill: { flex: 1 },
-  stage: { overflow: 'hidden' },
   controlRow: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -4,8 +4,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 
 import { CanvasView } from '@/components/drawing/canvas-view';
 import { LabelSheet } from '@/components/drawing/label-sheet';
-import { IconButton } from '@/components/ui/icon-button';
-import { SPACING } from '@/constants/theme';
+import { ZoomOutButton } from '@/components/drawing/zoom-out-button';
 import type { Shape } from '@/contracts/api.gen';
 import type { Canvas } from '@/domain/drawing/canvas';
 import { createSelectionElements } from '@/domain/drawing/editing/handles';
@@ -93,15 +92,7 @@ export function ShapeCanvas({
           />
         </View>
       </GestureDetector>
-      {viewport.zoom > 1 && (
-        <IconButton
-          icon="contract-outline"
-          label="Zoom out"
-          variant="overlay"
-          onPress={() => touch.setViewport(FITTED_VIEWPORT)}
-          style={styles.zoomButton}
-        />
-      )}
+      {viewport.zoom > 1 && <ZoomOutButton onPress={() => touch.setViewport(FITTED_VIEWPORT)} />}
       <LabelSheet editor={editor} />
     </>
   );
@@ -109,5 +100,4 @@ export function ShapeCanvas({
 
 const styles = StyleSheet.create({
   faintLayer: { position: 'absolute', inset: 0, opacity: 0.28, pointerEvents: 'none' },
-  zoomButton: { position: 'absolute', top: SPACING.sm, right: SPACING.sm },
 });

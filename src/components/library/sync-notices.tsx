@@ -1,22 +1,21 @@
 import { type ReactElement, useEffect, useState } from 'react';
 
+import { ChildShareSheet } from '@/components/library/child-share-sheet';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { useServices } from '@/context/services-context';
 import { useShowToast } from '@/context/toast-context';
+import type { Item } from '@/contracts/api.gen';
 import { needsNewItem, type QueuedWrite } from '@/domain/library/local-edit';
 import { useKeepAsNewItem } from '@/hooks/library/use-keep-as-new-item';
 import { getCodeMessage, getErrorMessage } from '@/services/api/error-messages';
 import type { SyncNotice } from '@/services/library/draft-service';
 
-function describeNotice(notice: SyncNotice): string {
-  switch (notice.type) {
-    case 'overwrote':
-      return `Your save replaced ${notice.edit.editorName ?? 'another coach'}’s edit of “${notice.item.title}”. Their version is in its history.`;
-    case 'sharedChildren':
-      return `What you added to “${notice.item.title}” is now shared with ${notice.teamNames.join(', ')}.`;
-    case 'refused':
-      return `“${notice.write.body.title}” wasn’t saved. ${getCodeMessage(notice.write.refusal.code, notice.write.refusal.status)}`;
-  }
+function describeOverwrite({ item, edit }: Extract<SyncNotice, { type: 'overwrote' }>): string {
+  return `Your save replaced ${edit.editorName ?? 'another coach'}’s edit of “${item.title}”. They can restore it from Version history.`;
+}
+
+function describeRefusal({ body, refusal }: Required<QueuedWrite>): string {
+  return `“${body.title}” wasn’t saved. ${getCodeMessage(refusal.code, refusal.status)}`;
 }
 
 /** Tells the user what happened to a save that synced in the background. */
@@ -25,15 +24,23 @@ export function SyncNotices(): ReactElement {
   const showToast = useShowToast();
   const keepAsNewItem = useKeepAsNewItem();
   const [refused, setRefused] = useState<{ write: QueuedWrite; message: string } | null>(null);
+  const [parent, setParent] = useState<{ item: Item; isAsking: boolean } | null>(null);
 
   useEffect(
     () =>
       drafts.notice.subscribe((notice) => {
-        if (!notice) return setRefused(null);
-        const message = describeNotice(notice);
-        if (notice.type !== 'refused') showToast(message, { tone: 'info' });
-        else if (needsNewItem(notice.write)) setRefused({ write: notice.write, message });
-        else showToast(message, { tone: 'error' });
+        if (!notice) {
+          setRefused(null);
+          setParent(null);
+        } else if (notice.type === 'addedOwnChildren') {
+          setParent({ item: notice.item, isAsking: true });
+        } else if (notice.type === 'overwrote') {
+          showToast(describeOverwrite(notice), { tone: 'info' });
+        } else if (needsNewItem(notice.write)) {
+          setRefused({ write: notice.write, message: describeRefusal(notice.write) });
+        } else {
+          showToast(describeRefusal(notice.write), { tone: 'error' });
+        }
       }),
     [drafts, showToast],
   );
@@ -63,18 +70,27 @@ export function SyncNotices(): ReactElement {
   );
 
   return (
-    <ConfirmSheet
-      isOpen={refused !== null}
-      onClose={() => setRefused(null)}
-      title="Keep your changes?"
-      message={`${refused?.message} You can keep your version as a new item in My Library.`}
-      confirmLabel="Keep as a new item"
-      cancelLabel="Decide later"
-      isDestructive={false}
-      onConfirm={() => {
-        if (refused) keepAsNewItem.mutate(refused.write.id);
-        setRefused(null);
-      }}
-    />
+    <>
+      {parent && (
+        <ChildShareSheet
+          parent={parent.item}
+          isOpen={parent.isAsking}
+          onClose={() => setParent({ ...parent, isAsking: false })}
+        />
+      )}
+      <ConfirmSheet
+        isOpen={refused !== null}
+        onClose={() => setRefused(null)}
+        title="Keep your changes?"
+        message={`${refused?.message} You can keep your version as a new item in My Library.`}
+        confirmLabel="Keep as a new item"
+        cancelLabel="Decide later"
+        isDestructive={false}
+        onConfirm={() => {
+          if (refused) keepAsNewItem.mutate(refused.write.id);
+          setRefused(null);
+        }}
+      />
+    </>
   );
 }

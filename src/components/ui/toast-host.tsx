@@ -19,6 +19,7 @@ import {
 
 const SHORT_TIMEOUT_MS = 3000;
 const LONG_TIMEOUT_MS = 6000;
+const READING_MS_PER_CHARACTER = 70;
 /** Clears a tab bar or a pinned footer. */
 const BOTTOM_OFFSET = 88;
 
@@ -35,7 +36,10 @@ export function ToastHost({ children }: { children: ReactNode }): ReactElement {
   useEffect(() => {
     if (!toast) return;
     const needsAttention = toast.action !== undefined || toast.tone === 'error';
-    const timeoutMs = needsAttention ? LONG_TIMEOUT_MS : SHORT_TIMEOUT_MS;
+    const timeoutMs = Math.max(
+      needsAttention ? LONG_TIMEOUT_MS : SHORT_TIMEOUT_MS,
+      toast.message.length * READING_MS_PER_CHARACTER,
+    );
     const timer = setTimeout(() => setToast(null), timeoutMs);
     return () => clearTimeout(timer);
   }, [toast]);

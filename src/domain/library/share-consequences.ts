@@ -8,7 +8,7 @@ export function getTeamAudience({ share }: TeamSharing): TeamAudience {
   return share.audience === 'staff' ? 'staff' : 'team';
 }
 
-function listTitles(items: { title: string | null }[]): string {
+export function listTitles(items: { title: string | null }[]): string {
   return items.map(({ title }) => (title ? `“${title}”` : 'a private item')).join(', ');
 }
 

@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 
 import type { DrawingBody, DrawingKind } from '@/contracts/api.gen';
 import {
+  completeBoardEdit,
   createBoard,
   editBoard,
   toBoardFields,
@@ -30,7 +31,7 @@ export function useDrawingEditor(
   itemEditor: ItemEditor<DrawingBody>,
 ): DrawingEditor {
   const [initialBoard] = useState(() => createBoard(initialBody));
-  const shapeEditor = useShapeEditor(initialBoard);
+  const shapeEditor = useShapeEditor(initialBoard, completeBoardEdit);
   const [kind, setKind] = useState(initialBody.kind);
   const { content: board, dispatch } = shapeEditor;
   const content = useMemo(

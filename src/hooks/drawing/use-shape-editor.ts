@@ -7,9 +7,11 @@ import {
   createEditorState,
   getCurrentShapes,
   reduceShapeEditor,
+  type CompleteEdit,
   type EditableContent,
   type ShapeAction,
   type ShapeEditorAction,
+  type ShapeEditorState,
 } from '@/domain/drawing/editing/shape-editor';
 
 export interface ShapeEditor<
@@ -32,10 +34,12 @@ export interface ShapeEditor<
 /** Shape editing with undo, for a drawing or a freeze-frame. `initialContent` is read once. */
 export function useShapeEditor<Content extends EditableContent>(
   initialContent: Content,
+  completeEdit?: CompleteEdit<Content>,
 ): ShapeEditor<Content, ShapeEditorAction<Content>> {
   const showToast = useShowToast();
   const [state, dispatch] = useReducer(
-    reduceShapeEditor<Content>,
+    (current: ShapeEditorState<Content>, action: ShapeEditorAction<Content>) =>
+      reduceShapeEditor(current, action, completeEdit),
     initialContent,
     createEditorState,
   );

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 
 import { useServices } from '@/context/services-context';
 import type { ItemSummary } from '@/contracts/api.gen';
-import { hasFilters, type ItemFilters, matchesFilters } from '@/domain/library/item-filters';
+import { type ItemFilters, matchesFilters } from '@/domain/library/item-filters';
 import { useItemPrefetch } from '@/hooks/library/use-item-prefetch';
 import { useLocalSummaries } from '@/hooks/library/use-local-summaries';
 import { createItemListQuery, type ItemPages } from '@/services/library/item-queries';
@@ -27,6 +27,16 @@ const NO_FILTERS: ItemFilters = {};
 
 function flattenPages(list: ItemPages | undefined): ItemSummary[] | undefined {
   return list?.pages.flatMap((page) => page.data);
+}
+
+/** Either list may reach further back than the other. `preferred` wins for an item in both. */
+function mergeSummaries(
+  preferred: ItemSummary[] | undefined,
+  others: ItemSummary[] | undefined,
+): ItemSummary[] | undefined {
+  if (!preferred || !others) return preferred ?? others;
+  const preferredIds = new Set(preferred.map(({ id }) => id));
+  return [...preferred, ...others.filter(({ id }) => !preferredIds.has(id))];
 }
 
 /** A library, newest first, with local edits in place of the server's entries. */
@@ -55,10 +65,11 @@ export function useItemList({
   const data = useMemo(() => {
     const isMatch = (item: ItemSummary): boolean => matchesFilters(item, activeFilters);
     // Until the server answers a filter, and offline, the cached library is filtered here.
-    const canUseResult = query.data && !(isPaused && unfilteredPages && hasFilters(activeFilters));
-    const listed = canUseResult
-      ? flattenPages(query.data)
-      : flattenPages(unfilteredPages)?.filter(isMatch);
+    const result = flattenPages(query.data);
+    const listed =
+      result && !isPaused
+        ? result
+        : mergeSummaries(flattenPages(unfilteredPages)?.filter(isMatch), result);
 
     const items = teamId
       ? listed?.map((item) => localSummaries.get(item.id) ?? item)

@@ -13,11 +13,12 @@ import { itemKeys } from '@/services/library/item-queries';
 import { TRANSIENT_QUERY } from '@/services/storage/query-cache';
 
 /** What a share reveals must be current when the coach confirms it, so it is never cached. */
-export function useItemSharing(itemId: string): UseQueryResult<ItemSharing> {
+export function useItemSharing(itemId: string, isEnabled = true): UseQueryResult<ItemSharing> {
   const { api } = useServices();
   return useQuery({
     ...TRANSIENT_QUERY,
     gcTime: 0,
+    enabled: isEnabled,
     queryKey: itemKeys.sharing(itemId),
     queryFn: ({ signal }) =>
       unwrap(api.GET('/items/{id}/sharing', { params: { path: { id: itemId } }, signal })),

@@ -54,6 +54,7 @@ export function PublishedItemScreen({
           <ItemViewer
             item={loadedItem}
             onOpenItem={openItem}
+            onOpenTimer={() => navigation.navigate('PracticeTimer')}
             onFullScreen={() => navigation.navigate('ClipViewer', { itemId })}
             onPlayPlaylist={(clipId) => navigation.navigate('PlaylistViewer', { itemId, clipId })}
           />

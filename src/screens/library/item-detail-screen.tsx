@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ChildShareNotice } from '@/components/library/child-share-notice';
 import { ItemAbout } from '@/components/library/item-about';
 import { ItemDetailFrame } from '@/components/library/item-detail-frame';
 import { ItemMenu } from '@/components/library/item-menu';
@@ -13,6 +14,7 @@ import { Button } from '@/components/ui/button';
 import { SourceVideoRow } from '@/components/video/source-video-row';
 import { SPACING } from '@/constants/theme';
 import { isUnsavedNewItem } from '@/domain/library/local-edit';
+import { useCurrentUser } from '@/hooks/account/use-current-user';
 import { useItem } from '@/hooks/library/use-item';
 import { useItemNavigation } from '@/screens/library/use-item-navigation';
 import type { RootScreenProps } from '@/types/routes';
@@ -22,6 +24,7 @@ export function ItemDetailScreen({
   navigation,
 }: RootScreenProps<'ItemDetail'>): ReactElement {
   const { itemId, eventId } = route.params;
+  const isCoach = useCurrentUser().role === 'coach';
   const query = useItem(itemId);
   const { data: item, localState } = query;
   const { editItem } = useItemNavigation();
@@ -74,12 +77,11 @@ export function ItemDetailScreen({
               onKeptAsNewItem={(id) => navigation.replace('ItemDetail', { itemId: id })}
             />
           )}
+          <ChildShareNotice parent={loadedItem} />
           <ItemViewer
             item={loadedItem}
             eventId={eventId}
-            onOpenTimer={
-              loadedItem.canEdit ? () => navigation.navigate('PracticeTimer') : undefined
-            }
+            onOpenTimer={isCoach ? () => navigation.navigate('PracticeTimer') : undefined}
             onOpenItem={openItem}
             onFullScreen={() => navigation.navigate('ClipViewer', { itemId })}
             onPlayPlaylist={(clipId) => navigation.navigate('PlaylistViewer', { itemId, clipId })}

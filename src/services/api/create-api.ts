@@ -2,6 +2,7 @@ import createClient, { type Client } from 'openapi-fetch';
 
 import type { paths } from '@/contracts/api.gen';
 import type { Session } from '@/services/account/session';
+import { ApiError, NO_RESPONSE_STATUS } from '@/services/api/api-error';
 import { fetchWithTimeout } from '@/services/api/fetch-with-timeout';
 import type { Adapters } from '@/types/adapters';
 
@@ -18,8 +19,12 @@ export function createApi({ baseUrl, fetch, session }: ApiOptions): Api {
     const token = session.getToken();
     if (token) request.headers.set('Authorization', `Bearer ${token}`);
     const response = await fetchWithTimeout(fetch, request);
-    // A late 401 for an earlier token must not end the session that replaced it.
-    if (response.status === 401 && token && token === session.getToken()) await session.expire();
+    if (!token) return response;
+    // A late response belongs to the previous user: it must not reach the next user's cache.
+    if (token !== session.getToken()) {
+      throw new ApiError(NO_RESPONSE_STATUS, 'session_changed', 'The request outlived its session');
+    }
+    if (response.status === 401) await session.expire();
     return response;
   }
 

@@ -2,6 +2,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Item, Revision } from '@/contracts/api.gen';
+import { listOwnChildIds } from '@/domain/library/child-shares';
 import {
   type LocalEdit,
   localEditSchema,
@@ -14,14 +15,14 @@ import type { Api } from '@/services/api/create-api';
 import { unwrap } from '@/services/api/unwrap';
 import { cacheItem, getCachedItem } from '@/services/library/item-cache';
 import { createItemSync, type SyncGate } from '@/services/library/item-sync';
-import { shareAddedChildren } from '@/services/library/share-added-children';
 import { createRecordStore, type RecordsById } from '@/services/storage/record-store';
 
 type EditInput = Omit<LocalEdit, 'editedAt'>;
 
 export type SyncNotice =
   | { type: 'overwrote'; item: Item; edit: Revision }
-  | { type: 'sharedChildren'; item: Item; teamNames: string[] }
+  /** The user added drills or clips of their own to a colleague's item, which does not share them. */
+  | { type: 'addedOwnChildren'; item: Item }
   | { type: 'refused'; write: Required<QueuedWrite> };
 
 /**
@@ -71,14 +72,12 @@ export function createDraftService({
   }
 
   async function sendWrite(write: QueuedWrite): Promise<void> {
-    const senderId = userId;
     const { id, body, baseUpdatedAt } = write;
     try {
       const stored = await unwrap(
         api.PUT('/items/{id}', { params: { path: { id } }, body: { ...body, baseUpdatedAt } }),
       );
-      if (userId === senderId) await shareChildren(stored);
-      if (userId === senderId) await acceptWrite(write, stored);
+      await acceptWrite(write, stored);
     } catch (error) {
       if (!(error instanceof ApiError) || isTransientError(error)) throw error;
       // Another save, or the end of the session, may have replaced the write meanwhile.
@@ -89,23 +88,15 @@ export function createDraftService({
     }
   }
 
-  async function shareChildren(parent: Item): Promise<void> {
-    const previous = getCachedItem(queryClient, parent.id);
-    try {
-      const teamNames = await shareAddedChildren(api, { parent, previous, userId });
-      if (teamNames.length > 0)
-        notice.setState({ type: 'sharedChildren', item: parent, teamNames }, true);
-    } catch (error) {
-      // The parent is stored either way, and shows a child that cannot be shared as "Not shared".
-      if (isTransientError(error)) throw error;
-    }
-  }
-
   async function acceptWrite(
     write: QueuedWrite,
     { overwrittenEdit, ...item }: Item,
   ): Promise<void> {
+    const previousChildIds = listOwnChildIds(getCachedItem(queryClient, item.id), userId);
     cacheItem(queryClient, item, item.ownerId === userId);
+    if (listOwnChildIds(item, userId).some((id) => !previousChildIds.includes(id))) {
+      notice.setState({ type: 'addedOwnChildren', item }, true);
+    }
     // A resend after a lost response overwrites the user's own edit, which is no conflict.
     if (overwrittenEdit && overwrittenEdit.editorId !== userId) {
       notice.setState({ type: 'overwrote', item, edit: overwrittenEdit }, true);
@@ -143,7 +134,10 @@ export function createDraftService({
     discardDraft: drafts.remove,
     addSyncGate: sync.addGate,
     sync: sync.run,
-    countUnsynced: () => new Set([...drafts.list(), ...writes.list()].map(({ id }) => id)).size,
+    countUnsynced: () =>
+      new Set([...drafts.list(), ...writes.list()].map(({ id }) => id)).size +
+      drafts.countUnreadable() +
+      writes.countUnreadable(),
 
     async keepAsNewItem(itemId) {
       const newItem = { id: createUuid(), baseUpdatedAt: null };

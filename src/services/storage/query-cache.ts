@@ -18,7 +18,7 @@ import type { FileStore } from '@/types/adapters';
 const CACHE_FILE_NAME = 'query-cache.json';
 /** Increment when a response changes in a way that older cached data would break a screen. */
 const CACHE_FORMAT_VERSION = 1;
-const PERSISTED_PAGE_COUNT = 4;
+export const PERSISTED_PAGE_COUNT = 4;
 export const MAX_PERSISTED_EVICTABLE_COUNT = 200;
 const MAX_RETRY_COUNT = 1;
 

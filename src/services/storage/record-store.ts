@@ -15,6 +15,8 @@ export interface RecordStore<Value> {
   close(): void;
   get(id: string): Value | undefined;
   list(): Value[];
+  /** The stored records that this release could not read, which only signing out deletes. */
+  countUnreadable(): number;
   /** Does nothing while closed. When it rejects with StorageWriteError, `state` keeps `record`. */
   put(record: Value): Promise<void>;
   remove(id: string): Promise<void>;
@@ -29,18 +31,25 @@ export function createRecordStore<Value extends { id: string }>(
 ): RecordStore<Value> {
   const state = createStore<RecordsById<Value>>(() => ({}));
   let localStore: LocalStore<Value> | null = null;
+  let unreadableCount = 0;
 
   return {
     state,
     get: (id) => state.getState()[id],
     list: () => listRecords(state.getState()),
+    countUnreadable: () => unreadableCount,
     async open(userId) {
       localStore = openLocalStore(definition, userId);
-      const records = await localStore.readAll();
-      state.setState(Object.fromEntries(records.map((record) => [record.id, record])), true);
+      const contents = await localStore.readAll();
+      unreadableCount = contents.unreadableCount;
+      state.setState(
+        Object.fromEntries(contents.records.map((record) => [record.id, record])),
+        true,
+      );
     },
     close() {
       localStore = null;
+      unreadableCount = 0;
       state.setState({}, true);
     },
     async put(record) {

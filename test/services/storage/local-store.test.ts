@@ -10,16 +10,52 @@ import {
 const DEFINITION = { name: 'notes', version: 2, schema: z.object({ text: z.string() }) };
 const NOTE = { text: 'Bring cones' };
 
+const EARLIER_KEY = 'user/ann/notes/1/first';
+const migrations = { 1: (text) => ({ text }) };
+
 test.each([
-  ['truncated JSON', '{"version":2,"val'],
-  ['a wrong shape', '{"version":2,"value":{"text":7}}'],
-  ['another version', '{"version":1,"value":{"text":"Old"}}'],
-])('a record with %s costs only itself', async (_name, storedText) => {
+  ['truncated JSON', 2, '{"text":"Bri'],
+  ['a wrong shape', 2, '{"text":7}'],
+  ['an earlier version and no migration', 1, '{"text":"Old"}'],
+  ['a later version', 3, '{"text":"New"}'],
+])('a record with %s costs only itself', async (_name, version, storedText) => {
   const store = openLocalStore(DEFINITION, 'ann');
   await store.write('valid', NOTE);
-  await AsyncStorage.setItem('user/ann/notes/invalid', storedText);
+  await AsyncStorage.setItem(`user/ann/notes/${version}/invalid`, storedText);
 
-  expect(await store.readAll()).toEqual([NOTE]);
+  expect(await store.readAll()).toEqual({ records: [NOTE], unreadableCount: 1 });
+});
+
+test('writing and removing an id leaves its record of another version', async () => {
+  const laterStore = openLocalStore({ ...DEFINITION, version: 3 }, 'ann');
+  await laterStore.write('first', NOTE);
+  const store = openLocalStore(DEFINITION, 'ann');
+
+  await store.readAll();
+  await store.write('first', { text: 'Other' });
+  await store.remove('first');
+
+  expect((await laterStore.readAll()).records).toEqual([NOTE]);
+});
+
+test('a record of an earlier version is migrated once', async () => {
+  await AsyncStorage.setItem(EARLIER_KEY, '"Bring cones"');
+
+  await openLocalStore({ ...DEFINITION, migrations }, 'ann').readAll();
+
+  expect(await openLocalStore(DEFINITION, 'ann').readAll()).toEqual({
+    records: [NOTE],
+    unreadableCount: 0,
+  });
+});
+
+test('a migration that cannot be stored keeps the earlier record', async () => {
+  await AsyncStorage.setItem(EARLIER_KEY, '"Bring cones"');
+  jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('database or disk is full'));
+
+  await openLocalStore({ ...DEFINITION, migrations }, 'ann').readAll();
+
+  expect(await AsyncStorage.getItem(EARLIER_KEY)).toBe('"Bring cones"');
 });
 
 test('clearing one user leaves the records of another', async () => {
@@ -28,8 +64,8 @@ test('clearing one user leaves the records of another', async () => {
 
   await clearLocalStores('ann');
 
-  expect(await openLocalStore(DEFINITION, 'ann').readAll()).toEqual([]);
-  expect(await openLocalStore(DEFINITION, 'anna').readAll()).toEqual([NOTE]);
+  expect((await openLocalStore(DEFINITION, 'ann').readAll()).records).toEqual([]);
+  expect((await openLocalStore(DEFINITION, 'anna').readAll()).records).toEqual([NOTE]);
 });
 
 test('rejects a refused write with StorageWriteError', async () => {

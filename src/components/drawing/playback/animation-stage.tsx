@@ -1,18 +1,23 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 
 import { CanvasView } from '@/components/drawing/canvas-view';
 import { MarkerSprite } from '@/components/drawing/playback/marker-sprite';
+import { ZoomOutButton } from '@/components/drawing/zoom-out-button';
 import type { Timeline } from '@/domain/drawing/animation/timeline';
 import type { Canvas } from '@/domain/drawing/canvas';
 import type { Size } from '@/domain/drawing/geometry';
 import { sortByPaintOrder } from '@/domain/drawing/shape-elements';
-import { getViewBox } from '@/domain/drawing/viewport';
 import type { Playback } from '@/hooks/drawing/use-playback';
+import { useZoomGesture } from '@/hooks/drawing/use-zoom-gesture';
 
 interface AnimationStageProps extends Pick<Playback, 'time' | 'stepIndex'> {
   canvas: Canvas;
   timeline: Timeline;
   size: Size;
+  /** Describes the current frame to a screen reader. */
+  label: string;
 }
 
 /** The current frame's arrows and equipment, under markers that follow `time`. */
@@ -20,29 +25,39 @@ export function AnimationStage({
   canvas,
   timeline,
   size,
+  label: stageLabel,
   time,
   stepIndex,
 }: AnimationStageProps): ReactElement | null {
-  const viewBox = useMemo(() => getViewBox(canvas, size), [canvas, size]);
+  const { gesture, viewBox, isZoomed, resetZoom } = useZoomGesture(canvas, size);
   const step = timeline.steps[stepIndex];
   if (!step) return null;
   return (
     <>
-      <CanvasView
-        canvas={canvas}
-        shapes={step.scenery}
-        obstacles={step.markers}
-        viewBox={viewBox}
-      />
-      {sortByPaintOrder(step.markers).map(({ id, type, style, label }) => (
-        <MarkerSprite
-          key={id}
-          {...{ id, type, style, label, time, canvas }}
-          track={timeline.tracks.get(id) ?? []}
-          stageViewBox={viewBox}
-          pointsPerUnit={size.width / viewBox.width}
-        />
-      ))}
+      <GestureDetector gesture={gesture} touchAction={isZoomed ? 'none' : 'pan-y'}>
+        <View accessible role="img" aria-label={stageLabel} style={styles.stage}>
+          <CanvasView
+            canvas={canvas}
+            shapes={step.scenery}
+            obstacles={step.markers}
+            viewBox={viewBox}
+          />
+          {sortByPaintOrder(step.markers).map(({ id, type, style, label }) => (
+            <MarkerSprite
+              key={id}
+              {...{ id, type, style, label, time, canvas }}
+              track={timeline.tracks.get(id) ?? []}
+              stageViewBox={viewBox}
+              pointsPerUnit={size.width / viewBox.width}
+            />
+          ))}
+        </View>
+      </GestureDetector>
+      {isZoomed && <ZoomOutButton onPress={resetZoom} />}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  stage: { position: 'absolute', inset: 0, overflow: 'hidden' },
+});

@@ -1,7 +1,8 @@
 import type { Formation } from '@/constants/formations';
 import type { DrawingBody, Frame, Shape } from '@/contracts/api.gen';
 import { advanceShapes, isMovingMarker } from '@/domain/drawing/animation/frame-motion';
-import { getSurfaceCanvasSize } from '@/domain/drawing/canvas';
+import { getSurfaceCanvasSize, type Projection } from '@/domain/drawing/canvas';
+import { propagateEdit } from '@/domain/drawing/editing/frame-propagation';
 import { replaceShapes } from '@/domain/drawing/editing/shape-editor';
 import { createFormationShapes } from '@/domain/drawing/formations';
 import type { SurfaceSpec } from '@/domain/drawing/surface';
@@ -48,6 +49,16 @@ export function toBoardFields({ fieldVariant, frames, ...board }: Board): BoardF
   };
 }
 
+function getProjection(board: Board): Projection {
+  return { ...getSurfaceCanvasSize(board, 'sideways'), orientation: 'sideways' };
+}
+
+/** `board` with the consequences of the edit that made it from `previous` in frame `frameIndex`. */
+export function completeBoardEdit(previous: Board, board: Board, frameIndex: number): Board {
+  const frames = propagateEdit(previous.frames, board.frames, frameIndex, getProjection(board));
+  return { ...board, frames };
+}
+
 function insertFrame({ content: board, frameIndex }: BoardView, shapes: Shape[]): BoardView {
   const frames = [...board.frames];
   frames.splice(frameIndex + 1, 0, { key: Math.max(...frames.map(({ key }) => key)) + 1, shapes });
@@ -58,10 +69,8 @@ export function editBoard(view: BoardView, edit: BoardEdit): BoardView {
   const { content: board, frameIndex } = view;
   const shapes = board.frames[frameIndex]?.shapes ?? [];
   switch (edit.type) {
-    case 'addNextFrame': {
-      const size = getSurfaceCanvasSize(board, 'sideways');
-      return insertFrame(view, advanceShapes(shapes, { ...size, orientation: 'sideways' }));
-    }
+    case 'addNextFrame':
+      return insertFrame(view, advanceShapes(shapes, getProjection(board)));
     case 'duplicateFrame':
       return insertFrame(view, shapes);
     case 'clearFrame':
@@ -88,7 +97,8 @@ export function editBoard(view: BoardView, edit: BoardEdit): BoardView {
     case 'applyFormation': {
       const markers = createFormationShapes(edit.formation, board, board.frames);
       const scenery = shapes.filter((shape) => !isMovingMarker(shape));
-      return { content: replaceShapes(board, frameIndex, [...scenery, ...markers]), frameIndex };
+      const edited = replaceShapes(board, frameIndex, [...scenery, ...markers]);
+      return { content: completeBoardEdit(board, edited, frameIndex), frameIndex };
     }
   }
 }

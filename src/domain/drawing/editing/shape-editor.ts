@@ -13,7 +13,7 @@ interface Snapshot<Content> {
   frameIndex: number;
 }
 
-interface ShapeEditorState<Content> extends Snapshot<Content> {
+export interface ShapeEditorState<Content> extends Snapshot<Content> {
   selectedId: string | null;
   past: readonly Snapshot<Content>[];
   future: readonly Snapshot<Content>[];
@@ -39,6 +39,13 @@ export type ShapeEditorAction<Content> =
   | { type: 'replaceContent'; content: Content; frameIndex?: number }
   /** Starts on other content, with no history. */
   | { type: 'resetContent'; content: Content };
+
+/** Adds the consequences of a shape edit in frame `frameIndex`, within the same undo step. */
+export type CompleteEdit<Content> = (
+  previous: Content,
+  edited: Content,
+  frameIndex: number,
+) => Content;
 
 export function createEditorState<Content>(content: Content): ShapeEditorState<Content> {
   return { content, frameIndex: 0, selectedId: null, past: [], future: [], refusal: null };
@@ -101,9 +108,13 @@ function changeShape<Content extends EditableContent>(
 export function reduceShapeEditor<Content extends EditableContent>(
   state: ShapeEditorState<Content>,
   action: ShapeEditorAction<Content>,
+  completeEdit: CompleteEdit<Content> = (_previous, edited) => edited,
 ): ShapeEditorState<Content> {
   const { content, frameIndex, past, future } = state;
   const shapes = getCurrentShapes(state);
+  const commitShapeEdit = (edited: Content, selectedId: string | null): ShapeEditorState<Content> =>
+    commitEdit(state, completeEdit(content, edited, frameIndex), selectedId);
+
   switch (action.type) {
     case 'putShape': {
       const { shape, shouldSelect } = action;
@@ -111,14 +122,14 @@ export function reduceShapeEditor<Content extends EditableContent>(
         ? shapes.map((other) => (other.id === shape.id ? shape : other))
         : [...shapes, shape];
       const selectedId = shouldSelect || state.selectedId === shape.id ? shape.id : null;
-      return commitEdit(state, replaceShapes(content, frameIndex, nextShapes), selectedId);
+      return commitShapeEdit(replaceShapes(content, frameIndex, nextShapes), selectedId);
     }
     case 'removeShape': {
       const nextShapes = shapes.filter(({ id }) => id !== action.id);
-      return commitEdit(state, replaceShapes(content, frameIndex, nextShapes), null);
+      return commitShapeEdit(replaceShapes(content, frameIndex, nextShapes), null);
     }
     case 'changeShape':
-      return commitEdit(state, changeShape(state, action.shape, action.changes), state.selectedId);
+      return commitShapeEdit(changeShape(state, action.shape, action.changes), state.selectedId);
     case 'replaceContent':
       return commitEdit(state, action.content, null, action.frameIndex);
     case 'resetContent':

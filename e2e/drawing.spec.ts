@@ -5,6 +5,7 @@ import { createTeam } from '../dev/api/teams';
 import { toDrawingBody } from '../dev/demo-data/drawings/diagram';
 import { GIVE_AND_GO } from '../dev/demo-data/drawings/soccer';
 import { unwrap } from '../src/services/api/unwrap';
+import { buildDrawingBody } from '../test/support/builders';
 import {
   dragOnDrawing,
   getDrawingArea,
@@ -117,4 +118,17 @@ test('a drill is shared as an image with no connection', async ({ openApp }) => 
   await page.getByRole('button', { name: 'Share image' }).tap();
 
   expect((await download).suggestedFilename()).toBe('Slalom give and go finish.png');
+});
+
+test('a pinch zooms the viewer, and its button zooms out again', async ({ openApp }) => {
+  const coach = await createCoach();
+  const page = await openApp(coach, `/items/${(await saveItem(coach, buildDrawingBody())).id}`);
+  const getMarkerWidth = async () => (await page.getByTestId('marker-a').boundingBox())!.width;
+  const fittedWidth = await getMarkerWidth();
+
+  await pinchTouch(page, await getPoint(page.getByRole('img', { name: /^Frame 1 of 1/ })), 2.5);
+  await expect.poll(getMarkerWidth).toBeGreaterThan(fittedWidth * 1.4);
+
+  await page.getByRole('button', { name: 'Zoom out' }).tap();
+  await expect.poll(getMarkerWidth).toBe(fittedWidth);
 });

@@ -1,5 +1,9 @@
+import { unwrap } from '@/services/api/unwrap';
+
 import { addStaff, createTeam } from '../../dev/api/teams';
+import { openNewDrill, tapDrawing } from '../support/drawing';
 import { createCoach, createEmail, expect, signInDemoAccount, test } from '../support/fixtures';
+import { goOffline } from '../support/network';
 import { captureScreen } from '../support/screenshot';
 
 test('signing up', async ({ openApp }) => {
@@ -55,4 +59,40 @@ test('deleting an account', async ({ openApp }) => {
   await page.getByRole('button', { name: 'Make Robin Adeyemi the owner' }).click();
   await expect(page.getByRole('button', { name: 'Delete my account' })).toBeVisible();
   await captureScreen(page, 'delete');
+});
+
+test('a sign-in that fails', async ({ openApp }) => {
+  const coach = await createCoach();
+  await unwrap(coach.api.DELETE('/auth/session'));
+  const page = await openApp(coach);
+  const emailField = page.getByRole('textbox', { name: 'E-mail address' });
+  const continueButton = page.getByRole('button', { name: 'Continue with a passkey' });
+  await page.getByText('Your session has ended').waitFor();
+  await captureScreen(page, 'session-ended');
+
+  await emailField.fill('casey@example');
+  await continueButton.click();
+  await captureScreen(page, 'invalid-address');
+
+  await emailField.fill(coach.email);
+  await goOffline(page);
+  await continueButton.click();
+  await page.getByText(/connection/).waitFor();
+  await captureScreen(page, 'sign-in-offline');
+});
+
+test('signing out with a draft', async ({ openApp }) => {
+  const coach = await createCoach();
+  await createTeam(coach);
+  const page = await openApp(coach);
+  await page.getByRole('button', { name: /^U14 Red/ }).waitFor();
+  await openNewDrill(page);
+  await tapDrawing(page, [0.4, 0.5]);
+  await page.getByRole('button', { name: 'Close' }).click();
+  await captureScreen(page, 'leave-editor');
+  await page.getByRole('button', { name: 'Keep as draft' }).click();
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await page.getByText('1 change hasn’t synced').waitFor();
+  await captureScreen(page, 'sign-out');
 });

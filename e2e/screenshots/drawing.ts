@@ -1,4 +1,6 @@
+import { saveItem } from '../../dev/api/items';
 import { createTeam } from '../../dev/api/teams';
+import { buildDrawingBody } from '../../test/support/builders';
 import {
   dragOnDrawing,
   getDrawingArea,
@@ -7,6 +9,7 @@ import {
   tapDrawing,
 } from '../support/drawing';
 import { createCoach, expect, test } from '../support/fixtures';
+import { getItemCard, openLibraryTab } from '../support/library';
 import { captureScreen } from '../support/screenshot';
 import { getPoint, pinchTouch } from '../support/touch';
 
@@ -59,12 +62,18 @@ test('editor', async ({ openApp }) => {
   await page.getByRole('button', { name: 'Edit', exact: true }).tap();
 
   await page.getByRole('button', { name: 'Save', exact: true }).tap();
-  await page.getByRole('textbox', { name: 'Title' }).tap();
+  await expect(page.getByRole('textbox', { name: 'Title' })).toBeFocused();
   await page.keyboard.type('Wide overload');
   await captureScreen(page, 'editor-details');
   await page.getByRole('button', { name: 'Save drill' }).tap();
   await page.getByRole('button', { name: /Wide overload/ }).tap();
   await captureScreen(page, 'viewer');
+  await pinchTouch(
+    page,
+    await getPoint(page.getByRole('img', { name: /^Frame 1/ }), 0.5, 0.4),
+    2.5,
+  );
+  await captureScreen(page, 'viewer-zoomed');
   await page.getByRole('button', { name: 'Share as image' }).tap();
   await captureScreen(page, 'share-image');
   await pickTool(page, 'All frames');
@@ -88,3 +97,34 @@ for (const [sport, formation] of [
     await captureScreen(page, `editor-${sport.toLowerCase()}`);
   });
 }
+
+test('surfaces', async ({ openApp }) => {
+  const coach = await createCoach();
+  const fields = [
+    { sport: 'hockey' },
+    { sport: 'soccer' },
+    { sport: 'basketball' },
+    { sport: 'lacrosse' },
+    { sport: 'lacrosse', fieldVariant: 'womens' },
+  ] as const;
+  const bodies = fields.flatMap((field) =>
+    (['full', 'half'] as const).map((surface) =>
+      buildDrawingBody({
+        ...field,
+        surface,
+        title: [...Object.values(field), surface].join('-'),
+        frames: [{ shapes: [] }],
+      }),
+    ),
+  );
+  for (const body of bodies) await saveItem(coach, body);
+  const page = await openApp(coach);
+  await openLibraryTab(page);
+  for (const { title } of bodies) {
+    await page.getByRole('searchbox').fill(title);
+    await getItemCard(page, title).last().tap();
+    await page.getByRole('img', { name: /^Frame 1/ }).waitFor();
+    await captureScreen(page, `surface-${title}`);
+    await page.getByRole('button', { name: 'Back' }).tap();
+  }
+});

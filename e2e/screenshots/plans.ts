@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+
 import { unwrap } from '@/services/api/unwrap';
 
 import { createEvent, setRsvp } from '../../dev/api/calendar';
@@ -6,7 +8,7 @@ import { addPlayer, createTeam } from '../../dev/api/teams';
 import { buildPlanBlock, buildPlanBody } from '../../test/support/builders';
 import { createCoach, createPlayer, signInDemoAccount, test } from '../support/fixtures';
 import { buildPracticeBody, getBlockInput, openNewPlan } from '../support/plans';
-import { captureScreen } from '../support/screenshot';
+import { captureScreen, getOutputPath } from '../support/screenshot';
 
 /** A new coach with copies of the demo drills, and a plan whose practice began 5 minutes ago. */
 async function createPlannedPractice() {
@@ -36,7 +38,7 @@ async function createPlannedPractice() {
   const plan = await saveItem(coach, buildPlanBody({ blocks }));
   const event = await createEvent(coach, team, { ...buildPracticeBody(-5), planId: plan.id });
   await setRsvp(player, event, 'yes');
-  return { coach, plan };
+  return { coach, plan, event, blocks };
 }
 
 test('a new plan', async ({ openApp }) => {
@@ -80,6 +82,8 @@ test('the timer', async ({ openApp }) => {
   await page.getByRole('button', { name: 'Start timer' }).click();
   await page.getByRole('timer').waitFor();
   await captureScreen(page, 'timer');
+  await page.getByText('Small-sided game').last().scrollIntoViewIfNeeded();
+  await captureScreen(page, 'timer-coming-up');
   await page.goto('/');
   await page.getByText('Practice running').waitFor();
   await captureScreen(page, 'timer-card');
@@ -92,4 +96,34 @@ test('the timer', async ({ openApp }) => {
   await captureScreen(page, 'timer-paused');
   await page.getByRole('button', { name: 'Skip block' }).click();
   await captureScreen(page, 'timer-complete');
+});
+
+test('the plan of an event', async ({ openApp }) => {
+  const { coach, event } = await createPlannedPractice();
+  const page = await openApp(coach, `/teams/${event.teamId}/events/${event.id}`);
+  await page.getByText('Tuesday practice').last().scrollIntoViewIfNeeded();
+  await captureScreen(page, 'event-plan');
+
+  const body = buildPracticeBody(24 * 60);
+  const params = { path: { id: event.teamId } };
+  const next = await unwrap(coach.api.POST('/teams/{id}/events', { params, body }));
+  await page.goto(`/teams/${event.teamId}/events/${next.id}`);
+  await page.getByText('Start from the last one').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'event-unplanned');
+});
+
+test('the PDF of 12 blocks', async ({ openApp }) => {
+  const { coach, plan, blocks } = await createPlannedPractice();
+  const twelveBlocks = [1, 2, 3].flatMap(() =>
+    blocks.map(({ id: _id, ...block }) => buildPlanBlock({ ...block, minutes: 5 })),
+  );
+  await saveItem(coach, buildPlanBody({ blocks: twelveBlocks }), plan.id);
+  const page = await openApp(coach, `/items/${plan.id}`);
+  await page.getByText('Available offline').waitFor();
+  const download = page.waitForEvent('download');
+  await page.getByRole('button', { name: 'Print or share as PDF' }).click();
+
+  const printPage = await page.context().newPage();
+  await printPage.setContent(await readFile(await (await download).path(), 'utf8'));
+  await printPage.pdf({ path: getOutputPath('plan', 'pdf'), preferCSSPageSize: true });
 });

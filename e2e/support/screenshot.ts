@@ -4,15 +4,16 @@ import { type Page, test } from '@playwright/test';
 
 import { ROOT_DIRECTORY } from '../../dev/scripts/settings';
 
-/** Writes screenshots/<area>/<name>.<theme>-<width>.png, where the area is the calling file's name. */
-export async function captureScreen(page: Page, name: string): Promise<void> {
+/** screenshots/<area>/<name>.<theme>-<width>.<extension>, where the area is the test file's name. */
+export function getOutputPath(name: string, extension: string): string {
   const { file, project } = test.info();
   const outputDirectory = path.join(ROOT_DIRECTORY, 'screenshots', path.parse(file).name);
+  return path.join(outputDirectory, `${name}.${project.name}.${extension}`);
+}
+
+export async function captureScreen(page: Page, name: string): Promise<void> {
   await waitForStableLayout(page);
-  await page.screenshot({
-    path: path.join(outputDirectory, `${name}.${project.name}.png`),
-    animations: 'disabled',
-  });
+  await page.screenshot({ path: getOutputPath(name, 'png'), animations: 'disabled' });
 }
 
 /** Waits for fonts, then for 10 frames without a DOM change; at most 120, since spinners never end. */

@@ -16,7 +16,7 @@ export const WELCOME_PLAY: readonly Shape[] = [
   createArrow('run', [0.3, 0.2], [0.48, 0.11], [0.68, 0.13]),
   createArrow('pass', [0.73, 0.17], [0.77, 0.47]),
   createArrow('run', [0.6, 0.7], [0.7, 0.66], [0.765, 0.54]),
-  createArrow('shot', [0.79, 0.5], [0.95, 0.47]),
+  createArrow('shot', [0.79, 0.5], [0.94, 0.485]),
   createPlayer('home', '8', 0.2, 0.62),
   createPlayer('home', '3', 0.3, 0.2),
   createPlayer('home', '9', 0.6, 0.7),

@@ -10,8 +10,19 @@ import type { ProfileForm } from '@/domain/account/account-forms';
 
 const ROLE_FIELD_LABEL = 'I’m a';
 
-export function ProfileFields({ control }: { control: Control<ProfileForm> }): ReactElement {
+interface ProfileFieldsProps {
+  control: Control<ProfileForm>;
+  onRolePicked?: () => void;
+}
+
+export function ProfileFields({ control, onRolePicked }: ProfileFieldsProps): ReactElement {
   const { field, fieldState } = useController({ control, name: 'role' });
+
+  function pickRole(role: ProfileForm['role']): void {
+    field.onChange(role);
+    onRolePicked?.();
+  }
+
   return (
     <>
       <Field label={ROLE_FIELD_LABEL} error={fieldState.error?.message}>
@@ -22,14 +33,14 @@ export function ProfileFields({ control }: { control: Control<ProfileForm> }): R
               title="Coach"
               subtitle="Plan practices and run teams"
               isSelected={field.value === 'coach'}
-              onPress={() => field.onChange('coach')}
+              onPress={() => pickRole('coach')}
             />
             <ListRow
               icon="shirt-outline"
               title="Player"
               subtitle="Join your team with its code"
               isSelected={field.value === 'player'}
-              onPress={() => field.onChange('player')}
+              onPress={() => pickRole('player')}
             />
           </RowGroup>
         </View>

@@ -6,17 +6,24 @@ import { SurfaceArt } from '@/components/drawing/surface-art';
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
 import { BRAND_MARK } from '@/constants/brand-mark';
-import { RADIUS, SPACING } from '@/constants/theme';
+import { RADIUS, SCREEN_GUTTER, SPACING } from '@/constants/theme';
 import { WELCOME_PLAY } from '@/constants/welcome-play';
+import { getSurfaceCanvasSize } from '@/domain/drawing/canvas';
+import { fitSize } from '@/domain/drawing/geometry';
 
 const MARK_TILE_SIZE = 72;
 const MAX_HEIGHT_FRACTION = 0.3;
 
 export function SignInHero(): ReactElement {
-  const { height } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
+  // Never taller than the pitch at this width, which would crop the goals.
+  const pitch = fitSize(getSurfaceCanvasSize({ sport: 'soccer', surface: 'full' }, 'sideways'), {
+    width: width - 2 * SCREEN_GUTTER,
+    height: height * MAX_HEIGHT_FRACTION,
+  });
   return (
     <View>
-      <Card isPadded={false} style={{ height: height * MAX_HEIGHT_FRACTION }}>
+      <Card isPadded={false} style={{ height: pitch.height }}>
         <SurfaceArt sport="soccer" shapes={WELCOME_PLAY} />
       </Card>
       <View style={styles.markTile}>

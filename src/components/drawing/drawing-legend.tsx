@@ -7,6 +7,9 @@ import { SPACING } from '@/constants/theme';
 import type { Frame, Sport } from '@/contracts/api.gen';
 import { getLegendEntries } from '@/domain/drawing/legend';
 
+/** Fits the longest name, so that the entries line up in columns. */
+const ENTRY_MIN_WIDTH = 114;
+
 interface DrawingLegendProps {
   frames: readonly Frame[];
   sport: Sport;
@@ -31,5 +34,5 @@ export function DrawingLegend({ frames, sport }: DrawingLegendProps): ReactEleme
 
 const styles = StyleSheet.create({
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs, rowGap: SPACING.sm },
-  entry: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, minWidth: '32%' },
+  entry: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, minWidth: ENTRY_MIN_WIDTH },
 });

@@ -40,7 +40,7 @@ export function ItemAbout({ item, hasAuthor = true }: ItemAboutProps): ReactNode
           <View style={styles.authorTexts}>
             <AppText variant="smallStrong">{ownerName}</AppText>
             <AppText variant="small" color="textSecondary">
-              Updated {format(item.updatedAt, 'PP')}
+              Updated {format(item.updatedAt, 'd MMM yyyy')}
               {credit && ` · ${describeCredit(credit)}`}
             </AppText>
           </View>

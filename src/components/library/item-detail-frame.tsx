@@ -14,7 +14,7 @@ import type { QueryState } from '@/types/query-state';
 /** The top bar's two buttons, with their gutters and gaps. */
 const BAR_CONTROLS_WIDTH = 144;
 /** An average over titles, in the top bar's font. */
-const TITLE_CHARACTER_WIDTH = 11;
+const TITLE_CHARACTER_WIDTH = 12;
 
 interface ItemDetailFrameProps<Data> extends Pick<ScreenProps, 'onBack' | 'action' | 'footer'> {
   query: QueryState<Data>;

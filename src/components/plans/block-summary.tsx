@@ -25,18 +25,19 @@ export const BlockSummary = memo(function BlockSummary({
   event,
   onOpenItem,
 }: BlockSummaryProps): ReactElement {
+  const title = getBlockTitle(block, index, drawing);
   const notes = block.notes.trim();
   return (
     <Card style={styles.card}>
       <View style={styles.heading}>
         <AppText role="heading" variant="bodyStrong" style={styles.fill}>
-          {getBlockTitle(block, index, drawing)}
+          {title}
         </AppText>
         <AppText variant="smallStrong" color="textSecondary" isTabular>
           {block.minutes} min
         </AppText>
       </View>
-      <ChildRow child={drawing} noun="Drill" onOpenItem={onOpenItem} />
+      <ChildRow child={drawing} noun="Drill" blockTitle={title} onOpenItem={onOpenItem} />
       <ChildRow child={clip} noun="Clip" onOpenItem={onOpenItem} />
       {notes ? (
         <AppText color="textSecondary" selectable>

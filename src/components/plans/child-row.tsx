@@ -16,11 +16,13 @@ const THUMBNAIL_WIDTH = 88;
 interface ChildRowProps {
   child: BlockChild<Drawing | Clip>;
   noun: 'Drill' | 'Clip';
+  /** A child of the same title is not named again. */
+  blockTitle?: string;
   onOpenItem: (itemId: string) => void;
 }
 
 /** A block's drill or clip, or the reason why it cannot be opened. */
-export function ChildRow({ child, noun, onOpenItem }: ChildRowProps): ReactNode {
+export function ChildRow({ child, noun, blockTitle, onOpenItem }: ChildRowProps): ReactNode {
   if (!child) return null;
   if (typeof child === 'string') {
     return (
@@ -42,7 +44,7 @@ export function ChildRow({ child, noun, onOpenItem }: ChildRowProps): ReactNode 
       <BlockThumbnail child={child} width={THUMBNAIL_WIDTH} />
       <View style={styles.fill}>
         <AppText variant="smallStrong" numberOfLines={2}>
-          {child.title}
+          {child.title === blockTitle ? 'See how it runs' : child.title}
         </AppText>
         <AppText variant="caption" color="textSecondary">
           {description}

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { CreateActionList } from '@/components/library/create-action-list';
 import { ItemCardGrid } from '@/components/library/item-card-grid';
+import type { MenuAction } from '@/components/ui/action-menu';
 import { ListRow } from '@/components/ui/list-row';
 import { RowGroup } from '@/components/ui/row-group';
 import { Section } from '@/components/ui/section';
@@ -10,11 +12,18 @@ const VISIBLE_ITEM_COUNT = 4;
 
 interface HubLibraryProps {
   items: readonly ItemSummary[];
+  /** Offered while nothing is shared. Empty for a player. */
+  createActions: readonly MenuAction[];
   onOpenItem: (item: ItemSummary) => void;
   onOpenLibrary: () => void;
 }
 
-export function HubLibrary({ items, onOpenItem, onOpenLibrary }: HubLibraryProps): ReactElement {
+export function HubLibrary({
+  items,
+  createActions,
+  onOpenItem,
+  onOpenLibrary,
+}: HubLibraryProps): ReactElement {
   if (items.length === 0) {
     return (
       <Section title="New in the library">
@@ -26,6 +35,7 @@ export function HubLibrary({ items, onOpenItem, onOpenLibrary }: HubLibraryProps
             onPress={onOpenLibrary}
           />
         </RowGroup>
+        {createActions.length > 0 && <CreateActionList actions={createActions} />}
       </Section>
     );
   }

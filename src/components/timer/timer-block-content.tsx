@@ -3,8 +3,9 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { DrawingPlayer } from '@/components/drawing/drawing-player';
 import { BlockBadges } from '@/components/plans/block-badges';
+import { BlockOutline } from '@/components/plans/block-outline';
 import { ChildRow } from '@/components/plans/child-row';
-import { UpcomingBlocks } from '@/components/timer/upcoming-blocks';
+import { SurfacePanel } from '@/components/timer/surface-panel';
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
 import { FONT_FAMILY } from '@/constants/theme';
@@ -15,6 +16,7 @@ import { usePlanEvent } from '@/hooks/plans/use-plan-event';
 
 /** Leaves the first lines of the notes in view under the drill. */
 const STAGE_HEIGHT_RATIO = 0.29;
+const UPCOMING_BLOCK_COUNT = 3;
 
 interface TimerBlockContentProps {
   timer: PracticeTimer;
@@ -36,6 +38,7 @@ export const TimerBlockContent = memo(function TimerBlockContent({
   if (!plan || !block) return null;
   const { drawing, clip } = getBlockChildren(block, plan);
   const notes = getBlockNotes(block, drawing);
+  const upcomingBlocks = timer.blocks.slice(blockIndex + 1).slice(0, UPCOMING_BLOCK_COUNT);
 
   return (
     <>
@@ -51,14 +54,24 @@ export const TimerBlockContent = memo(function TimerBlockContent({
       ) : (
         <ChildRow child={drawing} noun="Drill" onOpenItem={onOpenItem} />
       )}
-      {notes ? (
-        <AppText variant={drawing ? 'heading' : 'title'} style={styles.notes}>
+      {notes && drawing ? (
+        <AppText variant="heading" style={styles.notes}>
           {notes}
         </AppText>
       ) : null}
+      {notes && !drawing ? (
+        <SurfacePanel sport={plan.sport}>
+          <AppText variant="title" color="onScrim" align="center">
+            {notes}
+          </AppText>
+        </SurfacePanel>
+      ) : null}
       <BlockBadges block={block} event={event} />
       <ChildRow child={clip} noun="Clip" onOpenItem={onOpenItem} />
-      <UpcomingBlocks plan={plan} blocks={timer.blocks.slice(blockIndex + 1)} />
+      <BlockOutline title="Coming up" plan={plan} blocks={upcomingBlocks} />
+      {upcomingBlocks.length === 0 && (
+        <BlockOutline title="Done" plan={plan} blocks={timer.blocks.slice(0, blockIndex)} />
+      )}
     </>
   );
 });

@@ -26,12 +26,18 @@ const BOTTOM_OFFSET = 88;
 type ToastContent = ToastOptions & { message: string };
 
 export function ToastHost({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
   const [toast, setToast] = useState<ToastContent | null>(null);
   const showToast = useCallback<ShowToast>((message, options) => {
     setToast({ message, ...options });
     AccessibilityInfo.announceForAccessibility(message);
   }, []);
   const dismissToast = useCallback(() => setToast(null), []);
+
+  /** A plain confirmation has been seen once the user moves on, and would cover the next screen. */
+  function dismissConfirmation(): void {
+    if (toast && !toast.action && (toast.tone ?? 'success') === 'success') dismissToast();
+  }
 
   useEffect(() => {
     if (!toast) return;
@@ -46,7 +52,11 @@ export function ToastHost({ children }: { children: ReactNode }): ReactElement {
 
   return (
     <ToastContext value={showToast}>
-      <DismissToastContext value={dismissToast}>{children}</DismissToastContext>
+      <DismissToastContext value={dismissToast}>
+        <View style={styles.app} onTouchStart={dismissConfirmation}>
+          {children}
+        </View>
+      </DismissToastContext>
       {toast && <Toast key={toast.message} {...toast} onDismiss={dismissToast} />}
     </ToastContext>
   );
@@ -89,6 +99,7 @@ function Toast({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  app: { flex: 1 },
   position: {
     position: 'absolute',
     left: SCREEN_GUTTER,

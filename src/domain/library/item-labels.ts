@@ -1,3 +1,5 @@
+import { format } from 'date-fns/format';
+
 import type { DrawingKind, Item, ItemSummary } from '@/contracts/api.gen';
 import { formatVideoTime } from '@/domain/video/format-media';
 
@@ -38,6 +40,10 @@ function describeSize(item: ItemSummary): string {
 /** For example "Drill · 2 frames". */
 export function describeItem(item: ItemSummary): string {
   return `${CATEGORY_LABELS[getCategory(item)].singular} · ${describeSize(item)}`;
+}
+
+export function formatEditTime(editedAt: string): string {
+  return format(editedAt, 'd MMM yyyy, p');
 }
 
 export function describeCredit({ authorName }: NonNullable<Item['credit']>): string {

@@ -2,6 +2,7 @@ import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { z } from 'zod';
 
 import type { CalendarEvent, Plan } from '@/contracts/api.gen';
+import { zSport } from '@/contracts/zod.gen';
 import { getBlockChildren, getBlockTitle } from '@/domain/plans/block-children';
 
 /** A timer started earlier than this before its event is a rehearsal, and ignores the event. */
@@ -16,6 +17,7 @@ const timerBlockSchema = z.object({ id: z.string(), title: z.string(), durationM
 export const practiceTimerSchema = z.object({
   planId: z.string(),
   planTitle: z.string(),
+  sport: zSport,
   blocks: z.array(timerBlockSchema).min(1),
   /** The end of the event, or without one, of the plan's target length. */
   deadlineMs: z.number(),
@@ -42,6 +44,15 @@ export function sumDurations(blocks: readonly TimerBlock[]): number {
   return blocks.reduce((total, { durationMs }) => total + durationMs, 0);
 }
 
+export function createTimerBlocks(plan: Plan): TimerBlock[] {
+  return plan.blocks.map((block, index) => ({
+    id: block.id,
+    title: getBlockTitle(block, index, getBlockChildren(block, plan).drawing),
+    // A draft can have a block of 0 minutes.
+    durationMs: Math.max(1, block.minutes) * millisecondsInMinute,
+  }));
+}
+
 export function startTimer(
   plan: Plan,
   event: CalendarEvent | undefined,
@@ -54,12 +65,8 @@ export function startTimer(
   return {
     planId: plan.id,
     planTitle: plan.title,
-    blocks: plan.blocks.map((block, index) => ({
-      id: block.id,
-      title: getBlockTitle(block, index, getBlockChildren(block, plan).drawing),
-      // A draft can have a block of 0 minutes.
-      durationMs: Math.max(1, block.minutes) * millisecondsInMinute,
-    })),
+    sport: plan.sport,
+    blocks: createTimerBlocks(plan),
     deadlineMs: isEventCurrent
       ? Date.parse(event.endsAt)
       : nowMs + plan.targetMinutes * millisecondsInMinute,

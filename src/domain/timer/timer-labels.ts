@@ -12,15 +12,23 @@ export function formatCountdown(remainingMs: number): string {
   return formatVideoTime(Math.ceil(remainingMs / millisecondsInSecond) * millisecondsInSecond);
 }
 
-export function describeNextBlock(block: TimerBlock | undefined): string {
-  if (!block) return 'Last block';
-  const minutes = Math.max(1, Math.round(block.durationMs / millisecondsInMinute));
-  return `Next: ${block.title} · ${minutes} min`;
+export function formatBlockLength({ durationMs }: Pick<TimerBlock, 'durationMs'>): string {
+  return `${Math.max(1, Math.round(durationMs / millisecondsInMinute))} min`;
 }
 
-/** Whole minutes late; negative when early. Less than a minute either way is on time. */
+export function describeNextBlock(block: TimerBlock | undefined): string {
+  return block ? `Next: ${block.title} · ${formatBlockLength(block)}` : 'Last block';
+}
+
+/**
+ * Minutes late, as the difference of the two clock times on show; negative when early. Less than a
+ * minute either way is on time.
+ */
 export function getLateMinutes(finishMs: number, deadlineMs: number): number {
-  return Math.trunc((finishMs - deadlineMs) / millisecondsInMinute);
+  if (Math.abs(finishMs - deadlineMs) < millisecondsInMinute) return 0;
+  return (
+    Math.floor(finishMs / millisecondsInMinute) - Math.floor(deadlineMs / millisecondsInMinute)
+  );
 }
 
 export function describeLateness(lateMinutes: number): string {

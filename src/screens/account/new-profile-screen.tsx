@@ -12,7 +12,7 @@ import { useBackButton } from '@/hooks/use-back-button';
 
 /** The last step of signing up. */
 export function NewProfileScreen({ signIn }: { signIn: SignIn }): ReactElement {
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(profileFormSchema),
     defaultValues: { displayName: '' },
   });
@@ -35,7 +35,7 @@ export function NewProfileScreen({ signIn }: { signIn: SignIn }): ReactElement {
         </>
       }
     >
-      <ProfileFields control={control} />
+      <ProfileFields control={control} onRolePicked={() => setFocus('displayName')} />
     </Screen>
   );
 }

@@ -1,23 +1,20 @@
-import { format } from 'date-fns/format';
 import { type ReactElement, useState } from 'react';
 
+import { RevisionPreview } from '@/components/library/revision-preview';
+import { RevisionRow, VersionRow } from '@/components/library/version-row';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { EmptyView } from '@/components/ui/empty-view';
-import { ListRow } from '@/components/ui/list-row';
 import { QueryView } from '@/components/ui/query-view';
 import { RowGroup } from '@/components/ui/row-group';
 import { Screen } from '@/components/ui/screen';
 import { useShowToast } from '@/context/toast-context';
 import type { Revision } from '@/contracts/api.gen';
 import { LIMITS } from '@/contracts/limits.gen';
+import { formatEditTime } from '@/domain/library/item-labels';
 import { useItem } from '@/hooks/library/use-item';
 import { useRestoreRevision, useRevisions } from '@/hooks/library/use-item-history';
 import { getErrorMessage } from '@/services/api/error-messages';
 import type { RootScreenProps } from '@/types/routes';
-
-function formatEditTime({ editedAt }: Revision): string {
-  return format(editedAt, 'PP, p');
-}
 
 export function ItemHistoryScreen({
   route,
@@ -25,7 +22,8 @@ export function ItemHistoryScreen({
 }: RootScreenProps<'ItemHistory'>): ReactElement {
   const { itemId } = route.params;
   const showToast = useShowToast();
-  const { data: item, localState } = useItem(itemId);
+  const itemQuery = useItem(itemId);
+  const { data: item, localState } = itemQuery;
   const query = useRevisions(itemId);
   const restoreRevision = useRestoreRevision(itemId);
   const [selected, setSelected] = useState<Revision | null>(null);
@@ -51,7 +49,16 @@ export function ItemHistoryScreen({
       onBack={navigation.goBack}
       onRefresh={query.refetch}
     >
-      <QueryView query={query}>
+      {item && (
+        <RowGroup>
+          <VersionRow
+            title={localState ? 'Your changes on this phone' : 'Current version'}
+            version={item}
+            details={formatEditTime(item.updatedAt)}
+          />
+        </RowGroup>
+      )}
+      <QueryView query={item ? query : { ...itemQuery, data: undefined }}>
         {(revisions) =>
           revisions.length === 0 ? (
             <EmptyView
@@ -64,15 +71,15 @@ export function ItemHistoryScreen({
               title="Earlier versions"
               footnote={`The last ${LIMITS.revisionMaxCount} versions are kept.`}
             >
-              {revisions.map((revision) => (
-                <ListRow
-                  key={revision.id}
-                  icon="time-outline"
-                  title={formatEditTime(revision)}
-                  subtitle={`${revision.title} · ${revision.editorName ?? 'Deleted user'}`}
-                  onPress={() => setSelected(revision)}
-                />
-              ))}
+              {item &&
+                revisions.map((revision) => (
+                  <RevisionRow
+                    key={revision.id}
+                    item={item}
+                    revision={revision}
+                    onPress={() => setSelected(revision)}
+                  />
+                ))}
             </RowGroup>
           )
         }
@@ -81,13 +88,15 @@ export function ItemHistoryScreen({
         isOpen={selected !== null}
         onClose={closeSheet}
         title="Restore this version?"
-        message={`Everyone will see the version of ${selected && formatEditTime(selected)}. The current one stays in the history${localState ? ', but the unsynced changes on this phone are discarded' : ''}.`}
+        message={`Everyone will see the version of ${selected && formatEditTime(selected.editedAt)}. The current one stays in the history${localState ? ', but the unsynced changes on this phone are discarded' : ''}.`}
         confirmLabel="Restore"
         isDestructive={localState !== undefined}
         isBusy={restoreRevision.isPending}
         error={restoreRevision.error ? getErrorMessage(restoreRevision.error) : undefined}
         onConfirm={() => selected && restore(selected)}
-      />
+      >
+        {item && selected && <RevisionPreview item={item} revision={selected} />}
+      </ConfirmSheet>
     </Screen>
   );
 }

@@ -1,14 +1,13 @@
 import { useState, type ReactElement } from 'react';
 
+import { CreateActionList } from '@/components/library/create-action-list';
 import { ItemCardGrid, ItemGridSkeleton } from '@/components/library/item-card-grid';
 import { LibraryCountStrip } from '@/components/library/library-count-strip';
 import { PendingJoinList } from '@/components/teams/pending-join-list';
 import { TeamList } from '@/components/teams/team-list';
 import { ActionMenu } from '@/components/ui/action-menu';
 import { IconButton } from '@/components/ui/icon-button';
-import { ListRow } from '@/components/ui/list-row';
 import { QueryView } from '@/components/ui/query-view';
-import { RowGroup } from '@/components/ui/row-group';
 import { Screen } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
 import { getGreeting } from '@/domain/account/greeting';
@@ -61,11 +60,7 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement
             items.length > 0 ? (
               <ItemCardGrid items={items.slice(0, RECENT_ITEM_COUNT)} onOpenItem={openItem} />
             ) : (
-              <RowGroup title="Start something">
-                {createActions.map(({ label, ...rowProps }) => (
-                  <ListRow key={label} title={label} {...rowProps} />
-                ))}
-              </RowGroup>
+              <CreateActionList actions={createActions} />
             )
           }
         </QueryView>

@@ -31,7 +31,7 @@ export function HubScreen({ navigation }: TabScreenProps<'Hub'>): ReactElement {
   const hubQuery = useHub(team.id);
   const { refreshTeams } = useTeamCache();
   const { onBack, openSwitcher, switcher } = useTeamHeader();
-  const { openItem } = useItemNavigation();
+  const { openItem, createActions } = useItemNavigation();
   const openEvent = useOpenEvent();
   const isCoachAccount = useCurrentUser().role === 'coach';
   const joinRequestCount = hubQuery.data?.joinRequestCount ?? 0;
@@ -91,6 +91,7 @@ export function HubScreen({ navigation }: TabScreenProps<'Hub'>): ReactElement {
       {hubQuery.data && (
         <HubLibrary
           items={hubQuery.data.recentItems}
+          createActions={isTeamCoach(team) ? createActions : []}
           onOpenItem={openItem}
           onOpenLibrary={() => navigation.navigate('TeamLibrary')}
         />

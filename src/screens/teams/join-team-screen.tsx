@@ -6,6 +6,8 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { EmptyView } from '@/components/ui/empty-view';
 import { FormTextField } from '@/components/ui/form-text-field';
+import { ListRow } from '@/components/ui/list-row';
+import { RowGroup } from '@/components/ui/row-group';
 import { Screen } from '@/components/ui/screen';
 import { TYPOGRAPHY } from '@/constants/theme';
 import { joinFormSchema } from '@/domain/teams/team-forms';
@@ -34,7 +36,7 @@ export function JoinTeamScreen({ navigation, route }: RootScreenProps<'JoinTeam'
         <EmptyView
           icon="hourglass-outline"
           title="Request sent"
-          message={`${joinTeam.data.teamName} approves new members. The team will appear here once a coach lets you in.`}
+          message={`${joinTeam.data.teamName} approves new members. It will appear among your teams once a coach lets you in.`}
           action={{ label: 'Done', onPress: navigation.goBack }}
         />
       </Screen>
@@ -60,6 +62,19 @@ export function JoinTeamScreen({ navigation, route }: RootScreenProps<'JoinTeam'
         onSubmitEditing={() => void submit()}
         style={styles.code}
       />
+      <RowGroup title="What you get">
+        <ListRow
+          icon="calendar-outline"
+          title="Calendar"
+          subtitle="Practices and games, and who is going"
+        />
+        <ListRow icon="chatbubbles-outline" title="Chat" subtitle="One thread for the whole team" />
+        <ListRow
+          icon="albums-outline"
+          title="Library"
+          subtitle="The drills, plans and video your coaches share"
+        />
+      </RowGroup>
     </Screen>
   );
 }

@@ -1,18 +1,17 @@
 import { type ReactElement, useCallback, useEffect, useRef, useState } from 'react';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
+import { PracticeSummary } from '@/components/timer/practice-summary';
 import { ProjectedFinish } from '@/components/timer/projected-finish';
 import { TimerBlockContent } from '@/components/timer/timer-block-content';
 import { TimerClock } from '@/components/timer/timer-clock';
 import { TimerControls } from '@/components/timer/timer-controls';
 import { Button } from '@/components/ui/button';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
-import { EmptyView } from '@/components/ui/empty-view';
 import { PermissionNotice } from '@/components/ui/permission-notice';
 import { Screen } from '@/components/ui/screen';
 import { useServices } from '@/context/services-context';
 import { useShowToast } from '@/context/toast-context';
-import { formatCount } from '@/domain/library/item-labels';
 import { getPosition } from '@/domain/timer/practice-timer';
 import { TICK_INTERVAL_MS } from '@/domain/timer/timer-labels';
 import { useNow } from '@/hooks/calendar/use-now';
@@ -55,17 +54,22 @@ function TimerView({ record, navigation }: ScreenProps & { record: TimerRecord }
 
   if (!block) {
     return (
-      <Screen title={timer.planTitle} hasOfflineNotice={false} onBack={endPractice}>
-        <EmptyView
-          icon="trophy-outline"
-          title="Practice complete"
-          message={`That’s ${formatCount(blocks.length, 'block')} done.`}
-          action={{ label: 'Done', onPress: endPractice }}
-          secondaryAction={{
-            label: 'Back to the last block',
-            onPress: () => timerService.applyAction('back'),
-          }}
-        />
+      <Screen
+        title={timer.planTitle}
+        hasOfflineNotice={false}
+        onBack={endPractice}
+        footer={
+          <>
+            <Button label="Done" onPress={endPractice} />
+            <Button
+              label="Back to the last block"
+              variant="ghost"
+              onPress={() => timerService.applyAction('back')}
+            />
+          </>
+        }
+      >
+        <PracticeSummary timer={timer} />
       </Screen>
     );
   }

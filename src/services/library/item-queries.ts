@@ -28,6 +28,8 @@ export const itemKeys = {
   sourceClips: (videoId: string) => ['items', 'source-clips', videoId],
   tags: ['items', 'tags'],
   sharing: (itemId: string) => ['items', 'sharing', itemId],
+  /** Outside `all`, since a revision never changes. */
+  revision: (revisionId: string) => ['revisions', revisionId],
   revisions: (itemId: string) => ['items', 'revisions', itemId],
 };
 

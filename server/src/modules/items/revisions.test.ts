@@ -125,3 +125,24 @@ describe('revisions', () => {
     expectStatus(await staff.post(`/items/${drawing.id}/revisions/${revision.id}/restore`), 404);
   });
 });
+
+describe('the body of a revision', () => {
+  async function createRevision() {
+    const drawing = await createSharedDrawing();
+    await editItem(owner, drawing, { title: 'Second', frames: [{ shapes: [] }] });
+    const [revision] = await listRevisions(owner, drawing);
+    return { drawing, path: `/items/${drawing.id}/revisions/${revision.id}` };
+  }
+
+  it('is the content that was replaced', async () => {
+    const { drawing, path } = await createRevision();
+
+    expect((await owner.get(path)).body).toMatchObject({ title: 'First', frames: drawing.frames });
+  });
+
+  it('is hidden from an editor who did not write it', async () => {
+    const { path } = await createRevision();
+
+    expectStatus(await staff.get(path), 404);
+  });
+});

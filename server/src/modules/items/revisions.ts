@@ -5,6 +5,7 @@ import { ApiError } from '../../lib/api-error.js';
 import { selectDisplayName } from './columns.js';
 import { lockItem, requireItemAccess } from './guards.js';
 import { replaceVersion } from './replace-version.js';
+import { type ItemBody, itemBodySchema } from './schemas/body.js';
 import type { Revision } from './schemas/item.js';
 
 /** The owner sees every revision; another editor only the versions that they wrote. */
@@ -49,6 +50,32 @@ export async function listRevisions(
   return findRevisions(database, matchVisibleRevisions(item, userId));
 }
 
+async function requireRevision(
+  executor: Executor,
+  userId: string,
+  item: ItemRow,
+  revisionId: string,
+): Promise<typeof itemRevisions.$inferSelect> {
+  const [revision] = await executor
+    .select()
+    .from(itemRevisions)
+    .where(and(eq(itemRevisions.id, revisionId), matchVisibleRevisions(item, userId)));
+  if (!revision) throw new ApiError('not_found', `Item ${item.id} has no revision ${revisionId}`);
+  return revision;
+}
+
+export async function getRevisionBody(
+  database: Database,
+  userId: string,
+  itemId: string,
+  revisionId: string,
+): Promise<ItemBody> {
+  const item = await requireItemAccess(database, userId, itemId, 'edit');
+  const { content, ...columns } = await requireRevision(database, userId, item, revisionId);
+  // Parsing drops the columns that are not part of a body.
+  return itemBodySchema.parse({ ...columns, ...content });
+}
+
 /** Saves the revision as a new version, so the version that it replaces is restorable in turn. */
 export async function restoreRevision(
   database: Database,
@@ -59,11 +86,7 @@ export async function restoreRevision(
   await database.transaction(async (transaction) => {
     await lockItem(transaction, itemId);
     const item = await requireItemAccess(transaction, userId, itemId, 'edit');
-    const [revision] = await transaction
-      .select()
-      .from(itemRevisions)
-      .where(and(eq(itemRevisions.id, revisionId), matchVisibleRevisions(item, userId)));
-    if (!revision) throw new ApiError('not_found', `Item ${itemId} has no revision ${revisionId}`);
+    const revision = await requireRevision(transaction, userId, item, revisionId);
     await replaceVersion(transaction, userId, item, revision);
   });
 }

@@ -4,10 +4,12 @@ import { idParamsSchema, idSchema, noContentSchema } from '../../lib/schemas.js'
 import { deleteItem } from './delete-item.js';
 import { getItem } from './details.js';
 import { duplicateItem } from './duplicate-item.js';
-import { findRevision, listRevisions, restoreRevision } from './revisions.js';
+import { findRevision, getRevisionBody, listRevisions, restoreRevision } from './revisions.js';
 import { saveItem } from './save-item.js';
 import { itemBodySchema } from './schemas/body.js';
 import { itemSchema, revisionSchema } from './schemas/item.js';
+
+const revisionParamsSchema = idParamsSchema.extend({ revisionId: idSchema });
 
 export const itemRoutes: FastifyPluginAsyncZod = async (app) => {
   const { database } = app;
@@ -82,12 +84,24 @@ export const itemRoutes: FastifyPluginAsyncZod = async (app) => {
     }),
   );
 
+  app.get(
+    '/items/:id/revisions/:revisionId',
+    {
+      schema: {
+        operationId: 'getRevisionBody',
+        params: revisionParamsSchema,
+        response: { 200: itemBodySchema },
+      },
+    },
+    ({ user, params }) => getRevisionBody(database, user.id, params.id, params.revisionId),
+  );
+
   app.post(
     '/items/:id/revisions/:revisionId/restore',
     {
       schema: {
         operationId: 'restoreRevision',
-        params: idParamsSchema.extend({ revisionId: idSchema }),
+        params: revisionParamsSchema,
         response: { 200: itemSchema },
       },
     },

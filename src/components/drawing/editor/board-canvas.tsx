@@ -23,7 +23,7 @@ interface BoardCanvasProps {
 function getHint({ content: { frames }, shapes }: BoardEditor, tool: Tool): string | undefined {
   if (tool === 'select' || frames.length > 1) return undefined;
   if (tool.type === 'player' && shapes.length === 0)
-    return 'Tap to place players. Board has formations.';
+    return 'Tap to add players, or pick a formation in Board';
   if (tool.type === 'arrow' && shapes.every(({ type }) => type !== 'arrow'))
     return 'Drag from a player to draw an arrow';
   return undefined;

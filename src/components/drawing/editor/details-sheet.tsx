@@ -23,8 +23,17 @@ export function DetailsSheet({
   action,
   ...sheetProps
 }: DetailsSheetProps): ReactElement {
+  function focusEmptyTitle(): void {
+    if (!form.getValues('title')) form.setFocus('title');
+  }
+
   return (
-    <Sheet {...sheetProps} title="Details" footer={<Button {...action} />}>
+    <Sheet
+      {...sheetProps}
+      title="Details"
+      onOpened={focusEmptyTitle}
+      footer={<Button {...action} />}
+    >
       <SegmentedControl label="Kind" options={KIND_OPTIONS} value={kind} onChange={setKind} />
       <ItemDetailsFields
         control={form.control}

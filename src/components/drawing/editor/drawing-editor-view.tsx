@@ -40,7 +40,7 @@ export function DrawingEditorView({
     const outcome = await drawingEditor.save();
     setOpenSheet(outcome === 'invalid' ? 'save' : null);
     if (outcome !== 'saved') return;
-    showToast(`${kindLabel} saved`);
+    showToast(`${kindLabel} saved${itemEditor.isNew ? ' to My Library' : ''}`);
     onSaved();
   }
 

@@ -99,6 +99,7 @@ export function PlanBuilderView({
         itemId={planId}
         teamId={teamId}
         isOpen={openSheet === 'share'}
+        onDone={onSaved}
         onClose={closeSheet}
       />
       <LeaveEditorMenu

@@ -55,15 +55,13 @@ export function DrawingPlayer({
   return (
     <View style={[styles.player, stageHeight === undefined && styles.fill, style]}>
       <View
+        accessible
+        role="img"
+        aria-label={`Frame ${stepIndex + 1} of ${frames.length}: ${summary}`}
         onLayout={handleLayout}
         style={stageHeight === undefined ? styles.fill : { height: stageHeight }}
       >
-        {size && (
-          <AnimationStage
-            {...{ canvas, timeline, size, time, stepIndex }}
-            label={`Frame ${stepIndex + 1} of ${frames.length}: ${summary}`}
-          />
-        )}
+        {size && <AnimationStage {...{ canvas, timeline, size, time, stepIndex }} />}
       </View>
       {(isAnimated || renderAccessory) && (
         <View style={styles.controlRow}>

@@ -17,7 +17,10 @@ import {
 } from '../../support/shapes';
 
 function applyActions(frames: Frame[], ...actions: ShapeEditorAction<{ frames: Frame[] }>[]) {
-  return actions.reduce(reduceShapeEditor, createEditorState({ frames }));
+  return actions.reduce(
+    (state, action) => reduceShapeEditor(state, action),
+    createEditorState({ frames }),
+  );
 }
 
 function buildPenStrokes(count: number): Shape[] {

@@ -16,8 +16,6 @@ interface AnimationStageProps extends Pick<Playback, 'time' | 'stepIndex'> {
   canvas: Canvas;
   timeline: Timeline;
   size: Size;
-  /** Describes the current frame to a screen reader. */
-  label: string;
 }
 
 /** The current frame's arrows and equipment, under markers that follow `time`. */
@@ -25,7 +23,6 @@ export function AnimationStage({
   canvas,
   timeline,
   size,
-  label: stageLabel,
   time,
   stepIndex,
 }: AnimationStageProps): ReactElement | null {
@@ -35,7 +32,7 @@ export function AnimationStage({
   return (
     <>
       <GestureDetector gesture={gesture} touchAction={isZoomed ? 'none' : 'pan-y'}>
-        <View accessible role="img" aria-label={stageLabel} style={styles.stage}>
+        <View style={styles.stage}>
           <CanvasView
             canvas={canvas}
             shapes={step.scenery}

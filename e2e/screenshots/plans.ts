@@ -101,7 +101,7 @@ test('the timer', async ({ openApp }) => {
 test('the plan of an event', async ({ openApp }) => {
   const { coach, event } = await createPlannedPractice();
   const page = await openApp(coach, `/teams/${event.teamId}/events/${event.id}`);
-  await page.getByText('Tuesday practice').last().scrollIntoViewIfNeeded();
+  await page.getByText('Available offline').scrollIntoViewIfNeeded();
   await captureScreen(page, 'event-plan');
 
   const body = buildPracticeBody(24 * 60);

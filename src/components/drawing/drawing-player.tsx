@@ -24,8 +24,8 @@ interface DrawingPlayerProps {
   /** Without it, the player fills a parent of fixed height. */
   stageHeight?: number;
   hasFrameStrip?: boolean;
-  /** Shown after the controls, given the index of the frame on show. */
-  renderAccessory?: (frameIndex: number) => ReactNode;
+  /** Shown after the controls, given the index of the frame on show. A still drawing has no controls. */
+  renderAccessory?: (frameIndex: number, isAlone: boolean) => ReactNode;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -66,7 +66,7 @@ export function DrawingPlayer({
       {(isAnimated || renderAccessory) && (
         <View style={styles.controlRow}>
           {isAnimated && <PlaybackControls timeline={timeline} playback={playback} />}
-          {renderAccessory?.(stepIndex)}
+          {renderAccessory?.(stepIndex, !isAnimated)}
         </View>
       )}
       {hasFrameStrip && frames.length > 1 && (

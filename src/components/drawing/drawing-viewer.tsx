@@ -5,6 +5,7 @@ import { DrawingLegend } from '@/components/drawing/drawing-legend';
 import { DrawingPlayer } from '@/components/drawing/drawing-player';
 import type { TitledDrawing } from '@/components/drawing/drawing-poster';
 import { ShareImageSheet } from '@/components/drawing/share-image-sheet';
+import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { RADIUS, SCREEN_GUTTER, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/context/theme-context';
@@ -34,13 +35,18 @@ export function DrawingViewer({ drawing }: DrawingViewerProps): ReactElement {
         orientation="upright"
         stageHeight={Math.round(stageSize.height)}
         hasFrameStrip
-        renderAccessory={(frameIndex) => (
-          <IconButton
-            icon="image-outline"
-            label="Share as image"
-            onPress={() => setSharedFrameIndex(frameIndex)}
-          />
-        )}
+        renderAccessory={(frameIndex, isAlone) => {
+          const action = {
+            icon: 'image-outline',
+            label: 'Share as image',
+            onPress: () => setSharedFrameIndex(frameIndex),
+          } as const;
+          return isAlone ? (
+            <Button {...action} variant="ghost" size="compact" style={styles.fill} />
+          ) : (
+            <IconButton {...action} />
+          );
+        }}
         style={styles.player}
       />
       <DrawingLegend frames={drawing.frames} sport={drawing.sport} />
@@ -54,6 +60,7 @@ export function DrawingViewer({ drawing }: DrawingViewerProps): ReactElement {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  fill: { flex: 1 },
   viewer: { gap: SPACING.lg },
   player: {
     borderColor: colors.border,

@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { SCREEN_GUTTER, SPACING } from '@/constants/theme';
+import { createThemedStyles } from '@/context/theme-context';
 import type { TimerBlock } from '@/domain/timer/practice-timer';
 import { describeNextBlock, formatCountdown } from '@/domain/timer/timer-labels';
 
@@ -26,6 +27,7 @@ export function TimerClock({
   remainingMs,
   isPaused,
 }: TimerClockProps): ReactElement {
+  const styles = useStyles();
   const { width, height } = useWindowDimensions();
   const fontSize = Math.round(Math.min(width * DIGIT_WIDTH_RATIO, height * DIGIT_HEIGHT_RATIO));
   const runningColor = remainingMs <= LAST_MINUTE_MS ? 'warning' : 'text';
@@ -68,7 +70,12 @@ export function TimerClock({
   );
 }
 
-const styles = StyleSheet.create({
-  clock: { paddingHorizontal: SCREEN_GUTTER, paddingBottom: SPACING.sm },
+const useStyles = createThemedStyles(({ colors }) => ({
+  clock: {
+    paddingHorizontal: SCREEN_GUTTER,
+    paddingBottom: SPACING.sm,
+    borderBottomColor: colors.border,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+  },
   next: { marginTop: SPACING.sm },
-});
+}));

@@ -6,7 +6,10 @@ import { Notice } from '@/components/ui/notice';
 import { Sheet } from '@/components/ui/sheet';
 import type { SheetProps } from '@/components/ui/sheet-panel';
 
-export interface ConfirmSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose' | 'title'> {
+export interface ConfirmSheetProps extends Pick<
+  SheetProps,
+  'isOpen' | 'onClose' | 'title' | 'subtitle'
+> {
   message: string;
   confirmLabel: string;
   cancelLabel?: string;

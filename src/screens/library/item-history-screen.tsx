@@ -88,7 +88,8 @@ export function ItemHistoryScreen({
         isOpen={selected !== null}
         onClose={closeSheet}
         title="Restore this version?"
-        message={`Everyone will see the version of ${selected && formatEditTime(selected.editedAt)}. The current one stays in the history${localState ? ', but the unsynced changes on this phone are discarded' : ''}.`}
+        subtitle={selected ? formatEditTime(selected.editedAt) : undefined}
+        message={`Everyone will see it in place of the current one, which stays in the history${localState ? ', but the unsynced changes on this phone are discarded' : ''}.`}
         confirmLabel="Restore"
         isDestructive={localState !== undefined}
         isBusy={restoreRevision.isPending}

@@ -137,7 +137,10 @@ describe('the body of a revision', () => {
   it('is the content that was replaced', async () => {
     const { drawing, path } = await createRevision();
 
-    expect(expectStatus(await owner.get(path), 200)).toMatchObject({ title: 'First', frames: drawing.frames });
+    expect(expectStatus(await owner.get(path), 200)).toMatchObject({
+      title: 'First',
+      frames: drawing.frames,
+    });
   });
 
   it('is hidden from an editor who did not write it', async () => {

@@ -8,7 +8,7 @@ import {
   createPlayer,
   createTeamWithMembers,
 } from '../../../test/builders.js';
-import { openChat, storeMessage } from '../../../test/chat-socket.js';
+import { openChat, postMessages, storeMessage } from '../../../test/chat-socket.js';
 import { expectStatus, getJson } from '../../../test/client.js';
 import { createDrawing, shareItem } from '../../../test/item-builders.js';
 import { setUpTestServer } from '../../../test/test-server.js';

@@ -6,7 +6,10 @@ export interface Point {
 }
 
 const MOVE_COUNT = 12;
-/** Chromium takes a finger that lifts while moving for a fling, and then swallows the next tap. */
+/**
+ * Chromium starts a fling when a touch ends while moving, and then suppresses the next tap. The
+ * events before `touchEnd` are backdated by this time, so the velocity at the end is zero.
+ */
 const REST_BEFORE_LIFT_MS = 120;
 
 function interpolate(start: Point, end: Point, fraction: number): Point {
@@ -32,11 +35,12 @@ async function dispatchTouches(page: Page, steps: Point[][], holdMs = 0): Promis
     await session.send('Input.dispatchTouchEvent', {
       type: index === 0 ? 'touchStart' : 'touchMove',
       touchPoints: points.map((point, id) => ({ ...point, id })),
+      timestamp: (Date.now() - REST_BEFORE_LIFT_MS) / 1000,
     });
+    // The page detects a long press with its own timer, which timestamps do not advance.
     if (index === 0 && holdMs > 0) await page.waitForTimeout(holdMs);
     await page.evaluate(() => new Promise(requestAnimationFrame));
   }
-  await page.waitForTimeout(REST_BEFORE_LIFT_MS);
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await session.detach();
 }

@@ -7,3 +7,10 @@ export interface QueryState<Data> {
   fetchStatus: FetchStatus;
   refetch: () => unknown;
 }
+
+/** A list that loads page by page. */
+export interface PagedList<Row> extends QueryState<Row[]> {
+  refetch: () => Promise<unknown>;
+  loadMore: () => void;
+  isLoadingMore: boolean;
+}

@@ -7,14 +7,14 @@ import { CELL_PADDING, ItemGridSkeleton } from '@/components/library/item-card-g
 import { QueryView } from '@/components/ui/query-view';
 import { SCREEN_GUTTER, SPACING } from '@/constants/theme';
 import type { ItemSummary } from '@/contracts/api.gen';
-import type { ItemList } from '@/hooks/library/use-item-list';
 import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
+import type { PagedList } from '@/types/query-state';
 
 /** New and edited items arrive at the top, where they should be seen. */
 const VISIBLE_POSITION = { disabled: true };
 
 interface ItemCardListProps<Summary> {
-  list: ItemList<Summary>;
+  list: PagedList<Summary>;
   onPressItem: (item: Summary) => void;
   emptyView: ReactElement;
   getFootnote?: (item: Summary) => string | undefined;

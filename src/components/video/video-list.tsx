@@ -8,14 +8,15 @@ import { VideoCard } from '@/components/video/video-card';
 import { VideoIntroduction } from '@/components/video/video-introduction';
 import { THUMBNAIL_HEIGHT } from '@/components/video/video-thumbnail';
 import { RADIUS, SCREEN_GUTTER, SPACING } from '@/constants/theme';
+import type { VideoEntry } from '@/domain/video/video-entry';
 import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
-import type { SourceVideoList } from '@/hooks/video/use-source-videos';
+import type { PagedList } from '@/types/query-state';
 
 /** An imported video arrives at the top, where it should be seen. */
 const VISIBLE_POSITION = { disabled: true };
 
 interface VideoListProps extends Omit<ComponentProps<typeof VideoCard>, 'video'> {
-  list: SourceVideoList;
+  list: PagedList<VideoEntry>;
 }
 
 export function VideoList({ list, ...cardProps }: VideoListProps): ReactElement {

@@ -1,12 +1,10 @@
-import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
+import { usePreference, useSetPreference } from '@/hooks/use-preference';
 
 type CalendarView = 'month' | 'agenda';
 
 const VIEW_KEY = ['calendar-view'];
 
-/** The view that the user chose last. The query cache stores it, so it survives a restart. */
+/** The view that the user chose last. */
 export function useCalendarView(): [CalendarView, (view: CalendarView) => void] {
-  const queryClient = useQueryClient();
-  const { data = 'month' } = useQuery<CalendarView>({ queryKey: VIEW_KEY, queryFn: skipToken });
-  return [data, (view) => void queryClient.setQueryData(VIEW_KEY, view)];
+  return [usePreference<CalendarView>(VIEW_KEY) ?? 'month', useSetPreference(VIEW_KEY)];
 }

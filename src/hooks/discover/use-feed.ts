@@ -4,26 +4,18 @@ import { useCallback, useMemo } from 'react';
 import { useServices } from '@/context/services-context';
 import type { DiscoverSummary } from '@/contracts/api.gen';
 import type { FeedFilters } from '@/domain/discover/feed-filters';
-import type { ItemList } from '@/hooks/library/use-item-list';
+import { toPagedList } from '@/hooks/to-paged-list';
 import { useRefetchOnFocus } from '@/hooks/use-refetch-on-focus';
+import { flattenPages } from '@/services/api/pages';
 import { createFeedQuery, discoverKeys } from '@/services/discover/discover-queries';
+import type { PagedList } from '@/types/query-state';
 
-export function useFeed(filters: FeedFilters): ItemList<DiscoverSummary> {
+export function useFeed(filters: FeedFilters): PagedList<DiscoverSummary> {
   const { api } = useServices();
   const query = useInfiniteQuery(createFeedQuery(api, filters));
-  const pages = query.data?.pages;
+  const items = useMemo(() => flattenPages(query.data), [query.data]);
 
-  return {
-    data: useMemo(() => pages?.flatMap((page) => page.data), [pages]),
-    error: query.error,
-    fetchStatus: query.fetchStatus,
-    refetch: query.refetch,
-    isLoadingMore: query.isFetchingNextPage,
-    loadMore() {
-      // A refetch may be running. Dropping the request then would end the scroll at this page.
-      if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
-    },
-  };
+  return toPagedList(query, items);
 }
 
 /** Refetches a stale feed whenever the calling screen is shown again. */

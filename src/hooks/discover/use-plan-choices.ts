@@ -4,11 +4,12 @@ import { useMemo, useState } from 'react';
 import { useServices } from '@/context/services-context';
 import type { Sport } from '@/contracts/api.gen';
 import { listPlanChoices, type PlanChoice } from '@/domain/discover/plan-choices';
-import { type ItemList, useItemList } from '@/hooks/library/use-item-list';
+import { useItemList } from '@/hooks/library/use-item-list';
 import { createPlannedEventsQuery } from '@/services/plans/planned-events';
+import type { PagedList } from '@/types/query-state';
 
 /** The plans of `sport` in My Library and in the library of `teamId` that the user may edit. */
-export function usePlanChoices(sport: Sport, teamId: string | undefined): ItemList<PlanChoice> {
+export function usePlanChoices(sport: Sport, teamId: string | undefined): PagedList<PlanChoice> {
   const { api } = useServices();
   const filters = { itemType: 'plan', sport } as const;
   const ownList = useItemList({ filters });

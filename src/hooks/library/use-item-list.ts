@@ -6,8 +6,10 @@ import type { ItemSummary } from '@/contracts/api.gen';
 import { type ItemFilters, matchesFilters } from '@/domain/library/item-filters';
 import { useItemPrefetch } from '@/hooks/library/use-item-prefetch';
 import { useLocalSummaries } from '@/hooks/library/use-local-summaries';
-import { createItemListQuery, type ItemPages } from '@/services/library/item-queries';
-import type { QueryState } from '@/types/query-state';
+import { toPagedList } from '@/hooks/to-paged-list';
+import { flattenPages } from '@/services/api/pages';
+import { createItemListQuery } from '@/services/library/item-queries';
+import type { PagedList } from '@/types/query-state';
 
 export interface ItemListOptions {
   /** The team whose library to list. Without one, the list is My Library. */
@@ -17,17 +19,7 @@ export interface ItemListOptions {
   isSavedOnly?: boolean;
 }
 
-export interface ItemList<Summary = ItemSummary> extends QueryState<Summary[]> {
-  refetch: () => Promise<unknown>;
-  loadMore: () => void;
-  isLoadingMore: boolean;
-}
-
 const NO_FILTERS: ItemFilters = {};
-
-function flattenPages(list: ItemPages | undefined): ItemSummary[] | undefined {
-  return list?.pages.flatMap((page) => page.data);
-}
 
 /** Either list may reach further back than the other. `preferred` wins for an item in both. */
 function mergeSummaries(
@@ -44,7 +36,7 @@ export function useItemList({
   teamId,
   filters = NO_FILTERS,
   isSavedOnly = false,
-}: ItemListOptions = {}): ItemList {
+}: ItemListOptions = {}): PagedList<ItemSummary> {
   const { api } = useServices();
   const { itemType, kind, sport, tag } = filters;
   const search = filters.search?.trim() || undefined;
@@ -89,14 +81,5 @@ export function useItemList({
     isAwaitingResponse,
   ]);
 
-  return {
-    data,
-    error: query.error,
-    fetchStatus: query.fetchStatus,
-    refetch: query.refetch,
-    isLoadingMore: query.isFetchingNextPage,
-    loadMore() {
-      if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
-    },
-  };
+  return toPagedList(query, data);
 }

@@ -2,7 +2,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { useServices } from '@/context/services-context';
 import { useShowToast } from '@/context/toast-context';
-import { getErrorMessage } from '@/services/api/error-messages';
+import { useShowError } from '@/hooks/use-show-error';
 
 /** Takes the id of an item whose save was refused, and resolves to the id of the new item. */
 export function useKeepAsNewItem(): UseMutationResult<string, Error, string> {
@@ -11,6 +11,6 @@ export function useKeepAsNewItem(): UseMutationResult<string, Error, string> {
   return useMutation({
     mutationFn: drafts.keepAsNewItem,
     onSuccess: () => showToast('Kept in My Library as a new item'),
-    onError: (error) => showToast(getErrorMessage(error), { tone: 'error' }),
+    onError: useShowError(),
   });
 }

@@ -1,8 +1,6 @@
-import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
-
 import { usePushPermission } from '@/hooks/notifications/use-push-permission';
+import { usePreference, useSetPreference } from '@/hooks/use-preference';
 
-// Kept in the query cache, which is persisted for each user and cleared at sign-out.
 const ANSWERED_KEY = ['push-prompt-answered'];
 
 interface PushPrompt {
@@ -13,12 +11,12 @@ interface PushPrompt {
 
 /** The app's own invitation, which explains notifications before the system asks. Shown once. */
 export function usePushPrompt(): PushPrompt {
-  const queryClient = useQueryClient();
   const { permission, requestPermission } = usePushPermission();
-  const { data: isAnswered } = useQuery<boolean>({ queryKey: ANSWERED_KEY, queryFn: skipToken });
+  const isAnswered = usePreference<boolean>(ANSWERED_KEY);
+  const setIsAnswered = useSetPreference<boolean>(ANSWERED_KEY);
 
   function dismiss(): void {
-    queryClient.setQueryData(ANSWERED_KEY, true);
+    setIsAnswered(true);
   }
 
   return {

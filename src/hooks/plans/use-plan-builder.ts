@@ -1,16 +1,10 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useCallback, useEffect, useRef, useState } from 'react';
-import { useForm, type UseFormReturn } from 'react-hook-form';
+import { useCallback, useEffect, useState } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
 
 import type { PlanBody } from '@/contracts/api.gen';
-import { isSameBody } from '@/domain/library/item-body';
-import {
-  itemDetailsSchema,
-  type ItemDetailsValues,
-  parseDetailsValues,
-  toDetailsValues,
-} from '@/domain/library/item-details';
+import type { ItemDetailsValues } from '@/domain/library/item-details';
 import { findFirstBlockIssue, getTargetError } from '@/domain/plans/plan-validation';
+import { useBodyForm } from '@/hooks/library/use-details-form';
 import type { ItemEditor } from '@/hooks/library/use-item-editor';
 import { createPlanStore, type PlanStore } from '@/services/plans/plan-store';
 
@@ -30,52 +24,31 @@ export function usePlanBuilder(
   itemEditor: ItemEditor<PlanBody>,
 ): PlanBuilder {
   const [store] = useState(() => createPlanStore(initialBody));
-  const form = useForm({
-    defaultValues: toDetailsValues(initialBody),
-    resolver: zodResolver(itemDetailsSchema),
-  });
-  const savedBody = useRef(initialBody);
-  const { update } = itemEditor;
-  const { getValues, subscribe } = form;
-
-  const getBody = useCallback((): PlanBody => {
+  const getContent = useCallback((): PlanBody => {
     const { blockingIssue: _issue, ...fields } = store.getState();
-    return { itemType: 'plan', ...fields, ...parseDetailsValues(getValues()) };
-  }, [store, getValues]);
+    return { ...initialBody, ...fields };
+  }, [initialBody, store]);
+  const { form, hasUnsavedChanges, reportBody, validateDetails, saveBody } = useBodyForm(
+    initialBody,
+    itemEditor,
+    getContent,
+  );
 
-  useEffect(() => {
-    const reportBody = (): void => update(getBody());
-    const unsubscribers = [
-      store.subscribe(reportBody),
-      subscribe({ formState: { values: true }, callback: reportBody }),
-    ];
-    return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
-  }, [store, subscribe, getBody, update]);
+  useEffect(() => store.subscribe(reportBody), [store, reportBody]);
 
   async function save(): Promise<SaveOutcome> {
-    let invalidPart: SaveOutcome | undefined;
-    await form.handleSubmit(
-      () => undefined,
-      (errors) => (invalidPart = errors.title ? 'title' : 'details'),
-    )();
+    const invalidPart = await validateDetails();
     if (invalidPart) return invalidPart;
 
-    const body = getBody();
-    if (getTargetError(body.targetMinutes)) return 'target';
-    const blockingIssue = findFirstBlockIssue(body.blocks);
+    const { targetMinutes, blocks } = store.getState();
+    if (getTargetError(targetMinutes)) return 'target';
+    const blockingIssue = findFirstBlockIssue(blocks);
     if (blockingIssue) {
       store.setState({ blockingIssue });
       return 'block';
     }
-    if (!(await itemEditor.save(body))) return 'failed';
-    savedBody.current = body;
-    return 'saved';
+    return saveBody();
   }
 
-  return {
-    store,
-    form,
-    save,
-    hasUnsavedChanges: () => itemEditor.hasDraft || !isSameBody(getBody(), savedBody.current),
-  };
+  return { store, form, save, hasUnsavedChanges };
 }

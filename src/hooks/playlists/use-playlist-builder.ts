@@ -1,17 +1,11 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useCallback, useEffect, useRef, useState } from 'react';
-import { useForm, type UseFormReturn } from 'react-hook-form';
+import { useCallback, useState } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
 
 import type { ItemSummary, PlaylistBody } from '@/contracts/api.gen';
 import { LIMITS } from '@/contracts/limits.gen';
-import { isSameBody } from '@/domain/library/item-body';
-import {
-  itemDetailsSchema,
-  type ItemDetailsValues,
-  parseDetailsValues,
-  toDetailsValues,
-} from '@/domain/library/item-details';
+import type { ItemDetailsValues } from '@/domain/library/item-details';
 import { moveElement } from '@/domain/move-element';
+import { useBodyForm } from '@/hooks/library/use-details-form';
 import type { ItemEditor } from '@/hooks/library/use-item-editor';
 
 /** `failed` has been reported in a toast. The others name the invalid part of the playlist. */
@@ -35,28 +29,15 @@ export function usePlaylistBuilder(
 ): PlaylistBuilder {
   const [sport, setSport] = useState(initialBody.sport);
   const [clipIds, setClipIds] = useState(() => [...new Set(initialBody.clipIds)]);
-  const form = useForm({
-    defaultValues: toDetailsValues(initialBody),
-    resolver: zodResolver(itemDetailsSchema),
-  });
-  const savedBody = useRef(initialBody);
-  const { update } = itemEditor;
-  const { getValues, subscribe } = form;
-
-  const getBody = useCallback(
-    (): PlaylistBody => ({
-      itemType: 'playlist',
-      sport,
-      clipIds,
-      ...parseDetailsValues(getValues()),
-    }),
-    [sport, clipIds, getValues],
+  const getContent = useCallback(
+    () => ({ ...initialBody, sport, clipIds }),
+    [initialBody, sport, clipIds],
   );
-
-  useEffect(() => {
-    update(getBody());
-    return subscribe({ formState: { values: true }, callback: () => update(getBody()) });
-  }, [subscribe, getBody, update]);
+  const { form, hasUnsavedChanges, validateDetails, saveBody } = useBodyForm(
+    initialBody,
+    itemEditor,
+    getContent,
+  );
 
   const removeClip = useCallback(
     (clipId: string) => setClipIds((ids) => ids.filter((id) => id !== clipId)),
@@ -71,7 +52,7 @@ export function usePlaylistBuilder(
       (fromIndex, toIndex) => setClipIds((ids) => moveElement(ids, fromIndex, toIndex)),
       [],
     ),
-    hasUnsavedChanges: () => itemEditor.hasDraft || !isSameBody(getBody(), savedBody.current),
+    hasUnsavedChanges,
 
     toggleClip(clip) {
       if (clipIds.includes(clip.id)) {
@@ -86,16 +67,9 @@ export function usePlaylistBuilder(
     },
 
     async save() {
-      let invalidPart: SaveOutcome | undefined = clipIds.length === 0 ? 'clips' : undefined;
-      await form.handleSubmit(
-        () => undefined,
-        (errors) => (invalidPart = errors.title ? 'title' : 'details'),
-      )();
+      const invalidPart = await validateDetails();
       if (invalidPart) return invalidPart;
-      const body = getBody();
-      if (!(await itemEditor.save(body))) return 'failed';
-      savedBody.current = body;
-      return 'saved';
+      return clipIds.length === 0 ? 'clips' : saveBody();
     },
   };
 }

@@ -47,3 +47,8 @@ export function isTransientError(error: unknown): boolean {
     error instanceof ApiError && (error.status >= 500 || hasStatus(error, NO_RESPONSE_STATUS, 429))
   );
 }
+
+/** True when the server rejected the request itself, so that a retry would fail too. */
+export function isRefusalError(error: unknown): error is ApiError {
+  return error instanceof ApiError && !isTransientError(error);
+}

@@ -1,9 +1,5 @@
 import { LIMITS } from '@/contracts/limits.gen';
-
-interface Page<Row> {
-  data: Row[];
-  nextCursor: string | null;
-}
+import type { Page } from '@/services/api/pages';
 
 /** Concatenates every page of a list that is small enough to show at once. */
 export async function fetchAllPages<Row>(

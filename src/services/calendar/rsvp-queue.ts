@@ -4,7 +4,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { RSVP_STATUSES } from '@/constants/calendar';
 import type { UserScopedService } from '@/services/account/user-scoped-service';
-import { ApiError, isTransientError } from '@/services/api/api-error';
+import { type ApiError, isRefusalError } from '@/services/api/api-error';
 import type { Api } from '@/services/api/create-api';
 import { unwrap } from '@/services/api/unwrap';
 import { createBackgroundSync } from '@/services/background-sync';
@@ -22,7 +22,7 @@ const queuedRsvpSchema = z.object({
   status: z.enum(RSVP_STATUSES),
 });
 
-export type QueuedRsvp = z.infer<typeof queuedRsvpSchema>;
+type QueuedRsvp = z.infer<typeof queuedRsvpSchema>;
 
 /** Sends RSVPs when the server is reachable, also after a restart. */
 export interface RsvpQueue extends UserScopedService {
@@ -56,7 +56,7 @@ export function createRsvpQueue(api: Api, queryClient: QueryClient): RsvpQueue {
       await unwrap(api.PUT('/events/{id}/rsvp', { params, body: { status, userId } }));
       if (isCurrent()) cacheRsvp(queryClient, rsvp);
     } catch (error) {
-      if (!(error instanceof ApiError) || isTransientError(error)) {
+      if (!isRefusalError(error)) {
         isRetrying.setState(true);
         throw error;
       }
@@ -79,7 +79,7 @@ export function createRsvpQueue(api: Api, queryClient: QueryClient): RsvpQueue {
     enqueueRsvp(rsvp) {
       // An RSVP that the phone could not store is still sent from memory.
       rsvps.put({ ...rsvp, id: getRsvpId(rsvp.eventId, rsvp.userId) }).catch(() => undefined);
-      sync.run();
+      void sync.run();
     },
     async start(userId) {
       await rsvps.open(userId);

@@ -41,7 +41,7 @@ export function createChatService(options: ChatServiceOptions): ChatService {
   });
   const chats = new Map<string, TeamChat>();
   let memberTeamIds: string[] = [];
-  let unsubscribes: (() => void)[] = [];
+  let unsubscribers: (() => void)[] = [];
 
   function getTeamChat(teamId: string): TeamChat {
     const chat =
@@ -92,12 +92,12 @@ export function createChatService(options: ChatServiceOptions): ChatService {
     async start(userId) {
       await Promise.all([outbox.open(userId), composerDrafts.open(userId)]);
       // Either event skips what remains of the reconnect delay.
-      unsubscribes = [onlineManager, focusManager].map((manager) =>
+      unsubscribers = [onlineManager, focusManager].map((manager) =>
         manager.subscribe(updateConnections),
       );
     },
     stop() {
-      unsubscribes.forEach((unsubscribe) => unsubscribe());
+      unsubscribers.forEach((unsubscribe) => unsubscribe());
       chats.forEach((chat) => chat.disconnect());
       chats.clear();
       memberTeamIds = [];

@@ -1,13 +1,13 @@
 import type { MessageSendFrameInput, ServerFrame } from '@/contracts/api.gen';
 import { LIMITS } from '@/contracts/limits.gen';
 import { zServerFrame } from '@/contracts/zod.gen';
+import { getRetryDelayMs } from '@/services/backoff';
 import type { OpenSocket, Socket } from '@/types/socket';
 
 /** For the handshake, and for the first frame after a send. */
 const RESPONSE_TIMEOUT_MS = 8000;
 const HEARTBEAT_TIMEOUT_MS = 2.5 * LIMITS.chatHeartbeatIntervalMs;
-const MIN_RETRY_DELAY_MS = 500;
-const MAX_RETRY_DELAY_MS = 8000;
+const BACKOFF = { firstDelayMs: 500, maxDelayMs: 8000 };
 
 interface ChatSocketOptions {
   url: string;
@@ -23,11 +23,11 @@ export interface ChatSocket {
   /** Connects at once, unless the socket is open or opening. */
   connect(): void;
   disconnect(): void;
-  /** Does nothing unless the socket is open; `onOpen` is the moment to resend. */
+  /** Does nothing unless the socket is open; resend from `onOpen`. */
   sendFrame(frame: MessageSendFrameInput): void;
 }
 
-/** Returns undefined for a frame that this version of the app does not know. */
+/** Returns undefined for a frame whose type this version of the app does not support. */
 function parseFrame(text: string): ServerFrame | undefined {
   try {
     return zServerFrame.parse(JSON.parse(text));
@@ -37,12 +37,11 @@ function parseFrame(text: string): ServerFrame | undefined {
 }
 
 /** The jitter keeps all phones from reconnecting together after a server restart. */
-function getRetryDelayMs(failureCount: number): number {
-  const ceilingMs = Math.min(MIN_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS);
-  return ceilingMs * (0.5 + Math.random() / 2);
+function getReconnectDelayMs(failureCount: number): number {
+  return getRetryDelayMs(BACKOFF, failureCount) * (0.5 + Math.random() / 2);
 }
 
-/** One team's socket, which replaces itself when it closes or goes silent. */
+/** One team's socket, which reconnects after a close or a timeout. */
 export function createChatSocket(options: ChatSocketOptions): ChatSocket {
   let socket: Socket | undefined;
   let isOpen = false;
@@ -64,7 +63,7 @@ export function createChatSocket(options: ChatSocketOptions): ChatSocket {
 
   function handleDrop(): void {
     disconnect();
-    restartTimer(connect, getRetryDelayMs(failureCount));
+    restartTimer(connect, getReconnectDelayMs(failureCount));
     failureCount += 1;
     options.onDrop();
   }

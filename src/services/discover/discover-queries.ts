@@ -1,5 +1,4 @@
 import type {
-  InfiniteData,
   QueryClient,
   QueryKey,
   UseInfiniteQueryOptions,
@@ -9,6 +8,7 @@ import type {
 import type { DiscoverItem, DiscoverPage, DiscoverSummary } from '@/contracts/api.gen';
 import type { FeedFilters } from '@/domain/discover/feed-filters';
 import type { Api } from '@/services/api/create-api';
+import { CURSOR_PAGINATION, type Pages, mapPages } from '@/services/api/pages';
 import { unwrap } from '@/services/api/unwrap';
 import { itemKeys } from '@/services/library/item-queries';
 import { LONG_LIST_QUERY, TRANSIENT_QUERY } from '@/services/storage/query-cache';
@@ -18,7 +18,7 @@ const FEED_STALE_TIME_MS = 60_000;
 /** A few screens of cards. Each entry carries the shapes of its picture. */
 const FEED_PAGE_SIZE = 20;
 
-export type FeedPages = InfiniteData<DiscoverPage, string | null>;
+type FeedPages = Pages<DiscoverSummary>;
 
 /** Prefixed with `itemKeys.all`, so that publishing, saving and deleting refetch them. */
 export const discoverKeys = {
@@ -35,8 +35,7 @@ export function createFeedQuery(
     ...(filters.search ? TRANSIENT_QUERY : LONG_LIST_QUERY),
     queryKey: discoverKeys.feed(filters),
     staleTime: FEED_STALE_TIME_MS,
-    initialPageParam: null,
-    getNextPageParam: (page) => page.nextCursor,
+    ...CURSOR_PAGINATION,
     queryFn({ pageParam, signal }) {
       const query = { ...filters, limit: FEED_PAGE_SIZE, cursor: pageParam ?? undefined };
       return unwrap(api.GET('/discover', { params: { query }, signal }));
@@ -56,16 +55,8 @@ export function removeFromFeeds(
   queryClient: QueryClient,
   isRemoved: (item: DiscoverSummary) => boolean,
 ): void {
-  queryClient.setQueriesData<FeedPages>(
-    { queryKey: discoverKeys.feeds },
-    (feed) =>
-      feed && {
-        ...feed,
-        pages: feed.pages.map((page) => ({
-          ...page,
-          data: page.data.filter((item) => !isRemoved(item)),
-        })),
-      },
+  queryClient.setQueriesData<FeedPages>({ queryKey: discoverKeys.feeds }, (feed) =>
+    mapPages(feed, (items) => items.filter((item) => !isRemoved(item))),
   );
 }
 

@@ -10,7 +10,7 @@ import {
   queuedWriteSchema,
 } from '@/domain/library/local-edit';
 import type { UserScopedService } from '@/services/account/user-scoped-service';
-import { ApiError, isTransientError } from '@/services/api/api-error';
+import { isTransientError, isRefusalError } from '@/services/api/api-error';
 import type { Api } from '@/services/api/create-api';
 import { unwrap } from '@/services/api/unwrap';
 import { cacheItem, getCachedItem } from '@/services/library/item-cache';
@@ -79,7 +79,7 @@ export function createDraftService({
       );
       await acceptWrite(write, stored);
     } catch (error) {
-      if (!(error instanceof ApiError) || isTransientError(error)) throw error;
+      if (!isRefusalError(error)) throw error;
       // Another save, or the end of the session, may have replaced the write meanwhile.
       if (writes.get(id) !== write) return;
       const refused = { ...write, refusal: { status: error.status, code: error.code } };

@@ -1,8 +1,10 @@
 import { partialMatchKey, type QueryClient, type QueryKey } from '@tanstack/react-query';
 
-import type { Item, ItemSummary, SourceClip } from '@/contracts/api.gen';
+import type { Item, SourceClip } from '@/contracts/api.gen';
 import { summarizeItem } from '@/domain/library/item-summary';
+import { mapPages } from '@/services/api/pages';
 import { itemKeys, type ItemPages } from '@/services/library/item-queries';
+import { teamKeys } from '@/services/teams/team-keys';
 
 export function getCachedItem(queryClient: QueryClient, itemId: string): Item | undefined {
   return queryClient.getQueryData<Item>(itemKeys.detail(itemId));
@@ -24,15 +26,7 @@ export function isDrawingOrPlanQuery({
 /** Team queries are included because the Hub and the calendar embed item summaries. */
 export function invalidateItems(queryClient: QueryClient): void {
   void queryClient.invalidateQueries({ queryKey: itemKeys.all });
-  void queryClient.invalidateQueries({ queryKey: ['teams'] });
-}
-
-function mapPages(
-  list: ItemPages | undefined,
-  mapItems: (items: ItemSummary[], pageIndex: number) => ItemSummary[],
-): ItemPages | undefined {
-  const pages = list?.pages.map((page, index) => ({ ...page, data: mapItems(page.data, index) }));
-  return list && pages && { ...list, pages };
+  void queryClient.invalidateQueries({ queryKey: teamKeys.all });
 }
 
 /** Shows a stored item in the cached lists at once, so that it stays visible until they refetch. */

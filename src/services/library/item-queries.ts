@@ -1,17 +1,13 @@
-import type {
-  InfiniteData,
-  QueryKey,
-  UseInfiniteQueryOptions,
-  UseQueryOptions,
-} from '@tanstack/react-query';
+import type { QueryKey, UseInfiniteQueryOptions, UseQueryOptions } from '@tanstack/react-query';
 
-import type { Item, ItemPage } from '@/contracts/api.gen';
+import type { Item, ItemPage, ItemSummary } from '@/contracts/api.gen';
 import type { ItemFilters } from '@/domain/library/item-filters';
 import type { Api } from '@/services/api/create-api';
+import { CURSOR_PAGINATION, type Pages } from '@/services/api/pages';
 import { unwrap } from '@/services/api/unwrap';
 import { LONG_LIST_QUERY, TRANSIENT_QUERY } from '@/services/storage/query-cache';
 
-export type ItemPages = InfiniteData<ItemPage, string | null>;
+export type ItemPages = Pages<ItemSummary>;
 
 /** Any query whose key starts with `all` is refetched when an item or a share changes. */
 export const itemKeys = {
@@ -50,8 +46,7 @@ export function createItemListQuery(
   return {
     ...(filters.search ? TRANSIENT_QUERY : LONG_LIST_QUERY),
     queryKey: itemKeys.list(teamId, filters),
-    initialPageParam: null,
-    getNextPageParam: (page) => page.nextCursor,
+    ...CURSOR_PAGINATION,
     queryFn({ pageParam, signal }) {
       const query = { ...filters, cursor: pageParam ?? undefined };
       return teamId

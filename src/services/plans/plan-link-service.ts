@@ -5,13 +5,14 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { CalendarEvent } from '@/contracts/api.gen';
 import { zCalendarEvent } from '@/contracts/zod.gen';
 import type { UserScopedService } from '@/services/account/user-scoped-service';
-import { ApiError, isTransientError } from '@/services/api/api-error';
+import { type ApiError, isRefusalError } from '@/services/api/api-error';
 import type { Api } from '@/services/api/create-api';
 import { unwrap } from '@/services/api/unwrap';
 import { createBackgroundSync } from '@/services/background-sync';
 import type { DraftService } from '@/services/library/draft-service';
 import { getCachedItem } from '@/services/library/item-cache';
 import { createRecordStore, type RecordsById } from '@/services/storage/record-store';
+import { teamKeys } from '@/services/teams/team-keys';
 
 /** `id` is the plan's. `isPlanStored` is set once the plan has reached the server. */
 const planLinkSchema = z.object({
@@ -58,9 +59,9 @@ export function createPlanLinkService({
       const params = { path: { id: event.id } };
       await unwrap(api.PUT('/events/{id}/plan', { params, body: { planId } }));
       // Screens show the pending link until the events that they hold have it.
-      await queryClient.invalidateQueries({ queryKey: ['teams'] });
+      await queryClient.invalidateQueries({ queryKey: teamKeys.all });
     } catch (error) {
-      if (!(error instanceof ApiError) || isTransientError(error)) throw error;
+      if (!isRefusalError(error)) throw error;
       if (links.get(planId)) refusal.setState({ event, error }, true);
     }
     await links.remove(planId);

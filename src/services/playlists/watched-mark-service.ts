@@ -12,7 +12,7 @@ import { createRecordStore, type RecordsById } from '@/services/storage/record-s
 
 const watchedMarkSchema = z.object({ id: z.string(), playlistId: z.string(), clipId: z.string() });
 
-export type WatchedMark = z.infer<typeof watchedMarkSchema>;
+type WatchedMark = z.infer<typeof watchedMarkSchema>;
 
 /** Keeps each watched mark on the phone until the server has it. */
 export interface WatchedMarkService extends UserScopedService {

@@ -9,13 +9,13 @@ import {
   type UploadStep,
 } from '@/domain/video/local-upload';
 import { ApiError, isTransientError } from '@/services/api/api-error';
+import { getRetryDelayMs } from '@/services/backoff';
 import type { RecordsById, RecordStore } from '@/services/storage/record-store';
 import type { UploadSteps } from '@/services/video/upload-steps';
 import type { NetworkType } from '@/types/media-adapters';
 
 const POLL_INTERVAL_MS = 500;
-const FIRST_RETRY_DELAY_MS = 1_000;
-const MAX_RETRY_DELAY_MS = 30_000;
+const BACKOFF = { firstDelayMs: 1_000, maxDelayMs: 30_000 };
 
 export interface UploadRunner {
   connection: StoreApi<Connection>;
@@ -27,6 +27,8 @@ export interface UploadRunner {
 interface RunningStep {
   step: UploadStep;
   controller: AbortController;
+  /** Consecutive failures. Any progress resets it. */
+  retryCount: number;
   timer?: ReturnType<typeof setTimeout>;
 }
 
@@ -40,12 +42,9 @@ export function createUploadRunner(
   const activities = createStore<RecordsById<UploadActivity>>(() => ({}));
   const runningSteps = new Map<string, RunningStep>();
 
-  async function runStep(id: string, running: RunningStep, retryDelayMs: number): Promise<void> {
-    const {
-      step,
-      controller: { signal },
-    } = running;
-    let nextRetryDelayMs = retryDelayMs;
+  async function runStep(id: string, running: RunningStep): Promise<void> {
+    const { step } = running;
+    const { signal } = running.controller;
 
     function update(changes: Partial<LocalUpload>): void {
       const current = uploads.get(id);
@@ -54,26 +53,27 @@ export function createUploadRunner(
         uploads.put({ ...current, ...changes }).catch(() => undefined);
     }
     function reportRate(bytesPerSecond: number): void {
-      nextRetryDelayMs = FIRST_RETRY_DELAY_MS;
+      running.retryCount = 0;
       if (!signal.aborted) activities.setState({ [id]: { step, bytesPerSecond } });
     }
-    function repeatStep(delayMs: number, followingDelayMs: number): void {
-      if (!signal.aborted)
-        running.timer = setTimeout(() => void runStep(id, running, followingDelayMs), delayMs);
+    function repeatStep(delayMs: number): void {
+      if (!signal.aborted) running.timer = setTimeout(() => void runStep(id, running), delayMs);
     }
 
     const upload = uploads.get(id);
     if (!upload) return;
     try {
       await steps[step](upload, { signal, update, reportRate });
-      repeatStep(POLL_INTERVAL_MS, FIRST_RETRY_DELAY_MS);
+      running.retryCount = 0;
+      repeatStep(POLL_INTERVAL_MS);
     } catch (error) {
       if (signal.aborted) return;
       const code = error instanceof ApiError ? error.code : 'local_file_unreadable';
       if (!isTransientError(error) && step !== 'delete')
         return update({ status: 'failed', failureCode: code });
       activities.setState({ [id]: { step, retryCode: code } });
-      repeatStep(nextRetryDelayMs, Math.min(nextRetryDelayMs * 2, MAX_RETRY_DELAY_MS));
+      repeatStep(getRetryDelayMs(BACKOFF, running.retryCount));
+      running.retryCount += 1;
     }
   }
 
@@ -91,10 +91,10 @@ export function createUploadRunner(
     });
     plan.forEach((step, id) => {
       if (runningSteps.has(id)) return;
-      const running = { step, controller: new AbortController() };
+      const running = { step, controller: new AbortController(), retryCount: 0 };
       runningSteps.set(id, running);
       activities.setState({ [id]: { step } });
-      void runStep(id, running, FIRST_RETRY_DELAY_MS);
+      void runStep(id, running);
     });
   }
 

@@ -1,6 +1,7 @@
-import type { InfiniteData, QueryClient } from '@tanstack/react-query';
+import type { QueryClient } from '@tanstack/react-query';
 
 import type { SourceVideo } from '@/contracts/api.gen';
+import { mapPages, type Pages } from '@/services/api/pages';
 
 export const videoKeys = {
   all: ['videos'],
@@ -19,16 +20,10 @@ export function replaceCachedVideo(
   id: string,
   video: SourceVideo | null,
 ): void {
-  queryClient.setQueryData<InfiniteData<{ data: SourceVideo[] }>>(
-    videoKeys.list,
-    (list) =>
-      list && {
-        ...list,
-        pages: list.pages.map((page) => ({
-          ...page,
-          data: page.data.flatMap((cached) => (cached.id === id ? (video ?? []) : cached)),
-        })),
-      },
+  queryClient.setQueryData<Pages<SourceVideo>>(videoKeys.list, (list) =>
+    mapPages(list, (videos) =>
+      videos.flatMap((cached) => (cached.id === id ? (video ?? []) : cached)),
+    ),
   );
   invalidateVideos(queryClient);
 }

@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { useStore } from 'zustand';
 
 import { DownloadList } from '@/components/playlists/download-list';
 import { Button } from '@/components/ui/button';
@@ -8,9 +7,9 @@ import { Screen } from '@/components/ui/screen';
 import { useServices } from '@/context/services-context';
 import { useShowToast } from '@/context/toast-context';
 import { useDownloadedSize } from '@/hooks/playlists/use-downloaded-size';
+import { usePlaylistDownloads } from '@/hooks/playlists/use-playlist-downloads';
 import { useShowError } from '@/hooks/use-show-error';
 import { useItemNavigation } from '@/screens/library/use-item-navigation';
-import { listRecords } from '@/services/storage/record-store';
 import type { RootScreenProps } from '@/types/routes';
 
 export function DownloadsScreen({ navigation }: RootScreenProps<'Downloads'>): ReactElement {
@@ -20,9 +19,7 @@ export function DownloadsScreen({ navigation }: RootScreenProps<'Downloads'>): R
   const showError = useShowError();
   const size = useDownloadedSize();
   const [isConfirming, setIsConfirming] = useState(false);
-  const downloads = listRecords(useStore(playlistDownloads.records)).sort((first, second) =>
-    first.title.localeCompare(second.title),
-  );
+  const downloads = usePlaylistDownloads();
 
   function removeAll(): void {
     setIsConfirming(false);

@@ -1,14 +1,15 @@
 import { NavigationContainer } from '@react-navigation/native';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { PlaylistPlayer } from '@/components/playlists/playlist-player';
 import { WatchedGrid } from '@/components/playlists/watched/watched-grid';
+import { usePlaylistDownloads } from '@/hooks/playlists/use-playlist-downloads';
 import { PlaylistBuilderScreen } from '@/screens/playlists/playlist-builder-screen';
 
 import { createFakeApi } from '../../fakes/fake-api';
 import { buildUser } from '../../support/builders';
 import { storeCutClip, storePlaylist } from '../../support/playlists';
-import { renderScreen } from '../../support/render-screen';
+import { renderAppHook, renderScreen } from '../../support/render-screen';
 
 function createPlaylist(titles) {
   const [api, user] = [createFakeApi(), buildUser()];
@@ -97,4 +98,15 @@ it('renders one page of a grid of 100 clips and 200 players', async () => {
   expect(screen.getByLabelText('Player 0, clip 21: Watched')).toBeOnTheScreen();
   expect(screen.queryByLabelText('Player 0, clip 1: Watched')).toBeNull();
   expect(screen.queryByText('Player 199')).toBeNull();
+});
+
+it('stops listing a download when its files are evicted', async () => {
+  const { api, user, clips, playlist } = createPlaylist(['Press']);
+  const { result, services } = await renderAppHook(usePlaylistDownloads, { api, user });
+  await act(() => services.playlistDownloads.download(playlist));
+  expect(result.current).toHaveLength(1);
+
+  await act(() => services.mediaSources.removeDownloads([clips[0].videoKey]));
+
+  expect(result.current).toEqual([]);
 });

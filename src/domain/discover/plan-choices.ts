@@ -1,5 +1,6 @@
-import { format, parseISO } from 'date-fns';
+import { format } from 'date-fns/format';
 import { daysInWeek } from 'date-fns/constants';
+import { parseISO } from 'date-fns/parseISO';
 
 import type { CalendarEvent, ItemSummary } from '@/contracts/api.gen';
 import { formatShortDay } from '@/domain/calendar/describe-event';

@@ -1,9 +1,10 @@
+import { saveItem, shareItem } from '../../dev/api/items';
 import { markWatched } from '../../dev/api/playlists';
-import { addPlayer } from '../../dev/api/teams';
+import { addPlayer, createTeam } from '../../dev/api/teams';
 import { createPlayer, expect, signInDemoAccount, test } from '../support/fixtures';
 import { getItemCard, openLibraryTab } from '../support/library';
 import { goOffline } from '../support/network';
-import { createSharedPlaylist, getClipRow } from '../support/playlists';
+import { createClips, createSharedPlaylist, getClipRow } from '../support/playlists';
 import { captureScreen } from '../support/screenshot';
 
 const TITLE = 'Our winner against Oakfield';
@@ -111,4 +112,28 @@ test('a long playlist’s grid', async ({ openApp }) => {
   await pressButton(page, 'Later clips');
   await captureScreen(page, 'watched-grid-paged');
   await captureLandscape(page, 'watched-grid');
+});
+
+test('a playlist that changes', async ({ openApp }) => {
+  const { coach, player, clips, playlist } = await createSharedPlaylist(['Press']);
+  const page = await openApp(player, `/items/${playlist.id}`);
+  await pressButton(page, /^Download,/);
+  await expect(page.getByText(/Plays offline/)).toBeVisible();
+  clips.push(...(await createClips(coach, ['Finish'])));
+  const body = { itemType: 'playlist', sport: 'soccer', title: playlist.title } as const;
+  await saveItem(coach, { ...body, clipIds: clips.map(({ id }) => id) }, playlist.id);
+  await page.reload();
+  await page.getByText('Update download').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'download-outdated');
+
+  await shareItem(coach, playlist, await createTeam(coach, { name: 'U12 Blue' }));
+  const coachPage = await openApp(coach, `/items/${playlist.id}`);
+  await pressButton(coachPage, /^U12 Blue/);
+  await expect(coachPage.getByText('Players appear here')).toBeVisible();
+  await captureScreen(coachPage, 'watched-grid-empty');
+
+  for (const { id } of clips) await coach.api.DELETE('/items/{id}', { params: { path: { id } } });
+  await page.reload();
+  await expect(page.getByText('No clips to watch')).toBeVisible();
+  await captureScreen(page, 'detail-empty');
 });

@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 
 import { RemoveDownloadSheet } from '@/components/playlists/remove-download-sheet';
 import { Button } from '@/components/ui/button';
+import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { IconButton } from '@/components/ui/icon-button';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
@@ -55,11 +56,12 @@ function RunningDownload({
 
 /** Downloads a playlist, shows how far that is, and removes it again. */
 export function DownloadRow({ playlist }: { playlist: Playlist }): ReactElement {
-  const { mediaSources, playlistDownloads } = useServices();
+  const { mediaSources, playlistDownloads, uploads } = useServices();
   const showToast = useShowToast();
   const showError = useShowError();
   const isOnline = useIsOnline();
   const [isRemoving, setIsRemoving] = useState(false);
+  const [isAskingForMobileData, setIsAskingForMobileData] = useState(false);
   const { id, title, clips } = playlist;
   const files = useStore(mediaSources.downloads);
   const record = useStore(playlistDownloads.records, (records) => records[id]);
@@ -79,9 +81,16 @@ export function DownloadRow({ playlist }: { playlist: Playlist }): ReactElement 
   );
 
   function download(): void {
+    setIsAskingForMobileData(false);
     playlistDownloads
       .download(playlist)
       .then((isComplete) => isComplete && showToast(`Downloaded “${title}”`), showError);
+  }
+
+  function requestDownload(): void {
+    const usesMobileData = uploads.connection.getState().isCellular && missingClips.length > 0;
+    if (usesMobileData) setIsAskingForMobileData(true);
+    else download();
   }
 
   function renderRow(): ReactElement {
@@ -102,7 +111,7 @@ export function DownloadRow({ playlist }: { playlist: Playlist }): ReactElement 
           subtitle={obstacle || offer}
           isDisabled={Boolean(obstacle)}
           trailing={null}
-          onPress={download}
+          onPress={requestDownload}
         />
       );
     }
@@ -133,7 +142,7 @@ export function DownloadRow({ playlist }: { playlist: Playlist }): ReactElement 
             }
             isDisabled={!isOnline}
             trailing={null}
-            onPress={download}
+            onPress={requestDownload}
           />
         </View>
         {removeButton}
@@ -144,6 +153,15 @@ export function DownloadRow({ playlist }: { playlist: Playlist }): ReactElement 
   return (
     <>
       {renderRow()}
+      <ConfirmSheet
+        isOpen={isAskingForMobileData}
+        onClose={() => setIsAskingForMobileData(false)}
+        title="Download over mobile data?"
+        message={`This uses about ${missingSize} of your data plan.`}
+        confirmLabel="Use mobile data"
+        isDestructive={false}
+        onConfirm={download}
+      />
       <RemoveDownloadSheet
         playlist={playlist}
         isOpen={isRemoving}

@@ -1,6 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { DownloadRow } from '@/components/playlists/download-row';
 import { PlaylistPlayer } from '@/components/playlists/playlist-player';
 import { WatchedGrid } from '@/components/playlists/watched/watched-grid';
 import { usePlaylistDownloads } from '@/hooks/playlists/use-playlist-downloads';
@@ -109,4 +110,20 @@ it('stops listing a download when its files are evicted', async () => {
   await act(() => services.mediaSources.removeDownloads([clips[0].videoKey]));
 
   expect(result.current).toEqual([]);
+});
+
+it('asks before it downloads over mobile data', async () => {
+  const { api, user, playlist } = createPlaylist(['Press']);
+  const { adapters, device } = await renderScreen(<DownloadRow playlist={playlist} />, {
+    api,
+    user,
+  });
+  act(() => device.setCellular(true));
+
+  fireEvent.press(await screen.findByRole('button', { name: /^Download,/ }));
+  const confirmButton = await screen.findByRole('button', { name: 'Use mobile data' });
+  expect(adapters.mediaFileStore.downloadFile).not.toHaveBeenCalled();
+  fireEvent.press(confirmButton);
+
+  await waitFor(() => expect(adapters.mediaFileStore.downloadFile).toHaveBeenCalled());
 });

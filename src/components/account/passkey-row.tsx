@@ -5,6 +5,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { ListRow } from '@/components/ui/list-row';
 import { MutationConfirmSheet } from '@/components/ui/mutation-confirm-sheet';
 import type { Passkey } from '@/contracts/api.gen';
+import { formatClockTime, toLocalTime } from '@/domain/calendar/wall-clock';
 import { useRemovePasskey } from '@/hooks/account/use-passkeys';
 
 const DATE_FORMAT = 'd MMM yyyy';
@@ -18,7 +19,9 @@ export function PasskeyRow({
 }): ReactElement {
   const removePasskey = useRemovePasskey();
   const [isConfirming, setIsConfirming] = useState(false);
-  const name = passkey.name ?? `Added ${format(passkey.createdAt, `${DATE_FORMAT}, p`)}`;
+  const creationTime = formatClockTime(toLocalTime(new Date(passkey.createdAt)));
+  const creationLabel = `${format(passkey.createdAt, DATE_FORMAT)}, ${creationTime}`;
+  const name = passkey.name ?? `Added ${creationLabel}`;
   return (
     <>
       <ListRow
@@ -41,7 +44,7 @@ export function PasskeyRow({
         isOpen={isConfirming}
         onClose={() => setIsConfirming(false)}
         title="Remove this passkey?"
-        message={`“${name}” will no longer sign you in, on any device.`}
+        message={`The passkey added on ${creationLabel} will no longer sign you in, on any device.`}
         confirmLabel="Remove passkey"
         mutation={removePasskey}
         variables={passkey}

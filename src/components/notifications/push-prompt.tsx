@@ -22,7 +22,7 @@ export function PushPrompt(): ReactNode {
         maxFontSizeMultiplier={MAX_MESSAGE_FONT_SCALE}
         style={styles.message}
       >
-        Get notified of messages and schedule changes.
+        Get messages and schedule alerts.
       </AppText>
       <Button
         label="Turn on"

@@ -3,6 +3,7 @@ import { addDays } from 'date-fns/addDays';
 import { ATTENDANCE_STATUSES, type AttendanceStatus } from '@/constants/calendar';
 import type { CalendarEvent, Rsvp } from '@/contracts/api.gen';
 import { hasEnded } from '@/domain/calendar/event-days';
+import { NO_BREAK_SPACE } from '@/domain/calendar/wall-clock';
 import { isTeamCoach } from '@/domain/teams/roles';
 
 type RsvpCounts = CalendarEvent['rsvpCounts'];
@@ -31,10 +32,10 @@ export function countPlayers(counts: RsvpCounts): number {
   return ATTENDANCE_STATUSES.reduce((total, status) => total + counts[status], 0);
 }
 
-/** For example "9 going · 1 maybe · 4 no answer". */
+/** For example "9 going · 1 maybe · 4 no answer", which wraps only between the counts. */
 export function describeAttendance(counts: RsvpCounts): string {
   return ATTENDANCE_STATUSES.filter((status) => counts[status] > 0)
-    .map((status) => `${counts[status]} ${COUNT_SUFFIXES[status]}`)
+    .map((status) => `${counts[status]} ${COUNT_SUFFIXES[status]}`.replaceAll(' ', NO_BREAK_SPACE))
     .join(' · ');
 }
 

@@ -4,7 +4,7 @@
 import { format } from 'date-fns/format';
 import { millisecondsInMinute, minutesInDay } from 'date-fns/constants';
 
-const NO_BREAK_SPACE = '\u00A0';
+export const NO_BREAK_SPACE = '\u00A0';
 const DAY_LENGTH = 'YYYY-MM-DD'.length;
 const LOCAL_TIME_LENGTH = 'YYYY-MM-DDTHH:mm'.length;
 

@@ -120,7 +120,7 @@ describe('descriptions', () => {
 
   test('attendance omits zero counts', () => {
     expect(describeAttendance({ yes: 9, maybe: 0, no: 1, unanswered: 4 })).toBe(
-      '9 going · 1 can’t go · 4 no answer',
+      '9\u00A0going · 1\u00A0can’t\u00A0go · 4\u00A0no\u00A0answer',
     );
   });
 });

@@ -108,6 +108,8 @@ test('gives 404 for a report of an unknown message', async () => {
 test("closes a suspended user's chat socket", async () => {
   const { team, staff } = await createTeamWithMembers(server);
   const chat = await openChat(server, staff, team);
+  // Otherwise the access check that follows the handshake could close the socket instead.
+  await chat.sendMessage('Hello');
 
   await runOperatorCommand(server, ['suspend', staff.id]);
 

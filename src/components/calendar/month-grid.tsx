@@ -29,6 +29,7 @@ interface MonthGridProps {
   selectedDay: string;
   today: string;
   events: readonly CalendarEvent[];
+  isHeaderOnly: boolean;
   onSelectDay: (day: string) => void;
 }
 
@@ -36,6 +37,7 @@ export function MonthGrid({
   selectedDay,
   today,
   events,
+  isHeaderOnly,
   onSelectDay,
 }: MonthGridProps): ReactElement {
   const firstWeekday = useFirstWeekday();
@@ -75,52 +77,56 @@ export function MonthGrid({
           onPress={() => changeMonth(1)}
         />
       </View>
-      <View aria-hidden style={[styles.week, styles.weekdays]}>
-        {listWeekdays(firstWeekday).map(({ name }) => (
-          <AppText
-            key={name}
-            variant="caption"
-            color="textSecondary"
-            align="center"
-            maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
-            style={styles.column}
-          >
-            {name.slice(0, 3)}
-          </AppText>
-        ))}
-      </View>
-      <GestureDetector gesture={swipe} touchAction="pan-y">
-        <View role="radiogroup" aria-label={formatMonth(month)} collapsable={false}>
-          {listMonthWeeks(month, firstWeekday).map((week, weekIndex) => (
-            <View key={weekIndex} style={styles.week}>
-              {week.map((day, dayIndex) =>
-                day ? (
-                  <DayCell
-                    key={day}
-                    day={day}
-                    today={today}
-                    events={filterEventsByDays(monthEvents, day)}
-                    isSelected={day === selectedDay}
-                    onPress={() => onSelectDay(day)}
-                  />
-                ) : (
-                  <View key={dayIndex} style={styles.column} />
-                ),
-              )}
-            </View>
-          ))}
-        </View>
-      </GestureDetector>
-      <View aria-hidden style={styles.legend}>
-        {EVENT_TYPES.map((type) => (
-          <View key={type} style={styles.legendEntry}>
-            <EventMarker type={type} />
-            <AppText variant="caption" color="textSecondary">
-              {EVENT_TYPE_LABELS[type]}
-            </AppText>
+      {!isHeaderOnly && (
+        <>
+          <View aria-hidden style={[styles.week, styles.weekdays]}>
+            {listWeekdays(firstWeekday).map(({ name }) => (
+              <AppText
+                key={name}
+                variant="caption"
+                color="textSecondary"
+                align="center"
+                maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
+                style={styles.column}
+              >
+                {name.slice(0, 3)}
+              </AppText>
+            ))}
           </View>
-        ))}
-      </View>
+          <GestureDetector gesture={swipe} touchAction="pan-y">
+            <View role="radiogroup" aria-label={formatMonth(month)} collapsable={false}>
+              {listMonthWeeks(month, firstWeekday).map((week, weekIndex) => (
+                <View key={weekIndex} style={styles.week}>
+                  {week.map((day, dayIndex) =>
+                    day ? (
+                      <DayCell
+                        key={day}
+                        day={day}
+                        today={today}
+                        events={filterEventsByDays(monthEvents, day)}
+                        isSelected={day === selectedDay}
+                        onPress={() => onSelectDay(day)}
+                      />
+                    ) : (
+                      <View key={dayIndex} style={styles.column} />
+                    ),
+                  )}
+                </View>
+              ))}
+            </View>
+          </GestureDetector>
+          <View aria-hidden style={styles.legend}>
+            {EVENT_TYPES.map((type) => (
+              <View key={type} style={styles.legendEntry}>
+                <EventMarker type={type} />
+                <AppText variant="caption" color="textSecondary">
+                  {EVENT_TYPE_LABELS[type]}
+                </AppText>
+              </View>
+            ))}
+          </View>
+        </>
+      )}
     </Card>
   );
 }

@@ -57,6 +57,8 @@ export function MonthView(props: MonthViewProps): ReactElement {
         selectedDay={selectedDay}
         today={today}
         events={query.data ?? []}
+        // An empty grid would read as a free month, and push the reason off a small screen.
+        isHeaderOnly={query.data === undefined && query.fetchStatus !== 'fetching'}
         onSelectDay={onSelectDay}
       />
       <QueryView query={query} skeleton={<SkeletonRows rowCount={2} />}>

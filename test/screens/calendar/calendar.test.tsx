@@ -156,3 +156,14 @@ test('says to copy the link when no app handles a subscription', async () => {
   await act(async () => fireEvent.press(subscribeRow));
   expect(await screen.findByText(/Copy it instead/)).toBeOnTheScreen();
 });
+
+test('a month that failed to load shows the error and no empty days', async () => {
+  const api = createFakeApi();
+  const user = buildUser({ role: 'player' });
+  addTeam(api.state, user, { role: 'player' });
+  api.override('GET /teams/{id}/events', () => respondWithProblem(400, 'validation_failed'));
+  await renderApp({ api, user });
+  await pressButton(/^No upcoming events/);
+  await screen.findByText('Couldn’t load this');
+  expect(screen.queryByLabelText(/^[A-Z][a-z]+ \d{4}$/)).toBeNull();
+});

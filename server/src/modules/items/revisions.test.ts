@@ -134,7 +134,7 @@ describe('the body of a revision', () => {
     return { drawing, path: `/items/${drawing.id}/revisions/${revision.id}` };
   }
 
-  it('is the content that was replaced', async () => {
+  test('is the content that was replaced', async () => {
     const { drawing, path } = await createRevision();
 
     expect(expectStatus(await owner.get(path), 200)).toMatchObject({
@@ -143,7 +143,7 @@ describe('the body of a revision', () => {
     });
   });
 
-  it('is hidden from an editor who did not write it', async () => {
+  test('is hidden from an editor who did not write it', async () => {
     const { path } = await createRevision();
 
     expectStatus(await staff.get(path), 404);

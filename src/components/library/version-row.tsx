@@ -10,7 +10,7 @@ import { describeItem, formatEditTime } from '@/domain/library/item-labels';
 import { summarizeItem } from '@/domain/library/item-summary';
 import { useRevisionItem } from '@/hooks/library/use-item-history';
 
-const PICTURE_WIDTH = 84;
+const PICTURE_WIDTH = 72;
 
 interface VersionRowProps {
   title: string;

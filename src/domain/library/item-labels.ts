@@ -1,4 +1,5 @@
 import { format } from 'date-fns/format';
+import { isThisYear } from 'date-fns/isThisYear';
 
 import type { DrawingKind, Item, ItemSummary } from '@/contracts/api.gen';
 import { formatVideoTime } from '@/domain/video/format-media';
@@ -43,7 +44,7 @@ export function describeItem(item: ItemSummary): string {
 }
 
 export function formatEditTime(editedAt: string): string {
-  return format(editedAt, 'd MMM yyyy, p');
+  return format(editedAt, isThisYear(editedAt) ? 'd MMM, p' : 'd MMM yyyy, p');
 }
 
 export function describeCredit({ authorName }: NonNullable<Item['credit']>): string {

@@ -122,6 +122,14 @@ test('a drag is one undo step', async () => {
   expect(screen.getByRole('button', { name: 'Undo' })).toBeDisabled();
 });
 
+test('a drag in the first frame carries on into the second', async () => {
+  const { itemEditor } = await renderEditor([striker]);
+  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Next frame' })));
+  await act(async () => fireEvent.press(screen.getByLabelText(/^Frame 1/)));
+  beginDragFromCenter().liftFinger();
+  expect(itemEditor.update.mock.lastCall[0].frames[1].shapes).toEqual([{ ...striker, y: 0.75 }]);
+});
+
 test('a second finger cancels a stroke', async () => {
   const { getShapes } = await renderEditor([]);
   await pickTool('Arrows');

@@ -1,5 +1,5 @@
 #!/usr/bin/env bash
-# Fails when the OpenAPI file, the app's contracts or the migrations lag behind their sources.
+# Fails when the OpenAPI file, the app's contracts or the migrations are out of date.
 set -euo pipefail
 cd "$(dirname "$0")/.."
 

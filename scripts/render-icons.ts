@@ -15,13 +15,13 @@ interface IconStyle {
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../assets');
 const { colors, marker, passPath, runPath, strokeWidth, viewBox } = BRAND_MARK;
-const ON_SLATE = { scale: 0.7, background: colors.background, markerColor: colors.marker };
+const DEFAULT_STYLE = { scale: 0.7, background: colors.background, markerColor: colors.marker };
 
 const ICONS = [
-  { fileName: 'icon.png', size: 1024, ...ON_SLATE },
+  { fileName: 'icon.png', size: 1024, ...DEFAULT_STYLE },
   // Android masks everything outside the central circle of 66/108 of the width.
-  { fileName: 'adaptive-icon.png', size: 1024, ...ON_SLATE, scale: 0.48, background: 'none' },
-  { fileName: 'splash-icon.png', size: 1024, ...ON_SLATE, background: 'none' },
+  { fileName: 'adaptive-icon.png', size: 1024, ...DEFAULT_STYLE, scale: 0.48, background: 'none' },
+  { fileName: 'splash-icon.png', size: 1024, ...DEFAULT_STYLE, background: 'none' },
   {
     fileName: 'notification-icon.png',
     size: 96,
@@ -44,7 +44,7 @@ function createSvg({ scale, background, markerColor }: IconStyle): string {
 }
 
 async function renderIcons(): Promise<void> {
-  await writeFile(path.join(OUTPUT_DIRECTORY, 'mark.svg'), createSvg(ON_SLATE));
+  await writeFile(path.join(OUTPUT_DIRECTORY, 'mark.svg'), createSvg(DEFAULT_STYLE));
   const browser = await chromium.launch(getChromiumLaunchOptions());
   for (const { fileName, size, ...style } of ICONS) {
     const page = await browser.newPage({ viewport: { width: size, height: size } });

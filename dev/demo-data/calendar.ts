@@ -34,11 +34,7 @@ function getTimes(
 }
 
 /** `letters` has one answer for each of `members`: y, m, n, or a dash for none. */
-async function answerEvent(
-  event: CalendarEvent,
-  members: Account[],
-  letters: string,
-): Promise<void> {
+async function setRsvps(event: CalendarEvent, members: Account[], letters: string): Promise<void> {
   await Promise.all(
     members.map(async (member, index) => {
       const status = STATUS_BY_LETTER[letters.charAt(index)];
@@ -86,9 +82,9 @@ async function loadSoccerCalendar(teams: DemoTeams, plans: DemoPlans): Promise<v
     isCancelled: true,
     notes: 'The field is being reseeded.',
   });
-  await answerEvent(findPractice(-3), members, 'yyyyyyynyyyyyyny');
-  await answerEvent(findPractice(1), members, 'yy-yyyynyym-yy-y');
-  await answerEvent(findPractice(4), members, 'y--y-y--y--n-y--');
+  await setRsvps(findPractice(-3), members, 'yyyyyyynyyyyyyny');
+  await setRsvps(findPractice(1), members, 'yy-yyyynyym-yy-y');
+  await setRsvps(findPractice(4), members, 'y--y-y--y--n-y--');
 
   for (const [index, [dayOffset, opponent]] of SOCCER_OPPONENTS.entries()) {
     const isHome = index % 2 === 1;
@@ -99,7 +95,7 @@ async function loadSoccerCalendar(teams: DemoTeams, plans: DemoPlans): Promise<v
       location: isHome ? 'Riverside Park, Main Field' : `${opponent} Sports Complex`,
       notes: `Meet at 16:45 for the warm-up. ${isHome ? 'Green' : 'White'} kit.`,
     });
-    if (dayOffset === 3) await answerEvent(game, members, 'yyyyyyyyyymyyny-');
+    if (dayOffset === 3) await setRsvps(game, members, 'yyyyyyyyyymyyny-');
   }
 
   await createEvent(coach, team, {
@@ -141,7 +137,7 @@ async function loadHockeyCalendar(teams: DemoTeams, plans: DemoPlans): Promise<v
     location,
   });
   await updateEvent(coach, findPractice(2), { planId: plans.hockeyPractice.id });
-  await answerEvent(findPractice(2), hockeyPlayers, 'yyy-ymyy-');
+  await setRsvps(findPractice(2), hockeyPlayers, 'yyy-ymyy-');
   for (const [index, opponent] of ['Eastside Kings', 'Polar Bay', 'Summit Prep'].entries()) {
     const times = getTimes(team, 6 + index * 14, '19:00', '21:00');
     await createEvent(coach, team, { title: `vs ${opponent}`, type: 'game', ...times, location });

@@ -57,7 +57,7 @@ export async function loadChat(
           : author;
       if (!account) throw new Error(`No demo player is named ${author}`);
       const { sequenceNumber } = await postMessages(account, team, [body], item);
-      // Whoever writes has read what came before.
+      // The app advances an author's read cursor too.
       const params = { path: { id: team.id } };
       await unwrap(
         account.api.PUT('/teams/{id}/read-cursor', { params, body: { sequenceNumber } }),

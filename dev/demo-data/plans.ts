@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import { addDays, format } from 'date-fns';
-
 import type { Item, PlanBlockInput } from '@/contracts/api.gen';
 
+import { getTeamDay } from '../api/calendar';
 import { saveItem, shareItem } from '../api/items';
 import type { DemoDrawings } from './library';
 import type { DemoTeams } from './teams';
@@ -14,10 +13,6 @@ export type DemoPlans = Record<
   'lastPractice' | 'nextPractice' | 'staffOnly' | 'hockeyPractice',
   Item
 >;
-
-function formatDay(dayOffset: number): string {
-  return format(addDays(new Date(), dayOffset), 'yyyy-MM-dd');
-}
 
 export function createBlock(
   name: string,
@@ -39,7 +34,7 @@ export async function loadPlans(
   const lastPractice = await saveItem(coach, {
     ...soccerPlan,
     title: 'Finishing under pressure',
-    date: formatDay(-3),
+    date: getTeamDay(soccerTeam, -3),
     tags: ['finishing'],
     blocks: [
       createBlock('Ball mastery', 10, 'A ball each. Both feet, eyes up.'),
@@ -51,7 +46,7 @@ export async function loadPlans(
   const staffOnly = await saveItem(coach, {
     ...soccerPlan,
     title: 'Cup squad assessment',
-    date: formatDay(6),
+    date: getTeamDay(soccerTeam, 6),
     targetMinutes: 60,
     tags: ['selection'],
     blocks: [
@@ -64,7 +59,7 @@ export async function loadPlans(
     itemType: 'plan',
     sport: 'hockey',
     title: 'Breakouts and special teams',
-    date: formatDay(2),
+    date: getTeamDay(hockeyTeam, 2),
     targetMinutes: 60,
     tags: ['breakout'],
     blocks: [
@@ -77,7 +72,7 @@ export async function loadPlans(
   const nextPractice = await saveItem(coach, {
     ...soccerPlan,
     title: 'Press high, attack wide',
-    date: formatDay(1),
+    date: getTeamDay(soccerTeam, 1),
     tags: ['pressing', 'crossing'],
     description: 'Our last session before Lakeview. They like to play out from the back.',
     blocks: [

@@ -19,7 +19,7 @@ export type DemoClips = Record<ClipName, Item>;
 /** How many of the playlist's clips each player has watched, in the order of the roster. */
 const WATCHED_COUNTS = [4, 4, 4, 2, 0, 4, 3, 4, 4, 4, 0, 1, 4];
 
-function toMilliseconds(seconds: number): number {
+function convertToMilliseconds(seconds: number): number {
   return Math.round(seconds * 1000);
 }
 
@@ -36,15 +36,15 @@ async function saveClip(coach: Account, sourceVideoId: string, name: ClipName): 
     description: script.description,
     tags: script.tags,
     sourceVideoId,
-    startMs: toMilliseconds(script.start),
-    endMs: toMilliseconds(script.end),
+    startMs: convertToMilliseconds(script.start),
+    endMs: convertToMilliseconds(script.end),
     annotations: script.freezeFrames.map((freezeFrame) => ({
-      atMs: toMilliseconds(freezeFrame.time - script.start),
-      holdMs: toMilliseconds(freezeFrame.holdSeconds),
+      atMs: convertToMilliseconds(freezeFrame.time - script.start),
+      holdMs: convertToMilliseconds(freezeFrame.holdSeconds),
       shapes: createShapes(freezeFrame),
     })),
     voiceoverKey,
-    voiceoverMs: toMilliseconds(getPlayedSeconds(script)),
+    voiceoverMs: convertToMilliseconds(getPlayedSeconds(script)),
     thumbnailKey,
   });
   await waitUntilCut(coach, clip.id);

@@ -25,7 +25,7 @@ export async function stopProcess(child: ChildProcess): Promise<void> {
   await waitForExit(child);
 }
 
-/** Polls `url` until `child` answers it with a 2xx status. */
+/** Polls `url` until `child` responds with a 2xx status. */
 export async function waitUntilServing(child: ChildProcess, url: string): Promise<void> {
   const timeout = AbortSignal.timeout(STARTUP_TIMEOUT_MS);
   while (!hasExited(child) && !timeout.aborted) {
@@ -34,5 +34,5 @@ export async function waitUntilServing(child: ChildProcess, url: string): Promis
     await setTimeout(POLL_INTERVAL_MS);
   }
   const cause = timeout.aborted ? `${STARTUP_TIMEOUT_MS} ms passed` : 'its process exited';
-  throw new Error(`${url} did not answer before ${cause}`);
+  throw new Error(`${url} did not respond before ${cause}`);
 }

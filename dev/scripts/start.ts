@@ -1,4 +1,5 @@
 import type { ChildProcess } from 'node:child_process';
+import { rm } from 'node:fs/promises';
 import path from 'node:path';
 import { setTimeout } from 'node:timers/promises';
 import { parseArgs } from 'node:util';
@@ -11,7 +12,7 @@ import { stopProcess, waitForExit, waitUntilServing } from './processes';
 import { loadStarterLibrary, migrateDatabase, spawnServer } from './server-process';
 import { getDatabaseUrl, getDevPorts, SERVER_DIRECTORY } from './settings';
 
-const SHUTDOWN_GRACE_MS = 2000;
+const SHUTDOWN_TIMEOUT_MS = 2000;
 
 const children: ChildProcess[] = [];
 let isStopping = false;
@@ -31,13 +32,17 @@ async function startDevelopment(): Promise<void> {
   await assertPortIsFree(apiPort, 'API_PORT');
   await assertPortIsFree(expoPort, 'EXPO_PORT');
 
-  if (flags.reset) await dropDatabase(databaseUrl);
+  const mediaDirectory = path.join(SERVER_DIRECTORY, '.media', getDatabaseName(databaseUrl));
+  if (flags.reset) {
+    await dropDatabase(databaseUrl);
+    await rm(mediaDirectory, { recursive: true, force: true });
+  }
   await createDatabaseIfMissing(databaseUrl);
   const serverSettings = {
     databaseUrl,
     host: '0.0.0.0',
     port: apiPort,
-    mediaDirectory: path.join(SERVER_DIRECTORY, '.media', getDatabaseName(databaseUrl)),
+    mediaDirectory,
     appOrigins: ['localhost', '127.0.0.1', lanAddress].map((host) => `http://${host}:${expoPort}`),
   };
   await migrateDatabase(serverSettings);
@@ -73,7 +78,7 @@ for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
   process.on(signal, async () => {
     isStopping = true;
     // A terminal signals the children too, and a second signal would abort their clean shutdown.
-    await Promise.race([Promise.all(children.map(waitForExit)), setTimeout(SHUTDOWN_GRACE_MS)]);
+    await Promise.race([Promise.all(children.map(waitForExit)), setTimeout(SHUTDOWN_TIMEOUT_MS)]);
     await stopChildrenAndExit(0);
   });
 }

@@ -64,7 +64,7 @@ function encodeClientData(type: 'webauthn.create' | 'webauthn.get', challenge: s
   return utf8ToBytes(JSON.stringify({ type, challenge, origin: PASSKEY_ORIGIN }));
 }
 
-function toPasskeyResult(credentialId: Uint8Array, response: WebAuthnJson): PasskeyResult {
+function createPasskeyResult(credentialId: Uint8Array, response: WebAuthnJson): PasskeyResult {
   const id = encodeBase64Url(credentialId);
   return {
     credential: { id, rawId: id, type: 'public-key', clientExtensionResults: {}, response },
@@ -73,7 +73,7 @@ function toPasskeyResult(credentialId: Uint8Array, response: WebAuthnJson): Pass
 
 /**
  * Performs real WebAuthn ceremonies without a prompt. Its keys derive from the e-mail address, so
- * scripts, phones and browsers share the demo passkeys, and so can anyone else: they are no secret.
+ * scripts, phones and browsers share the demo passkeys, and so can anyone else: they are not secret.
  */
 export const softwareAuthenticator: PasskeyGateway = {
   async create(options) {
@@ -87,7 +87,7 @@ export const softwareAuthenticator: PasskeyGateway = {
       credentialId,
       encodeCosePublicKey(deriveSecretKey(credentialId)),
     );
-    return toPasskeyResult(credentialId, {
+    return createPasskeyResult(credentialId, {
       clientDataJSON: encodeBase64Url(encodeClientData('webauthn.create', challenge)),
       attestationObject: encodeBase64Url(encodeAttestationObject(authenticatorData)),
       transports: ['internal'],
@@ -107,7 +107,7 @@ export const softwareAuthenticator: PasskeyGateway = {
       deriveSecretKey(credentialId),
       { format: 'der' },
     );
-    return toPasskeyResult(credentialId, {
+    return createPasskeyResult(credentialId, {
       clientDataJSON: encodeBase64Url(clientData),
       authenticatorData: encodeBase64Url(authenticatorData),
       signature: encodeBase64Url(signature),

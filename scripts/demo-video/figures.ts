@@ -8,7 +8,7 @@ import {
 } from '../../dev/demo-data/video/play';
 import { drawLine, drawSphere, getNoise } from './svg';
 
-/** Figures are larger than life, so that they read on a phone. */
+/** Figures are enlarged, so that they are legible on a phone. */
 const FIGURE_SCALE = 1.2;
 const STRIDES_PER_SECOND = 1.45;
 const SHADOW_COLOR = '#0b2a0a4d';
@@ -19,7 +19,7 @@ const KITS = {
   goalie: { shirt: '#facc15', shorts: '#18181b', socks: '#facc15' },
 };
 
-/** The low sun flattens a figure onto the grass. */
+/** Projects a position onto the ground plane, along the direction of the light. */
 function createShadowProjector(project: Projector): Projector {
   return ([x, y, z = 0]) => project([x + z * 0.75, y + z * 0.3]);
 }
@@ -35,20 +35,20 @@ function drawPlayer(project: Projector, id: PlayerId, seed: number, time: number
     velocityY + (ballY - y) / ballDistance,
     velocityX + (ballX - x) / ballDistance,
   );
-  const effort = Math.min(1, 0.15 + Math.hypot(velocityX, velocityY) / 4);
+  const speedFactor = Math.min(1, 0.15 + Math.hypot(velocityX, velocityY) / 4);
   const phase = 2 * Math.PI * (time * STRIDES_PER_SECOND + getNoise(seed));
   const locateJoint = (forward: number, left: number, height: number): Position => [
     x + FIGURE_SCALE * (forward * Math.cos(heading) - left * Math.sin(heading)),
     y + FIGURE_SCALE * (forward * Math.sin(heading) + left * Math.cos(heading)),
-    FIGURE_SCALE * (height + 0.04 * effort * Math.abs(Math.sin(phase))),
+    FIGURE_SCALE * (height + 0.04 * speedFactor * Math.abs(Math.sin(phase))),
   ];
 
   const kit = id === 'awayGoalie' ? KITS.goalie : id.startsWith('home') ? KITS.home : KITS.away;
   const skin = SKIN_COLORS[seed % SKIN_COLORS.length] ?? 'tan';
-  const lean = 0.16 * effort;
+  const lean = 0.16 * speedFactor;
   const createLimbs = (side: number): [Position, Position, string, number][] => {
-    const swing = 0.8 * effort * side * Math.sin(phase);
-    const shinAngle = swing - effort * (0.75 + 0.7 * side * Math.cos(phase));
+    const swing = 0.8 * speedFactor * side * Math.sin(phase);
+    const shinAngle = swing - speedFactor * (0.75 + 0.7 * side * Math.cos(phase));
     const [kneeForward, kneeHeight] = [0.45 * Math.sin(swing), 0.92 - 0.45 * Math.cos(swing)];
     const hip = locateJoint(0, 0.09 * side, 0.92);
     const hem = locateJoint(kneeForward / 2, 0.11 * side, (0.92 + kneeHeight) / 2);
@@ -60,7 +60,11 @@ function drawPlayer(project: Projector, id: PlayerId, seed: number, time: number
     );
     const shoulder = locateJoint(lean, 0.19 * side, 1.4);
     const elbow = locateJoint(lean - 0.35 * swing, 0.28 * side, 1.15);
-    const hand = locateJoint(lean - 0.4 * swing + 0.22 * effort, 0.26 * side, 0.92 + 0.2 * effort);
+    const hand = locateJoint(
+      lean - 0.4 * swing + 0.22 * speedFactor,
+      0.26 * side,
+      0.92 + 0.2 * speedFactor,
+    );
     return [
       [hem, knee, skin, 0.17],
       [knee, foot, kit.socks, 0.14],

@@ -13,11 +13,11 @@ function getAnchorPosition(anchor: Anchor, time: number): Position {
   return 'player' in anchor ? getPlayerPosition(anchor.player, anchor.time) : anchor;
 }
 
-function toPoint({ x, y }: Pick<Pixel, 'x' | 'y'>): Point {
+function convertToPoint({ x, y }: Pick<Pixel, 'x' | 'y'>): Point {
   return normalizePoint({ x: x / PICTURE_WIDTH, y: y / PICTURE_HEIGHT });
 }
 
-/** Projects the marks through the camera that rendered the video, so they sit on their players. */
+/** Projects the marks through the camera that rendered the video, so they align with the players. */
 export function createShapes({ time, marks }: FreezeFrameScript): Shape[] {
   const project = createProjector(time);
   const locateAnchor = (anchor: Anchor, height = 0): Pixel => {
@@ -28,14 +28,14 @@ export function createShapes({ time, marks }: FreezeFrameScript): Shape[] {
   return marks.map((mark, index): Shape => {
     const id = `mark-${index}`;
     if (mark.type === 'arrow') {
-      const points = mark.through.map((anchor) => toPoint(locateAnchor(anchor)));
-      const start = toPoint(locateAnchor(mark.through[0]));
+      const points = mark.through.map((anchor) => convertToPoint(locateAnchor(anchor)));
+      const start = convertToPoint(locateAnchor(mark.through[0]));
       return { id, type: 'arrow', style: mark.style, ...start, points };
     }
     const center = locateAnchor(mark.at, WAIST_HEIGHT);
-    const shape = { id, type: mark.type, style: 'default', ...toPoint(center) } as const;
+    const shape = { id, type: mark.type, style: 'default', ...convertToPoint(center) } as const;
     if (mark.type === 'text') return { ...shape, label: mark.label };
     const rim = { x: center.x + RADIUS_METRES[mark.type] * center.scale, y: center.y };
-    return { ...shape, points: [toPoint(center), toPoint(rim)] };
+    return { ...shape, points: [convertToPoint(center), convertToPoint(rim)] };
   });
 }

@@ -44,6 +44,27 @@ async function listScopeEvents(
   return transaction.select().from(events).where(matchScope(event, scope)).orderBy(events.startsAt);
 }
 
+/** Overwrites `storedEvents` with `rows` in order, then inserts or deletes the difference. */
+async function replaceEvents(
+  transaction: Transaction,
+  storedEvents: EventRow[],
+  rows: Omit<EventRow, 'id' | 'revision' | 'updatedAt'>[],
+  firstId: string,
+): Promise<void> {
+  const changes = storedEvents
+    .slice(0, rows.length)
+    .map((previous, index) => ({ previous, current: { ...previous, ...rows[index] } }));
+  await saveChanges(transaction, changes);
+
+  const excessIds = storedEvents.slice(rows.length).map((event) => event.id);
+  if (excessIds.length > 0) await transaction.delete(events).where(inArray(events.id, excessIds));
+
+  const newRows = rows
+    .map((row, index) => ({ ...row, id: index === 0 ? firstId : randomUUID() }))
+    .slice(storedEvents.length);
+  if (newRows.length > 0) await transaction.insert(events).values(newRows);
+}
+
 /**
  * Returns the first event of a series. A request that repeats `body.id`, as a client does after a
  * timeout, updates the events of the earlier one in place, which keeps their RSVPs.
@@ -74,17 +95,7 @@ export async function createEvent(
       : [fields];
     const rows = occurrences.map((times) => ({ ...fields, ...times, teamId, seriesId }));
 
-    const changes = storedEvents
-      .slice(0, rows.length)
-      .map((previous, index) => ({ previous, current: { ...previous, ...rows[index] } }));
-    const surplusIds = storedEvents.slice(rows.length).map((event) => event.id);
-    const newRows = rows
-      .map((row, index) => ({ ...row, id: index === 0 ? id : randomUUID() }))
-      .slice(storedEvents.length);
-    await saveChanges(transaction, changes);
-    if (surplusIds.length > 0)
-      await transaction.delete(events).where(inArray(events.id, surplusIds));
-    if (newRows.length > 0) await transaction.insert(events).values(newRows);
+    await replaceEvents(transaction, storedEvents, rows, id);
     await publishTeamChange(transaction, teamId);
     return getEvent(transaction, id, userId);
   });

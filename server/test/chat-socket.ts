@@ -62,7 +62,7 @@ export async function postMessages(server, user, team, bodies) {
 }
 
 export async function getMessagePage(user, team, query = '') {
-  return await getJson(user, `/teams/${team.id}/messages?${query}`);
+  return getJson(user, `/teams/${team.id}/messages?${query}`);
 }
 
 export function createBodies(count, prefix = 'Message') {

@@ -61,7 +61,7 @@ export function createPlaylist(user, clips = [], overrides = {}) {
 }
 
 export async function getItem(user, { id }) {
-  return await getJson(user, `/items/${id}`);
+  return getJson(user, `/items/${id}`);
 }
 
 /** Saves the item as it was read, with `changes`. Returns the response. */

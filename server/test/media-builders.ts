@@ -61,7 +61,7 @@ export async function createClip(user, sourceVideoId, overrides = {}) {
 export async function createCutClip(server, user, sourceVideoId, overrides = {}) {
   const { id } = await createClip(user, sourceVideoId, overrides);
   await server.runJobs();
-  return await getJson(user, `/items/${id}`);
+  return getJson(user, `/items/${id}`);
 }
 
 /** Follows the signed URL without a token, as a video player does. */

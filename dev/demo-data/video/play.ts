@@ -52,7 +52,7 @@ const POSSESSIONS: readonly [Possession, ...Possession[]] = [
   [[54, -2.8], 24.1, PLAY_DURATION_SECONDS],
 ];
 
-function interpolate(from: number, to: number, fraction: number): number {
+function interpolateValue(from: number, to: number, fraction: number): number {
   return from + (to - from) * fraction;
 }
 
@@ -61,7 +61,7 @@ function getRoutePosition(route: readonly Keyframe[], time: number): Position {
   if (!from) throw new Error('A route needs at least one keyframe');
   const to = route.find(([keyTime]) => keyTime > from[0]) ?? from;
   const fraction = to === from ? 0 : (time - from[0]) / (to[0] - from[0]);
-  return [interpolate(from[1], to[1], fraction), interpolate(from[2], to[2], fraction)];
+  return [interpolateValue(from[1], to[1], fraction), interpolateValue(from[2], to[2], fraction)];
 }
 
 /** The mean of `getPosition` over `time ± radiusSeconds`, which rounds off every turn. */
@@ -99,8 +99,8 @@ export function getBallPosition(time: number): Position {
   const fraction = (time - end) / (next[1] - end);
   const slowingFraction = fraction * (1.35 - 0.35 * fraction);
   return [
-    interpolate(from[0], to[0], slowingFraction),
-    interpolate(from[1], to[1], slowingFraction),
+    interpolateValue(from[0], to[0], slowingFraction),
+    interpolateValue(from[1], to[1], slowingFraction),
     4 * passHeight * fraction * (1 - fraction),
   ];
 }

@@ -1,8 +1,10 @@
 import { and, eq } from 'drizzle-orm';
 import type { Transaction } from '../../db/client.js';
 import { itemRevisions, type ClipMedia, type ItemRow } from '../../db/schema/items.js';
+import { mediaFiles } from '../../db/schema/media.js';
 import { ApiError, createValidationError } from '../../lib/api-error.js';
 import { createCut } from '../media/cuts.js';
+import { matchReadableSources } from '../media/source-access.js';
 import { attachUpload, findMediaFile } from '../media/uploads.js';
 import type { ClipBody } from './schemas/body.js';
 
@@ -16,13 +18,16 @@ function hasSameVideo(body: ClipBody, { content, sourceVideoId }: ItemRow): bool
   return hasSameRange && (body.sourceVideoId === null || body.sourceVideoId === sourceVideoId);
 }
 
-/** Saving again repeats a cut that failed only for lack of space. */
+/** Saving again repeats a cut that failed only for lack of space, if the user can read its source. */
 async function isCutRetryable(
   transaction: Transaction,
+  userId: string,
   { sourceVideoId, videoKey }: ItemRow,
 ): Promise<boolean> {
   if (!sourceVideoId || !videoKey) return false;
-  return (await findMediaFile(transaction, videoKey))?.failureCode === 'quota_reached';
+  if ((await findMediaFile(transaction, videoKey))?.failureCode !== 'quota_reached') return false;
+  const isReadableSource = and(eq(mediaFiles.id, sourceVideoId), matchReadableSources(userId));
+  return (await transaction.$count(mediaFiles, isReadableSource)) > 0;
 }
 
 async function resolveVideo(
@@ -31,7 +36,11 @@ async function resolveVideo(
   body: ClipBody,
   previous: ItemRow | undefined,
 ): Promise<VideoColumns> {
-  if (previous && hasSameVideo(body, previous) && !(await isCutRetryable(transaction, previous))) {
+  if (
+    previous &&
+    hasSameVideo(body, previous) &&
+    !(await isCutRetryable(transaction, userId, previous))
+  ) {
     const { sourceVideoId, videoKey, videoUploaderId } = previous;
     return { sourceVideoId, videoKey, videoUploaderId };
   }

@@ -28,7 +28,7 @@ beforeAll(async () => {
 
 async function getClipAfterJobs({ id }) {
   await server.runJobs();
-  return await getJson(owner, `/items/${id}`);
+  return getJson(owner, `/items/${id}`);
 }
 
 describe('saving a clip', () => {
@@ -147,6 +147,18 @@ describe('an account over its quota', () => {
     await fullServer.runJobs();
 
     expect((await getJson(coach, `/items/${id}`)).videoStatus).toBe('ready');
+  });
+
+  test('can rename a refused clip after deleting its source', async () => {
+    const coach = await createCoach(fullServer);
+    const videoId = await uploadVideo(fullServer, coach);
+    await createCutClip(fullServer, coach, videoId);
+    const refusedClip = await createCutClip(fullServer, coach, videoId);
+    expectStatus(await coach.delete(`/videos/${videoId}`), 204);
+
+    const response = await putClip(coach, videoId, { title: 'Renamed' }, refusedClip.id);
+
+    expect(expectStatus(response, 200)).toMatchObject({ title: 'Renamed', videoStatus: 'failed' });
   });
 });
 

@@ -21,7 +21,7 @@ beforeAll(async () => {
 
 async function probeContent(content, overrides = {}) {
   const id = await uploadContent(server, coach, content, overrides);
-  return await getJson(coach, `/uploads/${id}`);
+  return getJson(coach, `/uploads/${id}`);
 }
 
 function truncateFixture(name) {

@@ -31,7 +31,7 @@ function markWatched(user, playlist, clipId = playlist.clipIds[0]) {
 }
 
 async function listViews(user, playlist, query = `teamId=${team.id}`) {
-  return await getJson(user, `/playlists/${playlist.id}/views?${query}`);
+  return getJson(user, `/playlists/${playlist.id}/views?${query}`);
 }
 
 async function findTeamSummary(user, matches) {

@@ -76,6 +76,7 @@ test('from a game to a narrated clip', async ({ openApp }) => {
   await getButton(page, 'Keep this take').click();
   await denyMicrophone(page);
   await getButton(page, 'Re-record').click();
+  await expect(page.getByText('The microphone is off')).toBeInViewport();
   await captureScreen(page, 'voice-denied');
 
   await page.getByRole('radio', { name: 'Trim' }).click();

@@ -99,7 +99,11 @@ export function ClipWorkspace({
           <SegmentedControl label="Editing mode" options={MODES} value={mode} onChange={setMode} />
         </View>
       )}
-      <ScrollView key={mode} contentContainerStyle={[styles.panel, isRecording && styles.centered]}>
+      {/* A new key scrolls to the top, where the microphone's notice appears. */}
+      <ScrollView
+        key={`${mode}:${voiceover.isMicrophoneDenied}`}
+        contentContainerStyle={[styles.panel, isRecording && styles.centered]}
+      >
         {mode === 'trim' && <TrimPanel editor={editor} trimming={trimming} />}
         {mode === 'draw' && <DrawPanel editor={editor} freezeFrames={freezeFrames} />}
         {mode === 'voice' &&

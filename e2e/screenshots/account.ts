@@ -75,6 +75,13 @@ test('a sign-in that fails', async ({ openApp }) => {
   await captureScreen(page, 'invalid-address');
 
   await emailField.fill(coach.email);
+  await page.route('**/auth/passkey/login', (route) =>
+    route.fulfill({ status: 401, json: { status: 401, code: 'passkey_unknown' } }),
+  );
+  await continueButton.click();
+  await page.getByText('doesn’t belong to this account').waitFor();
+  await captureScreen(page, 'passkey-refused');
+
   await goOffline(page);
   await continueButton.click();
   await page.getByText(/connection/).waitFor();

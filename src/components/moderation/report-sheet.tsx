@@ -3,10 +3,10 @@ import { type ReactElement, useState } from 'react';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { ErrorNotice } from '@/components/ui/error-notice';
+import { FormSheet, useFormSheetGuard } from '@/components/ui/form-sheet';
 import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
 import { RowGroup } from '@/components/ui/row-group';
-import { Sheet } from '@/components/ui/sheet';
 import { TextField } from '@/components/ui/text-field';
 import type { ReportBody, ReportReason } from '@/contracts/api.gen';
 import { LIMITS } from '@/contracts/limits.gen';
@@ -42,9 +42,9 @@ interface ReportSheetProps extends ReportFormProps {
 
 export function ReportSheet({ subject, isOpen, ...formProps }: ReportSheetProps): ReactElement {
   return (
-    <Sheet isOpen={isOpen} onClose={formProps.onClose} title="Report" subtitle={subject}>
+    <FormSheet isOpen={isOpen} onClose={formProps.onClose} title="Report" subtitle={subject}>
       <ReportForm {...formProps} />
-    </Sheet>
+    </FormSheet>
   );
 }
 
@@ -56,6 +56,7 @@ function ReportForm({ onClose, onReported, ...target }: ReportFormProps): ReactE
     onReported?.();
   });
   const isTooLong = details.trim().length > LIMITS.reportDetailsMaxLength;
+  useFormSheetGuard(details.trim() !== '');
 
   if (!reason) {
     return (

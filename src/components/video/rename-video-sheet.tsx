@@ -5,35 +5,42 @@ import { z } from 'zod';
 
 import { Button } from '@/components/ui/button';
 import { ErrorNotice } from '@/components/ui/error-notice';
+import { FormSheet, useFormSheetGuard } from '@/components/ui/form-sheet';
 import { FormTextField } from '@/components/ui/form-text-field';
-import { Sheet } from '@/components/ui/sheet';
 import { LIMITS } from '@/contracts/limits.gen';
 import { getVideoTitle, type VideoEntry } from '@/domain/video/video-entry';
 import { useUpdateVideo } from '@/hooks/video/use-video-mutations';
 
 const renameSchema = z.object({ fileName: z.string().trim().min(1, 'Enter a name') });
 
-interface RenameVideoSheetProps {
+interface RenameVideoFormProps {
   video: VideoEntry;
-  isOpen: boolean;
   onClose: () => void;
 }
 
+interface RenameVideoSheetProps extends RenameVideoFormProps {
+  isOpen: boolean;
+}
+
 export function RenameVideoSheet({ video, isOpen, onClose }: RenameVideoSheetProps): ReactElement {
+  return (
+    <FormSheet isOpen={isOpen} onClose={onClose} title="Rename video">
+      <RenameVideoForm video={video} onClose={onClose} />
+    </FormSheet>
+  );
+}
+
+function RenameVideoForm({ video, onClose }: RenameVideoFormProps): ReactElement {
   const { mutate, isPending, error } = useUpdateVideo(video.id);
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(renameSchema),
-    values: { fileName: getVideoTitle(video) },
+    defaultValues: { fileName: getVideoTitle(video) },
   });
   const save = handleSubmit((changes) => mutate(changes, { onSuccess: onClose }));
+  useFormSheetGuard(formState.isDirty);
 
   return (
-    <Sheet
-      isOpen={isOpen}
-      onClose={onClose}
-      title="Rename video"
-      footer={<Button label="Save" isBusy={isPending} onPress={save} />}
-    >
+    <>
       <FormTextField
         control={control}
         name="fileName"
@@ -44,6 +51,7 @@ export function RenameVideoSheet({ video, isOpen, onClose }: RenameVideoSheetPro
         onSubmitEditing={save}
       />
       <ErrorNotice error={error} />
-    </Sheet>
+      <Button label="Save" isBusy={isPending} onPress={save} />
+    </>
   );
 }

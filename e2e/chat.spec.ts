@@ -1,10 +1,11 @@
-import type { Page, Route } from '@playwright/test';
+import type { Route } from '@playwright/test';
 
 import { unwrap } from '@/services/api/unwrap';
 
 import { postMessages } from '../dev/api/chat';
 import { saveItem } from '../dev/api/items';
 import { addPlayer, createTeam } from '../dev/api/teams';
+import { getMessage, openChat, sendMessage } from './support/chat';
 import { createCoach, createPlayer, expect, test } from './support/fixtures';
 import { goOffline, goOnline } from './support/network';
 
@@ -14,19 +15,6 @@ async function createMembers() {
   const team = await createTeam(coach);
   await addPlayer(team, player);
   return { coach, player, team };
-}
-
-async function openChat(page: Page) {
-  await page.getByRole('tab', { name: 'Chat' }).click();
-}
-
-async function sendMessage(page: Page, body: string) {
-  await page.getByRole('textbox', { name: 'Message' }).fill(body);
-  await page.getByRole('button', { name: 'Send', exact: true }).click();
-}
-
-function getMessage(page: Page, name: RegExp) {
-  return page.getByLabel('Messages', { exact: true }).getByRole('button', { name });
 }
 
 test('acceptance check 9: a message written offline is pending, then sent on reconnecting', async ({

@@ -127,7 +127,7 @@ test('the start slider moves the clip through the whole game', async ({ openApp 
   await expect(page.getByText(/^7:\d\d–[78]:\d\d · 10 s$/)).toBeVisible();
 });
 
-test('a player sees a drawing on the same spot of the picture in either orientation', async ({
+test('a player sees a drawing at the same position in the picture in either orientation', async ({
   openApp,
 }) => {
   const { coach, team, videoId } = await createCoachWithGame();

@@ -54,7 +54,7 @@ test('acceptance check 2: a drill with 3 players, a pass and 2 frames survives a
   await expect(page.getByRole('img', { name: 'Frame 2 of 2: Player ×3' })).toBeVisible();
 });
 
-test('a drawing kept as a draft reopens after a restart', async ({ openApp }) => {
+test('a drawing closed as a draft reopens after a restart', async ({ openApp }) => {
   const page = await openApp(await createSoccerCoach());
   await openNewDrill(page);
   await tapDrawing(page, [0.5, 0.5]);

@@ -4,6 +4,7 @@ import { postMessages } from '../dev/api/chat';
 import { publishItem, saveItem } from '../dev/api/items';
 import { addPlayer, createTeam } from '../dev/api/teams';
 import { buildDrawingBody } from '../test/support/builders';
+import { getMessage } from './support/chat';
 import { openDiscoverTab, searchDiscover } from './support/discover';
 import { createCoach, createPlayer, expect, test } from './support/fixtures';
 import { getItemCard } from './support/library';
@@ -29,11 +30,7 @@ async function openTab(page: Page, name: string) {
   await page.getByRole('tab', { name }).click();
 }
 
-function getMessage(page: Page, body: string) {
-  return page.getByLabel('Messages', { exact: true }).getByRole('button', { name: body });
-}
-
-test('a reported item leaves the feed, and Undo brings it back', async ({ openApp }) => {
+test('a reported item leaves the feed, and Undo restores it', async ({ openApp }) => {
   const author = await createCoach();
   const title = `Drill ${author.id.slice(0, 8)}`;
   await publishItem(author, await saveItem(author, buildDrawingBody({ title })));

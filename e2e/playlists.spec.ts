@@ -1,15 +1,12 @@
 import { publishItem } from '../dev/api/items';
 import { createTeam } from '../dev/api/teams';
+import { pressButton } from './support/actions';
 import { waitUntilCached } from './support/cache';
 import { createCoach, expect, test } from './support/fixtures';
 import { getItemCard, openLibraryTab } from './support/library';
 import { goOffline, goOnline } from './support/network';
 import { createClips, createFilmTeam, createSharedPlaylist, getClipRow } from './support/playlists';
 import { dragTouch, getPoint } from './support/touch';
-
-function pressButton(page, name, { exact = false } = {}) {
-  return page.getByRole('button', { name, exact }).click();
-}
 
 test('acceptance check 7: the coach sees three marks for a player who watched all three clips', async ({
   openApp,

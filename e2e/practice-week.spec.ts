@@ -8,6 +8,7 @@ import { addPlayer, createTeam } from '../dev/api/teams';
 import { uploadFile, waitUntilCut } from '../dev/api/video';
 import { buildClipBody, buildDrawingBody, buildPlanBody } from '../test/support/builders';
 import { buildArrow, buildPlayer } from '../test/support/shapes';
+import { pressButton } from './support/actions';
 import { waitUntilCached } from './support/cache';
 import { createCoach, createPlayer, expect, test } from './support/fixtures';
 import { getItemCard } from './support/library';
@@ -17,8 +18,8 @@ import { GAME_VIDEO_PATH } from './support/video';
 
 const MINUTE_MS = 60_000;
 
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
+function pressExactButton(page: Page, name: string | RegExp) {
+  return pressButton(page, name, { exact: true });
 }
 
 test('one week: from a clip to a plan, its RSVPs and the timer with no signal', async ({
@@ -36,17 +37,17 @@ test('one week: from a clip to a plan, its RSVPs and the timer with no signal', 
   const page = await openApp(coach, `/teams/${team.id}/events/${event.id}`);
 
   await test.step('the coach plans the practice, with the clip attached to a block', async () => {
-    await pressButton(page, /^Plan this practice/);
+    await pressExactButton(page, /^Plan this practice/);
     await getBlockInput(page, 1, 'name').fill('Warm-up');
-    await pressButton(page, 'Add drill');
+    await pressExactButton(page, 'Add drill');
     await getItemCard(page.getByRole('dialog'), 'Pressing triggers').click();
     await getBlockInput(page, 2, 'minutes').fill('50');
     await getBlockInput(page, 2, 'notes').fill('Go on the back pass.');
-    await pressButton(page, 'Block 2 options');
+    await pressExactButton(page, 'Block 2 options');
     await page.getByRole('textbox', { name: 'Players needed' }).fill('2');
-    await pressButton(page, 'Clip, None');
+    await pressExactButton(page, 'Clip, None');
     await getItemCard(page.getByRole('dialog'), 'Late press').click();
-    await pressButton(page, 'Save');
+    await pressExactButton(page, 'Save');
     await expect(page.getByRole('button', { name: /^Team practice, Plan/ })).toBeVisible();
   });
 
@@ -62,8 +63,8 @@ test('one week: from a clip to a plan, its RSVPs and the timer with no signal', 
   await test.step('after an offline restart, the plan shows the clip and the flag', async () => {
     await goOffline(page);
     await page.reload();
-    await pressButton(page, /^U14 Red/);
-    await pressButton(page, /^Team practice, Plan .* Available offline/);
+    await pressExactButton(page, /^U14 Red/);
+    await pressExactButton(page, /^Team practice, Plan .* Available offline/);
     await expect(page.getByText('1 said yes')).toBeVisible();
     await expect(page.getByText('Needs 1 more')).toBeVisible();
     await expect(page.getByRole('button', { name: /^Late press, Clip/ }).last()).toBeVisible();
@@ -72,17 +73,17 @@ test('one week: from a clip to a plan, its RSVPs and the timer with no signal', 
   await test.step('the timer runs the plan, also across a restart', async () => {
     const startMs = Date.parse(event.startsAt) + 10 * MINUTE_MS;
     await page.clock.setFixedTime(startMs);
-    await pressButton(page, 'Start timer');
+    await pressExactButton(page, 'Start timer');
     await expect(page.getByRole('timer')).toHaveText('10:00');
 
     await page.clock.setFixedTime(startMs + 12 * MINUTE_MS);
     await page.reload();
-    await pressButton(page, 'Practice running, Pressing triggers, 48:00');
+    await pressExactButton(page, 'Practice running, Pressing triggers, 48:00');
     await expect(page.getByText('Go on the back pass.')).toBeVisible();
     await expect(page.getByRole('button', { name: 'Pause animation' })).toBeVisible();
     await expect(page.getByText('10 min late')).toBeVisible();
 
-    await pressButton(page, 'Finish on time');
+    await pressExactButton(page, 'Finish on time');
     await expect(page.getByRole('timer')).toHaveText('38:00');
     await page.clock.setFixedTime(Date.parse(event.endsAt));
     await expect(page.getByText('Practice complete')).toBeVisible();
@@ -101,9 +102,9 @@ test('a plan started offline from the last one is linked when the signal returns
   await waitUntilCached(page, 'Warm-up');
   await goOffline(page);
 
-  await pressButton(page, /^Start from the last one/);
+  await pressExactButton(page, /^Start from the last one/);
   await expect(getBlockInput(page, 1, 'name')).toHaveValue('Warm-up');
-  await pressButton(page, 'Save');
+  await pressExactButton(page, 'Save');
   await expect(page.getByRole('button', { name: 'Practice, Waiting to sync' })).toBeVisible();
   await goOnline(page);
 

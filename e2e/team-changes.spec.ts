@@ -7,14 +7,14 @@ import { createEvent } from '../dev/api/calendar';
 import { saveItem, shareItem } from '../dev/api/items';
 import { addPlayer, addStaff, createTeam, removeMember, requireApproval } from '../dev/api/teams';
 import { buildDrawingBody } from '../test/support/builders';
+import { openChat, sendMessage } from './support/chat';
 import { createCoach, createPlayer, expect, test } from './support/fixtures';
 import { getItemCard } from './support/library';
 
 /** An acknowledged message shows that the socket is open. */
-async function openChat(page: Page) {
-  await page.getByRole('tab', { name: 'Chat' }).click();
-  await page.getByRole('textbox', { name: 'Message' }).fill('Hello');
-  await page.getByRole('button', { name: 'Send', exact: true }).click();
+async function connectChat(page: Page) {
+  await openChat(page);
+  await sendMessage(page, 'Hello');
   await page.getByRole('button', { name: /^You: Hello, .*Sent$/ }).waitFor();
 }
 
@@ -29,7 +29,7 @@ test('an open app shows a new event, then explains the removal of its player', a
   const team = await createTeam(owner);
   await addPlayer(team, player);
   const page = await openApp(player);
-  await openChat(page);
+  await connectChat(page);
   await page.getByRole('tab', { name: 'Hub' }).click();
   await page.getByText('No upcoming events').waitFor();
 
@@ -56,7 +56,7 @@ test('a demoted coach loses staff-only items at once, and the team keeps their d
   );
   await shareItem(staff, await saveItem(staff, buildDrawingBody({ title: 'Rondo' })), team, 'team');
   const staffPage = await openApp(staff, `/teams/${team.id}`);
-  await openChat(staffPage);
+  await connectChat(staffPage);
   await staffPage.getByRole('tab', { name: 'Library' }).click();
   await expect(getItemCard(staffPage, 'Lineup')).toBeVisible();
 
@@ -82,7 +82,7 @@ test('a coach sees a join request arrive and be withdrawn, and declines another'
   const team = await createTeam(owner);
   await requireApproval(owner, team);
   const ownerPage = await openApp(owner, `/teams/${team.id}`);
-  await openChat(ownerPage);
+  await connectChat(ownerPage);
   await ownerPage.getByRole('tab', { name: 'Roster' }).click();
   await ownerPage.getByText('No players yet').waitFor();
   const declineButton = ownerPage.getByRole('button', { name: 'Decline Pat Rivera' });

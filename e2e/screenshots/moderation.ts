@@ -47,7 +47,7 @@ test('report and block', async ({ openApp }) => {
   await captureScreen(page, 'blocked-people');
   await page.getByRole('button', { name: /^Unblock/ }).click();
   await expect(page.getByText('You haven’t blocked anyone')).toBeVisible();
-  await captureScreen(page, 'nobody-blocked');
+  await captureScreen(page, 'no-blocked-users');
 });
 
 test('policies', async ({ openApp }) => {

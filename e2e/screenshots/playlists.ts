@@ -1,6 +1,7 @@
 import { saveItem, shareItem } from '../../dev/api/items';
 import { markWatched } from '../../dev/api/playlists';
 import { addPlayer, createTeam } from '../../dev/api/teams';
+import { pressButton } from '../support/actions';
 import { createPlayer, expect, signInDemoAccount, test } from '../support/fixtures';
 import { getItemCard, openLibraryTab } from '../support/library';
 import { goOffline } from '../support/network';
@@ -8,10 +9,6 @@ import { createClips, createSharedPlaylist, getClipRow } from '../support/playli
 import { captureScreen } from '../support/screenshot';
 
 const TITLE = 'Our winner against Oakfield';
-
-function pressButton(page, name) {
-  return page.getByRole('button', { name }).click();
-}
 
 async function captureLandscape(page, name) {
   const { width, height } = page.viewportSize();

@@ -12,7 +12,7 @@ const MOVE_COUNT = 12;
  */
 const REST_BEFORE_LIFT_MS = 120;
 
-function interpolate(start: Point, end: Point, fraction: number): Point {
+function interpolatePoint(start: Point, end: Point, fraction: number): Point {
   return { x: start.x + (end.x - start.x) * fraction, y: start.y + (end.y - start.y) * fraction };
 }
 
@@ -23,7 +23,7 @@ function subdividePath(points: Point[]): Point[] {
     const previous = points[index - 1];
     if (!previous) return [point];
     return Array.from({ length: moveCount }, (_, moveIndex) =>
-      interpolate(previous, point, (moveIndex + 1) / moveCount),
+      interpolatePoint(previous, point, (moveIndex + 1) / moveCount),
     );
   });
 }

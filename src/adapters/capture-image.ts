@@ -3,6 +3,6 @@ import { captureRef } from 'react-native-view-shot';
 
 export async function captureImage(view: View): Promise<string> {
   const location = await captureRef(view, { format: 'png', result: 'tmpfile' });
-  // Android answers with a URI, iOS with a bare path.
+  // Android returns a URI, iOS with a bare path.
   return location.startsWith('/') ? `file://${location}` : location;
 }

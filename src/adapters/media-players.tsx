@@ -31,7 +31,7 @@ function openVideo(uri: string): VideoTrack {
   return {
     picture: (
       <VideoView
-        // A native view is never handed a second player, because the first is released by then.
+        // A native view never receives a second player, because the first is released by then.
         key={(openedVideoCount += 1)}
         player={player}
         nativeControls={false}

@@ -29,18 +29,20 @@ export const push: PushGateway = {
   },
 
   onReceive(listener) {
-    function report(notification: Notifications.Notification, isTapped: boolean): void {
+    function reportNotification(notification: Notifications.Notification, isTapped: boolean): void {
       const pushNotification = readPushNotification(notification, isTapped);
       if (pushNotification) listener(pushNotification);
     }
     function reportTap(response: Notifications.NotificationResponse | null): void {
       if (!response) return;
       Notifications.clearLastNotificationResponse();
-      report(response.notification, true);
+      reportNotification(response.notification, true);
     }
 
     const subscriptions = [
-      Notifications.addNotificationReceivedListener((notification) => report(notification, false)),
+      Notifications.addNotificationReceivedListener((notification) =>
+        reportNotification(notification, false),
+      ),
       Notifications.addNotificationResponseReceivedListener(reportTap),
     ];
     reportTap(Notifications.getLastNotificationResponse());

@@ -57,7 +57,7 @@ export interface ExternalApps {
   subscribeToCalendar(feedUrl: string): Promise<void>;
 }
 
-/** The device capabilities that the entry point hands to the app. */
+/** The device capabilities that the entry point passes to the app. */
 export interface Adapters extends MediaAdapters, PlaybackAdapters {
   passkeys: PasskeyGateway;
   tokenStore: TokenStore;

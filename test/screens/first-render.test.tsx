@@ -3,8 +3,9 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createFakeApi } from '../fakes/fake-api';
 import { storeItem } from '../fakes/item-store';
 import { addTeam } from '../fakes/routes/teams';
+import { pressButton } from '../support/actions';
 import { buildPlanBlock, buildPlanBody, buildUser } from '../support/builders';
-import { pressButton, renderApp } from '../support/render-app';
+import { renderApp } from '../support/render-app';
 
 const pendingRejections: ((error: Error) => void)[] = [];
 

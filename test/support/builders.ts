@@ -3,6 +3,8 @@ import { randomUUID } from 'node:crypto';
 import type {
   ClipBody,
   DrawingBody,
+  Item,
+  ItemBody,
   PlanBlock,
   PlanBody,
   PlaylistBody,
@@ -90,4 +92,9 @@ export function buildClipBody(overrides: Partial<ClipBody> = {}): ClipBody {
 
 export function buildPlaylistBody(overrides: Partial<PlaylistBody> = {}): PlaylistBody {
   return { ...buildCommonFields('Game review'), itemType: 'playlist', clipIds: [], ...overrides };
+}
+
+/** A local edit of `stored`, or of a new item without it. */
+export function buildEdit(body: ItemBody = buildDrawingBody(), stored?: Item) {
+  return { id: stored?.id ?? randomUUID(), body, baseUpdatedAt: stored?.updatedAt ?? null };
 }

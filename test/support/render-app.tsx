@@ -1,4 +1,4 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 
 import { App } from '@/app';
 
@@ -14,12 +14,4 @@ export async function renderApp(options?: TestAppOptions) {
   const { api, user, device, adapters } = await createTestApp(options);
   render(<App adapters={adapters} apiBaseUrl={FAKE_API_URL} />);
   return { api, user, device, adapters };
-}
-
-export async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
-export async function typeText(label: string, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
 }

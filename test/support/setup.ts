@@ -1,4 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { cleanup } from '@testing-library/react-native/pure';
+import { ScrollView } from 'react-native';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -24,5 +26,12 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 
 // The test renderer has no native views, and a sheet warns when it finds no handle for its list.
 jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
+
+// Reanimated warns about a scroll view without a native tag.
+jest.mocked(ScrollView.prototype.getScrollableNode).mockReturnValue(1);
+
+// The library's own cleanup first yields to the event loop, where animation timers would update
+// the mounted tree outside act().
+afterEach(cleanup);
 
 beforeEach(() => AsyncStorage.clear());

@@ -1,14 +1,11 @@
-import { format } from 'date-fns/format';
 import { useState, type ReactElement } from 'react';
 
 import { IconButton } from '@/components/ui/icon-button';
 import { ListRow } from '@/components/ui/list-row';
 import { MutationConfirmSheet } from '@/components/ui/mutation-confirm-sheet';
 import type { Passkey } from '@/contracts/api.gen';
-import { formatClockTime, toLocalTime } from '@/domain/calendar/wall-clock';
+import { formatDate, formatDateTime } from '@/domain/format-time';
 import { useRemovePasskey } from '@/hooks/account/use-passkeys';
-
-const DATE_FORMAT = 'd MMM yyyy';
 
 export function PasskeyRow({
   passkey,
@@ -19,15 +16,13 @@ export function PasskeyRow({
 }): ReactElement {
   const removePasskey = useRemovePasskey();
   const [isConfirming, setIsConfirming] = useState(false);
-  const creationTime = formatClockTime(toLocalTime(new Date(passkey.createdAt)));
-  const creationLabel = `${format(passkey.createdAt, DATE_FORMAT)}, ${creationTime}`;
-  const name = passkey.name ?? `Added ${creationLabel}`;
+  const name = passkey.name ?? `Added ${formatDateTime(passkey.createdAt)}`;
   return (
     <>
       <ListRow
         icon="key-outline"
         title={name}
-        subtitle={`Last used ${format(passkey.lastUsedAt ?? passkey.createdAt, DATE_FORMAT)}`}
+        subtitle={`Last used ${formatDate(passkey.lastUsedAt ?? passkey.createdAt)}`}
         trailing={
           canRemove && (
             <IconButton
@@ -44,7 +39,7 @@ export function PasskeyRow({
         isOpen={isConfirming}
         onClose={() => setIsConfirming(false)}
         title="Remove this passkey?"
-        message={`The passkey added on ${creationLabel} will no longer sign you in, on any device.`}
+        message={`“${name}” will no longer sign you in, on any device.`}
         confirmLabel="Remove passkey"
         mutation={removePasskey}
         variables={passkey}

@@ -14,7 +14,7 @@ import { getFirstDay, getLastDay, isMultiDay } from '@/domain/calendar/event-day
 
 const MAX_MARKER_COUNT = 3;
 const CANCELLED_OPACITY = 0.3;
-/** Seven columns leave no room for larger numbers. */
+/** Seven columns are too narrow for larger numbers. */
 export const MAX_GRID_FONT_SCALE = 1.3;
 
 interface DayCellProps {

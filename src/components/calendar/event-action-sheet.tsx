@@ -51,7 +51,7 @@ export function EventActionSheet(props: EventActionSheetProps): ReactElement {
   const { verb, result, effect } = ACTION_TEXTS[action ?? 'cancel'];
   const isAnnounced = !hasEnded(event, new Date()) && !(action === 'delete' && event.isCancelled);
 
-  function close(): void {
+  function closeSheet(): void {
     mutation.reset();
     setScope('this');
     onClose();
@@ -59,11 +59,11 @@ export function EventActionSheet(props: EventActionSheetProps): ReactElement {
 
   function onSuccess(): void {
     showToast(`${scope === 'this' ? 'Event' : 'Events'} ${result}`);
-    close();
+    closeSheet();
     if (action === 'delete') onDeleted();
   }
 
-  function confirm(): void {
+  function confirmAction(): void {
     const changes = { isCancelled: action === 'cancel' };
     if (action === 'delete') deleteEvent.mutate({ event, scope }, { onSuccess });
     else updateEvent.mutate({ event, scope, changes }, { onSuccess });
@@ -72,7 +72,7 @@ export function EventActionSheet(props: EventActionSheetProps): ReactElement {
   return (
     <ConfirmSheet
       isOpen={action !== null}
-      onClose={close}
+      onClose={closeSheet}
       title={`${verb} “${event.title}”?`}
       message={`${formatDayAndTime(event.localStartsAt)}. ${effect}${isAnnounced ? ' The team is notified.' : ''}`}
       confirmLabel={`${verb} ${scope === 'this' ? 'event' : 'events'}`}
@@ -80,7 +80,7 @@ export function EventActionSheet(props: EventActionSheetProps): ReactElement {
       isDestructive={action !== 'restore'}
       isBusy={mutation.isPending}
       error={mutation.error ? getErrorMessage(mutation.error) : undefined}
-      onConfirm={confirm}
+      onConfirm={confirmAction}
     >
       {event.seriesId ? <ScopeSelect value={scope} onChange={setScope} /> : null}
     </ConfirmSheet>

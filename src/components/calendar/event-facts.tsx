@@ -15,7 +15,7 @@ import {
 import { getFirstDay, getLastDay, isMultiDay } from '@/domain/calendar/event-days';
 import { countDays, getDayInZone } from '@/domain/calendar/wall-clock';
 
-/** When and where the event takes place. */
+/** The event's time and location. */
 export function EventFacts({ event, now }: { event: CalendarEvent; now: Date }): ReactElement {
   const { externalApps } = useAdapters();
   const showToast = useShowToast();

@@ -18,7 +18,7 @@ import { describeCountdown, describeTimeRange } from '@/domain/calendar/describe
 import { hasEnded } from '@/domain/calendar/event-days';
 import { isTeamCoach } from '@/domain/teams/roles';
 import { useEventsPrefetch } from '@/hooks/calendar/use-events';
-import { useNow } from '@/hooks/calendar/use-now';
+import { useNow } from '@/hooks/use-now';
 
 const LATER_EVENT_COUNT = 2;
 

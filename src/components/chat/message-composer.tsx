@@ -8,7 +8,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { TextBox } from '@/components/ui/text-box';
 import { MIN_TOUCH_TARGET, SPACING } from '@/constants/theme';
 import type { Team } from '@/contracts/api.gen';
-import { formatCount } from '@/domain/library/item-labels';
+import { formatCount } from '@/domain/format-count';
 import { useComposer } from '@/hooks/chat/use-composer';
 
 const MAX_INPUT_HEIGHT = 132;

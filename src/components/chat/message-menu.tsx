@@ -6,7 +6,8 @@ import { ActionMenu } from '@/components/ui/action-menu';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import type { Team } from '@/contracts/api.gen';
 import type { ChatRow } from '@/domain/chat/chat-rows';
-import { formatDayLabel, formatMessageTime } from '@/domain/chat/message-text';
+import { formatDayLabel } from '@/domain/chat/message-text';
+import { formatTimeOfDay } from '@/domain/format-time';
 import { isTeamCoach } from '@/domain/teams/roles';
 import { useMessageActions } from '@/hooks/chat/use-message-actions';
 import { getCodeMessage, getErrorMessage } from '@/services/api/error-messages';
@@ -22,7 +23,7 @@ interface MessageMenuProps {
 function describeDelivery({ status, errorCode, sentAt }: ChatRow): string {
   if (errorCode) return getCodeMessage(errorCode);
   if (status === 'pending') return 'It will be sent as soon as you’re connected.';
-  return `${formatDayLabel(sentAt, new Date())} at ${formatMessageTime(sentAt)}`;
+  return `${formatDayLabel(sentAt, new Date())} at ${formatTimeOfDay(sentAt)}`;
 }
 
 export function MessageMenu({

@@ -7,7 +7,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/context/theme-context';
 import type { ChatRow } from '@/domain/chat/chat-rows';
-import { formatMessageTime } from '@/domain/chat/message-text';
+import { formatTimeOfDay } from '@/domain/format-time';
 
 interface NoticeRowProps {
   row: ChatRow;
@@ -17,7 +17,7 @@ interface NoticeRowProps {
 /** What the server posts when an event of the coming week moves or is cancelled. */
 export function NoticeRow({ row, onPress }: NoticeRowProps): ReactElement {
   const styles = useStyles();
-  const byline = `${row.authorName} · ${formatMessageTime(row.sentAt)}`;
+  const byline = `${row.authorName} · ${formatTimeOfDay(row.sentAt)}`;
   return (
     <Touchable
       label={`Schedule change: ${row.body} ${byline}`}

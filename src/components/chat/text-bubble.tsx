@@ -8,8 +8,9 @@ import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/context/theme-context';
 import type { ChatRow } from '@/domain/chat/chat-rows';
-import { formatMessageTime, splitLinks, summarizeMessage } from '@/domain/chat/message-text';
+import { splitLinks, summarizeMessage } from '@/domain/chat/message-text';
 import type { DeliveryStatus } from '@/domain/chat/outgoing-message';
+import { formatTimeOfDay } from '@/domain/format-time';
 
 const STATUS_MARKS: Record<DeliveryStatus, { label: string; icon: IconName }> = {
   pending: { label: 'Pending', icon: 'time-outline' },
@@ -27,7 +28,7 @@ export function TextBubble({ row, onPress }: TextBubbleProps): ReactElement {
   const styles = useStyles();
   const { body, isOwn, status } = row;
   const mark = STATUS_MARKS[status];
-  const time = formatMessageTime(row.sentAt);
+  const time = formatTimeOfDay(row.sentAt);
   const isFilled = isOwn && body !== '';
   const metaColor = isFilled ? 'onPrimary' : 'textSecondary';
   const label = `${isOwn ? 'You' : row.authorName}: ${summarizeMessage(row)}, ${time}`;

@@ -6,7 +6,8 @@ import { Avatar } from '@/components/ui/avatar';
 import { LEVEL_LABELS } from '@/constants/teams';
 import { SPACING } from '@/constants/theme';
 import type { DiscoverItem } from '@/contracts/api.gen';
-import { describeCredit, formatCount } from '@/domain/library/item-labels';
+import { formatCount } from '@/domain/format-count';
+import { describeCredit } from '@/domain/library/item-labels';
 
 /** Who published an item, for which level, and how many coaches have saved it. */
 export function PublicationByline({ item }: { item: DiscoverItem }): ReactElement {

@@ -47,7 +47,7 @@ export function PublishForm({
     });
   }
 
-  function publish(): void {
+  function publishItem(): void {
     setIsSubmitted(true);
     if (!level || isConsentMissing) return;
     const { itemType, id: itemId } = item;
@@ -105,7 +105,7 @@ export function PublishForm({
           label={share ? 'Update in Discover' : 'Publish'}
           isBusy={changeShare.isPending && !isUnpublishing}
           isDisabled={changeShare.isPending}
-          onPress={publish}
+          onPress={publishItem}
         />
       ) : (
         <Button label="Done" variant="secondary" onPress={onDone} />

@@ -24,7 +24,7 @@ interface DrawingPlayerProps {
   /** Without it, the player fills a parent of fixed height. */
   stageHeight?: number;
   hasFrameStrip?: boolean;
-  /** Shown after the controls, given the index of the frame on show. A still drawing has no controls. */
+  /** Shown after the controls, given the index of the current frame. A still drawing has no controls. */
   renderAccessory?: (frameIndex: number, isAlone: boolean) => ReactNode;
   style?: StyleProp<ViewStyle>;
 }

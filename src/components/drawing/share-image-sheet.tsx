@@ -16,7 +16,7 @@ const SCOPE_OPTIONS = [
 
 interface ShareImageSheetProps {
   drawing: TitledDrawing;
-  /** The frame that was on show; null while the sheet is closed. */
+  /** The frame that was displayed; null while the sheet is closed. */
   frameIndex: number | null;
   onClose: () => void;
 }

@@ -4,7 +4,7 @@ import type { MenuAction } from '@/components/ui/action-menu';
 import { ListRow } from '@/components/ui/list-row';
 import { RowGroup } from '@/components/ui/row-group';
 
-/** Stands in for the items of a library that is still empty. */
+/** Shown instead of the items of a library that is still empty. */
 export function CreateActionList({ actions }: { actions: readonly MenuAction[] }): ReactElement {
   return (
     <RowGroup title="Start something">

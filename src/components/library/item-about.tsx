@@ -1,4 +1,3 @@
-import { format } from 'date-fns/format';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,6 +8,7 @@ import { Card } from '@/components/ui/card';
 import { Divider } from '@/components/ui/divider';
 import { SPACING } from '@/constants/theme';
 import type { Item } from '@/contracts/api.gen';
+import { formatDate } from '@/domain/format-time';
 import { describeCredit } from '@/domain/library/item-labels';
 
 interface ItemAboutProps {
@@ -40,7 +40,7 @@ export function ItemAbout({ item, hasAuthor = true }: ItemAboutProps): ReactNode
           <View style={styles.authorTexts}>
             <AppText variant="smallStrong">{ownerName}</AppText>
             <AppText variant="small" color="textSecondary">
-              Updated {format(item.updatedAt, 'd MMM yyyy')}
+              Updated {formatDate(item.updatedAt)}
               {credit && ` · ${describeCredit(credit)}`}
             </AppText>
           </View>

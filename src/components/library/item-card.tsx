@@ -39,7 +39,7 @@ interface ItemCardProps<Summary> {
   onPress: (item: Summary) => void;
   /** One more line under the description, such as the author. */
   footnote?: string;
-  /** Shown on the picture, in place of the sync status. */
+  /** Shown on the picture, instead of the sync status. */
   badge?: CardBadge;
   isSelected?: boolean;
 }

@@ -106,7 +106,7 @@ export function ItemMenu({
         onClose={closeSheet}
         onReported={onRemoved}
       />
-      <DiscardSheet
+      <DiscardLocalEditsSheet
         item={item}
         localState={localState}
         isOpen={openSheet === 'discard'}
@@ -130,12 +130,17 @@ export function ItemMenu({
   );
 }
 
-type DiscardSheetProps = Pick<ItemMenuProps, 'item' | 'localState'> & {
+type DiscardLocalEditsSheetProps = Pick<ItemMenuProps, 'item' | 'localState'> & {
   isOpen: boolean;
   onClose: () => void;
 };
 
-function DiscardSheet({ item, localState, isOpen, onClose }: DiscardSheetProps): ReactNode {
+function DiscardLocalEditsSheet({
+  item,
+  localState,
+  isOpen,
+  onClose,
+}: DiscardLocalEditsSheetProps): ReactNode {
   const { drafts } = useServices();
   const discard = localState?.status === 'draft' ? drafts.discardDraft : drafts.discardAll;
   return (

@@ -1,19 +1,21 @@
 import type { ReactElement } from 'react';
 
 import { ActionMenu } from '@/components/ui/action-menu';
+import type { ItemEditor } from '@/hooks/library/use-item-editor';
 
 interface LeaveEditorMenuProps {
   isOpen: boolean;
   onClose: () => void;
   onSave: () => void;
-  onKeepDraft: () => void;
-  onDiscard: () => void;
+  itemEditor: Pick<ItemEditor<unknown>, 'discardDraft'>;
+  /** Closes the editor, which writes its draft. */
+  onLeave: () => void;
 }
 
 export function LeaveEditorMenu({
   onSave,
-  onKeepDraft,
-  onDiscard,
+  itemEditor,
+  onLeave,
   ...sheetProps
 }: LeaveEditorMenuProps): ReactElement {
   return (
@@ -26,13 +28,13 @@ export function LeaveEditorMenu({
           label: 'Keep as draft',
           subtitle: 'Stays in your library, on this phone',
           icon: 'document-outline',
-          onPress: onKeepDraft,
+          onPress: onLeave,
         },
         {
           label: 'Discard changes',
           icon: 'trash-outline',
           isDestructive: true,
-          onPress: onDiscard,
+          onPress: () => void itemEditor.discardDraft().then(onLeave),
         },
       ]}
     />

@@ -2,20 +2,20 @@ import type { ReactElement } from 'react';
 
 import { Notice } from '@/components/ui/notice';
 import { isUnsavedNewItem, type LocalState, needsNewItem } from '@/domain/library/local-edit';
-import { useKeepAsNewItem } from '@/hooks/library/use-keep-as-new-item';
+import { useMoveToNewItem } from '@/hooks/library/use-move-to-new-item';
 import { getCodeMessage } from '@/services/api/error-messages';
 
 interface LocalStateNoticeProps {
   localState: LocalState;
-  onKeptAsNewItem: (itemId: string) => void;
+  onMovedToNewItem: (itemId: string) => void;
 }
 
 /** Says why the item on this phone differs from the server's, and what to do about it. */
 export function LocalStateNotice({
   localState,
-  onKeptAsNewItem,
+  onMovedToNewItem,
 }: LocalStateNoticeProps): ReactElement {
-  const keepAsNewItem = useKeepAsNewItem();
+  const moveToNewItem = useMoveToNewItem();
   const { status, write } = localState;
 
   if (write?.refusal) {
@@ -23,7 +23,7 @@ export function LocalStateNotice({
     const keepAction = {
       label: 'Keep as a new item',
       onPress: () =>
-        void keepAsNewItem.mutateAsync(write.id).then(onKeptAsNewItem, () => undefined),
+        void moveToNewItem.mutateAsync(write.id).then(onMovedToNewItem, () => undefined),
     };
     return (
       <Notice

@@ -7,7 +7,7 @@ import { Notice } from '@/components/ui/notice';
 import { RowGroup } from '@/components/ui/row-group';
 import { useShowToast } from '@/context/toast-context';
 import type { Item, ItemSharing, PublicSharing, TeamSharing } from '@/contracts/api.gen';
-import { formatCount } from '@/domain/library/item-labels';
+import { formatCount } from '@/domain/format-count';
 import {
   describeShareConsequences,
   getTeamAudience,
@@ -144,7 +144,7 @@ function TeamShareForm({ item, team, audience, onDone }: TeamShareFormProps): Re
   const changeShare = useChangeShare();
   const currentAudience = getTeamAudience(team);
 
-  function submit(): void {
+  function submitForm(): void {
     const onSuccess = (): void => {
       showToast(
         audience === 'none'
@@ -175,7 +175,7 @@ function TeamShareForm({ item, team, audience, onDone }: TeamShareFormProps): Re
           label={AUDIENCE_TEXTS[audience].action}
           variant={audience === 'none' ? 'destructive' : 'primary'}
           isBusy={changeShare.isPending}
-          onPress={submit}
+          onPress={submitForm}
         />
       )}
     </>

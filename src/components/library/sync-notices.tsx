@@ -6,7 +6,7 @@ import { useServices } from '@/context/services-context';
 import { useShowToast } from '@/context/toast-context';
 import type { Item } from '@/contracts/api.gen';
 import { needsNewItem, type QueuedWrite } from '@/domain/library/local-edit';
-import { useKeepAsNewItem } from '@/hooks/library/use-keep-as-new-item';
+import { useMoveToNewItem } from '@/hooks/library/use-move-to-new-item';
 import { getCodeMessage, getErrorMessage } from '@/services/api/error-messages';
 import type { SyncNotice } from '@/services/library/draft-service';
 
@@ -18,11 +18,11 @@ function describeRefusal({ body, refusal }: Required<QueuedWrite>): string {
   return `“${body.title}” wasn’t saved. ${getCodeMessage(refusal.code, refusal.status)}`;
 }
 
-/** Tells the user what happened to a save that synced in the background. */
+/** Reports the outcome of a save that synced in the background. */
 export function SyncNotices(): ReactElement {
   const { drafts, planLinks, rsvpQueue } = useServices();
   const showToast = useShowToast();
-  const keepAsNewItem = useKeepAsNewItem();
+  const moveToNewItem = useMoveToNewItem();
   const [refused, setRefused] = useState<{ write: QueuedWrite; message: string } | null>(null);
   const [parent, setParent] = useState<{ item: Item; isAsking: boolean } | null>(null);
 
@@ -87,7 +87,7 @@ export function SyncNotices(): ReactElement {
         cancelLabel="Decide later"
         isDestructive={false}
         onConfirm={() => {
-          if (refused) keepAsNewItem.mutate(refused.write.id);
+          if (refused) moveToNewItem.mutate(refused.write.id);
           setRefused(null);
         }}
       />

@@ -11,6 +11,7 @@ import { TextField } from '@/components/ui/text-field';
 import type { ReportBody, ReportReason } from '@/contracts/api.gen';
 import { LIMITS } from '@/contracts/limits.gen';
 import { zReportReason } from '@/contracts/zod.gen';
+import { describeMaxLength } from '@/domain/text-schema';
 import { useReport } from '@/hooks/moderation/use-report';
 
 const REASON_LABELS: Record<ReportReason, string> = {
@@ -87,11 +88,7 @@ function ReportForm({ onClose, onReported, ...target }: ReportFormProps): ReactE
         multiline
         value={details}
         onChangeText={setDetails}
-        error={
-          isTooLong
-            ? `Up to ${LIMITS.reportDetailsMaxLength.toLocaleString('en')} characters`
-            : undefined
-        }
+        error={isTooLong ? describeMaxLength(LIMITS.reportDetailsMaxLength) : undefined}
       />
       <AppText variant="small" color="textSecondary">
         {CONSEQUENCES[target.targetType]}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/ui/badge';
 import { SPACING } from '@/constants/theme';
 import type { CalendarEvent, PlanBlock } from '@/contracts/api.gen';
-import { formatCount } from '@/domain/library/item-labels';
+import { formatCount } from '@/domain/format-count';
 import { getPlayerShortage } from '@/domain/plans/plan-events';
 
 interface BlockBadgesProps {

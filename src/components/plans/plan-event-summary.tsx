@@ -6,7 +6,7 @@ import { Badge } from '@/components/ui/badge';
 import { IconTile } from '@/components/ui/icon-tile';
 import { SPACING } from '@/constants/theme';
 import type { CalendarEvent } from '@/contracts/api.gen';
-import { formatCount } from '@/domain/library/item-labels';
+import { formatCount } from '@/domain/format-count';
 import { describeEventTime } from '@/domain/plans/plan-events';
 
 interface PlanEventSummaryProps {

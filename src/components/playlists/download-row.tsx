@@ -13,7 +13,7 @@ import { SPACING } from '@/constants/theme';
 import { useServices } from '@/context/services-context';
 import { useShowToast } from '@/context/toast-context';
 import type { Playlist } from '@/contracts/api.gen';
-import { formatCount } from '@/domain/library/item-labels';
+import { formatCount } from '@/domain/format-count';
 import {
   estimateDownloadBytes,
   getClipKeys,
@@ -80,7 +80,7 @@ export function DownloadRow({ playlist }: { playlist: Playlist }): ReactElement 
     />
   );
 
-  function download(): void {
+  function startDownload(): void {
     setIsAskingForMobileData(false);
     playlistDownloads
       .download(playlist)
@@ -90,7 +90,7 @@ export function DownloadRow({ playlist }: { playlist: Playlist }): ReactElement 
   function requestDownload(): void {
     const usesMobileData = uploads.connection.getState().isCellular && missingClips.length > 0;
     if (usesMobileData) setIsAskingForMobileData(true);
-    else download();
+    else startDownload();
   }
 
   function renderRow(): ReactElement {
@@ -160,7 +160,7 @@ export function DownloadRow({ playlist }: { playlist: Playlist }): ReactElement 
         message={`This uses about ${missingSize} of your data plan.`}
         confirmLabel="Use mobile data"
         isDestructive={false}
-        onConfirm={download}
+        onConfirm={startDownload}
       />
       <RemoveDownloadSheet
         playlist={playlist}

@@ -10,8 +10,8 @@ import { Touchable } from '@/components/ui/touchable';
 import { ClipThumbnail } from '@/components/video/clip-thumbnail';
 import { SPACING } from '@/constants/theme';
 import type { PlaylistSummary } from '@/contracts/api.gen';
+import { formatDuration } from '@/domain/format-time';
 import { describeWatched } from '@/domain/playlists/describe-playlist';
-import { formatVideoTime } from '@/domain/video/format-media';
 import { useUnfinishedPlaylists } from '@/hooks/playlists/use-unfinished-playlists';
 import { useThumbnailSource } from '@/hooks/video/use-thumbnail-source';
 
@@ -41,7 +41,7 @@ function PlaylistRow({
         </AppText>
         <ProgressBar label="Clips watched" progress={watchedCount / clipCount} color="success" />
         <AppText variant="caption" color="textSecondary" isTabular>
-          {watchedLabel} · {formatVideoTime(durationMs)}
+          {watchedLabel} · {formatDuration(durationMs)}
         </AppText>
       </View>
       <Icon name="chevron-forward" size={18} color="borderStrong" />

@@ -7,7 +7,7 @@ import type { JoinRequest } from '@/contracts/api.gen';
 import { useDecideJoinRequest, useJoinRequests } from '@/hooks/roster/use-join-requests';
 import { useRefetchOnFocus } from '@/hooks/use-refetch-on-focus';
 
-/** For the team's coaches; renders nothing while nobody is waiting. */
+/** For the team's coaches; renders nothing without pending requests. */
 export function JoinRequestList({ teamId }: { teamId: string }): ReactNode {
   const { data: requests = [], refetch } = useJoinRequests(teamId);
   useRefetchOnFocus(refetch);

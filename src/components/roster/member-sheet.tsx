@@ -1,4 +1,3 @@
-import { format } from 'date-fns/format';
 import { useState, type ReactElement } from 'react';
 
 import { MemberForm } from '@/components/roster/member-form';
@@ -6,6 +5,7 @@ import { Button } from '@/components/ui/button';
 import { FormSheet } from '@/components/ui/form-sheet';
 import { MutationConfirmSheet } from '@/components/ui/mutation-confirm-sheet';
 import type { Membership } from '@/contracts/api.gen';
+import { formatDate } from '@/domain/format-time';
 import { useRemoveMember } from '@/hooks/roster/use-member-mutations';
 
 interface MemberSheetProps {
@@ -32,7 +32,7 @@ export function MemberSheet({ member, isOpen, onClose }: MemberSheetProps): Reac
         isOpen={isOpen}
         onClose={onClose}
         title={member.displayName}
-        subtitle={`Joined ${format(member.joinedAt, 'd MMMM yyyy')}`}
+        subtitle={`Joined ${formatDate(member.joinedAt)}`}
       >
         <MemberForm key={member.userId} member={member} onSaved={onClose} />
         {member.role !== 'owner' && (

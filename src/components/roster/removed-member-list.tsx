@@ -1,4 +1,3 @@
-import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/button';
@@ -7,6 +6,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { QueryView } from '@/components/ui/query-view';
 import { RowGroup } from '@/components/ui/row-group';
 import { SkeletonRows } from '@/components/ui/skeleton';
+import { formatDate } from '@/domain/format-time';
 import { useAllowRemovedMember, useRemovedMembers } from '@/hooks/roster/use-removed-members';
 
 export function RemovedMemberList({ teamId }: { teamId: string }): ReactElement {
@@ -27,7 +27,7 @@ export function RemovedMemberList({ teamId }: { teamId: string }): ReactElement 
               <ListRow
                 key={member.userId}
                 title={member.displayName}
-                subtitle={`Removed ${format(member.removedAt, 'd MMM yyyy')}`}
+                subtitle={`Removed ${formatDate(member.removedAt)}`}
                 trailing={
                   <Button
                     label="Allow"

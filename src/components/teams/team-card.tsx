@@ -14,8 +14,8 @@ import type { TeamSummary } from '@/contracts/api.gen';
 import { describeStart } from '@/domain/calendar/describe-event';
 import { hasEnded } from '@/domain/calendar/event-days';
 import { describeMemberCount, describeTeam } from '@/domain/teams/describe-team';
-import { useNow } from '@/hooks/calendar/use-now';
 import { useUnreadCount } from '@/hooks/chat/use-unread-count';
+import { useNow } from '@/hooks/use-now';
 
 interface TeamCardProps {
   team: TeamSummary;

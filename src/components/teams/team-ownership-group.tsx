@@ -16,7 +16,7 @@ interface TeamOwnershipGroupProps {
   onDeleted?: () => void;
 }
 
-/** The two ways for an owner to give up a team. */
+/** The two ways for an owner to transfer or delete a team. */
 export function TeamOwnershipGroup({
   team,
   title,

@@ -4,7 +4,7 @@ import { BlockOutline } from '@/components/plans/block-outline';
 import { SurfacePanel } from '@/components/timer/surface-panel';
 import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
-import { formatCount } from '@/domain/library/item-labels';
+import { formatCount } from '@/domain/format-count';
 import type { PracticeTimer } from '@/domain/timer/practice-timer';
 import { usePlan } from '@/hooks/plans/use-plan';
 

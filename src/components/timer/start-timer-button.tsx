@@ -6,8 +6,8 @@ import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { useServices } from '@/context/services-context';
 import type { CalendarEvent, Plan } from '@/contracts/api.gen';
 import { getPosition } from '@/domain/timer/practice-timer';
-import { useNow } from '@/hooks/calendar/use-now';
 import { useTimerRecord } from '@/hooks/timer/use-timer-record';
+import { useNow } from '@/hooks/use-now';
 
 interface StartTimerButtonProps {
   plan: Plan;

@@ -7,10 +7,10 @@ import { RADIUS, type Accent } from '@/constants/theme';
 import { useTheme } from '@/context/theme-context';
 
 function getInitials(name: string): string {
-  const words = name.trim().split(/\s+/);
-  const outerWords = words.length > 1 ? [words[0], words.at(-1)] : words;
+  const nameParts = name.trim().split(/\s+/);
+  const outerParts = nameParts.length > 1 ? [nameParts[0], nameParts.at(-1)] : nameParts;
   // Array.from splits by code point, so an emoji or a rare character is not cut in half.
-  return outerWords.map((word = '') => Array.from(word)[0]?.toUpperCase()).join('');
+  return outerParts.map((part = '') => Array.from(part)[0]?.toUpperCase()).join('');
 }
 
 interface AvatarProps {

@@ -30,7 +30,7 @@ export function FormSheet({ children, onClose, ...sheetProps }: SheetProps): Rea
   );
 }
 
-/** Tells the enclosing FormSheet whether its form has unsaved input. */
+/** Reports to the enclosing FormSheet whether its form has unsaved input. */
 export function useFormSheetGuard(isDirty: boolean): void {
   const setIsDirty = use(SetDirtyContext);
   if (!setIsDirty) throw new Error('useFormSheetGuard requires a FormSheet ancestor');

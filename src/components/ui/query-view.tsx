@@ -17,7 +17,7 @@ interface QueryViewProps<Data> {
   query: QueryState<Data>;
   /** A placeholder in the shape of the content. */
   skeleton?: ReactNode;
-  /** Says why the resource may be gone, after a 403, 404 or 410. */
+  /** Says why the resource is unavailable, after a 403, 404 or 410. */
   unavailableMessage?: string;
   children: (data: Data) => ReactNode;
 }
@@ -78,7 +78,7 @@ function PendingView({ children }: { children: ReactNode }): ReactElement {
     return () => clearTimeout(timer);
   }, [isSlow]);
 
-  function retry(): void {
+  function retryQuery(): void {
     setIsSlow(false);
     // A refetch would join the stalled request; a reset cancels it and sends a new one.
     void queryClient.resetQueries({
@@ -89,7 +89,7 @@ function PendingView({ children }: { children: ReactNode }): ReactElement {
 
   return (
     <>
-      {isSlow && <RetryPrompt message="This is taking longer than usual." onRetry={retry} />}
+      {isSlow && <RetryPrompt message="This is taking longer than usual." onRetry={retryQuery} />}
       <View accessible role="progressbar" aria-label="Loading" style={styles.skeleton}>
         {children}
       </View>

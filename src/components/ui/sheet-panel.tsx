@@ -64,7 +64,7 @@ export function SheetPanel({
     useFocusedInputScrolling<BottomSheetScrollViewMethods>();
   const handleHidden = useEffectEvent(onHidden);
   // BottomSheet calls the `onClose` that it had when the animation began, so the event goes through
-  // state, where `isOpen` tells a swipe by the user from the end of a requested close.
+  // state, where `isOpen` distinguishes a swipe by the user from the end of a requested close.
   const [closeEventCount, setCloseEventCount] = useState(0);
   const handleCloseEvent = useEffectEvent(() => {
     if (!isOpen) return;

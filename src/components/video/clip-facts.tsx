@@ -5,19 +5,19 @@ import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
 import { SPACING } from '@/constants/theme';
 import type { Clip } from '@/contracts/api.gen';
+import { formatDuration } from '@/domain/format-time';
 import { getPlayedMs } from '@/domain/video/clip-timeline';
-import { formatVideoTime } from '@/domain/video/format-media';
 
 /** What a clip holds, as one strip of figures. */
 export function ClipFacts({ clip }: { clip: Clip }): ReactElement {
   const { annotations, voiceoverMs } = clip;
   const facts = [
-    { label: 'Length', value: formatVideoTime(getPlayedMs(clip)) },
+    { label: 'Length', value: formatDuration(getPlayedMs(clip)) },
     {
       label: annotations.length === 1 ? 'Freeze-frame' : 'Freeze-frames',
       value: annotations.length,
     },
-    { label: 'Voiceover', value: voiceoverMs ? formatVideoTime(voiceoverMs) : 'None' },
+    { label: 'Voiceover', value: voiceoverMs ? formatDuration(voiceoverMs) : 'None' },
   ];
   return (
     <Card isPadded={false} style={styles.strip}>

@@ -36,13 +36,13 @@ export function DeleteVideoSheet({ video, isOpen, onClose }: DeleteVideoSheetPro
   const { consequence, toast, ...labels } =
     WORDING[video.status === 'uploading' ? 'cancel' : 'delete'];
 
-  function close(): void {
+  function closeSheet(): void {
     reset();
     onClose();
   }
 
   function finishDeletion(): void {
-    close();
+    closeSheet();
     showToast(toast);
   }
 
@@ -50,7 +50,7 @@ export function DeleteVideoSheet({ video, isOpen, onClose }: DeleteVideoSheetPro
     <ConfirmSheet
       {...labels}
       isOpen={isOpen}
-      onClose={close}
+      onClose={closeSheet}
       message={`“${getVideoTitle(video)}” ${consequence} If you recorded it here, this is the only copy.`}
       isBusy={isPending}
       error={error ? getErrorMessage(error) : undefined}

@@ -17,14 +17,14 @@ interface VideoSheetsProps {
 
 /** The owner's menu for a video, and the sheets that it leads to. */
 export function VideoSheets({ video, openSheet, onChange }: VideoSheetsProps): ReactElement {
-  const close = (): void => onChange(null);
+  const closeSheet = (): void => onChange(null);
   const exportVideo = useExportVideo(video);
   const isEditable = video.status !== 'failed' && video.upload?.isRegistered !== false;
   return (
     <>
       <ActionMenu
         isOpen={openSheet === 'menu'}
-        onClose={close}
+        onClose={closeSheet}
         title={getVideoTitle(video)}
         actions={[
           isEditable && {
@@ -50,9 +50,9 @@ export function VideoSheets({ video, openSheet, onChange }: VideoSheetsProps): R
           },
         ]}
       />
-      <RenameVideoSheet video={video} isOpen={openSheet === 'rename'} onClose={close} />
-      <VideoAccessSheet video={video} isOpen={openSheet === 'access'} onClose={close} />
-      <DeleteVideoSheet video={video} isOpen={openSheet === 'delete'} onClose={close} />
+      <RenameVideoSheet video={video} isOpen={openSheet === 'rename'} onClose={closeSheet} />
+      <VideoAccessSheet video={video} isOpen={openSheet === 'access'} onClose={closeSheet} />
+      <DeleteVideoSheet video={video} isOpen={openSheet === 'delete'} onClose={closeSheet} />
     </>
   );
 }

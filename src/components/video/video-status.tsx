@@ -14,7 +14,7 @@ interface VideoStatusProps {
   onDelete: () => void;
 }
 
-/** What stands between a video and being ready. */
+/** The progress or the failure of a video that is not ready. */
 export function VideoStatus({ video, onDelete }: VideoStatusProps): ReactElement | null {
   const { uploads } = useServices();
   const exportVideo = useExportVideo(video);

@@ -6,11 +6,11 @@ import { Badge } from '@/components/ui/badge';
 import { Icon } from '@/components/ui/icon';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/context/theme-context';
-import { formatVideoTime } from '@/domain/video/format-media';
+import { formatDuration } from '@/domain/format-time';
 import type { VideoEntry } from '@/domain/video/video-entry';
 import { useThumbnailSource } from '@/hooks/video/use-thumbnail-source';
 
-export const THUMBNAIL_WIDTH = 96;
+const THUMBNAIL_WIDTH = 96;
 export const THUMBNAIL_HEIGHT = 72;
 
 export function VideoThumbnail({ video }: { video: VideoEntry }): ReactElement {
@@ -23,7 +23,7 @@ export function VideoThumbnail({ video }: { video: VideoEntry }): ReactElement {
         <Image source={source} recyclingKey={source.cacheKey} style={StyleSheet.absoluteFill} />
       )}
       {video.durationMs !== null && (
-        <Badge label={formatVideoTime(video.durationMs)} tone="overlay" style={styles.duration} />
+        <Badge label={formatDuration(video.durationMs)} tone="overlay" style={styles.duration} />
       )}
     </View>
   );

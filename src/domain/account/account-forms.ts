@@ -2,23 +2,17 @@ import { z } from 'zod';
 
 import { LIMITS } from '@/contracts/limits.gen';
 import { zUser } from '@/contracts/zod.gen';
+import { createTextSchema } from '@/domain/text-schema';
 
 export const emailFormSchema = z.object({
-  email: z
-    .string()
-    .trim()
+  email: createTextSchema(LIMITS.emailMaxLength)
     .min(1, 'Enter your e-mail address')
-    .max(LIMITS.emailMaxLength, `Use at most ${LIMITS.emailMaxLength} characters`)
     .regex(/^[^\s@,]+@[^\s@,.]+(\.[^\s@,.]+)+$/, 'Enter an address like name@example.com'),
 });
 
 export const profileFormSchema = z.object({
   role: z.enum(zUser.shape.role.options, 'Choose coach or player'),
-  displayName: z
-    .string()
-    .trim()
-    .min(1, 'Enter your name')
-    .max(LIMITS.displayNameMaxLength, `Use at most ${LIMITS.displayNameMaxLength} characters`),
+  displayName: createTextSchema(LIMITS.displayNameMaxLength).min(1, 'Enter your name'),
 });
 
 export type ProfileForm = z.infer<typeof profileFormSchema>;

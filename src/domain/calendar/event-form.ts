@@ -5,6 +5,7 @@ import type { CalendarEvent, CreateEventBodyInput, EventBodyInput } from '@/cont
 import { LIMITS } from '@/contracts/limits.gen';
 import { getDay, getWeekday, shiftDay, shiftLocalTime } from '@/domain/calendar/wall-clock';
 import { foldText } from '@/domain/fold-text';
+import { createTextSchema } from '@/domain/text-schema';
 
 const DEFAULT_START_TIME = '18:00';
 const DEFAULT_DURATION_MINUTES = 90;
@@ -16,10 +17,6 @@ interface SeriesValues {
   startsAt: string;
   weekdays: number[];
   until: string;
-}
-
-function createTextSchema(maxLength: number): z.ZodString {
-  return z.string().trim().max(maxLength, `Use at most ${maxLength} characters`);
 }
 
 const localTimeSchema = z.string().regex(/^2[01]\d\d-/, 'Choose a year from 2000 to 2199');

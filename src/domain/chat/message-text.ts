@@ -4,7 +4,6 @@ import { isSameYear } from 'date-fns/isSameYear';
 import { subDays } from 'date-fns/subDays';
 
 import type { Message } from '@/contracts/api.gen';
-import { formatClockTime, toLocalTime } from '@/domain/calendar/wall-clock';
 
 // Punctuation at the end belongs to the sentence and not to the address.
 const LINK_PATTERN = /(https?:\/\/\S*[^\s.,;:!?)\]'"’”])/i;
@@ -21,10 +20,6 @@ export function formatDayLabel(sentAt: string, now: Date): string {
   if (isSameDay(sentAt, now)) return 'Today';
   if (isSameDay(sentAt, subDays(now, 1))) return 'Yesterday';
   return format(sentAt, isSameYear(sentAt, now) ? 'EEEE d MMMM' : 'd MMMM yyyy');
-}
-
-export function formatMessageTime(sentAt: string): string {
-  return formatClockTime(toLocalTime(new Date(sentAt)));
 }
 
 /** One line for a message, which names a card only by its type: its title may be hidden. */

@@ -60,7 +60,7 @@ export function mergeCatchUpPage(thread: Thread, after: number, page: MessagePag
     ...page.data,
     ...thread.messages.filter((message) => message.sequenceNumber > page.latestSequenceNumber),
   ];
-  const knownDeletedIds = thread.messages.filter(({ isDeleted }) => isDeleted).map(({ id }) => id);
+  const cachedDeletedIds = thread.messages.filter(({ isDeleted }) => isDeleted).map(({ id }) => id);
   return markMessagesDeleted(
     {
       messages,
@@ -69,7 +69,7 @@ export function mergeCatchUpPage(thread: Thread, after: number, page: MessagePag
       readSequenceNumber: Math.max(thread.readSequenceNumber, page.readSequenceNumber),
       hasOlderMessages: thread.hasOlderMessages,
     },
-    [...knownDeletedIds, ...page.deletedIds],
+    [...cachedDeletedIds, ...page.deletedIds],
   );
 }
 

@@ -105,9 +105,9 @@ export function createPictureCanvas(sport: Sport, aspectRatio: number): Canvas {
 
 /** Clamps to 0–1 and rounds to a precision finer than a pixel, which keeps drawings small. */
 export function normalizePoint({ x, y }: Vector): Point {
-  const normalize = (value: number): number =>
+  const normalizeCoordinate = (value: number): number =>
     Math.round(clamp(value, 0, 1) * COORDINATE_PRECISION) / COORDINATE_PRECISION;
-  return { x: normalize(x), y: normalize(y) };
+  return { x: normalizeCoordinate(x), y: normalizeCoordinate(y) };
 }
 
 export type Projection = Pick<Canvas, 'width' | 'height' | 'orientation'>;

@@ -70,7 +70,7 @@ function getArrowName(style: Shape['style'], sport: Sport): string {
   }
 }
 
-/** The word that coaches of `sport` use for a symbol. */
+/** The term that coaches of `sport` use for a symbol. */
 export function getSymbolName({ type, style }: ShapeSymbol, sport: Sport): string {
   switch (type) {
     case 'player':
@@ -113,7 +113,7 @@ export function isBallArrow({ type, style }: ShapeSymbol): boolean {
   return type === 'arrow' && (style === 'pass' || style === 'shot');
 }
 
-/** A shape in words, for screen readers and the selection bar. */
+/** A text description of a shape, for screen readers and the selection bar. */
 export function describeShape(shape: Shape, sport: Sport): string {
   return [getSymbolName(shape, sport), shape.label].filter(Boolean).join(' ');
 }

@@ -96,8 +96,10 @@ export function samplePolyline({ points, distances }: Polyline, distance: number
 
 /** The part of `polyline` from its start to arc length `length`. */
 export function truncatePolyline(polyline: Polyline, length: number): Polyline {
-  const kept = polyline.points.filter((_, index) => (polyline.distances[index] ?? 0) < length);
-  return createPolyline([...kept, samplePolyline(polyline, length)]);
+  const leadingPoints = polyline.points.filter(
+    (_, index) => (polyline.distances[index] ?? 0) < length,
+  );
+  return createPolyline([...leadingPoints, samplePolyline(polyline, length)]);
 }
 
 interface NearestPoint {

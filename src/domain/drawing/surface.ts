@@ -17,7 +17,7 @@ export type SurfaceSpec = Pick<DrawingBody, 'sport' | 'surface' | 'fieldVariant'
 interface SurfaceDefinition {
   length: number;
   width: number;
-  /** Room outside the boundary for goals, throw-ins and waiting players. */
+  /** The margin outside the boundary for goals, throw-ins and waiting players. */
   margin: number;
   /** Distance from the centre to a goal. */
   goalX: number;

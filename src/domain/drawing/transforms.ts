@@ -43,7 +43,7 @@ function convertPoint(point: Vector, from: SurfaceSpec, to: SurfaceSpec): Vector
   return locateOnSurface({ x, y }, to);
 }
 
-/** Keeps every shape on the same spot of the surface. What a half leaves out stops at its edge. */
+/** Keeps every shape at the same position on the surface. What a half leaves out stops at its edge. */
 export function convertFrames<F extends Frame>(
   frames: readonly F[],
   from: SurfaceSpec,

@@ -12,8 +12,8 @@ export const FITTED_VIEWPORT: Viewport = { zoom: 1 };
 
 /** Start of a window of `windowLength` around `center`: inside the canvas, or centred on it when larger. */
 export function alignWindow(center: number, windowLength: number, canvasLength: number): number {
-  const slack = canvasLength - windowLength;
-  return slack < 0 ? slack / 2 : clamp(center - windowLength / 2, 0, slack);
+  const excessLength = canvasLength - windowLength;
+  return excessLength < 0 ? excessLength / 2 : clamp(center - windowLength / 2, 0, excessLength);
 }
 
 /** The part of `canvas` that fills `container`, which is measured in points. */

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import type { ItemBody } from '@/contracts/api.gen';
 import { LIMITS } from '@/contracts/limits.gen';
+import { createTextSchema } from '@/domain/text-schema';
 
 type ItemDetails = Pick<ItemBody, 'title' | 'tags' | 'description'>;
 
@@ -16,11 +17,7 @@ export function parseTags(text: string): string[] {
 
 /** The details that every item has, as typed: `tags` is one comma-separated text. */
 export const itemDetailsSchema = z.object({
-  title: z
-    .string()
-    .trim()
-    .min(1, 'Give it a title')
-    .max(LIMITS.titleMaxLength, `Up to ${LIMITS.titleMaxLength} characters`),
+  title: createTextSchema(LIMITS.titleMaxLength).min(1, 'Give it a title'),
   tags: z
     .string()
     .refine(
@@ -31,13 +28,7 @@ export const itemDetailsSchema = z.object({
       (text) => parseTags(text).every((tag) => tag.length <= LIMITS.tagMaxLength),
       `A tag can have up to ${LIMITS.tagMaxLength} characters. Put commas between tags.`,
     ),
-  description: z
-    .string()
-    .trim()
-    .max(
-      LIMITS.descriptionMaxLength,
-      `Up to ${LIMITS.descriptionMaxLength.toLocaleString('en')} characters`,
-    ),
+  description: createTextSchema(LIMITS.descriptionMaxLength),
 });
 
 export type ItemDetailsValues = z.infer<typeof itemDetailsSchema>;

@@ -23,7 +23,7 @@ export function hasFilters(filters: ItemFilters): boolean {
   return Object.values(filters).some(Boolean);
 }
 
-function splitWords(text: string): string[] {
+function tokenizeText(text: string): string[] {
   return foldText(text)
     .split(/[\s\-–.,:;/()]+/)
     .filter(Boolean);
@@ -32,13 +32,13 @@ function splitWords(text: string): string[] {
 /** Approximates the server's filters, for local edits and for cached lists while offline. */
 export function matchesFilters(item: ItemSummary, filters: ItemFilters): boolean {
   const { itemType, kind, sport, tag, search = '' } = filters;
-  const itemWords = search ? splitWords([item.title, ...item.tags].join(' ')) : [];
+  const itemTokens = search ? tokenizeText([item.title, ...item.tags].join(' ')) : [];
   return (
     (!itemType || item.itemType === itemType) &&
     (!kind || (item.itemType === 'drawing' && item.kind === kind)) &&
     (!sport || item.sport === sport) &&
     (!tag || item.tags.some((itemTag) => foldText(itemTag) === foldText(tag))) &&
-    splitWords(search).every((prefix) => itemWords.some((word) => word.startsWith(prefix)))
+    tokenizeText(search).every((prefix) => itemTokens.some((token) => token.startsWith(prefix)))
   );
 }
 

@@ -2,7 +2,8 @@ import { format } from 'date-fns/format';
 import { isThisYear } from 'date-fns/isThisYear';
 
 import type { DrawingKind, Item, ItemSummary } from '@/contracts/api.gen';
-import { formatVideoTime } from '@/domain/video/format-media';
+import { formatCount } from '@/domain/format-count';
+import { formatDuration } from '@/domain/format-time';
 
 /** What a coach calls an item: a drawing is a drill or a system. */
 export type ItemCategory = DrawingKind | 'plan' | 'clip' | 'playlist';
@@ -21,10 +22,6 @@ export function getCategory(item: Item | ItemSummary): ItemCategory {
   return item.itemType === 'drawing' ? item.kind : item.itemType;
 }
 
-export function formatCount(count: number, noun: string): string {
-  return `${count} ${noun}${count === 1 ? '' : 's'}`;
-}
-
 function describeSize(item: ItemSummary): string {
   switch (item.itemType) {
     case 'drawing':
@@ -32,7 +29,7 @@ function describeSize(item: ItemSummary): string {
     case 'plan':
       return `${item.totalMinutes} min`;
     case 'clip':
-      return item.videoStatus === 'failed' ? 'Video failed' : formatVideoTime(item.durationMs);
+      return item.videoStatus === 'failed' ? 'Video failed' : formatDuration(item.durationMs);
     case 'playlist':
       return formatCount(item.clipCount, 'clip');
   }

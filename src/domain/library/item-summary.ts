@@ -11,7 +11,7 @@ function pickCommonFields(item: Item): CommonFields {
   return { id, ownerId, ownerName, title, sport, tags, updatedAt, canEdit };
 }
 
-function sum(values: number[]): number {
+function sumValues(values: number[]): number {
   return values.reduce((total, value) => total + value, 0);
 }
 
@@ -41,7 +41,7 @@ export function summarizeItem(item: Item): ItemSummary {
         date: item.date,
         targetMinutes: item.targetMinutes,
         blockMinutes,
-        totalMinutes: sum(blockMinutes),
+        totalMinutes: sumValues(blockMinutes),
         drawings: item.drawings.map(summarizeDrawing),
       };
     }
@@ -63,7 +63,7 @@ export function summarizeItem(item: Item): ItemSummary {
         clipCount: item.clips.length,
         // A playlist's details carry no watched marks; the next list from the server has them.
         watchedCount: 0,
-        durationMs: sum(item.clips.map(getPlayedMs)),
+        durationMs: sumValues(item.clips.map(getPlayedMs)),
         thumbnailKey: item.clips[0]?.thumbnailKey ?? null,
         thumbnailUrl: item.clips[0]?.thumbnailUrl ?? null,
       };

@@ -1,5 +1,5 @@
 import type { PublicSharing, SharedChild, TeamSharing } from '@/contracts/api.gen';
-import { formatCount } from '@/domain/library/item-labels';
+import { formatCount } from '@/domain/format-count';
 
 export type TeamAudience = 'staff' | 'team' | 'none';
 

@@ -38,7 +38,7 @@ export function getReadableChild<Child extends object>(
   return typeof child === 'object' ? child : undefined;
 }
 
-/** The child's title, or what the user is told in its absence. */
+/** The child's title, or the user-facing reason why it is missing. */
 export function describeChild(
   child: Drawing | Clip | MissingReason,
   noun: 'Drill' | 'Clip',

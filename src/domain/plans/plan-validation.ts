@@ -2,13 +2,7 @@ import { z } from 'zod';
 
 import type { PlanBlock } from '@/contracts/api.gen';
 import { LIMITS } from '@/contracts/limits.gen';
-
-function createTextSchema(maxLength: number): z.ZodString {
-  return z
-    .string()
-    .trim()
-    .max(maxLength, `Up to ${maxLength.toLocaleString('en')} characters`);
-}
+import { createTextSchema } from '@/domain/text-schema';
 
 function createRangeSchema(min: number, max: number, unit: string): z.ZodNumber {
   const message = `${min}–${max.toLocaleString('en')} ${unit}`;

@@ -1,7 +1,7 @@
 import { SPORT_LABELS } from '@/constants/teams';
 import type { CalendarEvent, Plan, PlanBlock } from '@/contracts/api.gen';
 import { escapeMarkup } from '@/domain/escape-markup';
-import { formatCount } from '@/domain/library/item-labels';
+import { formatCount } from '@/domain/format-count';
 import {
   describeChild,
   getBlockChildren,
@@ -58,7 +58,7 @@ function renderBlock(
     typeof clip === 'object' && `Clip: ${clip.title}`,
   );
 
-  // A single frame goes beside the text, and a sequence under it.
+  // A single frame is rendered beside the text, and a sequence under it.
   const diagram = getReadableChild(drawing);
   const sequence = diagram && diagram.frames.length > 1 ? renderFrames(diagram) : '';
   const side =

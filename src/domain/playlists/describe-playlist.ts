@@ -1,19 +1,19 @@
 import type { Clip, TeamProgress } from '@/contracts/api.gen';
-import { formatCount } from '@/domain/library/item-labels';
+import { formatCount } from '@/domain/format-count';
+import { formatDuration } from '@/domain/format-time';
 import { getPlayedMs } from '@/domain/video/clip-timeline';
-import { formatVideoTime } from '@/domain/video/format-media';
 
 /** For example "3 clips · 0:52". The length includes freeze-frames. */
 export function describeLength(clips: readonly Clip[]): string {
   const totalMs = clips.reduce((sum, clip) => sum + getPlayedMs(clip), 0);
-  return `${formatCount(clips.length, 'clip')} · ${formatVideoTime(totalMs)}`;
+  return `${formatCount(clips.length, 'clip')} · ${formatDuration(totalMs)}`;
 }
 
 export function describeClip(clip: Clip): string {
   if (clip.videoStatus === 'failed') return 'Video failed';
   const isPreparing = clip.videoStatus === 'processing';
   const note = isPreparing ? 'Preparing' : clip.voiceoverKey && 'Voiceover';
-  return [formatVideoTime(getPlayedMs(clip)), note].filter(Boolean).join(' · ');
+  return [formatDuration(getPlayedMs(clip)), note].filter(Boolean).join(' · ');
 }
 
 export function describeWatched(watchedCount: number, clipCount: number): string {

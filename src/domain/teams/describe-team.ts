@@ -1,6 +1,6 @@
 import { LEVEL_LABELS, SPORT_LABELS } from '@/constants/teams';
 import type { Team } from '@/contracts/api.gen';
-import { formatCount } from '@/domain/library/item-labels';
+import { formatCount } from '@/domain/format-count';
 
 export function describeTeam({ sport, level }: Pick<Team, 'sport' | 'level'>): string {
   return `${SPORT_LABELS[sport]} · ${LEVEL_LABELS[level]}`;

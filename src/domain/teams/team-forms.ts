@@ -2,13 +2,10 @@ import { z } from 'zod';
 
 import { LEVELS, SPORTS } from '@/constants/teams';
 import { LIMITS } from '@/contracts/limits.gen';
+import { createTextSchema } from '@/domain/text-schema';
 
 export const teamFormSchema = z.object({
-  name: z
-    .string()
-    .trim()
-    .min(1, 'Enter the team’s name')
-    .max(LIMITS.teamNameMaxLength, `Use at most ${LIMITS.teamNameMaxLength} characters`),
+  name: createTextSchema(LIMITS.teamNameMaxLength).min(1, 'Enter the team’s name'),
   sport: z.enum(SPORTS, 'Choose a sport'),
   level: z.enum(LEVELS, 'Choose a level'),
 });

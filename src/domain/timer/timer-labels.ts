@@ -1,7 +1,7 @@
 import { millisecondsInMinute, millisecondsInSecond } from 'date-fns/constants';
 
+import { formatDuration } from '@/domain/format-time';
 import type { BlockEnd, TimerBlock } from '@/domain/timer/practice-timer';
-import { formatVideoTime } from '@/domain/video/format-media';
 import type { LocalNotification } from '@/types/local-notifications';
 
 /** How often a countdown is redrawn: often enough that its seconds look evenly spaced. */
@@ -9,7 +9,7 @@ export const TICK_INTERVAL_MS = 250;
 
 /** Rounds up, so that a block starts at its full length and 0:00 is never shown while it runs. */
 export function formatCountdown(remainingMs: number): string {
-  return formatVideoTime(Math.ceil(remainingMs / millisecondsInSecond) * millisecondsInSecond);
+  return formatDuration(Math.ceil(remainingMs / millisecondsInSecond) * millisecondsInSecond);
 }
 
 export function formatBlockLength({ durationMs }: Pick<TimerBlock, 'durationMs'>): string {

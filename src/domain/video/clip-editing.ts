@@ -6,7 +6,7 @@ import type { TimeRange } from '@/domain/video/played-ranges';
 
 /*
  * While a clip is edited, a trim may leave freeze-frames outside it and a voiceover longer than it.
- * Both are kept, so that trimming back restores them; `toStorableClip` drops the excess.
+ * Both are retained, so that trimming back restores them; `toStorableClip` drops the excess.
  */
 
 const DEFAULT_HOLD_MS = 3000;
@@ -84,7 +84,7 @@ export function toStorableClip(clip: ClipBody): ClipBody {
   };
 }
 
-/** The first freeze-frame is the moment that the coach cares about; otherwise, the middle. */
+/** The source video time of the first freeze-frame, or without one, of the clip's midpoint. */
 export function getCoverMs(clip: ClipBody): number {
   const [freezeFrame] = getFreezeFrames(clip);
   return clip.startMs + (freezeFrame?.atMs ?? (clip.endMs - clip.startMs) / 2);

@@ -61,7 +61,7 @@ export function getRangeFrom(videoMs: number, sourceMs: number): TimeRange {
   return getRangeBefore(videoMs + QUICK_CLIP_MS, sourceMs);
 }
 
-/** The part of the source that the filmstrip shows: the clip, and room to extend it. */
+/** The part of the source that the filmstrip shows: the clip, and a margin to extend it into. */
 export function getFilmstripWindow({ startMs, endMs }: TimeRange, sourceMs: number): TimeRange {
   const stepMs = endMs - startMs > LONG_CLIP_MS ? WINDOW_STEP_MS.long : WINDOW_STEP_MS.short;
   return {

@@ -1,11 +1,11 @@
-import { formatVideoTime } from '@/domain/video/format-media';
+import { formatDuration } from '@/domain/format-time';
 import type { TimeRange } from '@/domain/video/played-ranges';
 
 const TIME_PATTERN = /^(?:(?:(\d+):)?(\d+):)?(\d+(?:\.\d*)?|\.\d+)$/;
 
 /** To a tenth of a second, as in "1:20.5". */
 export function formatPreciseTime(timeMs: number): string {
-  return `${formatVideoTime(timeMs)}.${Math.floor(timeMs / 100) % 10}`;
+  return `${formatDuration(timeMs)}.${Math.floor(timeMs / 100) % 10}`;
 }
 
 /** As in "20 s" and "20.5 s". */
@@ -14,7 +14,7 @@ export function formatSeconds(durationMs: number): string {
 }
 
 export function formatRange({ startMs, endMs }: TimeRange): string {
-  return `${formatVideoTime(startMs)}–${formatVideoTime(endMs)}`;
+  return `${formatDuration(startMs)}–${formatDuration(endMs)}`;
 }
 
 /** Reads "1:20", "1:20.5", "1:20,5", "1 20", "1m20s", "80" and "0:01:20". Null for anything else. */

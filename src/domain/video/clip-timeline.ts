@@ -41,17 +41,17 @@ export function createClipTimeline(clip: ClipTiming, voiceoverMs: number | null)
   let positionMs = 0;
   let videoMs = clip.startMs;
 
-  function append(durationMs: number, freezeFrame: Annotation | null): void {
+  function appendSegment(durationMs: number, freezeFrame: Annotation | null): void {
     if (durationMs > 0) segments.push({ positionMs, durationMs, videoMs, freezeFrame });
     positionMs += durationMs;
     if (!freezeFrame) videoMs += durationMs;
   }
 
   for (const freezeFrame of getFreezeFrames(clip)) {
-    append(clip.startMs + freezeFrame.atMs - videoMs, null);
-    append(freezeFrame.holdMs, freezeFrame);
+    appendSegment(clip.startMs + freezeFrame.atMs - videoMs, null);
+    appendSegment(freezeFrame.holdMs, freezeFrame);
   }
-  append(clip.endMs - videoMs, null);
+  appendSegment(clip.endMs - videoMs, null);
 
   const [first = { positionMs, durationMs: 0, videoMs, freezeFrame: null }, ...others] = segments;
   return {

@@ -11,12 +11,6 @@ export function formatBytes(byteCount: number): string {
   return `${Number(value.toFixed(value < 10 ? 1 : 0))} ${BYTE_UNITS[unitIndex]}`;
 }
 
-/** Minutes and seconds, as in "0:20" and "60:00". */
-export function formatVideoTime(timeMs: number): string {
-  const seconds = Math.floor(timeMs / 1000);
-  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
-}
-
 export function formatTimeLeft(remainingSeconds: number): string {
   if (remainingSeconds < 60) return 'under 1 min left';
   const minutes = Math.round(remainingSeconds / 60);

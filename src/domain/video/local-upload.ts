@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { zUploadKind } from '@/contracts/zod.gen';
 
-/** A file on the phone and how far it has come on its way to the server. */
+/** A file on the phone and the progress of its upload. */
 export const localUploadSchema = z.object({
   /** Also the file's storage key and, for a video, its source video id. */
   id: z.string(),
@@ -15,7 +15,7 @@ export const localUploadSchema = z.object({
   thumbnailKey: z.string().nullable(),
   createdAt: z.string(),
   status: z.enum(['paused', 'queued', 'processing', 'ready', 'failed', 'cancelled']),
-  /** True once the server knows the id, from when on a clip may name it as its source. */
+  /** True once the id is registered with the server, after which a clip may name it as its source. */
   isRegistered: z.boolean(),
   allowsCellular: z.boolean(),
   uploadedBytes: z.number(),

@@ -4,7 +4,7 @@ import type { SourceVideo, User } from '@/contracts/api.gen';
 import { LIMITS } from '@/contracts/limits.gen';
 import type { LocalUpload } from '@/domain/video/local-upload';
 
-/** A source video as the phone knows it: from the server, from its own upload, or from both. */
+/** A source video from the server, from a local upload, or merged from both. */
 export interface VideoEntry extends Omit<SourceVideo, 'storageKey' | 'failureCode'> {
   failureCode: string | null;
   /** Present while this phone has work left to do for the video. */

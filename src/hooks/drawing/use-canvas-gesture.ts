@@ -24,7 +24,7 @@ export function useCanvasGesture(touch: CanvasTouch): CanvasGesture {
   const gesture = useMemo(() => {
     const { editor, context, container, viewport, setViewport, viewBox, tapAt } = touch;
     const { canvas } = context;
-    const locate = (point: Vector): Vector => locateTouch(point, viewBox, container);
+    const toCanvasPosition = (point: Vector): Vector => locateTouch(point, viewBox, container);
     const moveViewport = (zoom: number, point: Vector): void =>
       setViewport(anchorViewport(canvas, container, zoom, tracker.anchor, point));
 
@@ -34,7 +34,7 @@ export function useCanvasGesture(touch: CanvasTouch): CanvasGesture {
       .maxDistance(DRAG_THRESHOLD_POINTS)
       .maxDuration(MAX_TAP_DURATION_MS)
       .onEnd((event, hasSucceeded) => {
-        if (hasSucceeded && !tracker.isCancelled) tapAt(locate(event));
+        if (hasSucceeded && !tracker.isCancelled) tapAt(toCanvasPosition(event));
       });
 
     const pan = Gesture.Pan()
@@ -42,14 +42,14 @@ export function useCanvasGesture(touch: CanvasTouch): CanvasGesture {
       .runOnJS(true)
       .minDistance(DRAG_THRESHOLD_POINTS)
       .maxPointers(1)
-      .onBegin((event) => tracker.begin(locate(event), context))
+      .onBegin((event) => tracker.begin(toCanvasPosition(event), context))
       .onTouchesDown(({ numberOfTouches }) => {
         if (numberOfTouches === 1) return;
         tracker.cancel();
         setDraggedShape(undefined);
       })
       .onUpdate((event) => {
-        const shape = tracker.extend(locate(event), canvas);
+        const shape = tracker.extend(toCanvasPosition(event), canvas);
         setDraggedShape(shape);
         if (!shape && !tracker.isCancelled && viewport.zoom > 1) moveViewport(viewport.zoom, event);
       })
@@ -66,7 +66,7 @@ export function useCanvasGesture(touch: CanvasTouch): CanvasGesture {
       .enabled(canvas.surfaceLayer !== undefined)
       .runOnJS(true)
       .onStart(({ focalX, focalY }) => {
-        tracker.beginPinch(locate({ x: focalX, y: focalY }), viewport.zoom);
+        tracker.beginPinch(toCanvasPosition({ x: focalX, y: focalY }), viewport.zoom);
         setDraggedShape(undefined);
       })
       .onUpdate(({ focalX, focalY, scale, numberOfPointers }) => {

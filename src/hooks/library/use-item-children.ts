@@ -31,18 +31,18 @@ export function useItemChildren(parentId: string, childIds: readonly string[]): 
   // Callers derive `childIds` on every render, and the result must keep its identity.
   const idList = childIds.join();
 
-  const { ids, knownChildren, missingIds } = useMemo(() => {
+  const { ids, embeddedChildren, missingIds } = useMemo(() => {
     const statuses = parent && 'children' in parent ? parent.children : [];
-    const known = new Map<string, FetchedChild>([
+    const embeddedChildren = new Map<string, FetchedChild>([
       ...statuses.map(({ id, status }) => [id, status] as const),
       ...getEmbeddedChildren(parent).map((child) => [child.id, child] as const),
     ]);
     const distinctIds = [...new Set(idList.split(',').filter(Boolean))];
     return {
       ids: distinctIds,
-      knownChildren: known,
+      embeddedChildren,
       missingIds: distinctIds.filter(
-        (id) => !known.has(id) && localStates.get(id)?.edit.baseUpdatedAt !== null,
+        (id) => !embeddedChildren.has(id) && localStates.get(id)?.edit.baseUpdatedAt !== null,
       ),
     };
   }, [idList, parent, localStates]);
@@ -56,7 +56,7 @@ export function useItemChildren(parentId: string, childIds: readonly string[]): 
     const readable: Item[] = [];
     const unreadable: ItemChild[] = [];
     for (const id of ids) {
-      const child = knownChildren.get(id) ?? fetchedChildren[missingIds.indexOf(id)];
+      const child = embeddedChildren.get(id) ?? fetchedChildren[missingIds.indexOf(id)];
       const stored = typeof child === 'string' ? undefined : child;
       const localEdit = localStates.get(id)?.edit;
       if (localEdit) readable.push(buildLocalItem(localEdit, user, stored));
@@ -64,5 +64,5 @@ export function useItemChildren(parentId: string, childIds: readonly string[]): 
       else if (typeof child === 'string') unreadable.push({ id, status: child });
     }
     return groupChildren(readable, unreadable);
-  }, [ids, knownChildren, missingIds, fetchedChildren, localStates, user]);
+  }, [ids, embeddedChildren, missingIds, fetchedChildren, localStates, user]);
 }

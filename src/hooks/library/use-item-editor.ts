@@ -109,11 +109,14 @@ export function useItemEditor<Type extends ItemType>(
   );
 
   useEffect(() => {
-    const flush = (): void => void autosave.flush();
+    const flushAutosave = (): void => void autosave.flush();
     // The end of a session closes the draft store before this editor unmounts.
-    const unsubscribers = [focusManager.subscribe(flush), session.store.subscribe(flush)];
+    const unsubscribers = [
+      focusManager.subscribe(flushAutosave),
+      session.store.subscribe(flushAutosave),
+    ];
     return () => {
-      flush();
+      flushAutosave();
       unsubscribers.forEach((unsubscribe) => unsubscribe());
     };
   }, [autosave, session]);

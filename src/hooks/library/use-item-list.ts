@@ -31,7 +31,7 @@ function mergeSummaries(
   return [...preferred, ...others.filter(({ id }) => !preferredIds.has(id))];
 }
 
-/** A library, newest first, with local edits in place of the server's entries. */
+/** A library, newest first, with local edits replacing the server's entries. */
 export function useItemList({
   teamId,
   filters = NO_FILTERS,

@@ -18,7 +18,7 @@ export interface ItemQuery extends QueryState<Item> {
   localState: LocalState | undefined;
 }
 
-/** One item, with the local edits of the item and of its children in place of the server's copy. */
+/** One item, with the local edits of the item and of its children replacing the server's copy. */
 export function useItem(itemId: string): ItemQuery {
   const { api, queryClient } = useServices();
   const user = useCurrentUser();

@@ -26,7 +26,7 @@ export function useBlockedUsers(): UseQueryResult<BlockedUser[]> {
   });
 }
 
-/** `onBlocked` runs before the user's content goes. */
+/** `onBlocked` runs before the user's content is removed from the cache. */
 export function useBlockUser(
   onBlocked?: () => void,
 ): UseMutationResult<unknown, Error, BlockTarget> {

@@ -9,7 +9,7 @@ import { unwrap } from '@/services/api/unwrap';
 import { removeFromFeeds } from '@/services/discover/discover-queries';
 import { removeItemFromLists } from '@/services/library/item-cache';
 
-/** Sends a report, hides its target and offers Undo. `onReported` runs before the target goes. */
+/** Sends a report, hides its target and offers Undo. `onReported` runs before the target is removed from the cache. */
 export function useReport(onReported: () => void): UseMutationResult<Report, Error, ReportBody> {
   const { api, queryClient } = useServices();
   const showToast = useShowToast();

@@ -12,7 +12,7 @@ interface TeamCache {
   updateListedTeam: (team: Team) => void;
   /** Shows `team` at once, then refetches everything that may have changed with it. */
   storeTeam: (team: Team) => void;
-  /** Forgets a team that the user can no longer open. */
+  /** Evicts a team that the user can no longer open. */
   removeTeam: (teamId: string) => void;
   refreshTeams: () => Promise<void>;
 }

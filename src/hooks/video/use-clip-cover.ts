@@ -22,7 +22,7 @@ interface ClipCover {
   refresh: () => Promise<Partial<ClipBody>>;
 }
 
-/** Keeps the cover in step with the edits, so that a draft has one, until the user chooses it. */
+/** Keeps the cover in sync with the edits, so that a draft has one, until the user chooses it. */
 export function useClipCover({ initialBody, clip, setClip, file }: ClipCoverOptions): ClipCover {
   const createCover = useCreateCover();
   const isChosen = useRef(false);

@@ -48,7 +48,7 @@ export function useClipEditor(initialBody: ClipBody, itemEditor: ItemEditor<Clip
   const cover = useClipCover({ initialBody, clip, setClip, file: source.file });
   const { startMs, endMs, annotations, voiceoverKey, voiceoverMs } = clip;
 
-  // While recording, the recorder takes the place of the voiceover for the whole clip.
+  // While recording, the recorder replaces the voiceover for the whole clip.
   const isRecording = phase.name !== 'idle';
   const timeline = useMemo(
     () => createClipTimeline({ startMs, endMs, annotations }, isRecording ? Infinity : voiceoverMs),

@@ -37,7 +37,7 @@ export function getCutFile({ videoKey, videoStatus, startMs }: Clip): VideoFile 
   return videoKey && videoStatus === 'ready' ? { key: videoKey, fileStartMs: startMs } : null;
 }
 
-/** Asks the server until it has cut the clip. */
+/** Polls the server until it has cut the clip. */
 function useCutClip(clip: Clip): Clip {
   const { api } = useServices();
   const isWaiting = !useLocalState(clip.id) && clip.videoStatus === 'processing';
@@ -90,7 +90,7 @@ export function useClipPlayer(
     [playback],
   );
 
-  // The source may be closed to this editor, or still uploading from another phone.
+  // The source may be inaccessible to this editor, or still uploading from another phone.
   const isSourceMissing = canUseSource && session.failure !== null && session.failure !== 'offline';
   const hasFile = file !== null && !isSourceMissing;
   return { clip, session, hasFile, aspectRatio: useAspectRatio(playback, clip.video) };

@@ -14,10 +14,10 @@ import { createItemQuery } from '@/services/library/item-queries';
 export interface ClipSource {
   /** Null while the source is looked up, and when neither it nor a cut exists. */
   file: VideoFile | null;
-  /** The length of the source video. Null when it is out of reach, so the clip cannot be trimmed. */
+  /** The length of the source video. Null when it is inaccessible, so the clip cannot be trimmed. */
   sourceMs: number | null;
   isLoading: boolean;
-  /** The source may exist, but the server could not be asked. */
+  /** The source may exist, but the request for it failed. */
   isUnreachable: boolean;
   size: Pick<ClipVideo, 'width' | 'height'>;
   /** The server's copy, when the editor has to play its cut. */

@@ -11,13 +11,13 @@ export function useControlsVisibility({ store }: ClipPlayback): [boolean, () => 
 
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout> | undefined;
-    async function hide(): Promise<void> {
+    async function hideControls(): Promise<void> {
       // A screen reader cannot reach what is hidden.
       if (!(await AccessibilityInfo.isScreenReaderEnabled())) setIsVisible(false);
     }
     function scheduleHide(): void {
       clearTimeout(timer);
-      if (store.getState().isPlaying) timer = setTimeout(() => void hide(), HIDE_DELAY_MS);
+      if (store.getState().isPlaying) timer = setTimeout(() => void hideControls(), HIDE_DELAY_MS);
     }
     scheduleHide();
     const unsubscribe = store.subscribe(({ isPlaying, rate }, previous) => {

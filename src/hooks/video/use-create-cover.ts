@@ -1,7 +1,7 @@
 import { useAdapters, useServices } from '@/context/services-context';
 import type { VideoFile } from '@/hooks/video/use-clip-playback';
 
-/** A cover is optional, so a slow connection must not hold up a save for long. */
+/** A cover is optional, so a slow connection must not delay a save for long. */
 const COVER_TIMEOUT_MS = 4000;
 
 /** Stores a frame as a thumbnail and resolves to its key, or to null when that fails. */

@@ -28,7 +28,7 @@ export function useMediaTrack(
   openTrack: (uri: string) => OpenTrack,
 ): MediaTrackState {
   const { query, renew } = useMediaUri(key);
-  // A renewal can return the same URI, so each answer is identified by its time.
+  // A renewal can return the same URI, so each response is identified by its time.
   const { data: uri, dataUpdatedAt, error, isFetching } = query;
   const [failedAnswerAt, setFailedAnswerAt] = useState<number | null>(null);
   const lastRenewalAt = useRef(-Infinity);
@@ -40,7 +40,7 @@ export function useMediaTrack(
     renew();
   });
 
-  // A player may answer a refused range request by buffering forever, with no error.
+  // A player may respond to a refused range request by buffering forever, with no error.
   const handleStall = useEffectEvent(() => {
     if (Date.now() - dataUpdatedAt > MIN_URL_LIFETIME_MS) renew();
   });

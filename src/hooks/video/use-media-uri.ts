@@ -26,7 +26,7 @@ export function useMediaUri(key: string | null | undefined): MediaUri {
 
   const renew = useCallback(() => {
     if (!key) return;
-    mediaSources.forgetUrl(key);
+    mediaSources.invalidateUrl(key);
     void refetch();
   }, [key, mediaSources, refetch]);
 

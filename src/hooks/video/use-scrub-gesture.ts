@@ -18,7 +18,7 @@ export function useScrubGesture(
     return isPlaying;
   }
 
-  function resume(): void {
+  function resumePlayback(): void {
     const { positionMs, timeline } = playback.store.getState();
     if (positionMs < timeline.durationMs) playback.play();
   }
@@ -30,13 +30,13 @@ export function useScrubGesture(
       .onStart(({ x }) => wasPlayingAtDragStart.set(pauseAt(x)))
       .onUpdate(({ x }) => scrubTo(x))
       .onEnd(() => {
-        if (wasPlayingAtDragStart.get()) resume();
+        if (wasPlayingAtDragStart.get()) resumePlayback();
       }),
     // A tap starts and ends at once, before a write to a shared value has reached the UI thread.
     Gesture.Tap()
       .runOnJS(true)
       .onStart(({ x }) => {
-        if (pauseAt(x)) resume();
+        if (pauseAt(x)) resumePlayback();
       }),
   );
 }

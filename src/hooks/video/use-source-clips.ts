@@ -9,7 +9,7 @@ import { unwrap } from '@/services/api/unwrap';
 import { itemKeys } from '@/services/library/item-queries';
 import type { QueryState } from '@/types/query-state';
 
-/** The user's clips of one video, latest in the game first, with local edits in place. */
+/** The user's clips of one video, latest in the game first, with local edits applied. */
 export function useSourceClips(videoId: string): QueryState<SourceClip[]> {
   const { api } = useServices();
   const localStates = useLocalStates();

@@ -4,10 +4,10 @@ import { useAdapters, useServices } from '@/context/services-context';
 import { useShowToast } from '@/context/toast-context';
 import type { Sport } from '@/contracts/api.gen';
 import { LIMITS } from '@/contracts/limits.gen';
+import { formatDuration } from '@/domain/format-time';
 import { createClipBody, getCoverMs } from '@/domain/video/clip-editing';
 import { getRangeBefore } from '@/domain/video/clip-range';
 import { createClipTimeline } from '@/domain/video/clip-timeline';
-import { formatVideoTime } from '@/domain/video/format-media';
 import { getVideoTitle, type ClippableVideo } from '@/domain/video/video-entry';
 import { useShowError } from '@/hooks/use-show-error';
 import { useClipPlayback, type PlaybackSession } from '@/hooks/video/use-clip-playback';
@@ -25,7 +25,7 @@ interface VideoReview {
 }
 
 function createTitle(video: ClippableVideo, startMs: number): string {
-  const time = `At ${formatVideoTime(startMs)} · `;
+  const time = `At ${formatDuration(startMs)} · `;
   // The limit must not split a character that takes two code units.
   return (time + getVideoTitle(video))
     .slice(0, LIMITS.titleMaxLength)

@@ -15,7 +15,7 @@ import { getDayInZone } from '@/domain/calendar/wall-clock';
 import { isTeamCoach } from '@/domain/teams/roles';
 import { useCalendarView } from '@/hooks/calendar/use-calendar-view';
 import { useEvents } from '@/hooks/calendar/use-events';
-import { useNow } from '@/hooks/calendar/use-now';
+import { useNow } from '@/hooks/use-now';
 import { useRefetchOnFocus } from '@/hooks/use-refetch-on-focus';
 import { useOpenEvent } from '@/screens/calendar/use-open-event';
 import { TeamTabScreen } from '@/screens/teams/team-tab-screen';

@@ -17,9 +17,9 @@ import { Screen } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
 import { acceptsAnswers, countPlayers } from '@/domain/calendar/attendance';
 import { isTeamCoach } from '@/domain/teams/roles';
-import { useNow } from '@/hooks/calendar/use-now';
 import { type TeamEvent, useTeamEvent } from '@/hooks/calendar/use-team-event';
 import { useTeamCache } from '@/hooks/teams/use-team-cache';
+import { useNow } from '@/hooks/use-now';
 import type { RootScreenProps } from '@/types/routes';
 
 export function EventDetailScreen({

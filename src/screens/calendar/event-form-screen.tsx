@@ -19,7 +19,7 @@ import {
   listSeriesDays,
   toCreateEventBody,
 } from '@/domain/calendar/event-form';
-import { formatCount } from '@/domain/library/item-labels';
+import { formatCount } from '@/domain/format-count';
 import { useEventForm } from '@/hooks/calendar/use-event-form';
 import {
   type EventScope,
@@ -64,7 +64,7 @@ export function EventFormScreen({
     }
   }, [createdDay, isSuccess, navigation, team.id]);
 
-  function save(values: EventFormValues): void {
+  function saveEvent(values: EventFormValues): void {
     setIsScopeOpen(false);
 
     if (event) {
@@ -81,10 +81,10 @@ export function EventFormScreen({
     }
   }
 
-  function submit(values: EventFormValues): void {
+  function submitForm(values: EventFormValues): void {
     if (event && !form.isDirty) navigation.goBack();
     else if (event?.seriesId) setIsScopeOpen(true);
-    else save(values);
+    else saveEvent(values);
   }
 
   return (
@@ -100,7 +100,7 @@ export function EventFormScreen({
           <Button
             label={event ? 'Save changes' : 'Add to calendar'}
             isBusy={isPending}
-            onPress={form.handleSubmit(submit)}
+            onPress={form.handleSubmit(submitForm)}
           />
         </>
       }
@@ -114,7 +114,7 @@ export function EventFormScreen({
         confirmLabel="Save"
         cancelLabel="Keep editing"
         isDestructive={false}
-        onConfirm={form.handleSubmit(save)}
+        onConfirm={form.handleSubmit(saveEvent)}
       >
         <ScopeSelect value={scope} onChange={setScope} />
       </ConfirmSheet>

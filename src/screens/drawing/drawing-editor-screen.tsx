@@ -41,14 +41,14 @@ function DrawingLoader({
     itemId,
     createBody: () => createDrawingBody(sport, kind),
   });
-  const close = (): void => navigation.goBack();
+  const closeEditor = (): void => navigation.goBack();
 
   /** Returns to the Library, unless the editor was opened from a team or from another editor. */
   function leaveAfterSave(): void {
     const openers = navigation.getState().routes.slice(0, -1);
     if (openers.every(({ name }) => LIBRARY_ROUTE_NAMES.includes(name)))
       navigation.popTo('Main', { screen: 'Library' });
-    else close();
+    else closeEditor();
   }
 
   if (itemEditor.query.data) {
@@ -57,12 +57,12 @@ function DrawingLoader({
         initialBody={itemEditor.query.data}
         itemEditor={itemEditor}
         onSaved={leaveAfterSave}
-        onClose={close}
+        onClose={closeEditor}
       />
     );
   }
   return (
-    <Screen title="Edit drawing" backIcon="close" onBack={close}>
+    <Screen title="Edit drawing" backIcon="close" onBack={closeEditor}>
       <QueryView query={itemEditor.query} skeleton={<Skeleton height={480} radius={RADIUS.card} />}>
         {() => null}
       </QueryView>

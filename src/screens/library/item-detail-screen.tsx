@@ -74,7 +74,7 @@ export function ItemDetailScreen({
           {localState && (
             <LocalStateNotice
               localState={localState}
-              onKeptAsNewItem={(id) => navigation.replace('ItemDetail', { itemId: id })}
+              onMovedToNewItem={(id) => navigation.replace('ItemDetail', { itemId: id })}
             />
           )}
           <ChildShareNotice parent={loadedItem} />

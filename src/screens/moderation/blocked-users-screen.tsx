@@ -1,4 +1,3 @@
-import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
 
 import { Avatar } from '@/components/ui/avatar';
@@ -10,6 +9,7 @@ import { RowGroup } from '@/components/ui/row-group';
 import { Screen } from '@/components/ui/screen';
 import { SkeletonRows } from '@/components/ui/skeleton';
 import type { BlockedUser } from '@/contracts/api.gen';
+import { formatDate } from '@/domain/format-time';
 import { useBlockedUsers, useUnblockUser } from '@/hooks/moderation/use-blocks';
 import { useShowError } from '@/hooks/use-show-error';
 import type { RootScreenProps } from '@/types/routes';
@@ -21,7 +21,7 @@ function BlockedUserRow({ user }: { user: BlockedUser }): ReactElement {
     <ListRow
       leading={<Avatar name={user.displayName} size={40} />}
       title={user.displayName}
-      subtitle={`Since ${format(user.blockedAt, 'PP')}`}
+      subtitle={`Since ${formatDate(user.blockedAt)}`}
       trailing={
         <Button
           label="Unblock"

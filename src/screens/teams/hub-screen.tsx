@@ -42,7 +42,7 @@ export function HubScreen({ navigation }: TabScreenProps<'Hub'>): ReactElement {
     else navigation.navigate('ReadOnlyRoster', { teamId: team.id });
   }
 
-  // Inviting players is the first thing to do in a new team, and the last thereafter.
+  // The invite card is first in a new team, and last otherwise.
   const isNewTeam = team.memberCount === 1;
   const inviteSection = team.inviteCode ? (
     <Section title="Invite players">

@@ -9,7 +9,7 @@ interface MissingTeamScreenProps {
   onBack: () => void;
 }
 
-/** Stands in for a team's screen while the team is loading, unreachable or gone. */
+/** Replaces a team's screen while the team is loading, unreachable or unavailable. */
 export function MissingTeamScreen({ query, onBack }: MissingTeamScreenProps): ReactElement {
   return (
     <Screen title="Team" onBack={onBack}>

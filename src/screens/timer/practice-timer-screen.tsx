@@ -14,9 +14,9 @@ import { useServices } from '@/context/services-context';
 import { useShowToast } from '@/context/toast-context';
 import { getPosition } from '@/domain/timer/practice-timer';
 import { TICK_INTERVAL_MS } from '@/domain/timer/timer-labels';
-import { useNow } from '@/hooks/calendar/use-now';
 import { useTimerDevice } from '@/hooks/timer/use-timer-device';
 import { useTimerRecord } from '@/hooks/timer/use-timer-record';
+import { useNow } from '@/hooks/use-now';
 import type { TimerRecord } from '@/services/timer/timer-service';
 import type { RootScreenProps } from '@/types/routes';
 

@@ -6,10 +6,10 @@ import { ListRow } from '@/components/ui/list-row';
 import { RowGroup } from '@/components/ui/row-group';
 import { getPosition } from '@/domain/timer/practice-timer';
 import { formatCountdown, TICK_INTERVAL_MS } from '@/domain/timer/timer-labels';
-import { useNow } from '@/hooks/calendar/use-now';
 import { useTimerRecord } from '@/hooks/timer/use-timer-record';
+import { useNow } from '@/hooks/use-now';
 
-/** The way back to a practice in progress, also after a restart. Otherwise renders nothing. */
+/** Links to the running timer, also after a restart. Otherwise renders nothing. */
 export function RunningTimerCard(): ReactNode {
   const navigation = useNavigation();
   const isFocused = useIsFocused();

@@ -42,7 +42,7 @@ export function createSession(tokenStore: TokenStore): Session {
   let token: string | null = null;
   let currentUser: User | null = null;
 
-  async function activate(newToken: string, user: User): Promise<void> {
+  async function startSession(newToken: string, user: User): Promise<void> {
     token = newToken;
     currentUser = user;
     // In registration order: the query cache is restored before any service writes to it.
@@ -54,8 +54,8 @@ export function createSession(tokenStore: TokenStore): Session {
     store.setState({ status: 'signedIn', user }, true);
   }
 
-  function deactivate(state: SessionState): void {
-    // Subscribers are told first, so that an open editor can still write its draft.
+  function stopSession(state: SessionState): void {
+    // Subscribers are notified first, so that an open editor can still write its draft.
     store.setState(state, true);
     token = null;
     currentUser = null;
@@ -64,7 +64,7 @@ export function createSession(tokenStore: TokenStore): Session {
 
   return {
     store,
-    suspend: () => deactivate({ status: 'restoring' }),
+    suspend: () => stopSession({ status: 'restoring' }),
     getToken: () => token,
     register: (...newServices) => void services.push(...newServices),
     countUnsynced: () =>
@@ -75,7 +75,7 @@ export function createSession(tokenStore: TokenStore): Session {
         tokenStore.read().catch(() => null),
         readStoredUser().catch(() => null),
       ]);
-      if (storedToken && user) await activate(storedToken, user);
+      if (storedToken && user) await startSession(storedToken, user);
       else store.setState({ status: 'signedOut', expiredEmail: user?.email ?? null }, true);
     },
 
@@ -83,7 +83,7 @@ export function createSession(tokenStore: TokenStore): Session {
       // The user is written first: a stored token must never pair with another user's record.
       await AsyncStorage.setItem(USER_STORAGE_KEY, JSON.stringify(user));
       await tokenStore.write(newToken);
-      await activate(newToken, user);
+      await startSession(newToken, user);
     },
 
     async updateUser(user) {
@@ -94,14 +94,14 @@ export function createSession(tokenStore: TokenStore): Session {
     },
 
     async expire() {
-      deactivate({ status: 'signedOut', expiredEmail: currentUser?.email ?? null });
+      stopSession({ status: 'signedOut', expiredEmail: currentUser?.email ?? null });
       await tokenStore.remove();
     },
 
     async end() {
       // A request can expire the session while the user is signing out.
       const { id: userId } = currentUser ?? (await readStoredUser());
-      deactivate({ status: 'signedOut', expiredEmail: null });
+      stopSession({ status: 'signedOut', expiredEmail: null });
       await Promise.all([
         tokenStore.remove(),
         AsyncStorage.removeItem(USER_STORAGE_KEY),

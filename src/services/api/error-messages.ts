@@ -103,7 +103,7 @@ const MESSAGES_BY_STATUS: Record<number, string> = {
   503: 'Drillside is unavailable right now. Try again in a moment.',
 };
 
-/** Words for a failure that was stored as its code, with its HTTP status when it had one. */
+/** The user-facing message for a failure that was stored as its code, with its HTTP status when it had one. */
 export function getCodeMessage(code: string, status = 0): string {
   return MESSAGES_BY_CODE[code] ?? MESSAGES_BY_STATUS[status] ?? FALLBACK_MESSAGE;
 }

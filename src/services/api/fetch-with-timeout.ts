@@ -26,9 +26,9 @@ export async function fetchWithTimeout(
   const isUploadChunk = request.headers.has('Content-Range');
   const timeoutMs = isUploadChunk ? UPLOAD_CHUNK_TIMEOUT_MS : JSON_TIMEOUT_MS;
   const controller = new AbortController();
-  const abort = (): void => controller.abort();
-  const timer = setTimeout(abort, timeoutMs);
-  request.signal.addEventListener('abort', abort);
+  const abortRequest = (): void => controller.abort();
+  const timer = setTimeout(abortRequest, timeoutMs);
+  request.signal.addEventListener('abort', abortRequest);
 
   try {
     const response = await fetch(request, { signal: controller.signal });
@@ -41,6 +41,6 @@ export async function fetchWithTimeout(
       : new ApiError(NO_RESPONSE_STATUS, 'network_error', String(error));
   } finally {
     clearTimeout(timer);
-    request.signal.removeEventListener('abort', abort);
+    request.signal.removeEventListener('abort', abortRequest);
   }
 }

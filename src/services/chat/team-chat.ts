@@ -91,10 +91,10 @@ export function createTeamChat(options: TeamChatOptions): TeamChat {
     return write;
   }
 
-  function recordAnswer(clientId: string, answer: Partial<OutgoingMessage>): void {
+  function recordResponse(clientId: string, response: Partial<OutgoingMessage>): void {
     const message = outbox.get(clientId);
-    // Without this record, a restart resends the message and gets the same answer.
-    if (message) outbox.put({ ...message, ...answer }).catch(() => undefined);
+    // Without this record, a restart resends the message and gets the same response.
+    if (message) outbox.put({ ...message, ...response }).catch(() => undefined);
   }
 
   /** An acknowledged message stays in the outbox, and on screen, until the thread has it. */
@@ -106,21 +106,25 @@ export function createTeamChat(options: TeamChatOptions): TeamChat {
   }
 
   async function catchUp(): Promise<void> {
-    const knownNumber = thread.get()?.sequenceNumber ?? Infinity;
+    const previousNumber = thread.get()?.sequenceNumber ?? Infinity;
     await thread.catchUp();
     removeDeliveredMessages();
     const hasNewNotice = thread
       .get()
       ?.messages.some(
-        ({ kind, sequenceNumber }) => kind === 'notice' && sequenceNumber > knownNumber,
+        ({ kind, sequenceNumber }) => kind === 'notice' && sequenceNumber > previousNumber,
       );
     const error = queryClient.getQueryState(thread.queryOptions.queryKey)?.error;
     if (hasNewNotice || isUnavailableError(error)) onTeamChange();
   }
 
   function catchUpIfBehind({ sequenceNumber = 0, deletionNumber = 0 }): void {
-    const known = thread.get();
-    if (!known || known.sequenceNumber < sequenceNumber || known.deletionNumber < deletionNumber) {
+    const cached = thread.get();
+    if (
+      !cached ||
+      cached.sequenceNumber < sequenceNumber ||
+      cached.deletionNumber < deletionNumber
+    ) {
       void catchUp();
     }
   }
@@ -128,20 +132,20 @@ export function createTeamChat(options: TeamChatOptions): TeamChat {
   function handleFrame(frame: ServerFrame): void {
     switch (frame.type) {
       case 'message:ack':
-        return recordAnswer(frame.clientId, { sequenceNumber: frame.sequenceNumber });
+        return recordResponse(frame.clientId, { sequenceNumber: frame.sequenceNumber });
       case 'message:error':
-        return recordAnswer(frame.clientId ?? '', { errorCode: frame.code });
+        return recordResponse(frame.clientId ?? '', { errorCode: frame.code });
       case 'message:new':
-        thread.update((known) =>
+        thread.update((cached) =>
           trimThread(
-            appendMessage(known, frame.message),
+            appendMessage(cached, frame.message),
             isHistoryRetained ? Infinity : LIMITS.pageMaxSize,
           ),
         );
         if (frame.message.kind === 'notice') onTeamChange();
         return catchUpIfBehind(frame.message);
       case 'message:deleted':
-        thread.update((known) => applyDeletion(known, frame.id, frame.deletionNumber));
+        thread.update((cached) => applyDeletion(cached, frame.id, frame.deletionNumber));
         return catchUpIfBehind(frame);
       case 'team:changed':
         // An author may have changed their name or deleted their account.
@@ -162,10 +166,10 @@ export function createTeamChat(options: TeamChatOptions): TeamChat {
       isHistoryRetained = true;
       return () => {
         isHistoryRetained = false;
-        thread.update((known) =>
-          known.readSequenceNumber < known.sequenceNumber
-            ? trimThread(known, LIMITS.pageMaxSize)
-            : trimThread(known, RECENT_MESSAGE_COUNT),
+        thread.update((cached) =>
+          cached.readSequenceNumber < cached.sequenceNumber
+            ? trimThread(cached, LIMITS.pageMaxSize)
+            : trimThread(cached, RECENT_MESSAGE_COUNT),
         );
       };
     },
@@ -176,7 +180,7 @@ export function createTeamChat(options: TeamChatOptions): TeamChat {
     },
     async deleteMessage(id) {
       await unwrap(api.DELETE('/messages/{id}', { params: { path: { id } } }));
-      thread.update((known) => markMessagesDeleted(known, [id]));
+      thread.update((cached) => markMessagesDeleted(cached, [id]));
     },
   };
 }

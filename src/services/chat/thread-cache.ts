@@ -61,18 +61,18 @@ export function createThreadCache(api: Api, queryClient: QueryClient, teamId: st
   }
 
   async function fetchThread(signal: AbortSignal): Promise<Thread> {
-    const known = get();
-    if (!known) return createThread(await fetchPage({}, signal));
+    const cached = get();
+    if (!cached) return createThread(await fetchPage({}, signal));
 
-    const after = Math.max(0, known.sequenceNumber - RECENT_MESSAGE_COUNT);
-    const page = await fetchPage({ after, afterDeletion: known.deletionNumber }, signal);
-    // A server behind the phone has been restored from a backup, which voids the phone's numbers.
-    if (page.latestSequenceNumber < known.sequenceNumber) {
+    const after = Math.max(0, cached.sequenceNumber - RECENT_MESSAGE_COUNT);
+    const page = await fetchPage({ after, afterDeletion: cached.deletionNumber }, signal);
+    // A server behind the phone has been restored from a backup, which invalidates the cached sequence numbers.
+    if (page.latestSequenceNumber < cached.sequenceNumber) {
       return createThread(await fetchPage({}, signal));
     }
-    const readSequenceNumber = Math.max(known.readSequenceNumber, page.readSequenceNumber);
+    const readSequenceNumber = Math.max(cached.readSequenceNumber, page.readSequenceNumber);
     if (readSequenceNumber > page.readSequenceNumber) saveReadCursor(readSequenceNumber);
-    if (page.nextCursor === null) return mergeCatchUpPage(get() ?? known, after, page);
+    if (page.nextCursor === null) return mergeCatchUpPage(get() ?? cached, after, page);
     // After a long absence, start again from the newest page; scrolling up loads the rest.
     return { ...createThread(await fetchPage({}, signal)), readSequenceNumber };
   }

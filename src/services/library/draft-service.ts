@@ -10,7 +10,7 @@ import {
   queuedWriteSchema,
 } from '@/domain/library/local-edit';
 import type { UserScopedService } from '@/services/account/user-scoped-service';
-import { isTransientError, isRefusalError } from '@/services/api/api-error';
+import { isRefusalError } from '@/services/api/api-error';
 import type { Api } from '@/services/api/create-api';
 import { unwrap } from '@/services/api/unwrap';
 import { cacheItem, getCachedItem } from '@/services/library/item-cache';
@@ -27,12 +27,12 @@ export type SyncNotice =
 
 /**
  * A draft is autosaved work that only this phone shows. Saving turns it into a queued write, which
- * is kept until the server has stored it. One item can have both, when it is edited again offline.
+ * is retained until the server has stored it. One item can have both, when it is edited again offline.
  */
 export interface DraftService extends UserScopedService {
   drafts: StoreApi<RecordsById<LocalEdit>>;
   writes: StoreApi<RecordsById<QueuedWrite>>;
-  /** The latest outcome that the user should hear of. */
+  /** The latest outcome to report to the user. */
   notice: StoreApi<SyncNotice | null>;
   /** Rejects with StorageWriteError. */
   saveDraft(edit: EditInput): Promise<void>;
@@ -42,7 +42,7 @@ export interface DraftService extends UserScopedService {
   /** Discards the draft and the queued write. */
   discardAll(itemId: string): Promise<void>;
   /** Moves the local edits of an item to a new id, which it returns. */
-  keepAsNewItem(itemId: string): Promise<string>;
+  moveToNewItem(itemId: string): Promise<string>;
   /** Holds writes back. The gate's owner calls `sync` when its answer may have changed. */
   addSyncGate(gate: SyncGate): void;
   sync(): Promise<void>;
@@ -65,7 +65,7 @@ export function createDraftService({
   const sync = createItemSync(writes, sendWrite);
   let userId: string | null = null;
 
-  function stampEdit({ id, body, baseUpdatedAt }: EditInput): LocalEdit {
+  function createLocalEdit({ id, body, baseUpdatedAt }: EditInput): LocalEdit {
     // An item that was new when its editor opened may have reached the server since.
     const base = baseUpdatedAt ?? getCachedItem(queryClient, id)?.updatedAt ?? null;
     return { id, body, baseUpdatedAt: base, editedAt: new Date().toISOString() };
@@ -109,7 +109,7 @@ export function createDraftService({
   async function queueWrite(edit: EditInput): Promise<void> {
     const replacedDraft = drafts.get(edit.id);
     try {
-      await writes.put(stampEdit(edit));
+      await writes.put(createLocalEdit(edit));
     } catch (storageError) {
       // The write is still queued in memory, so the server can store what the phone cannot.
       await sync.run();
@@ -130,7 +130,7 @@ export function createDraftService({
     notice,
     queueWrite,
     discardAll,
-    saveDraft: (edit) => drafts.put(stampEdit(edit)),
+    saveDraft: (edit) => drafts.put(createLocalEdit(edit)),
     discardDraft: drafts.remove,
     addSyncGate: sync.addGate,
     sync: sync.run,
@@ -139,7 +139,7 @@ export function createDraftService({
       drafts.countUnreadable() +
       writes.countUnreadable(),
 
-    async keepAsNewItem(itemId) {
+    async moveToNewItem(itemId) {
       const newItem = { id: createUuid(), baseUpdatedAt: null };
       const [write, draft] = [writes.get(itemId), drafts.get(itemId)];
       if (write) await writes.put({ ...write, ...newItem, refusal: undefined });

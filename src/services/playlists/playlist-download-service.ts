@@ -60,7 +60,7 @@ export function createPlaylistDownloadService({
   });
   const progress = createStore<RecordsById<number>>(() => ({}));
   const controllers = new Map<string, AbortController>();
-  // Playlists take turns, because two that share a clip would write the same file.
+  // Downloads are serialized, because two playlists that share a clip would write the same file.
   let lastTransfer: Promise<unknown> = Promise.resolve();
 
   function removeUnusedFiles(keys: string[]): Promise<void> {

@@ -11,7 +11,7 @@ export const playlistKeys = {
   teamList: (teamId: string) => ['teams', 'playlists', teamId],
 };
 
-/** The clips of the playlist that the server knows the user has watched. */
+/** The clips of the playlist that the server has marked as watched by the user. */
 export function createWatchedQuery(api: Api, playlistId: string): UseQueryOptions<string[]> {
   const path = { id: playlistId };
   return {

@@ -22,10 +22,10 @@ export const PERSISTED_PAGE_COUNT = 4;
 export const MAX_PERSISTED_EVICTABLE_COUNT = 200;
 const MAX_RETRY_COUNT = 1;
 
-/** Query options for results that are not worth keeping, such as those of a search. */
+/** Query options for results that are not persisted, such as those of a search. */
 export const TRANSIENT_QUERY = { gcTime: 60_000, meta: { isTransient: true } } as const;
 
-/** Options for an infinite query of which only the first pages are worth keeping. */
+/** Options for an infinite query of which only the first pages are persisted. */
 export const LONG_LIST_QUERY = { meta: { isLongList: true } } as const;
 
 export function createQueryClient(): QueryClient {
@@ -47,7 +47,7 @@ export function createQueryClient(): QueryClient {
   });
 }
 
-function keepFirstPages({ pages, pageParams }: InfiniteData<unknown>): InfiniteData<unknown> {
+function truncatePages({ pages, pageParams }: InfiniteData<unknown>): InfiniteData<unknown> {
   return {
     pages: pages.slice(0, PERSISTED_PAGE_COUNT),
     pageParams: pageParams.slice(0, PERSISTED_PAGE_COUNT),
@@ -83,7 +83,7 @@ function serializeCache(cache: PersistedClient, isEvictable: IsEvictable): strin
     state: {
       ...query.state,
       data: query.meta?.isLongList
-        ? keepFirstPages(query.state.data as InfiniteData<unknown>)
+        ? truncatePages(query.state.data as InfiniteData<unknown>)
         : query.state.data,
       status: 'success',
       error: null,

@@ -60,7 +60,7 @@ export function createClipPlayback(initialTimeline: ClipTimeline): ClipPlayback 
     timeline: initialTimeline,
     video: null,
     picture: null,
-    ...locate(initialTimeline, 0),
+    ...getLocation(initialTimeline, 0),
     isPlaying: false,
     isBuffering: false,
     rate: 1,
@@ -87,7 +87,7 @@ export function createClipPlayback(initialTimeline: ClipTimeline): ClipPlayback 
   }
 
   /** A track that buffers is left playing, so that it resumes; the other one waits for it. */
-  function synchronize(): void {
+  function synchronizeTracks(): void {
     const { video, timeline, positionMs, freezeFrame, isPlaying, rate } = getState();
     const isStalled = video?.track.getStatus() !== 'ready' || stalledMs > STALL_THRESHOLD_MS;
     const isVideoLoading = !video || (!freezeFrame && isStalled);
@@ -112,7 +112,7 @@ export function createClipPlayback(initialTimeline: ClipTimeline): ClipPlayback 
     return hasAdvanced ? positionMs + leadMs : positionMs;
   }
 
-  function advance(video: VideoInput, stepMs: number): void {
+  function advancePosition(video: VideoInput, stepMs: number): void {
     const { timeline, positionMs: previousMs, endCount } = getState();
     const segment = getSegmentAt(timeline, previousMs);
     const segmentEndMs = segment.positionMs + segment.durationMs;
@@ -128,12 +128,12 @@ export function createClipPlayback(initialTimeline: ClipTimeline): ClipPlayback 
 
     playedRanges = addPlayedRange(playedRanges, { startMs: previousMs, endMs: positionMs });
     setState({
-      ...locate(timeline, positionMs),
+      ...getLocation(timeline, positionMs),
       playedFraction: sumRanges(playedRanges) / timeline.durationMs,
     });
     if (isFreezing) {
       // The video has run past the frame that the shapes were drawn on.
-      synchronize();
+      synchronizeTracks();
       seekVideo();
     }
     if (positionMs >= timeline.durationMs) {
@@ -142,13 +142,13 @@ export function createClipPlayback(initialTimeline: ClipTimeline): ClipPlayback 
     }
   }
 
-  function tick(): void {
+  function handleTick(): void {
     const now = performance.now();
     const stepMs = now - lastTickAt;
     lastTickAt = now;
     const { video } = getState();
-    if (video && !isVoiceLoading()) advance(video, stepMs);
-    synchronize();
+    if (video && !isVoiceLoading()) advancePosition(video, stepMs);
+    synchronizeTracks();
   }
 
   function play(): void {
@@ -158,22 +158,22 @@ export function createClipPlayback(initialTimeline: ClipTimeline): ClipPlayback 
     else if (videoMs !== getVideoMs(timeline, positionMs)) seek(positionMs);
     lastTickAt = performance.now();
     stalledMs = 0;
-    timer = setInterval(tick, TICK_INTERVAL_MS);
+    timer = setInterval(handleTick, TICK_INTERVAL_MS);
     setState({ isPlaying: true });
-    synchronize();
+    synchronizeTracks();
   }
 
   function pause(): void {
     clearInterval(timer);
     setState({ isPlaying: false });
-    synchronize();
+    synchronizeTracks();
   }
 
   function seek(positionMs: number): void {
     const { timeline } = getState();
-    setState(locate(timeline, clamp(positionMs, 0, timeline.durationMs)));
+    setState(getLocation(timeline, clamp(positionMs, 0, timeline.durationMs)));
     seekVideo();
-    synchronize();
+    synchronizeTracks();
   }
 
   return {
@@ -187,7 +187,7 @@ export function createClipPlayback(initialTimeline: ClipTimeline): ClipPlayback 
     showFrame(videoMs) {
       pause();
       const { timeline } = getState();
-      const location = locate(timeline, getPositionMs(timeline, videoMs));
+      const location = getLocation(timeline, getPositionMs(timeline, videoMs));
       const freezeFrame = location.videoMs === videoMs ? location.freezeFrame : null;
       setState({ ...location, videoMs, freezeFrame });
       seekVideo();
@@ -195,7 +195,7 @@ export function createClipPlayback(initialTimeline: ClipTimeline): ClipPlayback 
 
     setRate(rate) {
       setState({ rate });
-      synchronize();
+      synchronizeTracks();
     },
 
     setTimeline(timeline) {
@@ -205,9 +205,9 @@ export function createClipPlayback(initialTimeline: ClipTimeline): ClipPlayback 
       // Within a hold, the frame alone does not say how much of it has passed.
       const canKeepPosition = isSameLength && getVideoMs(timeline, positionMs) === videoMs;
       const nextMs = canKeepPosition ? positionMs : getPositionMs(timeline, videoMs);
-      setState({ timeline, ...locate(timeline, nextMs) });
+      setState({ timeline, ...getLocation(timeline, nextMs) });
       if (getState().videoMs !== videoMs) seekVideo();
-      synchronize();
+      synchronizeTracks();
     },
 
     attachVideo(input) {
@@ -216,7 +216,7 @@ export function createClipPlayback(initialTimeline: ClipTimeline): ClipPlayback 
           setState({ video: input });
           seekVideo();
         }
-        synchronize();
+        synchronizeTracks();
       }
       setState({ picture: input.track.picture });
       handleStatus();
@@ -224,24 +224,24 @@ export function createClipPlayback(initialTimeline: ClipTimeline): ClipPlayback 
       return () => {
         unsubscribe();
         setState({ video: null, picture: null });
-        synchronize();
+        synchronizeTracks();
       };
     },
 
     attachVoice(input) {
       voice = input;
-      synchronize();
-      const unsubscribe = input.track.subscribe(synchronize);
+      synchronizeTracks();
+      const unsubscribe = input.track.subscribe(synchronizeTracks);
       return () => {
         unsubscribe();
         if (voice === input) voice = null;
-        synchronize();
+        synchronizeTracks();
       };
     },
   };
 }
 
-function locate(
+function getLocation(
   timeline: ClipTimeline,
   positionMs: number,
 ): Pick<PlaybackState, 'positionMs' | 'videoMs' | 'freezeFrame'> {

@@ -24,7 +24,7 @@ export interface MediaSourceService extends UserScopedService {
   /** The phone's own copy of `key` when there is one, otherwise a signed URL. */
   getUri(key: string): Promise<string>;
   /** Makes the next `getUri` request a new URL. Call it when a player fails to load one. */
-  forgetUrl(key: string): void;
+  invalidateUrl(key: string): void;
   /** The total size of `keys`, including those that are already downloaded. */
   getTotalBytes(keys: string[]): Promise<number>;
   /** Files that were complete before a failure or an abort stay, so a repeat continues. */
@@ -62,7 +62,7 @@ export function createMediaSourceService({
     }
   }
 
-  /** Evicts the downloads that the server now refuses. Stops at the first request with no answer. */
+  /** Evicts the downloads that the server now refuses. Stops at the first request with no response. */
   async function checkAccess(keys: string[]): Promise<void> {
     for (const key of keys) {
       try {
@@ -90,7 +90,7 @@ export function createMediaSourceService({
   return {
     downloads: cache.files,
     getTotalBytes,
-    forgetUrl: (key) => void signedUrls.delete(key),
+    invalidateUrl: (key) => void signedUrls.delete(key),
     removeDownloads: async (keys) => void (await Promise.all(keys.map(cache.remove))),
 
     async getUri(key) {

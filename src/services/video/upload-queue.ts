@@ -144,10 +144,10 @@ export function createUploadQueue({ api, queryClient, adapters }: QueueDependenc
       for (const { id } of uploads.list()) {
         if (!usedKeys.has(id) && !importKeys.includes(id)) await uploads.remove(id);
       }
-      const keptPaths = uploads.list().map(({ path }) => path);
+      const usedPaths = uploads.list().map(({ path }) => path);
       for (const { name } of await fileStore.listFiles(directoryPath)) {
         const path = `${directoryPath}/${name}`;
-        if (!keptPaths.includes(path)) await fileStore.deleteFile(path);
+        if (!usedPaths.includes(path)) await fileStore.deleteFile(path);
       }
     },
 

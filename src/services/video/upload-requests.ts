@@ -58,7 +58,7 @@ export function fetchUpload(api: Api, id: string, signal?: AbortSignal): Promise
   return unwrap(api.GET('/uploads/{id}', { params: { path: { id } }, signal }));
 }
 
-/** Succeeds when the video is already gone. */
+/** Succeeds when the video is already deleted. */
 export async function deleteSourceVideo(api: Api, id: string, signal?: AbortSignal): Promise<void> {
   try {
     await unwrap(api.DELETE('/videos/{id}', { params: { path: { id } }, signal }));

@@ -26,7 +26,7 @@ const SPEC = { sport: 'soccer', surface: 'full' } as const;
 const CANVAS_SIZE = getSurfaceCanvasSize(SPEC, 'upright');
 const CENTER = { x: CANVAS_SIZE.width / 2, y: CANVAS_SIZE.height / 2 };
 const striker = buildPlayer('striker', 0.5, 0.5, { label: '9' });
-const crowd = Array.from({ length: LIMITS.frameShapeMaxCount - 1 }, (_, index) =>
+const otherShapes = Array.from({ length: LIMITS.frameShapeMaxCount - 1 }, (_, index) =>
   buildPlayer(`p${index}`, 0.1, index / 200),
 );
 
@@ -105,12 +105,12 @@ function runAccessibilityAction(actionName: string) {
 }
 
 test('dragging a marker in a 200-shape frame renders no other shape', async () => {
-  await renderEditor([...crowd, striker]);
+  await renderEditor([...otherShapes, striker]);
   jest.mocked(createShapeElements).mockClear();
   beginDragFromCenter().liftFinger();
   const renderedIds = jest.mocked(createShapeElements).mock.calls.map(([{ id }]) => id);
   expect(renderedIds).toContain('striker');
-  expect(crowd.filter(({ id }) => renderedIds.includes(id))).toEqual([]);
+  expect(otherShapes.filter(({ id }) => renderedIds.includes(id))).toEqual([]);
 });
 
 test('a drag is one undo step', async () => {
@@ -140,7 +140,7 @@ test('a second finger cancels a stroke', async () => {
 });
 
 test('a full frame refuses another shape and names the limit', async () => {
-  await renderEditor([...crowd, buildPlayer('last', 0.9, 0.9)]);
+  await renderEditor([...otherShapes, buildPlayer('last', 0.9, 0.9)]);
   await pickTool('Players');
   await tapCenter();
   expect(screen.getByText(/up to 200 shapes/)).toBeOnTheScreen();

@@ -134,6 +134,6 @@ test.each([
   expect(isAnswerDue({ ...tournament, ...changes }, new Date(now))).toBe(expected);
 });
 
-test('uses the device’s day for a time zone that the device does not know', () => {
+test('uses the device’s day for a time zone that the device does not support', () => {
   expect(getDayInZone(new Date(2027, 2, 2, 12), 'America/Unlisted')).toBe('2027-03-02');
 });

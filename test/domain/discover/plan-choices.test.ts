@@ -5,11 +5,11 @@ import { buildEvent } from '../../support/calendar-builders';
 
 const NOW_MS = Date.parse('2027-03-10T12:00:00Z');
 
-function buildPlan(id: string, canEdit = true) {
+function buildPlanSummary(id: string, canEdit = true) {
   return { id, canEdit } as ItemSummary;
 }
 
-function buildPractice(planId: string, day: string) {
+function buildPlannedEvent(planId: string, day: string) {
   return buildEvent({ planId, startsAt: `${day}T18:00:00Z`, endsAt: `${day}T19:00:00Z` });
 }
 
@@ -18,22 +18,22 @@ function listIds(plans, events) {
 }
 
 test('the plans of upcoming events come first, the soonest at the top', () => {
-  const plans = ['unlinked', 'past', 'later', 'tonight'].map((id) => buildPlan(id));
+  const plans = ['unlinked', 'past', 'later', 'tonight'].map((id) => buildPlanSummary(id));
   const events = [
-    buildPractice('past', '2027-03-08'),
-    buildPractice('tonight', '2027-03-10'),
-    buildPractice('later', '2027-03-12'),
+    buildPlannedEvent('past', '2027-03-08'),
+    buildPlannedEvent('tonight', '2027-03-10'),
+    buildPlannedEvent('later', '2027-03-12'),
   ];
 
   expect(listIds(plans, events)).toEqual(['tonight', 'later', 'unlinked', 'past']);
 });
 
 test('a plan in both libraries is listed once', () => {
-  expect(listIds([buildPlan('shared'), buildPlan('shared')], [])).toEqual(['shared']);
+  expect(listIds([buildPlanSummary('shared'), buildPlanSummary('shared')], [])).toEqual(['shared']);
 });
 
 test('a read-only plan is left out', () => {
-  expect(listIds([buildPlan('read-only', false)], [])).toEqual([]);
+  expect(listIds([buildPlanSummary('read-only', false)], [])).toEqual([]);
 });
 
 test.each([

@@ -45,7 +45,7 @@ test('an arrow in a later frame stays attached to its player', () => {
   ]);
 });
 
-test('a marker that was placed by hand in a later frame stays', () => {
+test('a marker that was moved manually in a later frame stays', () => {
   const placed = buildPlayer('a', 0.5, 0.9);
   expect(editFirstFrame([[player, run], [placed]], [player, longerRun])[1]).toEqual([placed]);
 });
@@ -65,7 +65,7 @@ test('a moved player keeps their ball and the start of their arrow', () => {
   ]);
 });
 
-test('added gear reaches later frames, and an added note does not', () => {
+test('added equipment reaches later frames, and an added note does not', () => {
   const note = { ...cone, id: 'note', type: 'text', label: 'Go' } as const;
   const frames = editFirstFrame(buildFrames([player]), [player, cone, note]);
   expect(frames[2].map(({ id }) => id)).toEqual(['a', 'cone']);

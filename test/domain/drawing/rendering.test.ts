@@ -61,7 +61,7 @@ test.each([
   expect(solid).not.toContain('stroke-dasharray');
 });
 
-test('the legend lists the symbols in use once each, in the sport’s words', () => {
+test('the legend lists the symbols in use once each, in the sport’s terms', () => {
   const frames = [
     { shapes: [buildArrow('run', [0, 0], [1, 1]), buildBall(0, 0)] },
     { shapes: [buildBall(1, 1), buildPlayer('a', 0, 0)] },

@@ -92,7 +92,7 @@ describe('a drag', () => {
     expect(shape?.points).toEqual(arrow.points);
   });
 
-  test('turns a shaky straight stroke into a straight arrow', () => {
+  test('converts a noisy straight stroke to a straight arrow', () => {
     const path = Array.from({ length: 60 }, (_, index) => ({
       x: 50 + index * 5,
       y: 200 + (index % 3),
@@ -111,7 +111,7 @@ describe('a drag', () => {
     expect(Math.max(...path.map((point) => findNearestPoint(point, curve).gap))).toBeLessThan(8);
   });
 
-  test('keeps a long scribble within the limit of points', () => {
+  test('keeps a long stroke within the limit of points', () => {
     const path = Array.from({ length: 3000 }, (_, index) => ({
       x: 200 + (index / 16) * Math.cos(index / 4),
       y: 200 + (index / 16) * Math.sin(index / 4),
@@ -121,7 +121,7 @@ describe('a drag', () => {
     ).toBeLessThanOrEqual(LIMITS.pathPointMaxCount);
   });
 
-  test('that is only a slip of the finger draws no arrow', () => {
+  test('below the minimum length draws no arrow', () => {
     expect(
       dragAlong(
         [
@@ -195,7 +195,7 @@ test('a duplicate of a numbered player takes the next number of the series', () 
   expect(duplicateShape(forward, [{ shapes: [forward] }]).label).toBe('F2');
 });
 
-test('a pinch keeps the spot between the fingers in place', () => {
+test('a pinch keeps its focal point fixed', () => {
   const container = { width: 300, height: 500 };
   const touch = { x: 120, y: 260 };
   const anchor = locateTouch(touch, getViewBox(SQUARE_CANVAS, container), container);

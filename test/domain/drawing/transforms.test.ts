@@ -72,13 +72,13 @@ describe('mirroring', () => {
     ['RCB', 'LCB'],
     ['LSM', 'LSM'],
     ['Rosa', 'Rosa'],
-  ])('turns the label %s into %s', (label, expectedLabel) => {
+  ])('maps the label %s to %s', (label, expectedLabel) => {
     expect(
       mirrorFrames([{ shapes: [buildPlayer('a', 0.5, 0.2, { label })] }])[0].shapes[0].label,
     ).toBe(expectedLabel);
   });
 
-  test('turns a net the other way', () => {
+  test('reverses the rotation of a net', () => {
     const net = buildPlayer('a', 0.5, 0.2, { type: 'net', style: 'default', rotation: 45 });
     expect(mirrorFrames([{ shapes: [net] }])[0].shapes[0].rotation).toBe(315);
   });
@@ -86,8 +86,8 @@ describe('mirroring', () => {
 
 describe('changing the surface', () => {
   test('keeps a player on the face-off spot', () => {
-    const spot = { x: 69, y: -22 };
-    const { x, y } = locateOnSurface(spot, FULL_RINK);
+    const faceOffPosition = { x: 69, y: -22 };
+    const { x, y } = locateOnSurface(faceOffPosition, FULL_RINK);
     const [{ shapes }] = convertFrames(
       [{ shapes: [buildPlayer('a', x, y)] }],
       FULL_RINK,

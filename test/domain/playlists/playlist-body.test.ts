@@ -6,13 +6,13 @@ function createIds(count) {
   return Array.from({ length: count }, (_, index) => `clip-${index}`);
 }
 
-it('starts a playlist with at most 100 clips', () => {
+test('starts a playlist with at most 100 clips', () => {
   expect(createPlaylistBody({ sport: 'soccer', clipIds: createIds(101) }).clipIds).toEqual(
     createIds(100),
   );
 });
 
-it.each([
+test.each([
   ['clip_in_playlist', ['new']],
   ['playlist_full', createIds(100)],
 ])('refuses to append a clip with %s', (code, clipIds) => {

@@ -22,7 +22,7 @@ const range = { startMs: 60_000, endMs: 80_000 };
 const clip = createClipBody('video', 'soccer', range);
 
 describe('a clip’s range', () => {
-  it('stays 1 to 90 s, inside the source and on the filmstrip, after any edits', () => {
+  test('stays 1 to 90 s, inside the source and on the filmstrip, after any edits', () => {
     const edits = fc.array(
       fc.tuple(
         fc.constantFrom(moveEdge, setEdge),
@@ -51,14 +51,14 @@ describe('a clip’s range', () => {
     );
   });
 
-  it('keeps its length when the start jumps past the end', () => {
+  test('keeps its length when the start jumps past the end', () => {
     expect(setEdge(range, 'startMs', 600_000, HOUR_MS)).toEqual({
       startMs: 600_000,
       endMs: 620_000,
     });
   });
 
-  it('keeps its end when the start moves within reach', () => {
+  test('keeps its end when the start moves within reach', () => {
     expect(setEdge(range, 'startMs', 50_000, HOUR_MS)).toEqual({ startMs: 50_000, endMs: 80_000 });
   });
 });
@@ -66,41 +66,41 @@ describe('a clip’s range', () => {
 describe('trimming', () => {
   const annotated = addFreezeFrame(clip, 65_000);
 
-  it('leaves a freeze-frame on its frame', () => {
+  test('leaves a freeze-frame on its frame', () => {
     expect(trimClip(annotated, { ...range, startMs: 62_000 }).annotations).toMatchObject([
       { atMs: 3000 },
     ]);
   });
 
-  it('stores no freeze-frame outside the clip', () => {
+  test('stores no freeze-frame outside the clip', () => {
     expect(toStorableClip(trimClip(annotated, { ...range, startMs: 70_000 })).annotations).toEqual(
       [],
     );
   });
 
-  it('restores a freeze-frame when the trim is reversed', () => {
+  test('restores a freeze-frame when the trim is reversed', () => {
     expect(trimClip(trimClip(annotated, { ...range, startMs: 70_000 }), range)).toEqual(annotated);
   });
 
-  it('shortens the stored voiceover to the played length', () => {
+  test('shortens the stored voiceover to the played length', () => {
     const trimmed = trimClip({ ...annotated, voiceoverMs: 23_000 }, { ...range, endMs: 70_000 });
     expect(toStorableClip(trimmed).voiceoverMs).toBe(13_000);
   });
 });
 
 describe('adding freeze-frames', () => {
-  it('holds a frame only once', () => {
+  test('holds a frame only once', () => {
     expect(addFreezeFrame(addFreezeFrame(clip, 65_000), 65_000.2).annotations).toHaveLength(1);
   });
 
-  it('stops at 20', () => {
+  test('stops at 20', () => {
     const times = Array.from({ length: 21 }, (_, index) => 60_000 + index * 100);
     expect(times.reduce(addFreezeFrame, clip).annotations).toHaveLength(20);
   });
 });
 
 describe('a typed time', () => {
-  it.each([
+  test.each([
     '1:20',
     ' 01:20 ',
     '1 20',
@@ -112,11 +112,11 @@ describe('a typed time', () => {
     '１：２０',
   ])('reads %j as 1:20', (text) => expect(parseVideoTime(text)).toBe(80_000));
 
-  it.each(['', 'soon', '-5', '1:2:3:4', '1..2'])('refuses %j', (text) => {
+  test.each(['', 'soon', '-5', '1:2:3:4', '1..2'])('refuses %j', (text) => {
     expect(parseVideoTime(text)).toBeNull();
   });
 
-  it('reads back what the editor shows', () => {
+  test('reads back what the editor shows', () => {
     expect(parseVideoTime(formatPreciseTime(3_599_900))).toBe(3_599_900);
   });
 });

@@ -25,7 +25,7 @@ const clips = fc
 const percentages = fc.nat(100);
 
 describe('a clip timeline', () => {
-  it('covers the played length without gaps', () => {
+  test('covers the played length without gaps', () => {
     fc.assert(
       fc.property(clips, (clip) => {
         let expectedMs = 0;
@@ -39,7 +39,7 @@ describe('a clip timeline', () => {
     );
   });
 
-  it('never runs the video backward or faster than the position', () => {
+  test('never runs the video backward or faster than the position', () => {
     fc.assert(
       fc.property(clips, percentages, fc.nat(20_000), (clip, percentage, stepMs) => {
         const timeline = createClipTimeline(clip, null);
@@ -53,7 +53,7 @@ describe('a clip timeline', () => {
     );
   });
 
-  it('has a position for every frame of the clip', () => {
+  test('has a position for every frame of the clip', () => {
     fc.assert(
       fc.property(clips, percentages, (clip, percentage) => {
         const timeline = createClipTimeline(clip, null);
@@ -64,7 +64,7 @@ describe('a clip timeline', () => {
     );
   });
 
-  it('holds the frame that each freeze-frame was drawn on', () => {
+  test('holds the frame that each freeze-frame was drawn on', () => {
     fc.assert(
       fc.property(clips, (clip) => {
         const timeline = createClipTimeline(clip, null);
@@ -80,14 +80,14 @@ describe('a clip timeline', () => {
     );
   });
 
-  it('ends a voiceover with the clip', () => {
+  test('ends a voiceover with the clip', () => {
     const timeline = createClipTimeline({ startMs: 0, endMs: 20_000, annotations: [] }, 25_000);
     expect(timeline.voiceoverMs).toBe(20_000);
   });
 });
 
 describe('played ranges', () => {
-  it('count each millisecond once', () => {
+  test('count each millisecond once', () => {
     fc.assert(
       fc.property(fc.array(fc.tuple(fc.nat(100), fc.nat(20))), (plays) => {
         let ranges: TimeRange[] = [];

@@ -32,7 +32,7 @@ function getPlan(uploads, connection = WIFI) {
 }
 
 describe('planUploadSteps', () => {
-  it('transfers the oldest video that is not paused, and a voiceover beside it', () => {
+  test('transfers the oldest video that is not paused, and a voiceover beside it', () => {
     const uploads = [
       buildUpload('3'),
       buildUpload('2'),
@@ -42,28 +42,28 @@ describe('planUploadSteps', () => {
     expect(getPlan(uploads)).toEqual({ 2: 'transfer', 4: 'transfer' });
   });
 
-  it('transfers over mobile data only a video that the coach allowed', () => {
+  test('transfers over mobile data only a video that the coach allowed', () => {
     expect(
       getPlan([buildUpload('1'), buildUpload('2', { allowsCellular: true })], CELLULAR),
     ).toEqual({ 2: 'transfer' });
   });
 
-  it('registers a paused video, so that its clips can sync', () => {
+  test('registers a paused video, so that its clips can sync', () => {
     expect(getPlan([buildUpload('1', { status: 'paused', isRegistered: false })])).toEqual({
       1: 'register',
     });
   });
 
-  it('holds a voiceover until its clip is saved', () => {
+  test('holds a voiceover until its clip is saved', () => {
     expect(getPlan([buildUpload('1', { kind: 'voiceover', status: 'paused' })])).toEqual({});
   });
 
-  it('plans nothing offline', () => {
+  test('plans nothing offline', () => {
     expect(getPlan([buildUpload('1')], OFFLINE)).toEqual({});
   });
 });
 
-it.each([
+test.each([
   [{ step: 'transfer', bytesPerSecond: 1024 ** 2 }, WIFI, 'Uploading, 13 min left'],
   [{ step: 'transfer', bytesPerSecond: 100 * 1024 }, WIFI, 'Uploading, 2 h 11 min left'],
   [{ step: 'transfer', retryCode: 'timeout' }, WIFI, 'Connection lost. Trying again'],
@@ -77,7 +77,7 @@ it.each([
   });
 });
 
-it.each([
+test.each([
   [2 * GIBIBYTE, 3_600_180, null],
   [2 * GIBIBYTE + 1, null, 'upload_too_large'],
   [1, 3_601_000, 'upload_too_long'],
@@ -85,7 +85,7 @@ it.each([
   expect(findExceededLimit(sizeBytes, durationMs)).toBe(expected);
 });
 
-it.each([
+test.each([
   [0, '0 KB'],
   [20, '1 KB'],
   [1023 * 1024, '1 MB'],
@@ -95,7 +95,7 @@ it.each([
   expect(formatBytes(byteCount)).toBe(expected);
 });
 
-it.each([
+test.each([
   ['Game vs. Lakeview.MOV', 'Game vs. Lakeview'],
   ['2026', '2026'],
   ['1000000034.mp4', 'Video, Sep 5, 2:30 PM'],

@@ -66,10 +66,10 @@ function buildRevision(item: Item, editor: User, overwriter: User): Revision {
 function saveItem(request: FakeRequest<ItemBody>) {
   const { state, user, params, body } = request;
   if (!zItemBody.safeParse(body).success) return respondWithProblem(400, 'validation_failed');
-  const store = () => presentItem(state, storeItem(state, user, body, params.id), user);
+  const storeBody = () => presentItem(state, storeItem(state, user, body, params.id), user);
   if (!state.items.has(params.id) && !state.deletedItemIds.has(params.id)) {
     return user.role === 'coach'
-      ? respond(201, store())
+      ? respond(201, storeBody())
       : respondWithProblem(403, 'coach_account_required');
   }
   return withItem(request, 'edit', (previous) => {
@@ -163,7 +163,7 @@ export const libraryRoutes: FakeRoutes = {
     request: FakeRequest<{ itemId: string; teamId: string; audience: 'staff' | 'team' }>,
   ) {
     const { state, user, body } = request;
-    const share = (item: Item) =>
+    const shareItem = (item: Item) =>
       ['owner', 'staff'].includes(findRole(state, body.teamId, user.id) ?? '')
         ? respond(201, storeShare(state, item, body.teamId, body.audience))
         : respondWithProblem(403, 'team_coach_required');

@@ -2,19 +2,20 @@ import { randomUUID } from 'node:crypto';
 
 import { act, waitFor } from '@testing-library/react-native';
 
-import type { ItemBody } from '@/contracts/api.gen';
 import { useItem } from '@/hooks/library/use-item';
 import { type ItemListOptions, useItemList } from '@/hooks/library/use-item-list';
 import { getCachedItem } from '@/services/library/item-cache';
 
 import { createFakeApi } from '../../fakes/fake-api';
 import { storeItem } from '../../fakes/item-store';
-import { buildDrawingBody, buildPlanBlock, buildPlanBody, buildUser } from '../../support/builders';
+import {
+  buildDrawingBody,
+  buildPlanBlock,
+  buildPlanBody,
+  buildUser,
+  buildEdit,
+} from '../../support/builders';
 import { renderAppHook } from '../../support/render-screen';
-
-function buildEdit(body: ItemBody, id: string = randomUUID()) {
-  return { id, body, baseUpdatedAt: null };
-}
 
 /** Loads My Library with the drill "Rondo", then goes offline. */
 async function renderOfflineList(options?: ItemListOptions) {
@@ -25,7 +26,7 @@ async function renderOfflineList(options?: ItemListOptions) {
     () => renderedTitles.push(useItemList(options).data?.map(({ title }) => title)),
     { api, user },
   );
-  await waitFor(() => expect(getCachedItem(app.services.queryClient, stored.id)).toBeDefined());
+  await waitFor(() => expect(getCachedItem(app.services.queryClient, stored)).toBeDefined());
   act(() => app.device.setOnline(false));
   return { ...app, stored, renderedTitles };
 }
@@ -56,7 +57,7 @@ test('a draft replaces the entry of its item', async () => {
   const { services, stored, renderedTitles } = await renderOfflineList();
 
   await act(() =>
-    services.drafts.saveDraft(buildEdit(buildDrawingBody({ title: 'Renamed' }), stored.id)),
+    services.drafts.saveDraft(buildEdit(buildDrawingBody({ title: 'Renamed' }), stored)),
   );
 
   expect(renderedTitles.at(-1)).toEqual(['Renamed']);
@@ -85,7 +86,7 @@ test('an offline plan includes an offline drill and a cached one', async () => {
   await act(async () => {
     device.setOnline(false);
     await services.drafts.queueWrite(drill);
-    await services.drafts.queueWrite(buildEdit(buildPlanBody({ blocks }), planId));
+    await services.drafts.queueWrite({ ...buildEdit(buildPlanBody({ blocks })), id: planId });
   });
 
   expect(result.current.plan.data).toMatchObject({

@@ -2,8 +2,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeApi } from '../../fakes/fake-api';
 import { respond, respondWithList, respondWithProblem } from '../../fakes/route';
+import { pressButton, typeText } from '../../support/actions';
 import { buildUser } from '../../support/builders';
-import { pressButton, renderApp, typeText } from '../../support/render-app';
+import { renderApp } from '../../support/render-app';
 
 async function submitEmail(email: string) {
   await typeText('E-mail address', email);

@@ -5,9 +5,10 @@ import type { CalendarEvent, Team } from '@/contracts/api.gen';
 import { createFakeApi } from '../../fakes/fake-api';
 import { respond, respondWithProblem } from '../../fakes/route';
 import { addTeam } from '../../fakes/routes/teams';
+import { pressButton, typeText } from '../../support/actions';
 import { buildUser } from '../../support/builders';
 import { buildEvent } from '../../support/calendar-builders';
-import { pressButton, renderApp, typeText } from '../../support/render-app';
+import { renderApp } from '../../support/render-app';
 
 /** Opens the event's detail the way a tapped notification does. */
 async function openEvent(role: Team['role'], fields: Partial<CalendarEvent> = {}) {

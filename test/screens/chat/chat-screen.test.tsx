@@ -7,8 +7,9 @@ import * as messageText from '@/domain/chat/message-text';
 
 import { createFakeApi } from '../../fakes/fake-api';
 import { addTeam } from '../../fakes/routes/teams';
+import { pressButton, typeText } from '../../support/actions';
 import { buildUser } from '../../support/builders';
-import { pressButton, renderApp, typeText } from '../../support/render-app';
+import { renderApp } from '../../support/render-app';
 import { createTestDevice } from '../../support/test-adapters';
 
 const teammate = buildUser({ displayName: 'Robin' });
@@ -76,7 +77,7 @@ test('a refused message says why and can be discarded', async () => {
   expect(await screen.findByText('No messages yet')).toBeTruthy();
 });
 
-test('text over the limit is kept and cannot be sent', async () => {
+test('text over the limit stays in the composer and cannot be sent', async () => {
   await openChat();
   await typeText('Message', 'x'.repeat(LIMITS.messageMaxLength + 2));
   expect(screen.getByText('Too long by 2 characters.')).toBeTruthy();

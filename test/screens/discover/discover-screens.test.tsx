@@ -6,8 +6,9 @@ import { summarizeItem } from '@/domain/library/item-summary';
 import { createFakeApi } from '../../fakes/fake-api';
 import { storeItem } from '../../fakes/item-store';
 import { respond, respondWithList, respondWithProblem } from '../../fakes/route';
+import { pressButton, typeText } from '../../support/actions';
 import { buildDrawingBody, buildUser } from '../../support/builders';
-import { pressButton, renderApp, typeText } from '../../support/render-app';
+import { renderApp } from '../../support/render-app';
 
 function addPublication<Fields>(item: Fields & Pick<Item, 'updatedAt'>) {
   const publication = {
@@ -86,7 +87,7 @@ test("a blocked author's items leave the feed before the feed reloads", async ()
   await expectOnlyRondoInFeed();
 });
 
-test('an item that turns out to be unpublished leaves the feed', async () => {
+test('an item that was unpublished after the feed loaded leaves the feed', async () => {
   const api = await renderFeed();
   api.override('GET /discover/{id}', () => respondWithProblem(403, 'forbidden'));
   await pressButton(/^Gates, /);

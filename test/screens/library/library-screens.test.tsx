@@ -10,6 +10,7 @@ import { createFakeApi } from '../../fakes/fake-api';
 import { storeItem, storeShare } from '../../fakes/item-store';
 import { respondWithProblem } from '../../fakes/route';
 import { addTeam } from '../../fakes/routes/teams';
+import { pressLabel } from '../../support/actions';
 import { buildDrawingBody, buildPlanBody, buildUser } from '../../support/builders';
 import { renderScreen } from '../../support/render-screen';
 
@@ -17,11 +18,6 @@ const Stack = createNativeStackNavigator();
 
 function queryCard(title: string) {
   return screen.queryByLabelText(new RegExp(`^${title}, `));
-}
-
-async function press(label: string | RegExp) {
-  const element = await screen.findByLabelText(label);
-  await act(async () => fireEvent.press(element));
 }
 
 async function renderLibrary() {
@@ -55,7 +51,7 @@ async function renderLibrary() {
 test('a type chip narrows the list', async () => {
   await renderLibrary();
 
-  await press('Drills');
+  await pressLabel('Drills');
 
   expect(queryCard('Tuesday')).not.toBeOnTheScreen();
   expect(queryCard('Pressão alta')).toBeOnTheScreen();
@@ -85,45 +81,45 @@ test('an item that was deleted elsewhere says so and leaves the list', async () 
   api.state.deletedItemIds.add(drill.id);
   api.override('GET /items', () => respondWithProblem(503, 'service_unavailable'));
 
-  await press(/^Pressão alta, /);
+  await pressLabel(/^Pressão alta, /);
   await screen.findByText('No longer available');
-  await press('Back');
+  await pressLabel('Back');
 
   expect(queryCard('Tuesday')).toBeOnTheScreen();
   expect(queryCard('Pressão alta')).not.toBeOnTheScreen();
 });
 
-test('discarding a draft brings the saved version back', async () => {
+test('discarding a draft restores the saved version', async () => {
   const { services, edit } = await renderLibrary();
   await act(() => services.drafts.saveDraft(edit));
 
-  await press(/^Edited, .*Draft$/);
-  await press('More actions');
-  await press('Discard changes');
-  await press('Discard changes');
+  await pressLabel(/^Edited, .*Draft$/);
+  await pressLabel('More actions');
+  await pressLabel('Discard changes');
+  await pressLabel('Discard changes');
 
   expect(await screen.findByRole('heading', { name: 'Pressão alta' })).toBeOnTheScreen();
 });
 
 test('a failed delete keeps the item and says why', async () => {
   const { device, api, drill } = await renderLibrary();
-  await press(/^Pressão alta, /);
-  await press('More actions');
-  await press('Delete');
+  await pressLabel(/^Pressão alta, /);
+  await pressLabel('More actions');
+  await pressLabel('Delete');
   act(() => device.setOnline(false));
 
-  await press('Delete');
+  await pressLabel('Delete');
 
   expect(await screen.findByText(/Can’t reach Drillside/)).toBeOnTheScreen();
   expect(api.state.items.has(drill.id)).toBe(true);
 });
 
-test('a save of a deleted item can be kept as a new item', async () => {
+test('a save of a deleted item can be moved to a new item', async () => {
   const { api, services, edit } = await renderLibrary();
   api.state.deletedItemIds.add(edit.id);
   await act(() => services.drafts.queueWrite(edit));
 
-  await press('Keep as a new item');
+  await pressLabel('Keep as a new item');
 
   await waitFor(() => expect(services.session.countUnsynced()).toBe(0));
   expect([...api.state.items.values()].at(-1)).toMatchObject({ title: 'Edited' });
@@ -132,12 +128,12 @@ test('a save of a deleted item can be kept as a new item', async () => {
 test('stopping a share says first what it changes', async () => {
   const { api, drill, team } = await renderLibrary();
   storeShare(api.state, drill, team.id, 'team');
-  await press(/^Pressão alta, /);
-  await press('Share');
+  await pressLabel(/^Pressão alta, /);
+  await pressLabel('Share');
 
-  await press('Nobody on this team');
+  await pressLabel('Nobody on this team');
   expect(screen.getByText('This leaves the library of U14 Red.')).toBeOnTheScreen();
-  await press('Stop sharing');
+  await pressLabel('Stop sharing');
 
   await screen.findByText('No longer shared with U14 Red');
   expect(api.state.shares).toEqual([]);

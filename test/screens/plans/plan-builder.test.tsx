@@ -7,6 +7,7 @@ import type { RootScreenProps, RootStackParams } from '@/types/routes';
 
 import { createFakeApi } from '../../fakes/fake-api';
 import { storeItem } from '../../fakes/item-store';
+import { pressButton } from '../../support/actions';
 import { buildDrawingBody, buildPlanBlock, buildPlanBody, buildUser } from '../../support/builders';
 import { buildEvent } from '../../support/calendar-builders';
 import { renderScreen } from '../../support/render-screen';
@@ -47,12 +48,8 @@ async function editPlan(blocks: Partial<PlanBlock>[]) {
   return { ...(await renderBuilder({ itemId: plan.id })), plan };
 }
 
-async function press(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 async function savePlan() {
-  await press('Save');
+  await pressButton('Save');
   await waitFor(() => expect(api.listRequests('PUT /items/{id}')).toHaveLength(1));
   await screen.findByText('Plan saved');
   return api.listRequests('PUT /items/{id}')[0]!.body as PlanBody;
@@ -88,11 +85,11 @@ test('a screen reader moves a block with an action of its handle', async () => {
 
 test('Undo restores a deleted block at its index', async () => {
   await editPlan([{ name: 'Warm-up' }, { name: 'Rondos' }]);
-  await press('Block 1 options');
-  await press('Delete block');
+  await pressButton('Block 1 options');
+  await pressButton('Delete block');
   await waitFor(() => expect(listBlockNames()).toEqual(['Rondos']));
 
-  await press('Undo');
+  await pressButton('Undo');
 
   expect(listBlockNames()).toEqual(['Warm-up', 'Rondos']);
 });
@@ -100,8 +97,8 @@ test('Undo restores a deleted block at its index', async () => {
 test('a picked drill names a block that has no name', async () => {
   const drill = storeItem(api.state, user, buildDrawingBody({ title: 'Rondo' }));
   await editPlan([{ name: '' }]);
-  await press('Block 1 drill: Choose');
-  await press(/^Rondo,/);
+  await pressButton('Block 1 drill: Choose');
+  await pressButton(/^Rondo,/);
   expect(await savePlan()).toMatchObject({ blocks: [{ name: 'Rondo', drawingId: drill.id }] });
 });
 
@@ -114,11 +111,11 @@ test('a block whose drill was deleted says so and still saves', async () => {
 
 test('an invalid option of a block opens its sheet instead of saving', async () => {
   const { navigation } = await editPlan([{}]);
-  await press('Block 1 options');
+  await pressButton('Block 1 options');
   fireEvent.changeText(await screen.findByLabelText('Players needed'), '999');
-  await press('Done');
+  await pressButton('Done');
 
-  await press('Save');
+  await pressButton('Save');
 
   expect(await screen.findByRole('button', { name: 'Done' })).toBeOnTheScreen();
   expect(screen.getByText('1–200 players')).toBeOnTheScreen();
@@ -128,7 +125,7 @@ test('an invalid option of a block opens its sheet instead of saving', async () 
 test('closing with changes asks first', async () => {
   const { navigation } = await editPlan([{}]);
   fireEvent.changeText(screen.getByLabelText('Block 1 notes'), 'Eyes up');
-  await press('Close');
+  await pressButton('Close');
   expect(await screen.findByText('Unsaved changes')).toBeOnTheScreen();
   expect(navigation.goBack).not.toHaveBeenCalled();
 });

@@ -2,8 +2,9 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeApi } from '../../fakes/fake-api';
 import { storeItem } from '../../fakes/item-store';
+import { pressButton } from '../../support/actions';
 import { buildPlanBlock, buildPlanBody, buildUser } from '../../support/builders';
-import { pressButton, renderApp } from '../../support/render-app';
+import { renderApp } from '../../support/render-app';
 import type { TestAppOptions } from '../../support/test-app';
 
 async function openPlan(adapters?: TestAppOptions['adapters']) {

@@ -30,7 +30,7 @@ async function renderBuilder(titles) {
 }
 
 describe('builder', () => {
-  it('saves the order that the accessibility actions set', async () => {
+  test('saves the order that the accessibility actions set', async () => {
     const { api, clips, playlist } = await renderBuilder(['Press', 'Finish']);
 
     fireEvent(await screen.findByLabelText('Reorder clip 2'), 'accessibilityAction', {
@@ -43,7 +43,7 @@ describe('builder', () => {
     );
   });
 
-  it('does not save a playlist without clips', async () => {
+  test('does not save a playlist without clips', async () => {
     const { navigation } = await renderBuilder(['Press']);
 
     fireEvent.press(await screen.findByLabelText('Remove clip 1'));
@@ -53,7 +53,7 @@ describe('builder', () => {
     expect(navigation.goBack).not.toHaveBeenCalled();
   });
 
-  it('keeps unsaved changes as a draft when it closes', async () => {
+  test('keeps unsaved changes as a draft when it closes', async () => {
     const { services, clips, playlist } = await renderBuilder(['Press', 'Finish']);
     const { drafts } = services.drafts;
     const onDraftChange = jest.fn();
@@ -66,7 +66,7 @@ describe('builder', () => {
   });
 });
 
-it('loads the next clip, and no later one, while the first plays', async () => {
+test('loads the next clip, and no later one, while the first plays', async () => {
   const { api, user, clips, playlist } = createPlaylist(['Press', 'Switch', 'Finish']);
 
   const { device } = await renderScreen(
@@ -84,7 +84,7 @@ it('loads the next clip, and no later one, while the first plays', async () => {
   );
 });
 
-it('renders one page of a grid of 100 clips and 200 players', async () => {
+test('renders one page of a grid of 100 clips and 200 players', async () => {
   const clipIds = Array.from({ length: 100 }, (_, index) => `clip-${index}`);
   const players = Array.from({ length: 200 }, (_, index) => ({
     userId: `user-${index}`,
@@ -101,7 +101,7 @@ it('renders one page of a grid of 100 clips and 200 players', async () => {
   expect(screen.queryByText('Player 199')).toBeNull();
 });
 
-it('stops listing a download when its files are evicted', async () => {
+test('stops listing a download when its files are evicted', async () => {
   const { api, user, clips, playlist } = createPlaylist(['Press']);
   const { result, services } = await renderAppHook(usePlaylistDownloads, { api, user });
   await act(() => services.playlistDownloads.download(playlist));
@@ -112,7 +112,7 @@ it('stops listing a download when its files are evicted', async () => {
   expect(result.current).toEqual([]);
 });
 
-it('asks before it downloads over mobile data', async () => {
+test('asks before it downloads over mobile data', async () => {
   const { api, user, playlist } = createPlaylist(['Press']);
   const { adapters, device } = await renderScreen(<DownloadRow playlist={playlist} />, {
     api,

@@ -5,8 +5,9 @@ import type { Team } from '@/contracts/api.gen';
 import { createFakeApi } from '../../fakes/fake-api';
 import { respond, respondWithProblem } from '../../fakes/route';
 import { addTeam } from '../../fakes/routes/teams';
+import { pressButton, typeText } from '../../support/actions';
 import { buildUser } from '../../support/builders';
-import { pressButton, renderApp, typeText } from '../../support/render-app';
+import { renderApp } from '../../support/render-app';
 
 async function renderHub(role: Team['role']) {
   const api = createFakeApi();

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { NavigationContainer } from '@react-navigation/native';
 import { focusManager } from '@tanstack/react-query';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { ClipPlayer } from '@/components/video/player/clip-player';
 import type { Clip, ClipBody } from '@/contracts/api.gen';
@@ -12,6 +12,7 @@ import { ClipEditorScreen } from '@/screens/video/clip-editor-screen';
 import { createFakeApi } from '../../fakes/fake-api';
 import { storeItem } from '../../fakes/item-store';
 import { storeMediaFile } from '../../fakes/routes/video';
+import { pressButton } from '../../support/actions';
 import { buildUser } from '../../support/builders';
 import { renderScreen } from '../../support/render-screen';
 
@@ -60,16 +61,11 @@ async function renderPlayer(fields: Partial<Clip> = {}) {
   return { ...app, clip, onWatched, waitForTrack };
 }
 
-async function press(name: string, role = 'button') {
-  const element = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(element));
-}
-
 const advanceTime = (durationMs: number) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 
 async function startRecording(label = 'Record voiceover') {
-  await press('Voice', 'radio');
-  await press(label);
+  await pressButton('Voice', 'radio');
+  await pressButton(label);
   for (let second = 0; second < 3; second += 1) await advanceTime(1000);
 }
 
@@ -80,31 +76,31 @@ afterEach(() => {
 });
 
 describe('the player', () => {
-  it('reports a clip as watched once, when 90% has played', async () => {
+  test('reports a clip as watched once, when 90% has played', async () => {
     const { onWatched, waitForTrack } = await renderPlayer();
     await waitForTrack(0);
     await advanceTime(4000);
     expect(onWatched).not.toHaveBeenCalled();
 
     await advanceTime(2000);
-    await press('Replay');
+    await pressButton('Replay');
     await advanceTime(6000);
     expect(onWatched).toHaveBeenCalledTimes(1);
   });
 
-  it('offers Retry when the file also fails on a new URL', async () => {
+  test('offers Retry when the file also fails on a new URL', async () => {
     const { device, waitForTrack } = await renderPlayer();
     for (const index of [0, 1]) {
       await waitForTrack(index);
       act(() => device.tracks[index]!.setStatus('error'));
     }
-    await press('Retry');
+    await pressButton('Retry');
 
     await waitForTrack(2);
     expect(device.tracks.map(({ isReleased }) => isReleased)).toEqual([true, true, false]);
   });
 
-  it('renews an old URL when the video stalls without an error', async () => {
+  test('renews an old URL when the video stalls without an error', async () => {
     const { device, waitForTrack } = await renderPlayer();
     await waitForTrack(0);
     jest.setSystemTime(Date.now() + 20 * 60_000);
@@ -114,7 +110,7 @@ describe('the player', () => {
     await waitForTrack(1);
   });
 
-  it('plays a clip as soon as it has been cut', async () => {
+  test('plays a clip as soon as it has been cut', async () => {
     const { clip, waitForTrack } = await renderPlayer({
       videoStatus: 'processing',
       canEdit: false,
@@ -127,29 +123,29 @@ describe('the player', () => {
     await waitForTrack(0);
   });
 
-  it('says so when the cut has failed', async () => {
+  test('says so when the cut has failed', async () => {
     await renderPlayer({ videoStatus: 'failed' });
     expect(await screen.findByText('This clip has no video')).toBeOnTheScreen();
   });
 });
 
 describe('the editor', () => {
-  it('saves a freeze-frame with its hold', async () => {
+  test('saves a freeze-frame with its hold', async () => {
     const { getStoredClip } = await renderEditor();
-    await press('Draw', 'radio');
-    await press('Next frame');
-    await press('Freeze this frame');
-    await press('Longer hold');
-    await press('Save');
+    await pressButton('Draw', 'radio');
+    await pressButton('Next frame');
+    await pressButton('Freeze this frame');
+    await pressButton('Longer hold');
+    await pressButton('Save');
 
     await waitFor(() =>
       expect(getStoredClip()).toMatchObject({ annotations: [{ atMs: 34, holdMs: 4000 }] }),
     );
   });
 
-  it('gives an edited draft a cover', async () => {
+  test('gives an edited draft a cover', async () => {
     const { clip, services } = await renderEditor({ thumbnailKey: null });
-    await press('End 1 second earlier');
+    await pressButton('End 1 second earlier');
     await advanceTime(2000);
     await advanceTime(10_000);
 
@@ -158,7 +154,7 @@ describe('the editor', () => {
     });
   });
 
-  it('makes no draft of a clip that is only viewed', async () => {
+  test('makes no draft of a clip that is only viewed', async () => {
     const { services } = await renderEditor({ thumbnailKey: null });
     await advanceTime(2000);
     await advanceTime(10_000);
@@ -166,26 +162,26 @@ describe('the editor', () => {
     expect(services.drafts.drafts.getState()).toEqual({});
   });
 
-  it('plays the cut of a copy, and does not trim it', async () => {
+  test('plays the cut of a copy, and does not trim it', async () => {
     const { clip, device } = await renderEditor({ sourceVideoId: null });
-    await press('Trim', 'radio');
+    await pressButton('Trim', 'radio');
 
     expect(screen.getByText('The start and end are fixed')).toBeOnTheScreen();
     expect(device.tracks[0]!.uri).toContain(clip.videoKey);
   });
 
-  it('asks once before trimming under a voiceover', async () => {
+  test('asks once before trimming under a voiceover', async () => {
     await renderEditor({ voiceoverKey: randomUUID(), voiceoverMs: 5000 });
-    await press('End 1 second earlier');
-    await press('Change anyway');
-    await press('End 1 second earlier');
+    await pressButton('End 1 second earlier');
+    await pressButton('Change anyway');
+    await pressButton('End 1 second earlier');
 
     expect(await screen.findByRole('button', { name: 'End time, 1:03.0' })).toBeOnTheScreen();
   });
 });
 
 describe('a voiceover', () => {
-  it('is recorded over a silent clip, through its freeze-frames', async () => {
+  test('is recorded over a silent clip, through its freeze-frames', async () => {
     const { device } = await renderEditor({
       annotations: [{ atMs: 1000, holdMs: 2000, shapes: [] }],
     });
@@ -196,29 +192,29 @@ describe('a voiceover', () => {
     expect(await screen.findByText('7 s of 7 s')).toBeOnTheScreen();
   });
 
-  it('counts down by itself when the editor is opened to narrate', async () => {
+  test('counts down automatically when the editor is opened to narrate', async () => {
     await renderEditor({}, { isNarrating: true });
     expect(await screen.findByText('Get ready')).toBeOnTheScreen();
   });
 
-  it('is not recorded over when the editor is opened to narrate', async () => {
+  test('is not recorded over when the editor is opened to narrate', async () => {
     await renderEditor({ voiceoverKey: randomUUID(), voiceoverMs: 4000 }, { isNarrating: true });
     await advanceTime(1000);
     expect(screen.getByText('Voiceover saved')).toBeOnTheScreen();
   });
 
-  it('leaves out the time that the video buffers', async () => {
+  test('leaves out the time that the video buffers', async () => {
     const { device } = await renderEditor();
     await startRecording();
     await advanceTime(2000);
     act(() => device.tracks[0]!.setStatus('loading'));
     await advanceTime(4000);
-    await press('Stop recording');
+    await pressButton('Stop recording');
 
     expect(await screen.findByText('2 s of 5 s')).toBeOnTheScreen();
   });
 
-  it('keeps what was said before a phone call', async () => {
+  test('keeps what was said before a phone call', async () => {
     const { device } = await renderEditor();
     await startRecording();
     await advanceTime(2000);
@@ -228,7 +224,7 @@ describe('a voiceover', () => {
     expect(await screen.findByText('2 s of 5 s')).toBeOnTheScreen();
   });
 
-  it('is in the draft as soon as the app goes to the background', async () => {
+  test('is in the draft as soon as the app goes to the background', async () => {
     const { clip, services } = await renderEditor();
     await startRecording();
     await advanceTime(2000);
@@ -238,27 +234,27 @@ describe('a voiceover', () => {
     expect(services.drafts.drafts.getState()[clip.id]?.body).toMatchObject({ voiceoverMs: 2000 });
   });
 
-  it('returns when its replacement is discarded', async () => {
+  test('returns when its replacement is discarded', async () => {
     await renderEditor({ voiceoverKey: randomUUID(), voiceoverMs: 4000 });
     await startRecording('Re-record');
     await advanceTime(1000);
-    await press('Stop recording');
-    await press('Discard take');
+    await pressButton('Stop recording');
+    await pressButton('Discard take');
 
     expect(screen.getByText('4 s of 5 s')).toBeOnTheScreen();
   });
 
-  it('does not start when the countdown is cancelled', async () => {
+  test('does not start when the countdown is cancelled', async () => {
     const { device } = await renderEditor();
-    await press('Voice', 'radio');
-    await press('Record voiceover');
-    await press('Cancel');
+    await pressButton('Voice', 'radio');
+    await pressButton('Record voiceover');
+    await pressButton('Cancel');
     for (let second = 0; second < 4; second += 1) await advanceTime(1000);
 
     expect(device.recorder.prepare).not.toHaveBeenCalled();
   });
 
-  it('reports a microphone that cannot be opened', async () => {
+  test('reports a microphone that cannot be opened', async () => {
     const { device } = await renderEditor();
     device.recorder.prepare.mockRejectedValueOnce(new Error('Audio session is busy'));
     await startRecording();

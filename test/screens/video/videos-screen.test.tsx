@@ -7,6 +7,7 @@ import { VideosScreen } from '@/screens/video/videos-screen';
 
 import { createFakeApi } from '../../fakes/fake-api';
 import { storeMediaFile, videoRoutes } from '../../fakes/routes/video';
+import { pressButton } from '../../support/actions';
 import { buildUser } from '../../support/builders';
 import { renderScreen } from '../../support/render-screen';
 
@@ -21,17 +22,12 @@ function renderVideos(options = {}) {
   );
 }
 
-async function press(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
-
 function importFromGallery({ adapters, device }) {
   const uri = device.createTemporaryFile(new Uint8Array(2048));
   jest
     .mocked(adapters.mediaPicker.pickVideo)
     .mockResolvedValueOnce({ uri, fileName: 'Final.mp4', durationMs: 600_000 });
-  return press('Import video');
+  return pressButton('Import video');
 }
 
 /** Never answers a chunk of the video, but accepts its thumbnail. */
@@ -43,11 +39,11 @@ function stallChunks({ api }) {
   );
 }
 
-it('disables only Record when the camera is refused', async () => {
+test('disables only Record when the camera is refused', async () => {
   const app = await renderVideos();
   jest.mocked(app.adapters.mediaPicker.requestCameraPermission).mockResolvedValue(false);
 
-  await press('Record');
+  await pressButton('Record');
 
   expect(await screen.findByText('Camera is off')).toBeOnTheScreen();
   await waitFor(() => expect(screen.getByRole('button', { name: 'Import video' })).toBeEnabled());
@@ -55,7 +51,7 @@ it('disables only Record when the camera is refused', async () => {
   expect(app.adapters.mediaPicker.recordVideo).not.toHaveBeenCalled();
 });
 
-it('keeps a recording that is over a limit, and offers to save a copy', async () => {
+test('keeps a recording that is over a limit, and offers to save a copy', async () => {
   const { adapters, api, device } = await renderVideos();
   const content = new Uint8Array(2048);
   const uri = device.createTemporaryFile(content);
@@ -63,36 +59,36 @@ it('keeps a recording that is over a limit, and offers to save a copy', async ()
     .mocked(adapters.mediaPicker.recordVideo)
     .mockResolvedValueOnce({ uri, fileName: null, durationMs: 61 * 60_000 });
 
-  await press('Record');
-  await press('Save a copy');
+  await pressButton('Record');
+  await pressButton('Save a copy');
 
   const [[path]] = jest.mocked(adapters.mediaFileStore.exportFile).mock.calls;
   expect(device.mediaFiles.get(await adapters.mediaFileStore.getUri(path))).toBe(content);
   expect(api.listRequests('POST /uploads')).toEqual([]);
 });
 
-it('shows "Preparing video" while the picker exports', async () => {
+test('shows "Preparing video" while the picker exports', async () => {
   const { adapters } = await renderVideos();
   jest.mocked(adapters.mediaPicker.pickVideo).mockReturnValueOnce(new Promise(() => {}));
 
-  await press('Import video');
+  await pressButton('Import video');
 
   expect(await screen.findByText('Preparing video')).toBeOnTheScreen();
 });
 
-it('asks before it uses mobile data', async () => {
+test('asks before it uses mobile data', async () => {
   const app = await renderVideos();
   act(() => app.device.setCellular(true));
   await importFromGallery(app);
-  await press('Wait for Wi-Fi');
+  await pressButton('Wait for Wi-Fi');
   expect(await screen.findByText('Waiting for Wi-Fi')).toBeOnTheScreen();
 
-  await press('Use mobile data');
+  await pressButton('Use mobile data');
 
   expect(await screen.findByText('Video uploaded')).toBeOnTheScreen();
 });
 
-it('says so when an upload stops because Wi-Fi was lost', async () => {
+test('says so when an upload stops because Wi-Fi was lost', async () => {
   const app = await renderVideos();
   stallChunks(app);
   await importFromGallery(app);
@@ -103,28 +99,28 @@ it('says so when an upload stops because Wi-Fi was lost', async () => {
   expect(await screen.findByText('Your upload is waiting for Wi-Fi')).toBeOnTheScreen();
 });
 
-it('pauses and resumes an upload', async () => {
+test('pauses and resumes an upload', async () => {
   const app = await renderVideos();
   const release = stallChunks(app);
   await importFromGallery(app);
-  await press('Pause upload');
+  await pressButton('Pause upload');
   release();
   expect(screen.getByText('Paused')).toBeOnTheScreen();
 
-  await press('Resume upload');
+  await pressButton('Resume upload');
 
   expect(await screen.findByText('Video uploaded')).toBeOnTheScreen();
 });
 
-it('renames a video', async () => {
+test('renames a video', async () => {
   const [api, user] = [createFakeApi(), buildUser()];
   storeMediaFile(api.state, user, { id: randomUUID(), fileName: 'IMG_0412.MOV' });
   await renderVideos({ api, user });
-  await press('Options for IMG_0412');
-  await press('Rename');
+  await pressButton('Options for IMG_0412');
+  await pressButton('Rename');
 
   fireEvent.changeText(await screen.findByLabelText('Name'), 'Cup final');
-  await press('Save');
+  await pressButton('Save');
 
   expect(await screen.findByRole('button', { name: 'Options for Cup final' })).toBeOnTheScreen();
 });

@@ -148,7 +148,7 @@ describe('the socket', () => {
     expect(app.server.controls.handshakeCount).toBe(1);
   });
 
-  test('is replaced within 10 s when a message gets no answer', async () => {
+  test('is replaced within 10 s when a message gets no response', async () => {
     const app = await startChat();
     app.server.controls.losesFrames = true;
     await app.sendMessage('Hello');

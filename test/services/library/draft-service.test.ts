@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import type { Item, ItemBody } from '@/contracts/api.gen';
+import type { ItemBody } from '@/contracts/api.gen';
 
 import { storeItem, storeShare } from '../../fakes/item-store';
 import { respondWithProblem } from '../../fakes/route';
@@ -15,14 +15,11 @@ import {
   buildPlanBody,
   buildPlaylistBody,
   buildUser,
+  buildEdit,
 } from '../../support/builders';
 import { startTestApp, type TestApp } from '../../support/test-app';
 
 const SAVE_ROUTE = 'PUT /items/{id}';
-
-function buildEdit(body: ItemBody = buildDrawingBody(), stored?: Item) {
-  return { id: stored?.id ?? randomUUID(), body, baseUpdatedAt: stored?.updatedAt ?? null };
-}
 
 async function saveAndSync({ services: { drafts } }: TestApp, edit) {
   await drafts.queueWrite(edit);
@@ -119,7 +116,7 @@ test('a save made while an earlier one is in flight is sent too', async () => {
   expect(app.api.state.items.get(edit.id)?.title).toBe('Newer');
 });
 
-test('retries by itself after a server error', async () => {
+test('retries automatically after a server error', async () => {
   const app = await startTestApp();
   jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
   const restoreRoute = app.api.override(SAVE_ROUTE, () =>
@@ -133,7 +130,7 @@ test('retries by itself after a server error', async () => {
   expect(app.api.state.items.size).toBe(1);
 });
 
-test('a gate holds back a clip and its playlist, but not other items', async () => {
+test('a gate blocks a clip and its playlist, but not other items', async () => {
   const app = await startTestApp();
   const [clip, drill] = [buildEdit(buildClipBody()), buildEdit()];
   app.services.drafts.addSyncGate(({ itemType }) => itemType !== 'clip');
@@ -171,7 +168,7 @@ test('replacing the user’s own earlier save is no conflict', async () => {
   expect(app.services.drafts.notice.getState()).toBeNull();
 });
 
-test('a refused write is kept and not sent again', async () => {
+test('a refused write stays stored and is not sent again', async () => {
   const app = await startTestApp();
   const edit = buildEdit();
   app.api.state.deletedItemIds.add(edit.id);

@@ -8,7 +8,7 @@ import { storeItem } from '../../fakes/item-store';
 import { buildPlanBlock, buildPlanBody } from '../../support/builders';
 import { startTestApp } from '../../support/test-app';
 
-function buildPlan(...names: string[]) {
+function buildPlanWithBlocks(...names: string[]) {
   return buildPlanBody({ blocks: names.map((name) => buildPlanBlock({ name })) });
 }
 
@@ -16,7 +16,7 @@ function listBlockNames(plan) {
   return plan.blocks.map(({ name }) => name);
 }
 
-async function startWithPlan(body = buildPlan('Warm-up')) {
+async function startWithPlan(body = buildPlanWithBlocks('Warm-up')) {
   const app = await startTestApp();
   const { id: planId, updatedAt } = storeItem(app.api.state, app.user, body);
   async function addDrill() {
@@ -32,7 +32,7 @@ async function startWithPlan(body = buildPlan('Warm-up')) {
 test('keeps an edit that is newer than the cached plan', async () => {
   const { api, user, services, planId, addDrill, listStoredNames } = await startWithPlan();
   await services.queryClient.fetchQuery(createItemQuery(services.api, planId));
-  storeItem(api.state, user, buildPlan('Warm-up', 'Scrimmage'), planId);
+  storeItem(api.state, user, buildPlanWithBlocks('Warm-up', 'Scrimmage'), planId);
 
   await addDrill();
 
@@ -40,7 +40,7 @@ test('keeps an edit that is newer than the cached plan', async () => {
 });
 
 test('fills a blank last block', async () => {
-  const { addDrill, listStoredNames } = await startWithPlan(buildPlan('Warm-up', ''));
+  const { addDrill, listStoredNames } = await startWithPlan(buildPlanWithBlocks('Warm-up', ''));
 
   await addDrill();
 
@@ -51,7 +51,7 @@ test('adds to a draft without sending it', async () => {
   const { services, planId, updatedAt, addDrill, listStoredNames } = await startWithPlan();
   await services.drafts.saveDraft({
     id: planId,
-    body: buildPlan('Idea'),
+    body: buildPlanWithBlocks('Idea'),
     baseUpdatedAt: updatedAt,
   });
 
@@ -69,7 +69,7 @@ test('keeps a save that has not synced yet', async () => {
   services.drafts.addSyncGate(() => false);
   await services.drafts.queueWrite({
     id: planId,
-    body: buildPlan('Queued'),
+    body: buildPlanWithBlocks('Queued'),
     baseUpdatedAt: updatedAt,
   });
 
@@ -83,7 +83,7 @@ test('keeps a save that has not synced yet', async () => {
 
 test('refuses a full plan', async () => {
   const { addDrill } = await startWithPlan(
-    buildPlan(...Array(LIMITS.planBlockMaxCount).fill('Laps')),
+    buildPlanWithBlocks(...Array(LIMITS.planBlockMaxCount).fill('Laps')),
   );
 
   await expect(addDrill()).rejects.toMatchObject({ code: 'plan_full' });

@@ -47,7 +47,7 @@ test('the link of a plan that was never saved is dropped at the next start', asy
   expect(services.planLinks.links.getState()).toEqual({});
 });
 
-test('a link to a deleted event is reported and the plan is kept', async () => {
+test('a link to a deleted event is reported and the plan stays stored', async () => {
   const { api, device, services, edit } = await requestLinkOffline();
   await services.drafts.queueWrite(edit);
   api.state.events.length = 0;

@@ -17,7 +17,7 @@ async function startWithClips() {
   };
 }
 
-it('keeps a clip that another downloaded playlist needs', async () => {
+test('keeps a clip that another downloaded playlist needs', async () => {
   const { api, user, clips, playlist, downloads, listStoredKeys } = await startWithClips();
   await downloads.download(playlist);
   await downloads.download(storePlaylist(api, user, [clips[1]]));
@@ -27,7 +27,7 @@ it('keeps a clip that another downloaded playlist needs', async () => {
   expect(listStoredKeys()).toEqual([clips[1].videoKey]);
 });
 
-it('fetches a shared clip once when two playlists download together', async () => {
+test('fetches a shared clip once when two playlists download together', async () => {
   const { api, user, clips, playlist, downloads, downloadFile } = await startWithClips();
 
   await Promise.all([playlist, storePlaylist(api, user, clips)].map(downloads.download));
@@ -35,7 +35,7 @@ it('fetches a shared clip once when two playlists download together', async () =
   expect(downloadFile).toHaveBeenCalledTimes(2);
 });
 
-it('deletes the file of a clip that left the playlist when it is updated', async () => {
+test('deletes the file of a clip that left the playlist when it is updated', async () => {
   const { api, user, clips, playlist, downloads, listStoredKeys } = await startWithClips();
   await downloads.download(playlist);
 
@@ -44,7 +44,7 @@ it('deletes the file of a clip that left the playlist when it is updated', async
   expect(listStoredKeys()).toEqual([clips[0].videoKey]);
 });
 
-it('continues after the last finished clip when a download failed', async () => {
+test('continues after the last finished clip when a download failed', async () => {
   const { playlist, downloads, downloadFile, listStoredKeys } = await startWithClips();
   downloadFile.mockResolvedValueOnce(undefined).mockRejectedValueOnce(new Error('ENOSPC'));
   await expect(downloads.download(playlist)).rejects.toMatchObject({ code: 'download_failed' });
@@ -56,7 +56,7 @@ it('continues after the last finished clip when a download failed', async () => 
   expect(listStoredKeys()).toHaveLength(2);
 });
 
-it('leaves no file when a playlist is removed during its download', async () => {
+test('leaves no file when a playlist is removed during its download', async () => {
   const { playlist, downloads, downloadFile, listStoredKeys } = await startWithClips();
   let finishFile;
   downloadFile.mockReturnValueOnce(new Promise((resolve) => (finishFile = resolve)));

@@ -5,7 +5,7 @@ import { startTestApp } from '../../support/test-app';
 
 const MARK_ROUTE = 'PUT /playlists/{id}/views/{clipId}';
 
-it('sends a mark that was made offline after a restart', async () => {
+test('sends a mark that was made offline after a restart', async () => {
   const { api, device, services, stop } = await startTestApp();
   api.override(MARK_ROUTE, () => respond(204));
   device.setOnline(false);
@@ -20,7 +20,7 @@ it('sends a mark that was made offline after a restart', async () => {
   expect(api.listRequests(MARK_ROUTE)).toMatchObject([{ path: '/playlists/playlist/views/clip' }]);
 });
 
-it('drops a mark that the server refuses and sends the next', async () => {
+test('drops a mark that the server refuses and sends the next', async () => {
   const { api, services } = await startTestApp();
   api.override(MARK_ROUTE, ({ params }) =>
     params.clipId === 'deleted' ? respondWithProblem(404, 'not_found') : respond(204),
@@ -33,7 +33,7 @@ it('drops a mark that the server refuses and sends the next', async () => {
   expect(api.listRequests(MARK_ROUTE)).toHaveLength(2);
 });
 
-it('sends a mark again after a server error', async () => {
+test('sends a mark again after a server error', async () => {
   const { api, device, services } = await startTestApp();
   api.override(MARK_ROUTE, () => respond(503));
   services.watchedMarks.markWatched('playlist', 'clip');

@@ -66,7 +66,7 @@ test('a haptic marks the end of each block', async () => {
   expect(notificationAsync).toHaveBeenCalledTimes(2);
 });
 
-test('the timer has kept running when the app restarts', async () => {
+test('the timer’s position includes the time during which the app was closed', async () => {
   const { api, device, stop } = await startPractice();
   stop();
   jest.setSystemTime(START_MS + 12 * MINUTE_MS);

@@ -22,7 +22,7 @@ function startPlayback(voiceoverMs = 13_000) {
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-it('holds the exact frame while the voice goes on', () => {
+test('holds the exact frame while the voice continues', () => {
   const { video, voice, getState } = startPlayback();
   jest.advanceTimersByTime(5500);
 
@@ -30,7 +30,7 @@ it('holds the exact frame while the voice goes on', () => {
   expect([video.getTimeMs(), video.rate, voice.rate]).toEqual([4000, 0, 1]);
 });
 
-it('stops at the end of the clip although the file goes on', () => {
+test('stops at the end of the clip although the file is longer', () => {
   const { video, getState } = startPlayback();
   jest.advanceTimersByTime(20_000);
 
@@ -38,7 +38,7 @@ it('stops at the end of the clip although the file goes on', () => {
   expect(video.getTimeMs()).toBeLessThan(10_100);
 });
 
-it('ends when the file is shorter than the clip', () => {
+test('ends when the file is shorter than the clip', () => {
   const { playback, video, getState } = startPlayback();
   playback.seek(12_000);
   video.hasEnded = () => true;
@@ -47,7 +47,7 @@ it('ends when the file is shorter than the clip', () => {
   expect(getState().endCount).toBe(1);
 });
 
-it('replays from the start', () => {
+test('replays from the start', () => {
   const { playback, video, voice } = startPlayback();
   jest.advanceTimersByTime(20_000);
   playback.play();
@@ -55,14 +55,14 @@ it('replays from the start', () => {
   expect([video.getTimeMs(), voice.getTimeMs()]).toEqual([0, 0]);
 });
 
-it('moves both tracks on a seek past a hold', () => {
+test('moves both tracks on a seek past a hold', () => {
   const { playback, video, voice } = startPlayback();
   playback.seek(9000);
 
   expect([video.getTimeMs(), voice.getTimeMs()]).toEqual([6000, 9000]);
 });
 
-it('ignores a video time from before a seek', () => {
+test('ignores a video time from before a seek', () => {
   const { playback, video, getState } = startPlayback();
   jest.advanceTimersByTime(3000);
   video.seek.mockImplementationOnce(() => {});
@@ -72,7 +72,7 @@ it('ignores a video time from before a seek', () => {
   expect(getState().positionMs).toBe(0);
 });
 
-it.each(['video', 'voice'] as const)('stays in sync while the %s buffers', (name) => {
+test.each(['video', 'voice'] as const)('stays in sync while the %s buffers', (name) => {
   const session = startPlayback();
   jest.advanceTimersByTime(1000);
   session[name].setStatus('loading');
@@ -85,7 +85,7 @@ it.each(['video', 'voice'] as const)('stays in sync while the %s buffers', (name
   expect(session.voice.seek).not.toHaveBeenCalled();
 });
 
-it('pauses the voice for a video that stalls without reporting it', () => {
+test('pauses the voice for a video that stalls without reporting it', () => {
   const { video, voice } = startPlayback();
   video.pause();
   jest.advanceTimersByTime(1000);
@@ -93,7 +93,7 @@ it('pauses the voice for a video that stalls without reporting it', () => {
   expect(voice.rate).toBe(0);
 });
 
-it('absorbs a late video in the next hold, without a skip in the voice', () => {
+test('absorbs a late video in the next hold, without a skip in the voice', () => {
   const { video, voice, getDriftMs } = startPlayback();
   video.pause();
   jest.advanceTimersByTime(200);
@@ -104,7 +104,7 @@ it('absorbs a late video in the next hold, without a skip in the voice', () => {
   expect(voice.seek).not.toHaveBeenCalled();
 });
 
-it('slows the holds and the voice with the video', () => {
+test('slows the holds and the voice with the video', () => {
   const { playback, getState, getDriftMs } = startPlayback();
   playback.setRate(0.5);
   jest.advanceTimersByTime(12_000);
@@ -113,7 +113,7 @@ it('slows the holds and the voice with the video', () => {
   expect(getDriftMs()).toBeLessThan(50);
 });
 
-it('lowers the game’s sound only while the voice lasts', () => {
+test('lowers the game’s sound only while the voice lasts', () => {
   const { video } = startPlayback(2000);
   expect(video.volume).toBe(0.15);
 
@@ -121,7 +121,7 @@ it('lowers the game’s sound only while the voice lasts', () => {
   expect(video.volume).toBe(1);
 });
 
-it('counts neither skipped nor repeated parts as played', () => {
+test('counts neither skipped nor repeated parts as played', () => {
   const { playback, getState } = startPlayback();
   jest.advanceTimersByTime(1300);
   playback.seek(0);
@@ -132,7 +132,7 @@ it('counts neither skipped nor repeated parts as played', () => {
   expect(getState().playedFraction).toBeCloseTo(0.2, 1);
 });
 
-it('continues at the same position in a reopened file', () => {
+test('continues at the same position in a reopened file', () => {
   const { playback, detachVideo } = startPlayback();
   playback.seek(2000);
   detachVideo();

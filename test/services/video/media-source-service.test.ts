@@ -19,7 +19,7 @@ async function startWithFiles(...sizes) {
 
 afterEach(() => jest.restoreAllMocks());
 
-it('reuses a signed URL for five minutes', async () => {
+test('reuses a signed URL for five minutes', async () => {
   const { api, keys, mediaSources } = await startWithFiles(100);
   expect(await mediaSources.getUri(keys[0])).toBe(`${FAKE_API_URL}/media/${keys[0]}/content`);
   await mediaSources.getUri(keys[0]);
@@ -31,17 +31,17 @@ it('reuses a signed URL for five minutes', async () => {
   expect(api.listRequests(URL_ROUTE)).toHaveLength(2);
 });
 
-it('requests a new URL after a player gave up on the old one', async () => {
+test('requests a new URL after the old one is invalidated', async () => {
   const { api, keys, mediaSources } = await startWithFiles(100);
   await mediaSources.getUri(keys[0]);
 
-  mediaSources.forgetUrl(keys[0]);
+  mediaSources.invalidateUrl(keys[0]);
   await mediaSources.getUri(keys[0]);
 
   expect(api.listRequests(URL_ROUTE)).toHaveLength(2);
 });
 
-it('plays the local file of a video that has not been uploaded', async () => {
+test('plays the local file of a video that has not been uploaded', async () => {
   const { device, services, mediaSources } = await startWithFiles();
   device.setOnline(false);
   const id = await services.uploads.addFile(
@@ -52,7 +52,7 @@ it('plays the local file of a video that has not been uploaded', async () => {
   expect(await mediaSources.getUri(id)).toMatch(/^file:.*\.mov$/);
 });
 
-it('plays a download offline after a restart', async () => {
+test('plays a download offline after a restart', async () => {
   const { api, device, keys, mediaSources, stop } = await startWithFiles(100);
   await mediaSources.download(keys);
   stop();
@@ -63,7 +63,7 @@ it('plays a download offline after a restart', async () => {
   expect(await services.mediaSources.getUri(keys[0])).toMatch(/^file:.*\.mp4$/);
 });
 
-it('reports progress over all files and downloads only the missing ones', async () => {
+test('reports progress over all files and downloads only the missing ones', async () => {
   const { adapters, keys, mediaSources } = await startWithFiles(100, 300);
   await mediaSources.download([keys[0]]);
   const onProgress = jest.fn();
@@ -77,7 +77,7 @@ it('reports progress over all files and downloads only the missing ones', async 
   expect(adapters.mediaFileStore.downloadFile).toHaveBeenCalledTimes(2);
 });
 
-it('does not list a download that failed', async () => {
+test('does not list a download that failed', async () => {
   const { adapters, keys, mediaSources } = await startWithFiles(100);
   jest
     .mocked(adapters.mediaFileStore.downloadFile)
@@ -88,7 +88,7 @@ it('does not list a download that failed', async () => {
   expect(mediaSources.downloads.getState()).toEqual({});
 });
 
-it('evicts a download that the server refuses', async () => {
+test('evicts a download that the server refuses', async () => {
   const { api, device, keys, mediaSources, stop } = await startWithFiles(100);
   await mediaSources.download(keys);
   stop();
@@ -100,7 +100,7 @@ it('evicts a download that the server refuses', async () => {
   expect(services.mediaSources.downloads.getState()).toEqual({});
 });
 
-it('evicts a refused download on reconnecting, without a restart', async () => {
+test('evicts a refused download on reconnecting, without a restart', async () => {
   const { api, device, keys, mediaSources, stop } = await startWithFiles(100);
   await mediaSources.download(keys);
   stop();
@@ -113,13 +113,13 @@ it('evicts a refused download on reconnecting, without a restart', async () => {
   await waitFor(() => expect(device.mediaFiles.size).toBe(0));
 });
 
-it('deletes the cached thumbnails at sign-out', async () => {
+test('deletes the cached thumbnails at sign-out', async () => {
   const { adapters, services } = await startWithFiles();
   await services.session.end();
   expect(adapters.videoThumbnails.clearCache).toHaveBeenCalled();
 });
 
-it('deletes the downloads at sign-out', async () => {
+test('deletes the downloads at sign-out', async () => {
   const { device, keys, mediaSources, services } = await startWithFiles(100);
   await mediaSources.download(keys);
   await services.session.end();

@@ -38,7 +38,7 @@ function expectStoredContent({ api }, id) {
 }
 
 describe('a video upload', () => {
-  it("resumes from the server's offset after a restart", async () => {
+  test("resumes from the server's offset after a restart", async () => {
     const app = await startTestApp();
     const release = stallAfterFirstChunk(app);
     const id = await addVideo(app);
@@ -55,7 +55,7 @@ describe('a video upload', () => {
     expectStoredContent(app, id);
   });
 
-  it('retries after a server error', async () => {
+  test('retries after a server error', async () => {
     const app = await startTestApp();
     const restore = app.api.override(CHUNK_ROUTE, () => {
       restore();
@@ -68,7 +68,7 @@ describe('a video upload', () => {
     expectStoredContent(app, id);
   });
 
-  it('continues from the offset of a 409', async () => {
+  test('continues from the offset of a 409', async () => {
     const app = await startTestApp();
     const restore = app.api.override(CHUNK_ROUTE, (request) => {
       restore();
@@ -84,7 +84,7 @@ describe('a video upload', () => {
     expectStoredContent(app, id);
   });
 
-  it('keeps the screen awake only while it transfers', async () => {
+  test('keeps the screen awake only while it transfers', async () => {
     const app = await startTestApp();
     const { activate, deactivate } = app.adapters.keepAwake;
     stallAfterFirstChunk(app);
@@ -98,7 +98,7 @@ describe('a video upload', () => {
     expect(deactivate).toHaveBeenCalledTimes(1);
   });
 
-  it('keeps its file when the server refuses it, so that a retry succeeds', async () => {
+  test('keeps its file when the server refuses it, so that a retry succeeds', async () => {
     const app = await startTestApp();
     const restore = app.api.override('POST /uploads', () =>
       respondWithProblem(413, 'storage_quota_exceeded'),
@@ -112,13 +112,13 @@ describe('a video upload', () => {
     await waitForRecord(app, id, { status: 'ready' });
   });
 
-  it('fails when its local file is shorter than recorded', async () => {
+  test('fails when its local file is shorter than recorded', async () => {
     const app = await startTestApp();
     jest.mocked(app.adapters.mediaFileStore.getSize).mockResolvedValueOnce(content.length + 1);
     await waitForRecord(app, await addVideo(app), { failureCode: 'local_file_unreadable' });
   });
 
-  it('is deleted from the server on reconnecting when it was cancelled offline', async () => {
+  test('is deleted from the server on reconnecting when it was cancelled offline', async () => {
     const app = await startTestApp();
     stallAfterFirstChunk(app);
     const id = await addVideo(app);
@@ -132,7 +132,7 @@ describe('a video upload', () => {
     await waitFor(() => expect(app.api.state.mediaFiles.size).toBe(0));
   });
 
-  it('counts as unsynced work, and signing out deletes its file', async () => {
+  test('counts as unsynced work, and signing out deletes its file', async () => {
     const app = await startTestApp();
     app.device.setOnline(false);
     await addVideo(app);
@@ -155,7 +155,7 @@ describe('importVideo', () => {
     );
   }
 
-  it('registers the video with its uploaded thumbnail', async () => {
+  test('registers the video with its uploaded thumbnail', async () => {
     const app = await startTestApp();
     const id = await importFile(app);
     await waitForRecord(app, id, { status: 'ready' });
@@ -167,7 +167,7 @@ describe('importVideo', () => {
     });
   });
 
-  it('refuses a video over 2 GB before any request, and discards its copy', async () => {
+  test('refuses a video over 2 GB before any request, and discards its copy', async () => {
     const app = await startTestApp();
     jest
       .mocked(app.adapters.mediaFileStore.getSize)
@@ -179,7 +179,7 @@ describe('importVideo', () => {
     expect(app.device.mediaFiles.size).toBe(0);
   });
 
-  it("reports a full phone's storage", async () => {
+  test("reports a full phone's storage", async () => {
     const app = await startTestApp();
     jest.mocked(app.adapters.mediaFileStore.moveFile).mockRejectedValue(new Error('ENOSPC'));
     await expect(importFile(app)).rejects.toMatchObject({ code: 'storage_full' });
@@ -200,7 +200,7 @@ describe('a clip with local media', () => {
     };
   }
 
-  it('is sent after its voiceover, while its source still waits for Wi-Fi', async () => {
+  test('is sent after its voiceover, while its source still waits for Wi-Fi', async () => {
     const app = await startTestApp();
     app.device.setOnline(false);
     app.device.setCellular(true);
@@ -222,7 +222,7 @@ describe('a clip with local media', () => {
     expect(await statusesAtSave).toEqual(['ready', 'uploading']);
   });
 
-  it("keeps a draft's files across a restart and deletes the others", async () => {
+  test("keeps a draft's files across a restart and deletes the others", async () => {
     const app = await startTestApp();
     const [draft, discarded] = [await buildEdit(app), await buildEdit(app)];
     await app.services.drafts.saveDraft(draft);

@@ -36,7 +36,7 @@ export function DrawingEditorView({
   const kindLabel = kind === 'drill' ? 'Drill' : 'System';
   const closeSheet = (): void => setOpenSheet(null);
 
-  async function save(): Promise<void> {
+  async function saveDrawing(): Promise<void> {
     const outcome = await drawingEditor.save();
     setOpenSheet(outcome === 'invalid' ? 'save' : null);
     if (outcome !== 'saved') return;
@@ -45,8 +45,8 @@ export function DrawingEditorView({
   }
 
   function requestSave(): void {
-    // An untitled drawing is asked for its details, not told that they are wrong.
-    if (title) void save();
+    // Without a title, Save opens the details sheet instead of reporting a validation error.
+    if (title) void saveDrawing();
     else setOpenSheet('save');
   }
 
@@ -72,7 +72,7 @@ export function DrawingEditorView({
         onClose={closeSheet}
         action={
           openSheet === 'save'
-            ? { label: `Save ${kind}`, onPress: () => void save() }
+            ? { label: `Save ${kind}`, onPress: () => void saveDrawing() }
             : { label: 'Done', onPress: closeSheet }
         }
       />
@@ -80,8 +80,8 @@ export function DrawingEditorView({
         isOpen={openSheet === 'leave'}
         onClose={closeSheet}
         onSave={requestSave}
-        onKeepDraft={onClose}
-        onDiscard={() => void itemEditor.discardDraft().then(onClose)}
+        itemEditor={itemEditor}
+        onLeave={onClose}
       />
     </Screen>
   );

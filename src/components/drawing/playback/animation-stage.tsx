@@ -35,7 +35,7 @@ export function AnimationStage({
         <View style={styles.stage}>
           <CanvasView
             canvas={canvas}
-            shapes={step.scenery}
+            shapes={step.staticShapes}
             obstacles={step.markers}
             viewBox={viewBox}
           />

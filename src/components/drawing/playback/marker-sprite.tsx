@@ -7,7 +7,7 @@ import { sampleTrack, type Keyframe } from '@/domain/drawing/animation/timeline'
 import type { Canvas } from '@/domain/drawing/canvas';
 import type { Rectangle } from '@/domain/drawing/geometry';
 
-/** Room for a marker and the name under it, in canvas units at symbol scale 1. */
+/** The size of a marker with the name under it, in canvas units at symbol scale 1. */
 const SPRITE_SIZE = { width: 120, height: 56 };
 
 interface MarkerSpriteProps extends Pick<Shape, 'id' | 'type' | 'style' | 'label'> {

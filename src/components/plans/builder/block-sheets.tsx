@@ -31,7 +31,7 @@ export function BlockSheets({
     blocks.findIndex(({ id }) => id === sheet?.blockId),
   );
   const block = useStore(store, ({ blocks }) => blocks[index]);
-  const close = (): void => onChangeSheet(null);
+  const closeSheet = (): void => onChangeSheet(null);
 
   function updateBlock(changes: Partial<PlanBlock>): void {
     if (block) store.updateBlock(block.id, changes);
@@ -49,10 +49,10 @@ export function BlockSheets({
     <>
       <Sheet
         isOpen={sheet?.type === 'options'}
-        onClose={close}
+        onClose={closeSheet}
         title={`Block ${index + 1}`}
         subtitle={block?.name.trim()}
-        footer={<Button label="Done" onPress={close} />}
+        footer={<Button label="Done" onPress={closeSheet} />}
       >
         {block && (
           <BlockOptions
@@ -70,7 +70,7 @@ export function BlockSheets({
         teamId={teamId}
         selectedId={block?.drawingId}
         isOpen={sheet?.type === 'drawing'}
-        onClose={close}
+        onClose={closeSheet}
         onPick={attachDrawing}
         onRemove={() => updateBlock({ drawingId: null })}
       />
@@ -80,7 +80,7 @@ export function BlockSheets({
         teamId={teamId}
         selectedId={block?.clipId}
         isOpen={sheet?.type === 'clip'}
-        onClose={close}
+        onClose={closeSheet}
         onPick={({ id }) => updateBlock({ clipId: id })}
         onRemove={() => updateBlock({ clipId: null })}
       />

@@ -106,8 +106,8 @@ export function PlanBuilderView({
         isOpen={openSheet === 'leave'}
         onClose={closeSheet}
         onSave={() => void saveAndLeave()}
-        onKeepDraft={onClose}
-        onDiscard={() => void itemEditor.discardDraft().then(onClose)}
+        itemEditor={itemEditor}
+        onLeave={onClose}
       />
     </Screen>
   );

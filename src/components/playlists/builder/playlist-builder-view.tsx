@@ -160,8 +160,8 @@ export function PlaylistBuilderView({
         isOpen={openSheet === 'leave'}
         onClose={closeSheet}
         onSave={saveAndLeave}
-        onKeepDraft={onClose}
-        onDiscard={() => void itemEditor.discardDraft().then(onClose)}
+        itemEditor={itemEditor}
+        onLeave={onClose}
       />
     </Screen>
   );

@@ -46,7 +46,7 @@ export function ClipEditorView({
     setOpenSheet(name);
   }
 
-  async function save(): Promise<void> {
+  async function saveClip(): Promise<void> {
     setIsSaving(true);
     const outcome = await editor.save();
     setIsSaving(false);
@@ -56,7 +56,7 @@ export function ClipEditorView({
     onClose();
   }
 
-  const requestSave = (): void => (title ? void save() : showSheet('save'));
+  const requestSave = (): void => (title ? void saveClip() : showSheet('save'));
 
   function requestClose(): void {
     // Leaving in the middle of a take would lose it.
@@ -95,7 +95,7 @@ export function ClipEditorView({
         onClose={closeSheet}
         action={
           openSheet === 'save'
-            ? { label: 'Save clip', isBusy: isSaving, onPress: () => void save() }
+            ? { label: 'Save clip', isBusy: isSaving, onPress: () => void saveClip() }
             : { label: 'Done', onPress: closeSheet }
         }
       />
@@ -103,8 +103,8 @@ export function ClipEditorView({
         isOpen={openSheet === 'leave'}
         onClose={closeSheet}
         onSave={requestSave}
-        onKeepDraft={onClose}
-        onDiscard={() => void itemEditor.discardDraft().then(onClose)}
+        itemEditor={itemEditor}
+        onLeave={onClose}
       />
       <ConfirmSheet
         isOpen={timingWarning.isOpen}

@@ -8,9 +8,9 @@ import { EDGE_NAMES, TimeSheet } from '@/components/video/editor/time-sheet';
 import { TextButton } from '@/components/video/player/transport-buttons';
 import { MIN_TOUCH_TARGET, RADIUS, SPACING } from '@/constants/theme';
 import { createThemedStyles, useTheme } from '@/context/theme-context';
+import { formatDuration } from '@/domain/format-time';
 import { getAllowedTimes, moveEdge, setEdge, type Edge } from '@/domain/video/clip-range';
 import { formatPreciseTime } from '@/domain/video/clip-time';
-import { formatVideoTime } from '@/domain/video/format-media';
 import type { Trimming } from '@/hooks/video/use-trimming';
 
 const SLIDER_STEP_MS = 100;
@@ -30,7 +30,7 @@ function BoundLabel({ videoMs }: { videoMs: number }): ReactElement {
       isTabular
       maxFontSizeMultiplier={1.2}
     >
-      {formatVideoTime(videoMs)}
+      {formatDuration(videoMs)}
     </AppText>
   );
 }

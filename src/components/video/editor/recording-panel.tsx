@@ -8,7 +8,7 @@ import { Button } from '@/components/ui/button';
 import { LevelMeter } from '@/components/video/editor/level-meter';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/context/theme-context';
-import { formatVideoTime } from '@/domain/video/format-media';
+import { formatDuration } from '@/domain/format-time';
 import type { ClipEditor } from '@/hooks/video/use-clip-editor';
 import type { RecordingPhase } from '@/hooks/video/use-voiceover-recording';
 
@@ -32,8 +32,8 @@ export function RecordingOverlay({ phase }: { phase: RecordingPhase }): ReactNod
 export function RecordingPanel({ editor }: { editor: ClipEditor }): ReactElement {
   const { phase, level, stop } = editor.voiceover;
   const { store } = editor.session.playback;
-  const position = useStore(store, (state) => formatVideoTime(state.positionMs));
-  const duration = useStore(store, (state) => formatVideoTime(state.timeline.durationMs));
+  const position = useStore(store, (state) => formatDuration(state.positionMs));
+  const duration = useStore(store, (state) => formatDuration(state.timeline.durationMs));
   const isBuffering = useStore(store, (state) => state.isBuffering);
   const isRecording = phase.name === 'recording';
   const recordingHint = isBuffering

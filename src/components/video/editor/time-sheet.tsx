@@ -25,7 +25,7 @@ function TimeForm({ edge, trimming, onClose }: TimeFormProps): ReactElement {
   const { startMs: minMs, endMs: maxMs } = getAllowedTimes(range, edge, sourceMs);
   const allowedText = `${formatPreciseTime(minMs)} to ${formatPreciseTime(maxMs)}`;
 
-  function submit(): void {
+  function submitTime(): void {
     const videoMs = parseVideoTime(text);
     if (videoMs === null) return setError('Type minutes and seconds, like 12:30 or 12:30.5');
     if (videoMs < minMs || videoMs > maxMs) {
@@ -51,9 +51,9 @@ function TimeForm({ edge, trimming, onClose }: TimeFormProps): ReactElement {
         autoFocus
         autoCorrect={false}
         selectTextOnFocus
-        onSubmitEditing={submit}
+        onSubmitEditing={submitTime}
       />
-      <Button label={`Set ${EDGE_NAMES[edge].toLowerCase()}`} onPress={submit} />
+      <Button label={`Set ${EDGE_NAMES[edge].toLowerCase()}`} onPress={submitTime} />
     </>
   );
 }

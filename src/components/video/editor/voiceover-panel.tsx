@@ -14,7 +14,7 @@ import { SPACING } from '@/constants/theme';
 import { formatSeconds } from '@/domain/video/clip-time';
 import type { ClipEditor } from '@/hooks/video/use-clip-editor';
 
-/** The voiceover at rest: none yet, a take in review, or saved. */
+/** The voiceover while not recording: none yet, a take in review, or saved. */
 export function VoiceoverPanel({ editor }: { editor: ClipEditor }): ReactElement {
   const { voiceover, session } = editor;
   const { playback } = session;
@@ -24,7 +24,7 @@ export function VoiceoverPanel({ editor }: { editor: ClipEditor }): ReactElement
   const { isInReview } = voiceover;
   const recordProps = { isDisabled: !isVideoLoaded, onPress: () => void voiceover.start() };
 
-  function listen(): void {
+  function playVoiceover(): void {
     playback.seek(0);
     playback.play();
   }
@@ -49,7 +49,9 @@ export function VoiceoverPanel({ editor }: { editor: ClipEditor }): ReactElement
               }
               title={isInReview ? 'Review your take' : 'Voiceover saved'}
               subtitle={`${formatSeconds(voiceoverMs)} of ${formatSeconds(durationMs)}`}
-              trailing={<IconButton icon="headset-outline" label="Listen" onPress={listen} />}
+              trailing={
+                <IconButton icon="headset-outline" label="Listen" onPress={playVoiceover} />
+              }
             />
           </Card>
           {isInReview && (

@@ -8,7 +8,7 @@ import { AppText } from '@/components/ui/app-text';
 import { createSliderProps } from '@/components/ui/slider-props';
 import { MIN_TOUCH_TARGET, RADIUS, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/context/theme-context';
-import { formatVideoTime } from '@/domain/video/format-media';
+import { formatDuration } from '@/domain/format-time';
 import type { TimeRange } from '@/domain/video/played-ranges';
 import { useLayoutSize } from '@/hooks/use-layout-size';
 import { usePlayheadStyle } from '@/hooks/video/use-playhead-style';
@@ -29,8 +29,8 @@ interface SeekBarProps {
 export function SeekBar({ playback, marks }: SeekBarProps): ReactElement {
   const styles = useStyles();
   const { durationMs, segments } = useStore(playback.store, (state) => state.timeline);
-  const position = useStore(playback.store, (state) => formatVideoTime(state.positionMs));
-  const duration = formatVideoTime(durationMs);
+  const position = useStore(playback.store, (state) => formatDuration(state.positionMs));
+  const duration = formatDuration(durationMs);
   const [size, handleLayout] = useLayoutSize();
   const trackWidth = Math.max(1, (size?.width ?? 0) - THUMB_SIZE);
   const scale = trackWidth / Math.max(1, durationMs);

@@ -38,7 +38,7 @@ interface VideoStageProps {
   children?: ReactNode;
 }
 
-/** The letterboxed picture. Shapes share its box, so they keep their spot at any size. */
+/** The letterboxed picture. Shapes share its box, so they keep their relative position at any size. */
 export function VideoStage({
   session,
   sport,

@@ -5,7 +5,7 @@ import { DEFAULT_ASPECT_RATIO } from '@/components/video/player/video-stage';
 import { SCREEN_GUTTER, SPACING } from '@/constants/theme';
 
 const SIDE_PANEL_WIDTH = 320;
-/** Leaves room for the controls under a portrait video. */
+/** Reserves height for the controls under a portrait video. */
 const MAX_STAGE_HEIGHT_RATIO = 0.36;
 
 interface VideoWorkspaceProps {

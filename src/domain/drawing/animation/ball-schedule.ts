@@ -39,7 +39,7 @@ interface Release {
   distance: number;
 }
 
-/** The first of `passes` that starts on the holder's remaining route, or on a ball that nobody holds. */
+/** The first of `passes` that starts on the holder's remaining route, or on a ball without a holder. */
 function findRelease(
   passes: readonly Pass[],
   position: Vector,
@@ -52,7 +52,7 @@ function findRelease(
       : { gap: getDistance(start, position), distance: 0 };
     return gap <= LINK_RADIUS ? [{ pass, distance }] : [];
   });
-  // Passes from one spot are played in the order they were drawn.
+  // Passes from one position are played in the order they were drawn.
   return findNearest(releases.reverse(), ({ distance }) => Math.round(distance / LINK_RADIUS));
 }
 

@@ -82,7 +82,7 @@ export function createFrameMotion(shapes: readonly Shape[], projection: Projecti
   return { duration, locators };
 }
 
-/** The frame that follows `shapes`: every marker at the end of its arrows, and the arrows gone. */
+/** The frame that follows `shapes`: every marker at the end of its arrows, and the arrows removed. */
 export function advanceShapes(shapes: readonly Shape[], projection: Projection): Shape[] {
   const { duration, locators } = createFrameMotion(shapes, projection);
   return shapes

@@ -36,7 +36,7 @@ function isPassingThrough({ runner, distance }: Meeting): boolean {
   );
 }
 
-/** The runner who takes a ball at `position`. One who stands or stops there goes before one who runs past. */
+/** The runner who takes a ball at `position`. One who stands or stops there takes precedence over one who runs past. */
 export function findMeeting(runners: readonly Runner[], position: Vector): Meeting | undefined {
   return findNearest(
     runners.map((runner) => planMeeting(runner, position)).filter(({ gap }) => gap <= LINK_RADIUS),
@@ -44,7 +44,7 @@ export function findMeeting(runners: readonly Runner[], position: Vector): Meeti
   );
 }
 
-/** From a runner at `distance` to the spot in front of them. As a chord, it does not jump at a sharp turn. */
+/** From a runner at `distance` to the position in front of them. As a chord, it does not jump at a sharp turn. */
 function getLeadOffset(route: Polyline, distance: number): Vector {
   const chordEnd = clamp(distance + BALL_HOLD_DISTANCE / 2, BALL_HOLD_DISTANCE, route.length);
   return subtractVectors(

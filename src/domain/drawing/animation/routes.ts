@@ -13,7 +13,7 @@ import { createCurve, createPolyline, type Polyline } from '@/domain/drawing/pol
 /** How near, in canvas units, an arrow's end must be to a marker or another arrow to be linked to it. */
 export const LINK_RADIUS = 30;
 
-/** When A runs to B's spot, the arrow that starts there is B's and not the rest of A's route. */
+/** When A runs to B's position, the arrow that starts there is B's and not the rest of A's route. */
 const CONTINUATION_PENALTY = 10;
 
 export function getArrowCurve(arrow: Shape, projection: Projection): Polyline {

@@ -18,7 +18,7 @@ const SAMPLES_PER_SECOND = 30;
 /** Bounds the memory of a frame with very long routes. */
 const MAX_SAMPLES_PER_STEP = 240;
 const MIN_TRAVEL_SECONDS = 1;
-/** Stillness before and after each frame's movement. */
+/** The pause before and after each frame's movement. */
 const PAUSE_SECONDS = 0.4;
 const STILL_FRAME_SECONDS = 0.7;
 /** A marker that the next frame has this near to its arrow's end drifts there on the way. */
@@ -29,10 +29,10 @@ export interface Keyframe extends Vector {
 }
 
 /** One frame's share of the timeline, in seconds. */
-export interface Step {
+interface Step {
   startTime: number;
-  /** What stays still: arrows, equipment and notes. */
-  scenery: Shape[];
+  /** The shapes that do not move: arrows, equipment and notes. */
+  staticShapes: Shape[];
   markers: Shape[];
 }
 
@@ -128,7 +128,7 @@ export function createTimeline(frames: readonly Frame[], projection: Projection)
     timeline.steps.push({
       startTime,
       markers,
-      scenery: shapes.filter((shape) => !isMovingMarker(shape)),
+      staticShapes: shapes.filter((shape) => !isMovingMarker(shape)),
     });
     if (!isStill || frames.length > 1) timeline.duration += seconds + 2 * PAUSE_SECONDS;
   });

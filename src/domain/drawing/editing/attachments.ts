@@ -37,12 +37,12 @@ export function moveAttachments(
   projection: Projection,
 ): Shape[] {
   const players = before.filter(({ type }) => type === 'player');
-  const measure = (first: Point, second: Point): number =>
+  const measureDistance = (first: Point, second: Point): number =>
     getDistance(projectPoint(first, projection), projectPoint(second, projection));
 
   function findPlayerAt(point: Point): Shape | undefined {
-    const nearest = findNearest(players, (player) => measure(player, point));
-    return nearest && measure(nearest, point) <= LINK_RADIUS ? nearest : undefined;
+    const nearest = findNearest(players, (player) => measureDistance(player, point));
+    return nearest && measureDistance(nearest, point) <= LINK_RADIUS ? nearest : undefined;
   }
 
   function getOffset(player: Shape | undefined): Vector {
@@ -58,7 +58,7 @@ export function moveAttachments(
     if (!holder || offset === NO_OFFSET) return ball;
     // A player takes one ball from a pile.
     const balls = before.filter(({ type }) => type === 'ball');
-    const isHeld = findNearest(balls, (other) => measure(holder, other)) === ball;
+    const isHeld = findNearest(balls, (other) => measureDistance(holder, other)) === ball;
     return isHeld ? { ...ball, ...normalizePoint(translateVector(ball, offset)) } : ball;
   }
 

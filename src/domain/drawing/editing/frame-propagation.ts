@@ -5,7 +5,7 @@ import { normalizePoint, projectPoint, type Projection } from '@/domain/drawing/
 import { isSamePosition, moveAttachments } from '@/domain/drawing/editing/attachments';
 import { getDistance, subtractVectors, translateVector } from '@/domain/drawing/geometry';
 
-/** A marker this near to where the previous frame left it was not placed by hand. */
+/** A marker this near to where the previous frame left it was not moved manually. */
 const FOLLOW_RADIUS = LINK_RADIUS / 2;
 
 /** The same frame before and after an edit. */
@@ -22,7 +22,7 @@ function isSameShape(first: Shape, second: Shape): boolean {
   return first === second || JSON.stringify(first) === JSON.stringify(second);
 }
 
-/** `shapes`, the frame after the edited one, with what it took over from that frame brought up to date. */
+/** `shapes`, the frame after the edited one, with the shapes that it inherited from that frame updated. */
 function followEdit(shapes: readonly Shape[], edit: FrameEdit, projection: Projection): Shape[] {
   const oldEnds = advanceShapes(edit.before, projection);
   const newEnds = advanceShapes(edit.after, projection);

@@ -80,7 +80,7 @@ export function moveHandle(
 ): Shape {
   const center = projectPoint(shape, canvas);
   const points = projectShapePoints(shape, canvas);
-  const reshape = (nextPoints: readonly Vector[]): Shape =>
+  const applyPoints = (nextPoints: readonly Vector[]): Shape =>
     replacePoints(
       shape,
       nextPoints.map((point) => unprojectPoint(point, canvas)),
@@ -94,17 +94,17 @@ export function moveHandle(
       );
     }
     case 'pen':
-      return reshape(stretchPoints(points, position));
+      return applyPoints(stretchPoints(points, position));
     case 'circle':
     case 'spotlight':
-      return reshape([center, position]);
+      return applyPoints([center, position]);
     default: {
       const handles = getHandles(shape, canvas).map((handle, index) =>
         index === handleIndex ? position : handle,
       );
       // Moving an end of a straight arrow keeps it straight.
       const staysStraight = handles.length > points.length && handleIndex !== 1;
-      return reshape(staysStraight ? handles.filter((_, index) => index !== 1) : handles);
+      return applyPoints(staysStraight ? handles.filter((_, index) => index !== 1) : handles);
     }
   }
 }

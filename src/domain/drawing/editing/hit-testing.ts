@@ -60,7 +60,7 @@ function isArea({ type }: Shape): boolean {
   return type === 'zone' || type === 'circle' || type === 'spotlight';
 }
 
-/** The shape that a touch at `position` means. An area yields to anything drawn on it. */
+/** The shape hit by a touch at `position`. An area has the lowest priority. */
 export function findShapeAt(
   shapes: readonly Shape[],
   position: Vector,

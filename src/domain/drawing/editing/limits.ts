@@ -3,7 +3,7 @@ import { LIMITS } from '@/contracts/limits.gen';
 
 export type DrawingLimit = 'frameCount' | 'shapeCount' | 'bodySize';
 
-/** Room in the request body for the longest title, description and tags, fully escaped. */
+/** Bytes reserved in the request body for the longest title, description and tags, fully escaped. */
 const DETAILS_RESERVE_BYTES = 32 * 1024;
 
 export const LIMIT_MESSAGES: Record<DrawingLimit, string> = {

@@ -37,17 +37,18 @@ export function simplifyPenStroke(stroke: readonly Vector[], tolerance = PEN_TOL
 /** The fewest points of `stroke` whose smooth curve follows it, found by adding the worst fit each time. */
 export function fitArrowPoints(stroke: readonly Vector[]): Vector[] {
   const candidates = simplifyPenStroke(stroke, ARROW_TOLERANCE / 4);
-  const keptIndexes = new Set([0, candidates.length - 1]);
-  const getKeptPoints = (): Vector[] => candidates.filter((_, index) => keptIndexes.has(index));
-  while (keptIndexes.size < MAX_ARROW_POINTS) {
-    const curve = createCurve(getKeptPoints());
+  const selectedIndexes = new Set([0, candidates.length - 1]);
+  const getSelectedPoints = (): Vector[] =>
+    candidates.filter((_, index) => selectedIndexes.has(index));
+  while (selectedIndexes.size < MAX_ARROW_POINTS) {
+    const curve = createCurve(getSelectedPoints());
     const errors = candidates.map((point, index) => ({
       index,
       gap: findNearestPoint(point, curve).gap,
     }));
     const worstFit = findNearest(errors, ({ gap }) => -gap, -ARROW_TOLERANCE);
     if (!worstFit) break;
-    keptIndexes.add(worstFit.index);
+    selectedIndexes.add(worstFit.index);
   }
-  return getKeptPoints();
+  return getSelectedPoints();
 }

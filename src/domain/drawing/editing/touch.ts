@@ -164,7 +164,7 @@ export function previewDrag(
   }
 }
 
-/** The shape to store when the finger lifts; undefined for a stroke too short to be meant. */
+/** The shape to store when the finger lifts; undefined for a stroke below the minimum length. */
 export function finishDrag(drag: Drag, path: readonly Vector[], canvas: Canvas): Shape | undefined {
   const shape = previewDrag(drag, path, canvas, true);
   if (drag.kind !== 'draw' || shape.type === 'pen') return shape;

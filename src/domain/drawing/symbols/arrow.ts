@@ -94,7 +94,7 @@ export function createArrowElements(arrow: Shape, canvas: Canvas, endInset: numb
   const length = clamp(curve.length - endInset, curve.length / 3, curve.length);
   const tip = samplePolyline(curve, length);
   const angle = getAngle(samplePolyline(curve, length - HEAD_LENGTH * scale), tip);
-  const locate = (forward: number, lateral: number): Vector =>
+  const locatePoint = (forward: number, lateral: number): Vector =>
     offsetVector(tip, angle, forward * scale, lateral * scale);
   const createShaftUpTo = (gap: number): PathElement =>
     createShaft(
@@ -107,7 +107,7 @@ export function createArrowElements(arrow: Shape, canvas: Canvas, endInset: numb
   if (arrow.style === 'screen' || arrow.style === 'stop') {
     const barOffsets = arrow.style === 'stop' ? [0, -5] : [0];
     const bars = barOffsets.map((forward) =>
-      tracePolyline([locate(forward, -7.5), locate(forward, 7.5)]),
+      tracePolyline([locatePoint(forward, -7.5), locatePoint(forward, 7.5)]),
     );
     return [
       createShaftUpTo(arrow.style === 'stop' ? 5 : 0),
@@ -116,10 +116,10 @@ export function createArrowElements(arrow: Shape, canvas: Canvas, endInset: numb
   }
   const halfWidth = arrow.style === 'shot' ? 5.8 : 4.4;
   const head = [
-    locate(-1, 0),
-    locate(-HEAD_LENGTH, halfWidth),
-    locate(1.5 - HEAD_LENGTH, 0),
-    locate(-HEAD_LENGTH, -halfWidth),
+    locatePoint(-1, 0),
+    locatePoint(-HEAD_LENGTH, halfWidth),
+    locatePoint(1.5 - HEAD_LENGTH, 0),
+    locatePoint(-HEAD_LENGTH, -halfWidth),
   ];
   return [
     createShaftUpTo(HEAD_LENGTH - 2),

@@ -110,21 +110,21 @@ export function getNetAngle(net: Shape, { orientation }: Canvas): number {
 export function createNetElements(net: Shape, canvas: Canvas): PathElement[] {
   const { palette, sport, symbolScale: scale } = canvas;
   const center = projectPoint(net, canvas);
-  const locate = ([depth, lateral]: Outline[number]): Vector =>
+  const locatePoint = ([depth, lateral]: Outline[number]): Vector =>
     offsetVector(center, getNetAngle(net, canvas), depth * scale, lateral * scale);
   const frameStyle = { stroke: palette.movement, strokeWidth: 2 * scale };
 
   if (sport === 'basketball') {
-    const ring = locate([-2.5, 0]);
+    const ring = locatePoint([-2.5, 0]);
     return [
       createPath(traceCircle(ring.x, ring.y, 6 * scale), { ...frameStyle, stroke: palette.shot }),
-      createPath(tracePolyline([locate([5, -13]), locate([5, 13])]), {
+      createPath(tracePolyline([locatePoint([5, -13]), locatePoint([5, 13])]), {
         ...frameStyle,
         strokeWidth: 2.8 * scale,
       }),
     ];
   }
-  const outline = NET_OUTLINES[sport].map(locate);
+  const outline = NET_OUTLINES[sport].map(locatePoint);
   const posts = [...outline.slice(0, 1), ...outline.slice(-1)];
   return [
     createPath(tracePolyline(outline), {

@@ -5,11 +5,11 @@ import { useShowToast } from '@/context/toast-context';
 import { useShowError } from '@/hooks/use-show-error';
 
 /** Takes the id of an item whose save was refused, and resolves to the id of the new item. */
-export function useKeepAsNewItem(): UseMutationResult<string, Error, string> {
+export function useMoveToNewItem(): UseMutationResult<string, Error, string> {
   const { drafts } = useServices();
   const showToast = useShowToast();
   return useMutation({
-    mutationFn: drafts.keepAsNewItem,
+    mutationFn: drafts.moveToNewItem,
     onSuccess: () => showToast('Kept in My Library as a new item'),
     onError: useShowError(),
   });

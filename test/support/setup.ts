@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { cleanup } from '@testing-library/react-native/pure';
+import { cleanupAsync } from '@testing-library/react-native/pure';
 import { ScrollView } from 'react-native';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -32,6 +32,6 @@ jest.mocked(ScrollView.prototype.getScrollableNode).mockReturnValue(1);
 
 // The library's own cleanup first yields to the event loop, where animation timers would update
 // the mounted tree outside act().
-afterEach(cleanup);
+afterEach(cleanupAsync);
 
 beforeEach(() => AsyncStorage.clear());

@@ -75,7 +75,7 @@ function saveItem(request: FakeRequest<ItemBody>) {
   return withItem(request, 'edit', (previous) => {
     const revision = buildRevision(previous, state.lastEditors.get(previous.id)!, user);
     const isStale = body.baseUpdatedAt && body.baseUpdatedAt !== previous.updatedAt;
-    return respond(200, { ...store(), overwrittenEdit: isStale ? revision : undefined });
+    return respond(200, { ...storeBody(), overwrittenEdit: isStale ? revision : undefined });
   });
 }
 
@@ -167,7 +167,7 @@ export const libraryRoutes: FakeRoutes = {
       ['owner', 'staff'].includes(findRole(state, body.teamId, user.id) ?? '')
         ? respond(201, storeShare(state, item, body.teamId, body.audience))
         : respondWithProblem(403, 'team_coach_required');
-    return withItem(request, 'edit', share, body.itemId);
+    return withItem(request, 'edit', shareItem, body.itemId);
   },
 
   'DELETE /shares/{id}'({ state, params }) {

@@ -26,7 +26,7 @@ async function renderOfflineList(options?: ItemListOptions) {
     () => renderedTitles.push(useItemList(options).data?.map(({ title }) => title)),
     { api, user },
   );
-  await waitFor(() => expect(getCachedItem(app.services.queryClient, stored)).toBeDefined());
+  await waitFor(() => expect(getCachedItem(app.services.queryClient, stored.id)).toBeDefined());
   act(() => app.device.setOnline(false));
   return { ...app, stored, renderedTitles };
 }

@@ -53,6 +53,15 @@ async function deleteOldRevisions(transaction: Transaction, itemId: string): Pro
   await transaction.delete(itemRevisions).where(inArray(itemRevisions.id, oldRevisionIds));
 }
 
+function hasNewFootage(previous: ItemVersion, next: ItemVersion): boolean {
+  if (previous.content.itemType !== 'clip' || next.content.itemType !== 'clip') return false;
+  return (
+    next.sourceVideoId !== previous.sourceVideoId ||
+    next.content.startMs < previous.content.startMs ||
+    next.content.endMs > previous.content.endMs
+  );
+}
+
 /**
  * Replaces the version of a locked item and returns the id of the revision that keeps the old one.
  * An unchanged version, as in a retried request, writes nothing.
@@ -81,8 +90,8 @@ export async function replaceVersion(
     .returning({ id: itemRevisions.id });
   await deleteOldRevisions(transaction, item.id);
 
-  // Another video may show other people, who have not agreed to its publication.
-  const videoConsentAt = version.sourceVideoId === item.sourceVideoId ? item.videoConsentAt : null;
+  // New footage may show other people, who have not agreed to its publication.
+  const videoConsentAt = hasNewFootage(item, version) ? null : item.videoConsentAt;
   const values = createVersionValues(version);
   await transaction
     .update(items)

@@ -71,6 +71,24 @@ describe('video consent', () => {
     expectStatus(await reader.get(`/items/${clip.id}`), 403);
   });
 
+  test.each([{ startMs: 0 }, { endMs: 3000 }])('ends when the clip grows by %o', async (range) => {
+    const clip = await createClip(owner, videoId, { startMs: 500, endMs: 2500 });
+    await publishItem(owner, clip);
+
+    await editItem(owner, clip, range);
+
+    expectStatus(await reader.get(`/items/${clip.id}`), 403);
+  });
+
+  test('remains when the clip is shortened', async () => {
+    const clip = await createClip(owner, videoId, { startMs: 500, endMs: 2500 });
+    await publishItem(owner, clip);
+
+    await editItem(owner, clip, { startMs: 1000 });
+
+    expectStatus(await reader.get(`/items/${clip.id}`), 200);
+  });
+
   test('remains after the deletion of the source video', async () => {
     const sourceVideoId = await uploadVideo(server, owner);
     const clip = await createCutClip(server, owner, sourceVideoId);

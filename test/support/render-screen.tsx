@@ -1,4 +1,3 @@
-import { notifyManager } from '@tanstack/react-query';
 import { act, configure, render, renderHook } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 
@@ -6,9 +5,6 @@ import { createTestApp, type TestAppOptions, waitUntilRestored } from './test-ap
 
 // The default of one second is too short for a first render on a busy machine.
 configure({ asyncUtilTimeout: 20_000 });
-
-// React Query notifies its observers from a timer, outside any act() of the test.
-notifyManager.setNotifyFunction((notify) => act(notify));
 
 /** Renders `element` inside the app's providers, once the session is restored. */
 export async function renderScreen(element: ReactElement, options?: TestAppOptions) {

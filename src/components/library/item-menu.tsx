@@ -10,6 +10,7 @@ import type { Item } from '@/contracts/api.gen';
 import type { LocalState } from '@/domain/library/local-edit';
 import { useCurrentUser } from '@/hooks/account/use-current-user';
 import { useDeleteItem, useDuplicateItem } from '@/hooks/library/use-item-mutations';
+import { useShowError } from '@/hooks/use-show-error';
 import { getErrorMessage } from '@/services/api/error-messages';
 
 const DELETE_CONSEQUENCES: Record<Item['itemType'], string> = {
@@ -37,6 +38,7 @@ export function ItemMenu({
   onRemoved,
 }: ItemMenuProps): ReactElement {
   const showToast = useShowToast();
+  const showError = useShowError();
   const isOwner = useCurrentUser().id === item.ownerId;
   const duplicateItem = useDuplicateItem(item.id);
   const deleteItem = useDeleteItem(item.id);
@@ -48,13 +50,13 @@ export function ItemMenu({
       ? isOnServer || localState.write !== undefined
       : localState !== undefined && isOnServer;
 
-  function duplicate(): void {
+  function createCopy(): void {
     duplicateItem.mutate(undefined, {
       onSuccess(copy) {
         showToast('Copy added to My Library');
         onOpenItem(copy.id);
       },
-      onError: (error) => showToast(getErrorMessage(error), { tone: 'error' }),
+      onError: showError,
     });
   }
 
@@ -78,7 +80,7 @@ export function ItemMenu({
         onClose={closeSheet}
         title={item.title}
         actions={[
-          !localState && { label: 'Duplicate', icon: 'copy-outline', onPress: duplicate },
+          !localState && { label: 'Duplicate', icon: 'copy-outline', onPress: createCopy },
           isOnServer && { label: 'Version history', icon: 'time-outline', onPress: onOpenHistory },
           canDiscard && {
             label: 'Discard changes',

@@ -33,7 +33,7 @@ export function ItemHistoryScreen({
     restoreRevision.reset();
   }
 
-  function restore({ id }: Revision): void {
+  function restoreVersion({ id }: Revision): void {
     restoreRevision.mutate(id, {
       onSuccess() {
         showToast('Version restored');
@@ -94,7 +94,7 @@ export function ItemHistoryScreen({
         isDestructive={localState !== undefined}
         isBusy={restoreRevision.isPending}
         error={restoreRevision.error ? getErrorMessage(restoreRevision.error) : undefined}
-        onConfirm={() => selected && restore(selected)}
+        onConfirm={() => selected && restoreVersion(selected)}
       >
         {item && selected && <RevisionPreview item={item} revision={selected} />}
       </ConfirmSheet>

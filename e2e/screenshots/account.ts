@@ -76,7 +76,7 @@ test('a sign-in that fails', async ({ openApp }) => {
 
   await emailField.fill(coach.email);
   await page.route('**/auth/passkey/login', (route) =>
-    route.fulfill({ status: 401, json: { status: 401, code: 'passkey_unknown' } }),
+    route.fulfill({ status: 401, json: { code: 'passkey_unknown', detail: 'Unknown credential' } }),
   );
   await continueButton.click();
   await page.getByText('doesn’t belong to this account').waitFor();

@@ -40,6 +40,7 @@ test('from a game to a narrated clip', async ({ openApp }) => {
   await getButton(page, 'New clip from here').click();
   await typeEdgeTime(page, 'Start', '1:00');
   await typeEdgeTime(page, 'End', '1:08');
+  await expect(page.getByRole('dialog', { includeHidden: true })).toHaveCount(0);
   await captureBothOrientations(page, 'trim');
 
   await page.getByRole('radio', { name: 'Draw' }).click();
@@ -55,6 +56,7 @@ test('from a game to a narrated clip', async ({ openApp }) => {
   await page.getByRole('textbox').fill('Step up');
   await page.getByRole('textbox').press('Enter');
   await expect(picture).toHaveAccessibleName(/Text/);
+  await expect(page.getByRole('dialog', { includeHidden: true })).toHaveCount(0);
   await captureBothOrientations(page, 'draw');
   await getButton(page, 'Freeze-frame options').click();
   await getButton(page, 'Share as image').click();

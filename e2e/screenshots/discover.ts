@@ -16,7 +16,7 @@ import {
 import { createCoach, expect, signInDemoAccount, test } from '../support/fixtures';
 import { getItemCard } from '../support/library';
 import { goOffline } from '../support/network';
-import { captureScreen } from '../support/screenshot';
+import { captureScreen, waitForStableLayout } from '../support/screenshot';
 
 async function openPublishedItem(page: Page, title: string) {
   await searchDiscover(page, title);
@@ -86,6 +86,8 @@ test('first plan', async ({ openApp }) => {
   await captureScreen(page, 'no-plans');
   await page.getByRole('button', { name: 'New plan for the next practice' }).click();
   await page.getByRole('button', { name: 'Add drill' }).click();
+  // A click while the sheet slides in scrolls the sheet's header out of the viewport.
+  await waitForStableLayout(page);
   await page.getByRole('radio', { name: 'Discover' }).click();
   await expect(page.getByRole('button', { name: /Saved · / })).toBeVisible();
   await captureScreen(page, 'picker');

@@ -6,7 +6,7 @@ import { createPlayer, expect, signInDemoAccount, test } from '../support/fixtur
 import { getItemCard, openLibraryTab } from '../support/library';
 import { goOffline } from '../support/network';
 import { createClips, createSharedPlaylist, getClipRow } from '../support/playlists';
-import { captureScreen } from '../support/screenshot';
+import { captureScreen, waitForStableLayout } from '../support/screenshot';
 
 const TITLE = 'Our winner against Oakfield';
 
@@ -84,6 +84,8 @@ test('a coach’s playlist', async ({ openApp }) => {
 
   await page.goto(`/items/${await findDemoItemId(coach, 'The overlap', 'clip')}`);
   await pressButton(page, 'Add to playlist');
+  // A click while the sheet slides in scrolls the sheet's header out of the viewport.
+  await waitForStableLayout(page);
   await getItemCard(page.getByRole('dialog'), TITLE).click();
   await expect(page.getByText('This clip is already in that playlist.')).toBeVisible();
   await captureScreen(page, 'add-to-playlist');

@@ -17,7 +17,7 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
 }
 
 /** Waits for fonts, then for 10 frames without a DOM change; at most 120, since spinners never end. */
-async function waitForStableLayout(page: Page): Promise<void> {
+export async function waitForStableLayout(page: Page): Promise<void> {
   await page.evaluate(async () => {
     await document.fonts.ready;
     let stableFrameCount = 0;

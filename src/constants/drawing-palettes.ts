@@ -208,7 +208,7 @@ export const DRAWING_PALETTES: Record<Sport, Record<PaletteScheme, DrawingPalett
         accentLine: '#FB923C',
         structure: '#F3E3CC',
       },
-      symbols: { ...ON_DARK_GROUND, ...BASKETBALL },
+      symbols: { ...ON_DARK_GROUND, ...BASKETBALL, ballOutline: '#FFEDD5' },
     },
     print: PRINT,
   },

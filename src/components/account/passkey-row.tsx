@@ -39,7 +39,7 @@ export function PasskeyRow({
         isOpen={isConfirming}
         onClose={() => setIsConfirming(false)}
         title="Remove this passkey?"
-        message={`“${name}” will no longer sign you in, on any device.`}
+        message={`The passkey “${name}” will no longer sign you in, on any device.`}
         confirmLabel="Remove passkey"
         mutation={removePasskey}
         variables={passkey}

@@ -39,7 +39,7 @@ export function HubChatCard({ teamId, onPress }: HubChatCardProps): ReactElement
         onPress={onPress}
         style={styles.card}
       >
-        <IconTile icon="chatbubbles" tone={unreadCount > 0 ? 'info' : 'neutral'} />
+        <IconTile icon="chatbubbles-outline" tone={unreadCount > 0 ? 'info' : 'neutral'} />
         <View style={styles.texts}>
           <AppText variant="bodyStrong" isTabular>
             {title}

@@ -20,12 +20,12 @@ export function LibraryCountStrip({ counts, onSelect }: LibraryCountStripProps):
   return (
     <Card isPadded={false} style={styles.strip}>
       {CATEGORIES.map((category) => {
-        const label = CATEGORY_LABELS[category].plural;
+        const { singular, plural } = CATEGORY_LABELS[category];
         const count = counts?.[`${category}s`];
         return (
           <Touchable
             key={category}
-            label={count === undefined ? label : `${label}: ${count}`}
+            label={count === undefined ? plural : `${plural}: ${count}`}
             onPress={() => onSelect(category)}
             style={styles.cell}
           >
@@ -39,7 +39,7 @@ export function LibraryCountStrip({ counts, onSelect }: LibraryCountStripProps):
               adjustsFontSizeToFit
               maxFontSizeMultiplier={MAX_STRIP_FONT_SCALE}
             >
-              {label}
+              {count === 1 ? singular : plural}
             </AppText>
           </Touchable>
         );

@@ -92,7 +92,7 @@ export function RosterList({
             ListHeaderComponent={header}
             ListEmptyComponent={
               <EmptyView
-                icon="search"
+                icon="search-outline"
                 title="No one found"
                 message="Check the spelling, or try a jersey number."
               />
@@ -111,6 +111,6 @@ export function RosterList({
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SCREEN_GUTTER, paddingBottom: SPACING.xl },
-  search: { paddingHorizontal: SCREEN_GUTTER, paddingBottom: SPACING.xs },
+  search: { paddingHorizontal: SCREEN_GUTTER, paddingVertical: SPACING.xs },
   title: { paddingVertical: SPACING.sm },
 });

@@ -26,6 +26,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.sm,
+    marginBottom: SPACING.xs,
     paddingHorizontal: SCREEN_GUTTER,
     paddingVertical: 6,
     backgroundColor: colors.muted,

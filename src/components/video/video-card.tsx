@@ -43,7 +43,7 @@ export const VideoCard = memo(function VideoCard({
         >
           <VideoThumbnail video={video} />
           <View style={styles.texts}>
-            <AppText variant="bodyStrong" numberOfLines={2}>
+            <AppText variant="bodyStrong" numberOfLines={3}>
               {title}
             </AppText>
             <AppText variant="small" color="textSecondary" isTabular>

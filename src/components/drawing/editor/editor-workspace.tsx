@@ -109,8 +109,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   frameBar: { alignItems: 'center', gap: SPACING.xs },
   frameRow: {
     flexDirection: 'row',
-    paddingLeft: SPACING.md,
-    paddingRight: SPACING.xs,
+    // Any more horizontal padding clips the second frame button at a width of 320 pt.
+    paddingLeft: SPACING.sm,
     paddingVertical: SPACING.xs,
     borderBottomColor: colors.border,
     borderBottomWidth: StyleSheet.hairlineWidth,

@@ -104,7 +104,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   addButton: {
     alignItems: 'center',
     justifyContent: 'center',
-    width: MIN_TOUCH_TARGET + SPACING.xs,
+    width: MIN_TOUCH_TARGET,
     height: MIN_TOUCH_TARGET,
     backgroundColor: colors.muted,
     borderRadius: RADIUS.control - 2,

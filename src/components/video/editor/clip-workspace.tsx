@@ -115,12 +115,13 @@ export function ClipWorkspace({
 
 const styles = StyleSheet.create({
   inert: { pointerEvents: 'none' },
-  controls: { gap: SPACING.sm, paddingHorizontal: SCREEN_GUTTER },
+  controls: { gap: SPACING.sm, paddingHorizontal: SCREEN_GUTTER, paddingBottom: SPACING.sm },
   panel: {
     flexGrow: 1,
     gap: SPACING.md,
     paddingHorizontal: SCREEN_GUTTER,
-    paddingVertical: SPACING.md,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.md,
   },
   centered: { justifyContent: 'center', gap: SPACING.xl },
 });

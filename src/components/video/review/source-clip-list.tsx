@@ -83,7 +83,7 @@ export function SourceClipList({
           ListEmptyComponent={
             <EmptyView
               title="No clips yet"
-              message={`Play the game, and tap Clip that just after something happens. It saves the last ${QUICK_CLIP_MS / 1000} seconds and plays on.`}
+              message={`Play the game, and tap “Clip that” just after something happens. It saves the last ${QUICK_CLIP_MS / 1000} seconds and plays on.`}
             />
           }
         />

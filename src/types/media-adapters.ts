@@ -51,6 +51,7 @@ export interface VideoThumbnails {
   clearCache(): Promise<void>;
 }
 
+/** Best effort: neither call rejects. */
 export interface KeepAwake {
   activate(tag: string): Promise<void>;
   deactivate(tag: string): Promise<void>;

@@ -22,7 +22,7 @@ export function SignOutRow(): ReactElement {
         onClose={() => setIsConfirming(false)}
         title="Sign out?"
         message="Your data is removed from this phone. Everything that has synced comes back when you sign in with your passkey."
-        confirmLabel={hasUnsyncedWork ? 'Sign out and lose it' : 'Sign out'}
+        confirmLabel={hasUnsyncedWork ? 'Sign out anyway' : 'Sign out'}
         isDestructive={hasUnsyncedWork}
         isBusy={isPending}
         onConfirm={signOut}

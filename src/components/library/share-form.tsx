@@ -108,7 +108,7 @@ export function ShareForm({
           renderOption(
             'public',
             'Publish to Discover',
-            discover.share ? 'Published now' : 'Every coach on Drillside',
+            discover.share ? 'Published' : 'Every coach on Drillside',
           )}
         {team?.share && renderOption('none', 'Nobody on this team')}
       </RowGroup>

@@ -30,7 +30,7 @@ export const VideoCard = memo(function VideoCard({
   const isOwner = useCurrentUser().id === video.ownerId;
   const team = useTeams().data?.find(({ id }) => id === video.teamId);
   const title = getVideoTitle(video);
-  const details = `${format(video.createdAt, 'MMM d')} · ${formatBytes(video.sizeBytes)}`;
+  const details = `${format(video.createdAt, 'd MMM')} · ${formatBytes(video.sizeBytes)}`;
   const sharing = isOwner ? team && `${team.name} coaches` : `From ${video.ownerName}`;
 
   return (

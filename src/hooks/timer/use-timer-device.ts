@@ -11,9 +11,8 @@ export function useTimerDevice(): void {
   const { timer } = useServices();
 
   useEffect(() => {
-    // Both reject when the app is not in the foreground, where there is no screen to keep awake.
-    keepAwake.activate(KEEP_AWAKE_TAG).catch(() => undefined);
-    return () => void keepAwake.deactivate(KEEP_AWAKE_TAG).catch(() => undefined);
+    void keepAwake.activate(KEEP_AWAKE_TAG);
+    return () => void keepAwake.deactivate(KEEP_AWAKE_TAG);
   }, [keepAwake]);
 
   useEffect(

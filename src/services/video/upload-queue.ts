@@ -70,11 +70,8 @@ export function createUploadQueue({ api, queryClient, adapters }: QueueDependenc
     );
     if (isTransferring === isKeptAwake) return;
     isKeptAwake = isTransferring;
-    const request = isTransferring
-      ? keepAwake.activate(KEEP_AWAKE_TAG)
-      : keepAwake.deactivate(KEEP_AWAKE_TAG);
-    // The system refuses while the app is in the background.
-    request.catch(() => undefined);
+    if (isTransferring) void keepAwake.activate(KEEP_AWAKE_TAG);
+    else void keepAwake.deactivate(KEEP_AWAKE_TAG);
   });
 
   function updateUpload(id: string, changes: Partial<LocalUpload>): void {

@@ -3,7 +3,8 @@ import path from 'node:path';
 
 import type { LaunchOptions } from '@playwright/test';
 
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell comes first: it is Playwright's default, and draws no browser window per page.
+const EXECUTABLE_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
 function findChromium(): string {
   const directories: string[] = (process.env.PATH ?? '').split(path.delimiter);
@@ -23,6 +24,7 @@ export function getChromiumLaunchOptions(): LaunchOptions {
   return {
     executablePath: findChromium(),
     args: [
+      '--disable-gpu',
       '--disable-quic',
       '--use-fake-device-for-media-stream',
       '--use-fake-ui-for-media-stream',

@@ -4,7 +4,12 @@ import path from 'node:path';
 import type { LaunchOptions } from '@playwright/test';
 
 // The headless shell comes first: it is Playwright's default, and draws no browser window per page.
-const EXECUTABLE_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
+const EXECUTABLE_NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 function findChromium(): string {
   const directories: string[] = (process.env.PATH ?? '').split(path.delimiter);

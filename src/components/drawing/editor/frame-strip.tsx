@@ -7,7 +7,7 @@ import { FRAME_BUTTON_SIZE, FrameButton } from '@/components/drawing/frame-butto
 import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
 import { Touchable } from '@/components/ui/touchable';
-import { MIN_TOUCH_TARGET, RADIUS, SPACING } from '@/constants/theme';
+import { MIN_TOUCH_TARGET, RADIUS } from '@/constants/theme';
 import { createThemedStyles } from '@/context/theme-context';
 import type { BoardFrame } from '@/domain/drawing/editing/board';
 import type { BoardEditor } from '@/hooks/drawing/use-drawing-editor';

@@ -68,9 +68,9 @@ function formatConjunction(terms: string[], tokens: string[]): string {
 
 /** Holds when every word of `search` is a prefix of a word of the item. */
 export function matchSearch(searchVector: AnyColumn, search: string): SQL {
-  const words = splitWords(foldText(search).replace(MATCHUP_PATTERN, ' $1v$2 '));
-  if (words.length === 0) return sql`false`;
+  const tokenGroups = splitWords(foldText(search).replace(MATCHUP_PATTERN, ' $1v$2 '));
+  if (tokenGroups.length === 0) return sql`false`;
 
-  const terms = words.map((tokens) => formatConjunction(tokens.map(formatPrefix), tokens));
-  return sql`${searchVector} @@ ${formatConjunction(terms, words.flat())}::tsquery`;
+  const terms = tokenGroups.map((tokens) => formatConjunction(tokens.map(formatPrefix), tokens));
+  return sql`${searchVector} @@ ${formatConjunction(terms, tokenGroups.flat())}::tsquery`;
 }

@@ -20,10 +20,13 @@ interface FocusedInputScrolling<ScrollableView> {
   onLayout: (event: LayoutChangeEvent) => void;
 }
 
-/** Keeps the focused input visible in a scroll view that shrinks for the keyboard, which iOS does not. */
-export function useFocusedInputScrolling<
-  ScrollableView extends Scrollable,
->(): FocusedInputScrolling<ScrollableView> {
+/**
+ * Keeps the focused input visible in a scroll view that shrinks for the keyboard, which iOS does not.
+ * `coveredHeight` is the height of a footer over the bottom of the scroll view.
+ */
+export function useFocusedInputScrolling<ScrollableView extends Scrollable>(
+  coveredHeight: number,
+): FocusedInputScrolling<ScrollableView> {
   const scrollRef = useRef<ScrollableView>(null);
   const contentRef = useRef<View>(null);
   const viewportHeight = useRef(0);
@@ -33,7 +36,8 @@ export function useFocusedInputScrolling<
     TextInput.State.currentlyFocusedInput()?.measureLayout(
       contentRef.current,
       (_x, y, _width, height) => {
-        const offset = Math.min(y, y + height + BOTTOM_MARGIN - viewportHeight.current);
+        const visibleHeight = viewportHeight.current - coveredHeight;
+        const offset = Math.min(y, y + height + BOTTOM_MARGIN - visibleHeight);
         if (offset > 0) scrollRef.current?.scrollTo({ y: offset, animated: false });
       },
     );

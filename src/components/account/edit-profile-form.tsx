@@ -6,6 +6,7 @@ import { ProfileFields } from '@/components/account/profile-fields';
 import { Button } from '@/components/ui/button';
 import { ErrorNotice } from '@/components/ui/error-notice';
 import { useFormSheetGuard } from '@/components/ui/form-sheet';
+import { SheetFooter } from '@/components/ui/sheet-footer';
 import { profileFormSchema } from '@/domain/account/account-forms';
 import { useCurrentUser } from '@/hooks/account/use-current-user';
 import { useUpdateProfile } from '@/hooks/account/use-profile-mutations';
@@ -21,12 +22,14 @@ export function EditProfileForm({ onSaved }: { onSaved: () => void }): ReactElem
   return (
     <>
       <ProfileFields control={control} />
-      <ErrorNotice error={updateProfile.error} />
-      <Button
-        label="Save"
-        isBusy={updateProfile.isPending}
-        onPress={handleSubmit((form) => updateProfile.mutate(form, { onSuccess: onSaved }))}
-      />
+      <SheetFooter>
+        <ErrorNotice error={updateProfile.error} />
+        <Button
+          label="Save"
+          isBusy={updateProfile.isPending}
+          onPress={handleSubmit((form) => updateProfile.mutate(form, { onSuccess: onSaved }))}
+        />
+      </SheetFooter>
     </>
   );
 }

@@ -1,9 +1,10 @@
-import type { ReactElement, ReactNode } from 'react';
+import { use, useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
 import { SPACING } from '@/constants/theme';
+import { ScrollToFieldContext } from '@/context/scroll-to-field-context';
 import { useAnnouncement } from '@/hooks/use-announcement';
 
 export interface FieldProps {
@@ -14,7 +15,7 @@ export interface FieldProps {
   error?: string;
 }
 
-/** The label above a form control, and the hint or error under it. */
+/** The label above a form control, and the hint or error under it. While invalid, it scrolls into view. */
 export function Field({
   label,
   isLabelHidden,
@@ -22,8 +23,19 @@ export function Field({
   error,
   children,
 }: FieldProps & { children: ReactNode }): ReactElement {
+  const scrollToField = use(ScrollToFieldContext);
+  const fieldRef = useRef<View>(null);
+
+  function scrollIfInvalid(): void {
+    if (error && fieldRef.current) scrollToField?.(fieldRef.current);
+  }
+
+  const hasError = Boolean(error);
+  const handleValidityChange = useEffectEvent(scrollIfInvalid);
+  useEffect(() => handleValidityChange(), [hasError]);
+
   return (
-    <View style={styles.field}>
+    <View ref={fieldRef} collapsable={false} onFocus={scrollIfInvalid} style={styles.field}>
       {!isLabelHidden && <AppText variant="smallStrong">{label}</AppText>}
       {children}
       {error ? <FieldError message={error} /> : null}

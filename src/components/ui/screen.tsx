@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { use, useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { use, useRef, useState, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 import {
   KeyboardAvoidingView,
@@ -12,8 +12,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ConnectionNotice } from '@/components/ui/connection-notice';
 import { TopBar, type TopBarProps } from '@/components/ui/top-bar';
 import { SCREEN_GUTTER, SPACING } from '@/constants/theme';
+import { ScrollToFieldContext } from '@/context/scroll-to-field-context';
 import { createThemedStyles, useTheme } from '@/context/theme-context';
 import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
+import { useScrollToField } from '@/hooks/use-scroll-to-field';
 
 export interface ScreenProps extends Partial<TopBarProps> {
   /** Replaces the top bar and extends under the status bar, so it applies the top inset itself. */
@@ -26,7 +28,7 @@ export interface ScreenProps extends Partial<TopBarProps> {
   /** Enables pull-to-refresh in the `scroll` layout. */
   onRefresh?: () => Promise<unknown>;
   /** The scroll view of the `scroll` layout. */
-  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
+  scrollRef?: RefObject<KeyboardAwareScrollViewRef | null>;
   /** Pinned to the bottom, and above the keyboard while it is open. */
   footer?: ReactNode;
   children?: ReactNode;
@@ -39,7 +41,7 @@ export function Screen({
   hasOfflineNotice = true,
   layout = 'scroll',
   onRefresh,
-  scrollRef,
+  scrollRef: scrollRefProp,
   footer,
   children,
   ...topBarProps
@@ -50,6 +52,11 @@ export function Screen({
   const tabBarHeight = use(BottomTabBarHeightContext);
   const [footerHeight, setFooterHeight] = useState(0);
   const refreshProps = usePullToRefresh(onRefresh);
+  const defaultScrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const scrollRef = scrollRefProp ?? defaultScrollRef;
+  const viewportRef = useRef<View>(null);
+  const contentRef = useRef<View>(null);
+  const scrollToField = useScrollToField({ scrollRef, viewportRef, contentRef });
   // A tab bar already covers the bottom inset.
   const bottomInset = tabBarHeight === undefined ? insets.bottom : 0;
   const isScrolling = layout === 'scroll';
@@ -70,27 +77,33 @@ export function Screen({
       {hasOfflineNotice && <ConnectionNotice />}
       {header}
       {isScrolling ? (
-        <KeyboardAwareScrollView
-          ref={scrollRef}
-          bottomOffset={(hasFooter ? footerHeight : 0) + SPACING.xxl}
-          keyboardShouldPersistTaps="handled"
-          refreshControl={
-            onRefresh && <RefreshControl {...refreshProps} tintColor={colors.textSecondary} />
-          }
-          contentContainerStyle={[
-            styles.scrollContent,
-            {
-              paddingTop: hero ? SPACING.lg : SPACING.sm,
-              paddingBottom: SPACING.xl + (hasFooter ? 0 : bottomInset),
-            },
-          ]}
-        >
-          {children}
-        </KeyboardAwareScrollView>
-      ) : (
-        <View style={[styles.fixedContent, !hasFooter && { paddingBottom: bottomInset }]}>
-          {children}
+        <View ref={viewportRef} collapsable={false} style={styles.fill}>
+          <KeyboardAwareScrollView
+            ref={scrollRef}
+            bottomOffset={(hasFooter ? footerHeight : 0) + SPACING.xxl}
+            keyboardShouldPersistTaps="handled"
+            refreshControl={
+              onRefresh && <RefreshControl {...refreshProps} tintColor={colors.textSecondary} />
+            }
+            contentContainerStyle={styles.scrollContainer}
+          >
+            <View
+              ref={contentRef}
+              collapsable={false}
+              style={[
+                styles.scrollContent,
+                {
+                  paddingTop: hero ? SPACING.lg : SPACING.sm,
+                  paddingBottom: SPACING.xl + (hasFooter ? 0 : bottomInset),
+                },
+              ]}
+            >
+              <ScrollToFieldContext value={scrollToField}>{children}</ScrollToFieldContext>
+            </View>
+          </KeyboardAwareScrollView>
         </View>
+      ) : (
+        <View style={[styles.fill, !hasFooter && { paddingBottom: bottomInset }]}>{children}</View>
       )}
       {hasFooter && (
         <KeyboardStickyView
@@ -108,12 +121,13 @@ export function Screen({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
+  fill: { flex: 1 },
+  scrollContainer: { flexGrow: 1 },
   scrollContent: {
     flexGrow: 1,
     gap: SPACING.lg,
     paddingHorizontal: SCREEN_GUTTER,
   },
-  fixedContent: { flex: 1 },
   footer: {
     gap: SPACING.sm,
     paddingHorizontal: SCREEN_GUTTER,

@@ -1,9 +1,7 @@
 import BottomSheet, {
   BottomSheetBackdrop,
-  BottomSheetScrollView,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
-  type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
 import {
   useEffect,
@@ -19,9 +17,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/app-text';
 import { IconButton } from '@/components/ui/icon-button';
-import { DURATION_MS, RADIUS, SCREEN_GUTTER, SPACING } from '@/constants/theme';
+import { SheetBody } from '@/components/ui/sheet-body';
+import { DURATION_MS, RADIUS, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/context/theme-context';
-import { useFocusedInputScrolling } from '@/hooks/use-focused-input-scrolling';
+import { useLayoutSize } from '@/hooks/use-layout-size';
 
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
 const ANIMATION_CONFIG = { duration: DURATION_MS.normal };
@@ -40,6 +39,7 @@ export interface SheetProps {
   subtitle?: string;
   /** `fit` sizes the sheet to its content and scrolls it; `full` is for content with its own list. */
   height?: 'fit' | 'full';
+  /** Pinned under the content. The content can set it instead, with `SheetFooter`. */
   footer?: ReactNode;
   children?: ReactNode;
 }
@@ -60,8 +60,7 @@ export function SheetPanel({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheet>(null);
-  const { scrollRef, contentRef, onLayout } =
-    useFocusedInputScrolling<BottomSheetScrollViewMethods>();
+  const [availableSize, handleLayout] = useLayoutSize();
   const handleHidden = useEffectEvent(onHidden);
   // BottomSheet calls the `onClose` that it had when the animation began, so the event goes through
   // state, where `isOpen` distinguishes a swipe by the user from the end of a requested close.
@@ -87,34 +86,6 @@ export function SheetPanel({
     return () => clearTimeout(timer);
   }, [isOpen]);
 
-  const contentStyle = [
-    styles.content,
-    {
-      paddingBottom: insets.bottom + SPACING.lg,
-      paddingLeft: insets.left + SCREEN_GUTTER,
-      paddingRight: insets.right + SCREEN_GUTTER,
-    },
-  ];
-  const content = (
-    <>
-      <View style={styles.header}>
-        <View style={styles.titles}>
-          <AppText role="heading" variant="heading">
-            {title}
-          </AppText>
-          {subtitle ? (
-            <AppText variant="small" color="textSecondary">
-              {subtitle}
-            </AppText>
-          ) : null}
-        </View>
-        <IconButton icon="close" label="Close" onPress={onClose} />
-      </View>
-      {children}
-      {footer ? <View style={styles.footer}>{footer}</View> : null}
-    </>
-  );
-
   return (
     <KeyboardAvoidingView
       role="dialog"
@@ -126,7 +97,7 @@ export function SheetPanel({
       keyboardVerticalOffset={-insets.bottom}
       style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}
     >
-      <View style={styles.fill}>
+      <View onLayout={handleLayout} style={styles.fill}>
         <BottomSheet
           ref={sheetRef}
           accessible={false}
@@ -145,19 +116,26 @@ export function SheetPanel({
           backgroundComponent={Background}
           handleComponent={Handle}
         >
-          {height === 'full' ? (
-            <View style={[styles.fill, contentStyle]}>{content}</View>
-          ) : (
-            <BottomSheetScrollView
-              ref={scrollRef}
-              onLayout={onLayout}
-              keyboardShouldPersistTaps="handled"
-            >
-              <View ref={contentRef} collapsable={false} style={contentStyle}>
-                {content}
+          <SheetBody
+            isScrolling={height === 'fit'}
+            availableHeight={availableSize?.height ?? Infinity}
+            footer={footer}
+          >
+            <View style={styles.header}>
+              <View style={styles.titles}>
+                <AppText role="heading" variant="heading">
+                  {title}
+                </AppText>
+                {subtitle ? (
+                  <AppText variant="small" color="textSecondary">
+                    {subtitle}
+                  </AppText>
+                ) : null}
               </View>
-            </BottomSheetScrollView>
-          )}
+              <IconButton icon="close" label="Close" onPress={onClose} />
+            </View>
+            {children}
+          </SheetBody>
         </BottomSheet>
       </View>
     </KeyboardAvoidingView>
@@ -205,8 +183,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.borderStrong,
     borderRadius: RADIUS.pill,
   },
-  content: { gap: SPACING.lg },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   titles: { flex: 1 },
-  footer: { gap: SPACING.sm },
 }));

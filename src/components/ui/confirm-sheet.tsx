@@ -37,6 +37,7 @@ export function ConfirmSheet({
       {...sheetProps}
       footer={
         <>
+          {error ? <Notice tone="error" message={error} /> : null}
           <Button
             label={confirmLabel}
             variant={isDestructive ? 'destructive' : 'primary'}
@@ -49,7 +50,6 @@ export function ConfirmSheet({
     >
       <AppText color="textSecondary">{message}</AppText>
       {children}
-      {error ? <Notice tone="error" message={error} /> : null}
     </Sheet>
   );
 }

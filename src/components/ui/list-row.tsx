@@ -10,6 +10,8 @@ import { SPACING } from '@/constants/theme';
 export interface ListRowProps {
   title: string;
   subtitle?: string;
+  /** Truncates the title and the subtitle, each after this many lines. */
+  maxLineCount?: number;
   /** The setting's current value, shown at the end of the row. */
   value?: string;
   /** Replaces the row's texts for a screen reader. */
@@ -23,6 +25,8 @@ export interface ListRowProps {
   isDestructive?: boolean;
   isDisabled?: boolean;
   onPress?: () => void;
+  /** Shown under the subtitle, such as a progress bar or badges. */
+  children?: ReactNode;
 }
 
 export function ListRow(props: ListRowProps): ReactElement {
@@ -33,14 +37,19 @@ export function ListRow(props: ListRowProps): ReactElement {
       {icon && <IconTile icon={icon} tone={isDestructive ? 'error' : 'neutral'} />}
       {props.leading}
       <View style={styles.texts}>
-        <AppText variant="bodyStrong" color={isDestructive ? 'error' : 'text'}>
+        <AppText
+          variant="bodyStrong"
+          color={isDestructive ? 'error' : 'text'}
+          numberOfLines={props.maxLineCount}
+        >
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="small" color="textSecondary">
+          <AppText variant="small" color="textSecondary" numberOfLines={props.maxLineCount}>
             {subtitle}
           </AppText>
         ) : null}
+        {props.children ? <View style={styles.details}>{props.children}</View> : null}
       </View>
       {value ? (
         <AppText color="textSecondary" align="right" numberOfLines={2} style={styles.value}>
@@ -91,5 +100,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
   },
   texts: { flex: 1 },
+  details: { gap: SPACING.xs, marginTop: SPACING.xs },
   value: { maxWidth: '45%' },
 });

@@ -7,6 +7,7 @@ import { Divider } from '@/components/ui/divider';
 import { SPACING } from '@/constants/theme';
 
 interface RowGroupProps {
+  /** For settings, lists of people and sheets. Rows among other content go in a Section instead. */
   title?: string;
   footnote?: string;
   children: ReactNode;

@@ -11,6 +11,7 @@ interface SectionProps {
   children?: ReactNode;
 }
 
+/** Titles content, such as cards, pictures or text. A group of settings or people is a RowGroup. */
 export function Section({ title, action, children }: SectionProps): ReactElement {
   return (
     <View style={styles.section}>

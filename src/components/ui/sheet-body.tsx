@@ -11,8 +11,8 @@ import { useFocusedInputScrolling } from '@/hooks/use-focused-input-scrolling';
 import { useLayoutSize } from '@/hooks/use-layout-size';
 import { useScrollToField } from '@/hooks/use-scroll-to-field';
 
-/** A taller footer, as in landscape with the keyboard open, scrolls with the content. */
-const MAX_PINNED_FOOTER_FRACTION = 0.4;
+/** With less above it, as in landscape with the keyboard open, the footer scrolls with the content. */
+const MIN_HEIGHT_ABOVE_FOOTER = 160;
 
 interface SheetBodyProps {
   isScrolling: boolean;
@@ -35,7 +35,7 @@ export function SheetBody({
   const [footerSize, handleFooterLayout] = useLayoutSize();
   const footer = contentFooter ?? footerProp;
   const footerHeight = footer && footerSize ? footerSize.height : 0;
-  const isPinned = footerHeight - insets.bottom <= availableHeight * MAX_PINNED_FOOTER_FRACTION;
+  const isPinned = availableHeight - insets.top - footerHeight >= MIN_HEIGHT_ABOVE_FOOTER;
   const coveredHeight = isPinned ? footerHeight : 0;
   const viewportRef = useRef<View>(null);
   const { scrollRef, contentRef, onLayout } =

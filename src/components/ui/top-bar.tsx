@@ -11,6 +11,8 @@ const MAX_TITLE_FONT_SCALE = 1.4;
 
 export interface TopBarProps {
   title: string;
+  /** `bodyStrong` suits a screen whose content starts with a large title of its own. */
+  titleVariant?: 'title' | 'bodyStrong';
   subtitle?: string;
   onBack?: () => void;
   /** `close` suits an editor or a form, which is dismissed rather than left. */
@@ -22,6 +24,7 @@ export interface TopBarProps {
 
 export function TopBar({
   title,
+  titleVariant = 'title',
   subtitle,
   onBack,
   backIcon = 'back',
@@ -32,7 +35,7 @@ export function TopBar({
     <>
       <AppText
         role="heading"
-        variant="title"
+        variant={titleVariant}
         numberOfLines={1}
         maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
       >

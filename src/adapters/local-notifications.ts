@@ -1,8 +1,9 @@
 import * as Notifications from 'expo-notifications';
 
+import { getNotificationPermission, requestNotificationPermission } from '@/adapters/notification-permission';
 import type { LocalNotifications } from '@/types/local-notifications';
 
-const CHANNEL_ID = 'timer';
+const CHANNEL = { id: 'timer', name: 'Practice timer' };
 
 // In the foreground the app presents a push itself, so only local notifications are shown.
 Notifications.setNotificationHandler({
@@ -18,16 +19,9 @@ Notifications.setNotificationHandler({
 });
 
 export const localNotifications: LocalNotifications = {
-  async requestPermission() {
-    // Android shows no permission prompt for an app without a channel. On iOS this does nothing.
-    await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
-      name: 'Practice timer',
-      importance: Notifications.AndroidImportance.HIGH,
-    });
-    return (await Notifications.requestPermissionsAsync()).granted;
-  },
+  requestPermission: () => requestNotificationPermission(CHANNEL),
 
-  hasPermission: async () => (await Notifications.getPermissionsAsync()).granted,
+  hasPermission: async () => (await getNotificationPermission()) === 'granted',
 
   async replaceScheduled(notifications) {
     await Notifications.cancelAllScheduledNotificationsAsync();
@@ -38,7 +32,7 @@ export const localNotifications: LocalNotifications = {
           trigger: {
             type: Notifications.SchedulableTriggerInputTypes.DATE,
             date: showAtMs,
-            channelId: CHANNEL_ID,
+            channelId: CHANNEL.id,
           },
         }),
       ),

@@ -1,9 +1,10 @@
 import * as Notifications from 'expo-notifications';
 
+import { getNotificationPermission, requestNotificationPermission } from '@/adapters/notification-permission';
 import type { PushGateway, PushNotification } from '@/types/push';
 
-/** The `defaultChannel` of the expo-notifications plugin in app.json. */
-const CHANNEL_ID = 'team';
+/** The id is the `defaultChannel` of the expo-notifications plugin in app.json. */
+const CHANNEL = { id: 'team', name: 'Team updates' };
 
 /** Returns undefined for a local notification, such as the practice timer's. */
 function readPushNotification(
@@ -18,13 +19,7 @@ function readPushNotification(
 
 export const push: PushGateway = {
   async register() {
-    // Android shows no permission prompt for an app without a channel. On iOS this does nothing.
-    await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
-      name: 'Team updates',
-      importance: Notifications.AndroidImportance.HIGH,
-    });
-    const { granted } = await Notifications.requestPermissionsAsync();
-    if (!granted) return null;
+    if (!(await requestNotificationPermission(CHANNEL))) return null;
     return String((await Notifications.getDevicePushTokenAsync()).data);
   },
 
@@ -49,9 +44,5 @@ export const push: PushGateway = {
     return () => subscriptions.forEach((subscription) => subscription.remove());
   },
 
-  async getPermission() {
-    const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
-    if (granted) return 'granted';
-    return canAskAgain ? 'undetermined' : 'denied';
-  },
+  getPermission: getNotificationPermission,
 };

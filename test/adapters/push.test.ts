@@ -4,6 +4,7 @@ import { push } from '@/adapters/push';
 
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { HIGH: 6 },
+  PermissionStatus: { GRANTED: 'granted' },
   setNotificationChannelAsync: jest.fn(),
   getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
@@ -21,17 +22,28 @@ function buildNotification(trigger, contentData = null) {
 }
 
 test.each([
-  [true, 'device-token'],
-  [false, null],
-])('with permission granted = %s, register gives %s', async (granted, expectedToken) => {
-  Notifications.requestPermissionsAsync.mockResolvedValue({ granted });
+  ['granted', 'device-token'],
+  ['denied', null],
+])('with the permission %s, register resolves to %s', async (status, expectedToken) => {
+  Notifications.requestPermissionsAsync.mockResolvedValue({ status });
   expect(await push.register()).toBe(expectedToken);
 });
 
+test('register creates the Android channel before it prompts', async () => {
+  Notifications.requestPermissionsAsync.mockResolvedValue({ status: 'granted' });
+  await push.register();
+  const [channelCallIndex] = Notifications.setNotificationChannelAsync.mock.invocationCallOrder;
+  const [promptCallIndex] = Notifications.requestPermissionsAsync.mock.invocationCallOrder;
+  expect(channelCallIndex).toBeLessThan(promptCallIndex);
+});
+
 test.each([
-  [{ granted: true }, 'granted'],
-  [{ granted: false, canAskAgain: true }, 'undetermined'],
-  [{ granted: false, canAskAgain: false }, 'denied'],
+  [{ status: 'granted', granted: true, canAskAgain: true }, 'granted'],
+  [{ status: 'undetermined', granted: false, canAskAgain: true }, 'undetermined'],
+  [{ status: 'denied', granted: false, canAskAgain: false }, 'denied'],
+  // Android 13 before the first prompt, then with the permission but notifications switched off.
+  [{ status: 'denied', granted: false, canAskAgain: true }, 'undetermined'],
+  [{ status: 'denied', granted: true, canAskAgain: true }, 'denied'],
 ])('maps the permission %j to %s', async (status, expectedPermission) => {
   Notifications.getPermissionsAsync.mockResolvedValue(status);
   expect(await push.getPermission()).toBe(expectedPermission);
@@ -41,7 +53,6 @@ test.each([
   ['APNs', buildNotification({ type: 'push', payload: data })],
   ['FCM', buildNotification({ type: 'push' }, data)],
 ])('reports and clears the launching tap of a notification from %s', (_name, notification) => {
-  Notifications.clearLastNotificationResponse.mockClear();
   Notifications.getLastNotificationResponse.mockReturnValueOnce({ notification });
   const listener = jest.fn();
   push.onReceive(listener);

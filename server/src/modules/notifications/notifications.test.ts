@@ -83,6 +83,7 @@ describe('messages', () => {
       tokens: ['player'],
       platform: 1,
       topic: 'app.example.drillside',
+      sound: 'default',
       title: team.name,
       message: `${owner.displayName}: Bring water`,
       data: { subject: 'message', teamId: team.id },

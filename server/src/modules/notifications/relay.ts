@@ -37,6 +37,8 @@ function createEntry({ device, title, message, data }: PushNotification, appId?:
     platform: PLATFORM_NUMBERS[device.platform],
     title,
     message: truncateMessage(message),
+    // Without a sound, iOS neither sounds nor vibrates. On Android the channel decides.
+    sound: device.platform === 'ios' ? 'default' : undefined,
     data: pushDataSchema.encode(data),
     // The APNs topic is the bundle identifier: the app id without its team prefix.
     topic: device.platform === 'ios' ? appId?.slice(appId.indexOf('.') + 1) : undefined,

@@ -1,6 +1,9 @@
 import * as Notifications from 'expo-notifications';
 
-import { getNotificationPermission, requestNotificationPermission } from '@/adapters/notification-permission';
+import {
+  getNotificationPermission,
+  requestNotificationPermission,
+} from '@/adapters/notification-permission';
 import type { LocalNotifications } from '@/types/local-notifications';
 
 const CHANNEL = { id: 'timer', name: 'Practice timer' };

@@ -4,7 +4,7 @@ export const openSocket: OpenSocket = (url, protocols, listener) => {
   const socket = new WebSocket(url, protocols);
   socket.onopen = () => listener.onOpen();
   socket.onmessage = (event) => listener.onMessage(String(event.data));
-  socket.onclose = (event) => listener.onClose(event.code);
+  socket.onclose = () => listener.onClose();
   return {
     send: (text) => socket.send(text),
     close() {

@@ -1,6 +1,9 @@
 import * as Notifications from 'expo-notifications';
 
-import { getNotificationPermission, requestNotificationPermission } from '@/adapters/notification-permission';
+import {
+  getNotificationPermission,
+  requestNotificationPermission,
+} from '@/adapters/notification-permission';
 import type { PushGateway, PushNotification } from '@/types/push';
 
 /** The id is the `defaultChannel` of the expo-notifications plugin in app.json. */

@@ -2,7 +2,7 @@ export interface SocketListener {
   onOpen(): void;
   onMessage(text: string): void;
   /** Also called when the connection could not be established. */
-  onClose(code: number): void;
+  onClose(): void;
 }
 
 export interface Socket {

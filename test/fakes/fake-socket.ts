@@ -12,8 +12,6 @@ import type { OpenSocket, SocketListener } from '@/types/socket';
 import type { FakeState } from './route';
 import { findRole } from './routes/teams';
 
-const ABNORMAL_CLOSURE = 1006;
-
 /** The server's side of the chat: its messages, and sockets that replay the protocol's frames. */
 export function createFakeChat(getState: () => FakeState) {
   const messages: Message[] = [];
@@ -77,7 +75,7 @@ export function createFakeChat(getState: () => FakeState) {
   }
 
   function dropSocket(listener: SocketListener) {
-    if (sockets.delete(listener)) listener.onClose(ABNORMAL_CLOSURE);
+    if (sockets.delete(listener)) listener.onClose();
   }
 
   const openSocket: OpenSocket = (url, [, token = ''], listener) => {

@@ -52,11 +52,14 @@ export function applyDeletion(thread: Thread, messageId: string, deletionNumber:
 
 /**
  * Replaces the messages after `after` with the last page of the server's history, and keeps what
- * the socket delivered while that page was in transit.
+ * the socket delivered while that page was in transit. Earlier messages get current report flags.
  */
 export function mergeCatchUpPage(thread: Thread, after: number, page: MessagePage): Thread {
+  const reportedIds = new Set(page.reportedIds);
   const messages = [
-    ...thread.messages.filter((message) => message.sequenceNumber <= after),
+    ...thread.messages
+      .filter((message) => message.sequenceNumber <= after)
+      .map((message) => ({ ...message, isReported: reportedIds.has(message.id) })),
     ...page.data,
     ...thread.messages.filter((message) => message.sequenceNumber > page.latestSequenceNumber),
   ];

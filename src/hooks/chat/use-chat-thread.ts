@@ -45,7 +45,7 @@ export function useChatThread(teamId: string, isScreenFocused: boolean): ChatThr
     setVisit({ isReading, firstUnreadId: isReading ? firstUnreadId : visit.firstUnreadId });
   }
 
-  useEffect(() => teamChat.retainHistory(), [teamChat]);
+  useEffect(() => teamChat.thread.retainHistory(), [teamChat]);
 
   useEffect(() => {
     if (isReading) teamChat.thread.markRead();

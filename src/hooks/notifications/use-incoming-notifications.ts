@@ -20,7 +20,7 @@ export function useIncomingNotifications(onOpen: (data: PushData) => void): void
   const handleNotification = useEffectEvent(({ title, body, data, isTapped }: PushNotification) => {
     const { data: target } = zPushData.safeParse(data);
     const isMessage = target?.subject === 'message';
-    if (!isMessage) void invalidateItems(queryClient);
+    if (!isMessage) invalidateItems(queryClient);
 
     if (isTapped) {
       if (target) onOpen(target);

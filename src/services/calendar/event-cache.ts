@@ -1,6 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query';
 
-import type { CalendarEvent, Hub, Rsvp, RsvpStatus } from '@/contracts/api.gen';
+import type { CalendarEvent, Hub, Rsvp, RsvpsChangedFrame, RsvpStatus } from '@/contracts/api.gen';
 import { calendarKeys } from '@/services/calendar/calendar-keys';
 import { teamKeys } from '@/services/teams/team-keys';
 
@@ -32,7 +32,6 @@ export function findCachedEvent(
     .find(({ id }) => id === eventId);
 }
 
-/** Shows a stored change at once, then refetches whatever else the server changed with it. */
 function updateEventLists(queryClient: QueryClient, teamId: string, update: EventsUpdater): void {
   queryClient.setQueriesData<CalendarEvent[]>(
     { queryKey: calendarKeys.lists(teamId) },
@@ -46,6 +45,26 @@ function updateEventLists(queryClient: QueryClient, teamId: string, update: Even
         upcomingEvents: update(hub.upcomingEvents).filter(({ isCancelled }) => !isCancelled),
       },
   );
+}
+
+/** Merges `changes` into the event's own query, the lists and the Hub. */
+function patchEvent(
+  queryClient: QueryClient,
+  teamId: string,
+  eventId: string,
+  changes: Partial<CalendarEvent>,
+): void {
+  queryClient.setQueryData<CalendarEvent>(
+    calendarKeys.event(teamId, eventId),
+    (event) => event && { ...event, ...changes },
+  );
+  updateEventLists(queryClient, teamId, (events) =>
+    events.map((event) => (event.id === eventId ? { ...event, ...changes } : event)),
+  );
+}
+
+/** A write can also change other events of a series, counts and the team cards. */
+function invalidateTeams(queryClient: QueryClient): void {
   void queryClient.invalidateQueries({ queryKey: teamKeys.all });
 }
 
@@ -56,24 +75,31 @@ export function cacheEvent(queryClient: QueryClient, event: CalendarEvent): void
       (a, b) => Date.parse(a.startsAt) - Date.parse(b.startsAt),
     ),
   );
+  invalidateTeams(queryClient);
 }
 
 export function removeCachedEvent(queryClient: QueryClient, event: CalendarEvent): void {
   updateEventLists(queryClient, event.teamId, (events) =>
     events.filter(({ id }) => id !== event.id),
   );
+  invalidateTeams(queryClient);
 }
 
 export function cacheRsvp(queryClient: QueryClient, storedRsvp: StoredRsvp): void {
   const { teamId, eventId, userId, isOwn, status } = storedRsvp;
-  const applyRsvp = (event: CalendarEvent): CalendarEvent =>
-    isOwn && event.id === eventId ? { ...event, rsvpStatus: status } : event;
   queryClient.setQueryData<Rsvp[]>(calendarKeys.rsvps(teamId, eventId), (rsvps) =>
     rsvps?.map((rsvp) => (rsvp.userId === userId ? { ...rsvp, status } : rsvp)),
   );
-  queryClient.setQueryData<CalendarEvent>(
-    calendarKeys.event(teamId, eventId),
-    (event) => event && applyRsvp(event),
-  );
-  updateEventLists(queryClient, teamId, (events) => events.map(applyRsvp));
+  if (isOwn) patchEvent(queryClient, teamId, eventId, { rsvpStatus: status });
+  invalidateTeams(queryClient);
+}
+
+/** Sends a request only where a coach has the event's names on screen. */
+export function cacheRsvpCounts(
+  queryClient: QueryClient,
+  teamId: string,
+  { eventId, rsvpCounts }: RsvpsChangedFrame,
+): void {
+  patchEvent(queryClient, teamId, eventId, { rsvpCounts });
+  void queryClient.invalidateQueries({ queryKey: calendarKeys.rsvps(teamId, eventId) });
 }

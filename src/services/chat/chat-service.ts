@@ -10,7 +10,6 @@ import type { Session } from '@/services/account/session';
 import type { UserScopedService } from '@/services/account/user-scoped-service';
 import { createTeamChat, type TeamChat, type TeamChatOptions } from '@/services/chat/team-chat';
 import { getThreadKey } from '@/services/chat/thread-cache';
-import { invalidateItems } from '@/services/library/item-cache';
 import { createRecordStore, type RecordStore } from '@/services/storage/record-store';
 
 /** Text that was typed and not sent. `id` is the team's. */
@@ -54,8 +53,6 @@ export function createChatService(options: ChatServiceOptions): ChatService {
         queryClient,
         adapters,
         outbox,
-        // A change of role also changes which items the user may read.
-        onTeamChange: () => void invalidateItems(queryClient),
       });
     chats.set(teamId, chat);
     return chat;
@@ -79,6 +76,9 @@ export function createChatService(options: ChatServiceOptions): ChatService {
       }
       for (const { id, teamId } of outbox.list()) {
         if (!teamIds.includes(teamId)) void outbox.remove(id);
+      }
+      for (const { id } of composerDrafts.list()) {
+        if (!teamIds.includes(id)) void composerDrafts.remove(id);
       }
       memberTeamIds = teamIds;
       updateConnections();

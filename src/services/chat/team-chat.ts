@@ -1,28 +1,16 @@
 import type { QueryClient } from '@tanstack/react-query';
 
 import type { ServerFrame } from '@/contracts/api.gen';
-import { LIMITS } from '@/contracts/limits.gen';
-import {
-  getDeliveryStatus,
-  type MessageContent,
-  type OutgoingMessage,
-  selectTeamQueue,
-} from '@/domain/chat/outgoing-message';
-import {
-  appendMessage,
-  applyDeletion,
-  markMessagesDeleted,
-  trimThread,
-} from '@/domain/chat/thread';
+import type { MessageContent, OutgoingMessage } from '@/domain/chat/outgoing-message';
+import { applyDeletion, markMessagesDeleted } from '@/domain/chat/thread';
 import { isUnavailableError } from '@/services/api/api-error';
 import type { Api } from '@/services/api/create-api';
 import { unwrap } from '@/services/api/unwrap';
+import { cacheRsvpCounts } from '@/services/calendar/event-cache';
 import { createChatSocket } from '@/services/chat/chat-socket';
-import {
-  createThreadCache,
-  RECENT_MESSAGE_COUNT,
-  type ThreadCache,
-} from '@/services/chat/thread-cache';
+import { createTeamOutbox } from '@/services/chat/team-outbox';
+import { createThreadCache, type ThreadCache } from '@/services/chat/thread-cache';
+import { invalidateItems } from '@/services/library/item-cache';
 import type { RecordStore } from '@/services/storage/record-store';
 import type { Adapters } from '@/types/adapters';
 
@@ -34,16 +22,12 @@ export interface TeamChatOptions {
   queryClient: QueryClient;
   adapters: Pick<Adapters, 'openSocket' | 'createUuid'>;
   outbox: RecordStore<OutgoingMessage>;
-  /** The team changed, a notice arrived, or the server no longer lets the user read the chat. */
-  onTeamChange: () => void;
 }
 
 export interface TeamChat {
   thread: ThreadCache;
   connect(): void;
   disconnect(): void;
-  /** Keeps loaded history in memory until the returned function is called. */
-  retainHistory(): () => void;
   /** Rejects with StorageWriteError when the message is queued in memory only. */
   sendMessage(content: MessageContent): Promise<void>;
   /** Moves a refused message to the end of the queue. */
@@ -53,104 +37,64 @@ export interface TeamChat {
 
 /** Connects one team's socket to its thread and its part of the outbox. */
 export function createTeamChat(options: TeamChatOptions): TeamChat {
-  const { teamId, api, queryClient, adapters, outbox, onTeamChange } = options;
+  const { teamId, api, queryClient, adapters, outbox } = options;
   const thread = createThreadCache(api, queryClient, teamId);
-  let isHistoryRetained = false;
-
   const socket = createChatSocket({
     url: options.socketUrl,
     getToken: options.getToken,
     openSocket: adapters.openSocket,
     onOpen() {
-      listQueue()
-        .filter((message) => getDeliveryStatus(message) === 'pending')
-        .forEach(transmitMessage);
+      teamOutbox.resendPendingMessages();
       void catchUp();
     },
     onFrame(frame) {
       handleFrame(frame);
-      removeDeliveredMessages();
+      teamOutbox.removeDeliveredMessages(thread.get()?.sequenceNumber ?? 0);
     },
     // A WebSocket hides the status of a refused handshake; an HTTP request reveals it.
     onDrop: () => void catchUp(),
   });
-
-  function listQueue(): OutgoingMessage[] {
-    return selectTeamQueue(outbox.list(), teamId);
-  }
-
-  function transmitMessage({ id, body, itemRef }: OutgoingMessage): void {
-    socket.sendFrame({ type: 'message:send', clientId: id, body, itemRef });
-  }
-
-  function enqueueMessage(id: string, { body, itemRef }: MessageContent): Promise<void> {
-    const queueIndex = (listQueue().at(-1)?.queueIndex ?? 0) + 1;
-    const message = { id, teamId, queueIndex, createdAt: new Date().toISOString(), body, itemRef };
-    const write = outbox.put(message);
-    transmitMessage(message);
-    return write;
-  }
-
-  function recordResponse(clientId: string, response: Partial<OutgoingMessage>): void {
-    const message = outbox.get(clientId);
-    // Without this record, a restart resends the message and gets the same response.
-    if (message) outbox.put({ ...message, ...response }).catch(() => undefined);
-  }
-
-  /** An acknowledged message stays in the outbox, and on screen, until the thread has it. */
-  function removeDeliveredMessages(): void {
-    const latestNumber = thread.get()?.sequenceNumber ?? 0;
-    for (const { id, sequenceNumber = Infinity } of listQueue()) {
-      if (sequenceNumber <= latestNumber) void outbox.remove(id);
-    }
-  }
+  const teamOutbox = createTeamOutbox(outbox, teamId, socket);
 
   async function catchUp(): Promise<void> {
     const previousNumber = thread.get()?.sequenceNumber ?? Infinity;
     await thread.catchUp();
-    removeDeliveredMessages();
-    const hasNewNotice = thread
-      .get()
-      ?.messages.some(
-        ({ kind, sequenceNumber }) => kind === 'notice' && sequenceNumber > previousNumber,
-      );
+    const { messages = [], sequenceNumber = 0 } = thread.get() ?? {};
+    teamOutbox.removeDeliveredMessages(sequenceNumber);
+
+    // A missed notice implies a missed `team:changed`, which the server does not replay.
+    const hasMissedNotice = messages.some(
+      (message) => message.kind === 'notice' && message.sequenceNumber > previousNumber,
+    );
     const error = queryClient.getQueryState(thread.queryOptions.queryKey)?.error;
-    if (hasNewNotice || isUnavailableError(error)) onTeamChange();
+    if (hasMissedNotice || isUnavailableError(error)) invalidateItems(queryClient);
   }
 
   function catchUpIfBehind({ sequenceNumber = 0, deletionNumber = 0 }): void {
     const cached = thread.get();
-    if (
-      !cached ||
-      cached.sequenceNumber < sequenceNumber ||
-      cached.deletionNumber < deletionNumber
-    ) {
-      void catchUp();
-    }
+    const isCurrent =
+      cached && cached.sequenceNumber >= sequenceNumber && cached.deletionNumber >= deletionNumber;
+    if (!isCurrent) void catchUp();
   }
 
   function handleFrame(frame: ServerFrame): void {
     switch (frame.type) {
       case 'message:ack':
-        return recordResponse(frame.clientId, { sequenceNumber: frame.sequenceNumber });
+        return teamOutbox.recordResponse(frame.clientId, { sequenceNumber: frame.sequenceNumber });
       case 'message:error':
-        return recordResponse(frame.clientId ?? '', { errorCode: frame.code });
+        return teamOutbox.recordResponse(frame.clientId ?? '', { errorCode: frame.code });
       case 'message:new':
-        thread.update((cached) =>
-          trimThread(
-            appendMessage(cached, frame.message),
-            isHistoryRetained ? Infinity : LIMITS.pageMaxSize,
-          ),
-        );
-        if (frame.message.kind === 'notice') onTeamChange();
+        thread.addMessage(frame.message);
         return catchUpIfBehind(frame.message);
       case 'message:deleted':
         thread.update((cached) => applyDeletion(cached, frame.id, frame.deletionNumber));
         return catchUpIfBehind(frame);
       case 'team:changed':
-        // An author may have changed their name or deleted their account.
+        // An author's name may have changed, and a new role changes which items the user may read.
         void catchUp();
-        return onTeamChange();
+        return invalidateItems(queryClient);
+      case 'rsvps:changed':
+        return cacheRsvpCounts(queryClient, teamId, frame);
       case 'reports:changed':
         return void catchUp();
       case 'heartbeat':
@@ -162,21 +106,10 @@ export function createTeamChat(options: TeamChatOptions): TeamChat {
     thread,
     connect: socket.connect,
     disconnect: socket.disconnect,
-    retainHistory() {
-      isHistoryRetained = true;
-      return () => {
-        isHistoryRetained = false;
-        thread.update((cached) =>
-          cached.readSequenceNumber < cached.sequenceNumber
-            ? trimThread(cached, LIMITS.pageMaxSize)
-            : trimThread(cached, RECENT_MESSAGE_COUNT),
-        );
-      };
-    },
-    sendMessage: (content) => enqueueMessage(adapters.createUuid(), content),
+    sendMessage: (content) => teamOutbox.enqueueMessage(adapters.createUuid(), content),
     async retryMessage(clientId) {
       const message = outbox.get(clientId);
-      if (message) await enqueueMessage(clientId, message);
+      if (message) await teamOutbox.enqueueMessage(clientId, message);
     },
     async deleteMessage(id) {
       await unwrap(api.DELETE('/messages/{id}', { params: { path: { id } } }));

@@ -1,18 +1,20 @@
 import type { QueryClient, QueryFunctionContext } from '@tanstack/react-query';
 
-import type { MessagePage, operations } from '@/contracts/api.gen';
+import type { Message, MessagePage, operations } from '@/contracts/api.gen';
 import { LIMITS } from '@/contracts/limits.gen';
 import {
+  appendMessage,
   createThread,
   mergeCatchUpPage,
   prependOlderPage,
   type Thread,
+  trimThread,
 } from '@/domain/chat/thread';
 import type { Api } from '@/services/api/create-api';
 import { unwrap } from '@/services/api/unwrap';
 
-/** A catch-up reads these again, because no frame carries a changed name, report flag or card. */
-export const RECENT_MESSAGE_COUNT = 50;
+/** A catch-up reads these again, because no frame carries a changed author name. */
+const RECENT_MESSAGE_COUNT = 50;
 
 type MessageQuery = operations['listMessages']['parameters']['query'];
 
@@ -24,6 +26,10 @@ export interface ThreadCache {
   };
   get(): Thread | undefined;
   update(change: (thread: Thread) => Thread): void;
+  /** Adds the message of a frame, and drops the oldest beyond one page unless history is retained. */
+  addMessage(message: Message): void;
+  /** Keeps loaded history in memory until the returned function is called. */
+  retainHistory(): () => void;
   /** Fetches what was missed. Never rejects: the query holds the error. */
   catchUp(): Promise<void>;
   loadOlderMessages(): Promise<void>;
@@ -39,6 +45,7 @@ export function createThreadCache(api: Api, queryClient: QueryClient, teamId: st
   const path = { id: teamId };
   let runningCatchUp: Promise<void> | undefined;
   let isCatchUpRequested = false;
+  let isHistoryRetained = false;
 
   function get(): Thread | undefined {
     return queryClient.getQueryData<Thread>(queryKey);
@@ -66,7 +73,7 @@ export function createThreadCache(api: Api, queryClient: QueryClient, teamId: st
 
     const after = Math.max(0, cached.sequenceNumber - RECENT_MESSAGE_COUNT);
     const page = await fetchPage({ after, afterDeletion: cached.deletionNumber }, signal);
-    // A server behind the phone has been restored from a backup, which invalidates the cached sequence numbers.
+    // A server that is behind was restored from a backup, which invalidates the cached numbers.
     if (page.latestSequenceNumber < cached.sequenceNumber) {
       return createThread(await fetchPage({}, signal));
     }
@@ -96,6 +103,20 @@ export function createThreadCache(api: Api, queryClient: QueryClient, teamId: st
     queryOptions,
     get,
     update,
+    addMessage(message) {
+      const maxCount = isHistoryRetained ? Infinity : LIMITS.pageMaxSize;
+      update((thread) => trimThread(appendMessage(thread, message), maxCount));
+    },
+    retainHistory() {
+      isHistoryRetained = true;
+      return () => {
+        isHistoryRetained = false;
+        update((thread) => {
+          const hasUnread = thread.readSequenceNumber < thread.sequenceNumber;
+          return trimThread(thread, hasUnread ? LIMITS.pageMaxSize : RECENT_MESSAGE_COUNT);
+        });
+      };
+    },
     catchUp() {
       isCatchUpRequested = true;
       return (runningCatchUp ??= runCatchUps());

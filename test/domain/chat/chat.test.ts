@@ -40,6 +40,7 @@ function buildPage(data, latestSequenceNumber) {
     data,
     nextCursor: null,
     deletedIds: [],
+    reportedIds: [],
     latestSequenceNumber,
     latestDeletionNumber: 0,
     readSequenceNumber: 0,

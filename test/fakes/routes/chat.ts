@@ -16,6 +16,7 @@ export const chatRoutes: FakeRoutes = {
       data: query.has('after') ? matches.slice(0, limit) : matches.slice(-limit),
       nextCursor: matches.length > limit ? 'next-page' : null,
       deletedIds: query.has('after') ? deletedIds.slice(Number(query.get('afterDeletion'))) : [],
+      reportedIds: messages.filter(({ isReported }) => isReported).map(({ id }) => id),
       latestSequenceNumber: messages.length,
       latestDeletionNumber: deletedIds.length,
       readSequenceNumber: chat.readCursors.get(`${team.id}/${user.id}`) ?? 0,

@@ -2,10 +2,13 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { LIMITS } from '@/contracts/limits.gen';
 import { getDeliveryStatus } from '@/domain/chat/outgoing-message';
+import { calendarKeys } from '@/services/calendar/calendar-keys';
+import { teamKeys } from '@/services/teams/team-keys';
 
 import { createFakeApi } from '../../fakes/fake-api';
 import { addTeam } from '../../fakes/routes/teams';
 import { buildUser } from '../../support/builders';
+import { buildEvent } from '../../support/calendar-builders';
 import { startTestApp } from '../../support/test-app';
 
 const MAX_RETRY_DELAY_MS = 8000;
@@ -108,6 +111,13 @@ describe('the outbox', () => {
       [],
     ]);
   });
+});
+
+test('leaving a team drops the text that was typed for it', async () => {
+  const { services, team } = await startChat();
+  await services.chat.composerDrafts.put({ id: team.id, body: 'See you' });
+  services.chat.setTeams([]);
+  expect(services.chat.composerDrafts.list()).toEqual([]);
 });
 
 describe('the socket', () => {
@@ -239,12 +249,37 @@ test('a team change replaces the name of an author who deleted their account', a
   expect(thread.get()?.messages).toMatchObject([{ authorName: 'Deleted user' }]);
 });
 
-test("a notice invalidates the team's queries", async () => {
+test('a report flags a loaded message that is older than those a catch-up reads again', async () => {
+  const app = await startChat(createBodies(80));
+  app.server.listMessages(app.team.id)[0].isReported = true;
+  app.server.broadcastFrame(app.team.id, { type: 'reports:changed' });
+  await advanceTime();
+  expect(app.teamChat.thread.get().messages[0].isReported).toBe(true);
+});
+
+test("a notice that was missed offline invalidates the team's queries", async () => {
   const app = await startChat();
   const { queryClient } = app.services;
-  const queryKey = ['teams', app.team.id, 'hub'];
+  const queryKey = teamKeys.hub(app.team.id);
   queryClient.setQueryData(queryKey, {});
+  app.device.setOnline(false);
   app.server.postMessage(app.team.id, teammate, 'Practice is cancelled.', { kind: 'notice' });
+  app.device.setOnline(true);
   await advanceTime();
   expect(queryClient.getQueryState(queryKey).isInvalidated).toBe(true);
+});
+
+test("a teammate's answer updates the cached counts without invalidating the calendar", async () => {
+  const app = await startChat();
+  const { queryClient } = app.services;
+  const queryKey = calendarKeys.recent(app.team.id);
+  const event = buildEvent({ teamId: app.team.id });
+  queryClient.setQueryData(queryKey, [event]);
+  const rsvpCounts = { yes: 1, maybe: 0, no: 0, unanswered: 3 };
+  app.server.broadcastFrame(app.team.id, { type: 'rsvps:changed', eventId: event.id, rsvpCounts });
+  await advanceTime();
+  expect(queryClient.getQueryState(queryKey)).toMatchObject({
+    data: [{ rsvpCounts }],
+    isInvalidated: false,
+  });
 });

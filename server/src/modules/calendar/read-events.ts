@@ -21,7 +21,8 @@ const PLANNED_EVENT_HISTORY_DAYS = 90;
 
 const sortColumns = [events.startsAt, events.id];
 
-const rsvpCounts = sql<CalendarEvent['rsvpCounts']>`(
+/** A column for a query on `events`. */
+export const rsvpCounts = sql<CalendarEvent['rsvpCounts']>`(
   select json_build_object(
     'yes', count(*) filter (where rsvp.status = 'yes'),
     'no', count(*) filter (where rsvp.status = 'no'),

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { addPlayer, createTeamWithMembers } from '../../../test/builders.js';
 import { createEvent, getEvent } from '../../../test/calendar-builders.js';
+import { openChat } from '../../../test/chat-socket.js';
 import { expectProblem, expectStatus, getJson } from '../../../test/client.js';
 import { setUpTestServer } from '../../../test/test-server.js';
 
@@ -41,6 +42,18 @@ describe('RSVP', () => {
       maybe: 1,
       unanswered: 1,
     });
+  });
+
+  test("sends the new counts, without names, to the team's sockets", async () => {
+    const chat = await openChat(server, await addPlayer(server, team), team);
+    await putRsvp(player, 'yes');
+    expect(await chat.waitForFrames('rsvps:changed')).toEqual([
+      {
+        type: 'rsvps:changed',
+        eventId: event.id,
+        rsvpCounts: { yes: 1, no: 0, maybe: 0, unanswered: 1 },
+      },
+    ]);
   });
 
   test('lists who has and has not answered', async () => {

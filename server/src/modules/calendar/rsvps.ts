@@ -1,8 +1,8 @@
 import { and, eq } from 'drizzle-orm';
 import type { Database } from '../../db/client.js';
 import { users } from '../../db/schema/accounts.js';
-import { rsvps } from '../../db/schema/calendar.js';
-import { memberships } from '../../db/schema/teams.js';
+import { events, rsvps } from '../../db/schema/calendar.js';
+import { memberships, teams } from '../../db/schema/teams.js';
 import { ApiError } from '../../lib/api-error.js';
 import {
   createKeysetCondition,
@@ -10,10 +10,27 @@ import {
   type Page,
   type PageQuery,
 } from '../../lib/pagination.js';
+import { publishRsvpChange } from '../chat/signals.js';
 import { isCoachRole, requireTeamCoach, requireTeamMember } from '../teams/guards.js';
 import { getMembership } from '../teams/members.js';
 import { requireEvent } from './guards.js';
+import { rsvpCounts } from './read-events.js';
 import type { Rsvp, RsvpBody } from './schemas.js';
+
+/** The event's lock orders concurrent calls, so that the last frame has the latest counts. */
+async function publishRsvpCounts(database: Database, eventId: string): Promise<void> {
+  await database.transaction(async (transaction) => {
+    const isEvent = eq(events.id, eventId);
+    await transaction.select({ id: events.id }).from(events).where(isEvent).for('no key update');
+    // Without a join, Drizzle omits the table names that the correlated subquery needs.
+    const [event] = await transaction
+      .select({ teamId: teams.id, rsvpCounts })
+      .from(events)
+      .innerJoin(teams, eq(teams.id, events.teamId))
+      .where(isEvent);
+    if (event) await publishRsvpChange(transaction, { eventId, ...event });
+  });
+}
 
 export async function setRsvp(
   database: Database,
@@ -34,6 +51,7 @@ export async function setRsvp(
     .insert(rsvps)
     .values({ eventId, teamId, userId, status })
     .onConflictDoUpdate({ target: [rsvps.eventId, rsvps.userId], set: { status } });
+  await publishRsvpCounts(database, eventId);
 }
 
 /** Every member of the team, with status null for those who have not answered. */

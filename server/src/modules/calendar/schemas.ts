@@ -8,6 +8,10 @@ import { teamRoleSchema } from '../teams/schemas.js';
 const eventTypeSchema = z.enum(eventTypeEnum.enumValues).meta({ id: 'EventType' });
 const rsvpStatusSchema = z.enum(rsvpStatusEnum.enumValues).meta({ id: 'RsvpStatus' });
 
+export const rsvpCountsSchema = z
+  .object({ yes: z.int(), no: z.int(), maybe: z.int(), unanswered: z.int() })
+  .describe("Of the team's players");
+
 const dateTimeSchema = z.iso.datetime({ local: true, offset: true });
 
 const eventTimeSchema = z
@@ -47,9 +51,7 @@ export const calendarEventSchema = z
     planTitle: z.string().nullable().describe('Null unless the caller may read the linked plan'),
     isCancelled: z.boolean(),
     rsvpStatus: rsvpStatusSchema.nullable().describe("The caller's answer"),
-    rsvpCounts: z
-      .object({ yes: z.int(), no: z.int(), maybe: z.int(), unanswered: z.int() })
-      .describe("Of the team's players"),
+    rsvpCounts: rsvpCountsSchema,
   })
   .meta({ id: 'CalendarEvent' });
 

@@ -3,6 +3,7 @@ import { messageKindEnum } from '../../db/schema/chat.js';
 import { createPageSchema, pageQuerySchema } from '../../lib/pagination.js';
 import { createTextSchema, idSchema } from '../../lib/schemas.js';
 import { LIMITS } from '../../limits.js';
+import { rsvpCountsSchema } from '../calendar/schemas.js';
 import { itemTypeSchema } from '../items/schemas/content.js';
 
 const counterSchema = z.int32().min(0);
@@ -45,6 +46,9 @@ export const messagePageSchema = createPageSchema(messageSchema)
     deletedIds: z
       .array(idSchema)
       .describe('With `after`: the messages up to it that were deleted after `afterDeletion`'),
+    reportedIds: z
+      .array(idSchema)
+      .describe("With `after`, for a coach: all of the team's messages that have an open report"),
     latestSequenceNumber: counterSchema,
     latestDeletionNumber: counterSchema,
     readSequenceNumber: counterSchema,
@@ -97,6 +101,10 @@ const teamChangedFrameSchema = z
   .object({ type: z.literal('team:changed') })
   .meta({ id: 'TeamChangedFrame' });
 
+const rsvpsChangedFrameSchema = z
+  .object({ type: z.literal('rsvps:changed'), eventId: idSchema, rsvpCounts: rsvpCountsSchema })
+  .meta({ id: 'RsvpsChangedFrame' });
+
 const reportsChangedFrameSchema = z
   .object({ type: z.literal('reports:changed') })
   .meta({ id: 'ReportsChangedFrame' });
@@ -116,6 +124,7 @@ export const serverFrameSchema = z
     messageNewFrameSchema,
     messageDeletedFrameSchema,
     teamChangedFrameSchema,
+    rsvpsChangedFrameSchema,
     reportsChangedFrameSchema,
     heartbeatFrameSchema,
   ])
@@ -126,4 +135,5 @@ export type MessagePage = z.infer<typeof messagePageSchema>;
 export type MessageQuery = z.infer<typeof messageQuerySchema>;
 export type MessageSendFrame = z.infer<typeof messageSendFrameSchema>;
 export type MessageErrorFrame = z.infer<typeof messageErrorFrameSchema>;
+export type RsvpsChangedFrame = z.infer<typeof rsvpsChangedFrameSchema>;
 export type ServerFrame = z.infer<typeof serverFrameSchema>;

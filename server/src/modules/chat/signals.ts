@@ -2,6 +2,7 @@ import { and, eq, sql } from 'drizzle-orm';
 import type { Executor } from '../../db/client.js';
 import { memberships } from '../../db/schema/teams.js';
 import { isCoachMembership } from '../teams/guards.js';
+import type { RsvpsChangedFrame } from './schemas.js';
 import type { ThreadAdvance } from './thread-positions.js';
 
 export const CHAT_CHANNEL = 'chat';
@@ -14,7 +15,8 @@ export type SocketFilter =
 export type ChatSignal =
   | { type: 'advanced'; positions: ThreadAdvance[] }
   | { type: 'revoked'; filter: SocketFilter }
-  | { type: 'team_changed'; teamId: string }
+  // `frame` replaces `team:changed` with a frame that needs no refetch.
+  | { type: 'team_changed'; teamId: string; frame?: RsvpsChangedFrame }
   | { type: 'reports_changed'; teamId: string; coachId: string };
 
 /** Reaches every process, this one included. Inside a transaction it is sent on commit. */
@@ -30,6 +32,15 @@ export async function revokeSockets(executor: Executor, filter: SocketFilter): P
 /** Tells the team's open apps to refetch its settings, roster and calendar, on commit. */
 export async function publishTeamChange(executor: Executor, teamId: string): Promise<void> {
   await publishSignal(executor, { type: 'team_changed', teamId });
+}
+
+/** Sends an event's RSVP counts to the team's open apps, on commit. */
+export async function publishRsvpChange(
+  executor: Executor,
+  { teamId, ...change }: Omit<RsvpsChangedFrame, 'type'> & { teamId: string },
+): Promise<void> {
+  const frame = { type: 'rsvps:changed', ...change } as const;
+  await publishSignal(executor, { type: 'team_changed', teamId, frame });
 }
 
 /** Calls `publishTeamChange` for each team of `userId`. */

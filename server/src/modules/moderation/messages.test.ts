@@ -37,6 +37,13 @@ describe('a reported message', () => {
     expect((await getMessagePage(owner, team)).data).toMatchObject([{ isReported: false }]);
   });
 
+  test('is named in the catch-up of a coach, and not in that of a player', async () => {
+    const { team, owner, player, messageId } = await createReportedMessage();
+    await createReportedMessage();
+    expect((await getMessagePage(owner, team, 'after=1')).reportedIds).toEqual([messageId]);
+    expect((await getMessagePage(player, team, 'after=1')).reportedIds).toEqual([]);
+  });
+
   test("is announced on the coaches' sockets only, as is the report's withdrawal", async () => {
     const { team, owner, staff, player } = await createTeamWithMembers(server);
     const [{ id }] = await postMessages(server, staff, team, ['Rude']);

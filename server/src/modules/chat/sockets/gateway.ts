@@ -92,23 +92,27 @@ export class ChatGateway {
     this.publisher.publishCommit({ teamId, firstSequenceNumber, lastSequenceNumber });
   }
 
+  /** Ignores an unknown type, which a newer process can send during an update. */
   private handleSignal(signal: ChatSignal): void {
-    if (signal.type === 'advanced') {
-      this.advanceRooms(signal.positions);
-      return;
+    switch (signal.type) {
+      case 'advanced':
+        return this.advanceRooms(signal.positions);
+      case 'revoked':
+        return this.revokeConnections(signal.filter);
+      case 'team_changed':
+        return this.rooms
+          .get(signal.teamId)
+          ?.broadcastFrame(signal.frame ?? { type: 'team:changed' });
+      case 'reports_changed':
+        return this.rooms
+          .get(signal.teamId)
+          ?.broadcastFrame({ type: 'reports:changed' }, signal.coachId);
     }
-    if (signal.type === 'team_changed') {
-      this.rooms.get(signal.teamId)?.broadcastTeamChange();
-      return;
-    }
-    if (signal.type === 'reports_changed') {
-      this.rooms.get(signal.teamId)?.sendReportChange(signal.coachId);
-      return;
-    }
+  }
+
+  private revokeConnections(filter: SocketFilter): void {
     for (const connection of this.listConnections()) {
-      if (matchesFilter(connection.identity, signal.filter)) {
-        connection.abort(CLOSE_CODE.accessRevoked);
-      }
+      if (matchesFilter(connection.identity, filter)) connection.abort(CLOSE_CODE.accessRevoked);
     }
   }
 

@@ -2,6 +2,7 @@ import type { FastifyBaseLogger } from 'fastify';
 import type { Database } from '../../../db/client.js';
 import { listDeletions, listDeliveries, type Deletion } from '../deliveries.js';
 import { convertToMessage, type DeliveryRow } from '../message-rows.js';
+import type { ServerFrame } from '../schemas.js';
 import type { ThreadPosition } from '../thread-positions.js';
 import type { ChatConnection } from './connection.js';
 import { encodeFrame } from './frames.js';
@@ -46,15 +47,13 @@ export class ChatRoom {
     for (const connection of this.connections) connection.sendHeartbeat(frame);
   }
 
-  broadcastTeamChange(): void {
-    const frame = encodeFrame({ type: 'team:changed' });
-    for (const connection of this.connections) connection.sendFrames([frame]);
-  }
-
-  sendReportChange(coachId: string): void {
-    const frame = encodeFrame({ type: 'reports:changed' });
+  /** With `userId`, sends `frame` only to that user's sockets. */
+  broadcastFrame(frame: ServerFrame, userId?: string): void {
+    const encodedFrame = encodeFrame(frame);
     for (const connection of this.connections) {
-      if (connection.identity.userId === coachId) connection.sendFrames([frame]);
+      if (userId === undefined || connection.identity.userId === userId) {
+        connection.sendFrames([encodedFrame]);
+      }
     }
   }
 
@@ -102,8 +101,7 @@ export class ChatRoom {
   private broadcastDeletions(deletions: Deletion[]): void {
     for (const { id, deletionNumber } of deletions) {
       this.delivered.deletionNumber = deletionNumber;
-      const frame = encodeFrame({ type: 'message:deleted', id, deletionNumber });
-      for (const connection of this.connections) connection.sendFrames([frame]);
+      this.broadcastFrame({ type: 'message:deleted', id, deletionNumber });
     }
   }
 }

@@ -36,8 +36,10 @@ test('an owner', async ({ openApp }) => {
   await teamCard.waitFor();
   await captureScreen(page, 'home');
   await teamCard.click();
-  await page.getByRole('heading', { name: 'Coming up' }).waitFor();
+  await page.getByRole('button', { name: /^Next: / }).waitFor();
   await captureScreen(page, 'hub');
+  await page.getByRole('button', { name: 'Copy', exact: true }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'hub-end');
   await page.getByRole('button', { name: 'switch team' }).click();
   await captureScreen(page, 'switcher');
   await page.getByRole('button', { name: 'Close' }).click();
@@ -70,8 +72,10 @@ test('the roster', async ({ openApp }) => {
 
 test('a player', async ({ openApp }) => {
   const page = await openApp(await signInDemoAccount('player'));
-  await page.getByRole('heading', { name: 'Coming up' }).waitFor();
+  await page.getByRole('button', { name: /^Next: / }).waitFor();
   await captureScreen(page, 'player-hub');
+  await page.getByRole('button', { name: /^Roster/ }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'player-hub-end');
   await page.getByRole('button', { name: /^Roster/ }).click();
   await page.getByLabel(/, Player, .*You$/).waitFor();
   await captureScreen(page, 'player-roster');

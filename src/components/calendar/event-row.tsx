@@ -3,19 +3,17 @@ import { StyleSheet, View } from 'react-native';
 
 import { DateTile } from '@/components/calendar/date-tile';
 import { useEventAccent } from '@/components/calendar/use-event-accent';
+import { useStatusBadge } from '@/components/calendar/use-status-badge';
 import { AppText } from '@/components/ui/app-text';
-import { Badge, type BadgeProps } from '@/components/ui/badge';
+import { Badge } from '@/components/ui/badge';
 import { Icon } from '@/components/ui/icon';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Touchable } from '@/components/ui/touchable';
-import { ATTENDANCE_OPTIONS, EVENT_TYPE_ICONS } from '@/constants/calendar';
+import { EVENT_TYPE_ICONS } from '@/constants/calendar';
 import { SPACING } from '@/constants/theme';
 import { useOpenTeam } from '@/context/open-team-context';
 import type { CalendarEvent } from '@/contracts/api.gen';
-import { countPlayers } from '@/domain/calendar/attendance';
 import { describeStart, describeTimeOnDay } from '@/domain/calendar/describe-event';
-import { isTeamCoach } from '@/domain/teams/roles';
-import { useRsvpControl } from '@/hooks/calendar/use-rsvps';
 
 interface EventRowProps {
   event: CalendarEvent;
@@ -24,23 +22,13 @@ interface EventRowProps {
   onPress: (event: CalendarEvent) => void;
 }
 
-/** A coach sees how many players are coming, and a player their own answer. */
-function getStatusBadge(event: CalendarEvent, isCoach: boolean): BadgeProps | undefined {
-  if (event.isCancelled) return { label: 'Cancelled', tone: 'error' };
-  if (!isCoach) return event.rsvpStatus ? ATTENDANCE_OPTIONS[event.rsvpStatus] : undefined;
-  const { yes, unanswered } = event.rsvpCounts;
-  const playerCount = countPlayers(event.rsvpCounts);
-  return unanswered < playerCount ? { label: `${yes}/${playerCount} going` } : undefined;
-}
-
 export const EventRow = memo(function EventRow({
   event,
   day,
   onPress,
 }: EventRowProps): ReactElement {
   const accent = useEventAccent(event);
-  const rsvpStatus = useRsvpControl(event).status;
-  const badge = getStatusBadge({ ...event, rsvpStatus }, isTeamCoach(useOpenTeam()));
+  const badge = useStatusBadge(event, useOpenTeam());
   const { title, location, type, isCancelled } = event;
   const time = day ? describeTimeOnDay(event, day) : describeStart(event, new Date());
 

@@ -13,8 +13,12 @@ import { isUnavailableError } from '@/services/api/api-error';
 
 type RowProps = Pick<ListRowProps, 'onPress' | 'trailing'>;
 
-export function PlanRow({ plan, ...rowProps }: RowProps & { plan: ItemSummary }): ReactElement {
-  const offlineLabel = useOfflineLabel(plan.id);
+interface PlanRowProps extends RowProps {
+  plan: ItemSummary;
+  offlineLabel?: string;
+}
+
+export function PlanRow({ plan, offlineLabel, ...rowProps }: PlanRowProps): ReactElement {
   return (
     <ListRow
       {...rowProps}
@@ -41,7 +45,8 @@ export function LinkedPlanRow({
   ...rowProps
 }: LinkedPlanRowProps): ReactElement {
   const { data: plan, error } = useItem(planId);
-  if (plan) return <PlanRow {...rowProps} plan={summarizeItem(plan)} />;
+  const offlineLabel = useOfflineLabel(planId);
+  if (plan) return <PlanRow {...rowProps} plan={summarizeItem(plan)} offlineLabel={offlineLabel} />;
   return (
     <ListRow
       {...rowProps}

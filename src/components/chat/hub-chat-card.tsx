@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
-import { formatBadgeCount } from '@/components/ui/count-badge';
+import { CountBadge, formatBadgeCount } from '@/components/ui/count-badge';
 import { Icon } from '@/components/ui/icon';
 import { IconTile } from '@/components/ui/icon-tile';
-import { Section } from '@/components/ui/section';
+import { SPACING } from '@/constants/theme';
 import { summarizeMessage } from '@/domain/chat/message-text';
 import type { Thread } from '@/domain/chat/thread';
 import { useThreadValue } from '@/hooks/chat/use-thread-value';
@@ -24,39 +24,32 @@ function describeLatestMessage({ messages }: Thread): string {
   return message.kind === 'notice' ? summary : `${message.authorName}: ${summary}`;
 }
 
-function describeUnreadCount(count: number): string {
-  return `${formatBadgeCount(count)} unread ${count === 1 ? 'message' : 'messages'}`;
-}
-
 export function HubChatCard({ teamId, onPress }: HubChatCardProps): ReactElement {
   const unreadCount = useUnreadCount(teamId);
   const latestMessage = useThreadValue(teamId, describeLatestMessage);
-  const title = unreadCount > 0 ? describeUnreadCount(unreadCount) : 'No unread messages';
+  const unreadLabel = unreadCount > 0 && `${formatBadgeCount(unreadCount)} unread`;
   return (
-    <Section title="Team chat">
-      <Card
-        label={[title, latestMessage].filter(Boolean).join(', ')}
-        onPress={onPress}
-        style={styles.card}
-      >
-        <IconTile icon="chatbubbles-outline" tone={unreadCount > 0 ? 'info' : 'neutral'} />
-        <View style={styles.texts}>
-          <AppText variant="bodyStrong" isTabular>
-            {title}
+    <Card
+      label={['Team chat', unreadLabel, latestMessage].filter(Boolean).join(', ')}
+      onPress={onPress}
+      style={styles.card}
+    >
+      <IconTile icon="chatbubbles-outline" tone={unreadCount > 0 ? 'info' : 'neutral'} />
+      <View style={styles.texts}>
+        <AppText variant="bodyStrong">Team chat</AppText>
+        {latestMessage !== undefined && (
+          <AppText variant="small" color="textSecondary" numberOfLines={1}>
+            {latestMessage}
           </AppText>
-          {latestMessage !== undefined && (
-            <AppText variant="small" color="textSecondary" numberOfLines={2}>
-              {latestMessage}
-            </AppText>
-          )}
-        </View>
-        <Icon name="chevron-forward" size={18} color="borderStrong" />
-      </Card>
-    </Section>
+        )}
+      </View>
+      <CountBadge count={unreadCount} />
+      <Icon name="chevron-forward" size={18} color="borderStrong" />
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center' },
+  card: { flexDirection: 'row', alignItems: 'center', paddingVertical: SPACING.md },
   texts: { flex: 1 },
 });

@@ -93,7 +93,7 @@ export function FeedBrowser({
         key={JSON.stringify(filters)}
         list={feed}
         onPressItem={onPressItem}
-        getFootnote={({ ownerId, ownerName }) => (ownerId === userId ? 'You' : ownerName)}
+        getFootnote={({ ownerId, ownerName }) => `By ${ownerId === userId ? 'you' : ownerName}`}
         getBadge={(item) => (item.id === savingItemId ? ADDING_BADGE : getSaveBadge(item, userId))}
         emptyView={isNarrowed ? <NoResultsView onClear={clearFilters} /> : emptyFeedView}
       />

@@ -12,7 +12,8 @@ import { SCREEN_GUTTER, SPACING } from '@/constants/theme';
 import type { Team } from '@/contracts/api.gen';
 import { describeTeam } from '@/domain/teams/describe-team';
 
-const MAX_NAME_FONT_SCALE = 1.2;
+/** The hero does not scroll, so its height is limited. */
+const MAX_HERO_FONT_SCALE = 1.3;
 const LONG_NAME_LENGTH = 18;
 
 interface HubHeroProps {
@@ -30,52 +31,53 @@ export function HubHero({
 }: HubHeroProps): ReactElement {
   const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.hero, { paddingTop: insets.top + SPACING.md }]}>
+    <View style={[styles.hero, { paddingTop: insets.top + SPACING.lg }]}>
       <LightStatusBar />
       <SurfaceBackdrop sport={team.sport} />
-      <View style={styles.buttons}>
-        {onBack ? (
-          <IconButton variant="overlay" icon="chevron-back" label="Back" onPress={onBack} />
-        ) : (
-          <View />
-        )}
-        <IconButton
-          variant="overlay"
-          icon="settings-outline"
-          label="Team settings"
-          onPress={onOpenSettings}
-        />
-      </View>
-      <Touchable label={`${team.name}, switch team`} onPress={onSwitchTeam}>
+      {onBack && <IconButton variant="overlay" icon="chevron-back" label="Back" onPress={onBack} />}
+      <Touchable label={`${team.name}, switch team`} onPress={onSwitchTeam} style={styles.titles}>
         <View style={styles.nameRow}>
           <AppText
             role="heading"
-            variant={team.name.length > LONG_NAME_LENGTH ? 'title' : 'display'}
+            variant={team.name.length > LONG_NAME_LENGTH ? 'heading' : 'title'}
             color="onScrim"
             numberOfLines={2}
-            maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_HERO_FONT_SCALE}
             style={styles.name}
           >
             {team.name}
           </AppText>
-          <Icon name="chevron-down" color="onScrim" />
+          <Icon name="chevron-down" size={16} color="onScrim" />
         </View>
-        <AppText variant="smallStrong" color="onScrim" numberOfLines={1}>
+        <AppText
+          variant="smallStrong"
+          color="onScrim"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_HERO_FONT_SCALE}
+        >
           {describeTeam(team)}
         </AppText>
       </Touchable>
+      <IconButton
+        variant="overlay"
+        icon="settings-outline"
+        label="Team settings"
+        onPress={onOpenSettings}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   hero: {
-    gap: SPACING.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
     paddingHorizontal: SCREEN_GUTTER,
     paddingBottom: SPACING.lg,
     overflow: 'hidden',
   },
-  buttons: { flexDirection: 'row', justifyContent: 'space-between' },
-  nameRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  titles: { flex: 1 },
+  nameRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   name: { flexShrink: 1 },
 });

@@ -1,14 +1,18 @@
 import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { CreateActionList } from '@/components/library/create-action-list';
-import { ItemCardGrid } from '@/components/library/item-card-grid';
+import { ItemCard } from '@/components/library/item-card';
 import type { MenuAction } from '@/components/ui/action-menu';
 import { ListRow } from '@/components/ui/list-row';
 import { RowGroup } from '@/components/ui/row-group';
 import { Section } from '@/components/ui/section';
+import { SCREEN_GUTTER, SPACING } from '@/constants/theme';
 import type { ItemSummary } from '@/contracts/api.gen';
 
-const VISIBLE_ITEM_COUNT = 4;
+/** Of the window's width. Part of the next card stays visible, which shows that the row scrolls. */
+const CARD_WIDTH_RATIO = 0.4;
+const MAX_CARD_WIDTH_RATIO = 0.7;
 
 interface HubLibraryProps {
   items: readonly ItemSummary[];
@@ -24,9 +28,12 @@ export function HubLibrary({
   onOpenItem,
   onOpenLibrary,
 }: HubLibraryProps): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const cardWidth = width * Math.min(CARD_WIDTH_RATIO * fontScale, MAX_CARD_WIDTH_RATIO);
+
   if (items.length === 0) {
     return (
-      <Section title="New in the library">
+      <Section title="Team library">
         <RowGroup>
           <ListRow
             icon="albums-outline"
@@ -41,7 +48,23 @@ export function HubLibrary({
   }
   return (
     <Section title="New in the library" action={{ label: 'See all', onPress: onOpenLibrary }}>
-      <ItemCardGrid items={items.slice(0, VISIBLE_ITEM_COUNT)} onOpenItem={onOpenItem} />
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.carousel}
+        contentContainerStyle={styles.cards}
+      >
+        {items.map((item) => (
+          <View key={item.id} style={{ width: cardWidth }}>
+            <ItemCard item={item} onPress={onOpenItem} />
+          </View>
+        ))}
+      </ScrollView>
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  carousel: { marginHorizontal: -SCREEN_GUTTER },
+  cards: { gap: SPACING.md, paddingHorizontal: SCREEN_GUTTER },
+});

@@ -14,14 +14,25 @@ const MAX_CODE_FONT_SCALE = 1.2;
 interface InviteCodeCardProps {
   team: Team;
   code: string;
+  title?: string;
   description: string;
 }
 
-export function InviteCodeCard({ team, code, description }: InviteCodeCardProps): ReactElement {
+export function InviteCodeCard({
+  team,
+  code,
+  title,
+  description,
+}: InviteCodeCardProps): ReactElement {
   const { color, tint } = useTheme().sportAccents[team.sport];
   const { copyCode, shareCode } = useInviteSharing(team.name, code);
   return (
     <Card>
+      {title ? (
+        <AppText role="heading" variant="heading">
+          {title}
+        </AppText>
+      ) : null}
       <View style={[styles.codeBox, { backgroundColor: tint }]}>
         <AppText
           // Spaced, so that a screen reader spells the code.
@@ -35,7 +46,7 @@ export function InviteCodeCard({ team, code, description }: InviteCodeCardProps)
           {code}
         </AppText>
       </View>
-      <AppText variant="small" color="textSecondary" align="center">
+      <AppText variant="small" color="textSecondary">
         {description}
       </AppText>
       <View style={styles.actions}>

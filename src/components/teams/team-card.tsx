@@ -2,15 +2,17 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { DateTile } from '@/components/calendar/date-tile';
+import { useStatusBadge } from '@/components/calendar/use-status-badge';
 import { SurfaceBackdrop } from '@/components/teams/surface-backdrop';
 import { AppText } from '@/components/ui/app-text';
 import { Badge } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
 import { CountBadge, formatBadgeCount } from '@/components/ui/count-badge';
 import { Icon } from '@/components/ui/icon';
+import { IconTile } from '@/components/ui/icon-tile';
 import { TEAM_ROLE_LABELS } from '@/constants/teams';
 import { SPACING } from '@/constants/theme';
-import type { TeamSummary } from '@/contracts/api.gen';
+import type { CalendarEvent, Team, TeamSummary } from '@/contracts/api.gen';
 import { describeStart } from '@/domain/calendar/describe-event';
 import { hasEnded } from '@/domain/calendar/event-days';
 import { describeMemberCount, describeTeam } from '@/domain/teams/describe-team';
@@ -24,19 +26,17 @@ interface TeamCardProps {
 
 export function TeamCard({ team, onPress }: TeamCardProps): ReactElement {
   const now = useNow();
+  const unreadCount = useUnreadCount(team.id);
   // A cached list may be days old.
   const nextEvent = team.nextEvent && !hasEnded(team.nextEvent, now) ? team.nextEvent : null;
-  const eventLabel = nextEvent
-    ? `, next: ${nextEvent.title}, ${describeStart(nextEvent, now)}`
-    : '';
-  const unreadCount = useUnreadCount(team.id);
-  const unreadLabel = unreadCount > 0 ? `, ${formatBadgeCount(unreadCount)} unread` : '';
+  const labels = [
+    team.name,
+    describeTeam(team),
+    unreadCount > 0 && `${formatBadgeCount(unreadCount)} unread`,
+    nextEvent && `next: ${nextEvent.title}, ${describeStart(nextEvent, now)}`,
+  ];
   return (
-    <Card
-      isPadded={false}
-      label={`${team.name}, ${describeTeam(team)}${unreadLabel}${eventLabel}`}
-      onPress={onPress}
-    >
+    <Card isPadded={false} label={labels.filter(Boolean).join(', ')} onPress={onPress}>
       <View style={styles.banner}>
         <SurfaceBackdrop sport={team.sport} />
         <View style={styles.titles}>
@@ -44,31 +44,54 @@ export function TeamCard({ team, onPress }: TeamCardProps): ReactElement {
             {team.name}
           </AppText>
           <AppText variant="smallStrong" color="onScrim">
-            {describeTeam(team)}
-          </AppText>
-        </View>
-        <Badge tone="overlay" label={TEAM_ROLE_LABELS[team.role]} />
-      </View>
-      <View style={styles.footer}>
-        {nextEvent ? (
-          <DateTile event={nextEvent} />
-        ) : (
-          <Icon name="people-outline" size={18} color="textSecondary" />
-        )}
-        <View style={styles.status}>
-          {nextEvent && (
-            <AppText variant="bodyStrong" numberOfLines={1}>
-              {nextEvent.title}
-            </AppText>
-          )}
-          <AppText variant="small" color="textSecondary" numberOfLines={2}>
-            {nextEvent ? describeStart(nextEvent, now) : describeMemberCount(team.memberCount)}
+            {describeTeam(team)} · {TEAM_ROLE_LABELS[team.role]}
           </AppText>
         </View>
         <CountBadge count={unreadCount} icon="chatbubble" />
+      </View>
+      <View style={styles.footer}>
+        {nextEvent ? (
+          <NextEventSummary team={team} event={nextEvent} now={now} />
+        ) : (
+          <>
+            <IconTile icon="calendar-outline" size={46} />
+            <View style={styles.texts}>
+              <AppText variant="bodyStrong">Nothing scheduled</AppText>
+              <AppText variant="small" color="textSecondary">
+                {describeMemberCount(team.memberCount)}
+              </AppText>
+            </View>
+          </>
+        )}
         <Icon name="chevron-forward" size={18} color="borderStrong" />
       </View>
     </Card>
+  );
+}
+
+interface NextEventSummaryProps {
+  team: Team;
+  event: CalendarEvent;
+  now: Date;
+}
+
+function NextEventSummary({ team, event, now }: NextEventSummaryProps): ReactElement {
+  const badge = useStatusBadge(event, team);
+  return (
+    <>
+      <DateTile event={event} />
+      <View style={styles.texts}>
+        <View style={styles.titleLine}>
+          <AppText variant="bodyStrong" numberOfLines={1} style={styles.eventTitle}>
+            {event.title}
+          </AppText>
+          {badge && <Badge {...badge} />}
+        </View>
+        <AppText variant="small" color="textSecondary">
+          {describeStart(event, now)}
+        </AppText>
+      </View>
+    </>
   );
 }
 
@@ -77,7 +100,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'flex-start',
     gap: SPACING.md,
-    minHeight: 104,
+    minHeight: 96,
     padding: SPACING.lg,
     overflow: 'hidden',
   },
@@ -85,9 +108,16 @@ const styles = StyleSheet.create({
   footer: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.sm,
+    gap: SPACING.md,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
-  status: { flex: 1, marginLeft: SPACING.xs },
+  texts: { flex: 1 },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+  },
+  eventTitle: { flexShrink: 1 },
 });

@@ -28,6 +28,7 @@ export function TeamFields({ control, children }: TeamFieldsProps): ReactElement
       <ChipSelect
         label="Level"
         options={LEVEL_OPTIONS}
+        columnCount={3}
         value={field.value}
         onChange={field.onChange}
         error={fieldState.error?.message}

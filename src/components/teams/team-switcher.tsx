@@ -2,10 +2,13 @@ import type { ReactElement } from 'react';
 
 import { PendingJoinList } from '@/components/teams/pending-join-list';
 import { SportTile } from '@/components/teams/sport-tile';
-import { ListRow } from '@/components/ui/list-row';
+import { formatBadgeCount } from '@/components/ui/count-badge';
+import { ListRow, type ListRowProps } from '@/components/ui/list-row';
 import { RowGroup } from '@/components/ui/row-group';
 import { Sheet } from '@/components/ui/sheet';
+import type { Team } from '@/contracts/api.gen';
 import { describeTeam } from '@/domain/teams/describe-team';
+import { useUnreadCount } from '@/hooks/chat/use-unread-count';
 import { useTeams } from '@/hooks/teams/use-teams';
 
 interface TeamSwitcherProps {
@@ -37,11 +40,9 @@ export function TeamSwitcher({
     <Sheet isOpen={isOpen} onClose={onClose} title="Your teams">
       <RowGroup>
         {teams.map((team) => (
-          <ListRow
+          <TeamRow
             key={team.id}
-            leading={<SportTile sport={team.sport} />}
-            title={team.name}
-            subtitle={describeTeam(team)}
+            team={team}
             isSelected={team.id === currentTeamId}
             onPress={() => closeAndRun(() => onSelect(team.id))}
           />
@@ -55,5 +56,24 @@ export function TeamSwitcher({
         <ListRow icon="keypad-outline" title="Join with code" onPress={() => closeAndRun(onJoin)} />
       </RowGroup>
     </Sheet>
+  );
+}
+
+function TeamRow({
+  team,
+  ...rowProps
+}: { team: Team } & Pick<ListRowProps, 'isSelected' | 'onPress'>): ReactElement {
+  const unreadCount = useUnreadCount(team.id);
+  const details = [
+    describeTeam(team),
+    unreadCount > 0 && `${formatBadgeCount(unreadCount)} unread`,
+  ];
+  return (
+    <ListRow
+      {...rowProps}
+      leading={<SportTile sport={team.sport} />}
+      title={team.name}
+      subtitle={details.filter(Boolean).join(' · ')}
+    />
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Chip } from '@/components/ui/chip';
 import { Field, type FieldProps } from '@/components/ui/field';
@@ -10,6 +10,8 @@ interface ChipSelectProps<Value> extends FieldProps {
   options: readonly { value: Value; label: string; icon?: IconName; accent?: Accent }[];
   value: Value | undefined;
   onChange: (value: Value) => void;
+  /** Stretches the chips to fill their rows, with at most this many in each. */
+  columnCount?: number;
 }
 
 /** A form field that selects one of a few options, as wrapping chips. */
@@ -17,19 +19,24 @@ export function ChipSelect<Value extends string | number>({
   options,
   value,
   onChange,
+  columnCount,
   ...fieldProps
 }: ChipSelectProps<Value>): ReactElement {
+  const cellStyle: ViewStyle = columnCount
+    ? { flexGrow: 1, minWidth: `${100 / (columnCount + 1)}%` }
+    : {};
   return (
     <Field {...fieldProps}>
       <View role="radiogroup" aria-label={fieldProps.label} style={styles.options}>
         {options.map(({ value: optionValue, ...chipProps }) => (
-          <Chip
-            key={optionValue}
-            {...chipProps}
-            role="radio"
-            isSelected={optionValue === value}
-            onPress={() => onChange(optionValue)}
-          />
+          <View key={optionValue} style={cellStyle}>
+            <Chip
+              {...chipProps}
+              role="radio"
+              isSelected={optionValue === value}
+              onPress={() => onChange(optionValue)}
+            />
+          </View>
         ))}
       </View>
     </Field>

@@ -1,8 +1,8 @@
-import { setStringAsync } from 'expo-clipboard';
 import { createURL } from 'expo-linking';
 
 import { useAdapters } from '@/context/services-context';
 import { useShowToast } from '@/context/toast-context';
+import { useCopyText } from '@/hooks/use-copy-text';
 
 interface InviteSharing {
   copyCode: () => void;
@@ -12,11 +12,7 @@ interface InviteSharing {
 export function useInviteSharing(teamName: string, code: string): InviteSharing {
   const { shareText } = useAdapters();
   const showToast = useShowToast();
-
-  async function copyCode(): Promise<void> {
-    if (await setStringAsync(code)) showToast('Code copied');
-    else showToast('Couldn’t copy the code', { tone: 'error' });
-  }
+  const copyText = useCopyText();
 
   function shareCode(): void {
     const invitation = `Join ${teamName} on Drillside with the code ${code}`;
@@ -25,5 +21,5 @@ export function useInviteSharing(teamName: string, code: string): InviteSharing 
     );
   }
 
-  return { copyCode: () => void copyCode(), shareCode };
+  return { copyCode: () => void copyText(code, 'Code copied'), shareCode };
 }

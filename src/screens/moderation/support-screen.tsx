@@ -1,4 +1,3 @@
-import { setStringAsync } from 'expo-clipboard';
 import { openURL } from 'expo-linking';
 import type { ReactElement } from 'react';
 
@@ -13,12 +12,12 @@ import { Screen } from '@/components/ui/screen';
 import { SkeletonRows } from '@/components/ui/skeleton';
 import { useShowToast } from '@/context/toast-context';
 import { usePolicies } from '@/hooks/moderation/use-policies';
-import { useShowError } from '@/hooks/use-show-error';
+import { useCopyText } from '@/hooks/use-copy-text';
 import type { RootScreenProps } from '@/types/routes';
 
 function SupportAddressCard({ email }: { email: string }): ReactElement {
   const showToast = useShowToast();
-  const showError = useShowError();
+  const copyText = useCopyText();
 
   function composeEmail(): void {
     openURL(`mailto:${email}`).catch(() =>
@@ -39,7 +38,7 @@ function SupportAddressCard({ email }: { email: string }): ReactElement {
         label="Copy the address"
         icon="copy-outline"
         variant="secondary"
-        onPress={() => void setStringAsync(email).then(() => showToast('Copied'), showError)}
+        onPress={() => void copyText(email, 'Address copied')}
       />
     </Card>
   );

@@ -5,7 +5,7 @@ import { ItemCardGrid, ItemGridSkeleton } from '@/components/library/item-card-g
 import { LibraryCountStrip } from '@/components/library/library-count-strip';
 import { PendingJoinList } from '@/components/teams/pending-join-list';
 import { TeamList } from '@/components/teams/team-list';
-import { ActionMenu } from '@/components/ui/action-menu';
+import { ActionMenu, type MenuAction } from '@/components/ui/action-menu';
 import { IconButton } from '@/components/ui/icon-button';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
@@ -31,6 +31,12 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const createTeam = (): void => navigation.navigate('CreateTeam');
   const joinTeam = (): void => navigation.navigate('JoinTeam');
+  const discoverAction: MenuAction = {
+    label: 'Find a drill',
+    subtitle: 'Ready-made drills and plans in Discover',
+    icon: 'compass-outline',
+    onPress: () => navigation.navigate('Discover'),
+  };
   useRefetchOnFocus(refreshTeams);
 
   return (
@@ -60,7 +66,7 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement
             items.length > 0 ? (
               <ItemCardGrid items={items.slice(0, RECENT_ITEM_COUNT)} onOpenItem={openItem} />
             ) : (
-              <CreateActionList actions={createActions} />
+              <CreateActionList actions={[discoverAction, ...createActions]} />
             )
           }
         </QueryView>

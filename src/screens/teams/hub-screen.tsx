@@ -6,14 +6,15 @@ import { HubPlaylists } from '@/components/playlists/hub-playlists';
 import { HubHero } from '@/components/teams/hub-hero';
 import { HubLibrary } from '@/components/teams/hub-library';
 import { InviteCodeCard } from '@/components/teams/invite-code-card';
+import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
-import { Notice } from '@/components/ui/notice';
 import { QueryView } from '@/components/ui/query-view';
 import { RowGroup } from '@/components/ui/row-group';
 import { Screen } from '@/components/ui/screen';
-import { Section } from '@/components/ui/section';
-import { SkeletonRows } from '@/components/ui/skeleton';
+import { Skeleton } from '@/components/ui/skeleton';
+import { RADIUS } from '@/constants/theme';
 import { useOpenTeam } from '@/context/open-team-context';
+import { formatCount } from '@/domain/format-count';
 import { describeMemberCount, describePlayerInvite } from '@/domain/teams/describe-team';
 import { isTeamCoach } from '@/domain/teams/roles';
 import { useCurrentUser } from '@/hooks/account/use-current-user';
@@ -25,6 +26,8 @@ import { useItemNavigation } from '@/screens/library/use-item-navigation';
 import { useTeamHeader } from '@/screens/teams/use-team-header';
 import { RunningTimerCard } from '@/screens/timer/running-timer-card';
 import type { TabScreenProps } from '@/types/routes';
+
+const NEXT_EVENT_HEIGHT = 220;
 
 export function HubScreen({ navigation }: TabScreenProps<'Hub'>): ReactElement {
   const team = useOpenTeam();
@@ -44,10 +47,13 @@ export function HubScreen({ navigation }: TabScreenProps<'Hub'>): ReactElement {
 
   // The invite card is first in a new team, and last otherwise.
   const isNewTeam = team.memberCount === 1;
-  const inviteSection = team.inviteCode ? (
-    <Section title="Invite players">
-      <InviteCodeCard team={team} code={team.inviteCode} description={describePlayerInvite(team)} />
-    </Section>
+  const inviteCard = team.inviteCode ? (
+    <InviteCodeCard
+      team={team}
+      code={team.inviteCode}
+      title="Invite players"
+      description={describePlayerInvite(team)}
+    />
   ) : null;
 
   return (
@@ -64,30 +70,32 @@ export function HubScreen({ navigation }: TabScreenProps<'Hub'>): ReactElement {
     >
       <RunningTimerCard />
       {joinRequestCount > 0 && (
-        <Notice
-          icon="person-add"
-          message={
-            joinRequestCount === 1
-              ? '1 person is asking to join.'
-              : `${joinRequestCount} people are asking to join.`
-          }
-          action={{ label: 'Review', onPress: openRoster }}
-        />
+        <RowGroup>
+          <ListRow
+            leading={<IconTile icon="person-add-outline" tone="info" />}
+            title={`Review ${formatCount(joinRequestCount, 'request')} to join`}
+            onPress={openRoster}
+          />
+        </RowGroup>
       )}
-      {isNewTeam && inviteSection}
-      <QueryView query={hubQuery} skeleton={<SkeletonRows rowCount={3} />}>
+      {isNewTeam && inviteCard}
+      <QueryView
+        query={hubQuery}
+        skeleton={<Skeleton height={NEXT_EVENT_HEIGHT} radius={RADIUS.card} />}
+      >
         {(hub) => (
           <HubEvents
             hub={hub}
             onOpenEvent={openEvent}
             onOpenPlan={openItem}
+            onCreatePlan={(newPlanEvent) => navigation.navigate('PlanBuilder', { newPlanEvent })}
             onOpenCalendar={() => navigation.navigate('Calendar')}
             onAddEvent={() => navigation.navigate('NewEvent', { teamId: team.id })}
           />
         )}
       </QueryView>
-      {!isTeamCoach(team) && <HubPlaylists teamId={team.id} onOpen={openItem} />}
       <HubChatCard teamId={team.id} onPress={() => navigation.navigate('Chat')} />
+      {!isTeamCoach(team) && <HubPlaylists teamId={team.id} onOpen={openItem} />}
       {hubQuery.data && (
         <HubLibrary
           items={hubQuery.data.recentItems}
@@ -106,7 +114,7 @@ export function HubScreen({ navigation }: TabScreenProps<'Hub'>): ReactElement {
           />
         </RowGroup>
       )}
-      {!isNewTeam && inviteSection}
+      {!isNewTeam && inviteCard}
       {switcher}
     </Screen>
   );

@@ -16,7 +16,7 @@ async function renderHub(role: Team['role']) {
   addTeam(api.state, user, { role, name: 'Wolves', sport: 'hockey' });
   const app = await renderApp({ api, user });
   if (role !== 'player') await pressButton(/^U14 Red/);
-  await screen.findByText('Coming up');
+  await screen.findByText('No upcoming events');
   return { ...app, team };
 }
 

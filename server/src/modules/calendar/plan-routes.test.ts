@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { createCoach, createTeamWithMembers } from '../../../test/builders.js';
 import { createEvent } from '../../../test/calendar-builders.js';
+import { openChat } from '../../../test/chat-socket.js';
 import { expectProblem, expectStatus, getJson } from '../../../test/client.js';
 import { createPlan, publishItem, shareItem } from '../../../test/item-builders.js';
 import { setUpTestServer } from '../../../test/test-server.js';
@@ -26,6 +27,18 @@ describe('PUT /events/:id/plan', () => {
       planId: plan.id,
       planTitle: plan.title,
     });
+  });
+
+  test('reaches an open socket as team:changed', async () => {
+    const event = await createEvent(owner, team);
+    const chat = await openChat(server, player, team);
+    // The acknowledgement follows the frames of the earlier changes.
+    await chat.sendMessage('Hello');
+    const earlierCount = chat.listFrames('team:changed').length;
+
+    await linkPlan(staff, event);
+
+    await expect.poll(() => chat.listFrames('team:changed')).toHaveLength(earlierCount + 1);
   });
 
   test('refuses a player', async () => {

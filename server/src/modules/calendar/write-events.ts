@@ -140,6 +140,7 @@ export async function linkPlan(
     const { event, team } = await lockEventForCoach(transaction, eventId, userId);
     await requireLinkablePlan(transaction, team.id, planId);
     await saveChanges(transaction, [{ previous: event, current: { ...event, planId } }]);
+    await publishTeamChange(transaction, team.id);
     return getEvent(transaction, eventId, userId);
   });
 }

@@ -133,6 +133,21 @@ test('leaves out a child that the caller may not read', async () => {
   });
 });
 
+test("copies only the public children for a coach who plays in the author's team", async () => {
+  const { team, owner, staff, player } = await createTeamWithMembers(server);
+  const teamDrawing = await createDrawing(staff, { title: 'For the team' });
+  const plan = await createPlan(owner, [
+    await createDrawing(owner, { title: 'Public' }),
+    teamDrawing,
+  ]);
+  await shareItem(staff, teamDrawing, team);
+  await shareItem(owner, plan, team);
+  await publishItem(owner, plan);
+  await player.patch('/me', { role: 'coach' });
+
+  expect((await saveFromDiscover(player, plan)).drawings).toMatchObject([{ title: 'Public' }]);
+});
+
 test('gives no access to the source video, through the clip or its copy', async () => {
   const [author, reader] = [await createCoach(server), await createCoach(server)];
   const sourceVideoId = await uploadVideo(server, author);

@@ -58,11 +58,8 @@ export function isReportedBy(userId: string | SQLWrapper): SQL<boolean> {
   )`;
 }
 
-/**
- * The user's `ACCESS_LEVEL` for the row of `items`: the only definition of the access rules.
- * `userId` may be a column, to test many users against one item.
- */
-export function selectAccessLevel(userId: string | SQLWrapper): SQL<number> {
+/** The only definition of the access rules. Only memberships that match `membershipFilter` count. */
+function createAccessLevel(userId: string | SQLWrapper, membershipFilter: SQL): SQL<number> {
   return sql`(case
     when items.owner_id = ${userId} then ${formatLevel('own')}
     when items.taken_down_at is not null or ${isReportedBy(userId)} then ${formatLevel('none')}
@@ -77,8 +74,22 @@ export function selectAccessLevel(userId: string | SQLWrapper): SQL<number> {
       join shares share on share.item_id = granting.item_id
       left join memberships membership
         on membership.team_id = share.team_id and membership.user_id = ${userId}
+          and ${membershipFilter}
     )
   end)`;
+}
+
+/**
+ * The user's `ACCESS_LEVEL` for the row of `items`. `userId` may be a column, to test many users
+ * against one item.
+ */
+export function selectAccessLevel(userId: string | SQLWrapper): SQL<number> {
+  return createAccessLevel(userId, sql`true`);
+}
+
+/** Like `selectAccessLevel`, without the teams in which the user is a player. */
+export function selectCoachAccessLevel(userId: string): SQL<number> {
+  return createAccessLevel(userId, sql`membership.role <> 'player'`);
 }
 
 /** A condition on `items`. */

@@ -10,8 +10,6 @@ import type { ClipBody } from './schemas/body.js';
 
 type VideoColumns = Pick<ClipMedia, 'sourceVideoId' | 'videoKey' | 'videoUploaderId'>;
 
-// These two expressions refer to the row of `items` in the query that embeds them.
-
 function hasSameVideo(body: ClipBody, { content, sourceVideoId }: ItemRow): boolean {
   const hasSameRange =
     content.itemType === 'clip' && content.startMs === body.startMs && content.endMs === body.endMs;

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { sql, type AnyColumn, type SQL } from 'drizzle-orm';
+import { getTableColumns, sql, type AnyColumn, type SQL } from 'drizzle-orm';
 import type { Transaction } from '../../db/client.js';
 import { items, type ItemRow } from '../../db/schema/items.js';
-import { findItemsWithAccess, type AccessibleItem } from './access.js';
+import { selectCoachAccessLevel, type AccessibleItem } from './access.js';
 import { getChildReferences, mapChildIds, matchChildren, writeChildLinks } from './children.js';
 import { createVersionValues } from './versions.js';
 
@@ -15,7 +15,7 @@ export type ChildAction = 'copy' | 'reference' | 'omit';
 interface CopyOptions {
   originals: ItemRow[];
   newOwnerId: string;
-  /** The user whose access level `getChildAction` receives. */
+  /** The user whose access level as a coach `getChildAction` receives. */
   readerId: string;
   getChildAction: (child: AccessibleItem) => ChildAction;
 }
@@ -46,7 +46,11 @@ export async function copyItems(
   { originals, newOwnerId, readerId, getChildAction }: CopyOptions,
 ): Promise<CopyIds> {
   const references = originals.flatMap((original) => getChildReferences(original.content));
-  const children = await findItemsWithAccess(transaction, readerId, matchChildren(references));
+  // A player could otherwise own any item of their team, by duplicating a plan that refers to it.
+  const children = await transaction
+    .select({ ...getTableColumns(items), accessLevel: selectCoachAccessLevel(readerId) })
+    .from(items)
+    .where(matchChildren(references));
   const omittedIds = new Set(
     children.filter((child) => getChildAction(child) === 'omit').map((child) => child.id),
   );

@@ -223,6 +223,18 @@ describe('POST /items/:id/duplicate', () => {
     expect(expectStatus(await coach.post(`/items/${id}/duplicate`), 201).title).toBe(title);
   });
 
+  test('makes no copy of a child that the caller reads only as a player', async () => {
+    const { team, owner, player } = await createTeamWithMembers(server);
+    const drawing = await createDrawing(owner);
+    await shareItem(owner, drawing, team);
+    await player.patch('/me', { role: 'coach' });
+    const plan = await createPlan(player, [drawing]);
+
+    const copy = expectStatus(await player.post(`/items/${plan.id}/duplicate`), 201);
+
+    expect(copy.drawings).toEqual([]);
+  });
+
   test("refers to the caller's children, copies the readable ones and drops the rest", async () => {
     const { team, owner, staff } = await createTeamWithMembers(server);
     const [own, readable, unreadable] = await Promise.all(

@@ -1,11 +1,12 @@
-import { and, eq } from 'drizzle-orm';
-import type { Database } from '../../db/client.js';
+import { and, eq, inArray } from 'drizzle-orm';
+import type { Database, Transaction } from '../../db/client.js';
 import { getFirstRow } from '../../db/rows.js';
 import { messages } from '../../db/schema/chat.js';
 import { reports } from '../../db/schema/moderation.js';
 import { ApiError, createValidationError } from '../../lib/api-error.js';
 import { requireMessage } from '../chat/guards.js';
 import { publishReportChange } from '../chat/signals.js';
+import type { CopyIds } from '../items/copy-items.js';
 import { requireItemAccess } from '../items/guards.js';
 import { enqueuePush } from '../notifications/push-job.js';
 import { requireTeamMember } from '../teams/guards.js';
@@ -83,4 +84,21 @@ export async function withdrawReport(
   if (!report.messageId) return;
   const [message] = await database.select().from(messages).where(eq(messages.id, report.messageId));
   if (message) await publishReportChange(database, message.teamId);
+}
+
+/**
+ * Repeats each report for the copy that replaces its item in a team's library, so that the copy is
+ * hidden from the reporter and reaches the operator too.
+ */
+export async function copyReports(transaction: Transaction, copyIds: CopyIds): Promise<void> {
+  const originals = await transaction
+    .select()
+    .from(reports)
+    .where(inArray(reports.itemId, [...copyIds.keys()]));
+  const copies = originals.map((report) => ({
+    ...report,
+    id: undefined,
+    itemId: report.itemId && copyIds.get(report.itemId),
+  }));
+  if (copies.length > 0) await transaction.insert(reports).values(copies);
 }

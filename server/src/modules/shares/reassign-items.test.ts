@@ -1,5 +1,10 @@
 import { describe, expect, test } from 'vitest';
-import { createTeam, createTeamWithMembers } from '../../../test/builders.js';
+import {
+  addPlayer,
+  createCoach,
+  createTeam,
+  createTeamWithMembers,
+} from '../../../test/builders.js';
 import { createEvent, listEvents } from '../../../test/calendar-builders.js';
 import { getMessagePage, openChat } from '../../../test/chat-socket.js';
 import { expectStatus, getJson } from '../../../test/client.js';
@@ -9,6 +14,7 @@ import {
   createPlaylist,
   getItem,
   postShare,
+  publishItem,
   shareItem,
 } from '../../../test/item-builders.js';
 import { createCutClip, downloadMedia, uploadVideo } from '../../../test/media-builders.js';
@@ -147,6 +153,58 @@ describe('when a coach departs', () => {
     await removeStaff(members);
 
     expectStatus(await player.get(`/items/${privateDrawing.id}`), 403);
+  });
+
+  describe("and a plan of the team's owner has their drill", () => {
+    async function createOwnerPlan() {
+      const members = await createTeamWithMembers(server);
+      const drawing = await createDrawing(members.staff);
+      const plan = await createPlan(members.owner, [drawing]);
+      await shareItem(members.staff, drawing, members.team);
+      await shareItem(members.owner, plan, members.team);
+      return { ...members, drawing, plan };
+    }
+
+    test('the published plan does not publish the drill', async () => {
+      const fixture = await createOwnerPlan();
+      await publishItem(fixture.owner, fixture.plan);
+      await removeStaff(fixture);
+
+      expect((await getItem(await createCoach(server), fixture.plan)).drawings).toEqual([]);
+    });
+
+    test('another team that has the plan does not get the drill', async () => {
+      const fixture = await createOwnerPlan();
+      const otherTeam = await createTeam(fixture.owner);
+      await shareItem(fixture.owner, fixture.plan, otherTeam);
+      await removeStaff(fixture);
+
+      const otherPlayer = await addPlayer(server, otherTeam);
+      expect((await getItem(otherPlayer, fixture.plan)).drawings).toEqual([]);
+    });
+
+    test('the published plan gets the copy of a published drill', async () => {
+      const fixture = await createOwnerPlan();
+      await publishItem(fixture.owner, fixture.plan);
+      await publishItem(fixture.staff, fixture.drawing);
+      await removeStaff(fixture);
+
+      expect((await getItem(fixture.player, fixture.plan)).drawings).toMatchObject([
+        { ownerId: fixture.owner.id },
+      ]);
+    });
+  });
+
+  test('the copy of a reported item stays hidden from the reporter', async () => {
+    const members = await createTeamWithMembers(server);
+    const { team, owner, staff, player } = members;
+    const drawing = await createDrawing(staff);
+    await shareItem(staff, drawing, team);
+    await player.post('/reports', { targetType: 'item', targetId: drawing.id, reason: 'privacy' });
+    await removeStaff(members);
+
+    expect(await listLibrary(owner, team)).toHaveLength(1);
+    expect(await listLibrary(player, team)).toEqual([]);
   });
 
   test('a share concurrent with the removal is either copied or refused', async () => {

@@ -1,15 +1,16 @@
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray, ne, or, sql } from 'drizzle-orm';
 import type { Transaction } from '../../db/client.js';
 import { getFirstRow } from '../../db/rows.js';
 import { events } from '../../db/schema/calendar.js';
 import { messages } from '../../db/schema/chat.js';
 import { itemChildren, items } from '../../db/schema/items.js';
 import { shares } from '../../db/schema/shares.js';
-import { teams } from '../../db/schema/teams.js';
+import { teams, type TeamRow } from '../../db/schema/teams.js';
 import { hasStaffShare } from '../items/access.js';
 import { mapChildIds, writeChildLinks } from '../items/children.js';
 import { copyItems, selectCopyId, type ChildAction, type CopyIds } from '../items/copy-items.js';
 import { lockItem } from '../items/guards.js';
+import { copyReports } from '../moderation/reports.js';
 import { copyPlaylistViews } from '../playlists/views.js';
 
 /** Makes the team's shares, events and chat cards refer to the copies. */
@@ -33,29 +34,58 @@ async function updateTeamReferences(
     .where(and(eq(messages.teamId, teamId), inArray(messages.itemId, originalIds)));
 }
 
-/** Makes the plans and playlists of the team library refer to the copies. */
+/**
+ * The links from the team library's plans and playlists to `childIds`. A parent of the team's owner
+ * passes its access to a copy, so its link is left out if that would give the child new readers: in
+ * Discover or another team.
+ */
+function findReplaceableLinks(
+  transaction: Transaction,
+  team: TeamRow,
+  childIds: string[],
+): Promise<{ parentId: string; childId: string }[]> {
+  const hasNoWiderShare = sql`not exists (
+    select from shares parent_share
+    where parent_share.item_id = ${itemChildren.parentId}
+      and parent_share.team_id is distinct from ${team.id}
+      and not exists (
+        select from shares child_share
+        where child_share.item_id = ${itemChildren.childId}
+          and child_share.team_id is not distinct from parent_share.team_id
+          and child_share.audience in ('team', parent_share.audience)
+      )
+  )`;
+  return transaction
+    .select({ parentId: itemChildren.parentId, childId: itemChildren.childId })
+    .from(itemChildren)
+    .innerJoin(items, eq(items.id, itemChildren.parentId))
+    .innerJoin(shares, and(eq(shares.itemId, items.id), eq(shares.teamId, team.id)))
+    .where(
+      and(
+        inArray(itemChildren.childId, childIds),
+        or(ne(items.ownerId, team.ownerId), hasNoWiderShare),
+      ),
+    )
+    .orderBy(itemChildren.parentId);
+}
+
+/** Makes the plans and playlists of the team library refer to the copies of `sharedIds`. */
 async function updateParentReferences(
   transaction: Transaction,
-  teamId: string,
+  team: TeamRow,
+  sharedIds: string[],
   copyIds: CopyIds,
 ): Promise<void> {
-  const parents = await transaction
-    .selectDistinct({ id: itemChildren.parentId })
-    .from(itemChildren)
-    .innerJoin(shares, and(eq(shares.itemId, itemChildren.parentId), eq(shares.teamId, teamId)))
-    .where(inArray(itemChildren.childId, [...copyIds.keys()]))
-    .orderBy(itemChildren.parentId);
-
-  for (const { id } of parents) {
-    await lockItem(transaction, id);
+  for (const { parentId, childId } of await findReplaceableLinks(transaction, team, sharedIds)) {
+    await lockItem(transaction, parentId);
     const [parent] = await transaction
       .select({ content: items.content })
       .from(items)
-      .where(eq(items.id, id));
+      .where(eq(items.id, parentId));
     if (!parent) continue;
-    const content = mapChildIds(parent.content, (childId) => copyIds.get(childId) ?? childId);
-    await transaction.update(items).set({ content }).where(eq(items.id, id));
-    await writeChildLinks(transaction, id, content);
+    const content = mapChildIds(parent.content, (id) => (id === childId && copyIds.get(id)) || id);
+    await transaction.update(items).set({ content }).where(eq(items.id, parentId));
+    await writeChildLinks(transaction, parentId, content);
   }
 }
 
@@ -109,9 +139,6 @@ export async function reassignSharedItems(
   await updateTeamReferences(transaction, teamId, copyIds);
   await addStaffShares(transaction, teamId, copyIds);
   await copyPlaylistViews(transaction, teamId, copyIds);
-  await updateParentReferences(
-    transaction,
-    teamId,
-    new Map([...copyIds].filter(([id]) => libraryIds.has(id))),
-  );
+  await copyReports(transaction, copyIds);
+  await updateParentReferences(transaction, team, sharedIds, copyIds);
 }

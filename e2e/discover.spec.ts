@@ -117,7 +117,7 @@ test('scrolling loads the feed to its end', async ({ openApp }) => {
     .toBe(1);
 });
 
-test('two taps put a copy of a drill in an existing plan', async ({ openApp }) => {
+test('Add to plan appends a copy of the drill to an existing plan', async ({ openApp }) => {
   const drill = await publishDrill(await createCoach(), { title: 'Gates' });
   const coach = await createCoach();
   await saveItem(coach, buildPlanBody({ title: 'Tonight' }));

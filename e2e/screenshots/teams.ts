@@ -1,5 +1,6 @@
 import type { Route } from '@playwright/test';
 
+import { createEvent } from '../../dev/api/calendar';
 import {
   addPlayer,
   addStaff,
@@ -49,6 +50,10 @@ test('an owner', async ({ openApp }) => {
   await page.getByRole('searchbox').fill('canada');
   await captureScreen(page, 'time-zone');
   await page.getByRole('button', { name: 'Close' }).click();
+  await page.getByRole('button', { name: 'Transfer ownership' }).click();
+  await page.getByRole('radio', { name: /Staff$/ }).click();
+  await captureScreen(page, 'transfer');
+  await page.getByRole('button', { name: 'Close' }).click();
   await page.getByRole('button', { name: 'Delete team' }).click();
   await captureScreen(page, 'delete');
 });
@@ -65,6 +70,8 @@ test('the roster', async ({ openApp }) => {
   await page.getByRole('button', { name: 'Close' }).click();
   await page.getByRole('button', { name: 'Invite', exact: true }).click();
   await captureScreen(page, 'invite');
+  await page.getByRole('radio', { name: 'Staff coach' }).click();
+  await captureScreen(page, 'invite-staff');
   await page.getByRole('button', { name: 'Close' }).click();
   await page.getByRole('searchbox').fill('Xavier');
   await captureScreen(page, 'roster-no-results');
@@ -155,4 +162,40 @@ test('removed members', async ({ openApp }) => {
   const staffPage = await openApp(staff, `/teams/${team.id}`);
   await staffPage.getByText('no longer a member').waitFor();
   await captureScreen(staffPage, 'unavailable');
+});
+
+test('a new player', async ({ openApp }) => {
+  const team = await createTeam(await createCoach(), { sport: 'hockey' });
+  const page = await openApp(await createPlayer());
+  await page.getByText('Find your team').waitFor();
+  await captureScreen(page, 'player-home');
+  await page.getByRole('button', { name: 'Join with code' }).click();
+  await page.getByRole('textbox', { name: 'Invite code' }).fill(team.inviteCode ?? '');
+  await page.getByRole('button', { name: 'Join team' }).click();
+  await page.getByText('Nothing shared yet').waitFor();
+  await captureScreen(page, 'player-hub-empty');
+});
+
+test('the states of the Hub', async ({ openApp }) => {
+  const owner = await createCoach();
+  const team = await createTeam(owner, { sport: 'hockey' });
+  await addPlayer(team, await createPlayer());
+  const page = await openApp(owner);
+  await page.getByText('Nothing scheduled').waitFor();
+  await captureScreen(page, 'home-new-team');
+  await createEvent(owner, team, { title: 'Ice time', type: 'practice' });
+
+  const request = new Promise<Route>((resolve) => void page.route('**/hub', resolve));
+  await page.getByRole('button', { name: /^U14 Red,/ }).click();
+  await captureScreen(page, 'hub-loading');
+  await page.route('**/hub', (route) => route.abort());
+  await (await request).abort();
+  await page.getByRole('button', { name: 'Retry' }).waitFor();
+  await captureScreen(page, 'hub-error');
+
+  await page.unroute('**/hub');
+  await page.getByRole('button', { name: 'Retry' }).click();
+  await page.getByRole('button', { name: 'Plan this practice' }).waitFor();
+  await goOffline(page);
+  await captureScreen(page, 'hub-unplanned-offline');
 });

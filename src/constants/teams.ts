@@ -32,3 +32,6 @@ export const TEAM_ROLE_LABELS: Record<Team['role'], string> = {
   staff: 'Staff',
   player: 'Player',
 };
+
+export const STAFF_ROLE_DESCRIPTION =
+  'Staff edit the calendar and the team library, and see staff-only plans.';

@@ -9,8 +9,8 @@ import { Tab, useTabOptions } from '@/navigation/tab-navigator';
 import { ProfileScreen } from '@/screens/account/profile-screen';
 import { CalendarScreen } from '@/screens/calendar/calendar-screen';
 import { ChatScreen } from '@/screens/chat/chat-screen';
-import { RosterScreen } from '@/screens/roster/roster-screen';
 import { TeamLibraryScreen } from '@/screens/library/team-library-screen';
+import { RosterScreen } from '@/screens/roster/roster-screen';
 import { HubScreen } from '@/screens/teams/hub-screen';
 import { PlayerHomeScreen } from '@/screens/teams/player-home-screen';
 

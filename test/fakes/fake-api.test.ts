@@ -24,7 +24,7 @@ beforeAll(async () => {
   scenario = await createScenario(createCaller);
 });
 
-test.each(STATUS_CASES)('%s answers %i', async (_name, status, code, run) => {
+test.each(STATUS_CASES)('%s responds with %i', async (_name, status, code, run) => {
   const response = await run(scenario);
 
   expect([response.status, response.body.code]).toEqual([status, code]);

@@ -2,26 +2,26 @@ import type { PushGateway, PushNotification, PushPermission } from '@/types/push
 
 export function createFakePush() {
   const listeners = new Set<(notification: PushNotification) => void>();
-  const phone = {
+  const controls = {
     permission: 'undetermined' as PushPermission,
-    /** What the user answers when the system asks. */
-    answer: 'granted' as PushPermission,
+    /** The result of the system's permission prompt. */
+    promptResult: 'granted' as PushPermission,
     /** The tapped notification that starts the app. */
     launchNotification: undefined as PushNotification | undefined,
     fireNotification: (notification: PushNotification) =>
       listeners.forEach((listener) => listener(notification)),
   };
   const gateway: PushGateway = {
-    getPermission: async () => phone.permission,
+    getPermission: async () => controls.permission,
     async register() {
-      if (phone.permission === 'undetermined') phone.permission = phone.answer;
-      return phone.permission === 'granted' ? 'test-push-token' : null;
+      if (controls.permission === 'undetermined') controls.permission = controls.promptResult;
+      return controls.permission === 'granted' ? 'test-push-token' : null;
     },
     onReceive(listener) {
       listeners.add(listener);
-      if (phone.launchNotification) listener(phone.launchNotification);
+      if (controls.launchNotification) listener(controls.launchNotification);
       return () => void listeners.delete(listener);
     },
   };
-  return { phone, gateway };
+  return { controls, gateway };
 }

@@ -19,9 +19,9 @@ export function createFakeChat(getState: () => FakeState) {
   const sockets = new Map<SocketListener, string>();
   const controls = {
     /** While true, handshakes fail. */
-    isDown: false,
+    isUnreachable: false,
     /** While true, the server still works, but its frames never arrive. */
-    losesFrames: false,
+    isDroppingFrames: false,
     refusalCode: undefined as MessageErrorFrame['code'] | undefined,
     handshakeCount: 0,
   };
@@ -31,7 +31,7 @@ export function createFakeChat(getState: () => FakeState) {
     deletedIds.filter((id) => listMessages(teamId).some((message) => message.id === id));
 
   function sendFrame(listener: SocketListener, frame: ServerFrame) {
-    if (controls.losesFrames) return;
+    if (controls.isDroppingFrames) return;
     const text = JSON.stringify(frame);
     void Promise.resolve().then(() => sockets.has(listener) && listener.onMessage(text));
   }
@@ -67,11 +67,11 @@ export function createFakeChat(getState: () => FakeState) {
     const code = controls.refusalCode;
     if (code) return sendFrame(listener, { type: 'message:error', clientId, code, detail: code });
 
-    const earlier = messages.find((message) => message.clientId === clientId);
-    const message = earlier ?? storeMessage(teamId, author, { clientId, body, itemRef });
+    const duplicate = messages.find((message) => message.clientId === clientId);
+    const message = duplicate ?? storeMessage(teamId, author, { clientId, body, itemRef });
     const { id, sequenceNumber, sentAt } = message;
     sendFrame(listener, { type: 'message:ack', clientId, id, sequenceNumber, sentAt });
-    if (!earlier) broadcastFrame(teamId, { type: 'message:new', message });
+    if (!duplicate) broadcastFrame(teamId, { type: 'message:new', message });
   }
 
   function dropSocket(listener: SocketListener) {
@@ -82,7 +82,7 @@ export function createFakeChat(getState: () => FakeState) {
     const state = getState();
     const teamId = new URL(url).searchParams.get('team')!;
     const user = state.users.find(({ id }) => id === state.userIdsByToken.get(token));
-    const isAccepted = !controls.isDown && user && findRole(state, teamId, user.id);
+    const isAccepted = !controls.isUnreachable && user && findRole(state, teamId, user.id);
     controls.handshakeCount += 1;
     sockets.set(listener, teamId);
     void Promise.resolve().then(() => {

@@ -81,7 +81,7 @@ export function createTestDevice(api: FakeApi) {
   return {
     adapters,
     files,
-    push: push.phone,
+    push: push.controls,
     ...mediaControls,
     ...playbackControls,
     setOnline(value: boolean) {

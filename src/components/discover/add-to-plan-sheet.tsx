@@ -12,6 +12,7 @@ import { SPORT_LABELS } from '@/constants/teams';
 import { SCREEN_GUTTER } from '@/constants/theme';
 import { useShowToast } from '@/context/toast-context';
 import type { CalendarEvent, Item } from '@/contracts/api.gen';
+import { hasEnded } from '@/domain/calendar/event-days';
 import { formatEventStart, type PlanChoice } from '@/domain/discover/plan-choices';
 import { isTeamCoach } from '@/domain/teams/roles';
 import { useAddToPlan } from '@/hooks/discover/use-add-to-plan';
@@ -20,6 +21,7 @@ import { useSaveCopy } from '@/hooks/discover/use-save-copy';
 import { useCurrentTeam } from '@/hooks/teams/use-current-team';
 import { useHub } from '@/hooks/teams/use-hub';
 import { useTeams } from '@/hooks/teams/use-teams';
+import { useNow } from '@/hooks/use-now';
 
 interface PlanChooserProps {
   /** A published drill or system. */
@@ -127,7 +129,11 @@ function UnplannedPracticeRow({
   isDisabled,
   onPress,
 }: UnplannedPracticeRowProps): ReactElement | null {
-  const practice = useHub(teamId).data?.upcomingEvents.find(({ type }) => type === 'practice');
+  const now = useNow();
+  // A cached Hub may be days old.
+  const practice = useHub(teamId).data?.upcomingEvents.find(
+    (event) => event.type === 'practice' && !hasEnded(event, now),
+  );
   if (!practice || practice.planId) return null;
   return (
     <RowGroup>

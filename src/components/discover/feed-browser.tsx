@@ -49,7 +49,7 @@ export function FeedBrowser({
   const { itemType = fixedFilters.itemType, sport = fixedFilters.sport } = filterState.filters;
   const filters = { ...filterState.filters, itemType, sport, level, sort };
   const feed = useFeed(filters);
-  const isNarrowed =
+  const isFiltered =
     level !== undefined || hasFilters({ ...filterState.filters, sport: undefined });
 
   function clearFilters(): void {
@@ -95,7 +95,7 @@ export function FeedBrowser({
         onPressItem={onPressItem}
         getFootnote={({ ownerId, ownerName }) => `By ${ownerId === userId ? 'you' : ownerName}`}
         getBadge={(item) => (item.id === savingItemId ? ADDING_BADGE : getSaveBadge(item, userId))}
-        emptyView={isNarrowed ? <NoResultsView onClear={clearFilters} /> : emptyFeedView}
+        emptyView={isFiltered ? <NoResultsView onClear={clearFilters} /> : emptyFeedView}
       />
     </>
   );

@@ -13,7 +13,7 @@ import { describeCredit } from '@/domain/library/item-labels';
 export function PublicationByline({ item }: { item: DiscoverItem }): ReactElement {
   const { ownerName, credit, publication } = item;
   const { level, saveCount, isStarter } = publication;
-  const facts = [
+  const details = [
     LEVEL_LABELS[level],
     saveCount === 0 ? 'No saves yet' : formatCount(saveCount, 'save'),
     isStarter && 'Starter library',
@@ -25,7 +25,7 @@ export function PublicationByline({ item }: { item: DiscoverItem }): ReactElemen
       <View style={styles.texts}>
         <AppText variant="smallStrong">{ownerName}</AppText>
         <AppText variant="small" color="textSecondary">
-          {facts.filter(Boolean).join(' · ')}
+          {details.filter(Boolean).join(' · ')}
         </AppText>
       </View>
     </View>

@@ -11,7 +11,7 @@ interface PolicyLinksProps {
   onOpenSupport: () => void;
 }
 
-/** The small print under the sign-in form. */
+/** The policy and support links under the sign-in form. */
 export function PolicyLinks({ onOpenPolicy, onOpenSupport }: PolicyLinksProps): ReactElement {
   const links = [
     { label: 'Community rules', onPress: () => onOpenPolicy('community-rules') },

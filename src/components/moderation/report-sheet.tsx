@@ -7,6 +7,7 @@ import { FormSheet, useFormSheetGuard } from '@/components/ui/form-sheet';
 import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
 import { RowGroup } from '@/components/ui/row-group';
+import { SheetFooter } from '@/components/ui/sheet-footer';
 import { TextField } from '@/components/ui/text-field';
 import type { ReportBody, ReportReason } from '@/contracts/api.gen';
 import { LIMITS } from '@/contracts/limits.gen';
@@ -93,14 +94,16 @@ function ReportForm({ onClose, onReported, ...target }: ReportFormProps): ReactE
       <AppText variant="small" color="textSecondary">
         {CONSEQUENCES[target.targetType]}
       </AppText>
-      <ErrorNotice error={report.error} />
-      <Button
-        label="Send report"
-        variant="destructive"
-        isBusy={report.isPending}
-        isDisabled={isTooLong}
-        onPress={() => report.mutate({ ...target, reason, details })}
-      />
+      <SheetFooter>
+        <ErrorNotice error={report.error} />
+        <Button
+          label="Send report"
+          variant="destructive"
+          isBusy={report.isPending}
+          isDisabled={isTooLong}
+          onPress={() => report.mutate({ ...target, reason, details })}
+        />
+      </SheetFooter>
     </>
   );
 }

@@ -7,6 +7,8 @@ import { Button } from '@/components/ui/button';
 import { ErrorNotice } from '@/components/ui/error-notice';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Sheet } from '@/components/ui/sheet';
+import { SheetFooter } from '@/components/ui/sheet-footer';
+import { STAFF_ROLE_DESCRIPTION } from '@/constants/teams';
 import type { Team } from '@/contracts/api.gen';
 import { LIMITS } from '@/contracts/limits.gen';
 import { describePlayerInvite } from '@/domain/teams/describe-team';
@@ -62,15 +64,17 @@ function InviteOptions({ team }: { team: Team }): ReactElement {
       {invitee === 'staff' && !staffInvite && (
         <>
           <AppText color="textSecondary">
-            Staff edit the calendar and the team library, and see staff-only plans. Each coach gets
-            a code of their own, which works once and lasts {LIMITS.staffInviteLifetimeDays} days.
+            {STAFF_ROLE_DESCRIPTION} Each coach gets a code of their own, which works once and lasts{' '}
+            {LIMITS.staffInviteLifetimeDays} days.
           </AppText>
-          <ErrorNotice error={createStaffInvite.error} />
-          <Button
-            label="Create a staff code"
-            isBusy={createStaffInvite.isPending}
-            onPress={() => createStaffInvite.mutate()}
-          />
+          <SheetFooter>
+            <ErrorNotice error={createStaffInvite.error} />
+            <Button
+              label="Create a staff code"
+              isBusy={createStaffInvite.isPending}
+              onPress={() => createStaffInvite.mutate()}
+            />
+          </SheetFooter>
         </>
       )}
     </>

@@ -15,7 +15,6 @@ interface JerseyProps {
 }
 
 export function Jersey({ jerseyNumber, accent }: JerseyProps): ReactElement {
-  const fontSize = (jerseyNumber ?? 0) > 99 ? 11 : 15;
   return (
     <View aria-hidden style={styles.jersey}>
       <View style={StyleSheet.absoluteFill}>
@@ -29,11 +28,7 @@ export function Jersey({ jerseyNumber, accent }: JerseyProps): ReactElement {
           />
         </Svg>
       </View>
-      <AppText
-        variant="bodyStrong"
-        allowFontScaling={false}
-        style={{ color: accent.color, fontSize }}
-      >
+      <AppText variant="bodyStrong" allowFontScaling={false} style={{ color: accent.color }}>
         {jerseyNumber}
       </AppText>
     </View>

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 
+import { PersonActionRow } from '@/components/roster/person-action-row';
 import { IconButton } from '@/components/ui/icon-button';
-import { ListRow } from '@/components/ui/list-row';
 import { RowGroup } from '@/components/ui/row-group';
 import type { JoinRequest } from '@/contracts/api.gen';
 import { useDecideJoinRequest, useJoinRequests } from '@/hooks/roster/use-join-requests';
@@ -28,28 +28,23 @@ function JoinRequestRow({
   teamId: string;
   request: JoinRequest;
 }): ReactElement {
-  const { mutate: decide, isPending } = useDecideJoinRequest(teamId, request);
+  const { mutate: decideRequest, isPending } = useDecideJoinRequest(teamId, request);
   const name = request.displayName;
   return (
-    <ListRow
-      title={name}
-      trailing={
-        <>
-          <IconButton
-            icon="close"
-            label={`Decline ${name}`}
-            isDisabled={isPending}
-            onPress={() => decide('decline')}
-          />
-          <IconButton
-            icon="checkmark"
-            variant="primary"
-            label={`Approve ${name}`}
-            isDisabled={isPending}
-            onPress={() => decide('approve')}
-          />
-        </>
-      }
-    />
+    <PersonActionRow name={name}>
+      <IconButton
+        icon="close"
+        label={`Decline ${name}`}
+        isDisabled={isPending}
+        onPress={() => decideRequest('decline')}
+      />
+      <IconButton
+        icon="checkmark"
+        variant="primary"
+        label={`Approve ${name}`}
+        isDisabled={isPending}
+        onPress={() => decideRequest('approve')}
+      />
+    </PersonActionRow>
   );
 }

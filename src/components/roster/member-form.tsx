@@ -9,7 +9,8 @@ import { Field } from '@/components/ui/field';
 import { useFormSheetGuard } from '@/components/ui/form-sheet';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { SegmentedControl } from '@/components/ui/segmented-control';
-import { TEAM_ROLE_LABELS } from '@/constants/teams';
+import { SheetFooter } from '@/components/ui/sheet-footer';
+import { STAFF_ROLE_DESCRIPTION, TEAM_ROLE_LABELS } from '@/constants/teams';
 import type { Membership } from '@/contracts/api.gen';
 import { memberFormSchema } from '@/domain/roster/member-form';
 import { useUpdateMember } from '@/hooks/roster/use-member-mutations';
@@ -20,8 +21,7 @@ const ROLE_OPTIONS = (['player', 'staff'] as const).map((role) => ({
 }));
 
 function describeRole(member: Membership, selectedRole: 'staff' | 'player'): string {
-  if (selectedRole === 'staff')
-    return 'Staff edit the calendar and the team library, and see staff-only plans.';
+  if (selectedRole === 'staff') return STAFF_ROLE_DESCRIPTION;
   return member.role === 'staff'
     ? 'The team keeps a copy of everything they shared with it.'
     : 'Players see what is shared with the whole team, and can chat.';
@@ -75,8 +75,10 @@ export function MemberForm({
           />
         </Field>
       )}
-      <ErrorNotice error={updateMember.error} />
-      <Button label="Save" isBusy={updateMember.isPending} onPress={submit} />
+      <SheetFooter>
+        <ErrorNotice error={updateMember.error} />
+        <Button label="Save" isBusy={updateMember.isPending} onPress={submit} />
+      </SheetFooter>
     </>
   );
 }

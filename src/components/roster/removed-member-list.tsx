@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { PersonActionRow } from '@/components/roster/person-action-row';
 import { Button } from '@/components/ui/button';
 import { EmptyView } from '@/components/ui/empty-view';
-import { ListRow } from '@/components/ui/list-row';
 import { QueryView } from '@/components/ui/query-view';
 import { RowGroup } from '@/components/ui/row-group';
 import { SkeletonRows } from '@/components/ui/skeleton';
@@ -24,21 +24,20 @@ export function RemovedMemberList({ teamId }: { teamId: string }): ReactElement 
         ) : (
           <RowGroup footnote="Someone you allow back still needs the invite code to join.">
             {members.map((member) => (
-              <ListRow
+              <PersonActionRow
                 key={member.userId}
-                title={member.displayName}
+                name={member.displayName}
                 subtitle={`Removed ${formatDate(member.removedAt)}`}
-                trailing={
-                  <Button
-                    label="Allow"
-                    accessibilityLabel={`Allow ${member.displayName} back`}
-                    variant="secondary"
-                    size="compact"
-                    isBusy={allowMember.isPending && allowMember.variables.userId === member.userId}
-                    onPress={() => allowMember.mutate(member)}
-                  />
-                }
-              />
+              >
+                <Button
+                  label="Allow"
+                  accessibilityLabel={`Allow ${member.displayName} back`}
+                  variant="secondary"
+                  size="compact"
+                  isBusy={allowMember.isPending && allowMember.variables.userId === member.userId}
+                  onPress={() => allowMember.mutate(member)}
+                />
+              </PersonActionRow>
             ))}
           </RowGroup>
         )

@@ -13,6 +13,7 @@ import { SCREEN_GUTTER, SPACING } from '@/constants/theme';
 import { useTheme } from '@/context/theme-context';
 import type { Membership, Team } from '@/contracts/api.gen';
 import { createRosterRows, type RosterRow, searchMembers } from '@/domain/roster/roster-rows';
+import { isTeamCoach } from '@/domain/teams/roles';
 import { useCurrentUser } from '@/hooks/account/use-current-user';
 import { useMembers } from '@/hooks/teams/use-members';
 import { useTeamCache } from '@/hooks/teams/use-team-cache';
@@ -24,7 +25,8 @@ const MIN_SEARCHABLE_MEMBER_COUNT = 10;
 interface RosterListProps {
   team: Team;
   header?: ReactElement;
-  footer?: ReactElement;
+  /** Shown under the coaches while the team has no players. */
+  noPlayersView?: ReactElement;
   /** Omitted for a read-only roster. */
   onSelectMember?: (member: Membership) => void;
 }
@@ -32,7 +34,7 @@ interface RosterListProps {
 export function RosterList({
   team,
   header,
-  footer,
+  noPlayersView,
   onSelectMember,
 }: RosterListProps): ReactElement {
   const user = useCurrentUser();
@@ -76,11 +78,7 @@ export function RosterList({
         <>
           {(members.length >= MIN_SEARCHABLE_MEMBER_COUNT || searchText !== '') && (
             <View style={styles.search}>
-              <SearchField
-                label="Search by name or number"
-                value={searchText}
-                onChangeText={setSearchText}
-              />
+              <SearchField label="Name or number" value={searchText} onChangeText={setSearchText} />
             </View>
           )}
           <FlashList
@@ -99,7 +97,9 @@ export function RosterList({
             }
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="on-drag"
-            ListFooterComponent={footer}
+            ListFooterComponent={
+              searchText === '' && members.every(isTeamCoach) ? noPlayersView : null
+            }
             maintainVisibleContentPosition={{ disabled: true }}
             contentContainerStyle={styles.content}
           />

@@ -16,7 +16,7 @@ export function PendingJoinList(): ReactNode {
           key={request.teamId}
           icon="hourglass-outline"
           title={request.teamName}
-          subtitle="Waiting for a coach to approve you"
+          subtitle="Waiting for a coach"
           trailing={
             <IconButton
               icon="close"

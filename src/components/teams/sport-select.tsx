@@ -11,6 +11,9 @@ import { RADIUS, SPACING } from '@/constants/theme';
 import { createThemedStyles, useTheme } from '@/context/theme-context';
 import type { Sport } from '@/contracts/api.gen';
 
+/** The largest scale at which "Basketball" fits its column on a 320 pt screen. */
+const MAX_NAME_FONT_SCALE = 1.4;
+
 interface SportSelectProps {
   value: Sport | undefined;
   onChange: (sport: Sport) => void;
@@ -39,12 +42,18 @@ export function SportSelect({ value, onChange, hint, error }: SportSelectProps):
               <View aria-hidden style={styles.picture}>
                 <SurfaceArt sport={sport} />
               </View>
-              <View style={styles.caption}>
-                <AppText variant="bodyStrong" style={styles.name}>
-                  {SPORT_LABELS[sport]}
-                </AppText>
-                {isSelected && <Icon name="checkmark-circle" tintColor={color} />}
-              </View>
+              <AppText
+                variant="bodyStrong"
+                maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}
+                style={styles.name}
+              >
+                {SPORT_LABELS[sport]}
+              </AppText>
+              {isSelected && (
+                <View style={styles.checkMark}>
+                  <Icon name="checkmark-circle" size={24} tintColor={color} />
+                </View>
+              )}
             </Touchable>
           );
         })}
@@ -65,11 +74,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderWidth: 2,
   },
   picture: { aspectRatio: 1.8, overflow: 'hidden' },
-  caption: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.sm,
+  name: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
+  checkMark: {
+    position: 'absolute',
+    top: SPACING.sm,
+    right: SPACING.sm,
+    backgroundColor: colors.card,
+    borderRadius: RADIUS.pill,
   },
-  name: { flex: 1 },
 }));

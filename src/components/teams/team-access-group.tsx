@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 
+import { RemovedMemberList } from '@/components/roster/removed-member-list';
 import { ListRow } from '@/components/ui/list-row';
 import { MutationConfirmSheet } from '@/components/ui/mutation-confirm-sheet';
 import { RowGroup } from '@/components/ui/row-group';
 import { Sheet } from '@/components/ui/sheet';
 import { SwitchRow } from '@/components/ui/switch-row';
-import { RemovedMemberList } from '@/components/roster/removed-member-list';
 import type { Team } from '@/contracts/api.gen';
 import { useReplaceInviteCode, useUpdateTeam } from '@/hooks/teams/use-team-mutations';
 import { useShowError } from '@/hooks/use-show-error';

@@ -6,6 +6,7 @@ import { TeamFields } from '@/components/teams/team-fields';
 import { Button } from '@/components/ui/button';
 import { ErrorNotice } from '@/components/ui/error-notice';
 import { useFormSheetGuard } from '@/components/ui/form-sheet';
+import { SheetFooter } from '@/components/ui/sheet-footer';
 import type { Team } from '@/contracts/api.gen';
 import { teamFormSchema } from '@/domain/teams/team-forms';
 import { useUpdateTeam } from '@/hooks/teams/use-team-mutations';
@@ -26,14 +27,16 @@ export function TeamDetailsForm({
   return (
     <>
       <TeamFields control={control} />
-      <ErrorNotice error={updateTeam.error} />
-      <Button
-        label="Save"
-        isBusy={updateTeam.isPending}
-        onPress={handleSubmit(({ name, level }) =>
-          updateTeam.mutate({ name, level }, { onSuccess: onSaved }),
-        )}
-      />
+      <SheetFooter>
+        <ErrorNotice error={updateTeam.error} />
+        <Button
+          label="Save"
+          isBusy={updateTeam.isPending}
+          onPress={handleSubmit(({ name, level }) =>
+            updateTeam.mutate({ name, level }, { onSuccess: onSaved }),
+          )}
+        />
+      </SheetFooter>
     </>
   );
 }

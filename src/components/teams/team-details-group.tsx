@@ -50,7 +50,7 @@ export function TeamDetailsGroup({ team }: { team: Team }): ReactElement {
         isOpen={openSheet === 'timeZone'}
         onClose={closeSheet}
         title="Time zone"
-        subtitle="The calendar shows its times in this zone"
+        subtitle="Used for the calendar’s times"
         height="full"
       >
         <TimeZonePicker

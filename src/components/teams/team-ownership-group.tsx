@@ -16,7 +16,6 @@ interface TeamOwnershipGroupProps {
   onDeleted?: () => void;
 }
 
-/** The two ways for an owner to transfer or delete a team. */
 export function TeamOwnershipGroup({
   team,
   title,

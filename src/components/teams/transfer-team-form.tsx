@@ -7,6 +7,7 @@ import { ErrorNotice } from '@/components/ui/error-notice';
 import { ListRow } from '@/components/ui/list-row';
 import { QueryView } from '@/components/ui/query-view';
 import { RowGroup } from '@/components/ui/row-group';
+import { SheetFooter } from '@/components/ui/sheet-footer';
 import { SkeletonRows } from '@/components/ui/skeleton';
 import { TEAM_ROLE_LABELS } from '@/constants/teams';
 import type { Membership, Team } from '@/contracts/api.gen';
@@ -46,13 +47,15 @@ export function TransferTeamForm({ team }: { team: Team }): ReactElement {
             />
           ))}
         </RowGroup>
-        <ErrorNotice error={transferTeam.error} />
-        <Button
-          label={newOwner ? `Make ${newOwner.displayName} the owner` : 'Choose the new owner'}
-          isDisabled={!newOwner}
-          isBusy={transferTeam.isPending}
-          onPress={() => newOwner && transferTeam.mutate(newOwner)}
-        />
+        <SheetFooter>
+          <ErrorNotice error={transferTeam.error} />
+          <Button
+            label={newOwner ? `Make ${newOwner.displayName} the owner` : 'Choose the new owner'}
+            isDisabled={!newOwner}
+            isBusy={transferTeam.isPending}
+            onPress={() => newOwner && transferTeam.mutate(newOwner)}
+          />
+        </SheetFooter>
       </>
     );
   }

@@ -16,8 +16,8 @@ function normalizeText(text: string): string {
   return foldText(text).replaceAll('_', ' ').trim();
 }
 
-/** Matches city, country and zone names, ignoring case and accents. The zone of `firstName` leads. */
-export function searchTimeZones(search: string, firstName: string): TimeZoneOption[] {
+/** Matches city, country and zone names, ignoring case and accents. `currentTimeZone` sorts first. */
+export function searchTimeZones(search: string, currentTimeZone: string): TimeZoneOption[] {
   const term = normalizeText(search);
   return rawTimeZones
     .filter(({ group, mainCities, countryName, alternativeName }) =>
@@ -33,7 +33,7 @@ export function searchTimeZones(search: string, firstName: string): TimeZoneOpti
     }))
     .sort(
       (a, b) =>
-        Number(b.aliases.includes(firstName)) - Number(a.aliases.includes(firstName)) ||
+        Number(b.aliases.includes(currentTimeZone)) - Number(a.aliases.includes(currentTimeZone)) ||
         a.city.localeCompare(b.city),
     );
 }

@@ -7,7 +7,7 @@ import { unwrap } from '@/services/api/unwrap';
 import { cacheSavedItemId } from '@/services/discover/discover-queries';
 import { cacheItem, invalidateItems } from '@/services/library/item-cache';
 
-/** Takes a published item's id and gives the user's copy, which is made only if there is none. */
+/** Takes a published item's id and resolves to the user's copy, which is created only once. */
 export function useSaveCopy(): UseMutationResult<Item, Error, string> {
   const { api, queryClient } = useServices();
   return useMutation({

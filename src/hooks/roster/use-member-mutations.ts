@@ -3,9 +3,9 @@ import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/r
 import { useServices } from '@/context/services-context';
 import { useShowToast } from '@/context/toast-context';
 import type { Membership, UpdateMemberBodyInput } from '@/contracts/api.gen';
-import { teamKeys } from '@/services/teams/team-keys';
 import { useTeamCache } from '@/hooks/teams/use-team-cache';
 import { unwrap } from '@/services/api/unwrap';
+import { teamKeys } from '@/services/teams/team-keys';
 
 const MEMBER_PATH = '/teams/{id}/members/{userId}';
 

@@ -8,11 +8,11 @@ import {
 import { useServices } from '@/context/services-context';
 import { useShowToast } from '@/context/toast-context';
 import type { RemovedMember } from '@/contracts/api.gen';
-import { teamKeys } from '@/services/teams/team-keys';
 import { useTeamCache } from '@/hooks/teams/use-team-cache';
 import { useShowError } from '@/hooks/use-show-error';
 import { fetchAllPages } from '@/services/api/fetch-all-pages';
 import { unwrap } from '@/services/api/unwrap';
+import { teamKeys } from '@/services/teams/team-keys';
 
 export function useRemovedMembers(teamId: string): UseQueryResult<RemovedMember[]> {
   const { api } = useServices();

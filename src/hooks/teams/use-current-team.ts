@@ -1,7 +1,7 @@
 import type { Team } from '@/contracts/api.gen';
+import { useTeams } from '@/hooks/teams/use-teams';
 import { usePreference, useSetPreference } from '@/hooks/use-preference';
 import { teamKeys } from '@/services/teams/team-keys';
-import { useTeams } from '@/hooks/teams/use-teams';
 
 /** The team that the user opened last, or else their first. */
 export function useCurrentTeam(): Team | undefined {

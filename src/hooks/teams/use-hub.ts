@@ -2,10 +2,10 @@ import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-q
 
 import { useServices } from '@/context/services-context';
 import type { Hub } from '@/contracts/api.gen';
-import { teamKeys } from '@/services/teams/team-keys';
 import { useTeamCache } from '@/hooks/teams/use-team-cache';
 import { isUnavailableError } from '@/services/api/api-error';
 import { unwrap } from '@/services/api/unwrap';
+import { teamKeys } from '@/services/teams/team-keys';
 
 /** Also keeps the list of teams current, from which every tab reads the team and the user's role. */
 export function useHub(teamId: string): UseQueryResult<Hub> {

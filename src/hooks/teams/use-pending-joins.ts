@@ -8,11 +8,11 @@ import {
 import { useServices } from '@/context/services-context';
 import type { PendingJoin } from '@/contracts/api.gen';
 import { useCurrentUser } from '@/hooks/account/use-current-user';
-import { teamKeys } from '@/services/teams/team-keys';
 import { useTeamCache } from '@/hooks/teams/use-team-cache';
 import { useShowError } from '@/hooks/use-show-error';
 import { fetchAllPages } from '@/services/api/fetch-all-pages';
 import { unwrap } from '@/services/api/unwrap';
+import { teamKeys } from '@/services/teams/team-keys';
 
 const POLL_INTERVAL_MS = 15_000;
 

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { Avatar } from '@/components/ui/avatar';
+import { PersonActionRow } from '@/components/roster/person-action-row';
 import { Button } from '@/components/ui/button';
 import { EmptyView } from '@/components/ui/empty-view';
-import { ListRow } from '@/components/ui/list-row';
 import { QueryView } from '@/components/ui/query-view';
 import { RowGroup } from '@/components/ui/row-group';
 import { Screen } from '@/components/ui/screen';
@@ -18,21 +17,16 @@ function BlockedUserRow({ user }: { user: BlockedUser }): ReactElement {
   const unblockUser = useUnblockUser();
   const showError = useShowError();
   return (
-    <ListRow
-      leading={<Avatar name={user.displayName} size={40} />}
-      title={user.displayName}
-      subtitle={`Since ${formatDate(user.blockedAt)}`}
-      trailing={
-        <Button
-          label="Unblock"
-          accessibilityLabel={`Unblock ${user.displayName}`}
-          variant="secondary"
-          size="compact"
-          isBusy={unblockUser.isPending}
-          onPress={() => unblockUser.mutate(user, { onError: showError })}
-        />
-      }
-    />
+    <PersonActionRow name={user.displayName} subtitle={`Since ${formatDate(user.blockedAt)}`}>
+      <Button
+        label="Unblock"
+        accessibilityLabel={`Unblock ${user.displayName}`}
+        variant="secondary"
+        size="compact"
+        isBusy={unblockUser.isPending}
+        onPress={() => unblockUser.mutate(user, { onError: showError })}
+      />
+    </PersonActionRow>
   );
 }
 

@@ -15,6 +15,9 @@ import { usePolicies } from '@/hooks/moderation/use-policies';
 import { useCopyText } from '@/hooks/use-copy-text';
 import type { RootScreenProps } from '@/types/routes';
 
+/** An address has no spaces to wrap at. */
+const MAX_ADDRESS_FONT_SCALE = 1.3;
+
 function SupportAddressCard({ email }: { email: string }): ReactElement {
   const showToast = useShowToast();
   const copyText = useCopyText();
@@ -30,12 +33,12 @@ function SupportAddressCard({ email }: { email: string }): ReactElement {
       <AppText color="textSecondary">
         Write to us about your account, your child’s account or anything that worries you.
       </AppText>
-      <AppText variant="heading" selectable>
+      <AppText variant="heading" selectable maxFontSizeMultiplier={MAX_ADDRESS_FONT_SCALE}>
         {email}
       </AppText>
       <Button label="Write an e-mail" icon="mail-outline" onPress={composeEmail} />
       <Button
-        label="Copy the address"
+        label="Copy address"
         icon="copy-outline"
         variant="secondary"
         onPress={() => void copyText(email, 'Address copied')}

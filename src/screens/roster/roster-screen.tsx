@@ -33,15 +33,13 @@ export function RosterScreen(): ReactElement {
       <RosterList
         team={team}
         header={canInvite ? <JoinRequestList teamId={team.id} /> : undefined}
-        footer={
-          team.memberCount === 1 ? (
-            <EmptyView
-              icon="people-outline"
-              title="No players yet"
-              message="Share the team’s code and they appear here as they join."
-              action={{ label: 'Invite players', onPress: openInviteSheet }}
-            />
-          ) : undefined
+        noPlayersView={
+          <EmptyView
+            icon="people-outline"
+            title="No players yet"
+            message="Share the team’s code and they appear here as they join."
+            action={{ label: 'Invite players', onPress: openInviteSheet }}
+          />
         }
         onSelectMember={team.role === 'owner' ? selectMember : undefined}
       />

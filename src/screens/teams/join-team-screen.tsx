@@ -15,6 +15,8 @@ import { useJoinTeam } from '@/hooks/teams/use-join-team';
 import { getErrorMessage } from '@/services/api/error-messages';
 import type { RootScreenProps } from '@/types/routes';
 
+const MAX_CODE_FONT_SCALE = 1.4;
+
 export function JoinTeamScreen({ navigation, route }: RootScreenProps<'JoinTeam'>): ReactElement {
   const joinTeam = useJoinTeam();
   const { control, handleSubmit, setError } = useForm({
@@ -60,20 +62,13 @@ export function JoinTeamScreen({ navigation, route }: RootScreenProps<'JoinTeam'
         autoCorrect={false}
         returnKeyType="join"
         onSubmitEditing={() => void submit()}
+        maxFontSizeMultiplier={MAX_CODE_FONT_SCALE}
         style={styles.code}
       />
       <RowGroup title="What you get">
-        <ListRow
-          icon="calendar-outline"
-          title="Calendar"
-          subtitle="Practices and games, and who is going"
-        />
+        <ListRow icon="calendar-outline" title="Calendar" subtitle="Practices and games" />
         <ListRow icon="chatbubbles-outline" title="Chat" subtitle="One thread for the whole team" />
-        <ListRow
-          icon="albums-outline"
-          title="Library"
-          subtitle="The drills, plans and video your coaches share"
-        />
+        <ListRow icon="albums-outline" title="Library" subtitle="Drills, plans and video" />
       </RowGroup>
     </Screen>
   );

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { NoTeamView } from '@/components/teams/no-team-view';
 import { PendingJoinList } from '@/components/teams/pending-join-list';
+import type { ButtonAction } from '@/components/ui/button';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
 import { getGreeting } from '@/domain/account/greeting';
@@ -16,28 +17,34 @@ import type { TabScreenProps } from '@/types/routes';
 export function PlayerHomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement {
   const user = useCurrentUser();
   const teamsQuery = useTeams();
-  const isWaiting = usePendingJoins().length > 0;
+  const hasPendingJoin = usePendingJoins().length > 0;
   const { refreshTeams } = useTeamCache();
+  const joinAction: ButtonAction = {
+    label: 'Join with code',
+    icon: 'keypad-outline',
+    onPress: () => navigation.navigate('JoinTeam'),
+  };
   useRefetchOnFocus(refreshTeams);
+
   return (
     <Screen title={getGreeting(new Date())} subtitle={user.displayName} onRefresh={refreshTeams}>
       <PendingJoinList />
       <QueryView query={teamsQuery}>
-        {() => (
-          <NoTeamView
-            title={isWaiting ? 'Almost there' : 'Find your team'}
-            message={
-              isWaiting
-                ? 'Your team opens here as soon as a coach approves you.'
-                : 'Ask your coach for the team’s code to see its calendar, chat, drills and video.'
-            }
-            action={{
-              label: isWaiting ? 'Enter another code' : 'Join with code',
-              icon: 'keypad-outline',
-              onPress: () => navigation.navigate('JoinTeam'),
-            }}
-          />
-        )}
+        {() =>
+          hasPendingJoin ? (
+            <NoTeamView
+              title="Almost there"
+              message="Your team opens here as soon as a coach approves you."
+              secondaryAction={{ ...joinAction, label: 'Enter another code' }}
+            />
+          ) : (
+            <NoTeamView
+              title="Find your team"
+              message="Ask your coach for the team’s code to see its calendar, chat, drills and video."
+              action={joinAction}
+            />
+          )
+        }
       </QueryView>
     </Screen>
   );

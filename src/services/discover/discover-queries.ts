@@ -60,7 +60,7 @@ export function removeFromFeeds(
   );
 }
 
-/** Marks the item as saved without waiting for the refetch, which brings the new save count. */
+/** Marks the item as saved without waiting for the refetch, which updates the save count. */
 export function cacheSavedItemId(
   queryClient: QueryClient,
   itemId: string,

@@ -10,9 +10,9 @@ import {
   respondWithList,
   respondWithProblem,
 } from '../route';
-import { forMember } from './teams';
+import { createMemberHandler } from './teams';
 
-function forEvent<Body>(
+function createEventHandler<Body>(
   handle: (request: FakeRequest<Body>, event: CalendarEvent) => FakeResponse,
 ): FakeHandler {
   return (request) => {
@@ -25,7 +25,7 @@ function forEvent<Body>(
 
 /** Single events on the device's clock, with one user's answer. */
 export const calendarRoutes: FakeRoutes = {
-  'GET /teams/{id}/events': forMember(({ state, query }, team) =>
+  'GET /teams/{id}/events': createMemberHandler(({ state, query }, team) =>
     respondWithList(
       state.events.filter(
         (event) => event.teamId === team.id && event.localEndsAt > (query.get('from') ?? ''),
@@ -33,7 +33,7 @@ export const calendarRoutes: FakeRoutes = {
     ),
   ),
 
-  'POST /teams/{id}/events': forMember<EventBody>(({ state, body }, team) => {
+  'POST /teams/{id}/events': createMemberHandler<EventBody>(({ state, body }, team) => {
     if (team.role === 'player') return respondWithProblem(403, 'team_coach_required');
     const event = buildEvent({
       ...body,
@@ -44,13 +44,13 @@ export const calendarRoutes: FakeRoutes = {
     return respond(201, event);
   }),
 
-  'GET /events/{id}': forEvent((_request, event) => respond(200, event)),
+  'GET /events/{id}': createEventHandler((_request, event) => respond(200, event)),
 
-  'PUT /events/{id}': forEvent<EventBody>(({ body }, event) =>
+  'PUT /events/{id}': createEventHandler<EventBody>(({ body }, event) =>
     respond(200, Object.assign(event, body, buildEventTimes(body.startsAt, body.endsAt))),
   ),
 
-  'PUT /events/{id}/rsvp': forEvent<{ status: RsvpStatus }>(({ body }, event) => {
+  'PUT /events/{id}/rsvp': createEventHandler<{ status: RsvpStatus }>(({ body }, event) => {
     event.rsvpStatus = body.status;
     return respond(204);
   }),

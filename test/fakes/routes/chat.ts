@@ -1,10 +1,10 @@
 import type { MessagePage, NotificationSettings } from '@/contracts/api.gen';
 
 import { type FakeRequest, type FakeRoutes, respond } from '../route';
-import { forMember } from './teams';
+import { createMemberHandler } from './teams';
 
 export const chatRoutes: FakeRoutes = {
-  'GET /teams/{id}/messages': forMember(({ state: { chat }, user, query }, team) => {
+  'GET /teams/{id}/messages': createMemberHandler(({ state: { chat }, user, query }, team) => {
     const messages = chat.listMessages(team.id);
     const deletedIds = chat.listDeletedIds(team.id);
     const limit = Number(query.get('limit'));
@@ -23,7 +23,7 @@ export const chatRoutes: FakeRoutes = {
     });
   }),
 
-  'PUT /teams/{id}/read-cursor': forMember<{ sequenceNumber: number }>(
+  'PUT /teams/{id}/read-cursor': createMemberHandler<{ sequenceNumber: number }>(
     ({ state, user, body }, team) => {
       state.chat.readCursors.set(`${team.id}/${user.id}`, body.sequenceNumber);
       return respond(204);
@@ -37,11 +37,11 @@ export const chatRoutes: FakeRoutes = {
 
   'PUT /me/push-token': () => respond(204),
 
-  'GET /teams/{id}/notification-settings': forMember(() =>
+  'GET /teams/{id}/notification-settings': createMemberHandler(() =>
     respond<NotificationSettings>(200, { isMuted: false }),
   ),
 
-  'PUT /teams/{id}/notification-settings': forMember<NotificationSettings>(({ body }) =>
+  'PUT /teams/{id}/notification-settings': createMemberHandler<NotificationSettings>(({ body }) =>
     respond(200, body),
   ),
 };

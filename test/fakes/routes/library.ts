@@ -16,11 +16,11 @@ import {
   respondWithList,
   respondWithProblem,
 } from '../route';
-import { findRole, forMember, listTeams } from './teams';
+import { findRole, createMemberHandler, listTeams } from './teams';
 
 type AnyRequest = FakeRequest<unknown>;
 
-function withItem(
+function handleItemRequest(
   { state, user, params }: AnyRequest,
   level: 'read' | 'edit' | 'own',
   handle: (item: Item) => FakeResponse,
@@ -72,7 +72,7 @@ function saveItem(request: FakeRequest<ItemBody>) {
       ? respond(201, storeBody())
       : respondWithProblem(403, 'coach_account_required');
   }
-  return withItem(request, 'edit', (previous) => {
+  return handleItemRequest(request, 'edit', (previous) => {
     const revision = buildRevision(previous, state.lastEditors.get(previous.id)!, user);
     const isStale = body.baseUpdatedAt && body.baseUpdatedAt !== previous.updatedAt;
     return respond(200, { ...storeBody(), overwrittenEdit: isStale ? revision : undefined });
@@ -128,7 +128,7 @@ export const libraryRoutes: FakeRoutes = {
     );
   },
 
-  'GET /teams/{id}/items': forMember((request, team) =>
+  'GET /teams/{id}/items': createMemberHandler((request, team) =>
     listItems(request, (item) =>
       request.state.shares.some(
         ({ itemId, teamId, audience }) =>
@@ -139,25 +139,25 @@ export const libraryRoutes: FakeRoutes = {
     ),
   ),
 
-  'GET /items/{id}': (request) => withItem(request, 'read', (item) => respond(200, item)),
+  'GET /items/{id}': (request) => handleItemRequest(request, 'read', (item) => respond(200, item)),
 
   'PUT /items/{id}': saveItem,
 
   'DELETE /items/{id}': (request) =>
-    withItem(request, 'own', ({ id }) => {
+    handleItemRequest(request, 'own', ({ id }) => {
       request.state.items.delete(id);
       request.state.deletedItemIds.add(id);
       return respond(204);
     }),
 
   'POST /items/{id}/duplicate': (request) =>
-    withItem(request, 'edit', (item) => {
+    handleItemRequest(request, 'edit', (item) => {
       const { state, user } = request;
       return respond(201, presentItem(state, storeItem(state, user, toItemBody(item)), user));
     }),
 
   'GET /items/{id}/sharing': (request) =>
-    withItem(request, 'edit', (item) => respond(200, describeSharing(request, item))),
+    handleItemRequest(request, 'edit', (item) => respond(200, describeSharing(request, item))),
 
   'POST /shares'(
     request: FakeRequest<{ itemId: string; teamId: string; audience: 'staff' | 'team' }>,
@@ -167,7 +167,7 @@ export const libraryRoutes: FakeRoutes = {
       ['owner', 'staff'].includes(findRole(state, body.teamId, user.id) ?? '')
         ? respond(201, storeShare(state, item, body.teamId, body.audience))
         : respondWithProblem(403, 'team_coach_required');
-    return withItem(request, 'edit', shareItem, body.itemId);
+    return handleItemRequest(request, 'edit', shareItem, body.itemId);
   },
 
   'DELETE /shares/{id}'({ state, params }) {

@@ -49,7 +49,7 @@ export function listTeams(state: FakeState, user: User) {
 }
 
 /** Wraps the handler of a route under /teams/{id} in the membership check. */
-export function forMember<Body>(
+export function createMemberHandler<Body>(
   handle: (request: FakeRequest<Body>, team: Team) => FakeResponse,
 ): FakeHandler {
   return (request) => {
@@ -81,9 +81,9 @@ export const teamRoutes: FakeRoutes = {
     return respond(200, presentTeam(state, team, user));
   },
 
-  'GET /teams/{id}': forMember((_request, team) => respond(200, team)),
+  'GET /teams/{id}': createMemberHandler((_request, team) => respond(200, team)),
 
-  'GET /teams/{id}/hub': forMember((_request, team) =>
+  'GET /teams/{id}/hub': createMemberHandler((_request, team) =>
     respond<Hub>(200, {
       team,
       joinRequestCount: 0,
@@ -94,7 +94,7 @@ export const teamRoutes: FakeRoutes = {
     }),
   ),
 
-  'GET /teams/{id}/members': forMember(({ state }, team) =>
+  'GET /teams/{id}/members': createMemberHandler(({ state }, team) =>
     respondWithList<Membership>(
       state.memberships
         .filter(({ teamId }) => teamId === team.id)
@@ -113,7 +113,7 @@ export const teamRoutes: FakeRoutes = {
     ),
   ),
 
-  'GET /teams/{id}/join-requests': forMember(() => respondWithList([])),
+  'GET /teams/{id}/join-requests': createMemberHandler(() => respondWithList([])),
 
   'GET /me/join-requests': () => respondWithList([]),
 };

@@ -44,7 +44,7 @@ function toSourceVideo({ kind: _kind, content: _content, ...video }: FakeMediaFi
   return video;
 }
 
-function withFile<Body>(
+function createFileHandler<Body>(
   handle: (file: FakeMediaFile, request: FakeRequest<Body>) => ReturnType<typeof respond>,
 ) {
   return (request: FakeRequest<Body>) => {
@@ -68,9 +68,12 @@ export const videoRoutes: FakeRoutes = {
     return respond(201, { id: body.id });
   },
 
-  'HEAD /uploads/{id}': withFile((file) => ({ status: 200, headers: getOffsetHeaders(file) })),
+  'HEAD /uploads/{id}': createFileHandler((file) => ({
+    status: 200,
+    headers: getOffsetHeaders(file),
+  })),
 
-  'PUT /uploads/{id}': withFile<Uint8Array>((file, { headers, body }) => {
+  'PUT /uploads/{id}': createFileHandler<Uint8Array>((file, { headers, body }) => {
     if (!headers.get('Content-Range')?.startsWith(`bytes ${file.content.length}-`)) {
       return {
         ...respondWithProblem(409, 'upload_offset_mismatch'),
@@ -82,7 +85,7 @@ export const videoRoutes: FakeRoutes = {
     return { status: 204, headers: getOffsetHeaders(file) };
   }),
 
-  'GET /uploads/{id}': withFile((file) => respond<Upload>(200, toSourceVideo(file))),
+  'GET /uploads/{id}': createFileHandler((file) => respond<Upload>(200, toSourceVideo(file))),
 
   'GET /videos': ({ state }) =>
     respondWithList(
@@ -103,11 +106,11 @@ export const videoRoutes: FakeRoutes = {
       ),
     ),
 
-  'PATCH /videos/{id}': withFile<Partial<SourceVideo>>((file, { body }) =>
+  'PATCH /videos/{id}': createFileHandler<Partial<SourceVideo>>((file, { body }) =>
     respond(200, toSourceVideo(Object.assign(file, body))),
   ),
 
-  'DELETE /videos/{id}': withFile(({ id }, { state }) => {
+  'DELETE /videos/{id}': createFileHandler(({ id }, { state }) => {
     state.mediaFiles.delete(id);
     return respond(204);
   }),
@@ -118,7 +121,7 @@ export const videoRoutes: FakeRoutes = {
       quotaBytes: LIMITS.storageQuotaBytes,
     }),
 
-  'GET /media/{id}': withFile(({ id, sizeBytes }) =>
+  'GET /media/{id}': createFileHandler(({ id, sizeBytes }) =>
     respond<MediaUrl>(200, {
       url: `/media/${id}/content`,
       expiresAt: new Date().toISOString(),

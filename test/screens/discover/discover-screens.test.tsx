@@ -6,9 +6,12 @@ import { summarizeItem } from '@/domain/library/item-summary';
 import { createFakeApi } from '../../fakes/fake-api';
 import { storeItem } from '../../fakes/item-store';
 import { respond, respondWithList, respondWithProblem } from '../../fakes/route';
+import { addTeam } from '../../fakes/routes/teams';
 import { pressButton, typeText } from '../../support/actions';
 import { buildDrawingBody, buildUser } from '../../support/builders';
+import { buildEvent, buildEventTimes } from '../../support/calendar-builders';
 import { renderApp } from '../../support/render-app';
+import { setHubEvents } from '../../support/teams';
 
 function addPublication<Fields>(item: Fields & Pick<Item, 'updatedAt'>) {
   const publication = {
@@ -22,8 +25,7 @@ function addPublication<Fields>(item: Fields & Pick<Item, 'updatedAt'>) {
 }
 
 /** Opens the feed of two authors' drills. Any later request for the feed gets no response. */
-async function renderFeed() {
-  const api = createFakeApi();
+async function renderFeed({ api = createFakeApi(), user = buildUser() } = {}) {
   const [gates, rondo] = [
     ['Gates', 'Ines'],
     ['Rondo', 'Kwame'],
@@ -34,7 +36,7 @@ async function renderFeed() {
     respondWithList([gates, rondo].map(summarizeItem).map(addPublication)),
   );
   api.override('GET /discover/{id}', () => respond(200, addPublication(gates)));
-  await renderApp({ api });
+  await renderApp({ api, user });
   fireEvent.press(await screen.findByLabelText(/^Discover/));
   await screen.findByLabelText(/^Gates, /);
   api.override('GET /discover', () => new Promise(() => undefined));
@@ -71,8 +73,8 @@ test('a report that fails keeps its details', async () => {
 
   await pressButton('Send report');
 
-  expect(await screen.findByText(/^Too many attempts/)).toBeTruthy();
-  expect(screen.getByDisplayValue('It sells boots')).toBeTruthy();
+  expect(await screen.findByText(/^Too many attempts/)).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('It sells boots')).toBeOnTheScreen();
 });
 
 test("a blocked author's items leave the feed before the feed reloads", async () => {
@@ -96,4 +98,20 @@ test('an item that was unpublished after the feed loaded leaves the feed', async
   await pressButton('Back');
 
   await expectOnlyRondoInFeed();
+});
+
+test('Add to plan skips a practice that ended after the Hub was fetched', async () => {
+  const [api, user] = [createFakeApi(), buildUser()];
+  setHubEvents(api, addTeam(api.state, user), [
+    buildEvent(buildEventTimes('2020-03-02T18:00', '2020-03-02T19:00')),
+    buildEvent(buildEventTimes('2099-03-03T18:00', '2099-03-03T19:00')),
+  ]);
+  await renderFeed({ api, user });
+  await pressButton(/^Gates, /);
+
+  await pressButton('Add to plan');
+
+  expect(
+    await screen.findByRole('button', { name: 'New plan for the next practice, Tue 3 Mar' }),
+  ).toBeOnTheScreen();
 });

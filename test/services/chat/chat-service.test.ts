@@ -53,13 +53,13 @@ describe('the outbox', () => {
     const app = await startChat();
     const bodies = createBodies(50);
     // The server stores the first 20, but the socket dies before their acknowledgements arrive.
-    app.server.controls.losesFrames = true;
+    app.server.controls.isDroppingFrames = true;
     for (const body of bodies.slice(0, 20)) await app.sendMessage(body);
     app.device.setOnline(false);
     for (const body of bodies.slice(20)) await app.sendMessage(body);
     app.stop();
 
-    app.server.controls.losesFrames = false;
+    app.server.controls.isDroppingFrames = false;
     const restarted = await connectApp({ api: app.api, device: app.device }, app.team);
     expect(restarted.listStatuses()).toEqual(Array(50).fill('pending'));
     app.device.setOnline(true);
@@ -102,7 +102,7 @@ describe('the outbox', () => {
 
   test('leaving a team closes its socket and drops its thread and queue', async () => {
     const app = await startChat(['Private']);
-    app.server.controls.losesFrames = true;
+    app.server.controls.isDroppingFrames = true;
     await app.sendMessage('Hello');
     app.services.chat.setTeams([]);
     expect([app.server.countSockets(), app.listBodies(), app.listStatuses()]).toEqual([
@@ -123,7 +123,7 @@ test('leaving a team drops the text that was typed for it', async () => {
 describe('the socket', () => {
   test('retries with growing delays while the server is down', async () => {
     const app = await startChat();
-    app.server.controls.isDown = true;
+    app.server.controls.isUnreachable = true;
     app.server.dropSockets();
     await advanceTime(60_000);
     // A constant delay of 500 ms would make 120 attempts.
@@ -160,9 +160,9 @@ describe('the socket', () => {
 
   test('is replaced within 10 s when a message gets no response', async () => {
     const app = await startChat();
-    app.server.controls.losesFrames = true;
+    app.server.controls.isDroppingFrames = true;
     await app.sendMessage('Hello');
-    app.server.controls.losesFrames = false;
+    app.server.controls.isDroppingFrames = false;
     await advanceTime(10_000);
     expect([app.listBodies(), app.listStatuses()]).toEqual([['Hello'], []]);
   });
@@ -200,9 +200,9 @@ describe('catching up', () => {
     ],
   ])('fetches a lost message when %s reveals the gap', async (_name, revealGap) => {
     const app = await startChat();
-    app.server.controls.losesFrames = true;
+    app.server.controls.isDroppingFrames = true;
     app.postMessages(['Lost']);
-    app.server.controls.losesFrames = false;
+    app.server.controls.isDroppingFrames = false;
     revealGap(app);
     await advanceTime();
     expect(app.listBodies()[0]).toBe('Lost');

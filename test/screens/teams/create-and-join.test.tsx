@@ -1,0 +1,34 @@
+import { screen } from '@testing-library/react-native';
+
+import { respond } from '../../fakes/route';
+import { pressButton, typeText } from '../../support/actions';
+import { buildUser } from '../../support/builders';
+import { renderApp } from '../../support/render-app';
+
+describe('Create Team', () => {
+  test('names each missing field', async () => {
+    await renderApp();
+    await pressButton('Create your first team');
+    await pressButton('Create team');
+    expect(await screen.findByText('Enter the team’s name')).toBeOnTheScreen();
+    expect(screen.getByText('Choose a sport')).toBeOnTheScreen();
+  });
+
+  test('asks before discarding a typed name', async () => {
+    await renderApp();
+    await pressButton('Create your first team');
+    await typeText('Team name', 'U14 Red');
+    await pressButton('Back');
+    await pressButton('Keep editing');
+    expect(await screen.findByLabelText('Team name')).toHaveDisplayValue('U14 Red');
+  });
+});
+
+test('Join Team says that a request awaits approval', async () => {
+  const { api } = await renderApp({ user: buildUser({ role: 'player' }) });
+  api.override('POST /teams/join', () => respond(202, { teamId: 'id', teamName: 'Wolves' }));
+  await pressButton('Join with code');
+  await typeText('Invite code', 'ABC234');
+  await pressButton('Join team');
+  expect(await screen.findByText(/^Wolves approves new members/)).toBeOnTheScreen();
+});

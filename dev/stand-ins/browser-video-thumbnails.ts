@@ -4,8 +4,12 @@ function seekVideo(videoUri: string, timeMs: number): Promise<HTMLVideoElement> 
   return new Promise((resolve, reject) => {
     const video = document.createElement('video');
     video.crossOrigin = 'anonymous';
-    video.onloadedmetadata = () => (video.currentTime = timeMs / 1000);
-    video.onseeked = () => resolve(video);
+    video.onloadedmetadata = () => {
+      if (video.videoWidth === 0) return reject(new Error('The file has no decodable video track'));
+      video.currentTime = timeMs / 1000;
+      // `seeked` can fire before the frame has arrived, and the canvas would then stay black.
+      video.requestVideoFrameCallback(() => resolve(video));
+    };
     video.onerror = () => reject(new Error(`Cannot decode the video: ${video.error?.message}`));
     video.src = videoUri;
   });

@@ -3,14 +3,13 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
-import { Badge } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
 import { Touchable } from '@/components/ui/touchable';
 import type { VideoSheetName } from '@/components/video/video-sheets';
 import { VideoStatus } from '@/components/video/video-status';
 import { VideoThumbnail } from '@/components/video/video-thumbnail';
-import { SPACING } from '@/constants/theme';
+import { MIN_TOUCH_TARGET, SPACING } from '@/constants/theme';
 import { formatBytes } from '@/domain/video/format-media';
 import { getVideoTitle, type VideoEntry } from '@/domain/video/video-entry';
 import { useCurrentUser } from '@/hooks/account/use-current-user';
@@ -31,25 +30,23 @@ export const VideoCard = memo(function VideoCard({
   const team = useTeams().data?.find(({ id }) => id === video.teamId);
   const title = getVideoTitle(video);
   const details = `${format(video.createdAt, 'd MMM')} · ${formatBytes(video.sizeBytes)}`;
-  const sharing = isOwner ? team && `${team.name} coaches` : `From ${video.ownerName}`;
+  const sharingLabel = isOwner ? team && `${team.name} coaches` : `From ${video.ownerName}`;
 
   return (
     <Card isPadded={false} style={styles.card}>
-      <View style={styles.row}>
+      <View>
         <Touchable
-          label={[title, details, sharing].filter(Boolean).join(', ')}
+          label={[title, details, sharingLabel].filter(Boolean).join(', ')}
           onPress={() => onPress(video)}
-          style={[styles.row, styles.summary]}
         >
-          <VideoThumbnail video={video} />
+          <VideoThumbnail video={video} sharingLabel={sharingLabel} />
           <View style={styles.texts}>
-            <AppText variant="bodyStrong" numberOfLines={3}>
+            <AppText variant="bodyStrong" numberOfLines={2}>
               {title}
             </AppText>
             <AppText variant="small" color="textSecondary" isTabular>
               {details}
             </AppText>
-            {sharing ? <Badge label={sharing} icon="people-outline" style={styles.badge} /> : null}
           </View>
         </Touchable>
         {isOwner && (
@@ -58,18 +55,26 @@ export const VideoCard = memo(function VideoCard({
             variant="plain"
             label={`Options for ${title}`}
             onPress={() => onOpenSheet(video, 'menu')}
+            style={styles.menuButton}
           />
         )}
       </View>
-      <VideoStatus video={video} onDelete={() => onOpenSheet(video, 'delete')} />
+      {video.status !== 'ready' && (
+        <View style={styles.status}>
+          <VideoStatus video={video} onDelete={() => onOpenSheet(video, 'delete')} />
+        </View>
+      )}
     </Card>
   );
 });
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.md, marginBottom: SPACING.md, padding: SPACING.md },
-  row: { flexDirection: 'row', alignItems: 'center' },
-  summary: { flex: 1, gap: SPACING.md },
-  texts: { flex: 1, alignItems: 'flex-start' },
-  badge: { maxWidth: '100%', marginTop: SPACING.xs },
+  card: { marginBottom: SPACING.lg },
+  texts: {
+    paddingLeft: SPACING.lg,
+    paddingRight: MIN_TOUCH_TARGET + SPACING.md,
+    paddingVertical: SPACING.md,
+  },
+  menuButton: { position: 'absolute', right: SPACING.sm, bottom: SPACING.md },
+  status: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
 });

@@ -6,7 +6,6 @@ import { QueryView } from '@/components/ui/query-view';
 import { Skeleton } from '@/components/ui/skeleton';
 import { VideoCard } from '@/components/video/video-card';
 import { VideoIntroduction } from '@/components/video/video-introduction';
-import { THUMBNAIL_HEIGHT } from '@/components/video/video-thumbnail';
 import { RADIUS, SCREEN_GUTTER, SPACING } from '@/constants/theme';
 import type { VideoEntry } from '@/domain/video/video-entry';
 import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
@@ -14,6 +13,7 @@ import type { PagedList } from '@/types/query-state';
 
 /** An imported video arrives at the top, where it should be seen. */
 const VISIBLE_POSITION = { disabled: true };
+const SKELETON_CARD_HEIGHT = 260;
 
 interface VideoListProps extends Omit<ComponentProps<typeof VideoCard>, 'video'> {
   list: PagedList<VideoEntry>;
@@ -23,8 +23,8 @@ export function VideoList({ list, ...cardProps }: VideoListProps): ReactElement 
   const refreshProps = usePullToRefresh(list.refetch);
   const skeleton = (
     <View style={[styles.content, styles.skeleton]}>
-      {[0, 1, 2].map((index) => (
-        <Skeleton key={index} height={THUMBNAIL_HEIGHT + 2 * SPACING.md} radius={RADIUS.card} />
+      {[0, 1].map((index) => (
+        <Skeleton key={index} height={SKELETON_CARD_HEIGHT} radius={RADIUS.card} />
       ))}
     </View>
   );
@@ -52,5 +52,5 @@ export function VideoList({ list, ...cardProps }: VideoListProps): ReactElement 
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SCREEN_GUTTER, paddingTop: SPACING.xs },
-  skeleton: { gap: SPACING.md },
+  skeleton: { gap: SPACING.lg },
 });

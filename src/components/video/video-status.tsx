@@ -15,17 +15,16 @@ interface VideoStatusProps {
 }
 
 /** The progress or the failure of a video that is not ready. */
-export function VideoStatus({ video, onDelete }: VideoStatusProps): ReactElement | null {
+export function VideoStatus({ video, onDelete }: VideoStatusProps): ReactElement {
   const { uploads } = useServices();
   const exportVideo = useExportVideo(video);
   const { id, status, upload, failureCode } = video;
 
-  if (status === 'ready') return null;
   if (status === 'processing') {
     return <Notice icon="hourglass-outline" message="Uploaded. Checking that it plays…" />;
   }
   if (status === 'failed') {
-    // The same file would fail the server's check again; any other cause can pass.
+    // The same file would fail the server's check again; any other cause may be temporary.
     const canRetry =
       upload &&
       !zMediaFailureCode.safeParse(failureCode).success &&

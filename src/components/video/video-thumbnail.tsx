@@ -7,21 +7,32 @@ import { Icon } from '@/components/ui/icon';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/context/theme-context';
 import { formatDuration } from '@/domain/format-time';
-import type { VideoEntry } from '@/domain/video/video-entry';
+import { isClippable, type VideoEntry } from '@/domain/video/video-entry';
 import { useThumbnailSource } from '@/hooks/video/use-thumbnail-source';
 
-const THUMBNAIL_WIDTH = 96;
-export const THUMBNAIL_HEIGHT = 72;
+const SYMBOL_SIZE = 52;
 
-export function VideoThumbnail({ video }: { video: VideoEntry }): ReactElement {
+interface VideoThumbnailProps {
+  video: VideoEntry;
+  sharingLabel: string | undefined;
+}
+
+export function VideoThumbnail({ video, sharingLabel }: VideoThumbnailProps): ReactElement {
   const styles = useStyles();
   const source = useThumbnailSource(video);
   return (
-    <View style={styles.frame}>
-      <Icon name="videocam-outline" size={24} color="textSecondary" />
+    <View style={styles.picture}>
       {source && (
         <Image source={source} recyclingKey={source.cacheKey} style={StyleSheet.absoluteFill} />
       )}
+      <View style={styles.symbol}>
+        <Icon name={isClippable(video) ? 'play' : 'videocam-off'} size={24} color="onScrim" />
+      </View>
+      {sharingLabel ? (
+        <View style={styles.sharing}>
+          <Badge label={sharingLabel} icon="people" tone="overlay" />
+        </View>
+      ) : null}
       {video.durationMs !== null && (
         <Badge label={formatDuration(video.durationMs)} tone="overlay" style={styles.duration} />
       )}
@@ -30,15 +41,20 @@ export function VideoThumbnail({ video }: { video: VideoEntry }): ReactElement {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  frame: {
+  picture: {
     alignItems: 'center',
     justifyContent: 'center',
-    width: THUMBNAIL_WIDTH,
-    height: THUMBNAIL_HEIGHT,
-    paddingBottom: SPACING.lg,
-    overflow: 'hidden',
+    aspectRatio: 16 / 9,
     backgroundColor: colors.muted,
-    borderRadius: RADIUS.small,
   },
-  duration: { position: 'absolute', right: SPACING.xs, bottom: SPACING.xs },
+  symbol: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: SYMBOL_SIZE,
+    height: SYMBOL_SIZE,
+    backgroundColor: colors.scrim,
+    borderRadius: RADIUS.pill,
+  },
+  sharing: { position: 'absolute', inset: SPACING.md, alignItems: 'flex-start' },
+  duration: { position: 'absolute', right: SPACING.md, bottom: SPACING.md },
 }));

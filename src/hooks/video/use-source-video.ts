@@ -8,7 +8,7 @@ import { unwrap } from '@/services/api/unwrap';
 import { videoKeys } from '@/services/video/video-cache';
 import type { QueryState } from '@/types/query-state';
 
-/** A video that this phone uploads needs no request. A 403 or 404 means it cannot be clipped. */
+/** A video that this phone has imported is available at once, and stays so when the request fails. */
 export function useSourceVideo(id: string | null | undefined): QueryState<VideoEntry> {
   const { api, uploads } = useServices();
   const user = useCurrentUser();
@@ -17,9 +17,10 @@ export function useSourceVideo(id: string | null | undefined): QueryState<VideoE
   const { data, error, fetchStatus, refetch } = useQuery({
     queryKey: videoKeys.detail(id ?? ''),
     queryFn:
-      id && !upload
+      id && upload?.isRegistered !== false
         ? ({ signal }) => unwrap(api.GET('/videos/{id}', { params: { path: { id } }, signal }))
         : skipToken,
   });
-  return { data: upload ? applyUpload(data, upload, user) : data, error, fetchStatus, refetch };
+  if (upload) return { data: applyUpload(data, upload, user), error: null, fetchStatus, refetch };
+  return { data, error, fetchStatus, refetch };
 }

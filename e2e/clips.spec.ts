@@ -102,7 +102,7 @@ test('Clip that works on the local file while it uploads, and the game plays on'
   await expect.poll(() => getVideoSeconds(page)).toBeGreaterThan(clip!.endMs / 1000 + 0.5);
 });
 
-test('dragging a handle trims the clip and shows its last frame', async ({ openApp }) => {
+test('dragging a handle moves its edge, which is then shown and selected', async ({ openApp }) => {
   const { coach, videoId } = await createCoachWithGame();
   const page = await openApp(coach, `/videos/${videoId}`);
   await getButton(page, 'New clip from here').click();
@@ -113,6 +113,7 @@ test('dragging a handle trims the clip and shows its last frame', async ({ openA
 
   await expect(handle).toHaveAttribute('aria-valuetext', /^0:0[45]\.\d$/);
   expect(Math.round(await getVideoSeconds(page))).toBe(5);
+  await expect(page.getByRole('radio', { name: /^End, / })).toBeChecked();
 });
 
 test('the start slider moves the clip through the whole game', async ({ openApp }) => {

@@ -23,7 +23,19 @@ function convertToMilliseconds(seconds: number): number {
   return Math.round(seconds * 1000);
 }
 
-async function saveClip(coach: Account, sourceVideoId: string, name: ClipName): Promise<Item> {
+export async function uploadDemoGame(
+  coach: Account,
+  fields: { fileName: string; teamId?: string },
+): Promise<string> {
+  const thumbnailKey = await uploadFile(coach, 'thumbnail', getMediaPath('game.jpg'));
+  return uploadFile(coach, 'video', getMediaPath('game.mp4'), { ...fields, thumbnailKey });
+}
+
+export async function saveDemoClip(
+  coach: Account,
+  sourceVideoId: string,
+  name: ClipName,
+): Promise<Item> {
   const script: ClipScript = CLIP_SCRIPTS[name];
   const [voiceoverKey, thumbnailKey] = await Promise.all([
     uploadFile(coach, 'voiceover', getMediaPath(`${name}.m4a`)),
@@ -53,16 +65,15 @@ async function saveClip(coach: Account, sourceVideoId: string, name: ClipName): 
 
 export async function loadVideo(teams: DemoTeams): Promise<DemoClips> {
   const { coach, player, soccerTeam, soccerPlayers } = teams;
-  const sourceVideoId = await uploadFile(coach, 'video', getMediaPath('game.mp4'), {
+  const sourceVideoId = await uploadDemoGame(coach, {
     fileName: 'Riverside v Oakfield, second half.mp4',
     teamId: soccerTeam.id,
-    thumbnailKey: await uploadFile(coach, 'thumbnail', getMediaPath('game.jpg')),
   });
   const clips = await Promise.all([
-    saveClip(coach, sourceVideoId, 'press'),
-    saveClip(coach, sourceVideoId, 'switch'),
-    saveClip(coach, sourceVideoId, 'overlap'),
-    saveClip(coach, sourceVideoId, 'finish'),
+    saveDemoClip(coach, sourceVideoId, 'press'),
+    saveDemoClip(coach, sourceVideoId, 'switch'),
+    saveDemoClip(coach, sourceVideoId, 'overlap'),
+    saveDemoClip(coach, sourceVideoId, 'finish'),
   ]);
   const [press, switchOfPlay, overlap, finish] = clips;
 

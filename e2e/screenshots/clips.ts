@@ -5,17 +5,19 @@ import { unwrap } from '@/services/api/unwrap';
 import { sendChunk } from '@/services/video/upload-requests';
 
 import { saveItem } from '../../dev/api/items';
-import {
-  createCoachWithGame,
-  createCutClip,
-  denyMicrophone,
-  dragAcross,
-  getButton,
-  typeEdgeTime,
-} from '../support/clips';
-import { expect, test } from '../support/fixtures';
+import { createTeam } from '../../dev/api/teams';
+import { saveDemoClip, uploadDemoGame } from '../../dev/demo-data/video';
+import { denyMicrophone, dragAcross, getButton, selectEdge, typeEdgeTime } from '../support/clips';
+import { createCoach, expect, test } from '../support/fixtures';
 import { goOffline } from '../support/network';
 import { captureScreen } from '../support/screenshot';
+import { getPoint } from '../support/touch';
+
+async function createCoachWithDemoGame() {
+  const coach = await createCoach();
+  await createTeam(coach, { sport: 'soccer' });
+  return { coach, videoId: await uploadDemoGame(coach, { fileName: 'Lakeview away' }) };
+}
 
 async function captureBothOrientations(page: Page, name: string) {
   const portrait = page.viewportSize()!;
@@ -25,22 +27,31 @@ async function captureBothOrientations(page: Page, name: string) {
   await page.setViewportSize(portrait);
 }
 
+/** Call it while the clip plays. */
+async function pauseOnFreezeFrame(page: Page) {
+  await expect(getButton(page, 'Pause')).toBeVisible();
+  await expect(page.getByRole('img', { name: /^Freeze-frame/ })).toBeVisible();
+  await getButton(page, 'Pause').click();
+}
+
 test('from a game to a narrated clip', async ({ openApp }) => {
-  const { coach, videoId } = await createCoachWithGame();
+  const { coach, videoId } = await createCoachWithDemoGame();
   const page = await openApp(coach, `/videos/${videoId}`);
   await expect(page.getByText('No clips yet')).toBeVisible();
   await captureScreen(page, 'game-empty');
-  for (const x of [60, 140, 200]) {
-    await page.getByRole('slider', { name: 'Position' }).tap({ position: { x, y: 22 } });
+  for (const fraction of [0.3, 0.55, 0.8]) {
+    const { x, y } = await getPoint(page.getByRole('slider', { name: 'Position' }), fraction);
+    await page.touchscreen.tap(x, y);
     await getButton(page, 'Clip that').click();
   }
   await expect(page.getByText('Draft')).toHaveCount(0);
   await captureBothOrientations(page, 'game');
 
   await getButton(page, 'New clip from here').click();
-  await typeEdgeTime(page, 'Start', '1:00');
-  await typeEdgeTime(page, 'End', '1:08');
+  await typeEdgeTime(page, 'Start', '0:09');
+  await typeEdgeTime(page, 'End', '0:17');
   await expect(page.getByRole('dialog', { includeHidden: true })).toHaveCount(0);
+  await expect(page.getByTestId('filmstrip').locator('img').first()).toBeVisible();
   await captureBothOrientations(page, 'trim');
 
   await page.getByRole('radio', { name: 'Draw' }).click();
@@ -82,6 +93,7 @@ test('from a game to a narrated clip', async ({ openApp }) => {
   await captureScreen(page, 'voice-denied');
 
   await page.getByRole('radio', { name: 'Trim' }).click();
+  await selectEdge(page, 'End');
   await getButton(page, 'End 1 second earlier').click();
   await captureScreen(page, 'trim-warning');
   await getButton(page, 'Change anyway').click();
@@ -91,25 +103,14 @@ test('from a game to a narrated clip', async ({ openApp }) => {
 });
 
 test('the viewer', async ({ openApp }) => {
-  const { coach, videoId } = await createCoachWithGame();
-  const points = [
-    { x: 0.2, y: 0.8 },
-    { x: 0.6, y: 0.3 },
-  ];
-  const clip = await createCutClip(coach, videoId, {
-    annotations: [
-      {
-        atMs: 0,
-        holdMs: 15_000,
-        shapes: [{ id: 'run', type: 'arrow', style: 'run', x: 0.2, y: 0.8, points }],
-      },
-    ],
-  });
+  const { coach, videoId } = await createCoachWithDemoGame();
+  const clip = await saveDemoClip(coach, videoId, 'press');
   const page = await openApp(coach, `/items/${clip.id}`);
-  await expect(page.getByRole('img', { name: /^Freeze-frame/ })).toBeVisible();
+  await getButton(page, 'Play').click();
+  await pauseOnFreezeFrame(page);
   await captureScreen(page, 'detail');
   await getButton(page, 'Full screen').click();
-  await getButton(page, 'Pause').click();
+  await pauseOnFreezeFrame(page);
   await captureBothOrientations(page, 'viewer');
 
   await goOffline(page);
@@ -119,7 +120,7 @@ test('the viewer', async ({ openApp }) => {
 });
 
 test('a clip without a video', async ({ openApp }) => {
-  const { coach } = await createCoachWithGame();
+  const { coach } = await createCoachWithDemoGame();
   const content = new TextEncoder().encode('Not a video');
   const sizeBytes = content.length;
   const { id } = await unwrap(
@@ -134,4 +135,16 @@ test('a clip without a video', async ({ openApp }) => {
   await sendChunk(coach.api, { id, sizeBytes }, 0, content);
   await expect(page.getByText('This clip has no video')).toBeVisible();
   await captureScreen(page, 'failed');
+
+  await page.goto(`/videos/${id}`);
+  await expect(page.getByText('Can’t clip this video')).toBeVisible();
+  await captureScreen(page, 'game-failed');
+});
+
+test('a game without a team', async ({ openApp }) => {
+  const coach = await createCoach();
+  const videoId = await uploadDemoGame(coach, { fileName: 'Lakeview away' });
+  const page = await openApp(coach, `/videos/${videoId}`);
+  await expect(page.getByText('Hockey')).toBeVisible();
+  await captureScreen(page, 'game-sport');
 });

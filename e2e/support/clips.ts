@@ -29,8 +29,13 @@ export async function createCutClip(coach: Account, videoId: string, fields?: Pa
   return clip;
 }
 
+export function selectEdge(page: Page, edge: 'Start' | 'End') {
+  return page.getByRole('radio', { name: `${edge}, ` }).check();
+}
+
 export async function typeEdgeTime(page: Page, edge: 'Start' | 'End', time: string) {
-  await getButton(page, new RegExp(`^${edge} time`)).click();
+  await selectEdge(page, edge);
+  await getButton(page, `Type the ${edge.toLowerCase()} time`).click();
   await page.getByRole('textbox', { name: 'Time in the video' }).fill(time);
   await getButton(page, `Set ${edge.toLowerCase()}`).click();
   await expect(page.getByRole('dialog', { name: `${edge} time` })).toBeHidden();

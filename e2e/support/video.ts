@@ -9,16 +9,18 @@ import { ROOT_DIRECTORY } from '../../dev/scripts/settings';
 /** Ten minutes of H.264 whose picture shows its own time. */
 export const GAME_VIDEO_PATH = path.join(ROOT_DIRECTORY, 'e2e/fixtures/game-10-minutes.mp4');
 
+const PADDING_BYTES = 5 * 1024 ** 2;
+
 export function readServerFixture(name: string) {
   return readFileSync(path.join(ROOT_DIRECTORY, 'server/test/fixtures', name));
 }
 
-/** The game video with an MP4 `free` box appended, so that its upload takes several chunks. */
-export function createPaddedVideo(paddingBytes = 5 * 1024 ** 2) {
-  const box = randomBytes(paddingBytes);
-  box.writeUInt32BE(paddingBytes);
+/** The video at `videoPath` with an MP4 `free` box appended, so that its upload takes several chunks. */
+export function createPaddedVideo(videoPath = GAME_VIDEO_PATH) {
+  const box = randomBytes(PADDING_BYTES);
+  box.writeUInt32BE(PADDING_BYTES);
   box.write('free', 4);
-  return Buffer.concat([readFileSync(GAME_VIDEO_PATH), box]);
+  return Buffer.concat([readFileSync(videoPath), box]);
 }
 
 /** Imports `buffer` from the gallery, on the Videos screen. */

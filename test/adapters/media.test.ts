@@ -11,9 +11,8 @@ jest.mock('expo-image-picker', () => ({
 
 afterEach(() => jest.restoreAllMocks());
 
-test('the picker asks for H.264 at 720p, from iCloud if necessary', async () => {
-  const launch = jest.mocked(ImagePicker.launchImageLibraryAsync);
-  launch.mockResolvedValueOnce({
+test('the picker returns null for a missing file name', async () => {
+  jest.mocked(ImagePicker.launchImageLibraryAsync).mockResolvedValueOnce({
     canceled: false,
     assets: [{ uri: 'file:///cache/a.mp4', duration: 5000 }],
   } as never);
@@ -23,6 +22,14 @@ test('the picker asks for H.264 at 720p, from iCloud if necessary', async () => 
     fileName: null,
     durationMs: 5000,
   });
+});
+
+test('the picker asks for H.264 at 720p, from iCloud if necessary', async () => {
+  const launch = jest.mocked(ImagePicker.launchImageLibraryAsync);
+  launch.mockResolvedValueOnce({ canceled: true, assets: null });
+
+  await mediaPicker.pickVideo();
+
   expect(launch).toHaveBeenCalledWith({
     mediaTypes: ['videos'],
     videoExportPreset: ImagePicker.VideoExportPreset.H264_1280x720,
@@ -30,7 +37,7 @@ test('the picker asks for H.264 at 720p, from iCloud if necessary', async () => 
   });
 });
 
-test('a cancelled picker gives null', async () => {
+test('a cancelled picker returns null', async () => {
   jest
     .mocked(ImagePicker.launchImageLibraryAsync)
     .mockResolvedValueOnce({ canceled: true, assets: null });
@@ -38,15 +45,23 @@ test('a cancelled picker gives null', async () => {
   expect(await mediaPicker.pickVideo()).toBeNull();
 });
 
-test('the file store moves a file in and reads a range of it', async () => {
+async function storeFile(path: string) {
   const pickedFile = new File('file:///cache/picked.mp4');
   pickedFile.create({ intermediates: true });
   pickedFile.write(new Uint8Array([1, 2, 3, 4, 5]));
+  await mediaFileStore.moveFile(pickedFile.uri, path);
+}
 
-  await mediaFileStore.moveFile(pickedFile.uri, 'user/uploads/a.mp4');
+test('the file store reads a range of a file', async () => {
+  await storeFile('user/uploads/a.mp4');
 
   expect([...(await mediaFileStore.readBytes('user/uploads/a.mp4', 1, 3))]).toEqual([2, 3, 4]);
-  expect(await mediaFileStore.listFiles('user/uploads')).toEqual([{ name: 'a.mp4', sizeBytes: 5 }]);
+});
+
+test('the file store lists a directory with file sizes', async () => {
+  await storeFile('user/listed/a.mp4');
+
+  expect(await mediaFileStore.listFiles('user/listed')).toEqual([{ name: 'a.mp4', sizeBytes: 5 }]);
 });
 
 test('an interrupted download leaves no file in the store', async () => {

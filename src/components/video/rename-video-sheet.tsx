@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/button';
 import { ErrorNotice } from '@/components/ui/error-notice';
 import { FormSheet, useFormSheetGuard } from '@/components/ui/form-sheet';
 import { FormTextField } from '@/components/ui/form-text-field';
+import { SheetFooter } from '@/components/ui/sheet-footer';
 import { LIMITS } from '@/contracts/limits.gen';
 import { getVideoTitle, type VideoEntry } from '@/domain/video/video-entry';
 import { useUpdateVideo } from '@/hooks/video/use-video-mutations';
@@ -50,8 +51,10 @@ function RenameVideoForm({ video, onClose }: RenameVideoFormProps): ReactElement
         returnKeyType="done"
         onSubmitEditing={save}
       />
-      <ErrorNotice error={error} />
-      <Button label="Save" isBusy={isPending} onPress={save} />
+      <SheetFooter>
+        <ErrorNotice error={error} />
+        <Button label="Save" isBusy={isPending} onPress={save} />
+      </SheetFooter>
     </>
   );
 }

@@ -4,6 +4,9 @@ import type { TimeRange } from '@/domain/video/played-ranges';
 
 export type Edge = keyof TimeRange;
 
+export const EDGES: readonly Edge[] = ['startMs', 'endMs'];
+export const EDGE_NAMES: Record<Edge, string> = { startMs: 'Start', endMs: 'End' };
+
 export const QUICK_CLIP_MS = 10_000;
 
 /** The filmstrip's ends are multiples of one of these, so that small trims do not move it. */
@@ -37,7 +40,7 @@ export function getAllowedTimes(range: TimeRange, edge: Edge, sourceMs: number):
     : getEdgeBounds(range, edge, sourceMs);
 }
 
-/** Like `moveEdge`, except that a start out of the end's reach takes the end along. */
+/** Like `moveEdge`, except that a start beyond its bounds moves the end too, keeping the length. */
 export function setEdge(
   range: TimeRange,
   edge: Edge,

@@ -2,6 +2,7 @@ import { format } from 'date-fns/format';
 
 import type { SourceVideo, User } from '@/contracts/api.gen';
 import { LIMITS } from '@/contracts/limits.gen';
+import { formatTimeOfDay } from '@/domain/format-time';
 import type { LocalUpload } from '@/domain/video/local-upload';
 
 /** A source video from the server, from a local upload, or merged from both. */
@@ -26,7 +27,9 @@ const GENERATED_NAME_PATTERN = /^([\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}|\d+)$/i
 export function getVideoTitle({ fileName, createdAt }: VideoEntry): string {
   const name = fileName?.replace(EXTENSION_PATTERN, '');
   const isGenerated = name !== fileName && GENERATED_NAME_PATTERN.test(name ?? '');
-  return name && !isGenerated ? name : `Video, ${format(createdAt, 'MMM d, p')}`;
+  return name && !isGenerated
+    ? name
+    : `Video, ${format(createdAt, 'd MMM')}, ${formatTimeOfDay(createdAt)}`;
 }
 
 /** The phone's record of its own upload is never older than the server's. */

@@ -8,7 +8,8 @@ import type { ItemEditor } from '@/hooks/library/use-item-editor';
 import { useClipCover } from '@/hooks/video/use-clip-cover';
 import { useClipPlayback, type PlaybackSession } from '@/hooks/video/use-clip-playback';
 import { useClipSource, type ClipSource } from '@/hooks/video/use-clip-source';
-import { useAspectRatio } from '@/hooks/video/use-video-frames';
+import { useAspectRatio } from '@/hooks/video/use-aspect-ratio';
+import { useTimingWarning, type TimingWarning } from '@/hooks/video/use-timing-warning';
 import {
   useVoiceoverRecording,
   type RecordingPhase,
@@ -26,9 +27,7 @@ interface VoiceoverEditor extends VoiceoverRecording {
 export interface ClipEditor extends Omit<DetailsForm<ClipBody>, 'save'> {
   clip: ClipBody;
   setClip: Dispatch<SetStateAction<ClipBody>>;
-  /** Runs an edit that moves the picture against the voiceover, once the user has accepted that. */
-  changeTiming: (applyEdit: () => void) => void;
-  timingWarning: { isOpen: boolean; accept: () => void; dismiss: () => void };
+  timingWarning: TimingWarning;
   source: ClipSource;
   session: PlaybackSession;
   aspectRatio: number | null;
@@ -42,8 +41,6 @@ export function useClipEditor(initialBody: ClipBody, itemEditor: ItemEditor<Clip
   const [clip, setClip] = useState(initialBody);
   const [phase, setPhase] = useState<RecordingPhase>({ name: 'idle' });
   const [replacedVoiceover, setReplacedVoiceover] = useState<Voiceover | null>(null);
-  const [pendingEdit, setPendingEdit] = useState<{ apply: () => void } | null>(null);
-  const [warnedVoiceoverKey, setWarnedVoiceoverKey] = useState<string | null>(null);
   const source = useClipSource(itemEditor, initialBody.sourceVideoId);
   const cover = useClipCover({ initialBody, clip, setClip, file: source.file });
   const { startMs, endMs, annotations, voiceoverKey, voiceoverMs } = clip;
@@ -94,24 +91,7 @@ export function useClipEditor(initialBody: ClipBody, itemEditor: ItemEditor<Clip
       discardTake: () => setVoiceover(replacedVoiceover ?? NO_VOICEOVER, null),
       remove: () => setVoiceover(NO_VOICEOVER, null),
     },
-    changeTiming(apply) {
-      if (voiceoverKey === null || voiceoverKey === warnedVoiceoverKey) return apply();
-      playback.pause();
-      setPendingEdit({ apply });
-    },
-    timingWarning: {
-      isOpen: pendingEdit !== null,
-      accept() {
-        setWarnedVoiceoverKey(voiceoverKey);
-        setPendingEdit(null);
-        pendingEdit?.apply();
-      },
-      dismiss() {
-        setPendingEdit(null);
-        // A handle or slider has been previewing a frame that the clip now does not include.
-        playback.seek(playback.store.getState().positionMs);
-      },
-    },
+    timingWarning: useTimingWarning(playback, voiceoverKey),
     chooseCover: () => cover.chooseFrame(playback.store.getState().videoMs),
     save: () => details.save(cover.refresh),
   };

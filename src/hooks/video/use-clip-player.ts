@@ -11,7 +11,7 @@ import {
   type PlaybackSession,
   type VideoFile,
 } from '@/hooks/video/use-clip-playback';
-import { useAspectRatio } from '@/hooks/video/use-video-frames';
+import { useAspectRatio } from '@/hooks/video/use-aspect-ratio';
 import { createItemQuery } from '@/services/library/item-queries';
 
 const PROCESSING_POLL_INTERVAL_MS = 2000;

@@ -26,15 +26,15 @@ export interface FreezeFrameEditor {
   shapeEditor: ShapeEditor;
   tool: Tool;
   setTool: (tool: Tool) => void;
-  add: () => void;
+  addFreezeFrame: () => void;
   setHold: (holdMs: number) => void;
-  remove: () => void;
+  removeFreezeFrame: () => void;
 }
 
 export function useFreezeFrameEditor({
   clip,
   setClip,
-  changeTiming,
+  timingWarning: { changeTiming },
   session: { playback },
 }: ClipEditor): FreezeFrameEditor {
   const [tool, setTool] = useState<Tool>({ type: 'arrow', style: 'run' });
@@ -68,7 +68,7 @@ export function useFreezeFrameEditor({
       setTool(nextTool);
       dispatch({ type: 'selectShape', id: null });
     },
-    add() {
+    addFreezeFrame() {
       const frameMs = clampToClip(clip, playback.store.getState().videoMs);
       playback.showFrame(frameMs);
       changeTiming(() => setClip((previous) => addFreezeFrame(previous, frameMs)));
@@ -77,7 +77,7 @@ export function useFreezeFrameEditor({
       if (videoMs === null) return;
       changeTiming(() => setClip((previous) => changeFreezeFrame(previous, videoMs, { holdMs })));
     },
-    remove() {
+    removeFreezeFrame() {
       if (videoMs === null) return;
       changeTiming(() => setClip((previous) => removeFreezeFrame(previous, videoMs)));
     },

@@ -30,11 +30,11 @@ export function useMediaTrack(
   const { query, renew } = useMediaUri(key);
   // A renewal can return the same URI, so each response is identified by its time.
   const { data: uri, dataUpdatedAt, error, isFetching } = query;
-  const [failedAnswerAt, setFailedAnswerAt] = useState<number | null>(null);
+  const [failedResponseAt, setFailedResponseAt] = useState<number | null>(null);
   const lastRenewalAt = useRef(-Infinity);
 
   const handleError = useEffectEvent(() => {
-    setFailedAnswerAt(dataUpdatedAt);
+    setFailedResponseAt(dataUpdatedAt);
     if (Date.now() - lastRenewalAt.current < MIN_RENEWAL_INTERVAL_MS) return;
     lastRenewalAt.current = Date.now();
     renew();
@@ -63,6 +63,6 @@ export function useMediaTrack(
     };
   }, [uri, dataUpdatedAt, openTrack]);
 
-  const hasFailed = !isFetching && (error !== null || failedAnswerAt === dataUpdatedAt);
+  const hasFailed = !isFetching && (error !== null || failedResponseAt === dataUpdatedAt);
   return { hasFailed, error, retry: renew };
 }

@@ -11,37 +11,44 @@ export interface Trimming {
   range: TimeRange;
   /** The range under the finger during a drag, otherwise `range`. */
   shownRange: TimeRange;
-  /** Both show the frame at `edge`. */
-  preview: (range: TimeRange, edge: Edge) => void;
-  commit: (range: TimeRange, edge: Edge) => void;
+  /** The edge that the trim panel's controls move. */
+  selectedEdge: Edge;
+  /** Leaves the playhead where it is, so that the edge can be moved there. */
+  selectEdge: (edge: Edge) => void;
+  /** Both select `edge` and show its frame. */
+  previewRange: (range: TimeRange, edge: Edge) => void;
+  commitRange: (range: TimeRange, edge: Edge) => void;
 }
 
 /** Null when the clip cannot be trimmed. */
 export function useTrimming({
   clip,
   setClip,
-  changeTiming,
+  timingWarning: { changeTiming },
   source: { sourceMs },
   session: { playback },
 }: ClipEditor): Trimming | null {
   const [draggedRange, setDraggedRange] = useState<TimeRange | null>(null);
+  const [selectedEdge, selectEdge] = useState<Edge>('startMs');
   if (sourceMs === null) return null;
 
   return {
     sourceMs,
     range: clip,
     shownRange: draggedRange ?? clip,
-    preview(range, edge) {
+    selectedEdge,
+    selectEdge,
+    previewRange(range, edge) {
+      selectEdge(edge);
       setDraggedRange(range);
       playback.showFrame(range[edge]);
     },
-    commit(range, edge) {
+    commitRange(range, edge) {
+      selectEdge(edge);
       setDraggedRange(null);
+      playback.showFrame(range[edge]);
       if (range.startMs === clip.startMs && range.endMs === clip.endMs) return;
-      changeTiming(() => {
-        playback.showFrame(range[edge]);
-        setClip((previous) => trimClip(previous, range));
-      });
+      changeTiming(() => setClip((previous) => trimClip(previous, range)));
     },
   };
 }

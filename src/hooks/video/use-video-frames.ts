@@ -1,11 +1,8 @@
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
-import type { ClipVideo } from '@/contracts/api.gen';
 import type { ClipPlayback } from '@/services/video/clip-playback';
 import type { VideoFrame } from '@/types/playback-adapters';
-
-const MEASURING_WIDTH = 640;
 
 interface VideoFrames {
   frames: VideoFrame[];
@@ -38,20 +35,4 @@ export function useVideoFrames(
   }, [video, videoTimesMs, maxWidth]);
 
   return result;
-}
-
-const FIRST_FRAME = [0];
-
-/** Width over height of the upright picture. A file that the server has not probed is measured. */
-export function useAspectRatio(
-  playback: ClipPlayback,
-  { width, height }: Pick<ClipVideo, 'width' | 'height'>,
-): number | null {
-  const probedRatio = width && height ? width / height : null;
-  const [frame] = useVideoFrames(
-    playback,
-    probedRatio ? null : FIRST_FRAME,
-    MEASURING_WIDTH,
-  ).frames;
-  return probedRatio ?? (frame ? frame.width / frame.height : null);
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { focusManager } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
@@ -44,6 +45,7 @@ export function useVoiceoverRecording({
   const { useVoiceRecorder, mediaFileStore } = useAdapters();
   const { uploads } = useServices();
   const showToast = useShowToast();
+  const isScreenFocused = useIsFocused();
   const recorder = useVoiceRecorder();
   const level = useSharedValue(0);
   const [isMicrophoneDenied, setIsMicrophoneDenied] = useState(false);
@@ -64,7 +66,9 @@ export function useVoiceoverRecording({
     onTake({ voiceoverKey, voiceoverMs: durationMs });
   }
 
-  const countDown = useEffectEvent(async (secondsLeft: number) => {
+  const advanceCountdown = useEffectEvent(async (secondsLeft: number) => {
+    // A tapped notification can open another screen above the editor.
+    if (!isScreenFocused) return setPhase({ name: 'idle' });
     if (secondsLeft > 0) return setPhase({ name: 'countdown', secondsLeft });
     try {
       await recordTake();
@@ -79,7 +83,7 @@ export function useVoiceoverRecording({
 
   useEffect(() => {
     if (phase.name !== 'countdown') return;
-    const timer = setTimeout(() => void countDown(phase.secondsLeft - 1), 1000);
+    const timer = setTimeout(() => void advanceCountdown(phase.secondsLeft - 1), 1000);
     const unsubscribe = focusManager.subscribe(
       (isFocused) => !isFocused && setPhase({ name: 'idle' }),
     );

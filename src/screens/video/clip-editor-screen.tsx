@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
-import { Skeleton } from '@/components/ui/skeleton';
+import { StageSkeleton } from '@/components/video/player/stage-skeleton';
 import { ClipEditorView } from '@/components/video/editor/clip-editor-view';
 import { createClipBody } from '@/domain/video/clip-editing';
 import { useItemEditor } from '@/hooks/library/use-item-editor';
@@ -35,7 +35,7 @@ export function ClipEditorScreen({
   }
   return (
     <Screen title="Edit clip" backIcon="close" onBack={navigation.goBack} layout="fixed">
-      <QueryView query={query} skeleton={<Skeleton height={220} radius={0} />}>
+      <QueryView query={query} skeleton={<StageSkeleton />}>
         {() => null}
       </QueryView>
     </Screen>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
-import { Skeleton } from '@/components/ui/skeleton';
+import { StageSkeleton } from '@/components/video/player/stage-skeleton';
 import { TopBar } from '@/components/ui/top-bar';
 import { ClipPlayer } from '@/components/video/player/clip-player';
 import { useItem } from '@/hooks/library/use-item';
@@ -25,7 +25,7 @@ export function ClipViewerScreen({
       layout="fixed"
       hasOfflineNotice={!isOverlay}
     >
-      <QueryView query={query} skeleton={<Skeleton height={220} radius={0} />}>
+      <QueryView query={query} skeleton={<StageSkeleton />}>
         {(item) =>
           item.itemType === 'clip' && (
             <ClipPlayer

@@ -1,11 +1,11 @@
 import { useCallback, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { SportSelect } from '@/components/teams/sport-select';
 import { EmptyView } from '@/components/ui/empty-view';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
-import { Skeleton } from '@/components/ui/skeleton';
+import { StageSkeleton } from '@/components/video/player/stage-skeleton';
 import { VideoReview } from '@/components/video/review/video-review';
 import { SCREEN_GUTTER } from '@/constants/theme';
 import type { SourceClip, Sport } from '@/contracts/api.gen';
@@ -17,7 +17,7 @@ import { useSourceVideo } from '@/hooks/video/use-source-video';
 import { getCodeMessage } from '@/services/api/error-messages';
 import type { RootScreenProps } from '@/types/routes';
 
-function describeObstacle({ failureCode, status }: VideoEntry): string {
+function describeUnclippableReason({ failureCode, status }: VideoEntry): string {
   if (failureCode) return getCodeMessage(failureCode);
   return status !== 'ready'
     ? 'You can clip it as soon as its upload has finished.'
@@ -50,15 +50,15 @@ export function VideoReviewScreen({
         <EmptyView
           icon="film-outline"
           title="Can’t clip this video"
-          message={describeObstacle(video)}
+          message={describeUnclippableReason(video)}
         />
       );
     }
     if (!sport) {
       return (
-        <View style={styles.sportSelect}>
+        <ScrollView contentContainerStyle={styles.sportSelect}>
           <SportSelect value={undefined} onChange={setChosenSport} />
-        </View>
+        </ScrollView>
       );
     }
     return (
@@ -86,7 +86,7 @@ export function VideoReviewScreen({
       onBack={navigation.goBack}
       layout="fixed"
     >
-      <QueryView query={query} skeleton={<Skeleton height={220} radius={0} />}>
+      <QueryView query={query} skeleton={<StageSkeleton />}>
         {renderVideo}
       </QueryView>
     </Screen>

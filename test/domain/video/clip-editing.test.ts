@@ -58,7 +58,7 @@ describe('a clip’s range', () => {
     });
   });
 
-  test('keeps its end when the start moves within reach', () => {
+  test('keeps its end when the start moves within its bounds', () => {
     expect(setEdge(range, 'startMs', 50_000, HOUR_MS)).toEqual({ startMs: 50_000, endMs: 80_000 });
   });
 });

@@ -88,7 +88,7 @@ test('asks before it uses mobile data', async () => {
   expect(await screen.findByText('Video uploaded')).toBeOnTheScreen();
 });
 
-test('says so when an upload stops because Wi-Fi was lost', async () => {
+test('shows a toast when an upload stops because Wi-Fi was lost', async () => {
   const app = await renderVideos();
   stallChunks(app);
   await importFromGallery(app);

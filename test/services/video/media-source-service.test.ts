@@ -19,9 +19,14 @@ async function startWithFiles(...sizes) {
 
 afterEach(() => jest.restoreAllMocks());
 
+test('returns an absolute signed URL', async () => {
+  const { keys, mediaSources } = await startWithFiles(100);
+  expect(await mediaSources.getUri(keys[0])).toBe(`${FAKE_API_URL}/media/${keys[0]}/content`);
+});
+
 test('reuses a signed URL for five minutes', async () => {
   const { api, keys, mediaSources } = await startWithFiles(100);
-  expect(await mediaSources.getUri(keys[0])).toBe(`${FAKE_API_URL}/media/${keys[0]}/content`);
+  await mediaSources.getUri(keys[0]);
   await mediaSources.getUri(keys[0]);
   expect(api.listRequests(URL_ROUTE)).toHaveLength(1);
 
@@ -63,8 +68,8 @@ test('plays a download offline after a restart', async () => {
   expect(await services.mediaSources.getUri(keys[0])).toMatch(/^file:.*\.mp4$/);
 });
 
-test('reports progress over all files and downloads only the missing ones', async () => {
-  const { adapters, keys, mediaSources } = await startWithFiles(100, 300);
+test('reports progress over all files', async () => {
+  const { keys, mediaSources } = await startWithFiles(100, 300);
   await mediaSources.download([keys[0]]);
   const onProgress = jest.fn();
 
@@ -74,6 +79,14 @@ test('reports progress over all files and downloads only the missing ones', asyn
     [100, 400],
     [400, 400],
   ]);
+});
+
+test('downloads only the missing files', async () => {
+  const { adapters, keys, mediaSources } = await startWithFiles(100, 300);
+  await mediaSources.download([keys[0]]);
+
+  await mediaSources.download(keys);
+
   expect(adapters.mediaFileStore.downloadFile).toHaveBeenCalledTimes(2);
 });
 

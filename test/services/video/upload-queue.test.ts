@@ -132,11 +132,17 @@ describe('a video upload', () => {
     await waitFor(() => expect(app.api.state.mediaFiles.size).toBe(0));
   });
 
-  test('counts as unsynced work, and signing out deletes its file', async () => {
+  test('counts as unsynced work', async () => {
     const app = await startTestApp();
     app.device.setOnline(false);
     await addVideo(app);
     expect(app.services.session.countUnsynced()).toBe(1);
+  });
+
+  test('has its file deleted at sign-out', async () => {
+    const app = await startTestApp();
+    app.device.setOnline(false);
+    await addVideo(app);
 
     await app.services.session.end();
 

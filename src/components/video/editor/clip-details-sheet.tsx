@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ItemDetailsFields } from '@/components/library/item-details-fields';
 import { Button, type ButtonAction } from '@/components/ui/button';
+import { Field } from '@/components/ui/field';
 import { Sheet } from '@/components/ui/sheet';
 import { ClipThumbnail } from '@/components/video/clip-thumbnail';
 import { SPACING } from '@/constants/theme';
@@ -22,17 +23,20 @@ function CoverPicker({ editor }: { editor: ClipEditor }): ReactElement {
   }
 
   return (
-    <View style={styles.cover}>
-      <ClipThumbnail source={uri ? { uri } : null} />
-      <Button
-        label="Use this frame as cover"
-        variant="secondary"
-        size="compact"
-        isBusy={isBusy}
-        onPress={() => void chooseCover()}
-        style={styles.button}
-      />
-    </View>
+    <Field label="Cover">
+      <View style={styles.cover}>
+        <ClipThumbnail source={uri ? { uri } : null} />
+        <Button
+          label="Use this frame"
+          accessibilityLabel="Use this frame as cover"
+          variant="secondary"
+          size="compact"
+          isBusy={isBusy}
+          onPress={() => void chooseCover()}
+          style={styles.button}
+        />
+      </View>
+    </Field>
   );
 }
 

@@ -2,10 +2,10 @@ import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { ShapeCanvas } from '@/components/drawing/shape-canvas';
-import { SegmentedControl } from '@/components/ui/segmented-control';
 import { DrawPanel } from '@/components/video/editor/draw-panel';
 import { EditorTransport } from '@/components/video/editor/editor-transport';
 import { Filmstrip } from '@/components/video/editor/filmstrip';
+import { ModeTabs, type EditingMode } from '@/components/video/editor/mode-tabs';
 import { RecordingOverlay, RecordingPanel } from '@/components/video/editor/recording-panel';
 import { TrimPanel } from '@/components/video/editor/trim-panel';
 import { VoiceoverPanel } from '@/components/video/editor/voiceover-panel';
@@ -15,15 +15,8 @@ import { VideoWorkspace } from '@/components/video/player/video-workspace';
 import { SCREEN_GUTTER, SPACING } from '@/constants/theme';
 import type { ClipEditor } from '@/hooks/video/use-clip-editor';
 import { useFreezeFrameEditor } from '@/hooks/video/use-freeze-frame-editor';
+import { useIsShortWindow } from '@/hooks/video/use-is-short-window';
 import { useTrimming } from '@/hooks/video/use-trimming';
-
-const MODES = [
-  { value: 'trim', label: 'Trim', icon: 'cut-outline' },
-  { value: 'draw', label: 'Draw', icon: 'brush-outline' },
-  { value: 'voice', label: 'Voice', icon: 'mic-outline' },
-] as const;
-
-type Mode = (typeof MODES)[number]['value'];
 
 interface ClipWorkspaceProps {
   editor: ClipEditor;
@@ -39,7 +32,8 @@ export function ClipWorkspace({
 }: ClipWorkspaceProps): ReactElement {
   const { clip, source, session, aspectRatio, voiceover } = editor;
   const defaultMode = clip.sourceVideoId ? 'trim' : 'draw';
-  const [mode, setMode] = useState<Mode>(isNarrating ? 'voice' : defaultMode);
+  const [mode, setMode] = useState<EditingMode>(isNarrating ? 'voice' : defaultMode);
+  const isCompact = useIsShortWindow();
   const trimming = useTrimming(editor);
   const freezeFrames = useFreezeFrameEditor(editor);
   const { shapeEditor, tool } = freezeFrames;
@@ -89,39 +83,40 @@ export function ClipWorkspace({
             clip={clip}
             playback={session.playback}
             trimming={mode === 'trim' ? trimming : null}
+            isCompact={isCompact}
           />
         </View>
       }
     >
       {!isRecording && (
-        <View style={styles.controls}>
-          <EditorTransport playback={session.playback} range={clip} isCompact={isLandscape} />
-          <SegmentedControl label="Editing mode" options={MODES} value={mode} onChange={setMode} />
+        <View style={[styles.transport, !isCompact && styles.regularTransport]}>
+          <EditorTransport playback={session.playback} range={clip} isCompact={isCompact} />
         </View>
       )}
       {/* A new key scrolls to the top, where the microphone's notice appears. */}
       <ScrollView
         key={`${mode}:${voiceover.isMicrophoneDenied}`}
-        contentContainerStyle={[styles.panel, isRecording && styles.centered]}
+        contentContainerStyle={styles.panel}
       >
-        {mode === 'trim' && <TrimPanel editor={editor} trimming={trimming} />}
+        {mode === 'trim' && <TrimPanel editor={editor} trimming={trimming} isCompact={isCompact} />}
         {mode === 'draw' && <DrawPanel editor={editor} freezeFrames={freezeFrames} />}
         {mode === 'voice' &&
           (isRecording ? <RecordingPanel editor={editor} /> : <VoiceoverPanel editor={editor} />)}
       </ScrollView>
+      {!isRecording && <ModeTabs selectedMode={mode} onSelect={setMode} />}
     </VideoWorkspace>
   );
 }
 
 const styles = StyleSheet.create({
   inert: { pointerEvents: 'none' },
-  controls: { gap: SPACING.sm, paddingHorizontal: SCREEN_GUTTER, paddingBottom: SPACING.sm },
+  transport: { paddingHorizontal: SCREEN_GUTTER },
+  regularTransport: { paddingTop: SPACING.sm },
   panel: {
     flexGrow: 1,
-    gap: SPACING.md,
+    justifyContent: 'center',
+    gap: SPACING.sm,
     paddingHorizontal: SCREEN_GUTTER,
-    paddingTop: SPACING.xs,
-    paddingBottom: SPACING.md,
+    paddingVertical: SPACING.sm,
   },
-  centered: { justifyContent: 'center', gap: SPACING.xl },
 });

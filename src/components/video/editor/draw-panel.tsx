@@ -2,11 +2,11 @@ import { useState, type ReactElement } from 'react';
 
 import { ActionMenu } from '@/components/ui/action-menu';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
+import { ExcludedFreezeFrameNotice } from '@/components/video/editor/excluded-freeze-frame-notice';
 import { FreezeFrameList } from '@/components/video/editor/freeze-frame-list';
 import { FreezeFrameTools } from '@/components/video/editor/freeze-frame-tools';
 import { ModePrompt } from '@/components/video/editor/mode-prompt';
 import { ShareFreezeFrameSheet } from '@/components/video/editor/share-freeze-frame-sheet';
-import { ExcludedFreezeFrameNotice } from '@/components/video/editor/trim-panel';
 import { LIMITS } from '@/contracts/limits.gen';
 import { canAddFreezeFrame } from '@/domain/video/clip-editing';
 import type { ClipEditor } from '@/hooks/video/use-clip-editor';
@@ -40,11 +40,11 @@ export function DrawPanel({ editor, freezeFrames }: DrawPanelProps): ReactElemen
           label="Freeze this frame"
           hint={
             canAdd
-              ? 'The clip stops here and shows what you draw.'
+              ? 'The clip stops here for your drawing.'
               : `A clip has up to ${LIMITS.freezeFrameMaxCount} freeze-frames. Delete one to add another.`
           }
           isDisabled={!canAdd || editor.aspectRatio === null}
-          onPress={freezeFrames.add}
+          onPress={freezeFrames.addFreezeFrame}
         />
       )}
       <FreezeFrameList editor={editor} selectedAtMs={current?.atMs} />
@@ -60,7 +60,7 @@ export function DrawPanel({ editor, freezeFrames }: DrawPanelProps): ReactElemen
             icon: 'trash-outline',
             isDestructive: true,
             onPress: () =>
-              current?.shapes.length ? setOpenSheet('delete') : freezeFrames.remove(),
+              current?.shapes.length ? setOpenSheet('delete') : freezeFrames.removeFreezeFrame(),
           },
         ]}
       />
@@ -80,7 +80,7 @@ export function DrawPanel({ editor, freezeFrames }: DrawPanelProps): ReactElemen
         confirmLabel="Delete"
         onConfirm={() => {
           closeSheet();
-          freezeFrames.remove();
+          freezeFrames.removeFreezeFrame();
         }}
       />
     </>

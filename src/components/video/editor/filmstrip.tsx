@@ -9,7 +9,7 @@ import { RADIUS, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/context/theme-context';
 import type { ClipBody } from '@/contracts/api.gen';
 import { clamp } from '@/domain/drawing/geometry';
-import { getFilmstripWindow } from '@/domain/video/clip-range';
+import { EDGES, getFilmstripWindow } from '@/domain/video/clip-range';
 import { getFreezeFrames } from '@/domain/video/clip-timeline';
 import { useLayoutSize } from '@/hooks/use-layout-size';
 import { usePlayheadStyle } from '@/hooks/video/use-playhead-style';
@@ -20,7 +20,7 @@ import type { ClipPlayback, PlaybackState } from '@/services/video/clip-playback
 
 const FRAME_COUNT = 7;
 const FRAME_PIXEL_WIDTH = 240;
-const STRIP_HEIGHT = 48;
+const STRIP_HEIGHT = { compact: 48, regular: 68 };
 const MARK_SIZE = 10;
 /** A touch this near a freeze-frame lands on it. */
 const SNAP_DISTANCE = 8;
@@ -30,17 +30,18 @@ interface FilmstripProps {
   playback: ClipPlayback;
   /** Adds handles, and shows the video around the clip. */
   trimming: Trimming | null;
+  isCompact: boolean;
 }
 
-export function Filmstrip({ clip, playback, trimming }: FilmstripProps): ReactElement {
+export function Filmstrip({ clip, playback, trimming, isCompact }: FilmstripProps): ReactElement {
   const styles = useStyles();
   const [size, handleLayout] = useLayoutSize();
   const { startMs, endMs } = trimming ? getFilmstripWindow(clip, trimming.sourceMs) : clip;
   const width = size?.width ?? 0;
-  const scale = width / (endMs - startMs);
+  const pointsPerMs = width / (endMs - startMs);
   const toX = useCallback(
-    (videoMs: number) => clamp((videoMs - startMs) * scale, 0, width),
-    [startMs, scale, width],
+    (videoMs: number) => clamp((videoMs - startMs) * pointsPerMs, 0, width),
+    [startMs, pointsPerMs, width],
   );
   const frameTimesMs = useMemo(
     () =>
@@ -59,50 +60,61 @@ export function Filmstrip({ clip, playback, trimming }: FilmstripProps): ReactEl
   const gesture = useScrubGesture(playback, (x) =>
     playback.showFrame(
       freezeTimesMs.find((videoMs) => Math.abs(toX(videoMs) - x) <= SNAP_DISTANCE) ??
-        clamp(startMs + x / scale, clip.startMs, clip.endMs),
+        clamp(startMs + x / pointsPerMs, clip.startMs, clip.endMs),
     ),
   );
   const range = trimming?.shownRange ?? clip;
   const [startX, endX] = [toX(range.startMs), toX(range.endMs)];
 
   return (
-    <View style={styles.container}>
-      <GestureDetector gesture={gesture}>
-        <View aria-hidden testID="filmstrip" onLayout={handleLayout} style={styles.strip}>
-          {frames.map(({ source }, index) => (
-            <Image key={index} source={source} style={styles.frame} />
-          ))}
-          <View style={[styles.excluded, { left: 0, width: startX }]} />
-          <View style={[styles.excluded, { left: endX, right: 0 }]} />
-          {trimming && <View style={[styles.selection, { left: startX, width: endX - startX }]} />}
-        </View>
-      </GestureDetector>
-      {trimming && size && (
-        <>
-          <TrimHandle edge="startMs" x={HANDLE_WIDTH + startX} {...{ scale, trimming }} />
-          <TrimHandle edge="endMs" x={HANDLE_WIDTH + endX} {...{ scale, trimming }} />
-        </>
-      )}
-      <Animated.View style={[styles.playhead, playheadStyle]} />
-      {freezeTimesMs.map((videoMs, index) => (
-        <View
-          key={index}
-          style={[styles.mark, { left: HANDLE_WIDTH + toX(videoMs) - MARK_SIZE / 2 }]}
-        />
-      ))}
+    <View style={[styles.track, trimming && styles.trackWithHandles]}>
+      <View>
+        <GestureDetector gesture={gesture}>
+          <View
+            aria-hidden
+            testID="filmstrip"
+            onLayout={handleLayout}
+            style={[
+              styles.strip,
+              !trimming && styles.rounded,
+              { height: STRIP_HEIGHT[isCompact ? 'compact' : 'regular'] },
+            ]}
+          >
+            {frames.map(({ source }, index) => (
+              <Image key={index} source={source} style={styles.frame} />
+            ))}
+            <View style={[styles.excluded, { left: 0, width: startX }]} />
+            <View style={[styles.excluded, { left: endX, right: 0 }]} />
+            {trimming && (
+              <View style={[styles.selection, { left: startX, width: endX - startX }]} />
+            )}
+          </View>
+        </GestureDetector>
+        <Animated.View style={[styles.playhead, playheadStyle]} />
+        {freezeTimesMs.map((videoMs) => (
+          <View key={videoMs} style={[styles.mark, { left: toX(videoMs) - MARK_SIZE / 2 }]} />
+        ))}
+      </View>
+      {trimming &&
+        size &&
+        EDGES.map((edge) => (
+          <TrimHandle
+            key={edge}
+            edge={edge}
+            x={HANDLE_WIDTH + toX(range[edge])}
+            pointsPerMs={pointsPerMs}
+            trimming={trimming}
+          />
+        ))}
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  container: { marginTop: SPACING.md, paddingHorizontal: HANDLE_WIDTH },
-  strip: {
-    flexDirection: 'row',
-    height: STRIP_HEIGHT,
-    overflow: 'hidden',
-    backgroundColor: colors.muted,
-    borderRadius: 4,
-  },
+  track: { marginTop: SPACING.md, backgroundColor: colors.card, borderRadius: RADIUS.small },
+  trackWithHandles: { paddingHorizontal: HANDLE_WIDTH },
+  strip: { flexDirection: 'row', overflow: 'hidden' },
+  rounded: { borderRadius: RADIUS.small },
   frame: { flex: 1, pointerEvents: 'none' },
   excluded: { position: 'absolute', top: 0, bottom: 0, backgroundColor: colors.scrim },
   selection: {
@@ -117,7 +129,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     position: 'absolute',
     top: -SPACING.xs,
     bottom: -SPACING.xs,
-    left: HANDLE_WIDTH - 2,
+    left: -2,
     width: 4,
     backgroundColor: colors.onScrim,
     borderColor: colors.background,

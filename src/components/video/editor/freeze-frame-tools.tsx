@@ -3,28 +3,17 @@ import { View } from 'react-native';
 
 import { HistoryButtons } from '@/components/drawing/history-buttons';
 import { SelectionActions } from '@/components/drawing/selection-actions';
-import { SymbolSample } from '@/components/drawing/symbol-sample';
-import { ToolButton } from '@/components/drawing/tool-button';
 import { AppText } from '@/components/ui/app-text';
 import { IconButton } from '@/components/ui/icon-button';
-import { MIN_TOUCH_TARGET, RADIUS, SPACING } from '@/constants/theme';
+import { ShapeToolPicker } from '@/components/video/editor/shape-tool-picker';
+import { RADIUS, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/context/theme-context';
 import type { Sport } from '@/contracts/api.gen';
 import { LIMITS } from '@/contracts/limits.gen';
-import { getSymbolName, type ShapeSymbol } from '@/domain/drawing/notation';
 import { formatSeconds } from '@/domain/video/clip-time';
 import type { FreezeFrameEditor } from '@/hooks/video/use-freeze-frame-editor';
 
 const HOLD_STEP_MS = 1000;
-const SYMBOLS: ShapeSymbol[] = [
-  { type: 'arrow', style: 'run' },
-  { type: 'arrow', style: 'pass' },
-  { type: 'arrow', style: 'shot' },
-  { type: 'pen', style: 'default' },
-  { type: 'circle', style: 'default' },
-  { type: 'spotlight', style: 'default' },
-  { type: 'text', style: 'default' },
-];
 
 interface FreezeFrameToolsProps {
   freezeFrames: FreezeFrameEditor;
@@ -43,30 +32,7 @@ export function FreezeFrameTools({
   const { selectedShape } = shapeEditor;
   return (
     <>
-      <View role="radiogroup" aria-label="Drawing tools" style={styles.tools}>
-        <ToolButton
-          label="Select"
-          icon="move-outline"
-          isSelected={tool === 'select'}
-          onPress={() => setTool('select')}
-          selectionStyle="outlined"
-          style={styles.tool}
-        />
-        {SYMBOLS.map((symbol) => (
-          <ToolButton
-            key={symbol.type + symbol.style}
-            label={getSymbolName(symbol, sport)}
-            isSelected={
-              tool !== 'select' && tool.type === symbol.type && tool.style === symbol.style
-            }
-            onPress={() => setTool(symbol)}
-            selectionStyle="outlined"
-            style={styles.tool}
-          >
-            <SymbolSample {...symbol} sport={sport} />
-          </ToolButton>
-        ))}
-      </View>
+      <ShapeToolPicker tool={tool} onChange={setTool} sport={sport} />
       <View style={styles.row}>
         {selectedShape ? (
           <SelectionActions editor={shapeEditor} shape={selectedShape} />
@@ -116,8 +82,6 @@ export function FreezeFrameTools({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  tools: { flexDirection: 'row', flexWrap: 'wrap' },
-  tool: { width: '25%', minHeight: MIN_TOUCH_TARGET },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, minHeight: 52 },
   hold: {
     flexDirection: 'row',

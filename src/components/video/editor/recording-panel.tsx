@@ -30,6 +30,7 @@ export function RecordingOverlay({ phase }: { phase: RecordingPhase }): ReactNod
 }
 
 export function RecordingPanel({ editor }: { editor: ClipEditor }): ReactElement {
+  const styles = useStyles();
   const { phase, level, stop } = editor.voiceover;
   const { store } = editor.session.playback;
   const position = useStore(store, (state) => formatDuration(state.positionMs));
@@ -41,7 +42,7 @@ export function RecordingPanel({ editor }: { editor: ClipEditor }): ReactElement
     : 'Recording stops at the end of the clip.';
 
   return (
-    <>
+    <View style={styles.panel}>
       <View>
         <AppText variant="display" align="center" isTabular>
           {isRecording ? `${position} / ${duration}` : 'Get ready'}
@@ -61,11 +62,12 @@ export function RecordingPanel({ editor }: { editor: ClipEditor }): ReactElement
           onPress={stop}
         />
       )}
-    </>
+    </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  panel: { gap: SPACING.xl },
   badge: { position: 'absolute', top: SPACING.sm, right: SPACING.sm },
   countdown: {
     position: 'absolute',

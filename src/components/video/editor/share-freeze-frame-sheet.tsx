@@ -4,6 +4,7 @@ import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { Sheet } from '@/components/ui/sheet';
+import { SheetFooter } from '@/components/ui/sheet-footer';
 import { FreezeFramePicture } from '@/components/video/editor/freeze-frame-picture';
 import { DEFAULT_ASPECT_RATIO } from '@/components/video/player/video-stage';
 import { SCREEN_GUTTER } from '@/constants/theme';
@@ -62,13 +63,15 @@ function SharingForm({
         </View>
         {!isLoaded && <ActivityIndicator style={StyleSheet.absoluteFill} />}
       </View>
-      <Button
-        label="Share image"
-        icon="share-outline"
-        isBusy={isSharing}
-        isDisabled={!isLoaded}
-        onPress={shareImage}
-      />
+      <SheetFooter>
+        <Button
+          label="Share image"
+          icon="share-outline"
+          isBusy={isSharing}
+          isDisabled={!isLoaded}
+          onPress={shareImage}
+        />
+      </SheetFooter>
     </>
   );
 }

@@ -2,24 +2,22 @@ import { useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
+import { SheetFooter } from '@/components/ui/sheet-footer';
 import { TextField } from '@/components/ui/text-field';
 import { LIMITS } from '@/contracts/limits.gen';
-import { getAllowedTimes, setEdge, type Edge } from '@/domain/video/clip-range';
+import { EDGE_NAMES, getAllowedTimes, setEdge } from '@/domain/video/clip-range';
 import { formatPreciseTime, parseVideoTime } from '@/domain/video/clip-time';
 import type { Trimming } from '@/hooks/video/use-trimming';
-
-export const EDGE_NAMES: Record<Edge, string> = { startMs: 'Start', endMs: 'End' };
 
 const LENGTH_RULE = `A clip runs ${LIMITS.clipMinDurationMs / 1000} to ${LIMITS.clipMaxDurationMs / 1000} seconds.`;
 
 interface TimeFormProps {
-  edge: Edge;
   trimming: Trimming;
   onClose: () => void;
 }
 
-function TimeForm({ edge, trimming, onClose }: TimeFormProps): ReactElement {
-  const { range, sourceMs, commit } = trimming;
+function TimeForm({ trimming, onClose }: TimeFormProps): ReactElement {
+  const { selectedEdge: edge, range, sourceMs, commitRange } = trimming;
   const [text, setText] = useState(formatPreciseTime(range[edge]));
   const [error, setError] = useState<string>();
   const { startMs: minMs, endMs: maxMs } = getAllowedTimes(range, edge, sourceMs);
@@ -32,7 +30,7 @@ function TimeForm({ edge, trimming, onClose }: TimeFormProps): ReactElement {
       return setError(`${LENGTH_RULE} Type a time from ${allowedText}.`);
     }
     onClose();
-    commit(setEdge(range, edge, videoMs, sourceMs), edge);
+    commitRange(setEdge(range, edge, videoMs, sourceMs), edge);
   }
 
   return (
@@ -53,14 +51,20 @@ function TimeForm({ edge, trimming, onClose }: TimeFormProps): ReactElement {
         selectTextOnFocus
         onSubmitEditing={submitTime}
       />
-      <Button label={`Set ${EDGE_NAMES[edge].toLowerCase()}`} onPress={submitTime} />
+      <SheetFooter>
+        <Button label={`Set ${EDGE_NAMES[edge].toLowerCase()}`} onPress={submitTime} />
+      </SheetFooter>
     </>
   );
 }
 
 export function TimeSheet({ isOpen, ...props }: TimeFormProps & { isOpen: boolean }): ReactElement {
   return (
-    <Sheet isOpen={isOpen} onClose={props.onClose} title={`${EDGE_NAMES[props.edge]} time`}>
+    <Sheet
+      isOpen={isOpen}
+      onClose={props.onClose}
+      title={`${EDGE_NAMES[props.trimming.selectedEdge]} time`}
+    >
       <TimeForm {...props} />
     </Sheet>
   );

@@ -5,7 +5,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { createSliderProps } from '@/components/ui/slider-props';
 import { MIN_TOUCH_TARGET, RADIUS } from '@/constants/theme';
 import { createThemedStyles } from '@/context/theme-context';
-import { moveEdge, type Edge } from '@/domain/video/clip-range';
+import { EDGE_NAMES, moveEdge, type Edge } from '@/domain/video/clip-range';
 import { formatPreciseTime } from '@/domain/video/clip-time';
 import type { TimeRange } from '@/domain/video/played-ranges';
 import type { Trimming } from '@/hooks/video/use-trimming';
@@ -20,40 +20,45 @@ interface TrimHandleProps {
   edge: Edge;
   /** The edge's position in the parent. */
   x: number;
-  /** Points per millisecond. */
-  scale: number;
+  pointsPerMs: number;
   trimming: Trimming;
 }
 
-export function TrimHandle({ edge, x, scale, trimming }: TrimHandleProps): ReactElement {
+export function TrimHandle({ edge, x, pointsPerMs, trimming }: TrimHandleProps): ReactElement {
   const styles = useStyles();
-  const { range, sourceMs, preview, commit } = trimming;
+  const { range, sourceMs, selectedEdge, previewRange, commitRange } = trimming;
   const isStart = edge === 'startMs';
   const moveBy = (offsetMs: number): TimeRange =>
     moveEdge(range, edge, range[edge] + offsetMs, sourceMs);
   const dragBy = (distance: number): TimeRange =>
-    moveBy(Math.round(distance / scale / DRAG_STEP_MS) * DRAG_STEP_MS);
+    moveBy(Math.round(distance / pointsPerMs / DRAG_STEP_MS) * DRAG_STEP_MS);
 
   const pan = Gesture.Pan()
     .runOnJS(true)
     .minDistance(0)
-    .onUpdate(({ translationX }) => preview(dragBy(translationX), edge))
-    .onEnd(({ translationX }) => commit(dragBy(translationX), edge));
+    .onUpdate(({ translationX }) => previewRange(dragBy(translationX), edge))
+    .onEnd(({ translationX }) => commitRange(dragBy(translationX), edge));
 
   return (
     <GestureDetector gesture={pan}>
       <View
-        aria-label={isStart ? 'Start handle' : 'End handle'}
+        aria-label={`${EDGE_NAMES[edge]} handle`}
         aria-valuetext={formatPreciseTime(range[edge])}
         {...createSliderProps((direction) =>
-          commit(moveBy(ACCESSIBILITY_STEP_MS * direction), edge),
+          commitRange(moveBy(ACCESSIBILITY_STEP_MS * direction), edge),
         )}
         style={[
           styles.target,
           { left: isStart ? x + TARGET_INSET - MIN_TOUCH_TARGET : x - TARGET_INSET },
         ]}
       >
-        <View style={[styles.handle, isStart ? styles.start : styles.end]}>
+        <View
+          style={[
+            styles.handle,
+            isStart ? styles.start : styles.end,
+            edge === selectedEdge && styles.selected,
+          ]}
+        >
           <View style={styles.grip} />
         </View>
       </View>
@@ -72,6 +77,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     width: HANDLE_WIDTH,
     backgroundColor: colors.primary,
   },
+  selected: { backgroundColor: colors.info },
   start: {
     right: TARGET_INSET,
     borderTopLeftRadius: RADIUS.small,

@@ -6,7 +6,6 @@ import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { IconButton } from '@/components/ui/icon-button';
-import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
 import { PermissionNotice } from '@/components/ui/permission-notice';
 import { ModePrompt } from '@/components/video/editor/mode-prompt';
@@ -42,21 +41,26 @@ export function VoiceoverPanel({ editor }: { editor: ClipEditor }): ReactElement
           <Card isPadded={false}>
             <ListRow
               leading={
-                <IconTile
-                  icon={isInReview ? 'mic' : 'checkmark'}
-                  tone={isInReview ? 'info' : 'success'}
+                <IconButton
+                  icon="headset"
+                  label="Listen"
+                  variant="primary"
+                  onPress={playVoiceover}
                 />
               }
               title={isInReview ? 'Review your take' : 'Voiceover saved'}
               subtitle={`${formatSeconds(voiceoverMs)} of ${formatSeconds(durationMs)}`}
               trailing={
-                <IconButton icon="headset-outline" label="Listen" onPress={playVoiceover} />
+                <IconButton
+                  icon="trash-outline"
+                  label={isInReview ? 'Discard take' : 'Delete voiceover'}
+                  variant="plain"
+                  color="error"
+                  onPress={isInReview ? voiceover.discardTake : () => setIsDeleting(true)}
+                />
               }
             />
           </Card>
-          {isInReview && (
-            <Button label="Keep this take" icon="checkmark" onPress={voiceover.keepTake} />
-          )}
           <View style={styles.buttons}>
             <Button
               label="Re-record"
@@ -65,14 +69,14 @@ export function VoiceoverPanel({ editor }: { editor: ClipEditor }): ReactElement
               style={styles.button}
               {...recordProps}
             />
-            <Button
-              label={isInReview ? 'Discard' : 'Delete'}
-              accessibilityLabel={isInReview ? 'Discard take' : 'Delete voiceover'}
-              variant="destructiveGhost"
-              size="compact"
-              onPress={isInReview ? voiceover.discardTake : () => setIsDeleting(true)}
-              style={styles.button}
-            />
+            {isInReview && (
+              <Button
+                label="Keep this take"
+                size="compact"
+                onPress={voiceover.keepTake}
+                style={styles.button}
+              />
+            )}
           </View>
         </>
       ) : (
@@ -100,6 +104,6 @@ export function VoiceoverPanel({ editor }: { editor: ClipEditor }): ReactElement
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: SPACING.sm },
-  button: { flex: 1 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  button: { flexGrow: 1 },
 });

@@ -71,6 +71,7 @@ function PlayerContent({
         <View style={isOverlay && [styles.bar, styles.bottom]}>
           <PlayerControls
             playback={playback}
+            canPlay={canPlay}
             isSingleRow={isOverlay}
             skip={skip}
             onFullScreen={onFullScreen}

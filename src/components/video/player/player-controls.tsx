@@ -17,11 +17,13 @@ export interface PlayerActions {
 
 interface PlayerControlsProps extends PlayerActions {
   playback: ClipPlayback;
+  canPlay: boolean;
   isSingleRow: boolean;
 }
 
 export function PlayerControls({
   playback,
+  canPlay,
   isSingleRow,
   skip,
   onFullScreen,
@@ -45,7 +47,11 @@ export function PlayerControls({
           ) : (
             <JumpButton playback={playback} seconds={-JUMP_SECONDS} />
           )}
-          <PlayButton playback={playback} size={isSingleRow ? MIN_TOUCH_TARGET : undefined} />
+          <PlayButton
+            playback={playback}
+            size={isSingleRow ? MIN_TOUCH_TARGET : undefined}
+            isDisabled={!canPlay}
+          />
           {skip ? (
             <IconButton
               icon="play-skip-forward"

@@ -24,6 +24,7 @@ interface PlayButtonProps {
 
 export function PlayButton({ playback, size = 56, isDisabled }: PlayButtonProps): ReactElement {
   const label = useStore(playback.store, ({ isPlaying, positionMs, timeline }) => {
+    if (isDisabled) return 'Play';
     if (isPlaying) return 'Pause';
     return positionMs < timeline.durationMs ? 'Play' : 'Replay';
   });
@@ -44,11 +45,10 @@ interface TextButtonProps {
   label: string;
   onPress: () => void;
   isHighlighted?: boolean;
-  isDisabled?: boolean;
 }
 
 /** A round button whose symbol is a few characters. */
-export function TextButton({
+function TextButton({
   text,
   isHighlighted = false,
   ...touchableProps

@@ -27,7 +27,7 @@ export function SourceClipHeader({ clips, onCreatePlaylist }: SourceClipHeaderPr
     .reverse();
   return (
     <View style={styles.header}>
-      <AppText role="heading" aria-live="polite" variant="smallStrong" color="textSecondary">
+      <AppText role="heading" variant="smallStrong" color="textSecondary">
         Your clips · {clips.length}
       </AppText>
       <Button
@@ -49,5 +49,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     marginVertical: -SPACING.xs,
+    // Aligns the label of the borderless button with the gutter.
+    marginRight: -SPACING.lg,
   },
 });

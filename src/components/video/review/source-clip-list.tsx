@@ -13,6 +13,7 @@ import type { SourceClip } from '@/contracts/api.gen';
 import { QUICK_CLIP_MS } from '@/domain/video/clip-range';
 import { formatRange } from '@/domain/video/clip-time';
 import { useLocalState } from '@/hooks/library/use-local-states';
+import { useIsShortWindow } from '@/hooks/video/use-is-short-window';
 import { useThumbnailSource } from '@/hooks/video/use-thumbnail-source';
 import type { QueryState } from '@/types/query-state';
 
@@ -70,6 +71,7 @@ export function SourceClipList({
   query,
   ...callbacks
 }: RowCallbacks & { query: QueryState<SourceClip[]> }): ReactElement {
+  const isCompact = useIsShortWindow();
   return (
     <QueryView query={query}>
       {(clips) => (
@@ -82,6 +84,7 @@ export function SourceClipList({
           contentContainerStyle={clips.length === 0 ? styles.empty : undefined}
           ListEmptyComponent={
             <EmptyView
+              icon={isCompact ? undefined : 'cut-outline'}
               title="No clips yet"
               message={`Play the game, and tap “Clip that” just after something happens. It saves the last ${QUICK_CLIP_MS / 1000} seconds and plays on.`}
             />

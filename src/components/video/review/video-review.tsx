@@ -16,6 +16,7 @@ import type { SourceClip, Sport } from '@/contracts/api.gen';
 import { getRangeFrom } from '@/domain/video/clip-range';
 import type { TimeRange } from '@/domain/video/played-ranges';
 import type { ClippableVideo } from '@/domain/video/video-entry';
+import { useIsShortWindow } from '@/hooks/video/use-is-short-window';
 import { useSourceClips } from '@/hooks/video/use-source-clips';
 import { useVideoReview } from '@/hooks/video/use-video-review';
 
@@ -30,9 +31,9 @@ interface VideoReviewProps {
   isLandscape: boolean;
   onCreateClip: (range: TimeRange) => void;
   onCreatePlaylist: (clipIds: string[]) => void;
-  /** Stable. */
+  /** Memoised. */
   onEditClip: (clip: SourceClip) => void;
-  /** Stable. */
+  /** Memoised. */
   onNarrateClip: (clip: SourceClip) => void;
 }
 
@@ -47,10 +48,12 @@ export function VideoReview({
   onEditClip,
   onNarrateClip,
 }: VideoReviewProps): ReactElement {
-  const { session, aspectRatio, clipLastSeconds } = useVideoReview(video, sport);
+  const clipsQuery = useSourceClips(video.id);
+  const clips = clipsQuery.data ?? [];
+  const isCompact = useIsShortWindow();
+  const { session, aspectRatio, clipLastSeconds } = useVideoReview(video, sport, clips);
   const { playback } = session;
   const isLoaded = useStore(playback.store, (state) => state.video !== null);
-  const clips = useSourceClips(video.id);
   // The selection outlives its menu, so that the menu can animate out.
   const [selectedClip, setSelectedClip] = useState<SourceClip | null>(null);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
@@ -67,14 +70,14 @@ export function VideoReview({
       renderStage={(style) => (
         <VideoStage session={session} sport={sport} aspectRatio={aspectRatio} style={style} />
       )}
-      timeline={<SeekBar playback={playback} marks={clips.data ?? []} />}
+      timeline={<SeekBar playback={playback} marks={clips} />}
     >
       <View style={styles.controls}>
         <View style={styles.transport}>
           <RateButton playback={playback} rates={REVIEW_RATES} />
           <View style={styles.group}>
             <JumpButton playback={playback} seconds={-JUMP_SECONDS} />
-            <PlayButton playback={playback} size={isLandscape ? MIN_TOUCH_TARGET : undefined} />
+            <PlayButton playback={playback} size={isCompact ? MIN_TOUCH_TARGET : undefined} />
             <JumpButton playback={playback} seconds={JUMP_SECONDS} />
           </View>
           <IconButton
@@ -85,11 +88,11 @@ export function VideoReview({
             }
           />
         </View>
-        <SourceClipHeader clips={clips.data ?? []} onCreatePlaylist={onCreatePlaylist} />
+        <SourceClipHeader clips={clips} onCreatePlaylist={onCreatePlaylist} />
       </View>
       <View style={styles.list}>
         <SourceClipList
-          query={clips}
+          query={clipsQuery}
           onEdit={onEditClip}
           onNarrate={onNarrateClip}
           onOpenMenu={openMenu}
@@ -123,6 +126,6 @@ const styles = StyleSheet.create({
   controls: { gap: SPACING.md, paddingHorizontal: SCREEN_GUTTER, paddingBottom: SPACING.xs },
   transport: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   list: { flex: 1 },
-  clipButton: { marginHorizontal: SCREEN_GUTTER, marginVertical: SPACING.sm },
+  clipButton: { marginHorizontal: SCREEN_GUTTER, marginTop: SPACING.sm, marginBottom: SPACING.md },
   group: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
 });

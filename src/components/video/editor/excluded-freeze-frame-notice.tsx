@@ -1,0 +1,12 @@
+import type { ReactNode } from 'react';
+
+import { Notice } from '@/components/ui/notice';
+import type { ClipBody } from '@/contracts/api.gen';
+import { countExcludedFreezeFrames } from '@/domain/video/clip-editing';
+
+export function ExcludedFreezeFrameNotice({ clip }: { clip: ClipBody }): ReactNode {
+  const count = countExcludedFreezeFrames(clip);
+  if (count === 0) return null;
+  const subject = count === 1 ? '1 freeze-frame is' : `${count} freeze-frames are`;
+  return <Notice tone="warning" message={`${subject} outside the clip and won’t be saved.`} />;
+}

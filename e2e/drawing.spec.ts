@@ -120,7 +120,7 @@ test('a drill is shared as an image with no connection', async ({ openApp }) => 
   expect((await download).suggestedFilename()).toBe('Slalom give and go finish.png');
 });
 
-test('a pinch zooms the viewer, and its button zooms out again', async ({ openApp }) => {
+test('the viewer’s Zoom out button reverts a pinch', async ({ openApp }) => {
   const coach = await createCoach();
   const page = await openApp(coach, `/items/${(await saveItem(coach, buildDrawingBody())).id}`);
   const getMarkerWidth = async () => (await page.getByTestId('marker-a').boundingBox())!.width;

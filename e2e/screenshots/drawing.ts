@@ -37,6 +37,13 @@ test('editor', async ({ openApp }) => {
   await tapDrawing(page, [0.28, 0.27]);
   await captureScreen(page, 'editor-selection');
 
+  await tapDrawing(page, [0.7, 0.5], [0.7, 0.5]);
+  await expect(page.getByRole('textbox', { name: 'Number, position or name' })).toBeFocused();
+  await page.keyboard.type('Amara');
+  await captureScreen(page, 'editor-player-label');
+  await page.getByRole('button', { name: 'Done' }).tap();
+  await captureScreen(page, 'editor-selected-player');
+
   await page.getByRole('button', { name: 'Next frame' }).tap();
   await pickTool(page, 'Pass');
   await dragOnDrawing(page, [0.76, 0.22], [0.42, 0.16]);
@@ -47,11 +54,20 @@ test('editor', async ({ openApp }) => {
   await captureScreen(page, 'editor-note');
   await page.getByRole('button', { name: 'Done' }).tap();
   await captureScreen(page, 'editor-second-frame');
+  await page.getByRole('tab', { name: 'Frame 2' }).tap();
+  await captureScreen(page, 'editor-frame-menu');
+  await page.getByRole('button', { name: /^Duplicate frame/ }).tap();
+  await pickTool(page, 'Select');
+  await captureScreen(page, 'editor-select-tool');
 
   const portraitSize = page.viewportSize()!;
   await page.setViewportSize({ width: portraitSize.height, height: portraitSize.width });
   await pickTool(page, 'Arrows');
   await captureScreen(page, 'editor-landscape');
+  await page.getByRole('button', { name: 'Play animation' }).tap();
+  await page.getByRole('slider').tap();
+  await captureScreen(page, 'editor-preview-landscape');
+  await page.getByRole('button', { name: 'Edit', exact: true }).tap();
   await page.setViewportSize(portraitSize);
 
   await pinchTouch(page, await getPoint(getDrawingArea(page), 0.5, 0.2), 2);
@@ -68,6 +84,8 @@ test('editor', async ({ openApp }) => {
   await page.getByRole('button', { name: 'Save drill' }).tap();
   await page.getByRole('button', { name: /Wide overload/ }).tap();
   await captureScreen(page, 'viewer');
+  await page.getByRole('list', { name: 'Legend' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'viewer-legend');
   await pinchTouch(
     page,
     await getPoint(page.getByRole('img', { name: /^Frame 1/ }), 0.5, 0.4),

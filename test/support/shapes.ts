@@ -14,6 +14,16 @@ export function buildPlayer(id: string, x: number, y: number, fields: Partial<Sh
   return { id, type: 'player', style: 'home', x, y, ...fields };
 }
 
+/** A shape without `points` that is neither a player nor a ball. Its id is its `type`. */
+export function buildShape(
+  type: Shape['type'],
+  x: number,
+  y: number,
+  fields: Partial<Shape> = {},
+): Shape {
+  return { id: type, type, style: 'default', x, y, ...fields };
+}
+
 export function buildBall(x: number, y: number, id = 'ball'): Shape {
   return { id, type: 'ball', style: 'default', x, y };
 }

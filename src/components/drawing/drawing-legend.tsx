@@ -1,38 +1,54 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { SymbolSample } from '@/components/drawing/symbol-sample';
 import { AppText } from '@/components/ui/app-text';
 import { SPACING } from '@/constants/theme';
+import { createThemedStyles } from '@/context/theme-context';
 import type { Frame, Sport } from '@/contracts/api.gen';
 import { getLegendEntries } from '@/domain/drawing/legend';
 
-/** Fits the longest name, so that the entries line up in columns. */
-const ENTRY_MIN_WIDTH = 114;
+const SAMPLE_SCALE = 0.72;
 
 interface DrawingLegendProps {
   frames: readonly Frame[];
   sport: Sport;
+  /** `strip` is one scrolling line at the bottom of a card; `poster` wraps and ignores the text size. */
+  variant: 'strip' | 'poster';
 }
 
-export function DrawingLegend({ frames, sport }: DrawingLegendProps): ReactElement | null {
+export function DrawingLegend({ frames, sport, variant }: DrawingLegendProps): ReactElement | null {
+  const styles = useStyles();
   const entries = getLegendEntries(frames, sport);
   if (entries.length === 0) return null;
-  return (
-    <View role="list" aria-label="Legend" style={styles.legend}>
+  const list = (
+    <View role="list" aria-label="Legend" style={[styles.list, styles[variant]]}>
       {entries.map(({ name, type, style }) => (
         <View key={name} role="listitem" style={styles.entry}>
-          <SymbolSample type={type} style={style} sport={sport} hasGround />
-          <AppText variant="caption" color="textSecondary">
+          <SymbolSample type={type} style={style} sport={sport} scale={SAMPLE_SCALE} hasGround />
+          <AppText variant="caption" color="textSecondary" allowFontScaling={variant === 'strip'}>
             {name}
           </AppText>
         </View>
       ))}
     </View>
   );
+  if (variant === 'poster') return list;
+  return (
+    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.scroller}>
+      {list}
+    </ScrollView>
+  );
 }
 
-const styles = StyleSheet.create({
-  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs, rowGap: SPACING.sm },
-  entry: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, minWidth: ENTRY_MIN_WIDTH },
-});
+const useStyles = createThemedStyles(({ colors }) => ({
+  scroller: {
+    flexGrow: 0,
+    borderTopColor: colors.border,
+    borderTopWidth: StyleSheet.hairlineWidth,
+  },
+  list: { flexDirection: 'row', columnGap: SPACING.md, rowGap: SPACING.sm },
+  strip: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
+  poster: { flexWrap: 'wrap' },
+  entry: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+}));

@@ -19,7 +19,7 @@ interface DrawingPosterProps {
   frameIndex: number | undefined;
 }
 
-/** A drawing laid out to be captured as an image: title, frames and legend. */
+/** A drawing laid out to be captured as an image: title, frames and legend, at a fixed text size. */
 export function DrawingPoster({ drawing, frameIndex }: DrawingPosterProps): ReactElement {
   const styles = useStyles();
   const isGrid = frameIndex === undefined;
@@ -33,7 +33,11 @@ export function DrawingPoster({ drawing, frameIndex }: DrawingPosterProps): Reac
     .filter(({ index }) => isGrid || index === frameIndex);
   return (
     <View style={styles.poster}>
-      {drawing.title !== '' && <AppText variant="heading">{drawing.title}</AppText>}
+      {drawing.title !== '' && (
+        <AppText variant="heading" allowFontScaling={false}>
+          {drawing.title}
+        </AppText>
+      )}
       <View style={styles.frames}>
         {frames.map(({ shapes, index }) => (
           <View key={index} style={[styles.frame, isGrid && styles.gridFrame]}>
@@ -41,14 +45,14 @@ export function DrawingPoster({ drawing, frameIndex }: DrawingPosterProps): Reac
               <CanvasView canvas={canvas} shapes={shapes} />
             </View>
             {drawing.frames.length > 1 && (
-              <AppText variant="caption" color="textSecondary">
+              <AppText variant="caption" color="textSecondary" allowFontScaling={false}>
                 Frame {index + 1} of {drawing.frames.length}
               </AppText>
             )}
           </View>
         ))}
       </View>
-      <DrawingLegend frames={frames} sport={drawing.sport} />
+      <DrawingLegend frames={frames} sport={drawing.sport} variant="poster" />
     </View>
   );
 }

@@ -7,7 +7,7 @@ import type { TitledDrawing } from '@/components/drawing/drawing-poster';
 import { ShareImageSheet } from '@/components/drawing/share-image-sheet';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
-import { RADIUS, SCREEN_GUTTER, SPACING } from '@/constants/theme';
+import { RADIUS, SCREEN_GUTTER } from '@/constants/theme';
 import { createThemedStyles } from '@/context/theme-context';
 import { getSurfaceCanvasSize } from '@/domain/drawing/canvas';
 import { fitSize } from '@/domain/drawing/geometry';
@@ -29,7 +29,7 @@ export function DrawingViewer({ drawing }: DrawingViewerProps): ReactElement {
     height: height * MAX_STAGE_HEIGHT_RATIO,
   });
   return (
-    <View style={styles.viewer}>
+    <View style={styles.card}>
       <DrawingPlayer
         drawing={drawing}
         orientation="upright"
@@ -47,9 +47,8 @@ export function DrawingViewer({ drawing }: DrawingViewerProps): ReactElement {
             <IconButton {...action} />
           );
         }}
-        style={styles.player}
       />
-      <DrawingLegend frames={drawing.frames} sport={drawing.sport} />
+      <DrawingLegend frames={drawing.frames} sport={drawing.sport} variant="strip" />
       <ShareImageSheet
         drawing={drawing}
         frameIndex={sharedFrameIndex}
@@ -61,8 +60,9 @@ export function DrawingViewer({ drawing }: DrawingViewerProps): ReactElement {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   fill: { flex: 1 },
-  viewer: { gap: SPACING.lg },
-  player: {
+  card: {
+    overflow: 'hidden',
+    backgroundColor: colors.card,
     borderColor: colors.border,
     borderRadius: RADIUS.card,
     borderWidth: StyleSheet.hairlineWidth,

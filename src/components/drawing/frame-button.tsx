@@ -43,6 +43,8 @@ export function FrameButton({
   const styles = useStyles();
   const canvas = useSurfaceCanvas(drawing, selectOrientation(drawing, true), SYMBOL_SCALE);
   const viewBox = useMemo(() => getViewBox(canvas, PICTURE_SIZE), [canvas]);
+  // At this size a note is illegible and covers the markers.
+  const visibleShapes = useMemo(() => shapes.filter(({ type }) => type !== 'text'), [shapes]);
   return (
     <Touchable
       {...touchableProps}
@@ -52,7 +54,7 @@ export function FrameButton({
       style={[styles.ring, isCurrent && styles.currentRing]}
     >
       <View style={styles.picture}>
-        <CanvasView canvas={canvas} shapes={shapes} viewBox={viewBox} />
+        <CanvasView canvas={canvas} shapes={visibleShapes} viewBox={viewBox} />
         <View style={styles.number}>
           <AppText
             variant="caption"

@@ -4,13 +4,17 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui/icon-button';
 import type { ShapeEditor } from '@/hooks/drawing/use-shape-editor';
 
+interface HistoryButtonsProps {
+  editor: ShapeEditor;
+  isVertical?: boolean;
+}
+
 export function HistoryButtons({
   editor: { canUndo, canRedo, dispatch },
-}: {
-  editor: ShapeEditor;
-}): ReactElement {
+  isVertical = false,
+}: HistoryButtonsProps): ReactElement {
   return (
-    <View style={styles.buttons}>
+    <View style={!isVertical && styles.row}>
       <IconButton
         icon="arrow-undo-outline"
         label="Undo"
@@ -29,4 +33,4 @@ export function HistoryButtons({
   );
 }
 
-const styles = StyleSheet.create({ buttons: { flexDirection: 'row' } });
+const styles = StyleSheet.create({ row: { flexDirection: 'row' } });

@@ -1,49 +1,20 @@
-import { useRef, type ReactElement, type Ref } from 'react';
+import { useRef, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { TextField } from '@/components/ui/text-field';
-import type { Shape } from '@/contracts/api.gen';
 import { LIMITS } from '@/contracts/limits.gen';
 import type { ShapeEditor } from '@/hooks/drawing/use-shape-editor';
 
 /** The longest name that fits under a marker. */
 const PLAYER_LABEL_MAX_LENGTH = 16;
 
-interface LabelFormProps {
-  shape: Shape;
-  inputRef: Ref<TextInput>;
-  onChange: (label: string) => void;
-  onDone: () => void;
-}
-
-function LabelForm({ shape, inputRef, onChange, onDone }: LabelFormProps): ReactElement {
-  const isPlayer = shape.type === 'player';
-  const maxLength = isPlayer ? PLAYER_LABEL_MAX_LENGTH : LIMITS.shapeLabelMaxLength;
-
-  return (
-    <>
-      <TextField
-        label={isPlayer ? 'Number, position or name' : 'Text'}
-        hint={`Up to ${maxLength} characters.`}
-        defaultValue={shape.label}
-        onChangeText={onChange}
-        maxLength={maxLength}
-        ref={inputRef}
-        selectTextOnFocus={isPlayer}
-        autoCorrect={!isPlayer}
-        returnKeyType="done"
-        onSubmitEditing={onDone}
-      />
-      <Button label="Done" onPress={onDone} />
-    </>
-  );
-}
-
 /** Edits the label of `editor.labelTarget`. Dismissing the sheet keeps what was typed. */
 export function LabelSheet({ editor }: { editor: ShapeEditor }): ReactElement {
   const { labelTarget: shape, setLabelTarget, shapes, dispatch } = editor;
+  const isPlayer = shape?.type === 'player';
+  const maxLength = isPlayer ? PLAYER_LABEL_MAX_LENGTH : LIMITS.shapeLabelMaxLength;
   const inputRef = useRef<TextInput>(null);
   // The sheet's content renders later than this component, so a submit could see stale state.
   const typedLabel = useRef<string>(undefined);
@@ -64,17 +35,22 @@ export function LabelSheet({ editor }: { editor: ShapeEditor }): ReactElement {
       isOpen={shape !== null}
       onClose={applyLabel}
       onOpened={() => inputRef.current?.focus()}
-      title={shape?.type === 'player' ? 'Player label' : 'Note'}
+      title={isPlayer ? 'Player label' : 'Note'}
+      footer={<Button label="Done" onPress={applyLabel} />}
     >
-      {shape && (
-        <LabelForm
-          key={shape.id}
-          shape={shape}
-          inputRef={inputRef}
-          onChange={(label) => (typedLabel.current = label)}
-          onDone={applyLabel}
-        />
-      )}
+      <TextField
+        key={shape?.id}
+        ref={inputRef}
+        label={isPlayer ? 'Number, position or name' : 'Text'}
+        hint={`Up to ${maxLength} characters.`}
+        defaultValue={shape?.label}
+        onChangeText={(label) => (typedLabel.current = label)}
+        maxLength={maxLength}
+        selectTextOnFocus={isPlayer}
+        autoCorrect={!isPlayer}
+        returnKeyType="done"
+        onSubmitEditing={applyLabel}
+      />
     </Sheet>
   );
 }

@@ -41,16 +41,15 @@ export function ShapeCanvas({
   const { gesture, draggedShape } = useCanvasGesture(touch);
   const accessibilityProps = useCanvasAccessibility(touch);
   const { shapes, selectedShape } = editor;
-  const { viewBox, viewport } = touch;
+  const { viewBox, zoom, setViewport } = touch.viewport;
   const draggedId = draggedShape?.id;
-  const restingShapes = useMemo(
+  const staticShapes = useMemo(
     () => shapes.filter(({ id }) => id !== draggedId),
     [shapes, draggedId],
   );
   const summary = useMemo(() => summarizeShapes(shapes, canvas.sport), [shapes, canvas.sport]);
-  const highlightedShape = draggedShape
-    ? draggedId === selectedShape?.id && draggedShape
-    : selectedShape;
+  const activeShape = draggedShape ?? selectedShape;
+  const highlightedShape = activeShape?.id === selectedShape?.id ? activeShape : undefined;
 
   // A native SVG view repaints as a whole, so what follows the finger has a layer of its own.
   return (
@@ -74,7 +73,7 @@ export function ShapeCanvas({
           <CanvasView
             canvas={canvas}
             viewBox={viewBox}
-            shapes={restingShapes}
+            shapes={staticShapes}
             obstacles={shapes}
             isOverlay
           />
@@ -84,15 +83,13 @@ export function ShapeCanvas({
             shapes={draggedShape ? [draggedShape] : NO_SHAPES}
             obstacles={shapes}
             decorations={
-              highlightedShape
-                ? createSelectionElements(highlightedShape, canvas, viewport.zoom)
-                : undefined
+              highlightedShape ? createSelectionElements(highlightedShape, canvas, zoom) : undefined
             }
             isOverlay
           />
         </View>
       </GestureDetector>
-      {viewport.zoom > 1 && <ZoomOutButton onPress={() => touch.setViewport(FITTED_VIEWPORT)} />}
+      {zoom > 1 && <ZoomOutButton onPress={() => setViewport(FITTED_VIEWPORT)} />}
       <LabelSheet editor={editor} />
     </>
   );

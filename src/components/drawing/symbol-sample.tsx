@@ -15,6 +15,7 @@ interface SymbolSampleProps extends ShapeSymbol {
   sport: Sport;
   /** Draws the symbol on a patch of the sport's surface, in the colours it has there. */
   hasGround?: boolean;
+  scale?: number;
 }
 
 export const SymbolSample = memo(function SymbolSample({
@@ -22,6 +23,7 @@ export const SymbolSample = memo(function SymbolSample({
   style,
   sport,
   hasGround = false,
+  scale = 1,
 }: SymbolSampleProps): ReactElement {
   const { scheme } = useTheme();
   const { surface, symbols } = DRAWING_PALETTES[sport][scheme];
@@ -31,15 +33,18 @@ export const SymbolSample = memo(function SymbolSample({
       aria-hidden
       style={
         hasGround && {
+          // Unclipped, iOS paints the background in a sublayer that a capture can draw on top.
+          overflow: 'hidden',
           backgroundColor: surface.texture,
-          borderRadius: RADIUS.small,
+          borderRadius: RADIUS.small * scale,
           borderColor: `${surface.structure}33`,
           borderWidth: StyleSheet.hairlineWidth,
         }
       }
     >
       <Svg
-        {...SAMPLE_SIZE}
+        width={SAMPLE_SIZE.width * scale}
+        height={SAMPLE_SIZE.height * scale}
         viewBox={formatViewBox({
           x: -2,
           y: -1.5,

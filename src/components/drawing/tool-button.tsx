@@ -8,9 +8,6 @@ import { RADIUS } from '@/constants/theme';
 import { createThemedStyles } from '@/context/theme-context';
 import { SAMPLE_SIZE } from '@/domain/drawing/legend';
 
-/** Length of a bar of tool buttons across its direction. */
-export const TOOL_BAR_THICKNESS = 64;
-
 interface ToolButtonProps {
   label: string;
   onPress: () => void;
@@ -38,8 +35,7 @@ export function ToolButton({
   children,
 }: ToolButtonProps): ReactElement {
   const styles = useStyles();
-  const restingColor = isSelected === false ? 'textSecondary' : 'text';
-  const color = isDestructive ? 'error' : restingColor;
+  const color = isSelected === false ? 'textSecondary' : 'text';
   return (
     <Touchable
       role={isSelected === undefined ? 'button' : 'radio'}
@@ -49,7 +45,8 @@ export function ToolButton({
       style={[styles.button, isSelected && styles[selectionStyle], style]}
     >
       <View style={styles.symbol}>
-        {children ?? (icon && <Icon name={icon} size={22} color={color} />)}
+        {children ??
+          (icon && <Icon name={icon} size={22} color={isDestructive ? 'error' : color} />)}
       </View>
       {!isLabelHidden && (
         <AppText

@@ -33,17 +33,17 @@ export function translateVector(origin: Vector, offset: Vector, factor = 1): Vec
   return { x: origin.x + offset.x * factor, y: origin.y + offset.y * factor };
 }
 
-/** The candidate with the lowest `getGap`, when that is at most `maximumGap`. The last one wins a tie. */
+/** The candidate with the lowest `getScore`, when that is at most `maximumScore`. The last one wins a tie. */
 export function findNearest<Candidate>(
   candidates: readonly Candidate[],
-  getGap: (candidate: Candidate) => number,
-  maximumGap = Infinity,
+  getScore: (candidate: Candidate) => number,
+  maximumScore = Infinity,
 ): Candidate | undefined {
   let nearest: Candidate | undefined;
-  let nearestGap = maximumGap;
+  let lowestScore = maximumScore;
   for (const candidate of candidates) {
-    const gap = getGap(candidate);
-    if (gap <= nearestGap) [nearest, nearestGap] = [candidate, gap];
+    const score = getScore(candidate);
+    if (score <= lowestScore) [nearest, lowestScore] = [candidate, score];
   }
   return nearest;
 }

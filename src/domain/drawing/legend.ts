@@ -12,17 +12,20 @@ interface LegendEntry extends ShapeSymbol {
 /** View box of a symbol's sample, in canvas units. */
 export const SAMPLE_SIZE: Size = { width: 44, height: 32 };
 
+/** Arrows come first, because their meaning differs between sports. */
 const LEGEND_SYMBOLS: readonly ShapeSymbol[] = [
-  ...(['home', 'away', 'goalie', 'coach'] as const).map((style) => ({
-    type: 'player' as const,
-    style,
-  })),
-  ...(['ball', 'cone', 'net'] as const).map((type) => ({ type, style: 'default' as const })),
   ...(['run', 'carry', 'backward', 'pass', 'shot', 'screen', 'stop'] as const).map((style) => ({
     type: 'arrow' as const,
     style,
   })),
-  { type: 'zone', style: 'default' },
+  ...(['home', 'away', 'goalie', 'coach'] as const).map((style) => ({
+    type: 'player' as const,
+    style,
+  })),
+  ...(['ball', 'cone', 'net', 'zone'] as const).map((type) => ({
+    type,
+    style: 'default' as const,
+  })),
 ];
 
 const SAMPLE_POINTS: Partial<Record<Shape['type'], readonly (readonly [number, number])[]>> = {

@@ -113,7 +113,7 @@ export function isBallArrow({ type, style }: ShapeSymbol): boolean {
   return type === 'arrow' && (style === 'pass' || style === 'shot');
 }
 
-/** A text description of a shape, for screen readers and the selection bar. */
+/** A text description of a shape, for screen readers. */
 export function describeShape(shape: Shape, sport: Sport): string {
   return [getSymbolName(shape, sport), shape.label].filter(Boolean).join(' ');
 }

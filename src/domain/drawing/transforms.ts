@@ -6,10 +6,10 @@ import { getSurfaceDefinition, getSurfaceExtent, type SurfaceSpec } from '@/doma
 /** Positions such as LW, RD and LCB, which change sides in a mirrored drill. */
 const SIDED_LABEL_PATTERN = /^[LR](?=(W|D|B|M|CB|CM|WB)$)/;
 
-function mapFrameShapes<F extends Frame>(
-  frames: readonly F[],
+function mapFrameShapes<EditedFrame extends Frame>(
+  frames: readonly EditedFrame[],
   transform: (shape: Shape) => Shape,
-): F[] {
+): EditedFrame[] {
   return frames.map((frame) => ({ ...frame, shapes: frame.shapes.map(transform) }));
 }
 
@@ -24,7 +24,9 @@ function mirrorShape(shape: Shape): Shape {
 }
 
 /** The same drill on the other wing. */
-export function mirrorFrames<F extends Frame>(frames: readonly F[]): F[] {
+export function mirrorFrames<EditedFrame extends Frame>(
+  frames: readonly EditedFrame[],
+): EditedFrame[] {
   return mapFrameShapes(frames, mirrorShape);
 }
 
@@ -43,12 +45,12 @@ function convertPoint(point: Vector, from: SurfaceSpec, to: SurfaceSpec): Vector
   return locateOnSurface({ x, y }, to);
 }
 
-/** Keeps every shape at the same position on the surface. What a half leaves out stops at its edge. */
-export function convertFrames<F extends Frame>(
-  frames: readonly F[],
+/** Keeps every shape at the same position on the surface. Points outside a half are clamped to its edge. */
+export function convertFrames<EditedFrame extends Frame>(
+  frames: readonly EditedFrame[],
   from: SurfaceSpec,
   to: SurfaceSpec,
-): F[] {
+): EditedFrame[] {
   return mapFrameShapes(frames, (shape) =>
     mapShapePoints(shape, (point) => convertPoint(point, from, to)),
   );

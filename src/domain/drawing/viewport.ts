@@ -40,21 +40,44 @@ export function locateTouch(touch: Vector, viewBox: Rectangle, container: Size):
 }
 
 /** The viewport at `zoom` that shows the canvas position `anchor` under `touch`. */
-export function anchorViewport(
+function anchorViewport(
   canvas: Size,
   container: Size,
   zoom: number,
   anchor: Vector,
   touch: Vector,
 ): Viewport {
-  const allowedZoom = clamp(zoom, 1, MAX_ZOOM);
-  const unitsPerPoint =
-    getViewBox(canvas, container, { zoom: allowedZoom }).width / container.width;
+  if (zoom === 1) return FITTED_VIEWPORT;
+  const unitsPerPoint = getViewBox(canvas, container, { zoom }).width / container.width;
   return {
-    zoom: allowedZoom,
+    zoom,
     center: {
       x: anchor.x + (container.width / 2 - touch.x) * unitsPerPoint,
       y: anchor.y + (container.height / 2 - touch.y) * unitsPerPoint,
     },
   };
+}
+
+/** Multiplies the zoom by `factor`. The canvas position under `focalPoint`, in points, stays there. */
+export function zoomViewport(
+  canvas: Size,
+  container: Size,
+  viewport: Viewport,
+  factor: number,
+  focalPoint: Vector,
+): Viewport {
+  const anchor = locateTouch(focalPoint, getViewBox(canvas, container, viewport), container);
+  const zoom = clamp(viewport.zoom * factor, 1, MAX_ZOOM);
+  return anchorViewport(canvas, container, zoom, anchor, focalPoint);
+}
+
+/** Moves the canvas by `offset`, in points. */
+export function panViewport(
+  canvas: Size,
+  container: Size,
+  viewport: Viewport,
+  offset: Vector,
+): Viewport {
+  const topLeftCorner = getViewBox(canvas, container, viewport);
+  return anchorViewport(canvas, container, viewport.zoom, topLeftCorner, offset);
 }

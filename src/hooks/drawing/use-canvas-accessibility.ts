@@ -10,31 +10,31 @@ import { describeShape, getSymbolName } from '@/domain/drawing/notation';
 import { FITTED_VIEWPORT } from '@/domain/drawing/viewport';
 import type { CanvasTouch } from '@/hooks/drawing/use-canvas-touch';
 
-const STEP = 16;
+/** In canvas units. */
+const MOVE_DISTANCE = 16;
 const DIRECTIONS = {
-  up: { x: 0, y: -STEP },
-  down: { x: 0, y: STEP },
-  left: { x: -STEP, y: 0 },
-  right: { x: STEP, y: 0 },
+  up: { x: 0, y: -MOVE_DISTANCE },
+  down: { x: 0, y: MOVE_DISTANCE },
+  left: { x: -MOVE_DISTANCE, y: 0 },
+  right: { x: MOVE_DISTANCE, y: 0 },
 };
-const NEW_STROKE: Vector = { x: 40, y: -60 };
-const WHOLE_SHAPE = -1;
+const NEW_STROKE_OFFSET: Vector = { x: 40, y: -60 };
+const WHOLE_SHAPE_INDEX = -1;
 
 interface CanvasAction {
   label: string;
-  run: () => void;
+  onPerform: () => void;
 }
 
 /** Screen-reader actions that do what taps, drags and pinches do. */
 export function useCanvasAccessibility({
   editor,
   context,
-  viewport,
-  setViewport,
+  viewport: { zoom, setViewport },
 }: CanvasTouch): Pick<AccessibilityProps, 'accessibilityActions' | 'onAccessibilityAction'> {
   const { canvas, tool, shapes, selectedShape } = context;
-  const [handle, setHandle] = useState({ shapeId: '', index: WHOLE_SHAPE });
-  const handleIndex = handle.shapeId === selectedShape?.id ? handle.index : WHOLE_SHAPE;
+  const [handle, setHandle] = useState({ shapeId: '', index: WHOLE_SHAPE_INDEX });
+  const handleIndex = handle.shapeId === selectedShape?.id ? handle.index : WHOLE_SHAPE_INDEX;
   const handleCount = selectedShape ? getHandles(selectedShape, canvas).length : 0;
   const origin = (selectedShape && projectShapePoints(selectedShape, canvas).at(-1)) ?? {
     x: canvas.width / 2,
@@ -58,22 +58,22 @@ export function useCanvasAccessibility({
   if (tool !== 'select') {
     actions.push({
       label: `Add ${getSymbolName(tool, canvas.sport).toLowerCase()}`,
-      run: () => {
+      onPerform: () => {
         const shape = createShapeAt(tool, origin, context);
         if (tool.type === 'text') editor.setLabelTarget(shape);
-        else if (isStrokeSymbol(tool)) applyDrag({ kind: 'draw', shape }, NEW_STROKE);
-        else applyDrag({ kind: 'move', shape }, { x: selectedShape ? 2 * STEP : 0, y: 0 });
+        else if (isStrokeSymbol(tool)) applyDrag({ kind: 'draw', shape }, NEW_STROKE_OFFSET);
+        else applyDrag({ kind: 'move', shape }, { x: selectedShape ? 2 * MOVE_DISTANCE : 0, y: 0 });
       },
     });
   }
   if (shapes.length > 0) {
     actions.push(
-      { label: 'Select next shape', run: () => selectAdjacentShape(1) },
-      { label: 'Select previous shape', run: () => selectAdjacentShape(-1) },
+      { label: 'Select next shape', onPerform: () => selectAdjacentShape(1) },
+      { label: 'Select previous shape', onPerform: () => selectAdjacentShape(-1) },
     );
   }
   if (selectedShape) {
-    const isWholeShape = handleIndex === WHOLE_SHAPE;
+    const isWholeShape = handleIndex === WHOLE_SHAPE_INDEX;
     const drag: Drag = isWholeShape
       ? { kind: 'move', shape: selectedShape }
       : { kind: 'reshape', shape: selectedShape, handleIndex };
@@ -81,30 +81,30 @@ export function useCanvasAccessibility({
       const label = isWholeShape
         ? `Move ${direction}`
         : `Move point ${handleIndex + 1} ${direction}`;
-      actions.push({ label, run: () => applyDrag(drag, offset) });
+      actions.push({ label, onPerform: () => applyDrag(drag, offset) });
     }
     if (handleCount > 0) {
-      const nextIndex = handleIndex + 1 < handleCount ? handleIndex + 1 : WHOLE_SHAPE;
+      const nextIndex = handleIndex + 1 < handleCount ? handleIndex + 1 : WHOLE_SHAPE_INDEX;
       actions.push({
         label:
-          nextIndex === WHOLE_SHAPE
+          nextIndex === WHOLE_SHAPE_INDEX
             ? 'Select whole shape'
             : `Select point ${nextIndex + 1} of ${handleCount}`,
-        run: () => setHandle({ shapeId: selectedShape.id, index: nextIndex }),
+        onPerform: () => setHandle({ shapeId: selectedShape.id, index: nextIndex }),
       });
     }
   }
   if (canvas.surfaceLayer) {
     actions.push(
-      viewport.zoom > 1
-        ? { label: 'Zoom out', run: () => setViewport(FITTED_VIEWPORT) }
-        : { label: 'Zoom in', run: () => setViewport({ zoom: 2, center: origin }) },
+      zoom > 1
+        ? { label: 'Zoom out', onPerform: () => setViewport(FITTED_VIEWPORT) }
+        : { label: 'Zoom in', onPerform: () => setViewport({ zoom: 2, center: origin }) },
     );
   }
 
   return {
     accessibilityActions: actions.map(({ label }) => ({ name: label, label })),
     onAccessibilityAction: ({ nativeEvent }) =>
-      actions.find(({ label }) => label === nativeEvent.actionName)?.run(),
+      actions.find(({ label }) => label === nativeEvent.actionName)?.onPerform(),
   };
 }

@@ -4,8 +4,9 @@ import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 import type { Shape } from '@/contracts/api.gen';
 import { DragTracker } from '@/domain/drawing/editing/drag-tracker';
 import type { Vector } from '@/domain/drawing/geometry';
-import { anchorViewport, locateTouch } from '@/domain/drawing/viewport';
+import { locateTouch } from '@/domain/drawing/viewport';
 import type { CanvasTouch } from '@/hooks/drawing/use-canvas-touch';
+import { createZoomGesture } from '@/hooks/drawing/use-viewport';
 
 const DRAG_THRESHOLD_POINTS = 8;
 /** A slow press, as with a cold or gloved hand, is still a tap. */
@@ -22,11 +23,15 @@ export function useCanvasGesture(touch: CanvasTouch): CanvasGesture {
   const [draggedShape, setDraggedShape] = useState<Shape>();
 
   const gesture = useMemo(() => {
-    const { editor, context, container, viewport, setViewport, viewBox, tapAt } = touch;
+    const { editor, context, container, viewport, handleTap } = touch;
     const { canvas } = context;
-    const toCanvasPosition = (point: Vector): Vector => locateTouch(point, viewBox, container);
-    const moveViewport = (zoom: number, point: Vector): void =>
-      setViewport(anchorViewport(canvas, container, zoom, tracker.anchor, point));
+    const toCanvasPosition = (point: Vector): Vector =>
+      locateTouch(point, viewport.viewBox, container);
+
+    function cancelDrag(): void {
+      tracker.cancel();
+      setDraggedShape(undefined);
+    }
 
     const tap = Gesture.Tap()
       .withTestId('canvas-tap')
@@ -34,24 +39,23 @@ export function useCanvasGesture(touch: CanvasTouch): CanvasGesture {
       .maxDistance(DRAG_THRESHOLD_POINTS)
       .maxDuration(MAX_TAP_DURATION_MS)
       .onEnd((event, hasSucceeded) => {
-        if (hasSucceeded && !tracker.isCancelled) tapAt(toCanvasPosition(event));
+        if (hasSucceeded && !tracker.isCancelled) handleTap(toCanvasPosition(event));
       });
 
-    const pan = Gesture.Pan()
-      .withTestId('canvas-pan')
+    const drag = Gesture.Pan()
+      .withTestId('canvas-drag')
       .runOnJS(true)
       .minDistance(DRAG_THRESHOLD_POINTS)
       .maxPointers(1)
       .onBegin((event) => tracker.begin(toCanvasPosition(event), context))
       .onTouchesDown(({ numberOfTouches }) => {
-        if (numberOfTouches === 1) return;
-        tracker.cancel();
-        setDraggedShape(undefined);
+        if (numberOfTouches > 1) cancelDrag();
       })
-      .onUpdate((event) => {
+      .onChange((event) => {
+        if (tracker.isCancelled) return;
         const shape = tracker.extend(toCanvasPosition(event), canvas);
-        setDraggedShape(shape);
-        if (!shape && !tracker.isCancelled && viewport.zoom > 1) moveViewport(viewport.zoom, event);
+        if (shape) setDraggedShape(shape);
+        else viewport.panBy({ x: event.changeX, y: event.changeY });
       })
       .onEnd((_event, hasSucceeded) => {
         const shape = tracker.finish(canvas);
@@ -60,21 +64,11 @@ export function useCanvasGesture(touch: CanvasTouch): CanvasGesture {
       })
       .onFinalize(() => setDraggedShape(undefined));
 
-    const pinch = Gesture.Pinch()
-      .withTestId('canvas-pinch')
-      // A video picture does not zoom with the shapes above it.
-      .enabled(canvas.surfaceLayer !== undefined)
-      .runOnJS(true)
-      .onStart(({ focalX, focalY }) => {
-        tracker.beginPinch(toCanvasPosition({ x: focalX, y: focalY }), viewport.zoom);
-        setDraggedShape(undefined);
-      })
-      .onUpdate(({ focalX, focalY, scale, numberOfPointers }) => {
-        // The focal point jumps to the remaining finger when the other one lifts.
-        if (numberOfPointers > 1) moveViewport(tracker.pinchZoom * scale, { x: focalX, y: focalY });
-      });
-
-    return Gesture.Simultaneous(pinch, Gesture.Race(pan, tap));
+    const editGesture = Gesture.Race(drag, tap);
+    // A video picture does not zoom with the shapes above it.
+    if (!canvas.surfaceLayer) return editGesture;
+    const zoomGesture = createZoomGesture(viewport, { minPanPointerCount: 2, onStart: cancelDrag });
+    return Gesture.Simultaneous(zoomGesture, editGesture);
   }, [touch, tracker]);
 
   return { gesture, draggedShape };

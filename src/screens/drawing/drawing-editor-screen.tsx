@@ -30,6 +30,7 @@ function createDrawingBody(sport: Sport, kind: DrawingKind): DrawingBody {
   };
 }
 
+/** `sport` applies to a new drawing only, and is undefined only when `itemId` is set. */
 function DrawingLoader({
   navigation,
   route,

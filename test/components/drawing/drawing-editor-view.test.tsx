@@ -5,11 +5,12 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
 
 import { DrawingEditorView } from '@/components/drawing/editor/drawing-editor-view';
-import type { DrawingBody, Shape } from '@/contracts/api.gen';
+import type { Shape } from '@/contracts/api.gen';
 import { LIMITS } from '@/contracts/limits.gen';
 import { getSurfaceCanvasSize } from '@/domain/drawing/canvas';
 import { createShapeElements } from '@/domain/drawing/shape-elements';
 
+import { buildDrawingBody } from '../../support/builders';
 import { renderScreen } from '../../support/render-screen';
 import { buildPlayer } from '../../support/shapes';
 
@@ -31,15 +32,7 @@ const otherShapes = Array.from({ length: LIMITS.frameShapeMaxCount - 1 }, (_, in
 );
 
 async function renderEditor(shapes: Shape[], title = 'Rondo') {
-  const body: DrawingBody = {
-    itemType: 'drawing',
-    kind: 'drill',
-    ...SPEC,
-    title,
-    tags: [],
-    description: '',
-    frames: [{ shapes }],
-  };
+  const body = buildDrawingBody({ ...SPEC, title, frames: [{ shapes }] });
   const itemEditor = {
     itemId: 'item',
     isNew: false,
@@ -61,33 +54,37 @@ async function renderEditor(shapes: Shape[], title = 'Rondo') {
       />
     </NavigationContainer>,
   );
-  fireEvent(screen.getByTestId('board-canvas'), 'layout', { nativeEvent: { layout: CANVAS_SIZE } });
+  for (const testId of ['board-stage', 'board-canvas'])
+    fireEvent(screen.getByTestId(testId), 'layout', { nativeEvent: { layout: CANVAS_SIZE } });
   const getShapes = (): Shape[] => itemEditor.update.mock.lastCall[0].frames[0].shapes;
   return { itemEditor, onClose, getShapes };
 }
 
-/** Plays a drag event by event, so that React renders between them as it does under a finger. */
+/** Sends one event, so that React renders between events as it does under a finger. */
+function sendDragEvent(
+  name: 'onBegin' | 'onChange' | 'onTouchesDown' | 'onEnd' | 'onFinalize',
+  event: object,
+) {
+  const { handlers } = getByGestureTestId('canvas-drag') as ReturnType<typeof Gesture.Pan>;
+  act(() => handlers[name]?.(event as never, true as never));
+}
+
 function beginDragFromCenter() {
-  const sendEvent = (
-    name: 'onBegin' | 'onUpdate' | 'onTouchesDown' | 'onEnd' | 'onFinalize',
-    event: object,
-  ) => {
-    const { handlers } = getByGestureTestId('canvas-pan') as ReturnType<typeof Gesture.Pan>;
-    act(() => handlers[name]?.(event as never, true as never));
-  };
-  sendEvent('onBegin', CENTER);
+  sendDragEvent('onBegin', CENTER);
   for (const offset of [10, 20, CANVAS_SIZE.width / 4])
-    sendEvent('onUpdate', { x: CENTER.x + offset, y: CENTER.y });
+    sendDragEvent('onChange', { x: CENTER.x + offset, y: CENTER.y });
   return {
-    addSecondFinger: () => sendEvent('onTouchesDown', { numberOfTouches: 2 }),
+    addSecondFinger: () => sendDragEvent('onTouchesDown', { numberOfTouches: 2 }),
     liftFinger: () => {
-      sendEvent('onEnd', {});
-      sendEvent('onFinalize', {});
+      sendDragEvent('onEnd', {});
+      sendDragEvent('onFinalize', {});
     },
   };
 }
 
 async function tapCenter() {
+  // Every touch begins the drag gesture, whether or not it activates.
+  sendDragEvent('onBegin', CENTER);
   await act(async () =>
     fireGestureHandler(getByGestureTestId('canvas-tap'), [{ state: State.END, ...CENTER }]),
   );
@@ -113,16 +110,21 @@ test('dragging a marker in a 200-shape frame renders no other shape', async () =
   expect(otherShapes.filter(({ id }) => renderedIds.includes(id))).toEqual([]);
 });
 
-test('a drag is one undo step', async () => {
+test('a drag moves the marker under the finger', async () => {
   const { getShapes } = await renderEditor([striker]);
   beginDragFromCenter().liftFinger();
   expect(getShapes()).toEqual([{ ...striker, y: 0.75 }]);
+});
+
+test('a drag is one undo step', async () => {
+  const { getShapes } = await renderEditor([striker]);
+  beginDragFromCenter().liftFinger();
   fireEvent.press(screen.getByRole('button', { name: 'Undo' }));
   expect(getShapes()).toEqual([striker]);
   expect(screen.getByRole('button', { name: 'Undo' })).toBeDisabled();
 });
 
-test('a drag in the first frame carries on into the second', async () => {
+test('a drag in the first frame also moves the marker in the second', async () => {
   const { itemEditor } = await renderEditor([striker]);
   await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Next frame' })));
   await act(async () => fireEvent.press(screen.getByLabelText(/^Frame 1/)));
@@ -137,6 +139,19 @@ test('a second finger cancels a stroke', async () => {
   drag.addSecondFinger();
   drag.liftFinger();
   expect(getShapes()).toEqual([]);
+});
+
+test('two fingers pan a zoomed canvas without a pinch', async () => {
+  const { getShapes } = await renderEditor([]);
+  await act(async () => runAccessibilityAction('Zoom in'));
+  await act(async () =>
+    fireGestureHandler(getByGestureTestId('viewport-pan'), [
+      { state: State.ACTIVE, translationX: 0 },
+      { translationX: -CANVAS_SIZE.width / 2 },
+    ]),
+  );
+  await tapCenter();
+  expect(getShapes()).toMatchObject([{ x: 0.5, y: 0.75 }]);
 });
 
 test('a full frame refuses another shape and names the limit', async () => {

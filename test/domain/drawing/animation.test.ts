@@ -101,7 +101,8 @@ describe('the next frame', () => {
   test('is always a frame that the server accepts', () => {
     fc.assert(
       fc.property(framesArbitrary, ([{ shapes }]) => {
-        zFrame.parse({ shapes: advanceShapes(shapes, SQUARE_CANVAS) });
+        const nextFrame = { shapes: advanceShapes(shapes, SQUARE_CANVAS) };
+        expect(zFrame.safeParse(nextFrame).error).toBeUndefined();
       }),
       PROPERTY_OPTIONS,
     );
@@ -154,12 +155,6 @@ describe('frame interpolation', () => {
         const { steps, tracks } = createTimeline(frames, SQUARE_CANVAS);
         frames.forEach(({ shapes }, frameIndex) => {
           const { startTime } = steps[frameIndex];
-          expect(
-            findStepIndex(
-              steps.map((step) => step.startTime),
-              startTime,
-            ),
-          ).toBe(frameIndex);
           for (const marker of shapes.filter(isMovingMarker)) {
             expect(sampleTrack(tracks.get(marker.id)!, startTime)).toEqual(
               projectPoint(marker, SQUARE_CANVAS),
@@ -169,6 +164,15 @@ describe('frame interpolation', () => {
       }),
       PROPERTY_OPTIONS,
     );
+  });
+
+  test.each([
+    [0, 0],
+    [1.9, 0],
+    [2, 1],
+    [9, 2],
+  ])('at %d s is in step %d', (time, expectedIndex) => {
+    expect(findStepIndex([0, 2, 5], time)).toBe(expectedIndex);
   });
 
   test('gives a finite position at any time', () => {

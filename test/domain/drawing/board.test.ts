@@ -1,7 +1,7 @@
 import { createBoard, editBoard, type BoardEdit } from '@/domain/drawing/editing/board';
 import { createFormationShapes, getFormations } from '@/domain/drawing/formations';
 
-import { buildPlayer, SURFACE_SPECS } from '../../support/shapes';
+import { buildPlayer, buildShape, SURFACE_SPECS } from '../../support/shapes';
 
 const board = createBoard({
   sport: 'soccer',
@@ -11,6 +11,7 @@ const board = createBoard({
 
 test.each<[BoardEdit, string, number]>([
   [{ type: 'addNextFrame' }, 'abbc', 2],
+  [{ type: 'duplicateFrame' }, 'abbc', 2],
   [{ type: 'removeFrame' }, 'ac', 0],
   [{ type: 'moveFrame', fromIndex: 0, toIndex: 2 }, 'bca', 2],
 ])(
@@ -25,7 +26,7 @@ test.each<[BoardEdit, string, number]>([
 );
 
 test('a formation replaces the players and keeps the equipment', () => {
-  const cone = buildPlayer('cone', 0.1, 0.1, { type: 'cone', style: 'default' });
+  const cone = buildShape('cone', 0.1, 0.1);
   const content = createBoard({
     ...board,
     frames: [{ shapes: [cone, buildPlayer('a', 0.5, 0.5)] }],

@@ -8,6 +8,7 @@ import {
   buildArrow,
   buildBall,
   buildPlayer,
+  buildShape,
   framesArbitrary,
   pointArbitrary,
   PROPERTY_OPTIONS,
@@ -17,7 +18,7 @@ import {
 const player = buildPlayer('a', 0.2, 0.2);
 const run = buildArrow('run', [0.2, 0.2], [0.5, 0.2]);
 const longerRun = buildArrow('run', [0.2, 0.2], [0.8, 0.2]);
-const cone = buildPlayer('cone', 0.9, 0.9, { type: 'cone', style: 'default' });
+const cone = buildShape('cone', 0.9, 0.9);
 
 /** The shapes of every frame after the first one is replaced by `editedShapes`. */
 function editFirstFrame(frameShapes: Shape[][], editedShapes: Shape[]) {
@@ -50,28 +51,30 @@ test('a marker that was moved manually in a later frame stays', () => {
   expect(editFirstFrame([[player, run], [placed]], [player, longerRun])[1]).toEqual([placed]);
 });
 
-test('a moved player keeps their ball and the start of their arrow', () => {
+test('a moved player keeps their ball', () => {
   const ball = buildBall(0.24, 0.2);
-  const [[, movedBall, arrow]] = editFirstFrame(
-    [[player, ball, run]],
-    [{ ...player, y: 0.6 }, ball, run],
-  );
-  expect([movedBall.y, arrow.points]).toEqual([
-    0.6,
-    [
-      { x: 0.2, y: 0.6 },
-      { x: 0.5, y: 0.2 },
-    ],
+  const [[, movedBall]] = editFirstFrame([[player, ball]], [{ ...player, y: 0.6 }, ball]);
+  expect(movedBall).toEqual(buildBall(0.24, 0.6));
+});
+
+test('a moved player keeps the start of their arrow', () => {
+  const [[, arrow]] = editFirstFrame([[player, run]], [{ ...player, y: 0.6 }, run]);
+  expect(arrow.points).toEqual([
+    { x: 0.2, y: 0.6 },
+    { x: 0.5, y: 0.2 },
   ]);
 });
 
-test('added equipment reaches later frames, and an added note does not', () => {
-  const note = { ...cone, id: 'note', type: 'text', label: 'Go' } as const;
-  const frames = editFirstFrame(buildFrames([player]), [player, cone, note]);
-  expect(frames[2].map(({ id }) => id)).toEqual(['a', 'cone']);
+test('added equipment is added to later frames', () => {
+  expect(editFirstFrame(buildFrames([player]), [player, cone])[2]).toEqual([player, cone]);
 });
 
-test('a deleted shape leaves later frames', () => {
+test('an added note is not added to later frames', () => {
+  const note = buildShape('text', 0.9, 0.9, { label: 'Go' });
+  expect(editFirstFrame(buildFrames([player]), [player, note])[2]).toEqual([player]);
+});
+
+test('a deleted shape is deleted from later frames', () => {
   expect(editFirstFrame(buildFrames([player, cone]), [])).toEqual([[], [], []]);
 });
 

@@ -9,6 +9,7 @@ import {
   buildArrow,
   buildBall,
   buildPlayer,
+  buildShape,
   framesArbitrary,
   pointArbitrary,
   PROPERTY_OPTIONS,
@@ -39,12 +40,8 @@ test('a point is the same after projecting it and back, in either orientation', 
   );
 });
 
-test('a label stays text in the SVG', () => {
-  const note = buildPlayer('a', 0.5, 0.5, {
-    type: 'text',
-    style: 'default',
-    label: '</text><b>"A&B"',
-  });
+test('markup in a label is escaped in the SVG', () => {
+  const note = buildShape('text', 0.5, 0.5, { label: '</text><b>"A&B"' });
   expect(serializeFrame([note], SQUARE_CANVAS)).toContain(
     '>&#60;/text&#62;&#60;b&#62;&#34;A&#38;B&#34;</text>',
   );
@@ -67,9 +64,9 @@ test('the legend lists the symbols in use once each, in the sport’s terms', ()
     { shapes: [buildBall(1, 1), buildPlayer('a', 0, 0)] },
   ];
   expect(getLegendEntries(frames, 'hockey').map(({ name }) => name)).toEqual([
+    'Skate',
     'Player',
     'Puck',
-    'Skate',
   ]);
 });
 

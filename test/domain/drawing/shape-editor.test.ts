@@ -11,6 +11,7 @@ import {
 
 import {
   buildPlayer,
+  buildShape,
   framesArbitrary,
   PROPERTY_OPTIONS,
   shapeArbitrary,
@@ -26,28 +27,42 @@ function applyActions(frames: Frame[], ...actions: ShapeEditorAction<{ frames: F
 function buildPenStrokes(count: number): Shape[] {
   const points = Array.from({ length: LIMITS.pathPointMaxCount }, () => ({ x: 0.1234, y: 0.5678 }));
   return Array.from({ length: count }, (_, index) =>
-    buildPlayer(`pen-${index}`, 0, 0, { type: 'pen', style: 'default', points }),
+    buildShape('pen', 0, 0, { id: `pen-${index}`, points }),
   );
 }
 
 const player = buildPlayer('a', 0.5, 0.5, { label: '1' });
 
-test('undoing every edit restores the start, and redoing them restores the end', () => {
-  fc.assert(
-    fc.property(framesArbitrary, fc.array(shapeArbitrary), (frames, shapes) => {
-      const edits = shapes.map((shape) => ({ type: 'putShape', shape }) as const);
-      const undos = shapes.map(() => ({ type: 'undo' }) as const);
-      const redos = shapes.map(() => ({ type: 'redo' }) as const);
-      expect(applyActions(frames, ...edits, ...undos).content).toEqual({ frames });
-      expect(applyActions(frames, ...edits, ...undos, ...redos).content).toEqual(
-        applyActions(frames, ...edits).content,
-      );
-    }),
-    PROPERTY_OPTIONS,
+describe('after any edits', () => {
+  const editsArbitrary = fc.array(
+    shapeArbitrary.map((shape) => ({ type: 'putShape', shape }) as const),
   );
+
+  test('undoing all of them restores the initial content', () => {
+    fc.assert(
+      fc.property(framesArbitrary, editsArbitrary, (frames, edits) => {
+        const undos = edits.map(() => ({ type: 'undo' }) as const);
+        expect(applyActions(frames, ...edits, ...undos).content).toEqual({ frames });
+      }),
+      PROPERTY_OPTIONS,
+    );
+  });
+
+  test('undoing and redoing all of them restores the edited content', () => {
+    fc.assert(
+      fc.property(framesArbitrary, editsArbitrary, (frames, edits) => {
+        const undos = edits.map(() => ({ type: 'undo' }) as const);
+        const redos = edits.map(() => ({ type: 'redo' }) as const);
+        expect(applyActions(frames, ...edits, ...undos, ...redos).content).toEqual(
+          applyActions(frames, ...edits).content,
+        );
+      }),
+      PROPERTY_OPTIONS,
+    );
+  });
 });
 
-test('a new edit ends the redo history', () => {
+test('a new edit clears the redo history', () => {
   const state = applyActions(
     [{ shapes: [player] }],
     { type: 'removeShape', id: 'a' },

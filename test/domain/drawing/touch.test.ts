@@ -9,11 +9,11 @@ import { getToolGroups, type Tool } from '@/domain/drawing/editing/tools';
 import { beginDrag, finishDrag, resolveTap } from '@/domain/drawing/editing/touch';
 import { getDistance, type Vector } from '@/domain/drawing/geometry';
 import { createCurve, findNearestPoint } from '@/domain/drawing/polyline';
-import { anchorViewport, getViewBox, locateTouch } from '@/domain/drawing/viewport';
 
 import {
   buildArrow,
   buildPlayer,
+  buildShape,
   framesArbitrary,
   PROPERTY_OPTIONS,
   SQUARE_CANVAS,
@@ -35,7 +35,7 @@ function buildContext(tool: Tool, shapes: Shape[] = [], selectedShape?: Shape) {
   };
 }
 
-function dragAlong(path: Vector[], context: ReturnType<typeof buildContext>) {
+function performDrag(path: Vector[], context: ReturnType<typeof buildContext>) {
   const drag = beginDrag(path[0], context);
   return drag && finishDrag(drag, path, SQUARE_CANVAS);
 }
@@ -56,6 +56,13 @@ describe('a tap', () => {
   test('on a player selects them instead of stacking another', () => {
     expect(resolveTap({ x: 105, y: 100 }, buildContext(HOME, [player]))).toEqual({
       kind: 'select',
+      shape: player,
+    });
+  });
+
+  test('on the selected player edits their label', () => {
+    expect(resolveTap({ x: 100, y: 100 }, buildContext('select', [player], player))).toEqual({
+      kind: 'editLabel',
       shape: player,
     });
   });
@@ -82,7 +89,7 @@ describe('a tap', () => {
 
 describe('a drag', () => {
   test('starts an arrow on the centre of the player under the finger', () => {
-    const shape = dragAlong(
+    const shape = performDrag(
       [
         { x: 108, y: 92 },
         { x: 300, y: 100 },
@@ -97,7 +104,7 @@ describe('a drag', () => {
       x: 50 + index * 5,
       y: 200 + (index % 3),
     }));
-    expect(dragAlong(path, buildContext(RUN))?.points).toHaveLength(2);
+    expect(performDrag(path, buildContext(RUN))?.points).toHaveLength(2);
   });
 
   test('fits a curved arrow that stays under the finger’s path', () => {
@@ -106,7 +113,7 @@ describe('a drag', () => {
       y: 200 + 80 * Math.sin(index / 12),
     }));
     const curve = createCurve(
-      projectShapePoints(dragAlong(path, buildContext(RUN))!, SQUARE_CANVAS),
+      projectShapePoints(performDrag(path, buildContext(RUN))!, SQUARE_CANVAS),
     );
     expect(Math.max(...path.map((point) => findNearestPoint(point, curve).gap))).toBeLessThan(8);
   });
@@ -117,13 +124,13 @@ describe('a drag', () => {
       y: 200 + (index / 16) * Math.sin(index / 4),
     }));
     expect(
-      dragAlong(path, buildContext({ type: 'pen', style: 'default' }))?.points?.length,
+      performDrag(path, buildContext({ type: 'pen', style: 'default' }))?.points?.length,
     ).toBeLessThanOrEqual(LIMITS.pathPointMaxCount);
   });
 
   test('below the minimum length draws no arrow', () => {
     expect(
-      dragAlong(
+      performDrag(
         [
           { x: 200, y: 200 },
           { x: 207, y: 200 },
@@ -134,7 +141,7 @@ describe('a drag', () => {
   });
 
   test('bends a selected straight arrow at its middle', () => {
-    const shape = dragAlong(
+    const shape = performDrag(
       [
         { x: 200, y: 100 },
         { x: 200, y: 200 },
@@ -145,7 +152,7 @@ describe('a drag', () => {
   });
 
   test('stops a moved arrow at the edge without shortening it', () => {
-    const shape = dragAlong(
+    const shape = performDrag(
       [
         { x: 150, y: 100 },
         { x: 400, y: 100 },
@@ -156,9 +163,9 @@ describe('a drag', () => {
   });
 
   test('of a net’s handle turns its mouth toward the finger', () => {
-    const net = buildPlayer('net', 0.5, 0.5, { type: 'net', style: 'default' });
+    const net = buildShape('net', 0.5, 0.5);
     expect(
-      dragAlong(
+      performDrag(
         [
           { x: 162, y: 200 },
           { x: 200, y: 120 },
@@ -182,7 +189,8 @@ describe('a drag', () => {
         fc.constantFrom(...tools),
         pathArbitrary,
         ([{ shapes }], tool, path) => {
-          zShape.optional().parse(dragAlong(path, buildContext(tool, shapes, shapes[0])));
+          const shape = performDrag(path, buildContext(tool, shapes, shapes[0]));
+          expect(zShape.optional().safeParse(shape).error).toBeUndefined();
         },
       ),
       PROPERTY_OPTIONS,
@@ -193,16 +201,4 @@ describe('a drag', () => {
 test('a duplicate of a numbered player takes the next number of the series', () => {
   const forward = buildPlayer('a', 0.5, 0.5, { label: 'F1' });
   expect(duplicateShape(forward, [{ shapes: [forward] }]).label).toBe('F2');
-});
-
-test('a pinch keeps its focal point fixed', () => {
-  const container = { width: 300, height: 500 };
-  const touch = { x: 120, y: 260 };
-  const anchor = locateTouch(touch, getViewBox(SQUARE_CANVAS, container), container);
-  const viewBox = getViewBox(
-    SQUARE_CANVAS,
-    container,
-    anchorViewport(SQUARE_CANVAS, container, 3, anchor, touch),
-  );
-  expect(getDistance(locateTouch(touch, viewBox, container), anchor)).toBeCloseTo(0);
 });

@@ -13,6 +13,7 @@ import {
 import {
   buildArrow,
   buildPlayer,
+  buildShape,
   framesArbitrary,
   pointArbitrary,
   PROPERTY_OPTIONS,
@@ -79,7 +80,7 @@ describe('mirroring', () => {
   });
 
   test('reverses the rotation of a net', () => {
-    const net = buildPlayer('a', 0.5, 0.2, { type: 'net', style: 'default', rotation: 45 });
+    const net = buildShape('net', 0.5, 0.2, { rotation: 45 });
     expect(mirrorFrames([{ shapes: [net] }])[0].shapes[0].rotation).toBe(315);
   });
 });

@@ -3,7 +3,7 @@ import { ScrollView, View } from 'react-native';
 
 import { SelectionActions } from '@/components/drawing/selection-actions';
 import { SymbolSample } from '@/components/drawing/symbol-sample';
-import { TOOL_BAR_THICKNESS, ToolButton } from '@/components/drawing/tool-button';
+import { ToolButton } from '@/components/drawing/tool-button';
 import { AppText } from '@/components/ui/app-text';
 import { SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/context/theme-context';
@@ -11,6 +11,9 @@ import { isSameSymbol } from '@/domain/drawing/legend';
 import { getSymbolName, type ShapeSymbol } from '@/domain/drawing/notation';
 import type { BoardEditor } from '@/hooks/drawing/use-drawing-editor';
 import type { Tools } from '@/hooks/drawing/use-tools';
+
+const ROW_HEIGHT = 62;
+const COLUMN_WIDTH = 72;
 
 interface ContextBarProps {
   editor: BoardEditor;
@@ -95,21 +98,21 @@ export function ContextBar({ editor, tools, isVertical }: ContextBarProps): Reac
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  row: { flexGrow: 0, height: TOOL_BAR_THICKNESS },
-  column: { flexGrow: 0, width: TOOL_BAR_THICKNESS + SPACING.sm },
+  row: { flexGrow: 0, height: ROW_HEIGHT, backgroundColor: colors.muted },
+  column: { flexGrow: 0, width: COLUMN_WIDTH, backgroundColor: colors.muted },
   content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: SPACING.xs },
   rowContent: { columnGap: 2 },
   columnDivider: {
     width: 1,
     height: SPACING.xxl,
     marginHorizontal: SPACING.xs,
-    backgroundColor: colors.border,
+    backgroundColor: colors.borderStrong,
   },
   rowDivider: {
     width: SPACING.xxl,
     height: 1,
     marginVertical: SPACING.xs,
-    backgroundColor: colors.border,
+    backgroundColor: colors.borderStrong,
   },
   hint: { flexShrink: 1 },
 }));

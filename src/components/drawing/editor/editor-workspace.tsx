@@ -1,27 +1,25 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { DrawingPlayer } from '@/components/drawing/drawing-player';
 import { BoardCanvas } from '@/components/drawing/editor/board-canvas';
 import { BoardSheet } from '@/components/drawing/editor/board-sheet';
 import { ContextBar } from '@/components/drawing/editor/context-bar';
-import { FrameStrip } from '@/components/drawing/editor/frame-strip';
+import { FrameBar, isCanvasLargerBesideBar } from '@/components/drawing/editor/frame-bar';
 import { Toolbar } from '@/components/drawing/editor/toolbar';
-import { HistoryButtons } from '@/components/drawing/history-buttons';
 import { Button } from '@/components/ui/button';
-import { IconButton } from '@/components/ui/icon-button';
-import { SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/context/theme-context';
-import { selectOrientation } from '@/domain/drawing/canvas';
+import { getSurfaceCanvasSize, selectOrientation } from '@/domain/drawing/canvas';
 import type { BoardEditor } from '@/hooks/drawing/use-drawing-editor';
 import { useTools } from '@/hooks/drawing/use-tools';
+import { useLayoutSize } from '@/hooks/use-layout-size';
 
 interface EditorWorkspaceProps {
   editor: BoardEditor;
   isLandscape: boolean;
 }
 
-/** The canvas with its bars: below it in portrait, on either side of it in landscape. */
+/** The canvas and its bars. The tools are below it in portrait and to its right in landscape. */
 export function EditorWorkspace({ editor, isLandscape }: EditorWorkspaceProps): ReactElement {
   const styles = useStyles();
   const { content: board, shapes, dispatch } = editor;
@@ -29,6 +27,7 @@ export function EditorWorkspace({ editor, isLandscape }: EditorWorkspaceProps): 
   const [isPreviewing, setIsPreviewing] = useState(false);
   const [isBoardSheetOpen, setIsBoardSheetOpen] = useState(false);
   const [isPreviousFrameShown, setIsPreviousFrameShown] = useState(true);
+  const [stageSize, handleStageLayout] = useLayoutSize();
   const orientation = selectOrientation(board, isLandscape);
 
   function endPreview(frameIndex: number): void {
@@ -55,35 +54,35 @@ export function EditorWorkspace({ editor, isLandscape }: EditorWorkspaceProps): 
     );
   }
 
-  const canAnimate = board.frames.length > 1 || shapes.some(({ type }) => type === 'arrow');
-  const frameBar = (
-    <View style={[styles.frameBar, isLandscape ? styles.frameColumn : styles.frameRow]}>
-      <IconButton
-        icon="play"
-        label="Play animation"
-        variant="primary"
-        isDisabled={!canAnimate}
-        onPress={() => setIsPreviewing(true)}
-      />
-      <FrameStrip editor={editor} isVertical={isLandscape} />
-      {!isLandscape && (
-        <View style={styles.history}>
-          <HistoryButtons editor={editor} />
-        </View>
-      )}
-    </View>
-  );
+  const isFrameBarVertical =
+    isLandscape ||
+    (stageSize !== null &&
+      isCanvasLargerBesideBar(getSurfaceCanvasSize(board, orientation), stageSize));
 
   return (
-    <View style={[styles.workspace, isLandscape && styles.landscape]}>
-      {isLandscape && frameBar}
-      <BoardCanvas
-        editor={editor}
-        tool={tools.tool}
-        orientation={orientation}
-        isPreviousFrameShown={isPreviousFrameShown}
-      />
-      {!isLandscape && frameBar}
+    <View style={[styles.fill, isLandscape && styles.row]}>
+      <View
+        testID="board-stage"
+        onLayout={handleStageLayout}
+        style={[styles.fill, isFrameBarVertical && styles.reversedRow]}
+      >
+        {stageSize && (
+          <>
+            <BoardCanvas
+              editor={editor}
+              tool={tools.tool}
+              orientation={orientation}
+              isPreviousFrameShown={isPreviousFrameShown}
+            />
+            <FrameBar
+              editor={editor}
+              isVertical={isFrameBarVertical}
+              hasHistoryButtons={!isLandscape}
+              onPlay={() => setIsPreviewing(true)}
+            />
+          </>
+        )}
+      </View>
       <ContextBar editor={editor} tools={tools} isVertical={isLandscape} />
       <Toolbar
         editor={editor}
@@ -103,18 +102,8 @@ export function EditorWorkspace({ editor, isLandscape }: EditorWorkspaceProps): 
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  workspace: { flex: 1 },
-  landscape: { flexDirection: 'row' },
+  fill: { flex: 1 },
+  row: { flexDirection: 'row' },
+  reversedRow: { flexDirection: 'row-reverse' },
   preview: { backgroundColor: colors.background },
-  frameBar: { alignItems: 'center', gap: SPACING.xs },
-  frameRow: {
-    flexDirection: 'row',
-    // Any more horizontal padding clips the second frame button at a width of 320 pt.
-    paddingLeft: SPACING.sm,
-    paddingVertical: SPACING.xs,
-    borderBottomColor: colors.border,
-    borderBottomWidth: StyleSheet.hairlineWidth,
-  },
-  frameColumn: { paddingHorizontal: SPACING.sm, paddingBottom: SPACING.sm },
-  history: { marginLeft: 'auto' },
 }));

@@ -29,7 +29,10 @@ export function Toolbar({ editor, tools, isVertical, onOpenBoard }: ToolbarProps
   }
 
   // Six labelled buttons do not fit the height of a phone in landscape.
-  const layoutProps = { isLabelHidden: isVertical, style: styles.button };
+  const layoutProps = {
+    isLabelHidden: isVertical,
+    style: isVertical ? styles.columnButton : styles.rowButton,
+  };
 
   return (
     <View role="toolbar" aria-label="Tools" style={isVertical ? styles.column : styles.row}>
@@ -56,8 +59,10 @@ export function Toolbar({ editor, tools, isVertical, onOpenBoard }: ToolbarProps
   );
 }
 
+// The selected button has the context bar's colour and joins it with square corners, like a tab.
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', padding: SPACING.xs },
+  row: { flexDirection: 'row', paddingHorizontal: SPACING.xs, paddingBottom: SPACING.xs },
+  rowButton: { flex: 1, borderTopLeftRadius: 0, borderTopRightRadius: 0 },
   column: { paddingRight: SPACING.xs, paddingBottom: SPACING.xs },
-  button: { flex: 1 },
+  columnButton: { flex: 1, borderTopLeftRadius: 0, borderBottomLeftRadius: 0 },
 });

@@ -9,8 +9,9 @@ import type { Timeline } from '@/domain/drawing/animation/timeline';
 import type { Canvas } from '@/domain/drawing/canvas';
 import type { Size } from '@/domain/drawing/geometry';
 import { sortByPaintOrder } from '@/domain/drawing/shape-elements';
+import { FITTED_VIEWPORT } from '@/domain/drawing/viewport';
 import type { Playback } from '@/hooks/drawing/use-playback';
-import { useZoomGesture } from '@/hooks/drawing/use-zoom-gesture';
+import { createZoomGesture, useViewport } from '@/hooks/drawing/use-viewport';
 
 interface AnimationStageProps extends Pick<Playback, 'time' | 'stepIndex'> {
   canvas: Canvas;
@@ -26,7 +27,11 @@ export function AnimationStage({
   time,
   stepIndex,
 }: AnimationStageProps): ReactElement | null {
-  const { gesture, viewBox, isZoomed, resetZoom } = useZoomGesture(canvas, size);
+  const viewport = useViewport(canvas, size);
+  const { viewBox, setViewport } = viewport;
+  const isZoomed = viewport.zoom > 1;
+  // Unzoomed, one finger scrolls the screen.
+  const gesture = createZoomGesture(viewport, { minPanPointerCount: isZoomed ? 1 : 2 });
   const step = timeline.steps[stepIndex];
   if (!step) return null;
   return (
@@ -50,7 +55,7 @@ export function AnimationStage({
           ))}
         </View>
       </GestureDetector>
-      {isZoomed && <ZoomOutButton onPress={resetZoom} />}
+      {isZoomed && <ZoomOutButton onPress={() => setViewport(FITTED_VIEWPORT)} />}
     </>
   );
 }

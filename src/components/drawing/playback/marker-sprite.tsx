@@ -6,9 +6,7 @@ import type { Shape } from '@/contracts/api.gen';
 import { sampleTrack, type Keyframe } from '@/domain/drawing/animation/timeline';
 import type { Canvas } from '@/domain/drawing/canvas';
 import type { Rectangle } from '@/domain/drawing/geometry';
-
-/** The size of a marker with the name under it, in canvas units at symbol scale 1. */
-const SPRITE_SIZE = { width: 120, height: 56 };
+import { getMarkerSize } from '@/domain/drawing/symbols/player';
 
 interface MarkerSpriteProps extends Pick<Shape, 'id' | 'type' | 'style' | 'label'> {
   track: readonly Keyframe[];
@@ -34,8 +32,10 @@ export const MarkerSprite = memo(function MarkerSprite({
     () => [{ id, type, style, label, x: 0.5, y: 0.5 }],
     [id, type, style, label],
   );
-  const width = SPRITE_SIZE.width * canvas.symbolScale;
-  const height = SPRITE_SIZE.height * canvas.symbolScale;
+  // A native SVG view allocates a bitmap of its full size, which grows with the square of the zoom.
+  const spriteSize = getMarkerSize(label);
+  const width = spriteSize.width * canvas.symbolScale;
+  const height = spriteSize.height * canvas.symbolScale;
   const originX = stageViewBox.x + width / 2;
   const originY = stageViewBox.y + height / 2;
   const positionStyle = useAnimatedStyle(() => {

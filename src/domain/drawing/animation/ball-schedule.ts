@@ -96,12 +96,16 @@ export function scheduleBall(
 
   for (;;) {
     const holder = meeting?.runner;
-    const [hold, takenAt] = [meeting, position];
-    hold?.runner.checkpoints.push({ time, distance: hold.distance });
+    // `locate` is called after the loop has reassigned `meeting` and `position`.
+    const reception = meeting;
+    const receptionPosition = position;
+    reception?.runner.checkpoints.push({ time, distance: reception.distance });
     legs.push({
       startTime: time,
       locate: (now) =>
-        hold ? locateHeldBall(hold, takenAt, getCoveredDistance(hold.runner, now)) : takenAt,
+        reception
+          ? locateHeldBall(reception, receptionPosition, getCoveredDistance(reception.runner, now))
+          : receptionPosition,
     });
 
     const release = findRelease(passes, position, holder);
@@ -127,7 +131,9 @@ export function scheduleBall(
     );
     holder?.checkpoints.push({ time: releaseTime, distance: release.distance });
 
-    const from = hold ? locateHeldBall(hold, takenAt, release.distance) : takenAt;
+    const from = reception
+      ? locateHeldBall(reception, receptionPosition, release.distance)
+      : receptionPosition;
     position = meeting
       ? offsetVector(
           samplePolyline(meeting.runner.route, meeting.distance),

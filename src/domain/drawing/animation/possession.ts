@@ -13,7 +13,7 @@ import {
 import { findNearestPoint, samplePolyline, type Polyline } from '@/domain/drawing/polyline';
 import { BALL_HOLD_DISTANCE } from '@/domain/drawing/symbols/equipment';
 
-const SWING_DISTANCE = 30;
+const ROTATION_DISTANCE = 30;
 const ORIGIN: Vector = { x: 0, y: 0 };
 
 /** Where on their route a runner takes a ball, and how far from the route it lies. */
@@ -53,19 +53,23 @@ function getLeadOffset(route: Polyline, distance: number): Vector {
   );
 }
 
-/** A ball taken at `takenAt`, when its holder is at `distance`. It swings around to their front as they run. */
-export function locateHeldBall(meeting: Meeting, takenAt: Vector, distance: number): Vector {
+/** The ball's position when its holder is at `distance`. It rotates to their front as they run. */
+export function locateHeldBall(
+  meeting: Meeting,
+  receptionPosition: Vector,
+  distance: number,
+): Vector {
   const { route } = meeting.runner;
-  const initialOffset = subtractVectors(takenAt, samplePolyline(route, meeting.distance));
+  const initialOffset = subtractVectors(receptionPosition, samplePolyline(route, meeting.distance));
   const initialLead = getLeadOffset(route, meeting.distance);
   const lead = getLeadOffset(route, distance);
-  const swingAngle = normalizeAngle(
+  const initialAngle = normalizeAngle(
     getAngle(ORIGIN, initialOffset) - getAngle(ORIGIN, initialLead),
   );
-  const swing = clamp((distance - meeting.distance) / SWING_DISTANCE, 0, 1);
-  // The offset, expressed relative to the lead, turns from `swingAngle` to 0.
-  const angle = getAngle(ORIGIN, lead) + swingAngle * (1 - swing);
+  const progress = clamp((distance - meeting.distance) / ROTATION_DISTANCE, 0, 1);
+  // The offset, expressed relative to the lead, turns from `initialAngle` to 0.
+  const angle = getAngle(ORIGIN, lead) + initialAngle * (1 - progress);
   const radius =
-    getDistance(ORIGIN, initialOffset) * (1 - swing) + getDistance(ORIGIN, lead) * swing;
+    getDistance(ORIGIN, initialOffset) * (1 - progress) + getDistance(ORIGIN, lead) * progress;
   return offsetVector(samplePolyline(route, distance), angle, radius);
 }

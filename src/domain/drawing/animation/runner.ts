@@ -10,7 +10,7 @@ interface Checkpoint {
   distance: number;
 }
 
-/** A player's route and the moments, in seconds, at which passes fix their position on it. */
+/** A player's route and the times, in seconds, at which passes fix their position on it. */
 export interface Runner {
   route: Polyline;
   checkpoints: Checkpoint[];

@@ -63,12 +63,12 @@ function addImpliedBall(
   ];
 }
 
-/** Half linear and half smoothstep: markers start and stop gently without rushing the middle. */
+/** The mean of linear and smoothstep easing, which has a lower peak speed than smoothstep. */
 function easeProgress(fraction: number): number {
   return (fraction + fraction * fraction * (3 - 2 * fraction)) / 2;
 }
 
-/** Positions at equal intervals of the travel time, ending on `target` when that is within reach. */
+/** Positions at equal intervals of the travel time, ending on `target` when that is within `MAX_DRIFT`. */
 function sampleTravel(
   locate: (fraction: number) => Vector,
   target: Vector | undefined,

@@ -11,16 +11,11 @@ import type { Vector } from '@/domain/drawing/geometry';
 
 /** The state of the touch in progress, which changes too often to be React state. Positions are in canvas units. */
 export class DragTracker {
-  /** The canvas position that stays under the fingers while the view is panned or pinched. */
-  anchor: Vector = { x: 0, y: 0 };
-  /** The zoom at which the current pinch began. */
-  pinchZoom = 1;
   isCancelled = false;
   private drag: Drag | undefined;
   private path: Vector[] = [];
 
   begin(position: Vector, context: TouchContext): void {
-    this.anchor = position;
     this.isCancelled = false;
     this.drag = beginDrag(position, context);
     this.path = [position];
@@ -43,11 +38,5 @@ export class DragTracker {
   cancel(): void {
     this.drag = undefined;
     this.isCancelled = true;
-  }
-
-  beginPinch(anchor: Vector, zoom: number): void {
-    this.cancel();
-    this.anchor = anchor;
-    this.pinchZoom = zoom;
   }
 }

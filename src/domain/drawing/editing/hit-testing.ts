@@ -27,7 +27,7 @@ export function getMarkerRadius({ type }: Shape, canvas: Canvas): number | undef
   return radius && radius * canvas.symbolScale;
 }
 
-function getGapToRectangle({ x, y }: Vector, box: Rectangle): number {
+function getDistanceToRectangle({ x, y }: Vector, box: Rectangle): number {
   return Math.hypot(
     Math.max(box.x - x, 0, x - box.x - box.width),
     Math.max(box.y - y, 0, y - box.y - box.height),
@@ -35,15 +35,15 @@ function getGapToRectangle({ x, y }: Vector, box: Rectangle): number {
 }
 
 /** Distance from `position` to the shape's edge: negative inside a marker, so the nearest centre wins. */
-function getGap(shape: Shape, position: Vector, canvas: Canvas): number {
+function getEdgeDistance(shape: Shape, position: Vector, canvas: Canvas): number {
   switch (shape.type) {
     case 'arrow':
     case 'pen':
       return findNearestPoint(position, createCurve(projectShapePoints(shape, canvas))).gap;
     case 'text':
-      return getGapToRectangle(position, getTextBox(shape, canvas));
+      return getDistanceToRectangle(position, getTextBox(shape, canvas));
     case 'zone':
-      return getGapToRectangle(position, getBounds(projectShapePoints(shape, canvas)));
+      return getDistanceToRectangle(position, getBounds(projectShapePoints(shape, canvas)));
     case 'circle':
     case 'spotlight': {
       const circle = getCircle(shape, canvas);
@@ -67,17 +67,19 @@ export function findShapeAt(
   canvas: Canvas,
   tolerance: number,
 ): Shape | undefined {
-  const getPriorityGap = (shape: Shape): number => {
-    const gap = getGap(shape, position, canvas);
+  const getWeightedDistance = (shape: Shape): number => {
+    const distance = getEdgeDistance(shape, position, canvas);
     // A marker keeps half of its touch margin against the arrows that start under it.
-    return getMarkerRadius(shape, canvas) && gap <= tolerance ? gap - tolerance / 2 : gap;
+    return getMarkerRadius(shape, canvas) && distance <= tolerance
+      ? distance - tolerance / 2
+      : distance;
   };
   const sorted = sortByPaintOrder(shapes);
   return (
     findNearest(
       sorted.filter((shape) => !isArea(shape)),
-      getPriorityGap,
+      getWeightedDistance,
       tolerance,
-    ) ?? findNearest(sorted.filter(isArea), getPriorityGap, tolerance)
+    ) ?? findNearest(sorted.filter(isArea), getWeightedDistance, tolerance)
   );
 }

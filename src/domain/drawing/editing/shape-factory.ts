@@ -13,7 +13,7 @@ export function createShapeId(frames: readonly Frame[]): string {
   return `s${number}`;
 }
 
-/** The lowest number that no player of the same side wears in any frame. */
+/** The lowest number that no player of the same `style` has as a label in any frame. */
 function getNextLabel(
   { type, style }: ShapeSymbol,
   frames: readonly Frame[],

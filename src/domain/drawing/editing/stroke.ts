@@ -16,10 +16,12 @@ const MAX_ARROW_POINTS = 12;
 function simplifyPoints(points: readonly Vector[], tolerance: number): Vector[] {
   const [start, end] = [points[0], points.at(-1)];
   if (!start || !end || points.length < 3) return [...points];
-  const gaps = points.map((point) => getDistance(point, projectOntoSegment(point, start, end)));
-  const widestGap = Math.max(...gaps);
-  if (widestGap <= tolerance) return [start, end];
-  const splitIndex = gaps.indexOf(widestGap);
+  const deviations = points.map((point) =>
+    getDistance(point, projectOntoSegment(point, start, end)),
+  );
+  const maxDeviation = Math.max(...deviations);
+  if (maxDeviation <= tolerance) return [start, end];
+  const splitIndex = deviations.indexOf(maxDeviation);
   return [
     ...simplifyPoints(points.slice(0, splitIndex + 1), tolerance).slice(0, -1),
     ...simplifyPoints(points.slice(splitIndex), tolerance),

@@ -19,7 +19,7 @@ import {
   translateVector,
   type Vector,
 } from '@/domain/drawing/geometry';
-import type { ShapeSymbol } from '@/domain/drawing/notation';
+import { hasEditableLabel, type ShapeSymbol } from '@/domain/drawing/notation';
 import { createPolyline } from '@/domain/drawing/polyline';
 import { BALL_HOLD_DISTANCE } from '@/domain/drawing/symbols/equipment';
 
@@ -40,7 +40,9 @@ export interface TouchContext {
 export type Drag =
   { kind: 'move' | 'draw'; shape: Shape } | { kind: 'reshape'; shape: Shape; handleIndex: number };
 
-type TapResult = { kind: 'select'; shape: Shape | undefined } | { kind: 'create'; shape: Shape };
+/** The shape of `editLabel` is a new text, or a player or text that was already selected. */
+type TapResult =
+  { kind: 'select'; shape: Shape | undefined } | { kind: 'create' | 'editLabel'; shape: Shape };
 
 /** The shape under a placing tool. Lines and areas do not count, so markers can be put on them. */
 function findTarget(
@@ -62,9 +64,13 @@ export function createShapeAt(
 }
 
 export function resolveTap(position: Vector, context: TouchContext): TapResult {
-  const { tool, canvas } = context;
+  const { tool, canvas, selectedShape } = context;
   const target = findTarget(position, context);
-  if (tool === 'select' || isStrokeSymbol(tool)) return { kind: 'select', shape: target };
+  const selection: TapResult =
+    target && target === selectedShape && hasEditableLabel(target)
+      ? { kind: 'editLabel', shape: target }
+      : { kind: 'select', shape: target };
+  if (tool === 'select' || isStrokeSymbol(tool)) return selection;
   if (tool.type === 'ball' && target?.type === 'player') {
     const besidePlayer = offsetVector(
       projectPoint(target, canvas),
@@ -73,9 +79,9 @@ export function resolveTap(position: Vector, context: TouchContext): TapResult {
     );
     return { kind: 'create', shape: createShapeAt(tool, besidePlayer, context) };
   }
-  return target
-    ? { kind: 'select', shape: target }
-    : { kind: 'create', shape: createShapeAt(tool, position, context) };
+  if (target) return selection;
+  const shape = createShapeAt(tool, position, context);
+  return { kind: tool.type === 'text' ? 'editLabel' : 'create', shape };
 }
 
 /** Starts an arrow on the player or the arrowhead under the finger, which links them in the animation. */

@@ -26,6 +26,12 @@ function estimateGlyphWidthEm(character: string): number {
   return /[A-Z]/.test(character) ? 0.7 : 0.61;
 }
 
+export function estimateTextWidth(text: string, fontSize: number): number {
+  return (
+    fontSize * Array.from(text).reduce((sum, character) => sum + estimateGlyphWidthEm(character), 0)
+  );
+}
+
 function wrapText(text: string): string[] {
   return text.match(LINE_PATTERN)?.map((line) => line.trim()) ?? [''];
 }
@@ -33,10 +39,8 @@ function wrapText(text: string): string[] {
 /** The box behind a text shape, centred on its position and shifted to stay on the canvas. */
 export function getTextBox(shape: Shape, canvas: Canvas): Rectangle {
   const lines = wrapText(shape.label ?? '');
-  const lineWidths = lines.map((line) =>
-    Array.from(line).reduce((sum, character) => sum + estimateGlyphWidthEm(character), 0),
-  );
-  const width = (Math.max(...lineWidths) * FONT_SIZE + 2 * PADDING_X) * canvas.symbolScale;
+  const textWidth = Math.max(...lines.map((line) => estimateTextWidth(line, FONT_SIZE)));
+  const width = (textWidth + 2 * PADDING_X) * canvas.symbolScale;
   const height = (lines.length * LINE_HEIGHT + 2 * PADDING_Y) * canvas.symbolScale;
   const center = projectPoint(shape, canvas);
   return {

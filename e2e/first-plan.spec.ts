@@ -34,7 +34,8 @@ test('a new coach shares a plan with a new drill, and a new player reads it from
   await page.keyboard.type('Rondo');
   await tapButton('Save drill');
   await openNewPlan(page);
-  await page.getByRole('textbox', { name: 'Title' }).fill('First practice');
+  await expect(page.getByPlaceholder('Name this practice')).toBeFocused();
+  await page.keyboard.type('First practice');
   await tapButton('Add drill');
   await getItemCard(page, 'Rondo').tap();
   await tapButton('Share');
@@ -47,7 +48,7 @@ test('a new coach shares a plan with a new drill, and a new player reads it from
   await expect(playerPage.getByRole('textbox', { name: 'Invite code' })).toHaveValue(inviteCode);
   await playerPage.getByRole('button', { name: 'Join team' }).tap();
   await getItemCard(playerPage, 'First practice').tap();
-  await expect(playerPage.getByRole('button', { name: /^Rondo, Drill/ })).toBeVisible();
+  await expect(playerPage.getByRole('button', { name: 'Rondo, 10 min' })).toBeVisible();
 });
 
 async function createStaffedTeam() {

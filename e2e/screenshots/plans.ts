@@ -1,44 +1,74 @@
 import { readFile } from 'node:fs/promises';
 
+import { addMinutes } from 'date-fns';
+
 import { unwrap } from '@/services/api/unwrap';
 
-import { createEvent, setRsvp } from '../../dev/api/calendar';
+import type { Account } from '../../dev/api/accounts';
+import { createEvent, getTeamDay, setRsvp } from '../../dev/api/calendar';
 import { saveItem } from '../../dev/api/items';
 import { addPlayer, createTeam } from '../../dev/api/teams';
 import { buildPlanBlock, buildPlanBody } from '../../test/support/builders';
+import { pressButton } from '../support/actions';
 import { createCoach, createPlayer, signInDemoAccount, test } from '../support/fixtures';
-import { buildPracticeBody, getBlockInput, openNewPlan } from '../support/plans';
+import { getBlockInput, openNewPlan } from '../support/plans';
 import { captureScreen, getOutputPath } from '../support/screenshot';
 
-/** A new coach with copies of the demo drills, and a plan whose practice began 5 minutes ago. */
+const PLAYER_COUNT = 9;
+
+/** Resolves to the id of `coach`'s copy of the demo drawing with `title`. */
+async function copyDemoDrawing(coach: Account, title: string): Promise<string> {
+  const { api } = await signInDemoAccount('coach');
+  const query = { itemType: 'drawing', sport: 'soccer' } as const;
+  const { data: summaries } = await unwrap(api.GET('/items', { params: { query } }));
+  const { id } = summaries.find((summary) => summary.title === title)!;
+  const original = await unwrap(api.GET('/items/{id}', { params: { path: { id } } }));
+  return (await saveItem(coach, original)).id;
+}
+
+async function buildBlocks(coach: Account) {
+  return [
+    buildPlanBlock({
+      name: 'Rondo 5v2',
+      minutes: 15,
+      notes: 'Two grids. Ten passes in a row wins a point.',
+      drawingId: await copyDemoDrawing(coach, 'Rondo 5v2'),
+    }),
+    buildPlanBlock({
+      name: '4-3-3 high press',
+      minutes: 20,
+      notes: 'Walk through it first, then go live.',
+      drawingId: await copyDemoDrawing(coach, '4-3-3 high press'),
+      leaderName: 'Sam Okafor',
+      playerCount: 11,
+    }),
+    buildPlanBlock({
+      name: 'Overlap and cross',
+      minutes: 20,
+      notes: 'Time the runs. Switch sides halfway.',
+      drawingId: await copyDemoDrawing(coach, 'Overlap and cross'),
+    }),
+    buildPlanBlock({ name: 'Small-sided game', minutes: 30, notes: 'Two touches at most.' }),
+    buildPlanBlock({ name: 'Cool-down', minutes: 5 }),
+  ];
+}
+
+/** A new coach with a plan for tomorrow's practice, from 6:00 to 7:30 PM. */
 async function createPlannedPractice() {
-  const [demoCoach, coach, player] = await Promise.all([
-    signInDemoAccount('coach'),
-    createCoach(),
-    createPlayer(),
-  ]);
+  const coach = await createCoach();
   const team = await createTeam(coach);
-  await addPlayer(team, player);
-  const query = { itemType: 'drawing', sport: 'soccer', limit: 3 } as const;
-  const { data: summaries } = await unwrap(demoCoach.api.GET('/items', { params: { query } }));
-  const drillBlocks = await Promise.all(
-    summaries.map(async ({ id, title }) => {
-      const original = await unwrap(demoCoach.api.GET('/items/{id}', { params: { path: { id } } }));
-      const { id: drawingId } = await saveItem(coach, original);
-      const notes = 'Walk through it first, then go live. Switch sides halfway.';
-      return buildPlanBlock({ name: title, drawingId, notes });
+  const blocks = await buildBlocks(coach);
+  const planFields = { title: 'Press high, attack wide', targetMinutes: 90 };
+  const plan = await saveItem(coach, buildPlanBody({ ...planFields, blocks }));
+  const event = await createEvent(coach, team, { location: 'Riverside Park', planId: plan.id });
+  await Promise.all(
+    Array.from({ length: PLAYER_COUNT }, async () => {
+      const player = await createPlayer();
+      await addPlayer(team, player);
+      await setRsvp(player, event, 'yes');
     }),
   );
-  const blocks = [
-    ...drillBlocks.map((block, index) =>
-      index === 0 ? { ...block, leaderName: 'Casey Morgan', playerCount: 6 } : block,
-    ),
-    buildPlanBlock({ name: 'Small-sided game', minutes: 20, notes: 'Two touches at most.' }),
-  ];
-  const plan = await saveItem(coach, buildPlanBody({ blocks }));
-  const event = await createEvent(coach, team, { ...buildPracticeBody(-5), planId: plan.id });
-  await setRsvp(player, event, 'yes');
-  return { coach, plan, event, blocks };
+  return { coach, team, plan, event, blocks };
 }
 
 test('a new plan', async ({ openApp }) => {
@@ -50,10 +80,33 @@ test('a new plan', async ({ openApp }) => {
   await getBlockInput(page, 1, 'name').waitFor();
   await captureScreen(page, 'builder-new');
   await getBlockInput(page, 1, 'minutes').fill('0');
-  await page.getByRole('button', { name: 'Save' }).click();
+  await pressButton(page, 'Save');
   await captureScreen(page, 'builder-invalid');
-  await page.getByRole('button', { name: /^Details/ }).click();
+  await pressButton(page, 'Add date');
   await captureScreen(page, 'builder-details');
+});
+
+test('a plan over its target, with long texts and a deleted drill', async ({ openApp }) => {
+  const coach = await createCoach();
+  const [drillBlock, deletedDrillBlock] = await buildBlocks(coach);
+  const longBlock = {
+    ...drillBlock!,
+    name: 'Keeping the ball under pressure, 5 v 2s',
+    minutes: 120,
+    notes:
+      'Open your body before the ball arrives.\nPlay through the two defenders whenever they split, and swap after each mistake.',
+  };
+  const title = 'Last session before the cup semi-final';
+  const blocks = [longBlock, deletedDrillBlock!];
+  const plan = await saveItem(coach, buildPlanBody({ title, date: '2027-03-02', blocks }));
+  const params = { path: { id: deletedDrillBlock!.drawingId! } };
+  await unwrap(coach.api.DELETE('/items/{id}', { params }));
+  const page = await openApp(coach, `/items/${plan.id}`);
+  await page.getByText('Drill removed').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'viewer-long');
+  await pressButton(page, 'Edit');
+  await getBlockInput(page, 1, 'notes').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'builder-long');
 });
 
 test('a planned practice', async ({ openApp }) => {
@@ -63,24 +116,26 @@ test('a planned practice', async ({ openApp }) => {
   await captureScreen(page, 'viewer');
   await page.getByText('Finish', { exact: true }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'viewer-end');
-  await page.getByRole('button', { name: 'Edit' }).click();
+  await pressButton(page, 'Edit');
   await getBlockInput(page, 1, 'name').waitFor();
   await captureScreen(page, 'builder');
-  await page.getByRole('button', { name: 'Block 2 options' }).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'builder-blocks');
-  await page.getByRole('button', { name: 'Block 1 options' }).click();
+  await page.getByRole('button', { name: 'Add drill' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'builder-end');
+  await pressButton(page, 'Block 2 options');
   await captureScreen(page, 'block-options');
-  await page.getByRole('button', { name: /^Drill,/ }).click();
+  await pressButton(page, /^Drill,/);
   await page.getByRole('button', { name: /Selected$/ }).waitFor();
   await captureScreen(page, 'drill-picker');
 });
 
 test('the timer', async ({ openApp }) => {
-  const { coach, plan } = await createPlannedPractice();
+  const { coach, plan, event } = await createPlannedPractice();
   const page = await openApp(coach, `/items/${plan.id}`);
   await page.getByText('Available offline').waitFor();
-  await page.getByRole('button', { name: 'Start timer' }).click();
-  await page.getByRole('timer').waitFor();
+  await page.clock.setFixedTime(addMinutes(event.startsAt, 5));
+  await pressButton(page, 'Start timer');
+  await page.clock.setFixedTime(addMinutes(event.startsAt, 8.3));
+  await page.getByRole('timer').getByText('11:42').waitFor();
   await captureScreen(page, 'timer');
   await page.getByText('Small-sided game').last().scrollIntoViewIfNeeded();
   await captureScreen(page, 'timer-coming-up');
@@ -88,40 +143,42 @@ test('the timer', async ({ openApp }) => {
   await page.getByText('Practice running').waitFor();
   await captureScreen(page, 'timer-card');
   await page.getByText('Practice running').click();
-  await page.getByRole('button', { name: 'Pause timer' }).click();
-  for (const blockNumber of [2, 3, 4]) {
-    await test.step(`Skip to block ${blockNumber}`, () =>
-      page.getByRole('button', { name: 'Skip block' }).click());
-  }
+  await pressButton(page, 'Pause timer');
+  for (let skipCount = 0; skipCount < 3; skipCount += 1) await pressButton(page, 'Skip block');
   await captureScreen(page, 'timer-paused');
-  await page.getByRole('button', { name: 'Skip block' }).click();
+  await pressButton(page, 'Skip block');
+  await captureScreen(page, 'timer-last-block');
+  await pressButton(page, 'End', { exact: true });
+  await captureScreen(page, 'timer-end');
+  await pressButton(page, 'Keep going');
+  await pressButton(page, 'Skip block');
   await captureScreen(page, 'timer-complete');
 });
 
 test('the plan of an event', async ({ openApp }) => {
-  const { coach, event } = await createPlannedPractice();
-  const page = await openApp(coach, `/teams/${event.teamId}/events/${event.id}`);
+  const { coach, team, event } = await createPlannedPractice();
+  const page = await openApp(coach, `/teams/${team.id}/events/${event.id}`);
   await page.getByText('Available offline').scrollIntoViewIfNeeded();
   await captureScreen(page, 'event-plan');
 
-  const body = buildPracticeBody(24 * 60);
-  const params = { path: { id: event.teamId } };
-  const next = await unwrap(coach.api.POST('/teams/{id}/events', { params, body }));
-  await page.goto(`/teams/${event.teamId}/events/${next.id}`);
+  const day = getTeamDay(team, 3);
+  const times = { startsAt: `${day}T18:00`, endsAt: `${day}T19:30` };
+  const nextEvent = await createEvent(coach, team, times);
+  await page.goto(`/teams/${team.id}/events/${nextEvent.id}`);
   await page.getByText('Start from the last one').scrollIntoViewIfNeeded();
   await captureScreen(page, 'event-unplanned');
 });
 
-test('the PDF of 12 blocks', async ({ openApp }) => {
+test('the PDF of 15 blocks', async ({ openApp }) => {
   const { coach, plan, blocks } = await createPlannedPractice();
-  const twelveBlocks = [1, 2, 3].flatMap(() =>
-    blocks.map(({ id: _id, ...block }) => buildPlanBlock({ ...block, minutes: 5 })),
+  const repeatedBlocks = [...blocks, ...blocks, ...blocks].map(({ id: _id, ...block }) =>
+    buildPlanBlock({ ...block, minutes: 4 }),
   );
-  await saveItem(coach, buildPlanBody({ blocks: twelveBlocks }), plan.id);
+  await saveItem(coach, buildPlanBody({ blocks: repeatedBlocks }), plan.id);
   const page = await openApp(coach, `/items/${plan.id}`);
   await page.getByText('Available offline').waitFor();
   const download = page.waitForEvent('download');
-  await page.getByRole('button', { name: 'Print or share as PDF' }).click();
+  await pressButton(page, 'Print or share as PDF');
 
   const printPage = await page.context().newPage();
   await printPage.setContent(await readFile(await (await download).path(), 'utf8'));

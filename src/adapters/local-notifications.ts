@@ -1,4 +1,5 @@
 import * as Notifications from 'expo-notifications';
+import { Linking, Platform } from 'react-native';
 
 import {
   getNotificationPermission,
@@ -7,6 +8,8 @@ import {
 import type { LocalNotifications } from '@/types/local-notifications';
 
 const CHANNEL = { id: 'timer', name: 'Practice timer' };
+/** From Android 14, SCHEDULE_EXACT_ALARM is denied by default, and expo-notifications cannot query it. */
+const EXACT_ALARM_OPT_IN_API_LEVEL = 34;
 
 // In the foreground the app presents a push itself, so only local notifications are shown.
 Notifications.setNotificationHandler({
@@ -28,7 +31,9 @@ export const localNotifications: LocalNotifications = {
 
   async replaceScheduled(notifications) {
     await Notifications.cancelAllScheduledNotificationsAsync();
-    await Promise.all(
+    // iOS rejects a time that is less than a second away. The other requests must still complete
+    // before the next call cancels them.
+    await Promise.allSettled(
       notifications.map(({ title, body, showAtMs }) =>
         Notifications.scheduleNotificationAsync({
           content: { title, body, sound: true },
@@ -41,4 +46,9 @@ export const localNotifications: LocalNotifications = {
       ),
     );
   },
+
+  openExactAlarmSettings:
+    Platform.OS === 'android' && Platform.Version >= EXACT_ALARM_OPT_IN_API_LEVEL
+      ? () => Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM')
+      : undefined,
 };

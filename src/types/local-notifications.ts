@@ -12,4 +12,6 @@ export interface LocalNotifications {
   hasPermission(): Promise<boolean>;
   /** Cancels every scheduled notification and schedules `notifications`. */
   replaceScheduled(notifications: LocalNotification[]): Promise<void>;
+  /** Defined where the system delays notifications until the user allows exact alarms. */
+  openExactAlarmSettings?: () => Promise<void>;
 }

@@ -1,13 +1,19 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { BlockBadges } from '@/components/plans/block-badges';
+import { BlockThumbnail } from '@/components/plans/block-thumbnail';
 import { ChildRow } from '@/components/plans/child-row';
+import { FactList } from '@/components/plans/fact-list';
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
+import { Touchable } from '@/components/ui/touchable';
 import { SPACING } from '@/constants/theme';
 import type { CalendarEvent, PlanBlock } from '@/contracts/api.gen';
-import { type BlockChildren, getBlockTitle } from '@/domain/plans/block-children';
+import { type BlockChildren, getBlockTitle, getReadableChild } from '@/domain/plans/block-children';
+import { listStaffingFacts } from '@/domain/plans/plan-facts';
+
+const THUMBNAIL_WIDTH = 80;
 
 interface BlockSummaryProps extends BlockChildren {
   block: PlanBlock;
@@ -16,7 +22,7 @@ interface BlockSummaryProps extends BlockChildren {
   onOpenItem: (itemId: string) => void;
 }
 
-/** One block, read-only. */
+/** One block, read-only. Its heading opens its drill. */
 export const BlockSummary = memo(function BlockSummary({
   block,
   index,
@@ -25,32 +31,50 @@ export const BlockSummary = memo(function BlockSummary({
   event,
   onOpenItem,
 }: BlockSummaryProps): ReactElement {
+  const drill = getReadableChild(drawing);
   const title = getBlockTitle(block, index, drawing);
+  const length = `${block.minutes} min`;
+  const subtitle = drill && drill.title !== title ? `${length} · ${drill.title}` : length;
   const notes = block.notes.trim();
+  const titles = (
+    <View style={styles.titles}>
+      <AppText role="heading" variant="bodyStrong">
+        {title}
+      </AppText>
+      <AppText variant="small" color="textSecondary">
+        {subtitle}
+      </AppText>
+    </View>
+  );
+
   return (
     <Card style={styles.card}>
-      <View style={styles.heading}>
-        <AppText role="heading" variant="bodyStrong" style={styles.fill}>
-          {title}
-        </AppText>
-        <AppText variant="smallStrong" color="textSecondary" isTabular>
-          {block.minutes} min
-        </AppText>
-      </View>
-      <ChildRow child={drawing} noun="Drill" blockTitle={title} onOpenItem={onOpenItem} />
+      {drill ? (
+        <Touchable
+          label={`${title}, ${subtitle}`}
+          accessibilityHint="Opens the drill"
+          onPress={() => onOpenItem(drill.id)}
+          style={styles.heading}
+        >
+          <BlockThumbnail child={drill} width={THUMBNAIL_WIDTH} />
+          {titles}
+          <Icon name="chevron-forward" size={18} color="borderStrong" />
+        </Touchable>
+      ) : (
+        <>
+          <View style={styles.heading}>{titles}</View>
+          <ChildRow child={drawing} noun="Drill" onOpenItem={onOpenItem} />
+        </>
+      )}
+      {notes ? <AppText selectable>{notes}</AppText> : null}
       <ChildRow child={clip} noun="Clip" onOpenItem={onOpenItem} />
-      {notes ? (
-        <AppText color="textSecondary" selectable>
-          {notes}
-        </AppText>
-      ) : null}
-      <BlockBadges block={block} event={event} />
+      <FactList facts={listStaffingFacts(block, event)} />
     </Card>
   );
 });
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm, padding: SPACING.md },
-  heading: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.sm },
-  fill: { flex: 1 },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.md },
+  titles: { flex: 1 },
 });

@@ -23,7 +23,7 @@ interface BlockThumbnailProps {
   width?: number;
 }
 
-export function BlockThumbnail({ child, width = 64 }: BlockThumbnailProps): ReactElement {
+export function BlockThumbnail({ child, width = 60 }: BlockThumbnailProps): ReactElement {
   const styles = useStyles();
   if (typeof child === 'object') {
     return (

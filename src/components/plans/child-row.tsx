@@ -11,23 +11,19 @@ import { describeItem } from '@/domain/library/item-labels';
 import { summarizeItem } from '@/domain/library/item-summary';
 import { type BlockChild, describeChild } from '@/domain/plans/block-children';
 
-const THUMBNAIL_WIDTH = 88;
-
 interface ChildRowProps {
   child: BlockChild<Drawing | Clip>;
   noun: 'Drill' | 'Clip';
-  /** A child of the same title is not named again. */
-  blockTitle?: string;
   onOpenItem: (itemId: string) => void;
 }
 
 /** A block's drill or clip, or the reason why it cannot be opened. */
-export function ChildRow({ child, noun, blockTitle, onOpenItem }: ChildRowProps): ReactNode {
+export function ChildRow({ child, noun, onOpenItem }: ChildRowProps): ReactNode {
   if (!child) return null;
   if (typeof child === 'string') {
     return (
       <View style={styles.child}>
-        <BlockThumbnail child={child} width={THUMBNAIL_WIDTH / 2} />
+        <BlockThumbnail child={child} />
         <AppText variant="smallStrong" color="textSecondary" style={styles.fill}>
           {describeChild(child, noun)}
         </AppText>
@@ -41,10 +37,10 @@ export function ChildRow({ child, noun, blockTitle, onOpenItem }: ChildRowProps)
       onPress={() => onOpenItem(child.id)}
       style={styles.child}
     >
-      <BlockThumbnail child={child} width={THUMBNAIL_WIDTH} />
+      <BlockThumbnail child={child} />
       <View style={styles.fill}>
         <AppText variant="smallStrong" numberOfLines={2}>
-          {child.title === blockTitle ? 'See how it runs' : child.title}
+          {child.title}
         </AppText>
         <AppText variant="caption" color="textSecondary">
           {description}

@@ -21,12 +21,7 @@ export function TimelineRow({ time, handle, isLast, children }: TimelineRowProps
   return (
     <View style={styles.row}>
       <View style={styles.rail}>
-        <AppText
-          variant="smallStrong"
-          align="center"
-          isTabular
-          maxFontSizeMultiplier={MAX_TIME_FONT_SCALE}
-        >
+        <AppText variant="smallStrong" isTabular maxFontSizeMultiplier={MAX_TIME_FONT_SCALE}>
           {time}
         </AppText>
         {handle}
@@ -39,8 +34,14 @@ export function TimelineRow({ time, handle, isLast, children }: TimelineRowProps
 
 const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: 'row', gap: SPACING.xs },
-  rail: { alignItems: 'center', width: MIN_TOUCH_TARGET, paddingTop: SPACING.xs },
-  line: { flex: 1, width: 2, marginTop: SPACING.xs, backgroundColor: colors.border },
+  rail: { alignItems: 'center', width: MIN_TOUCH_TARGET, paddingTop: SPACING.md },
+  line: {
+    flex: 1,
+    width: 2,
+    marginTop: SPACING.xs,
+    marginBottom: -SPACING.sm,
+    backgroundColor: colors.border,
+  },
   content: { flex: 1 },
-  spaced: { paddingBottom: SPACING.md },
+  spaced: { paddingBottom: SPACING.sm },
 }));

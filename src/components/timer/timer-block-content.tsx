@@ -1,26 +1,33 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { DrawingPlayer } from '@/components/drawing/drawing-player';
-import { BlockBadges } from '@/components/plans/block-badges';
 import { BlockOutline } from '@/components/plans/block-outline';
 import { ChildRow } from '@/components/plans/child-row';
+import { FactList } from '@/components/plans/fact-list';
 import { SurfacePanel } from '@/components/timer/surface-panel';
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
 import { FONT_FAMILY } from '@/constants/theme';
+import { clamp } from '@/domain/drawing/geometry';
 import { getBlockChildren, getBlockNotes } from '@/domain/plans/block-children';
+import { listStaffingFacts } from '@/domain/plans/plan-facts';
 import type { PracticeTimer } from '@/domain/timer/practice-timer';
 import { usePlan } from '@/hooks/plans/use-plan';
 import { usePlanEvent } from '@/hooks/plans/use-plan-event';
 
-/** Leaves the first lines of the notes in view under the drill. */
-const STAGE_HEIGHT_RATIO = 0.29;
+/** Leaves the notes in view under the drill on a tall screen. */
+const MAX_STAGE_HEIGHT = 250;
+const MIN_STAGE_HEIGHT = 100;
+/** The drill's playback controls, and the padding above and below its card. */
+const RESERVED_HEIGHT = 78;
 const UPCOMING_BLOCK_COUNT = 3;
 
 interface TimerBlockContentProps {
   timer: PracticeTimer;
   blockIndex: number;
+  /** The visible height between the clock and the timer's controls. */
+  viewportHeight: number;
   onOpenItem: (itemId: string) => void;
 }
 
@@ -28,9 +35,9 @@ interface TimerBlockContentProps {
 export const TimerBlockContent = memo(function TimerBlockContent({
   timer,
   blockIndex,
+  viewportHeight,
   onOpenItem,
 }: TimerBlockContentProps): ReactNode {
-  const { height } = useWindowDimensions();
   const { data: plan } = usePlan(timer.planId);
   const event = usePlanEvent(timer.planId, timer.eventId);
   const blockId = timer.blocks[blockIndex]?.id;
@@ -48,7 +55,11 @@ export const TimerBlockContent = memo(function TimerBlockContent({
             key={blockId}
             drawing={drawing}
             isAutoPlaying
-            stageHeight={Math.round(height * STAGE_HEIGHT_RATIO)}
+            stageHeight={clamp(
+              viewportHeight - RESERVED_HEIGHT,
+              MIN_STAGE_HEIGHT,
+              MAX_STAGE_HEIGHT,
+            )}
           />
         </Card>
       ) : (
@@ -66,7 +77,7 @@ export const TimerBlockContent = memo(function TimerBlockContent({
           </AppText>
         </SurfacePanel>
       ) : null}
-      <BlockBadges block={block} event={event} />
+      <FactList facts={listStaffingFacts(block, event)} />
       <ChildRow child={clip} noun="Clip" onOpenItem={onOpenItem} />
       <BlockOutline title="Coming up" plan={plan} blocks={upcomingBlocks} />
       {upcomingBlocks.length === 0 && (

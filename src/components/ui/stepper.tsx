@@ -7,6 +7,7 @@ import { FONT_FAMILY, MIN_TOUCH_TARGET, RADIUS, TYPOGRAPHY } from '@/constants/t
 import { createThemedStyles, useTheme } from '@/context/theme-context';
 
 const MAX_STEPPER_FONT_SCALE = 1.3;
+const COMPACT_BUTTON_SIZE = 36;
 
 interface StepperProps {
   label: string;
@@ -18,6 +19,8 @@ interface StepperProps {
   step?: number;
   unit?: string;
   isInvalid?: boolean;
+  /** Drawn smaller, to share a row with text. `hitSlop` keeps the touch targets. */
+  isCompact?: boolean;
   ref?: Ref<TextInput>;
 }
 
@@ -30,11 +33,13 @@ export function Stepper({
   step = 1,
   unit,
   isInvalid = false,
+  isCompact = false,
   ref,
 }: StepperProps): ReactElement {
   const { scheme } = useTheme();
   const styles = useStyles();
   const [isCleared, setIsCleared] = useState(false);
+  const buttonSize = isCompact ? COMPACT_BUTTON_SIZE : MIN_TOUCH_TARGET;
 
   function stepTo(nextValue: number): void {
     onChange(Math.min(max, Math.max(min, nextValue)));
@@ -51,6 +56,7 @@ export function Stepper({
       <IconButton
         icon="remove"
         variant="plain"
+        size={buttonSize}
         label={`Decrease ${label}`}
         isDisabled={value <= min}
         onPress={() => stepTo((Math.ceil(value / step) - 1) * step)}
@@ -66,7 +72,8 @@ export function Stepper({
         value={isCleared && value === 0 ? '' : String(value)}
         onChangeText={handleChangeText}
         onBlur={() => setIsCleared(false)}
-        style={styles.input}
+        hitSlop={(MIN_TOUCH_TARGET - buttonSize) / 2}
+        style={[styles.input, isCompact && styles.compactInput]}
       />
       {unit ? (
         <AppText variant="caption" color="textSecondary">
@@ -76,6 +83,7 @@ export function Stepper({
       <IconButton
         icon="add"
         variant="plain"
+        size={buttonSize}
         label={`Increase ${label}`}
         isDisabled={value >= max}
         onPress={() => stepTo((Math.floor(value / step) + 1) * step)}
@@ -105,4 +113,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     fontVariant: ['tabular-nums'],
     textAlign: 'center',
   },
+  compactInput: { width: 32, minHeight: COMPACT_BUTTON_SIZE },
 }));

@@ -4,6 +4,8 @@ import type { CalendarEvent, Drawing, Plan, PlanBlock, PlanBody, Sport } from '@
 import { LIMITS } from '@/contracts/limits.gen';
 import { getFirstDay } from '@/domain/calendar/event-days';
 
+/** The step of the minute steppers. */
+export const MINUTE_STEP = 5;
 const DEFAULT_BLOCK_MINUTES = 10;
 const DEFAULT_TARGET_MINUTES = 60;
 

@@ -1,6 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
-import type { CalendarEvent, PlanBlock } from '@/contracts/api.gen';
+import type { CalendarEvent } from '@/contracts/api.gen';
 import { describeTimeRange, formatShortDay } from '@/domain/calendar/describe-event';
 import { getFirstDay, hasEnded } from '@/domain/calendar/event-days';
 
@@ -40,16 +40,7 @@ export function listUpcomingEvents(
     .filter(({ startsAt }) => Date.parse(startsAt) <= nowMs + OFFLINE_WINDOW_MS);
 }
 
-/** How many more players than have said yes the block needs; 0 without an event. */
-export function getPlayerShortage(block: PlanBlock, event: CalendarEvent | undefined): number {
-  return event ? Math.max(0, (block.playerCount ?? 0) - event.rsvpCounts.yes) : 0;
-}
-
 /** For example "Tue 12 Jan · 6:00 PM – 7:15 PM", in the team's zone. */
 export function describeEventTime(event: CalendarEvent): string {
   return `${formatShortDay(getFirstDay(event))} · ${describeTimeRange(event)}`;
-}
-
-export function countFlaggedBlocks(blocks: readonly PlanBlock[], event: CalendarEvent): number {
-  return blocks.filter((block) => getPlayerShortage(block, event) > 0).length;
 }

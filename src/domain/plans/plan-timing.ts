@@ -5,6 +5,8 @@ import { minutesInHour } from 'date-fns/constants';
 import type { CalendarEvent, PlanBlock } from '@/contracts/api.gen';
 import { formatClockTime, shiftLocalTime } from '@/domain/calendar/wall-clock';
 
+const HOUR_AND_MINUTE_PATTERN = /\d+[:.]\d+/;
+
 export function getTotalMinutes(blocks: readonly Pick<PlanBlock, 'minutes'>[]): number {
   return blocks.reduce((total, { minutes }) => total + minutes, 0);
 }
@@ -18,12 +20,11 @@ export function formatPlanDate(date: string): string {
   return format(parseISO(date), 'EEEE d MMMM yyyy');
 }
 
-/** The clock time in the team's zone for a plan with an event; otherwise elapsed `h:mm`. */
+/** With an event, the time on the team's clock without AM or PM; otherwise elapsed `h:mm`. */
 export function formatStartTime(offsetMinutes: number, event: CalendarEvent | undefined): string {
   if (event) {
     const clockTime = formatClockTime(shiftLocalTime(event.localStartsAt, offsetMinutes));
-    // ICU puts a no-break space before AM and PM, which would stop a narrow column from wrapping.
-    return clockTime.replace(/\s/g, ' ');
+    return HOUR_AND_MINUTE_PATTERN.exec(clockTime)?.[0] ?? clockTime;
   }
   const minutes = String(offsetMinutes % minutesInHour).padStart(2, '0');
   return `${Math.floor(offsetMinutes / minutesInHour)}:${minutes}`;

@@ -1,7 +1,6 @@
 import { SPORT_LABELS } from '@/constants/teams';
 import type { CalendarEvent, Plan, PlanBlock } from '@/contracts/api.gen';
 import { escapeMarkup } from '@/domain/escape-markup';
-import { formatCount } from '@/domain/format-count';
 import {
   describeChild,
   getBlockChildren,
@@ -9,7 +8,8 @@ import {
   getBlockTitle,
   getReadableChild,
 } from '@/domain/plans/block-children';
-import { describeEventTime, getPlayerShortage } from '@/domain/plans/plan-events';
+import { describeEventTime } from '@/domain/plans/plan-events';
+import { listStaffingFacts } from '@/domain/plans/plan-facts';
 import {
   formatPlanDate,
   formatStartTime,
@@ -29,7 +29,7 @@ function renderParagraph(className: string, ...parts: unknown[]): string {
 
 function renderHeader(plan: Plan, event: CalendarEvent | undefined): string {
   const schedule = event
-    ? [describeEventTime(event), event.location, `${event.rsvpCounts.yes} said yes`]
+    ? [describeEventTime(event), event.location, `${event.rsvpCounts.yes} going`]
     : [plan.date && formatPlanDate(plan.date)];
   const length = `${getTotalMinutes(plan.blocks)} of ${plan.targetMinutes} min`;
   return `<header><h1>${escapeMarkup(plan.title)}</h1>
@@ -47,14 +47,10 @@ function renderBlock(
   const { drawing, clip } = getBlockChildren(block, plan);
   const title = getBlockTitle(block, index, drawing);
   const drillText = drawing && describeChild(drawing, 'Drill');
-  const leaderName = block.leaderName?.trim();
-  const shortage = getPlayerShortage(block, event);
   const details = renderParagraph(
     'details',
     drillText !== title && drillText,
-    leaderName && `Led by ${leaderName}`,
-    block.playerCount && formatCount(block.playerCount, 'player'),
-    shortage > 0 && `Needs ${shortage} more`,
+    ...listStaffingFacts(block, event).map(({ text }) => text),
     typeof clip === 'object' && `Clip: ${clip.title}`,
   );
 

@@ -15,7 +15,7 @@ export interface PlanBuilder {
   store: PlanStore;
   form: UseFormReturn<ItemDetailsValues>;
   hasUnsavedChanges: () => boolean;
-  save: () => Promise<SaveOutcome>;
+  savePlan: () => Promise<SaveOutcome>;
 }
 
 /** Joins the blocks and the details into one body, and reports every change for autosave. */
@@ -36,7 +36,7 @@ export function usePlanBuilder(
 
   useEffect(() => store.subscribe(reportBody), [store, reportBody]);
 
-  async function save(): Promise<SaveOutcome> {
+  async function savePlan(): Promise<SaveOutcome> {
     const invalidPart = await validateDetails();
     if (invalidPart) return invalidPart;
 
@@ -50,5 +50,5 @@ export function usePlanBuilder(
     return saveBody();
   }
 
-  return { store, form, save, hasUnsavedChanges };
+  return { store, form, savePlan, hasUnsavedChanges };
 }

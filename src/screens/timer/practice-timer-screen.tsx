@@ -1,6 +1,7 @@
-import { type ReactElement, useCallback, useEffect, useRef, useState } from 'react';
-import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { type ReactElement, useCallback, useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 
+import { NotificationNotice } from '@/components/timer/notification-notice';
 import { PracticeSummary } from '@/components/timer/practice-summary';
 import { ProjectedFinish } from '@/components/timer/projected-finish';
 import { TimerBlockContent } from '@/components/timer/timer-block-content';
@@ -8,14 +9,15 @@ import { TimerClock } from '@/components/timer/timer-clock';
 import { TimerControls } from '@/components/timer/timer-controls';
 import { Button } from '@/components/ui/button';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
-import { PermissionNotice } from '@/components/ui/permission-notice';
 import { Screen } from '@/components/ui/screen';
+import { SCREEN_GUTTER, SPACING } from '@/constants/theme';
 import { useServices } from '@/context/services-context';
 import { useShowToast } from '@/context/toast-context';
 import { getPosition } from '@/domain/timer/practice-timer';
 import { TICK_INTERVAL_MS } from '@/domain/timer/timer-labels';
 import { useTimerDevice } from '@/hooks/timer/use-timer-device';
 import { useTimerRecord } from '@/hooks/timer/use-timer-record';
+import { useLayoutSize } from '@/hooks/use-layout-size';
 import { useNow } from '@/hooks/use-now';
 import type { TimerRecord } from '@/services/timer/timer-service';
 import type { RootScreenProps } from '@/types/routes';
@@ -34,13 +36,8 @@ function TimerView({ record, navigation }: ScreenProps & { record: TimerRecord }
     (itemId: string) => navigation.push('ItemDetail', { itemId }),
     [navigation],
   );
-  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const [viewport, handleViewportLayout] = useLayoutSize();
   useTimerDevice();
-
-  // Each block opens on its drill.
-  useEffect(() => {
-    scrollRef.current?.scrollTo({ y: 0, animated: false });
-  }, [blockIndex]);
 
   function endPractice(): void {
     navigation.goBack();
@@ -79,7 +76,7 @@ function TimerView({ record, navigation }: ScreenProps & { record: TimerRecord }
       subtitle={timer.planTitle}
       hasOfflineNotice={false}
       onBack={navigation.goBack}
-      scrollRef={scrollRef}
+      layout="fixed"
       action={
         <Button
           label="End"
@@ -103,13 +100,20 @@ function TimerView({ record, navigation }: ScreenProps & { record: TimerRecord }
         </>
       }
     >
-      <TimerBlockContent timer={timer} blockIndex={blockIndex} onOpenItem={openItem} />
-      {record.areNotificationsRefused && (
-        <PermissionNotice
-          title="Notifications are off"
-          message="Allow them to hear when a block ends while your phone is locked."
+      {/* The key resets the scroll position for each block. */}
+      <ScrollView
+        key={blockIndex}
+        onLayout={handleViewportLayout}
+        contentContainerStyle={styles.content}
+      >
+        <TimerBlockContent
+          timer={timer}
+          blockIndex={blockIndex}
+          viewportHeight={viewport?.height ?? Infinity}
+          onOpenItem={openItem}
         />
-      )}
+        <NotificationNotice isRefused={record.areNotificationsRefused} />
+      </ScrollView>
       <ConfirmSheet
         isOpen={isConfirmingEnd}
         onClose={() => setIsConfirmingEnd(false)}
@@ -128,3 +132,7 @@ export function PracticeTimerScreen(props: ScreenProps): ReactElement {
   // There is no record while the screen closes after the practice has ended.
   return record ? <TimerView {...props} record={record} /> : <Screen hasOfflineNotice={false} />;
 }
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.md, paddingHorizontal: SCREEN_GUTTER, paddingVertical: SPACING.sm },
+});

@@ -1,24 +1,27 @@
 import { memo, type ReactElement, useEffect, useRef } from 'react';
-import { StyleSheet, type TextInput, View } from 'react-native';
+import { StyleSheet, type TextInput, useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 
-import { BlockBadges } from '@/components/plans/block-badges';
 import { BlockThumbnail } from '@/components/plans/block-thumbnail';
-import { AppText } from '@/components/ui/app-text';
-import { Card } from '@/components/ui/card';
-import { FieldError } from '@/components/ui/field';
+import { BlockLayout } from '@/components/plans/builder/block-layout';
+import { InlineField } from '@/components/plans/builder/inline-field';
+import { FactList } from '@/components/plans/fact-list';
+import { Field } from '@/components/ui/field';
 import { IconButton } from '@/components/ui/icon-button';
 import { Stepper } from '@/components/ui/stepper';
-import { TextField } from '@/components/ui/text-field';
 import { Touchable } from '@/components/ui/touchable';
-import { FONT_FAMILY, MIN_TOUCH_TARGET, SPACING } from '@/constants/theme';
+import { SPACING } from '@/constants/theme';
 import type { CalendarEvent, PlanBlock } from '@/contracts/api.gen';
 import { LIMITS } from '@/contracts/limits.gen';
 import { type BlockChildren, describeChild } from '@/domain/plans/block-children';
+import { MINUTE_STEP } from '@/domain/plans/plan-body';
+import { listChildFacts, listStaffingFacts } from '@/domain/plans/plan-facts';
 import { type BlockField, getBlockError } from '@/domain/plans/plan-validation';
 import type { PlanStore } from '@/services/plans/plan-store';
 
-export const MINUTE_STEP = 5;
+/** Beyond these limits, a name has too little room beside the stepper. */
+const COMPACT_MIN_WINDOW_WIDTH = 360;
+const COMPACT_MAX_FONT_SCALE = 1.15;
 
 export interface BlockSheet {
   type: 'options' | 'drawing' | 'clip';
@@ -42,9 +45,10 @@ export const BlockCard = memo(function BlockCard({
   event,
   onOpenSheet,
 }: BlockCardProps): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const isCompact = width >= COMPACT_MIN_WINDOW_WIDTH && fontScale <= COMPACT_MAX_FONT_SCALE;
   const blockId = block.id;
   const label = `Block ${index + 1}`;
-  const drillText = drawing && describeChild(drawing, 'Drill');
   const minutesError = getBlockError(block, 'minutes');
   const inputs = useRef<Partial<Record<BlockField, TextInput | null>>>({});
   const issue = useStore(store, ({ blockingIssue }) =>
@@ -60,78 +64,73 @@ export const BlockCard = memo(function BlockCard({
   }, [issue, onOpenSheet]);
 
   return (
-    <Card style={styles.card}>
-      <View style={styles.heading}>
+    <BlockLayout
+      isStacked={!isCompact}
+      thumbnail={
         <Touchable
-          label={`${label} drill: ${drillText ?? 'Choose'}`}
+          label={`${label} drill: ${drawing ? describeChild(drawing, 'Drill') : 'Choose'}`}
           onPress={() => onOpenSheet({ type: 'drawing', blockId })}
         >
           <BlockThumbnail child={drawing} />
         </Touchable>
-        <View style={styles.name}>
-          <TextField
-            ref={(input) => void (inputs.current.name = input)}
-            label={`${label} name`}
-            isLabelHidden
-            placeholder="Block name"
-            returnKeyType="done"
-            value={block.name}
-            onChangeText={(name) => store.updateBlock(blockId, { name })}
-            error={getBlockError(block, 'name')}
-            style={styles.nameInput}
-          />
-        </View>
-      </View>
-      {drillText && drillText !== block.name.trim() && (
-        <AppText
-          variant="caption"
-          color={drawing === 'removed' ? 'warning' : 'textSecondary'}
-          numberOfLines={1}
-        >
-          {drillText}
-        </AppText>
-      )}
-      <TextField
-        ref={(input) => void (inputs.current.notes = input)}
-        label={`${label} notes`}
-        isLabelHidden
-        placeholder="Teaching notes"
-        multiline
-        value={block.notes}
-        onChangeText={(notes) => store.updateBlock(blockId, { notes })}
-        error={getBlockError(block, 'notes')}
-        style={styles.notesInput}
-      />
-      <BlockBadges block={block} event={event} clipLabel={clip && describeChild(clip, 'Clip')} />
-      <View style={styles.controls}>
-        <Stepper
-          ref={(input) => void (inputs.current.minutes = input)}
-          label={`${label} minutes`}
-          value={block.minutes}
-          onChange={(minutes) => store.updateBlock(blockId, { minutes })}
-          min={LIMITS.blockMinMinutes}
-          max={LIMITS.blockMaxMinutes}
-          step={MINUTE_STEP}
-          unit="min"
-          isInvalid={minutesError !== undefined}
+      }
+      nameField={
+        <InlineField
+          ref={(input) => void (inputs.current.name = input)}
+          label={`${label} name`}
+          variant="bodyStrong"
+          placeholder="Block name"
+          value={block.name}
+          onChangeText={(name) => store.updateBlock(blockId, { name })}
+          error={getBlockError(block, 'name')}
         />
+      }
+      notesField={
+        <InlineField
+          ref={(input) => void (inputs.current.notes = input)}
+          label={`${label} notes`}
+          variant="small"
+          placeholder="Add teaching notes"
+          value={block.notes}
+          onChangeText={(notes) => store.updateBlock(blockId, { notes })}
+          error={getBlockError(block, 'notes')}
+        />
+      }
+      minutesField={
+        <Field label={`${label} minutes`} isLabelHidden error={minutesError}>
+          <Stepper
+            ref={(input) => void (inputs.current.minutes = input)}
+            label={`${label} minutes`}
+            value={block.minutes}
+            onChange={(minutes) => store.updateBlock(blockId, { minutes })}
+            min={LIMITS.blockMinMinutes}
+            max={LIMITS.blockMaxMinutes}
+            step={MINUTE_STEP}
+            unit="min"
+            isInvalid={minutesError !== undefined}
+            isCompact={isCompact}
+          />
+        </Field>
+      }
+      optionsButton={
         <IconButton
           icon="ellipsis-horizontal"
           variant="plain"
+          color="textSecondary"
           label={`${label} options`}
           onPress={() => onOpenSheet({ type: 'options', blockId })}
         />
-      </View>
-      {minutesError ? <FieldError message={minutesError} /> : null}
-    </Card>
+      }
+      facts={
+        <FactList
+          facts={[...listChildFacts(block, { drawing, clip }), ...listStaffingFacts(block, event)]}
+          style={styles.facts}
+        />
+      }
+    />
   );
 });
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.sm, padding: SPACING.md },
-  heading: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
-  name: { flex: 1 },
-  nameInput: { minHeight: MIN_TOUCH_TARGET + 2, fontFamily: FONT_FAMILY.semibold },
-  notesInput: { minHeight: MIN_TOUCH_TARGET },
-  controls: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  facts: { paddingHorizontal: SPACING.sm, paddingTop: SPACING.xs },
 });

@@ -86,7 +86,7 @@ export function BlockOptions({
       />
       <Field
         label="Players needed"
-        hint="The block is flagged when fewer have said yes to the event. 0 means any number."
+        hint="The block is flagged when fewer are going. 0 means any number."
         error={playerCountError}
       >
         <Stepper

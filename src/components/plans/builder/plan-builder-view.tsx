@@ -7,10 +7,10 @@ import { useStore } from 'zustand';
 import { LeaveEditorMenu } from '@/components/library/leave-editor-menu';
 import { SaveFooter } from '@/components/library/save-footer';
 import { ShareSheet } from '@/components/library/share-sheet';
-import { EventCard, StickyTotal } from '@/components/plans/builder/live-summaries';
 import { PlanBlocks } from '@/components/plans/builder/plan-blocks';
 import { PlanDetailsSheet } from '@/components/plans/builder/plan-details-sheet';
 import { PlanFields } from '@/components/plans/builder/plan-fields';
+import { StickyTotal } from '@/components/plans/builder/sticky-total';
 import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
 import { SPORT_LABELS } from '@/constants/teams';
@@ -39,7 +39,7 @@ export function PlanBuilderView({
 }: PlanBuilderViewProps): ReactElement {
   const showToast = useShowToast();
   const currentTeam = useCurrentTeam();
-  const { store, form, save, hasUnsavedChanges } = usePlanBuilder(initialBody, itemEditor);
+  const { store, form, savePlan, hasUnsavedChanges } = usePlanBuilder(initialBody, itemEditor);
   const sport = useStore(store, (state) => state.sport);
   const scrollRef = useAnimatedRef<KeyboardAwareScrollViewRef>();
   const targetInputRef = useRef<TextInput>(null);
@@ -50,7 +50,7 @@ export function PlanBuilderView({
 
   /** An invalid title or block takes the focus by itself. */
   async function trySave(): Promise<boolean> {
-    const outcome = await save();
+    const outcome = await savePlan();
     if (outcome === 'details') setOpenSheet('details');
     if (outcome === 'target') targetInputRef.current?.focus();
     if (outcome === 'saved') Keyboard.dismiss();
@@ -76,7 +76,7 @@ export function PlanBuilderView({
       action={
         <Button
           label="Details"
-          accessibilityLabel="Details: sport, tags and description"
+          accessibilityLabel="Details: date, sport, tags and description"
           variant="secondary"
           size="compact"
           onPress={() => setOpenSheet('details')}
@@ -86,8 +86,13 @@ export function PlanBuilderView({
       scrollRef={scrollRef}
       footer={<SaveFooter onShare={() => void saveAndShare()} onSave={() => void saveAndLeave()} />}
     >
-      {event && <EventCard store={store} event={event} />}
-      <PlanFields store={store} control={form.control} targetInputRef={targetInputRef} />
+      <PlanFields
+        store={store}
+        control={form.control}
+        event={event}
+        targetInputRef={targetInputRef}
+        onEditDate={() => setOpenSheet('details')}
+      />
       <PlanBlocks {...{ planId, teamId, store, event }} scrollableRef={scrollRef} />
       <PlanDetailsSheet
         store={store}

@@ -1,9 +1,12 @@
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { ItemDetailsFields } from '@/components/library/item-details-fields';
 import { Button } from '@/components/ui/button';
 import { ChipSelect } from '@/components/ui/chip-select';
+import { DateField } from '@/components/ui/date-field';
 import { Sheet } from '@/components/ui/sheet';
 import { SPORT_LABELS, SPORTS } from '@/constants/teams';
 import { useTheme } from '@/context/theme-context';
@@ -21,12 +24,20 @@ export function PlanDetailsSheet({
 }: PlanDetailsSheetProps): ReactElement {
   const { sportAccents } = useTheme();
   const sport = useStore(store, (state) => state.sport);
+  const date = useStore(store, (state) => state.date);
   return (
     <Sheet
       {...sheetProps}
       title="Details"
       footer={<Button label="Done" onPress={sheetProps.onClose} />}
     >
+      <DateField
+        label="Date"
+        mode="date"
+        value={date ? parseISO(date) : null}
+        onChange={(value) => store.setState({ date: format(value, 'yyyy-MM-dd') })}
+        onClear={() => store.setState({ date: null })}
+      />
       <ChipSelect
         label="Sport"
         options={SPORTS.map((value) => ({

@@ -1,75 +1,124 @@
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement, Ref } from 'react';
-import type { Control } from 'react-hook-form';
+import { type Control, useController } from 'react-hook-form';
 import { StyleSheet, type TextInput, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { MINUTE_STEP } from '@/components/plans/builder/block-card';
+import { InlineField } from '@/components/plans/builder/inline-field';
+import { FactList } from '@/components/plans/fact-list';
 import { AppText } from '@/components/ui/app-text';
-import { DateField } from '@/components/ui/date-field';
+import { Chip } from '@/components/ui/chip';
 import { Field } from '@/components/ui/field';
-import { FormTextField } from '@/components/ui/form-text-field';
 import { Stepper } from '@/components/ui/stepper';
 import { SPACING } from '@/constants/theme';
+import type { CalendarEvent } from '@/contracts/api.gen';
 import { LIMITS } from '@/contracts/limits.gen';
+import { formatShortDay } from '@/domain/calendar/describe-event';
+import { getFirstDay } from '@/domain/calendar/event-days';
 import type { ItemDetailsValues } from '@/domain/library/item-details';
+import { MINUTE_STEP } from '@/domain/plans/plan-body';
+import { listAttendanceFacts } from '@/domain/plans/plan-facts';
 import { getTargetError } from '@/domain/plans/plan-validation';
 import type { PlanStore } from '@/services/plans/plan-store';
 
 interface PlanFieldsProps {
   store: PlanStore;
   control: Control<ItemDetailsValues>;
+  event: CalendarEvent | undefined;
   targetInputRef: Ref<TextInput>;
+  onEditDate: () => void;
 }
 
-export function PlanFields({ store, control, targetInputRef }: PlanFieldsProps): ReactElement {
+function TitleField({ control }: Pick<PlanFieldsProps, 'control'>): ReactElement {
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name: 'title' });
+  return (
+    <InlineField
+      ref={ref}
+      label="Title"
+      variant="heading"
+      placeholder="Name this practice"
+      autoFocus={value === ''}
+      value={value}
+      onChangeText={onChange}
+      error={fieldState.error?.message}
+    />
+  );
+}
+
+function Attendance({ store, event }: { store: PlanStore; event: CalendarEvent }): ReactElement {
+  const blocks = useStore(store, (state) => state.blocks);
+  return <FactList facts={listAttendanceFacts(blocks, event)} />;
+}
+
+/** The title, the date or the event, and the target length, above the blocks. */
+export function PlanFields({
+  store,
+  control,
+  event,
+  targetInputRef,
+  onEditDate,
+}: PlanFieldsProps): ReactElement {
   const date = useStore(store, (state) => state.date);
   const targetMinutes = useStore(store, (state) => state.targetMinutes);
   const targetError = getTargetError(targetMinutes);
 
   return (
-    <>
-      <FormTextField
-        control={control}
-        name="title"
-        label="Title"
-        placeholder="Name this practice"
-        returnKeyType="done"
-      />
-      <DateField
-        label="Date"
-        mode="date"
-        value={date ? parseISO(date) : null}
-        onChange={(value) => store.setState({ date: format(value, 'yyyy-MM-dd') })}
-        onClear={() => store.setState({ date: null })}
-      />
+    <View style={styles.fields}>
+      <View style={styles.title}>
+        <TitleField control={control} />
+      </View>
       <Field label="Target length" isLabelHidden error={targetError}>
-        <View style={styles.target}>
-          <AppText variant="smallStrong">Target length</AppText>
-          <Stepper
-            ref={targetInputRef}
-            label="Target length"
-            value={targetMinutes}
-            onChange={(minutes) => store.setState({ targetMinutes: minutes })}
-            min={1}
-            max={LIMITS.planTargetMaxMinutes}
-            step={MINUTE_STEP}
-            unit="min"
-            isInvalid={targetError !== undefined}
-          />
+        <View style={styles.row}>
+          {event ? (
+            <View style={styles.event}>
+              <AppText variant="smallStrong">{formatShortDay(getFirstDay(event))}</AppText>
+              <AppText variant="small" color="textSecondary" numberOfLines={1}>
+                {event.title}
+              </AppText>
+            </View>
+          ) : (
+            <Chip
+              icon="calendar-outline"
+              label={date ? formatShortDay(date) : 'Add date'}
+              onPress={onEditDate}
+            />
+          )}
+          <View style={styles.row}>
+            <AppText variant="small" color="textSecondary">
+              Target
+            </AppText>
+            <Stepper
+              ref={targetInputRef}
+              label="Target length"
+              value={targetMinutes}
+              onChange={(minutes) => store.setState({ targetMinutes: minutes })}
+              min={1}
+              max={LIMITS.planTargetMaxMinutes}
+              step={MINUTE_STEP}
+              unit="min"
+              isInvalid={targetError !== undefined}
+              isCompact
+            />
+          </View>
         </View>
       </Field>
-    </>
+      {event && <Attendance store={store} event={event} />}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  target: {
+  fields: { gap: SPACING.xs },
+  // Aligns the text, not the input's padding, with the gutter.
+  title: { marginHorizontal: -SPACING.sm },
+  row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: SPACING.sm,
+    columnGap: SPACING.sm,
   },
+  event: { flexGrow: 1, flexBasis: 88 },
 });

@@ -3,13 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
-import { PlanEventSummary } from '@/components/plans/plan-event-summary';
 import { PlanTotal } from '@/components/plans/plan-total';
-import { Card } from '@/components/ui/card';
 import { SCREEN_GUTTER, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/context/theme-context';
-import type { CalendarEvent } from '@/contracts/api.gen';
-import { countFlaggedBlocks } from '@/domain/plans/plan-events';
 import type { PlanStore } from '@/services/plans/plan-store';
 
 export function StickyTotal({ store }: { store: PlanStore }): ReactElement {
@@ -24,21 +20,6 @@ export function StickyTotal({ store }: { store: PlanStore }): ReactElement {
     <View style={styles.total}>
       <PlanTotal blockMinutes={blockMinutes} targetMinutes={targetMinutes} sport={sport} />
     </View>
-  );
-}
-
-export function EventCard({
-  store,
-  event,
-}: {
-  store: PlanStore;
-  event: CalendarEvent;
-}): ReactElement {
-  const flaggedBlockCount = useStore(store, ({ blocks }) => countFlaggedBlocks(blocks, event));
-  return (
-    <Card>
-      <PlanEventSummary event={event} flaggedBlockCount={flaggedBlockCount} />
-    </Card>
   );
 }
 

@@ -91,7 +91,7 @@ test('a plan over its target, with long texts and a deleted drill', async ({ ope
   const [drillBlock, deletedDrillBlock] = await buildBlocks(coach);
   const longBlock = {
     ...drillBlock!,
-    name: 'Keeping the ball under pressure, 5 v 2s',
+    name: 'Keeping possession under heavy pressure',
     minutes: 120,
     notes:
       'Open your body before the ball arrives.\nPlay through the two defenders whenever they split, and swap after each mistake.',

@@ -22,6 +22,15 @@ test('scheduling replaces the earlier notifications', async () => {
   });
 });
 
+test('a rejected notification does not fail the scheduling of the others', async () => {
+  jest
+    .mocked(Notifications.scheduleNotificationAsync)
+    .mockRejectedValueOnce(new Error('time interval must be greater than 0'));
+  const notifications = [500, 60_000].map((showAtMs) => ({ title: '', body: '', showAtMs }));
+
+  await expect(localNotifications.replaceScheduled(notifications)).resolves.toBeUndefined();
+});
+
 test.each([
   ['date', true],
   ['push', false],

@@ -30,6 +30,8 @@ export function ProjectedFinish({
   const finishMs = getProjectedFinishMs(timer, nowMs);
   const lateMinutes = getLateMinutes(finishMs, deadlineMs);
   const isLate = lateMinutes > 0;
+  const hasButton = isLate && canFinishOnTime(timer, nowMs);
+  const projection = `${formatDeviceTime(finishMs)} · ${describeLateness(lateMinutes)}`;
 
   return (
     <View style={styles.row}>
@@ -40,7 +42,7 @@ export function ProjectedFinish({
           isTabular
           maxFontSizeMultiplier={MAX_FONT_SCALE}
         >
-          Finish {formatDeviceTime(finishMs)} · {describeLateness(lateMinutes)}
+          {hasButton ? projection : `Finish ${projection}`}
         </AppText>
         <AppText
           variant="small"
@@ -51,7 +53,7 @@ export function ProjectedFinish({
           {eventId ? 'Event ends' : 'Target'} {formatDeviceTime(deadlineMs)}
         </AppText>
       </View>
-      {isLate && canFinishOnTime(timer, nowMs) && (
+      {hasButton && (
         <Button
           label="Finish on time"
           variant="secondary"
@@ -67,5 +69,5 @@ export function ProjectedFinish({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, minHeight: MIN_TOUCH_TARGET },
   texts: { flex: 1 },
-  button: { maxWidth: '50%' },
+  button: { maxWidth: '50%', paddingHorizontal: SPACING.md },
 });

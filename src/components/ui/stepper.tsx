@@ -113,5 +113,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     fontVariant: ['tabular-nums'],
     textAlign: 'center',
   },
-  compactInput: { width: 32, minHeight: COMPACT_BUTTON_SIZE },
+  compactInput: { width: 36, minHeight: COMPACT_BUTTON_SIZE },
 }));

@@ -52,7 +52,8 @@ function TimerView({ record, navigation }: ScreenProps & { record: TimerRecord }
   if (!block) {
     return (
       <Screen
-        title={timer.planTitle}
+        title="Timer"
+        subtitle={timer.planTitle}
         hasOfflineNotice={false}
         onBack={endPractice}
         footer={

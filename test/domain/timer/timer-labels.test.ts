@@ -1,4 +1,4 @@
-import { getLateMinutes } from '@/domain/timer/timer-labels';
+import { formatCountdown, getLateMinutes } from '@/domain/timer/timer-labels';
 
 test.each([
   ['15:25:40', -35],
@@ -7,4 +7,12 @@ test.each([
 ])('finishing at %s is %d minutes after 16:00 on the clock', (finishTime, expectedMinutes) => {
   const parseTime = (time) => Date.parse(`2027-01-12T${time}Z`);
   expect(getLateMinutes(parseTime(finishTime), parseTime('16:00:00'))).toBe(expectedMinutes);
+});
+
+test.each([
+  [1, '0:01'],
+  [59_001, '1:00'],
+  [120 * 60_000, '120:00'],
+])('a countdown of %d ms reads %s', (remainingMs, expectedText) => {
+  expect(formatCountdown(remainingMs)).toBe(expectedText);
 });

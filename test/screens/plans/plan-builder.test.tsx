@@ -94,6 +94,12 @@ test('Undo restores a deleted block at its index', async () => {
   expect(listBlockNames()).toEqual(['Warm-up', 'Rondos']);
 });
 
+test('a line break pasted into a block name becomes a space', async () => {
+  await editPlan([{}]);
+  fireEvent.changeText(screen.getByLabelText('Block 1 name'), 'Give\nand go');
+  expect(listBlockNames()).toEqual(['Give and go']);
+});
+
 test('a picked drill names a block that has no name', async () => {
   const drill = storeItem(api.state, user, buildDrawingBody({ title: 'Rondo' }));
   await editPlan([{ name: '' }]);

@@ -69,5 +69,5 @@ export function AddBlockRow({ store, event, teamId }: AddBlockRowProps): ReactEl
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  button: { flexGrow: 1 },
+  button: { flexGrow: 1, paddingHorizontal: SPACING.sm },
 });

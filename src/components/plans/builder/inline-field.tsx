@@ -17,7 +17,7 @@ interface InlineFieldProps extends Pick<TextInputProps, 'autoFocus' | 'placehold
   ref?: Ref<TextInput>;
 }
 
-/** Text that is edited in place and grows with its content. It has a border only while focused or invalid. */
+/** An input that grows with its text, and has a border only while it is focused or invalid. */
 export function InlineField({
   label,
   variant,
@@ -75,7 +75,14 @@ const useStyles = createThemedStyles(({ colors }) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  heading: { paddingVertical: getLinePadding('heading') },
+  // Only underlined, so that its text aligns with the screen's gutter.
+  heading: {
+    paddingHorizontal: 0,
+    paddingVertical: getLinePadding('heading'),
+    borderRadius: 0,
+    borderWidth: 0,
+    borderBottomWidth: BORDER_WIDTH,
+  },
   bodyStrong: { paddingVertical: getLinePadding('bodyStrong') },
   small: { paddingVertical: 2, borderRadius: RADIUS.small },
   focused: { borderColor: colors.primary },

@@ -1,3 +1,5 @@
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement, Ref } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { StyleSheet, type TextInput, View } from 'react-native';
@@ -62,13 +64,12 @@ export function PlanFields({
 }: PlanFieldsProps): ReactElement {
   const date = useStore(store, (state) => state.date);
   const targetMinutes = useStore(store, (state) => state.targetMinutes);
+  const dateText = date ? format(parseISO(date), 'd MMM') : undefined;
   const targetError = getTargetError(targetMinutes);
 
   return (
     <View style={styles.fields}>
-      <View style={styles.title}>
-        <TitleField control={control} />
-      </View>
+      <TitleField control={control} />
       <Field label="Target length" isLabelHidden error={targetError}>
         <View style={styles.row}>
           {event ? (
@@ -81,7 +82,8 @@ export function PlanFields({
           ) : (
             <Chip
               icon="calendar-outline"
-              label={date ? formatShortDay(date) : 'Add date'}
+              label={dateText ?? 'Date'}
+              accessibilityLabel={dateText ? `Change date, ${dateText}` : 'Add date'}
               onPress={onEditDate}
             />
           )}
@@ -111,8 +113,6 @@ export function PlanFields({
 
 const styles = StyleSheet.create({
   fields: { gap: SPACING.xs },
-  // Aligns the text, not the input's padding, with the gutter.
-  title: { marginHorizontal: -SPACING.sm },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',

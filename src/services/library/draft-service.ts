@@ -88,12 +88,9 @@ export function createDraftService({
     }
   }
 
-  async function acceptWrite(
-    write: QueuedWrite,
-    { overwrittenEdit, ...item }: Item,
-  ): Promise<void> {
+  /** Runs before `item` is cached, since it compares with the cached version. */
+  function publishNotices(item: Item, overwrittenEdit: Revision | undefined): void {
     const previousChildIds = listOwnChildIds(getCachedItem(queryClient, item.id), userId);
-    cacheItem(queryClient, item, item.ownerId === userId);
     if (listOwnChildIds(item, userId).some((id) => !previousChildIds.includes(id))) {
       notice.setState({ type: 'addedOwnChildren', item }, true);
     }
@@ -101,9 +98,19 @@ export function createDraftService({
     if (overwrittenEdit && overwrittenEdit.editorId !== userId) {
       notice.setState({ type: 'overwrote', item, edit: overwrittenEdit }, true);
     }
-    if (writes.get(write.id) === write) await writes.remove(write.id);
-    const draft = drafts.get(write.id);
-    if (draft) await drafts.put({ ...draft, baseUpdatedAt: item.updatedAt });
+  }
+
+  async function acceptWrite(
+    write: QueuedWrite,
+    { overwrittenEdit, ...item }: Item,
+  ): Promise<void> {
+    publishNotices(item, overwrittenEdit);
+    cacheItem(queryClient, item, item.ownerId === userId);
+    if (writes.get(item.id) === write) await writes.remove(item.id);
+    for (const store of [writes, drafts]) {
+      const laterEdit = store.get(item.id);
+      if (laterEdit) await store.put({ ...laterEdit, baseUpdatedAt: item.updatedAt });
+    }
   }
 
   async function queueWrite(edit: EditInput): Promise<void> {

@@ -116,6 +116,22 @@ test('a save made while an earlier one is in flight is sent too', async () => {
   expect(app.api.state.items.get(edit.id)?.title).toBe('Newer');
 });
 
+test('a save made while a new item is in flight is based on the stored item', async () => {
+  const app = await startTestApp();
+  const edit = buildEdit();
+  app.api.override(SAVE_ROUTE, async (request) => {
+    await app.services.drafts.queueWrite({ ...edit, body: buildDrawingBody({ title: 'Newer' }) });
+    app.device.setOnline(false);
+    return libraryRoutes[SAVE_ROUTE]!(request);
+  });
+
+  await saveAndSync(app, edit);
+
+  expect(app.services.drafts.writes.getState()[edit.id]?.baseUpdatedAt).toBe(
+    app.api.state.items.get(edit.id)!.updatedAt,
+  );
+});
+
 test('retries automatically after a server error', async () => {
   const app = await startTestApp();
   jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
@@ -200,7 +216,7 @@ test('with full storage, a save still succeeds through the server', async () => 
   expect(app.api.state.items.size).toBe(1);
 });
 
-test('a drill added to a colleague’s plan is reported and not shared unasked', async () => {
+test('a drill added to a colleague’s plan is reported and not shared automatically', async () => {
   const app = await startTestApp();
   const { item: plan } = storeColleagueItem(app, buildPlanBody());
   const drill = storeItem(app.api.state, app.user, buildDrawingBody());
@@ -214,7 +230,7 @@ test('a drill added to a colleague’s plan is reported and not shared unasked',
   expect(app.api.listRequests('POST /shares')).toEqual([]);
 });
 
-test('a draft of a later release counts as work that signing out would lose', async () => {
+test('a draft with a newer store version counts as unsynced', async () => {
   const { api, device, user } = await startTestApp();
   await AsyncStorage.setItem(`user/${user.id}/drafts/2/${randomUUID()}`, '{}');
 

@@ -42,7 +42,7 @@ export function AddToPlaylistButton({
     <>
       <Button
         label="Add to playlist"
-        icon="albums-outline"
+        icon="play-circle-outline"
         variant="secondary"
         onPress={() => {
           addClip.reset();

@@ -14,11 +14,10 @@ import { useThumbnailSource } from '@/hooks/video/use-thumbnail-source';
 interface ClipSummaryProps {
   clip: Clip;
   index: number;
-  isCurrent?: boolean;
 }
 
 /** A clip's picture, number, title and length, to be placed in a row. */
-export function ClipSummary({ clip, index, isCurrent }: ClipSummaryProps): ReactElement {
+export function ClipSummary({ clip, index }: ClipSummaryProps): ReactElement {
   return (
     <>
       <ClipThumbnail source={useThumbnailSource(clip)} />
@@ -26,8 +25,8 @@ export function ClipSummary({ clip, index, isCurrent }: ClipSummaryProps): React
         <AppText variant="smallStrong" numberOfLines={2}>
           {index + 1}. {clip.title}
         </AppText>
-        <AppText variant="caption" color={isCurrent ? 'info' : 'textSecondary'} isTabular>
-          {isCurrent ? 'Now playing' : describeClip(clip)}
+        <AppText variant="caption" color="textSecondary" isTabular numberOfLines={1}>
+          {describeClip(clip)}
         </AppText>
       </View>
     </>
@@ -35,21 +34,24 @@ export function ClipSummary({ clip, index, isCurrent }: ClipSummaryProps): React
 }
 
 interface ClipRowProps extends ClipSummaryProps {
+  isCurrent?: boolean;
   /** Undefined when the user's viewing is not recorded. */
   isWatched: boolean | undefined;
   onPress: (clipId: string) => void;
 }
 
 export const ClipRow = memo(function ClipRow({
+  clip,
+  index,
+  isCurrent,
   isWatched,
   onPress,
-  ...summaryProps
 }: ClipRowProps): ReactElement {
   const styles = useStyles();
-  const { clip, index, isCurrent } = summaryProps;
   const label = [
     `Clip ${index + 1}: ${clip.title}`,
-    isCurrent ? 'Now playing' : describeClip(clip),
+    describeClip(clip),
+    isCurrent && 'Current clip',
     isWatched && 'Watched',
   ];
   return (
@@ -58,7 +60,8 @@ export const ClipRow = memo(function ClipRow({
       onPress={() => onPress(clip.id)}
       style={[styles.row, isCurrent && styles.current]}
     >
-      <ClipSummary {...summaryProps} />
+      {isCurrent && <View style={styles.currentMark} />}
+      <ClipSummary clip={clip} index={index} />
       {isWatched !== undefined && <WatchedIcon isWatched={isWatched} />}
     </Touchable>
   );
@@ -83,4 +86,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingVertical: SPACING.sm + 2,
   },
   current: { backgroundColor: colors.card },
+  currentMark: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: 0,
+    width: SPACING.xs,
+    backgroundColor: colors.info,
+  },
 }));

@@ -34,6 +34,7 @@ function DownloadEntry({ download, onOpen, onRemove }: DownloadEntryProps): Reac
         <ListRow
           leading={<ClipThumbnail source={useThumbnailSource(download)} />}
           title={title}
+          maxLineCount={2}
           subtitle={[formatBytes(getStoredBytes(keys, files)), note].filter(Boolean).join(' · ')}
           trailing={null}
           onPress={onOpen}

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { RemoveDownloadSheet } from '@/components/playlists/remove-download-sheet';
-import { Button } from '@/components/ui/button';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { IconButton } from '@/components/ui/icon-button';
 import { IconTile } from '@/components/ui/icon-tile';
@@ -24,44 +23,14 @@ import { formatBytes } from '@/domain/video/format-media';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useShowError } from '@/hooks/use-show-error';
 
-function RunningDownload({
-  progress,
-  onStop,
-}: {
-  progress: number;
-  onStop: () => void;
-}): ReactElement {
-  return (
-    <View>
-      <ListRow
-        icon="download-outline"
-        title="Downloading…"
-        subtitle={`${Math.floor(progress * 100)}% · Keep the app open`}
-        trailing={
-          <Button
-            label="Stop"
-            accessibilityLabel="Stop download"
-            variant="secondary"
-            size="compact"
-            onPress={onStop}
-          />
-        }
-      />
-      <View style={styles.progress}>
-        <ProgressBar label="Download" progress={progress} color="info" />
-      </View>
-    </View>
-  );
-}
-
-/** Downloads a playlist, shows how far that is, and removes it again. */
+/** Starts, stops, updates and removes the download of a playlist. */
 export function DownloadRow({ playlist }: { playlist: Playlist }): ReactElement {
   const { mediaSources, playlistDownloads, uploads } = useServices();
   const showToast = useShowToast();
   const showError = useShowError();
   const isOnline = useIsOnline();
   const [isRemoving, setIsRemoving] = useState(false);
-  const [isAskingForMobileData, setIsAskingForMobileData] = useState(false);
+  const [isConfirmingMobileData, setIsConfirmingMobileData] = useState(false);
   const { id, title, clips } = playlist;
   const files = useStore(mediaSources.downloads);
   const record = useStore(playlistDownloads.records, (records) => records[id]);
@@ -81,7 +50,7 @@ export function DownloadRow({ playlist }: { playlist: Playlist }): ReactElement 
   );
 
   function startDownload(): void {
-    setIsAskingForMobileData(false);
+    setIsConfirmingMobileData(false);
     playlistDownloads
       .download(playlist)
       .then((isComplete) => isComplete && showToast(`Downloaded “${title}”`), showError);
@@ -89,27 +58,40 @@ export function DownloadRow({ playlist }: { playlist: Playlist }): ReactElement 
 
   function requestDownload(): void {
     const usesMobileData = uploads.connection.getState().isCellular && missingClips.length > 0;
-    if (usesMobileData) setIsAskingForMobileData(true);
+    if (usesMobileData) setIsConfirmingMobileData(true);
     else startDownload();
   }
 
   function renderRow(): ReactElement {
     if (progress !== undefined) {
       return (
-        <RunningDownload progress={progress} onStop={() => playlistDownloads.stopDownload(id)} />
+        <ListRow
+          icon="download-outline"
+          title="Downloading"
+          subtitle={`${Math.floor(progress * 100)}% · Keep the app open`}
+          trailing={
+            <IconButton
+              icon="stop"
+              label="Stop download"
+              onPress={() => playlistDownloads.stopDownload(id)}
+            />
+          }
+        >
+          <ProgressBar label="Download" progress={progress} color="info" />
+        </ListRow>
       );
     }
     if (storedBytes === 0) {
-      const offer =
+      const sizeLabel =
         missingClips.length > 0 ? `About ${missingSize} · Watch it offline` : 'Takes no more space';
-      const obstacle =
+      const disabledReason =
         keys.length === 0 ? 'No clip is ready yet' : !isOnline && 'Needs a connection';
       return (
         <ListRow
           icon="download-outline"
           title="Download"
-          subtitle={obstacle || offer}
-          isDisabled={Boolean(obstacle)}
+          subtitle={disabledReason || sizeLabel}
+          isDisabled={Boolean(disabledReason)}
           trailing={null}
           onPress={requestDownload}
         />
@@ -154,8 +136,8 @@ export function DownloadRow({ playlist }: { playlist: Playlist }): ReactElement 
     <>
       {renderRow()}
       <ConfirmSheet
-        isOpen={isAskingForMobileData}
-        onClose={() => setIsAskingForMobileData(false)}
+        isOpen={isConfirmingMobileData}
+        onClose={() => setIsConfirmingMobileData(false)}
         title="Download over mobile data?"
         message={`This uses about ${missingSize} of your data plan.`}
         confirmLabel="Use mobile data"
@@ -172,7 +154,6 @@ export function DownloadRow({ playlist }: { playlist: Playlist }): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  progress: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
   partial: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.lg },
   update: { flex: 1 },
 });

@@ -6,7 +6,7 @@ import type { Playlist } from '@/contracts/api.gen';
 export function EmptyPlaylistView({ playlist }: { playlist: Playlist }): ReactElement {
   return (
     <EmptyView
-      icon="albums-outline"
+      icon="play-circle-outline"
       title="No clips to watch"
       message={
         playlist.canEdit

@@ -1,14 +1,10 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/app-text';
-import { Icon } from '@/components/ui/icon';
+import { ListRow } from '@/components/ui/list-row';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { RowGroup } from '@/components/ui/row-group';
 import { Section } from '@/components/ui/section';
-import { Touchable } from '@/components/ui/touchable';
 import { ClipThumbnail } from '@/components/video/clip-thumbnail';
-import { SPACING } from '@/constants/theme';
 import type { PlaylistSummary } from '@/contracts/api.gen';
 import { formatDuration } from '@/domain/format-time';
 import { describeWatched } from '@/domain/playlists/describe-playlist';
@@ -29,23 +25,16 @@ function PlaylistRow({
   const { title, watchedCount, clipCount, durationMs } = playlist;
   const watchedLabel = describeWatched(watchedCount, clipCount);
   return (
-    <Touchable
-      label={`${title}, ${watchedLabel}`}
+    <ListRow
+      leading={<ClipThumbnail source={useThumbnailSource(playlist)} />}
+      title={title}
+      subtitle={`${watchedLabel} · ${formatDuration(durationMs)}`}
+      maxLineCount={2}
+      accessibilityLabel={`${title}, ${watchedLabel}`}
       onPress={() => onOpen(playlist)}
-      style={styles.row}
     >
-      <ClipThumbnail source={useThumbnailSource(playlist)} />
-      <View style={styles.texts}>
-        <AppText variant="bodyStrong" numberOfLines={2}>
-          {title}
-        </AppText>
-        <ProgressBar label="Clips watched" progress={watchedCount / clipCount} color="success" />
-        <AppText variant="caption" color="textSecondary" isTabular>
-          {watchedLabel} · {formatDuration(durationMs)}
-        </AppText>
-      </View>
-      <Icon name="chevron-forward" size={18} color="borderStrong" />
-    </Touchable>
+      <ProgressBar label="Clips watched" progress={watchedCount / clipCount} color="success" />
+    </ListRow>
   );
 }
 
@@ -77,14 +66,3 @@ export function HubPlaylists({
     </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
-  },
-  texts: { flex: 1, gap: SPACING.xs },
-});

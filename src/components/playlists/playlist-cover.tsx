@@ -11,6 +11,9 @@ import { createThemedStyles } from '@/context/theme-context';
 import type { Clip } from '@/contracts/api.gen';
 import { useThumbnailSource } from '@/hooks/video/use-thumbnail-source';
 
+/** The label must leave the picture visible. */
+const MAX_LABEL_FONT_SCALE = 1.4;
+
 interface PlaylistCoverProps {
   /** The clip that plays first. */
   clip: Clip;
@@ -27,7 +30,12 @@ export function PlaylistCover({ clip, label, onPress }: PlaylistCoverProps): Rea
       {source && <Image source={source} style={StyleSheet.absoluteFill} />}
       <View style={styles.button}>
         <Icon name="play" size={22} color="onScrim" />
-        <AppText variant="bodyStrong" color="onScrim" style={styles.label}>
+        <AppText
+          variant="bodyStrong"
+          color="onScrim"
+          maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+          style={styles.label}
+        >
           {label}
         </AppText>
       </View>

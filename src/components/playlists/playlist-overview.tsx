@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Section } from '@/components/ui/section';
 import { ClipRow } from '@/components/playlists/clip-row';
 import { DownloadRow } from '@/components/playlists/download-row';
 import { EmptyPlaylistView } from '@/components/playlists/empty-playlist-view';
@@ -66,18 +67,18 @@ export function PlaylistOverview({
             )}
           </View>
           {isTracked && (
-            <ProgressBar
-              label="Clips watched"
-              progress={watchedCount / clips.length}
-              color="success"
-            />
-          )}
-          {isTracked && (
-            <AppText variant="caption" color="textSecondary">
-              {hasPendingMarks
-                ? 'Waiting to sync. Your coaches see it when you’re online.'
-                : 'Your coaches can see which clips you’ve watched.'}
-            </AppText>
+            <>
+              <ProgressBar
+                label="Clips watched"
+                progress={watchedCount / clips.length}
+                color="success"
+              />
+              <AppText variant="caption" color="textSecondary">
+                {hasPendingMarks
+                  ? 'Waiting to sync. Your coaches see it when you’re online.'
+                  : 'Your coaches can see which clips you’ve watched.'}
+              </AppText>
+            </>
           )}
         </View>
         <Divider />
@@ -86,20 +87,22 @@ export function PlaylistOverview({
       {playlist.canEdit && onOpenWatched && (
         <TeamProgressRows playlistId={playlist.id} onPress={onOpenWatched} />
       )}
-      <RowGroup title="Clips">
-        {clips.slice(0, LISTED_CLIP_COUNT).map((clip, index) => (
-          <ClipRow
-            key={clip.id}
-            clip={clip}
-            index={index}
-            isWatched={isTracked ? watchedIds.has(clip.id) : undefined}
-            onPress={onPlay}
-          />
-        ))}
-        {clips.length > LISTED_CLIP_COUNT && (
-          <ListRow title={`All ${clips.length} clips`} onPress={() => onPlay()} />
-        )}
-      </RowGroup>
+      <Section title="Clips">
+        <RowGroup>
+          {clips.slice(0, LISTED_CLIP_COUNT).map((clip, index) => (
+            <ClipRow
+              key={clip.id}
+              clip={clip}
+              index={index}
+              isWatched={isTracked ? watchedIds.has(clip.id) : undefined}
+              onPress={onPlay}
+            />
+          ))}
+          {clips.length > LISTED_CLIP_COUNT && (
+            <ListRow title={`All ${clips.length} clips`} onPress={() => onPlay()} />
+          )}
+        </RowGroup>
+      </Section>
     </>
   );
 }

@@ -60,7 +60,7 @@ export function usePlaylistBuilder(
         return true;
       }
       if (clipIds.length >= LIMITS.playlistClipMaxCount) return false;
-      // A playlist is filed under the sport of the clip that it starts from.
+      // A playlist takes the sport of the first clip that is added.
       if (clipIds.length === 0) setSport(clip.sport);
       setClipIds([...clipIds, clip.id]);
       return true;

@@ -35,7 +35,9 @@ export function DownloadsScreen({ navigation }: RootScreenProps<'Downloads'>): R
       footer={
         size && (
           <Button
-            label="Remove all downloads"
+            label="Remove all"
+            accessibilityLabel="Remove all downloads"
+            icon="trash-outline"
             variant="secondary"
             onPress={() => setIsConfirming(true)}
           />

@@ -8,6 +8,8 @@ import { usePlaylistDownloads } from '@/hooks/playlists/use-playlist-downloads';
 import { PlaylistBuilderScreen } from '@/screens/playlists/playlist-builder-screen';
 
 import { createFakeApi } from '../../fakes/fake-api';
+import { addTeam } from '../../fakes/routes/teams';
+import { pressButton } from '../../support/actions';
 import { buildUser } from '../../support/builders';
 import { storeCutClip, storePlaylist } from '../../support/playlists';
 import { renderAppHook, renderScreen } from '../../support/render-screen';
@@ -51,6 +53,20 @@ describe('builder', () => {
 
     expect(await screen.findByText('Add at least one clip')).toBeOnTheScreen();
     expect(navigation.goBack).not.toHaveBeenCalled();
+  });
+
+  test('offers to share with a team of the playlist’s sport, not the current team', async () => {
+    const { api, user, playlist } = createPlaylist(['Press']);
+    addTeam(api.state, user, { name: 'A Wolves', sport: 'hockey' });
+    addTeam(api.state, user, { name: 'U14 Red', sport: playlist.sport });
+    await renderScreen(
+      <PlaylistBuilderScreen navigation={{}} route={{ params: { itemId: playlist.id } }} />,
+      { api, user },
+    );
+
+    await pressButton('Share');
+
+    expect(await screen.findByRole('radio', { name: /^U14 Red/ })).toBeChecked();
   });
 
   test('keeps unsaved changes as a draft when it closes', async () => {

@@ -3,6 +3,8 @@ import { Keyboard } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useAnimatedRef } from 'react-native-reanimated';
 
+import { Card } from '@/components/ui/card';
+import { isTeamCoach } from '@/domain/teams/roles';
 import { ItemDetailsFields } from '@/components/library/item-details-fields';
 import { ItemPickerSheet } from '@/components/library/item-picker-sheet';
 import { LeaveEditorMenu } from '@/components/library/leave-editor-menu';
@@ -11,7 +13,7 @@ import { ShareSheet } from '@/components/library/share-sheet';
 import { ClipOrderList } from '@/components/playlists/builder/clip-order-list';
 import { Button } from '@/components/ui/button';
 import { EmptyView } from '@/components/ui/empty-view';
-import { FieldError } from '@/components/ui/field';
+import { Field } from '@/components/ui/field';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { Screen } from '@/components/ui/screen';
 import { Sheet } from '@/components/ui/sheet';
@@ -38,14 +40,15 @@ export function PlaylistBuilderView({
   onClose,
 }: PlaylistBuilderViewProps): ReactElement {
   const showToast = useShowToast();
-  const teamId = useCurrentTeam()?.id;
+  const team = useCurrentTeam();
   const builder = usePlaylistBuilder(initialBody, itemEditor);
   const { form, clipIds } = builder;
   const playlistChildren = useItemChildren(itemEditor.itemId, clipIds);
   const scrollRef = useAnimatedRef<KeyboardAwareScrollViewRef>();
   const [openSheet, setOpenSheet] = useState<'clips' | 'details' | 'leave' | 'share' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
-  const lengthLabel = describeLength(playlistChildren.clips);
+  const isEmpty = clipIds.length === 0;
+  const lengthLabel = isEmpty ? undefined : describeLength(playlistChildren.clips);
   const addAction = {
     label: 'Add clips',
     icon: 'add',
@@ -53,7 +56,7 @@ export function PlaylistBuilderView({
   } as const;
 
   /** An invalid title takes the focus by itself. */
-  async function saveAndThen(onSuccess: () => void): Promise<void> {
+  async function savePlaylist(onSuccess: () => void): Promise<void> {
     const outcome = await builder.save();
     if (outcome === 'details') setOpenSheet('details');
     if (outcome !== 'title') Keyboard.dismiss();
@@ -61,7 +64,7 @@ export function PlaylistBuilderView({
   }
 
   function saveAndLeave(): void {
-    void saveAndThen(() => {
+    void savePlaylist(() => {
       showToast('Playlist saved');
       onSaved();
     });
@@ -85,7 +88,7 @@ export function PlaylistBuilderView({
       scrollRef={scrollRef}
       footer={
         <SaveFooter
-          onShare={() => void saveAndThen(() => setOpenSheet('share'))}
+          onShare={() => void savePlaylist(() => setOpenSheet('share'))}
           onSave={saveAndLeave}
         />
       }
@@ -97,18 +100,19 @@ export function PlaylistBuilderView({
         placeholder="Saturday’s game"
         returnKeyType="done"
       />
-      {clipIds.length === 0 ? (
-        <>
-          {form.formState.isSubmitted && <FieldError message="Add at least one clip" />}
-          <EmptyView
-            icon="albums-outline"
-            title="No clips yet"
-            message="Pick the clips, then drag them into the order they should play."
-            action={addAction}
-          />
-        </>
-      ) : (
-        <>
+      <Field
+        label="Clips"
+        error={form.formState.isSubmitted && isEmpty ? 'Add at least one clip' : undefined}
+      >
+        {isEmpty ? (
+          <Card isPadded={false}>
+            <EmptyView
+              title="No clips yet"
+              message="Pick the clips, then drag them into the order they should play."
+              action={addAction}
+            />
+          </Card>
+        ) : (
           <ClipOrderList
             clipIds={clipIds}
             playlistChildren={playlistChildren}
@@ -116,16 +120,16 @@ export function PlaylistBuilderView({
             onMove={builder.moveClip}
             onRemove={builder.removeClip}
           />
-          <Button {...addAction} variant="secondary" />
-        </>
-      )}
+        )}
+      </Field>
+      {!isEmpty && <Button {...addAction} variant="secondary" />}
       <ItemPickerSheet
         isOpen={openSheet === 'clips'}
         onClose={closeSheet}
         title="Add clips"
-        subtitle={clipIds.length > 0 ? lengthLabel : 'They play in the order you tap them'}
+        subtitle={lengthLabel ?? 'They play in the order you tap them'}
         filters={{ itemType: 'clip' }}
-        teamId={teamId}
+        teamId={team && isTeamCoach(team) ? team.id : undefined}
         selectedIds={clipIds}
         onPick={(clip) => {
           if (!builder.toggleClip(clip))
@@ -147,8 +151,7 @@ export function PlaylistBuilderView({
       </Sheet>
       <ShareSheet
         itemId={itemEditor.itemId}
-        teamId={teamId}
-        audience={itemEditor.isNew && teamId ? 'team' : undefined}
+        audience={itemEditor.isNew ? 'team' : undefined}
         isOpen={openSheet === 'share'}
         onClose={closeSheet}
         onDone={() => {

@@ -59,8 +59,8 @@ export function WatchedGrid({
           <SegmentedControl
             label="Players"
             options={[
-              { value: 'all', label: `All · ${team.players.length}` },
-              { value: 'unfinished', label: `Not finished · ${unfinishedPlayers.length}` },
+              { value: 'all', label: `All (${team.players.length})` },
+              { value: 'unfinished', label: `Not finished (${unfinishedPlayers.length})` },
             ]}
             value={filter}
             onChange={setFilter}

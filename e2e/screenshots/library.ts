@@ -46,8 +46,15 @@ test('item detail', async ({ openApp }) => {
 
   await page.goto(`/items/${findId('plan')}`);
   await page.getByRole('button', { name: 'Share', exact: true }).click();
-  await page.getByRole('radio', { name: /^Whole team/ }).click();
+  await page.getByRole('radio', { name: /^Whole team/ }).waitFor();
   await captureScreen(page, 'share');
+  await page.getByRole('button', { name: 'Stop sharing' }).click();
+  await captureScreen(page, 'share-stop');
+  await page.getByRole('radio', { name: /^Publish to Discover/ }).click();
+  await captureScreen(page, 'share-publish');
+  await goOffline(page);
+  await page.getByText('You’re offline').waitFor();
+  await captureScreen(page, 'share-offline');
 });
 
 test('team library', async ({ openApp }) => {
@@ -72,6 +79,9 @@ test('new coach', async ({ openApp }) => {
   await page.getByRole('button', { name: 'Choose what to share' }).click();
   await expect(getItemCard(page, 'Rondo, four against two')).toBeVisible();
   await captureScreen(page, 'picker');
+  await getItemCard(page, 'Rondo, four against two').click();
+  await page.getByRole('button', { name: 'Share with staff' }).waitFor();
+  await captureScreen(page, 'share-first');
 
   await shareItem(coach, item, team);
   await page.goto(`/items/${item.id}`);
@@ -95,6 +105,10 @@ test('unsynced work', async ({ openApp }) => {
   await tapDrawing(page, [0.4, 0.5], [0.6, 0.4]);
   await page.getByRole('button', { name: 'Close' }).click();
   await page.getByRole('button', { name: 'Keep as draft' }).click();
+
+  await getItemCard(page, 'Untitled').click();
+  await captureScreen(page, 'detail-draft');
+  await page.getByRole('button', { name: 'Back' }).click();
 
   await getItemCard(page, title).click();
   await page.getByRole('button', { name: 'Edit', exact: true }).click();

@@ -1,9 +1,10 @@
 import { type ReactElement, useState } from 'react';
 
+import { SheetFooter } from '@/components/ui/sheet-footer';
 import { Button } from '@/components/ui/button';
 import { ChipSelect } from '@/components/ui/chip-select';
 import { ErrorNotice } from '@/components/ui/error-notice';
-import { FieldError } from '@/components/ui/field';
+import { Field } from '@/components/ui/field';
 import { Notice } from '@/components/ui/notice';
 import { RowGroup } from '@/components/ui/row-group';
 import { SwitchRow } from '@/components/ui/switch-row';
@@ -71,46 +72,58 @@ export function PublishForm({
     return (
       <>
         <Notice tone="warning" title="This can’t be published" message={getCodeMessage(refusal)} />
-        <ErrorNotice error={changeShare.error} />
-        {unpublishButton}
+        {share && (
+          <SheetFooter>
+            <ErrorNotice error={changeShare.error} />
+            {unpublishButton}
+          </SheetFooter>
+        )}
       </>
     );
   }
   return (
     <>
+      <Notice icon="globe-outline" message={describePublishConsequences(sharing).join(' ')} />
       <ChipSelect
         label="Level"
         options={LEVEL_OPTIONS}
+        columnCount={3}
         value={level}
         onChange={setLevel}
         error={isSubmitted && !level ? 'Choose the level that this suits' : undefined}
       />
-      <Notice icon="globe-outline" message={describePublishConsequences(sharing).join(' ')} />
       {needsVideoConsent && (
-        <RowGroup>
-          <SwitchRow
-            title="Everyone in the video agreed"
-            subtitle="They, or their parent or guardian, said yes to publishing it."
-            value={hasVideoConsent}
-            onChange={setHasVideoConsent}
+        <Field
+          label="Video consent"
+          isLabelHidden
+          error={
+            isSubmitted && isConsentMissing ? getCodeMessage('video_consent_required') : undefined
+          }
+        >
+          <RowGroup>
+            <SwitchRow
+              title="Everyone in the video agreed"
+              subtitle="They, or their parent or guardian, said yes to publishing it."
+              value={hasVideoConsent}
+              onChange={setHasVideoConsent}
+            />
+          </RowGroup>
+        </Field>
+      )}
+      <SheetFooter>
+        <ErrorNotice error={changeShare.error} />
+        {hasChanges ? (
+          <Button
+            label={share ? 'Update in Discover' : 'Publish'}
+            isBusy={changeShare.isPending && !isUnpublishing}
+            isDisabled={changeShare.isPending}
+            onPress={publishItem}
           />
-        </RowGroup>
-      )}
-      {isSubmitted && isConsentMissing && (
-        <FieldError message={getCodeMessage('video_consent_required')} />
-      )}
-      <ErrorNotice error={changeShare.error} />
-      {hasChanges ? (
-        <Button
-          label={share ? 'Update in Discover' : 'Publish'}
-          isBusy={changeShare.isPending && !isUnpublishing}
-          isDisabled={changeShare.isPending}
-          onPress={publishItem}
-        />
-      ) : (
-        <Button label="Done" variant="secondary" onPress={onDone} />
-      )}
-      {unpublishButton}
+        ) : (
+          <Button label="Done" onPress={onDone} />
+        )}
+        {unpublishButton}
+      </SheetFooter>
     </>
   );
 }

@@ -7,7 +7,7 @@ import { RowGroup } from '@/components/ui/row-group';
 /** Shown instead of the items of a library that is still empty. */
 export function CreateActionList({ actions }: { actions: readonly MenuAction[] }): ReactElement {
   return (
-    <RowGroup title="Start something">
+    <RowGroup>
       {actions.map(({ label, ...rowProps }) => (
         <ListRow key={label} title={label} {...rowProps} />
       ))}

@@ -51,7 +51,7 @@ export function ItemBrowser({
         />
       )}
       <ItemCardList
-        // Each set of results starts at its top.
+        // Remounting resets the scroll offset for each set of results.
         key={JSON.stringify(filterState.filters)}
         {...listProps}
         list={list}

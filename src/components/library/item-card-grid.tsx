@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ItemCard } from '@/components/library/item-card';
 import { PICTURE_ASPECT_RATIO } from '@/components/library/item-picture';
@@ -11,12 +11,20 @@ import type { ItemSummary } from '@/contracts/api.gen';
 /** Half of the gap between two cards. */
 export const CELL_PADDING = SPACING.md / 2;
 
+/** In points at the default text size. Two narrower cards would cut most titles. */
+const MIN_TWO_COLUMN_WIDTH = 240;
+
+export function useCardColumnCount(): number {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < MIN_TWO_COLUMN_WIDTH ? 1 : 2;
+}
+
 interface ItemCardGridProps {
   items: readonly ItemSummary[];
   onOpenItem: (item: ItemSummary) => void;
 }
 
-/** Two columns of a few cards inside a scrolling screen. A long list belongs in ItemCardList. */
+/** A few cards inside a scrolling screen. A long list belongs in ItemCardList. */
 export function ItemCardGrid({ items, onOpenItem }: ItemCardGridProps): ReactElement {
   return (
     <View style={styles.grid}>
@@ -50,12 +58,13 @@ export function ItemGridSkeleton({ cardCount = 6 }: { cardCount?: number }): Rea
 }
 
 function GridCell({ children }: { children: ReactNode }): ReactElement {
-  return <View style={styles.cell}>{children}</View>;
+  const columnCount = useCardColumnCount();
+  return <View style={[styles.cell, { width: `${100 / columnCount}%` }]}>{children}</View>;
 }
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -CELL_PADDING },
-  cell: { width: '50%', padding: CELL_PADDING },
+  cell: { padding: CELL_PADDING },
   skeletonPicture: { aspectRatio: PICTURE_ASPECT_RATIO },
   skeletonTexts: { gap: SPACING.sm, padding: SPACING.md },
 });

@@ -3,14 +3,18 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 
 import { type CardBadge, ItemCard } from '@/components/library/item-card';
-import { CELL_PADDING, ItemGridSkeleton } from '@/components/library/item-card-grid';
+import {
+  CELL_PADDING,
+  ItemGridSkeleton,
+  useCardColumnCount,
+} from '@/components/library/item-card-grid';
 import { QueryView } from '@/components/ui/query-view';
 import { SCREEN_GUTTER, SPACING } from '@/constants/theme';
 import type { ItemSummary } from '@/contracts/api.gen';
 import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
 import type { PagedList } from '@/types/query-state';
 
-/** New and edited items arrive at the top, where they should be seen. */
+/** Keeping the visible position would hide new and edited items, which are inserted first. */
 const VISIBLE_POSITION = { disabled: true };
 
 interface ItemCardListProps<Summary> {
@@ -22,7 +26,7 @@ interface ItemCardListProps<Summary> {
   selectedIds?: readonly string[];
 }
 
-/** A virtualised two-column list of cards with its loading, error and empty states. */
+/** A virtualised grid of cards with its loading, error and empty states. */
 export function ItemCardList<Summary extends ItemSummary>({
   list,
   onPressItem,
@@ -32,6 +36,7 @@ export function ItemCardList<Summary extends ItemSummary>({
   selectedIds,
 }: ItemCardListProps<Summary>): ReactElement {
   const refreshProps = usePullToRefresh(list.refetch);
+  const columnCount = useCardColumnCount();
   const skeleton = (
     <View style={styles.skeleton}>
       <ItemGridSkeleton />
@@ -47,6 +52,7 @@ export function ItemCardList<Summary extends ItemSummary>({
           footnote={getFootnote?.(item)}
           badge={getBadge?.(item)}
           isSelected={selectedIds?.includes(item.id)}
+          hasFixedHeight={columnCount > 1}
         />
       </View>
     );
@@ -63,7 +69,7 @@ export function ItemCardList<Summary extends ItemSummary>({
           <FlashList
             {...refreshProps}
             data={items}
-            numColumns={2}
+            numColumns={columnCount}
             renderItem={renderItem}
             keyExtractor={(item) => item.id}
             getItemType={(item) => item.itemType}

@@ -1,13 +1,14 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useTheme } from '@/context/theme-context';
 import { ItemPicture } from '@/components/library/item-picture';
 import { AppText, MAX_FONT_SCALE } from '@/components/ui/app-text';
 import { Badge } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
 import { Icon, type IconName } from '@/components/ui/icon';
 import type { Tone } from '@/components/ui/tone';
-import { SPACING, TYPOGRAPHY } from '@/constants/theme';
+import { RADIUS, SPACING, TYPOGRAPHY } from '@/constants/theme';
 import type { ItemSummary } from '@/contracts/api.gen';
 import { describeItem } from '@/domain/library/item-labels';
 import type { SyncStatus } from '@/domain/library/local-edit';
@@ -42,6 +43,8 @@ interface ItemCardProps<Summary> {
   /** Shown on the picture, instead of the sync status. */
   badge?: CardBadge;
   isSelected?: boolean;
+  /** Reserves both title lines: FlashList's grid overlaps rows of uneven cards. */
+  hasFixedHeight?: boolean;
 }
 
 function PictureCard<Summary extends ItemSummary>({
@@ -50,12 +53,13 @@ function PictureCard<Summary extends ItemSummary>({
   footnote,
   badge: givenBadge,
   isSelected,
+  hasFixedHeight,
 }: ItemCardProps<Summary>): ReactElement {
+  const { colors } = useTheme();
   const status = useLocalState(item.id)?.status;
   const badge = givenBadge ?? (status && SYNC_BADGES[status]);
   const description = describeItem(item);
   const captions = footnote ? [description, footnote] : [description];
-  // Cards are equally tall whatever their title: FlashList's grid overlaps rows of uneven cards.
   const textHeight =
     (TITLE_LINE_COUNT * TITLE_LINE_HEIGHT + captions.length * TYPOGRAPHY.caption.lineHeight) *
     Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
@@ -66,17 +70,19 @@ function PictureCard<Summary extends ItemSummary>({
       isPadded={false}
       label={label.filter(Boolean).join(', ')}
       onPress={() => onPress(item)}
-      style={styles.card}
+      style={[styles.card, isSelected && { borderColor: colors.success }]}
     >
       <ItemPicture item={item} />
       {badge && <Badge {...badge} style={styles.badge} />}
-      <View style={[styles.texts, { minHeight: textHeight }]}>
-        <View style={styles.titleRow}>
-          <AppText variant="bodyStrong" numberOfLines={TITLE_LINE_COUNT} style={styles.title}>
-            {item.title}
-          </AppText>
-          {isSelected && <Icon name="checkmark-circle" size={TITLE_LINE_HEIGHT} color="success" />}
+      {isSelected && (
+        <View style={[styles.check, { backgroundColor: colors.card }]}>
+          <Icon name="checkmark-circle" size={28} color="success" />
         </View>
+      )}
+      <View style={[styles.texts, hasFixedHeight && { minHeight: textHeight }]}>
+        <AppText variant="bodyStrong" numberOfLines={TITLE_LINE_COUNT} style={styles.title}>
+          {item.title}
+        </AppText>
         {captions.map((line, index) => (
           <AppText key={index} variant="caption" color="textSecondary" isTabular numberOfLines={1}>
             {line}
@@ -93,7 +99,7 @@ export const ItemCard = memo(PictureCard) as typeof PictureCard;
 const styles = StyleSheet.create({
   card: { flexGrow: 1 },
   badge: { position: 'absolute', top: SPACING.sm, left: SPACING.sm, maxWidth: '90%' },
-  texts: { marginHorizontal: SPACING.md, marginVertical: SPACING.sm },
-  titleRow: { flexDirection: 'row', gap: SPACING.xs },
-  title: { flex: 1, lineHeight: TITLE_LINE_HEIGHT },
+  check: { position: 'absolute', top: SPACING.sm, right: SPACING.sm, borderRadius: RADIUS.pill },
+  texts: { flexGrow: 1, marginHorizontal: SPACING.md, marginVertical: SPACING.sm },
+  title: { flexGrow: 1, lineHeight: TITLE_LINE_HEIGHT },
 });

@@ -1,30 +1,24 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen, type ScreenProps } from '@/components/ui/screen';
 import { Skeleton } from '@/components/ui/skeleton';
-import { SPORT_LABELS } from '@/constants/teams';
-import { RADIUS } from '@/constants/theme';
+import { RADIUS, SPACING } from '@/constants/theme';
 import type { Item } from '@/contracts/api.gen';
-import { CATEGORY_LABELS, getCategory } from '@/domain/library/item-labels';
+import { describeSportCategory } from '@/domain/library/item-labels';
 import type { QueryState } from '@/types/query-state';
-
-/** The top bar's two buttons, with their gutters and gaps. */
-const BAR_CONTROLS_WIDTH = 144;
-/** An average over titles, in the top bar's font. */
-const TITLE_CHARACTER_WIDTH = 12;
 
 interface ItemDetailFrameProps<Data> extends Pick<ScreenProps, 'onBack' | 'action' | 'footer'> {
   query: QueryState<Data>;
-  /** The title while there is no item. */
+  /** The top bar's text while there is no item. */
   fallbackTitle: string;
   unavailableMessage?: string;
   children: (item: Data) => ReactNode;
 }
 
-/** The screen around one item: its title, and its loading and error states. */
+/** The screen around one item. Its title is part of the content, where any length can wrap. */
 export function ItemDetailFrame<Data extends Item>({
   query,
   fallbackTitle,
@@ -33,18 +27,11 @@ export function ItemDetailFrame<Data extends Item>({
   ...screenProps
 }: ItemDetailFrameProps<Data>): ReactElement {
   const { data: item } = query;
-  const categoryLabel = item ? CATEGORY_LABELS[getCategory(item)].singular : fallbackTitle;
-  const { width, fontScale } = useWindowDimensions();
-  // The top bar has one line. A longer title is shown in full above the content instead.
-  const maxTitleLength = (width - BAR_CONTROLS_WIDTH) / (TITLE_CHARACTER_WIDTH * fontScale);
-  const isTitleInBar = item !== undefined && item.title.length <= maxTitleLength;
-  const subtitleParts = [isTitleInBar && categoryLabel, item && SPORT_LABELS[item.sport]];
-
   return (
     <Screen
       {...screenProps}
-      title={isTitleInBar ? item.title : categoryLabel}
-      subtitle={subtitleParts.filter(Boolean).join(' · ')}
+      title={item ? describeSportCategory(item) : fallbackTitle}
+      titleVariant="bodyStrong"
     >
       <QueryView
         query={query}
@@ -53,11 +40,9 @@ export function ItemDetailFrame<Data extends Item>({
       >
         {(loadedItem) => (
           <>
-            {!isTitleInBar && (
-              <AppText role="heading" variant="heading">
-                {loadedItem.title}
-              </AppText>
-            )}
+            <AppText role="heading" variant="title" style={styles.title}>
+              {loadedItem.title}
+            </AppText>
             {children(loadedItem)}
           </>
         )}
@@ -69,8 +54,11 @@ export function ItemDetailFrame<Data extends Item>({
 function DetailSkeleton(): ReactElement {
   return (
     <>
+      <Skeleton width="60%" height={24} />
       <Skeleton height={320} radius={RADIUS.card} />
       <Skeleton height={96} radius={RADIUS.card} />
     </>
   );
 }
+
+const styles = StyleSheet.create({ title: { marginVertical: -SPACING.xs } });

@@ -1,17 +1,16 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
+import { DiscardEditsSheet } from '@/components/library/discard-edits-sheet';
 import { ReportSheet } from '@/components/moderation/report-sheet';
 import { ActionMenu } from '@/components/ui/action-menu';
-import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { IconButton } from '@/components/ui/icon-button';
-import { useServices } from '@/context/services-context';
 import { useShowToast } from '@/context/toast-context';
 import type { Item } from '@/contracts/api.gen';
-import type { LocalState } from '@/domain/library/local-edit';
+import { canDiscardEdits, isOnServer, type LocalState } from '@/domain/library/local-edit';
 import { useCurrentUser } from '@/hooks/account/use-current-user';
 import { useDeleteItem, useDuplicateItem } from '@/hooks/library/use-item-mutations';
 import { useShowError } from '@/hooks/use-show-error';
-import { getErrorMessage } from '@/services/api/error-messages';
+import { MutationConfirmSheet } from '@/components/ui/mutation-confirm-sheet';
 
 const DELETE_CONSEQUENCES: Record<Item['itemType'], string> = {
   drawing: 'Plans that use it will show “Drill removed”.',
@@ -41,14 +40,12 @@ export function ItemMenu({
   const showError = useShowError();
   const isOwner = useCurrentUser().id === item.ownerId;
   const duplicateItem = useDuplicateItem(item.id);
-  const deleteItem = useDeleteItem(item.id);
+  const deleteItem = useDeleteItem(item.id, () => {
+    showToast(`Deleted “${item.title}”`);
+    onRemoved();
+  });
   const [openSheet, setOpenSheet] = useState<'menu' | 'discard' | 'report' | 'delete' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
-  const isOnServer = localState?.edit.baseUpdatedAt !== null;
-  const canDiscard =
-    localState?.status === 'draft'
-      ? isOnServer || localState.write !== undefined
-      : localState !== undefined && isOnServer;
 
   function createCopy(): void {
     duplicateItem.mutate(undefined, {
@@ -58,13 +55,6 @@ export function ItemMenu({
       },
       onError: showError,
     });
-  }
-
-  async function confirmDelete(): Promise<void> {
-    // `mutate` would skip its callbacks: deleting the item unmounts this menu.
-    await deleteItem.mutateAsync();
-    showToast(`Deleted “${item.title}”`);
-    onRemoved();
   }
 
   return (
@@ -81,8 +71,12 @@ export function ItemMenu({
         title={item.title}
         actions={[
           !localState && { label: 'Duplicate', icon: 'copy-outline', onPress: createCopy },
-          isOnServer && { label: 'Version history', icon: 'time-outline', onPress: onOpenHistory },
-          canDiscard && {
+          isOnServer(localState) && {
+            label: 'Version history',
+            icon: 'time-outline',
+            onPress: onOpenHistory,
+          },
+          canDiscardEdits(localState) && {
             label: 'Discard changes',
             icon: 'arrow-undo-outline',
             onPress: () => setOpenSheet('discard'),
@@ -108,54 +102,25 @@ export function ItemMenu({
         onClose={closeSheet}
         onReported={onRemoved}
       />
-      <DiscardLocalEditsSheet
+      <DiscardEditsSheet
         item={item}
         localState={localState}
         isOpen={openSheet === 'discard'}
         onClose={closeSheet}
       />
-      <ConfirmSheet
+      <MutationConfirmSheet
         isOpen={openSheet === 'delete'}
         onClose={closeSheet}
         title={`Delete “${item.title}”?`}
         message={
-          isOnServer
+          isOnServer(localState)
             ? `Nobody you shared it with will see it any more. ${DELETE_CONSEQUENCES[item.itemType]} This can’t be undone.`
             : 'It exists only on this phone. This can’t be undone.'
         }
         confirmLabel="Delete"
-        isBusy={deleteItem.isPending}
-        error={deleteItem.error ? getErrorMessage(deleteItem.error) : undefined}
-        onConfirm={() => void confirmDelete().catch(() => undefined)}
+        mutation={deleteItem}
+        variables={undefined}
       />
     </>
-  );
-}
-
-type DiscardLocalEditsSheetProps = Pick<ItemMenuProps, 'item' | 'localState'> & {
-  isOpen: boolean;
-  onClose: () => void;
-};
-
-function DiscardLocalEditsSheet({
-  item,
-  localState,
-  isOpen,
-  onClose,
-}: DiscardLocalEditsSheetProps): ReactNode {
-  const { drafts } = useServices();
-  const discard = localState?.status === 'draft' ? drafts.discardDraft : drafts.discardAll;
-  return (
-    <ConfirmSheet
-      isOpen={isOpen}
-      onClose={onClose}
-      title="Discard your changes?"
-      message={`“${item.title}” goes back to how it was before. This can’t be undone.`}
-      confirmLabel="Discard changes"
-      onConfirm={() => {
-        onClose();
-        void discard(item.id);
-      }}
-    />
   );
 }

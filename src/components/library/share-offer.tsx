@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { ShareSheet } from '@/components/library/share-sheet';
 import { Notice } from '@/components/ui/notice';

@@ -6,7 +6,7 @@ import { QueryView } from '@/components/ui/query-view';
 import { Sheet } from '@/components/ui/sheet';
 import { SkeletonRows } from '@/components/ui/skeleton';
 import type { Item } from '@/contracts/api.gen';
-import type { LocalState } from '@/domain/library/local-edit';
+import { isOnServer, type QueuedWrite } from '@/domain/library/local-edit';
 import type { TeamAudience } from '@/domain/library/share-consequences';
 import { useItem } from '@/hooks/library/use-item';
 import { useItemSharing } from '@/hooks/library/use-item-sharing';
@@ -14,7 +14,7 @@ import { useIsOnline } from '@/hooks/use-is-online';
 
 interface ShareSheetProps {
   itemId: string;
-  /** The team to select first. Defaults to the current team. */
+  /** The team to select first. Defaults to a team of the item's sport. */
   teamId?: string;
   /** The audience to select first. Defaults to the current one, or else to staff. */
   audience?: TeamAudience;
@@ -48,7 +48,7 @@ function ShareContent({ itemId, ...formProps }: ContentProps): ReactElement {
       />
     );
   }
-  if (query.localState?.edit.baseUpdatedAt === null) return <UnsyncedView {...query.localState} />;
+  if (!isOnServer(query.localState)) return <UnsyncedView write={query.localState?.write} />;
   return (
     <QueryView query={query} skeleton={<SkeletonRows rowCount={3} />}>
       {(item) => <ShareOptions item={item} {...formProps} />}
@@ -56,7 +56,7 @@ function ShareContent({ itemId, ...formProps }: ContentProps): ReactElement {
   );
 }
 
-function UnsyncedView({ write }: LocalState): ReactElement {
+function UnsyncedView({ write }: { write: QueuedWrite | undefined }): ReactElement {
   return write && !write.refusal ? (
     <EmptyView
       icon="cloud-upload-outline"

@@ -1,16 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { ItemPicture, PICTURE_ASPECT_RATIO } from '@/components/library/item-picture';
+import { ItemThumbnail } from '@/components/library/item-picture';
 import { ListRow } from '@/components/ui/list-row';
-import { Skeleton } from '@/components/ui/skeleton';
-import { RADIUS } from '@/constants/theme';
 import type { Item, Revision } from '@/contracts/api.gen';
 import { describeItem, formatEditTime } from '@/domain/library/item-labels';
 import { summarizeItem } from '@/domain/library/item-summary';
 import { useRevisionItem } from '@/hooks/library/use-item-history';
-
-const PICTURE_WIDTH = 72;
 
 interface VersionRowProps {
   title: string;
@@ -27,15 +22,7 @@ export function VersionRow({ title, version, details, onPress }: VersionRowProps
     <ListRow
       title={title}
       subtitle={summary ? `${details}\n${describeItem(summary)}` : details}
-      leading={
-        <View style={styles.picture}>
-          {summary ? (
-            <ItemPicture item={summary} />
-          ) : (
-            <Skeleton height={PICTURE_WIDTH / PICTURE_ASPECT_RATIO} />
-          )}
-        </View>
-      }
+      leading={<ItemThumbnail item={summary} />}
       onPress={onPress}
     />
   );
@@ -54,12 +41,8 @@ export function RevisionRow({ item, revision, onPress }: RevisionRowProps): Reac
     <VersionRow
       title={formatEditTime(revision.editedAt)}
       version={version}
-      details={revision.title === item.title ? editorName : `${revision.title} · ${editorName}`}
+      details={revision.title === item.title ? editorName : `${editorName}\n“${revision.title}”`}
       onPress={onPress}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  picture: { width: PICTURE_WIDTH, overflow: 'hidden', borderRadius: RADIUS.small },
-});

@@ -2,6 +2,7 @@ import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/ui/app-text';
 import { SurfaceArt } from '@/components/drawing/surface-art';
 import { Icon } from '@/components/ui/icon';
 import { RADIUS } from '@/constants/theme';
@@ -20,8 +21,13 @@ export function VideoPicture({ item }: { item: ClipSummary | PlaylistSummary }):
       {source && (
         <Image source={source} recyclingKey={source.cacheKey} style={StyleSheet.absoluteFill} />
       )}
-      <View style={styles.symbol}>
-        <Icon name={item.itemType === 'clip' ? 'play' : 'albums'} size={18} color="onScrim" />
+      <View style={item.itemType === 'clip' ? styles.symbol : styles.band}>
+        <Icon name="play" size={18} color="onScrim" />
+        {item.itemType === 'playlist' && (
+          <AppText variant="smallStrong" color="onScrim" isTabular allowFontScaling={false}>
+            {item.clipCount}
+          </AppText>
+        )}
       </View>
     </View>
   );
@@ -29,6 +35,14 @@ export function VideoPicture({ item }: { item: ClipSummary | PlaylistSummary }):
 
 const useStyles = createThemedStyles(({ colors }) => ({
   picture: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  band: {
+    flex: 1,
+    alignItems: 'center',
+    alignSelf: 'flex-end',
+    justifyContent: 'center',
+    minWidth: '32%',
+    backgroundColor: colors.scrim,
+  },
   symbol: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,6 +1,7 @@
 import { format } from 'date-fns/format';
 import { isThisYear } from 'date-fns/isThisYear';
 
+import { SPORT_LABELS } from '@/constants/teams';
 import type { DrawingKind, Item, ItemSummary } from '@/contracts/api.gen';
 import { formatCount } from '@/domain/format-count';
 import { formatDuration } from '@/domain/format-time';
@@ -38,6 +39,11 @@ function describeSize(item: ItemSummary): string {
 /** For example "Drill · 2 frames". */
 export function describeItem(item: ItemSummary): string {
   return `${CATEGORY_LABELS[getCategory(item)].singular} · ${describeSize(item)}`;
+}
+
+/** For example "Soccer drill". */
+export function describeSportCategory(item: Item): string {
+  return `${SPORT_LABELS[item.sport]} ${getCategory(item)}`;
 }
 
 export function formatEditTime(editedAt: string): string {

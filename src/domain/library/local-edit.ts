@@ -37,6 +37,7 @@ export interface LocalState {
   /** The newest local version: the draft when there is one, otherwise the queued write. */
   edit: LocalEdit;
   status: SyncStatus;
+  draft: LocalEdit | undefined;
   write: QueuedWrite | undefined;
 }
 
@@ -46,13 +47,26 @@ export function getLocalState(
 ): LocalState | undefined {
   const edit = draft ?? write;
   if (!edit) return undefined;
-  if (write?.refusal) return { edit, write, status: 'refused' };
-  return { edit, write, status: draft ? 'draft' : 'queued' };
+  if (write?.refusal) return { edit, draft, write, status: 'refused' };
+  return { edit, draft, write, status: draft ? 'draft' : 'queued' };
+}
+
+/** False for a new item until its first write is stored. */
+export function isOnServer(localState: LocalState | undefined): boolean {
+  return localState?.edit.baseUpdatedAt !== null;
+}
+
+/** True when the local edits replace an earlier save, to which discarding them returns. */
+export function canDiscardEdits(localState: LocalState | undefined): boolean {
+  if (!localState) return false;
+  return (
+    isOnServer(localState) || (localState.status === 'draft' && localState.write !== undefined)
+  );
 }
 
 /** True for a draft of a new item that was never saved, so nothing may refer to it yet. */
-export function isUnsavedNewItem({ edit, write }: LocalState): boolean {
-  return !write && edit.baseUpdatedAt === null;
+export function isUnsavedNewItem(localState: LocalState | undefined): boolean {
+  return !isOnServer(localState) && !localState?.write;
 }
 
 /** True when the item was deleted or may no longer be edited, so only a copy can keep the edit. */

@@ -8,11 +8,20 @@ export function getTeamAudience({ share }: TeamSharing): TeamAudience {
   return share.audience === 'staff' ? 'staff' : 'team';
 }
 
+/** Who `audience` reaches in `team`, in a few words. */
+export function describeAudience(
+  { coachCount, playerCount }: TeamSharing,
+  audience: 'staff' | 'team',
+): string {
+  if (audience === 'staff') return coachCount === 1 ? 'Only you so far' : `${coachCount} coaches`;
+  return playerCount === 0 ? 'No players yet' : `Staff and ${formatCount(playerCount, 'player')}`;
+}
+
 export function listTitles(items: { title: string | null }[]): string {
   return items.map(({ title }) => (title ? `“${title}”` : 'a private item')).join(', ');
 }
 
-/** For example " and its 2 drills and 1 clip". */
+/** For example ", with its 2 drills and 1 clip". */
 function describeIncluded(children: SharedChild[]): string {
   const clipCount = children.filter(({ itemType }) => itemType === 'clip').length;
   const drillCount = children.length - clipCount;
@@ -45,7 +54,7 @@ export function describeShareConsequences(team: TeamSharing, audience: TeamAudie
       hiddenSentence,
     ],
     none: [
-      `This leaves the library of ${teamName}.`,
+      `${teamName} will no longer have this in its library.`,
       parents.length > 0 && `Anyone who can open ${listTitles(parents)} can still see it there.`,
     ],
   };

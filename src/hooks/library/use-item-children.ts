@@ -1,6 +1,7 @@
 import { useQueries, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
+import { isOnServer } from '@/domain/library/local-edit';
 import { useServices } from '@/context/services-context';
 import type { Item, ItemChild } from '@/contracts/api.gen';
 import { getEmbeddedChildren } from '@/domain/library/item-body';
@@ -42,7 +43,7 @@ export function useItemChildren(parentId: string, childIds: readonly string[]): 
       ids: distinctIds,
       embeddedChildren,
       missingIds: distinctIds.filter(
-        (id) => !embeddedChildren.has(id) && localStates.get(id)?.edit.baseUpdatedAt !== null,
+        (id) => !embeddedChildren.has(id) && isOnServer(localStates.get(id)),
       ),
     };
   }, [idList, parent, localStates]);

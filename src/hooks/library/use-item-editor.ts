@@ -3,11 +3,10 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import { useDebouncedCallback } from 'use-debounce';
 
 import { useAdapters, useServices } from '@/context/services-context';
-import { useShowToast } from '@/context/toast-context';
 import type { ItemBody, ItemType } from '@/contracts/api.gen';
 import { type BodyOf, isSameBody, toItemBody } from '@/domain/library/item-body';
 import { useLocalState } from '@/hooks/library/use-local-states';
-import { getErrorMessage } from '@/services/api/error-messages';
+import { useShowError } from '@/hooks/use-show-error';
 import { createItemQuery } from '@/services/library/item-queries';
 import type { QueryState } from '@/types/query-state';
 
@@ -26,17 +25,15 @@ export interface ItemEditor<Body> {
   /** `data` is the body to start from. It does not change while the editor is open. */
   query: QueryState<Body>;
   hasDraft: boolean;
-  /** Why the last autosave or save failed. A toast has already said so. */
-  errorMessage: string | null;
   /** Reports the current body, for autosave. Stable, and causes no render. */
   update: (body: Body) => void;
-  /** Queues the write, also offline. Resolves to false when the edit could not be stored. */
+  /** Queues the write, also offline. Shows a toast and resolves to false when storing fails. */
   save: (body: Body) => Promise<boolean>;
   /** Drops the changes made since the last save. The caller then closes the editor. */
   discardDraft: () => Promise<void>;
 }
 
-interface StartingPoint {
+interface InitialState {
   body: ItemBody;
   baseUpdatedAt: string | null;
   isDraft: boolean;
@@ -47,17 +44,16 @@ export function useItemEditor<Type extends ItemType>(
 ): ItemEditor<BodyOf<Type>> {
   const { api, drafts, session } = useServices();
   const { createUuid } = useAdapters();
-  const showToast = useShowToast();
+  const showError = useShowError();
   const [{ itemId, isNew }] = useState(() => ({
     itemId: options.itemId ?? createUuid(),
     isNew: options.itemId === undefined,
   }));
   const localState = useLocalState(itemId);
-  const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
-  const [start, setStart] = useState<StartingPoint | undefined>(() => {
+  const [initial, setInitial] = useState<InitialState | undefined>(() => {
     if (isNew) return { body: options.createBody(), baseUpdatedAt: null, isDraft: false };
-    return localState && { ...localState.edit, isDraft: localState.edit !== localState.write };
+    return localState && { ...localState.edit, isDraft: localState.draft !== undefined };
   });
   const {
     data: stored,
@@ -66,34 +62,21 @@ export function useItemEditor<Type extends ItemType>(
     refetch,
   } = useQuery({
     ...createItemQuery(api, itemId),
-    enabled: !start,
+    enabled: !initial,
   });
-  if (!start && stored) {
-    setStart({ body: toItemBody(stored), baseUpdatedAt: stored.updatedAt, isDraft: false });
+  if (!initial && stored) {
+    setInitial({ body: toItemBody(stored), baseUpdatedAt: stored.updatedAt, isDraft: false });
   }
 
-  const baseUpdatedAt = start?.baseUpdatedAt ?? null;
+  const baseUpdatedAt = initial?.baseUpdatedAt ?? null;
   const lastSavedBody = useRef<ItemBody>(undefined);
-
-  const reportOutcome = useCallback(
-    async (operation: Promise<void>): Promise<boolean> => {
-      const message = await operation.then(() => null, getErrorMessage);
-      setErrorMessage(message);
-      if (message) showToast(message, { tone: 'error' });
-      return message === null;
-    },
-    [showToast],
-  );
 
   const autosave = useDebouncedCallback(
     (body: ItemBody) => {
-      const savedBody = lastSavedBody.current ?? (start?.isDraft ? undefined : start?.body);
+      const savedBody = lastSavedBody.current ?? (initial?.isDraft ? undefined : initial?.body);
       const isUnchanged = savedBody !== undefined && isSameBody(body, savedBody);
-      void reportOutcome(
-        isUnchanged
-          ? drafts.discardDraft(itemId)
-          : drafts.saveDraft({ id: itemId, body, baseUpdatedAt }),
-      );
+      if (isUnchanged) drafts.discardDraft(itemId).catch(showError);
+      else drafts.saveDraft({ id: itemId, body, baseUpdatedAt }).catch(showError);
     },
     AUTOSAVE_INTERVAL_MS,
     { maxWait: AUTOSAVE_INTERVAL_MS },
@@ -121,27 +104,33 @@ export function useItemEditor<Type extends ItemType>(
     };
   }, [autosave, session]);
 
-  if (start && start.body.itemType !== options.itemType) {
-    throw new Error(`Item ${itemId} has type ${start.body.itemType}, expected ${options.itemType}`);
+  if (initial && initial.body.itemType !== options.itemType) {
+    throw new Error(
+      `Item ${itemId} has type ${initial.body.itemType}, expected ${options.itemType}`,
+    );
   }
 
   return {
     itemId,
     isNew,
-    errorMessage,
     query: {
-      data: start?.body as BodyOf<Type> | undefined,
-      error: start ? null : error,
+      data: initial?.body as BodyOf<Type> | undefined,
+      error: initial ? null : error,
       fetchStatus,
       refetch,
     },
-    hasDraft: localState !== undefined && localState.edit !== localState.write,
+    hasDraft: localState?.draft !== undefined,
     update,
     async save(body) {
       autosave.cancel();
-      const isSaved = await reportOutcome(drafts.queueWrite({ id: itemId, body, baseUpdatedAt }));
-      if (isSaved) lastSavedBody.current = body;
-      return isSaved;
+      try {
+        await drafts.queueWrite({ id: itemId, body, baseUpdatedAt });
+      } catch (saveError) {
+        showError(saveError as Error);
+        return false;
+      }
+      lastSavedBody.current = body;
+      return true;
     },
     async discardDraft() {
       autosave.cancel();

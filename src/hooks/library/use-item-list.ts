@@ -21,7 +21,7 @@ export interface ItemListOptions {
 
 const NO_FILTERS: ItemFilters = {};
 
-/** Either list may reach further back than the other. `preferred` wins for an item in both. */
+/** Either list may hold more pages than the other. `preferred` wins for an item in both. */
 function mergeSummaries(
   preferred: ItemSummary[] | undefined,
   others: ItemSummary[] | undefined,

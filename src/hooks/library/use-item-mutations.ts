@@ -1,5 +1,6 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
+import { isOnServer } from '@/domain/library/local-edit';
 import { useServices } from '@/context/services-context';
 import type { Item } from '@/contracts/api.gen';
 import { useLocalState } from '@/hooks/library/use-local-states';
@@ -16,10 +17,16 @@ export function useDuplicateItem(itemId: string): UseMutationResult<Item, Error,
   });
 }
 
-/** Deletes the item and its local edits. An item that never synced needs no connection. */
-export function useDeleteItem(itemId: string): UseMutationResult<void, Error, void> {
+/**
+ * Deletes the item and its local edits. An item that never synced needs no connection.
+ * `onDeleted` runs even when the deletion has unmounted the caller.
+ */
+export function useDeleteItem(
+  itemId: string,
+  onDeleted?: () => void,
+): UseMutationResult<void, Error, void> {
   const { api, drafts, queryClient } = useServices();
-  const isLocalOnly = useLocalState(itemId)?.edit.baseUpdatedAt === null;
+  const localState = useLocalState(itemId);
 
   async function deleteOnServer(): Promise<void> {
     try {
@@ -31,10 +38,11 @@ export function useDeleteItem(itemId: string): UseMutationResult<void, Error, vo
 
   return useMutation({
     async mutationFn() {
-      if (!isLocalOnly) await deleteOnServer();
+      if (isOnServer(localState)) await deleteOnServer();
       removeItemFromLists(queryClient, itemId);
       await drafts.discardAll(itemId);
       invalidateItems(queryClient);
     },
+    onSuccess: onDeleted,
   });
 }

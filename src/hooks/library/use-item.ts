@@ -4,7 +4,7 @@ import { useEffect, useMemo } from 'react';
 import { useServices } from '@/context/services-context';
 import type { Item } from '@/contracts/api.gen';
 import { getChildIds } from '@/domain/library/item-body';
-import type { LocalState } from '@/domain/library/local-edit';
+import { isOnServer, type LocalState } from '@/domain/library/local-edit';
 import { attachChildren, buildLocalItem } from '@/domain/library/local-item';
 import { useCurrentUser } from '@/hooks/account/use-current-user';
 import { useItemChildren } from '@/hooks/library/use-item-children';
@@ -31,7 +31,7 @@ export function useItem(itemId: string): ItemQuery {
     refetch,
   } = useQuery({
     ...createItemQuery(api, itemId),
-    enabled: edit?.baseUpdatedAt !== null,
+    enabled: isOnServer(localState),
   });
 
   const item = useMemo(

@@ -97,7 +97,7 @@ export function ItemDetailScreen({
           )}
           {loadedItem.itemType === 'clip' &&
             loadedItem.canEdit &&
-            !(localState && isUnsavedNewItem(localState)) && (
+            !isUnsavedNewItem(localState) && (
               <AddToPlaylistButton
                 clip={loadedItem}
                 onOpenPlaylist={openItem}

@@ -33,32 +33,32 @@ export function useItemNavigation(): ItemNavigation {
     createActions: [
       {
         label: 'Drill',
-        subtitle: 'Draw an exercise, frame by frame',
+        subtitle: 'Draw an exercise',
         icon: 'brush-outline',
         onPress: () => navigation.navigate('DrawingEditor', { kind: 'drill', sport }),
       },
       {
         label: 'System',
-        subtitle: 'Draw how the team plays together',
+        subtitle: 'Draw how the team plays',
         icon: 'git-network-outline',
         onPress: () => navigation.navigate('DrawingEditor', { kind: 'system', sport }),
       },
       {
         label: 'Practice plan',
-        subtitle: 'Timed blocks with drills and notes',
+        subtitle: 'Timed blocks with drills',
         icon: 'clipboard-outline',
         onPress: () => navigation.navigate('PlanBuilder', { sport }),
       },
       {
         label: 'Video clip',
-        subtitle: 'Import a game or practice and cut it',
+        subtitle: 'Cut from a game or practice',
         icon: 'film-outline',
         onPress: () => navigation.navigate('Videos'),
       },
       {
         label: 'Playlist',
-        subtitle: 'Clips in order, for players to watch',
-        icon: 'albums-outline',
+        subtitle: 'Clips for players to watch',
+        icon: 'play-circle-outline',
         onPress: () => navigation.navigate('PlaylistBuilder', { sport }),
       },
     ],

@@ -14,6 +14,7 @@ async function isCameraDenied(): Promise<boolean> {
 export const browserMediaPicker: MediaPicker = {
   pickVideo: async () => convertDuration(await mediaPicker.pickVideo()),
   recordVideo: async () => convertDuration(await mediaPicker.recordVideo()),
+  takePendingVideo: mediaPicker.takePendingVideo,
   isCameraDenied,
   requestCameraPermission: async () => !(await isCameraDenied()),
 };

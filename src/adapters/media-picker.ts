@@ -27,6 +27,10 @@ export const mediaPicker: MediaPicker = {
     });
     return toPickedVideo(result);
   },
+  async takePendingVideo() {
+    const result = await ImagePicker.getPendingResultAsync();
+    return result && 'assets' in result ? toPickedVideo(result) : null;
+  },
   async isCameraDenied() {
     const { granted, canAskAgain } = await ImagePicker.getCameraPermissionsAsync();
     return !granted && !canAskAgain;

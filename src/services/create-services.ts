@@ -20,6 +20,7 @@ import {
 import { createCachePersistence, createQueryClient } from '@/services/storage/query-cache';
 import { createTimerService, type TimerService } from '@/services/timer/timer-service';
 import { createClipUploadSync } from '@/services/video/clip-upload-sync';
+import { createImportRecovery } from '@/services/video/import-recovery';
 import {
   createMediaSourceService,
   type MediaSourceService,
@@ -77,7 +78,13 @@ export function createServices({ adapters, apiBaseUrl }: ServiceOptions): Servic
   const chat = createChatService({ api, queryClient, adapters, apiBaseUrl, session });
 
   session.register(createCachePersistence(queryClient, adapters.fileStore, isDrawingOrPlanQuery));
-  session.register(uploads, drafts, createClipUploadSync(uploads, drafts), mediaSources);
+  session.register(
+    uploads,
+    drafts,
+    createClipUploadSync(uploads, drafts),
+    createImportRecovery(uploads, adapters),
+    mediaSources,
+  );
   session.register(playlistDownloads, watchedMarks);
   session.register(chat, rsvpQueue);
   session.register(planLinks, timer);

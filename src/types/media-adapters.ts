@@ -9,6 +9,8 @@ export interface MediaPicker {
   pickVideo(): Promise<PickedVideo | null>;
   /** Resolves to null when the user cancels. Needs the camera permission. */
   recordVideo(): Promise<PickedVideo | null>;
+  /** Resolves, once, to the video of a picker that outlived the app on Android. Otherwise null. */
+  takePendingVideo(): Promise<PickedVideo | null>;
   isCameraDenied(): Promise<boolean>;
   requestCameraPermission(): Promise<boolean>;
 }

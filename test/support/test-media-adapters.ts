@@ -24,6 +24,7 @@ export function createTestMediaAdapters() {
     mediaPicker: {
       pickVideo: jest.fn(async () => null),
       recordVideo: jest.fn(async () => null),
+      takePendingVideo: jest.fn(async () => null),
       isCameraDenied: jest.fn(async () => false),
       requestCameraPermission: jest.fn(async () => true),
     },

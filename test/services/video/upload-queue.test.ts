@@ -185,6 +185,23 @@ describe('importVideo', () => {
     expect(app.device.mediaFiles.size).toBe(0);
   });
 
+  test('runs at the next start for a recording that ended while the app was destroyed', async () => {
+    const { adapters, api, device, stop } = await startTestApp();
+    stop();
+    const uri = device.createTemporaryFile(new Uint8Array(10));
+    jest
+      .mocked(adapters.mediaPicker.takePendingVideo)
+      .mockResolvedValueOnce({ uri, fileName: 'Final.mp4', durationMs: 600_000 });
+
+    await startTestApp({ api, device });
+
+    await waitFor(() =>
+      expect([...api.state.mediaFiles.values()]).toContainEqual(
+        expect.objectContaining({ fileName: 'Final.mp4' }),
+      ),
+    );
+  });
+
   test("reports a full phone's storage", async () => {
     const app = await startTestApp();
     jest.mocked(app.adapters.mediaFileStore.moveFile).mockRejectedValue(new Error('ENOSPC'));

@@ -14,6 +14,7 @@ import {
   tapDrawing,
 } from './support/drawing';
 import { createCoach, expect, test } from './support/fixtures';
+import { getItemCard, openLibraryTab } from './support/library';
 import { goOffline } from './support/network';
 import { dragTouch, getPoint, pinchTouch } from './support/touch';
 
@@ -24,8 +25,8 @@ async function createSoccerCoach() {
 }
 
 async function openLibraryItem(page: Page, title: string) {
-  await page.getByRole('tab', { name: 'Library' }).tap();
-  await page.getByRole('button', { name: title }).tap();
+  await openLibraryTab(page);
+  await getItemCard(page, title).tap();
 }
 
 test('acceptance check 2: a drill with 3 players, a pass and 2 frames survives a restart', async ({

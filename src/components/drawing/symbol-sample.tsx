@@ -7,7 +7,7 @@ import { DRAWING_PALETTES, getToolbarSymbols } from '@/constants/drawing-palette
 import { RADIUS } from '@/constants/theme';
 import { useTheme } from '@/context/theme-context';
 import type { Sport } from '@/contracts/api.gen';
-import { createSampleElements, SAMPLE_SIZE } from '@/domain/drawing/legend';
+import { createSampleElements, SAMPLE_SIZE } from '@/domain/drawing/samples';
 import type { ShapeSymbol } from '@/domain/drawing/notation';
 import { formatViewBox } from '@/domain/drawing/svg-elements';
 

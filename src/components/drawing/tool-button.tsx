@@ -6,7 +6,7 @@ import { Icon, type IconName } from '@/components/ui/icon';
 import { Touchable } from '@/components/ui/touchable';
 import { RADIUS } from '@/constants/theme';
 import { createThemedStyles } from '@/context/theme-context';
-import { SAMPLE_SIZE } from '@/domain/drawing/legend';
+import { SAMPLE_SIZE } from '@/domain/drawing/samples';
 
 interface ToolButtonProps {
   label: string;

@@ -2,7 +2,7 @@ import { DRAWING_PALETTES, type PaletteScheme } from '@/constants/drawing-palett
 import type { Shape, Sport } from '@/contracts/api.gen';
 import type { Canvas } from '@/domain/drawing/canvas';
 import type { Size } from '@/domain/drawing/geometry';
-import { createSampleElements, SAMPLE_SIZE } from '@/domain/drawing/legend';
+import { createSampleElements, SAMPLE_SIZE } from '@/domain/drawing/samples';
 import type { ShapeSymbol } from '@/domain/drawing/notation';
 import {
   createShapeElements,

@@ -80,14 +80,14 @@ export function BoardSheet({
       <RowGroup>
         <ListRow
           title="Mirror"
-          subtitle="Run it on the other side, in every frame"
+          subtitle="Swap sides in every frame"
           icon="swap-horizontal-outline"
           trailing={null}
           onPress={() => applyAndClose({ type: 'mirror' })}
         />
         <SwitchRow
-          title="Show previous frame"
-          subtitle="Faintly, while you draw"
+          title="Previous frame"
+          subtitle="Show it faintly"
           icon="layers-outline"
           value={isPreviousFrameShown}
           onChange={onShowPreviousFrame}

@@ -38,7 +38,7 @@ export function FormationPicker({ spec, hint, onPick }: FormationPickerProps): R
               shapes={createFormationShapes(formation, spec, [])}
               style={styles.picture}
             />
-            <AppText variant="smallStrong" numberOfLines={2}>
+            <AppText variant="smallStrong" maxFontSizeMultiplier={1.5}>
               {formation.name}
             </AppText>
           </Touchable>

@@ -40,12 +40,12 @@ import { shareFileInBrowser } from './stand-ins/browser-share-file';
 import { shareTextInBrowser } from './stand-ins/browser-share-text';
 import { browserTokenStore } from './stand-ins/browser-token-store';
 import { browserVideoThumbnails } from './stand-ins/browser-video-thumbnails';
+import { fakePasskeys } from './stand-ins/fake-passkeys';
 import { fakePush } from './stand-ins/fake-push';
-import { softwareAuthenticator } from './stand-ins/software-authenticator';
 
 /** The production adapters, except where Expo Go lacks the native module. */
 const expoGoAdapters: Adapters = {
-  passkeys: softwareAuthenticator,
+  passkeys: fakePasskeys,
   tokenStore,
   fileStore,
   network,

@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
-import { FieldError } from '@/components/ui/field';
+import { ErrorNotice } from '@/components/ui/error-notice';
+import { Notice } from '@/components/ui/notice';
 import { SPACING } from '@/constants/theme';
 import { useSignIn } from '@/hooks/account/use-sign-in';
 
@@ -19,8 +20,7 @@ const MISSING_ACCOUNT_MESSAGE = 'This account was deleted. Restore it with npm r
 
 export function DemoAccountButtons(): ReactElement {
   const signIn = useSignIn();
-  const isAccountMissing = signIn.step === 'confirm' && !signIn.isPending;
-  const errorMessage = signIn.errorMessage ?? (isAccountMissing ? MISSING_ACCOUNT_MESSAGE : null);
+  const isAccountMissing = signIn.step === 'confirm' && !signIn.isPending && !signIn.error;
 
   return (
     <View style={styles.container}>
@@ -42,7 +42,8 @@ export function DemoAccountButtons(): ReactElement {
           />
         ))}
       </View>
-      {errorMessage && <FieldError message={errorMessage} />}
+      <ErrorNotice error={signIn.error} />
+      {isAccountMissing && <Notice tone="error" message={MISSING_ACCOUNT_MESSAGE} />}
     </View>
   );
 }

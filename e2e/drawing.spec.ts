@@ -16,7 +16,7 @@ import {
 import { createCoach, expect, test } from './support/fixtures';
 import { getItemCard, openLibraryTab } from './support/library';
 import { goOffline } from './support/network';
-import { dragTouch, getPoint, pinchTouch } from './support/touch';
+import { dragSortableItem, getPoint, pinchTouch } from './support/touch';
 
 async function createSoccerCoach() {
   const coach = await createCoach('Dana');
@@ -87,7 +87,7 @@ test('a frame is reordered by a long press and a drag', async ({ openApp }) => {
     page.getByRole('tab', { name: `Frame ${number}` }),
   );
 
-  await dragTouch(page, [await getPoint(second), await getPoint(first, 0.2)], { holdMs: 600 });
+  await dragSortableItem(second, await getPoint(first, 0.2));
 
   await expect(first).toHaveAttribute('aria-selected', 'true');
   await expect(getDrawingArea(page)).toHaveAccessibleName('Drawing area: Player ×1');

@@ -5,7 +5,7 @@ import { addPlayer, createTeam } from '../dev/api/teams';
 import { buildDrawingBody, buildPlanBlock, buildPlanBody } from '../test/support/builders';
 import { createCoach, createPlayer, expect, test } from './support/fixtures';
 import { getBlockInput, openNewPlan } from './support/plans';
-import { dragTouch, getPoint } from './support/touch';
+import { dragSortableItem, getPoint } from './support/touch';
 
 const ERROR_COLOR = 'rgb(192, 62, 71)';
 
@@ -63,7 +63,7 @@ test('a coach drags a block below the next one and shares from the builder', asy
   await page.getByRole('button', { name: 'Edit' }).click();
 
   const end = await getPoint(page.getByLabel('Reorder block 2'));
-  await dragTouch(page, [await getPoint(page.getByLabel('Reorder block 1')), end], { holdMs: 100 });
+  await dragSortableItem(page.getByLabel('Reorder block 1'), end);
   await expect(getBlockInput(page, 1, 'name')).toHaveValue('Rondos');
   await page.getByRole('button', { name: 'Share' }).click();
   await page.getByRole('radio', { name: /^Whole team/ }).click();

@@ -6,7 +6,7 @@ import { createCoach, expect, test } from './support/fixtures';
 import { getItemCard, openLibraryTab } from './support/library';
 import { goOffline, goOnline } from './support/network';
 import { createClips, createFilmTeam, createSharedPlaylist, getClipRow } from './support/playlists';
-import { dragTouch, getPoint } from './support/touch';
+import { dragSortableItem, dragTouch, getPoint } from './support/touch';
 
 test('acceptance check 7: the coach sees three marks for a player who watched all three clips', async ({
   openApp,
@@ -101,7 +101,7 @@ test('a coach builds a playlist, reorders it by dragging and shares it', async (
   await expect(page.getByText('2 clips · 0:40')).toHaveCount(1);
 
   const handles = [page.getByLabel('Reorder clip 1'), page.getByLabel('Reorder clip 2')];
-  await dragTouch(page, [await getPoint(handles[0]), await getPoint(handles[1])], { holdMs: 100 });
+  await dragSortableItem(handles[0], await getPoint(handles[1]));
   await expect(page.getByText('1. Press')).toBeVisible();
   await pressButton(page, 'Share');
   await pressButton(page, 'Share with the whole team');

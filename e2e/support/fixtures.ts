@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 
 import { type BrowserContext, expect, type Page, test as baseTest } from '@playwright/test';
 
@@ -12,12 +12,12 @@ interface Fixtures {
   openApp: (account?: Account, path?: string) => Promise<Page>;
 }
 
-export function createEmail(): string {
-  return `${randomUUID()}@example.com`;
+export function createEmail(prefix = 'user'): string {
+  return `${prefix}.${randomBytes(5).toString('hex')}@example.com`;
 }
 
 function createAccount(role: AccountProfile['role'], displayName: string): Promise<Account> {
-  return signInAccount(getApiBaseUrl(), { email: createEmail(), displayName, role });
+  return signInAccount(getApiBaseUrl(), { email: createEmail(role), displayName, role });
 }
 
 export function createCoach(displayName = 'Casey Morgan'): Promise<Account> {

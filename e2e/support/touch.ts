@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 export interface Point {
   x: number;
@@ -29,7 +29,11 @@ function subdividePath(points: Point[]): Point[] {
 }
 
 /** Plays `steps`, each of which has one point per finger. Playwright itself can only tap. */
-async function dispatchTouches(page: Page, steps: Point[][], holdMs = 0): Promise<void> {
+async function dispatchTouches(
+  page: Page,
+  steps: Point[][],
+  waitAfterStart?: () => Promise<void>,
+): Promise<void> {
   const session = await page.context().newCDPSession(page);
   for (const [index, points] of steps.entries()) {
     await session.send('Input.dispatchTouchEvent', {
@@ -37,8 +41,7 @@ async function dispatchTouches(page: Page, steps: Point[][], holdMs = 0): Promis
       touchPoints: points.map((point, id) => ({ ...point, id })),
       timestamp: (Date.now() - REST_BEFORE_LIFT_MS) / 1000,
     });
-    // The page detects a long press with its own timer, which timestamps do not advance.
-    if (index === 0 && holdMs > 0) await page.waitForTimeout(holdMs);
+    if (index === 0) await waitAfterStart?.();
     await page.evaluate(() => new Promise(requestAnimationFrame));
   }
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
@@ -54,10 +57,20 @@ export async function getPoint(locator: Locator, x = 0.5, y = 0.5): Promise<Poin
   return { x: box.x + box.width * x, y: box.y + box.height * y };
 }
 
-/** Drags one finger through `points`. `holdMs` is the long press before the first move. */
-export async function dragTouch(page: Page, points: Point[], { holdMs = 0 } = {}): Promise<void> {
+/** Drags one finger through `points`. */
+export async function dragTouch(page: Page, points: Point[]): Promise<void> {
   const steps = subdividePath(points).map((point) => [point]);
-  await dispatchTouches(page, steps, holdMs);
+  await dispatchTouches(page, steps);
+}
+
+/** Presses `item` of a sortable list until the list scales it up, then drags it to `end`. */
+export async function dragSortableItem(item: Locator, end: Point): Promise<void> {
+  const steps = subdividePath([await getPoint(item), end]).map((point) => [point]);
+  const getWidth = () => item.evaluate((element) => element.getBoundingClientRect().width);
+  const restingWidth = await getWidth();
+  await dispatchTouches(item.page(), steps, () =>
+    expect.poll(getWidth).toBeGreaterThan(restingWidth),
+  );
 }
 
 /** Moves two fingers around `center` until their distance has changed by the factor `scale`. */

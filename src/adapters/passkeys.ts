@@ -7,7 +7,9 @@ type RequestOptions = Parameters<typeof Passkeys.get>[0];
 
 /** iOS names the cause in the error's `code`, Android in its `message`. */
 const FAILURE_PATTERNS: [RegExp, PasskeyFailure][] = [
-  [/user_?cancelled/i, 'cancelled'],
+  [/user_?cancelled|NotAllowedError/i, 'cancelled'],
+  // The authenticator holds one of `excludeCredentials`. The library drops this cause on iOS.
+  [/InvalidStateError/, 'already_registered'],
   [/no_?credentials/i, 'not_found'],
   [/not_?supported/i, 'unsupported'],
 ];
@@ -18,10 +20,10 @@ function classifyFailure(error: unknown): PasskeyFailure {
   return FAILURE_PATTERNS.find(([pattern]) => pattern.test(description))?.[1] ?? 'failed';
 }
 
-async function runCeremony(prompt: () => Promise<object | null>): Promise<PasskeyResult> {
+async function runCeremony(showPrompt: () => Promise<object | null>): Promise<PasskeyResult> {
   if (!Passkeys.isSupported()) return { failure: 'unsupported' };
   try {
-    const credential = await prompt();
+    const credential = await showPrompt();
     return credential ? { credential: { ...credential } } : { failure: 'cancelled' };
   } catch (error) {
     return { failure: classifyFailure(error) };

@@ -1,7 +1,8 @@
 /** WebAuthn options and credentials in their JSON form, with binary fields in base64url. */
 export type WebAuthnJson = Record<string, unknown>;
 
-export type PasskeyFailure = 'cancelled' | 'unsupported' | 'not_found' | 'failed';
+export type PasskeyFailure =
+  'cancelled' | 'unsupported' | 'not_found' | 'already_registered' | 'failed';
 
 export type PasskeyResult = { credential: WebAuthnJson } | { failure: PasskeyFailure };
 

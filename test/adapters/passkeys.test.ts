@@ -36,6 +36,8 @@ test.each([
   ['ERR_USER_CANCELLED', 'The operation could not be completed', 'cancelled'],
   ['Passkey Get', 'UserCancelled', 'cancelled'],
   ['Passkey Get', 'NoCredentials', 'not_found'],
+  ['Passkey Get', 'DomError: NotAllowedError - Cancelled by user', 'cancelled'],
+  ['Passkey Create', 'DomError: InvalidStateError - Excluded credential', 'already_registered'],
   ['Passkey Get', 'Interrupted', 'failed'],
 ])('maps code %s with message %s to %s', async (code, message, failure) => {
   library.get.mockRejectedValueOnce(Object.assign(new Error(message), { code }));

@@ -19,7 +19,7 @@ function getContrast(first: string, second: string) {
 
 test.each(Object.values(THEMES))(
   '$scheme text is readable on its fills',
-  ({ colors, sportAccents }) => {
+  ({ colors, sportAccents, eventAccents }) => {
     const accents = [
       { color: colors.text, tint: colors.muted },
       { color: colors.textSecondary, tint: colors.muted },
@@ -28,6 +28,7 @@ test.each(Object.values(THEMES))(
         tint: colors[`${tone}Tint`],
       })),
       ...Object.values(sportAccents),
+      ...Object.values(eventAccents),
     ];
     const unreadablePairs = accents.flatMap(({ color, tint }) =>
       [tint, colors.card, colors.background, colors.onPrimary]

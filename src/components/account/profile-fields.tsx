@@ -31,14 +31,14 @@ export function ProfileFields({ control, onRolePicked }: ProfileFieldsProps): Re
             <ListRow
               icon="clipboard-outline"
               title="Coach"
-              subtitle="Plan practices and run teams"
+              subtitle="Plan and run teams"
               isSelected={field.value === 'coach'}
               onPress={() => pickRole('coach')}
             />
             <ListRow
               icon="shirt-outline"
               title="Player"
-              subtitle="Join your team with its code"
+              subtitle="Join with a team code"
               isSelected={field.value === 'player'}
               onPress={() => pickRole('player')}
             />

@@ -3,7 +3,6 @@ import { useState } from 'react';
 
 import { useServices } from '@/context/services-context';
 import type { NewProfile } from '@/services/account/account-service';
-import { getErrorMessage } from '@/services/api/error-messages';
 
 type SignInStep = 'email' | 'confirm' | 'profile';
 
@@ -12,7 +11,7 @@ export interface SignIn {
   step: SignInStep;
   email: string;
   isPending: boolean;
-  errorMessage: string | null;
+  error: Error | null;
   submitEmail: (email: string) => void;
   confirmEmail: () => void;
   submitProfile: (profile: NewProfile) => void;
@@ -35,8 +34,10 @@ export function useSignIn(): SignIn {
     step,
     email,
     isPending,
-    errorMessage: error && getErrorMessage(error),
+    error,
     submitEmail(typedEmail) {
+      // The keyboard's Go key stays enabled while the button is busy.
+      if (isPending) return;
       const normalizedEmail = typedEmail.trim().toLowerCase();
       setEmail(normalizedEmail);
       mutate({ email: normalizedEmail });

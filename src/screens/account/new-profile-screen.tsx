@@ -2,9 +2,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
+import { PasskeyButton } from '@/components/account/passkey-button';
 import { ProfileFields } from '@/components/account/profile-fields';
-import { Button } from '@/components/ui/button';
-import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { profileFormSchema } from '@/domain/account/account-forms';
 import type { SignIn } from '@/hooks/account/use-sign-in';
@@ -24,15 +23,12 @@ export function NewProfileScreen({ signIn }: { signIn: SignIn }): ReactElement {
       onBack={signIn.goBack}
       hasOfflineNotice={false}
       footer={
-        <>
-          {signIn.errorMessage ? <Notice tone="error" message={signIn.errorMessage} /> : null}
-          <Button
-            label="Create my passkey"
-            icon="finger-print"
-            isBusy={signIn.isPending}
-            onPress={handleSubmit(signIn.submitProfile)}
-          />
-        </>
+        <PasskeyButton
+          label="Create my passkey"
+          error={signIn.error}
+          isBusy={signIn.isPending}
+          onPress={handleSubmit(signIn.submitProfile)}
+        />
       }
     >
       <ProfileFields control={control} onRolePicked={() => setFocus('displayName')} />

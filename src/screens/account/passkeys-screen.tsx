@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { PasskeyButton } from '@/components/account/passkey-button';
 import { PasskeyRow } from '@/components/account/passkey-row';
-import { Button } from '@/components/ui/button';
-import { ErrorNotice } from '@/components/ui/error-notice';
+import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
 import { QueryView } from '@/components/ui/query-view';
 import { RowGroup } from '@/components/ui/row-group';
@@ -20,15 +20,12 @@ export function PasskeysScreen({ navigation }: RootScreenProps<'Passkeys'>): Rea
       subtitle="How you sign in"
       onBack={navigation.goBack}
       footer={
-        <>
-          <ErrorNotice error={addPasskey.error} />
-          <Button
-            label="Add a passkey"
-            icon="finger-print"
-            isBusy={addPasskey.isPending}
-            onPress={() => addPasskey.mutate()}
-          />
-        </>
+        <PasskeyButton
+          label="Add a passkey"
+          error={addPasskey.error}
+          isBusy={addPasskey.isPending}
+          onPress={() => addPasskey.mutate()}
+        />
       }
     >
       <QueryView query={passkeysQuery} skeleton={<SkeletonRows rowCount={1} />}>
@@ -45,6 +42,18 @@ export function PasskeysScreen({ navigation }: RootScreenProps<'Passkeys'>): Rea
                 message="It can’t be removed. Add a second passkey, on another device or in a password manager, so that a lost phone doesn’t lock you out."
               />
             )}
+            <RowGroup title="How passkeys work">
+              <ListRow
+                icon="scan-outline"
+                title="Nothing to remember"
+                subtitle="Your face, fingerprint or screen lock unlocks it. Drillside never sees those."
+              />
+              <ListRow
+                icon="phone-portrait-outline"
+                title="Ready for your next phone"
+                subtitle="A password manager that syncs takes it to your other devices."
+              />
+            </RowGroup>
           </>
         )}
       </QueryView>

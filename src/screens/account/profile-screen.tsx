@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 
 import { EditProfileForm } from '@/components/account/edit-profile-form';
-import { SignOutRow } from '@/components/account/sign-out-row';
-import { Avatar } from '@/components/ui/avatar';
+import { ProfileCard } from '@/components/account/profile-card';
+import { SignOutButton } from '@/components/account/sign-out-button';
 import { FormSheet } from '@/components/ui/form-sheet';
 import { ListRow } from '@/components/ui/list-row';
 import { RowGroup } from '@/components/ui/row-group';
@@ -15,16 +15,8 @@ export function ProfileScreen({ navigation }: TabScreenProps<'Profile'>): ReactE
   const user = useCurrentUser();
   const [isEditing, setIsEditing] = useState(false);
   return (
-    <Screen title="Profile" subtitle={user.email}>
-      <RowGroup>
-        <ListRow
-          leading={<Avatar name={user.displayName} size={56} />}
-          title={user.displayName}
-          subtitle={user.role === 'coach' ? 'Coach' : 'Player'}
-          value="Edit"
-          onPress={() => setIsEditing(true)}
-        />
-      </RowGroup>
+    <Screen title="Profile" action={<SignOutButton />}>
+      <ProfileCard onEdit={() => setIsEditing(true)} />
       <RowGroup title="Storage">
         {user.role === 'coach' && <VideoStorageRow onPress={() => navigation.navigate('Videos')} />}
         <DownloadsRow onPress={() => navigation.navigate('Downloads')} />
@@ -58,9 +50,6 @@ export function ProfileScreen({ navigation }: TabScreenProps<'Profile'>): ReactE
           subtitle="How you sign in"
           onPress={() => navigation.navigate('Passkeys')}
         />
-        <SignOutRow />
-      </RowGroup>
-      <RowGroup>
         <ListRow
           icon="trash-outline"
           title="Delete account"

@@ -22,7 +22,11 @@ export function createApi({ baseUrl, fetch, session }: ApiOptions): Api {
     if (!token) return response;
     // A late response belongs to the previous user: it must not reach the next user's cache.
     if (token !== session.getToken()) {
-      throw new ApiError(NO_RESPONSE_STATUS, 'session_changed', 'The request outlived its session');
+      throw new ApiError(
+        NO_RESPONSE_STATUS,
+        'session_changed',
+        'The session token changed during the request',
+      );
     }
     if (response.status === 401) await session.expire();
     return response;

@@ -28,7 +28,8 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   passkey_invalid: 'That passkey couldn’t be verified. Try again.',
   passkey_unknown:
     'That passkey doesn’t belong to this account. Check the address, or choose another passkey.',
-  passkey_already_registered: 'That passkey is already on your account.',
+  passkey_already_registered:
+    'This phone already holds a passkey for your account. Choose another device or password manager.',
   passkey_limit_reached: `An account holds up to ${LIMITS.passkeyMaxCount} passkeys. Remove one first.`,
   last_passkey: 'This is your only passkey. Add another before you remove it.',
   email_taken: 'That address already has an account. Go back and sign in.',

@@ -1,7 +1,10 @@
-import { act, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { useState } from 'react';
 import { BackHandler, TextInput } from 'react-native';
 
+import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
+import { SheetFooter } from '@/components/ui/sheet-footer';
 import { UiProvider } from '@/components/ui/ui-provider';
 import { DURATION_MS } from '@/constants/theme';
 
@@ -24,6 +27,33 @@ test('a sheet stays mounted when one that opened before it finishes closing', as
 
   expect(screen.queryByText('First', { includeHiddenElements: true })).toBeNull();
   expect(handleRef).toHaveBeenCalledTimes(1);
+});
+
+test('a SheetFooter uses the current state of the content', async () => {
+  const onSave = jest.fn();
+  function NameForm() {
+    const [name, setName] = useState('');
+    return (
+      <>
+        <TextInput aria-label="Name" value={name} onChangeText={setName} />
+        <SheetFooter>
+          <Button label="Save" onPress={() => onSave(name)} />
+        </SheetFooter>
+      </>
+    );
+  }
+  render(
+    <Sheet title="Rename" isOpen onClose={jest.fn()}>
+      <NameForm />
+    </Sheet>,
+    { wrapper: UiProvider },
+  );
+  await act(() => jest.advanceTimersByTimeAsync(DURATION_MS.slow));
+
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Rondo');
+  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+
+  expect(onSave).toHaveBeenCalledWith('Rondo');
 });
 
 test('the back button closes an open sheet instead of the screen', async () => {

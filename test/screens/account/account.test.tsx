@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeApi } from '../../fakes/fake-api';
 import { respond, respondWithList, respondWithProblem } from '../../fakes/route';
@@ -51,6 +51,17 @@ describe('sign-in', () => {
     expect(screen.getByLabelText('E-mail address')).toHaveDisplayValue('casey@example.test');
   });
 
+  test('ignores the Go key while a passkey prompt is open', async () => {
+    const { api, adapters } = await renderSignIn();
+    jest.mocked(adapters.passkeys.get).mockReturnValue(new Promise(() => {}));
+    await submitEmail('casey@example.test');
+    await screen.findByRole('button', { name: 'Continue with a passkey', busy: true });
+
+    await act(async () => fireEvent(screen.getByLabelText('E-mail address'), 'submitEditing'));
+
+    expect(api.listRequests('POST /auth/passkey/options')).toHaveLength(1);
+  });
+
   test('keeps the name and role when the registration has expired', async () => {
     const { api } = await renderSignIn();
     api.override('POST /auth/passkey/register', () => respondWithProblem(400, 'challenge_invalid'));
@@ -83,17 +94,15 @@ describe('Profile', () => {
 
   test('shows an edited name', async () => {
     await renderProfile();
-    await pressButton(/Edit$/);
+    await pressButton('Edit profile');
     await typeText('Your name', '  Casey Morgan ');
     await pressButton('Save');
-    expect(
-      await screen.findByRole('button', { name: 'Casey Morgan, Coach, Edit' }),
-    ).toBeOnTheScreen();
+    expect(await screen.findByText('Casey Morgan')).toBeOnTheScreen();
   });
 
   test('asks before closing the sheet on an edited name', async () => {
     await renderProfile();
-    await pressButton(/Edit$/);
+    await pressButton('Edit profile');
     await typeText('Your name', 'Casey Morgan');
     await pressButton('Close');
     await pressButton('Keep editing');

@@ -18,7 +18,7 @@ test.each([
   ['a wrong shape', 2, '{"text":7}'],
   ['an earlier version and no migration', 1, '{"text":"Old"}'],
   ['a later version', 3, '{"text":"New"}'],
-])('a record with %s costs only itself', async (_name, version, storedText) => {
+])('reads the other records beside one with %s', async (_name, version, storedText) => {
   const store = openLocalStore(DEFINITION, 'ann');
   await store.write('valid', NOTE);
   await AsyncStorage.setItem(`user/ann/notes/${version}/invalid`, storedText);

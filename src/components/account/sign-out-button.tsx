@@ -1,20 +1,20 @@
 import { useState, type ReactElement } from 'react';
 
+import { Button } from '@/components/ui/button';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
-import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
 import { useSignOut } from '@/hooks/account/use-sign-out';
 
-export function SignOutRow(): ReactElement {
+export function SignOutButton(): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
   const { unsyncedCount, isPending, signOut } = useSignOut();
   const hasUnsyncedWork = unsyncedCount > 0;
   return (
     <>
-      <ListRow
-        icon="log-out-outline"
-        title="Sign out"
-        trailing={null}
+      <Button
+        label="Sign out"
+        variant="secondary"
+        size="compact"
         onPress={() => setIsConfirming(true)}
       />
       <ConfirmSheet

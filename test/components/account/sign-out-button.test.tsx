@@ -1,11 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { SignOutRow } from '@/components/account/sign-out-row';
+import { SignOutButton } from '@/components/account/sign-out-button';
 
 import { renderScreen } from '../../support/render-screen';
 
 test('warns of unsynced work before signing out', async () => {
-  const { services } = await renderScreen(<SignOutRow />);
+  const { services } = await renderScreen(<SignOutButton />);
   services.session.register({ start: async () => {}, stop: () => {}, countUnsynced: () => 2 });
 
   await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Sign out' })));

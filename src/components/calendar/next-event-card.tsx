@@ -6,10 +6,12 @@ import { EventHeadline } from '@/components/calendar/event-headline';
 import { PlanRow } from '@/components/calendar/plan-row';
 import { RsvpButtons } from '@/components/calendar/rsvp-buttons';
 import { AppText } from '@/components/ui/app-text';
+import { Card } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { RowGroup } from '@/components/ui/row-group';
+import { Skeleton } from '@/components/ui/skeleton';
 import { Touchable } from '@/components/ui/touchable';
-import { SPACING } from '@/constants/theme';
+import { MIN_TOUCH_TARGET, RADIUS, SPACING } from '@/constants/theme';
 import { useOpenTeam } from '@/context/open-team-context';
 import type { CalendarEvent, ItemSummary } from '@/contracts/api.gen';
 import { describeAttendance } from '@/domain/calendar/attendance';
@@ -94,7 +96,26 @@ function UnlinkedPlanRow({
   );
 }
 
+export function NextEventSkeleton(): ReactElement {
+  return (
+    <Card>
+      <View style={styles.skeletonHeadline}>
+        <Skeleton width={64} height={70} radius={RADIUS.card} />
+        <View style={styles.skeletonTexts}>
+          <Skeleton width="35%" />
+          <Skeleton width="70%" height={22} />
+          <Skeleton width="55%" />
+        </View>
+      </View>
+      <Skeleton height={6} />
+      <Skeleton height={MIN_TOUCH_TARGET} radius={RADIUS.control} />
+    </Card>
+  );
+}
+
 const styles = StyleSheet.create({
   content: { gap: SPACING.md, padding: SPACING.lg },
   summary: { gap: SPACING.md },
+  skeletonHeadline: { flexDirection: 'row', gap: SPACING.lg },
+  skeletonTexts: { flex: 1, gap: SPACING.sm },
 });

@@ -6,7 +6,7 @@ import { Avatar } from '@/components/ui/avatar';
 import { SPACING } from '@/constants/theme';
 
 /** Multiplied by the font scale. With less room than this, the buttons wrap under the name. */
-const MIN_PERSON_WIDTH = 170;
+const MIN_PERSON_WIDTH = 150;
 
 interface PersonActionRowProps {
   name: string;

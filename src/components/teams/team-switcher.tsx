@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { PendingJoinList } from '@/components/teams/pending-join-list';
 import { SportTile } from '@/components/teams/sport-tile';
-import { formatBadgeCount } from '@/components/ui/count-badge';
+import { CountBadge, formatBadgeCount } from '@/components/ui/count-badge';
 import { ListRow, type ListRowProps } from '@/components/ui/list-row';
 import { RowGroup } from '@/components/ui/row-group';
 import { Sheet } from '@/components/ui/sheet';
@@ -64,16 +65,23 @@ function TeamRow({
   ...rowProps
 }: { team: Team } & Pick<ListRowProps, 'isSelected' | 'onPress'>): ReactElement {
   const unreadCount = useUnreadCount(team.id);
-  const details = [
-    describeTeam(team),
-    unreadCount > 0 && `${formatBadgeCount(unreadCount)} unread`,
-  ];
+  const unreadLabel = unreadCount > 0 && `${formatBadgeCount(unreadCount)} unread`;
   return (
     <ListRow
       {...rowProps}
-      leading={<SportTile sport={team.sport} />}
+      leading={
+        <View>
+          <SportTile sport={team.sport} />
+          <View style={styles.unreadBadge}>
+            <CountBadge count={unreadCount} />
+          </View>
+        </View>
+      }
       title={team.name}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={describeTeam(team)}
+      accessibilityLabel={[team.name, describeTeam(team), unreadLabel].filter(Boolean).join(', ')}
     />
   );
 }
+
+const styles = StyleSheet.create({ unreadBadge: { position: 'absolute', top: -6, right: -6 } });

@@ -13,5 +13,5 @@ export function describeMemberCount(memberCount: number): string {
 export function describePlayerInvite({ requiresApproval }: Team): string {
   return requiresApproval
     ? 'Players join with this code, once approved.'
-    : 'Anyone with this code can join as a player.';
+    : 'Anyone with this code joins as a player.';
 }

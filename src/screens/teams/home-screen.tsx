@@ -33,7 +33,7 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement
   const joinTeam = (): void => navigation.navigate('JoinTeam');
   const discoverAction: MenuAction = {
     label: 'Find a drill',
-    subtitle: 'Ready-made drills and plans in Discover',
+    subtitle: 'Ready-made, from Discover',
     icon: 'compass-outline',
     onPress: () => navigation.navigate('Discover'),
   };

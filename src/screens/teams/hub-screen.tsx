@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { HubEvents } from '@/components/calendar/hub-events';
+import { NextEventSkeleton } from '@/components/calendar/next-event-card';
 import { HubChatCard } from '@/components/chat/hub-chat-card';
 import { HubPlaylists } from '@/components/playlists/hub-playlists';
 import { HubHero } from '@/components/teams/hub-hero';
@@ -11,8 +12,6 @@ import { ListRow } from '@/components/ui/list-row';
 import { QueryView } from '@/components/ui/query-view';
 import { RowGroup } from '@/components/ui/row-group';
 import { Screen } from '@/components/ui/screen';
-import { Skeleton } from '@/components/ui/skeleton';
-import { RADIUS } from '@/constants/theme';
 import { useOpenTeam } from '@/context/open-team-context';
 import { formatCount } from '@/domain/format-count';
 import { describeMemberCount, describePlayerInvite } from '@/domain/teams/describe-team';
@@ -26,8 +25,6 @@ import { useItemNavigation } from '@/screens/library/use-item-navigation';
 import { useTeamHeader } from '@/screens/teams/use-team-header';
 import { RunningTimerCard } from '@/screens/timer/running-timer-card';
 import type { TabScreenProps } from '@/types/routes';
-
-const NEXT_EVENT_HEIGHT = 220;
 
 export function HubScreen({ navigation }: TabScreenProps<'Hub'>): ReactElement {
   const team = useOpenTeam();
@@ -79,10 +76,7 @@ export function HubScreen({ navigation }: TabScreenProps<'Hub'>): ReactElement {
         </RowGroup>
       )}
       {isNewTeam && inviteCard}
-      <QueryView
-        query={hubQuery}
-        skeleton={<Skeleton height={NEXT_EVENT_HEIGHT} radius={RADIUS.card} />}
-      >
+      <QueryView query={hubQuery} skeleton={<NextEventSkeleton />}>
         {(hub) => (
           <HubEvents
             hub={hub}

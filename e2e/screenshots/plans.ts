@@ -86,6 +86,13 @@ test('a new plan', async ({ openApp }) => {
   await captureScreen(page, 'builder-details');
 });
 
+test('a new plan without a team', async ({ openApp }) => {
+  const page = await openApp(await createCoach());
+  await openNewPlan(page);
+  await page.getByText('Pick a sport').waitFor();
+  await captureScreen(page, 'builder-sport');
+});
+
 test('a plan over its target, with long texts and a deleted drill', async ({ openApp }) => {
   const coach = await createCoach();
   const [drillBlock, deletedDrillBlock] = await buildBlocks(coach);
@@ -102,11 +109,16 @@ test('a plan over its target, with long texts and a deleted drill', async ({ ope
   const params = { path: { id: deletedDrillBlock!.drawingId! } };
   await unwrap(coach.api.DELETE('/items/{id}', { params }));
   const page = await openApp(coach, `/items/${plan.id}`);
-  await page.getByText('Drill removed').scrollIntoViewIfNeeded();
+  await page.getByText(longBlock.name).scrollIntoViewIfNeeded();
   await captureScreen(page, 'viewer-long');
+  await page.getByText('Drill removed').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'viewer-drill-removed');
   await pressButton(page, 'Edit');
   await getBlockInput(page, 1, 'notes').scrollIntoViewIfNeeded();
   await captureScreen(page, 'builder-long');
+  await getBlockInput(page, 1, 'minutes').fill('30');
+  await pressButton(page, 'Close');
+  await captureScreen(page, 'builder-unsaved');
 });
 
 test('a planned practice', async ({ openApp }) => {

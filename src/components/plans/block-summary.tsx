@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { BlockThumbnail } from '@/components/plans/block-thumbnail';
 import { ChildRow } from '@/components/plans/child-row';
@@ -14,6 +14,8 @@ import { type BlockChildren, getBlockTitle, getReadableChild } from '@/domain/pl
 import { listStaffingFacts } from '@/domain/plans/plan-facts';
 
 const THUMBNAIL_WIDTH = 80;
+/** At the default text size. With less room, the titles wrap under the thumbnail. */
+const MIN_TITLES_WIDTH = 120;
 
 interface BlockSummaryProps extends BlockChildren {
   block: PlanBlock;
@@ -31,6 +33,7 @@ export const BlockSummary = memo(function BlockSummary({
   event,
   onOpenItem,
 }: BlockSummaryProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   const drill = getReadableChild(drawing);
   const title = getBlockTitle(block, index, drawing);
   const length = `${block.minutes} min`;
@@ -57,12 +60,14 @@ export const BlockSummary = memo(function BlockSummary({
           style={styles.heading}
         >
           <BlockThumbnail child={drill} width={THUMBNAIL_WIDTH} />
-          {titles}
-          <Icon name="chevron-forward" size={18} color="borderStrong" />
+          <View style={[styles.link, { minWidth: MIN_TITLES_WIDTH * fontScale }]}>
+            {titles}
+            <Icon name="chevron-forward" size={18} color="borderStrong" />
+          </View>
         </Touchable>
       ) : (
         <>
-          <View style={styles.heading}>{titles}</View>
+          {titles}
           <ChildRow child={drawing} noun="Drill" onOpenItem={onOpenItem} />
         </>
       )}
@@ -76,5 +81,6 @@ export const BlockSummary = memo(function BlockSummary({
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm, padding: SPACING.md },
   heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.md },
-  titles: { flex: 1 },
+  link: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  titles: { flexShrink: 1 },
 });

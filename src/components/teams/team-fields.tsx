@@ -7,12 +7,14 @@ import { LEVEL_OPTIONS } from '@/constants/teams';
 import type { TeamForm } from '@/domain/teams/team-forms';
 
 interface TeamFieldsProps {
+  /** Focuses the name field on mount. */
+  hasAutoFocus?: boolean;
   control: Control<TeamForm>;
   /** Rendered between the name and the level. */
   children?: ReactNode;
 }
 
-export function TeamFields({ control, children }: TeamFieldsProps): ReactElement {
+export function TeamFields({ control, hasAutoFocus, children }: TeamFieldsProps): ReactElement {
   const { field, fieldState } = useController({ control, name: 'level' });
   return (
     <>
@@ -20,6 +22,7 @@ export function TeamFields({ control, children }: TeamFieldsProps): ReactElement
         control={control}
         name="name"
         label="Team name"
+        autoFocus={hasAutoFocus}
         autoCapitalize="words"
         autoCorrect={false}
         returnKeyType="done"

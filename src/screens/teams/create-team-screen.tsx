@@ -42,7 +42,7 @@ export function CreateTeamScreen({ navigation }: RootScreenProps<'CreateTeam'>):
         </>
       }
     >
-      <TeamFields control={control}>
+      <TeamFields hasAutoFocus control={control}>
         <SportSelect
           value={sport.field.value}
           onChange={sport.field.onChange}

@@ -68,13 +68,13 @@ export function BlockOptions({
         <ListRow
           title="Drill"
           icon="brush-outline"
-          value={drawing ? describeChild(drawing, 'Drill') : 'None'}
+          subtitle={drawing ? describeChild(drawing, 'Drill') : 'None'}
           onPress={() => onChangeSheet({ type: 'drawing', blockId })}
         />
         <ListRow
           title="Clip"
           icon="film-outline"
-          value={clip ? describeChild(clip, 'Clip') : 'None'}
+          subtitle={clip ? describeChild(clip, 'Clip') : 'None'}
           onPress={() => onChangeSheet({ type: 'clip', blockId })}
         />
       </RowGroup>

@@ -120,5 +120,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
   },
-  event: { flexGrow: 1, flexBasis: 88 },
+  event: { flexShrink: 1 },
 });

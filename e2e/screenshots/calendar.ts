@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import type { Page, Route } from '@playwright/test';
 
 import { createEvent, getTeamDay, updateEvent } from '../../dev/api/calendar';
@@ -21,6 +23,9 @@ test('an owner', async ({ openApp }) => {
   await captureScreen(page, 'hub');
   await openCalendarTab(page);
   await captureScreen(page, 'month');
+  await page.getByRole('button', { name: /, show (one week|the whole month)$/ }).click();
+  await page.getByRole('button', { name: /^Next (week|month)$/ }).click();
+  await captureScreen(page, 'month-toggled');
   await openCalendarTab(page, 'Agenda');
   await captureScreen(page, 'agenda');
   await page
@@ -32,10 +37,16 @@ test('an owner', async ({ openApp }) => {
   await chooseEventOption(page, 'Cancel event');
   await captureScreen(page, 'cancel');
   await page.getByRole('button', { name: 'Go back' }).click();
-  await page.getByRole('button', { name: /^No answer/ }).scrollIntoViewIfNeeded();
+  await page.getByRole('button', { name: /^No answer,/ }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'event-attendance');
   await page.getByRole('button', { name: 'See all: Attendance' }).click();
   await captureScreen(page, 'attendance');
+  await page.getByRole('button', { name: 'Back' }).click();
+  await chooseEventOption(page, 'Edit event');
+  await page.getByRole('textbox', { name: 'Title' }).fill('Shooting');
+  await captureScreen(page, 'form-edit');
+  await page.getByRole('button', { name: 'Save changes' }).click();
+  await captureScreen(page, 'form-scope');
 });
 
 test('a staff coach', async ({ openApp }) => {
@@ -46,11 +57,12 @@ test('a staff coach', async ({ openApp }) => {
   await captureScreen(page, 'form');
   await page.getByRole('switch', { name: 'Repeat weekly' }).click();
   await page.getByRole('checkbox', { name: 'Thursday' }).click();
+  await captureScreen(page, 'form-series');
   await page.getByRole('button', { name: 'Link a plan' }).click();
   await page.getByRole('radio', { name: 'Team library' }).click();
   await getItemCard(page, 'Cup squad assessment').click();
-  await page.getByRole('textbox', { name: 'Notes' }).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'form-series');
+  await page.getByText('Every event in the series').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'form-plan');
   await page.getByRole('textbox', { name: 'Title' }).fill('');
   await pickDate(page, 'Ends time', '17:00');
   await page.getByRole('button', { name: 'Add to calendar' }).click();
@@ -120,4 +132,7 @@ test('a long event in another time zone', async ({ openApp }) => {
   await page.goto(getEventPath(event));
   await page.getByText('This event is cancelled.').waitFor();
   await captureScreen(page, 'long-cancelled');
+  await page.goto(getEventPath({ ...event, id: randomUUID() }));
+  await page.getByText('This event was deleted').waitFor();
+  await captureScreen(page, 'event-unavailable');
 });

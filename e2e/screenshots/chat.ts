@@ -1,11 +1,12 @@
 import type { Route } from '@playwright/test';
-import { addHours } from 'date-fns';
 
 import { unwrap } from '@/services/api/unwrap';
 
+import { createEvent } from '../../dev/api/calendar';
 import { postMessages } from '../../dev/api/chat';
 import { saveItem } from '../../dev/api/items';
 import { addPlayer, createTeam } from '../../dev/api/teams';
+import { getMessage, openChat, sendMessage } from '../support/chat';
 import { createCoach, createPlayer, expect, signInDemoAccount, test } from '../support/fixtures';
 import { goOffline } from '../support/network';
 import { captureScreen } from '../support/screenshot';
@@ -13,7 +14,7 @@ import { captureScreen } from '../support/screenshot';
 test('conversation', async ({ openApp }) => {
   const page = await openApp(await signInDemoAccount('coach'));
   await page.getByRole('button', { name: /^Riverside U14/ }).click();
-  await page.getByRole('tab', { name: 'Chat' }).click();
+  await openChat(page);
   await page.getByRole('button', { name: 'Not now' }).click();
   await expect(page.getByRole('button', { name: /^Amara Nwosu: Coming/ })).toBeVisible();
   await captureScreen(page, 'conversation');
@@ -22,6 +23,9 @@ test('conversation', async ({ openApp }) => {
   await captureScreen(page, 'menu');
   await page.getByRole('button', { name: 'Delete', exact: true }).click();
   await captureScreen(page, 'delete');
+  await page.getByRole('dialog').getByRole('button', { name: 'Cancel' }).click();
+  await getMessage(page, /^Press high/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'card');
 });
 
 test('states', async ({ openApp }) => {
@@ -39,7 +43,7 @@ test('states', async ({ openApp }) => {
   });
 
   const page = await openApp(coach, `/teams/${team.id}`);
-  await page.getByRole('tab', { name: 'Chat' }).click();
+  await openChat(page);
   await expect(page.getByText('No messages yet')).toBeVisible();
   await captureScreen(page, 'empty');
   await page.getByRole('button', { name: 'Not now' }).click();
@@ -47,16 +51,7 @@ test('states', async ({ openApp }) => {
 
   const deleted = await postMessages(player, team, ['Wrong chat']);
   await unwrap(player.api.DELETE('/messages/{id}', { params: { path: { id: deleted.id } } }));
-  const startsAt = addHours(new Date(), 30).toISOString();
-  const body = {
-    title: 'Practice',
-    type: 'practice',
-    startsAt,
-    endsAt: addHours(startsAt, 1).toISOString(),
-  } as const;
-  const event = await unwrap(
-    coach.api.POST('/teams/{id}/events', { params: { path: { id: team.id } }, body }),
-  );
+  const event = await createEvent(coach, team);
   await unwrap(coach.api.DELETE('/events/{id}', { params: { path: { id: event.id } } }));
   await postMessages(player, team, [''], privateDrill);
   await postMessages(player, team, [
@@ -65,7 +60,7 @@ test('states', async ({ openApp }) => {
   await expect(page.getByRole('tab', { name: 'Chat, 2 unread' })).toBeVisible();
   await captureScreen(page, 'hub');
 
-  await page.getByRole('tab', { name: 'Chat' }).click();
+  await openChat(page);
   await page.getByRole('button', { name: 'Attach from the library' }).click();
   await page
     .getByRole('dialog')
@@ -76,8 +71,7 @@ test('states', async ({ openApp }) => {
   await page.getByRole('button', { name: 'Remove the attachment' }).click();
 
   await goOffline(page);
-  await page.getByRole('textbox', { name: 'Message' }).fill('See you Saturday instead.');
-  await page.getByRole('button', { name: 'Send', exact: true }).click();
+  await sendMessage(page, 'See you Saturday instead.');
   await captureScreen(page, 'offline');
 
   await page.getByRole('button', { name: 'Notifications', exact: true }).click();
@@ -88,7 +82,7 @@ for (const role of ['staff', 'player'] as const) {
   test(`as ${role}`, async ({ openApp }) => {
     const page = await openApp(await signInDemoAccount(role));
     if (role === 'staff') await page.getByRole('button', { name: /^Riverside U14/ }).click();
-    await page.getByRole('tab', { name: 'Chat' }).click();
+    await openChat(page);
     await page.getByLabel('Messages', { exact: true }).waitFor();
     await captureScreen(page, role);
   });
@@ -108,7 +102,7 @@ test('failures', async ({ openApp }) => {
   const heldRoutes: Route[] = [];
   await page.route('**/messages?*', (route) => void heldRoutes.push(route));
   await page.goto(`/teams/${(await createTeam(coach)).id}`);
-  await page.getByRole('tab', { name: 'Chat' }).click();
+  await openChat(page);
   await captureScreen(page, 'loading');
 
   await page.route('**/messages?*', (route) => route.abort());
@@ -118,9 +112,8 @@ test('failures', async ({ openApp }) => {
 
   await page.unroute('**/messages?*');
   await page.getByRole('button', { name: 'Retry' }).click();
-  await page.getByRole('textbox', { name: 'Message' }).fill('The full season schedule follows.');
-  await page.getByRole('button', { name: 'Send', exact: true }).click();
-  await page.getByText('retry or discard').waitFor();
+  await sendMessage(page, 'The full season schedule follows.');
+  await page.getByText('try again or discard').waitFor();
   await captureScreen(page, 'refused');
   await page.getByRole('button', { name: /^You: The full/ }).click();
   await captureScreen(page, 'refused-menu');

@@ -2,9 +2,9 @@ import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { CountColumn } from '@/components/calendar/count-column';
 import { RsvpButtons } from '@/components/calendar/rsvp-buttons';
 import { Badge } from '@/components/ui/badge';
-import { ChipSelect } from '@/components/ui/chip-select';
 import { EmptyView } from '@/components/ui/empty-view';
 import { GroupedCell } from '@/components/ui/grouped-cell';
 import { ListRow } from '@/components/ui/list-row';
@@ -23,6 +23,8 @@ import { isTeamCoach } from '@/domain/teams/roles';
 import { useRsvpControl, useRsvps } from '@/hooks/calendar/use-rsvps';
 import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
 
+const ALL_OPTION = { label: 'All', tone: 'neutral' } as const;
+
 interface AttendanceListProps {
   event: CalendarEvent;
   initialStatus: AttendanceStatus | undefined;
@@ -37,14 +39,16 @@ export function AttendanceList({ event, initialStatus }: AttendanceListProps): R
     const players = listPlayerRsvps(rsvps, selectedStatus);
     return (
       <>
-        <View style={styles.filters}>
-          <ChipSelect
-            label="Show"
-            isLabelHidden
-            options={listFilterOptions(rsvps)}
-            value={selectedStatus ?? 'all'}
-            onChange={(value) => setSelectedStatus(value === 'all' ? undefined : value)}
-          />
+        <View role="radiogroup" aria-label="Show" style={styles.filters}>
+          {[undefined, ...ATTENDANCE_STATUSES].map((status) => (
+            <CountColumn
+              key={status ?? 'all'}
+              {...(status ? ATTENDANCE_OPTIONS[status] : ALL_OPTION)}
+              count={listPlayerRsvps(rsvps, status).length}
+              isSelected={status === selectedStatus}
+              onPress={() => setSelectedStatus(status)}
+            />
+          ))}
         </View>
         <FlashList
           {...refreshProps}
@@ -84,16 +88,6 @@ export function AttendanceList({ event, initialStatus }: AttendanceListProps): R
   );
 }
 
-function listFilterOptions(rsvps: Rsvp[]): { value: AttendanceStatus | 'all'; label: string }[] {
-  return [
-    { value: 'all', label: `All ${listPlayerRsvps(rsvps).length}` },
-    ...ATTENDANCE_STATUSES.map((status) => ({
-      value: status,
-      label: `${ATTENDANCE_OPTIONS[status].label} ${listPlayerRsvps(rsvps, status).length}`,
-    })),
-  ];
-}
-
 function PlayerRow({ event, player }: { event: CalendarEvent; player: Rsvp }): ReactElement {
   const { status, isDelayed } = useRsvpControl(event, player);
   const details = [
@@ -127,7 +121,7 @@ function CoachAnswers({ rsvps }: { rsvps: Rsvp[] }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  filters: { paddingHorizontal: SCREEN_GUTTER, paddingBottom: SPACING.sm },
+  filters: { flexDirection: 'row', paddingHorizontal: SCREEN_GUTTER, paddingBottom: SPACING.md },
   content: { paddingHorizontal: SCREEN_GUTTER, paddingBottom: SPACING.xl },
   coaches: { paddingTop: SPACING.md },
 });

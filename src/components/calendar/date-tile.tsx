@@ -10,6 +10,9 @@ import { useTheme } from '@/context/theme-context';
 import type { CalendarEvent } from '@/contracts/api.gen';
 import { getFirstDay } from '@/domain/calendar/event-days';
 
+/** The tile stands beside text that needs the width. */
+const MAX_TILE_FONT_SCALE = 1.2;
+
 interface DateTileProps {
   event: CalendarEvent;
   isLarge?: boolean;
@@ -26,10 +29,19 @@ export function DateTile({ event, isLarge = false }: DateTileProps): ReactElemen
       aria-hidden
       style={[styles.tile, isLarge && styles.large, { backgroundColor: isLarge ? color : tint }]}
     >
-      <AppText variant="caption" style={[styles.weekday, textStyle]}>
+      <AppText
+        variant="caption"
+        maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}
+        style={[styles.weekday, textStyle]}
+      >
         {format(date, 'EEE')}
       </AppText>
-      <AppText variant={isLarge ? 'display' : 'heading'} style={[styles.day, textStyle]} isTabular>
+      <AppText
+        variant={isLarge ? 'display' : 'heading'}
+        style={[styles.day, textStyle]}
+        maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}
+        isTabular
+      >
         {date.getDate()}
       </AppText>
     </View>

@@ -57,7 +57,7 @@ export function EventActionSheet(props: EventActionSheetProps): ReactElement {
     onClose();
   }
 
-  function onSuccess(): void {
+  function handleSuccess(): void {
     showToast(`${scope === 'this' ? 'Event' : 'Events'} ${result}`);
     closeSheet();
     if (action === 'delete') onDeleted();
@@ -65,8 +65,8 @@ export function EventActionSheet(props: EventActionSheetProps): ReactElement {
 
   function confirmAction(): void {
     const changes = { isCancelled: action === 'cancel' };
-    if (action === 'delete') deleteEvent.mutate({ event, scope }, { onSuccess });
-    else updateEvent.mutate({ event, scope, changes }, { onSuccess });
+    if (action === 'delete') deleteEvent.mutate({ event, scope }, { onSuccess: handleSuccess });
+    else updateEvent.mutate({ event, scope, changes }, { onSuccess: handleSuccess });
   }
 
   return (

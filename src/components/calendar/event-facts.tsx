@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { useEventAccent } from '@/components/calendar/use-event-accent';
 import { Icon } from '@/components/ui/icon';
+import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
 import { RowGroup } from '@/components/ui/row-group';
 import { useAdapters } from '@/context/services-context';
@@ -19,11 +21,12 @@ import { countDays, getDayInZone } from '@/domain/calendar/wall-clock';
 export function EventFacts({ event, now }: { event: CalendarEvent; now: Date }): ReactElement {
   const { externalApps } = useAdapters();
   const showToast = useShowToast();
+  const accent = useEventAccent(event);
   const { location } = event;
   const firstDay = getFirstDay(event);
   const deviceStartTime = getDeviceStartTime(event);
   const timeLines = [
-    describeTimeRange(event),
+    describeTimeRange(event, isMultiDay(event) ? ' to\n' : undefined),
     deviceStartTime && `Starts ${formatDayAndTime(deviceStartTime)} where you are`,
     event.seriesId && 'Repeats weekly',
   ];
@@ -37,7 +40,7 @@ export function EventFacts({ event, now }: { event: CalendarEvent; now: Date }):
   return (
     <RowGroup>
       <ListRow
-        icon="time-outline"
+        leading={<IconTile icon="time-outline" accent={accent} />}
         title={
           isMultiDay(event)
             ? `${countDays(firstDay, getLastDay(event)) + 1} days`
@@ -47,10 +50,10 @@ export function EventFacts({ event, now }: { event: CalendarEvent; now: Date }):
       />
       {location ? (
         <ListRow
-          icon="location-outline"
+          leading={<IconTile icon="location-outline" accent={accent} />}
           title={location}
           subtitle="Open in maps"
-          trailing={<Icon name="navigate-outline" size={18} color="textSecondary" />}
+          trailing={<Icon name="navigate" size={18} tintColor={accent.color} />}
           onPress={() => openMap(location)}
         />
       ) : null}

@@ -4,10 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { DateTile } from '@/components/calendar/date-tile';
 import { useEventAccent } from '@/components/calendar/use-event-accent';
 import { AppText } from '@/components/ui/app-text';
-import { EVENT_TYPE_LABELS } from '@/constants/calendar';
 import { SPACING } from '@/constants/theme';
 import type { CalendarEvent } from '@/contracts/api.gen';
-import { describeCountdown } from '@/domain/calendar/describe-event';
+import { describeStatus } from '@/domain/calendar/describe-event';
 
 interface EventHeadlineProps {
   event: CalendarEvent;
@@ -18,15 +17,12 @@ interface EventHeadlineProps {
 
 export function EventHeadline({ event, now, children }: EventHeadlineProps): ReactElement {
   const { color } = useEventAccent(event);
-  const status = event.isCancelled ? 'Cancelled' : describeCountdown(event, now);
-  const typeLabel = EVENT_TYPE_LABELS[event.type];
-  const hasTypeLabel = event.type !== 'other' && event.title !== typeLabel;
   return (
     <View style={styles.headline}>
       <DateTile event={event} isLarge />
       <View style={styles.texts}>
         <AppText variant="smallStrong" style={{ color }}>
-          {hasTypeLabel ? `${typeLabel} · ${status}` : status}
+          {describeStatus(event, now)}
         </AppText>
         <AppText
           role="heading"

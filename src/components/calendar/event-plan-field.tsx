@@ -22,7 +22,8 @@ export function EventPlanField({
 
   return (
     <Field
-      label="Plan (optional)"
+      label="Plan"
+      isLabelHidden
       hint={planId && isWeekly ? 'Every event in the series starts with this plan.' : undefined}
     >
       <RowGroup>
@@ -39,7 +40,11 @@ export function EventPlanField({
             }
           />
         ) : (
-          <ListRow icon="link-outline" title="Link a plan" onPress={() => setIsPickerOpen(true)} />
+          <ListRow
+            icon="clipboard-outline"
+            title="Link a plan"
+            onPress={() => setIsPickerOpen(true)}
+          />
         )}
       </RowGroup>
       {planId ? <ShareOffer itemId={planId} teamId={teamId} /> : null}

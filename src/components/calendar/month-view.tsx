@@ -1,12 +1,15 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { DaySection } from '@/components/calendar/day-section';
 import { EventRow } from '@/components/calendar/event-row';
 import { MonthGrid } from '@/components/calendar/month-grid';
+import { AppText } from '@/components/ui/app-text';
 import { ListRow } from '@/components/ui/list-row';
 import { QueryView } from '@/components/ui/query-view';
 import { RowGroup } from '@/components/ui/row-group';
 import { SkeletonRows } from '@/components/ui/skeleton';
+import { SPACING } from '@/constants/theme';
 import type { CalendarEvent } from '@/contracts/api.gen';
 import { filterEventsByDays, getFirstDay } from '@/domain/calendar/event-days';
 import type { QueryState } from '@/types/query-state';
@@ -43,9 +46,14 @@ export function MonthView(props: MonthViewProps): ReactElement {
           )}
         </DaySection>
         {isEmpty && nextEvent && (
-          <RowGroup title="Next event">
-            <EventRow event={nextEvent} onPress={onOpenEvent} />
-          </RowGroup>
+          <View style={styles.next}>
+            <AppText role="heading" variant="smallStrong" color="textSecondary">
+              Next event
+            </AppText>
+            <RowGroup>
+              <EventRow event={nextEvent} onPress={onOpenEvent} />
+            </RowGroup>
+          </View>
         )}
       </>
     );
@@ -67,3 +75,5 @@ export function MonthView(props: MonthViewProps): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({ next: { gap: SPACING.sm } });

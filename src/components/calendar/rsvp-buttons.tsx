@@ -24,7 +24,7 @@ export function RsvpButtons({ event, player }: RsvpButtonsProps): ReactElement {
   return (
     <View
       role="radiogroup"
-      aria-label={player ? `Answer for ${player.displayName}` : 'Your answer'}
+      aria-label={player ? `Answer for ${player.displayName}` : `Your answer for ${event.title}`}
       style={[styles.group, player && styles.compactGroup]}
     >
       {RSVP_STATUSES.map((status) => {

@@ -1,4 +1,3 @@
-import { setStringAsync } from 'expo-clipboard';
 import { useState, type ReactElement } from 'react';
 
 import { AppText } from '@/components/ui/app-text';
@@ -9,9 +8,9 @@ import { RowGroup } from '@/components/ui/row-group';
 import { Sheet } from '@/components/ui/sheet';
 import { SkeletonRows } from '@/components/ui/skeleton';
 import { useAdapters } from '@/context/services-context';
-import { useShowToast } from '@/context/toast-context';
 import type { Team } from '@/contracts/api.gen';
 import { useCalendarFeed } from '@/hooks/calendar/use-calendar-feed';
+import { useCopyText } from '@/hooks/use-copy-text';
 
 interface SubscribeSheetProps {
   team: Team;
@@ -33,13 +32,8 @@ export function SubscribeSheet({ team, ...sheetProps }: SubscribeSheetProps): Re
 
 function SubscribeOptions({ team }: { team: Team }): ReactElement {
   const { externalApps, shareText } = useAdapters();
-  const showToast = useShowToast();
+  const copyText = useCopyText();
   const [hasOpenFailed, setHasOpenFailed] = useState(false);
-
-  async function copyLink(url: string): Promise<void> {
-    if (await setStringAsync(url)) showToast('Link copied');
-    else showToast('Couldn’t copy the link', { tone: 'error' });
-  }
 
   function showOpenFailure(): void {
     setHasOpenFailed(true);
@@ -67,7 +61,7 @@ function SubscribeOptions({ team }: { team: Team }): ReactElement {
               title="Copy the link"
               subtitle="For Google Calendar or Outlook: on their website, add a calendar from a URL"
               trailing={null}
-              onPress={() => void copyLink(url)}
+              onPress={() => void copyText(url, 'Link copied')}
             />
             <ListRow
               icon="share-outline"

@@ -13,7 +13,7 @@ import { useItem } from '@/hooks/library/use-item';
 import { isUnavailableError } from '@/services/api/api-error';
 
 const CARD_WIDTH = 220;
-const CARD_HEIGHT = 246;
+const CARD_HEIGHT = 220;
 
 interface MessageCardProps {
   itemRef: ItemRef;

@@ -3,14 +3,15 @@ import { useState, type ReactElement } from 'react';
 import { BlockSheet } from '@/components/moderation/block-sheet';
 import { ReportSheet } from '@/components/moderation/report-sheet';
 import { ActionMenu } from '@/components/ui/action-menu';
-import { ConfirmSheet } from '@/components/ui/confirm-sheet';
+import { MutationConfirmSheet } from '@/components/ui/mutation-confirm-sheet';
 import type { Team } from '@/contracts/api.gen';
 import type { ChatRow } from '@/domain/chat/chat-rows';
 import { formatDayLabel } from '@/domain/chat/message-text';
 import { formatTimeOfDay } from '@/domain/format-time';
 import { isTeamCoach } from '@/domain/teams/roles';
 import { useMessageActions } from '@/hooks/chat/use-message-actions';
-import { getCodeMessage, getErrorMessage } from '@/services/api/error-messages';
+import { useCopyText } from '@/hooks/use-copy-text';
+import { getCodeMessage } from '@/services/api/error-messages';
 
 interface MessageMenuProps {
   team: Team;
@@ -32,7 +33,8 @@ export function MessageMenu({
   onOpenCalendar,
   ...menuProps
 }: MessageMenuProps): ReactElement {
-  const { copyText, retryMessage, discardMessage, deletion } = useMessageActions(team.id);
+  const copyText = useCopyText();
+  const { retryMessage, discardMessage, deletion } = useMessageActions(team.id);
   const [openSheet, setOpenSheet] = useState<'delete' | 'report' | 'block' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
   const isReportable = row.isStored && !row.isOwn;
@@ -59,7 +61,7 @@ export function MessageMenu({
           row.body !== '' && {
             label: 'Copy text',
             icon: 'copy-outline',
-            onPress: () => copyText(row.body),
+            onPress: () => void copyText(row.body, 'Copied'),
           },
           row.status !== 'sent' && {
             label: 'Discard',
@@ -83,10 +85,7 @@ export function MessageMenu({
               label: 'Delete',
               icon: 'trash-outline',
               isDestructive: true,
-              onPress() {
-                deletion.reset();
-                setOpenSheet('delete');
-              },
+              onPress: () => setOpenSheet('delete'),
             },
         ]}
       />
@@ -104,15 +103,14 @@ export function MessageMenu({
           onClose={closeSheet}
         />
       )}
-      <ConfirmSheet
+      <MutationConfirmSheet
         isOpen={openSheet === 'delete'}
         onClose={closeSheet}
         title={row.isOwn ? 'Delete your message?' : `Delete ${title}?`}
         message="It will be removed for everyone on the team."
         confirmLabel="Delete message"
-        isBusy={deletion.isPending}
-        error={deletion.error ? getErrorMessage(deletion.error) : undefined}
-        onConfirm={() => deletion.mutate(row.id, { onSuccess: closeSheet })}
+        mutation={deletion}
+        variables={row.id}
       />
     </>
   );

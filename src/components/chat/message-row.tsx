@@ -40,7 +40,7 @@ function MessageContent({ row, onOpenMenu, onOpenItem }: MessageContentProps): R
       {row.isReported && <Badge tone="error" icon="flag" label="Reported" />}
       {row.errorCode && (
         <AppText role="alert" variant="caption" color="error" align="right">
-          {getCodeMessage(row.errorCode)} Tap it to retry or discard.
+          {getCodeMessage(row.errorCode)} Tap it to try again or discard it.
         </AppText>
       )}
     </>

@@ -13,7 +13,7 @@ const MAX_MESSAGE_FONT_SCALE = 1.4;
 
 export function PushPrompt(): ReactNode {
   const styles = useStyles();
-  const { isVisible, accept, dismiss } = usePushPrompt();
+  const { isVisible, acceptPrompt, dismissPrompt } = usePushPrompt();
   if (!isVisible) return null;
   return (
     <View style={styles.prompt}>
@@ -28,9 +28,9 @@ export function PushPrompt(): ReactNode {
         label="Turn on"
         accessibilityLabel="Turn on notifications"
         size="compact"
-        onPress={accept}
+        onPress={acceptPrompt}
       />
-      <IconButton icon="close" label="Not now" variant="plain" size={36} onPress={dismiss} />
+      <IconButton icon="close" label="Not now" variant="plain" size={36} onPress={dismissPrompt} />
     </View>
   );
 }

@@ -1,4 +1,5 @@
 import { format } from 'date-fns/format';
+import { isThisYear } from 'date-fns/isThisYear';
 import { useState, type ReactElement } from 'react';
 import { Keyboard, View } from 'react-native';
 
@@ -7,7 +8,7 @@ import { Field, type FieldProps } from '@/components/ui/field';
 import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
 import { Touchable } from '@/components/ui/touchable';
-import { RADIUS, SPACING } from '@/constants/theme';
+import { MIN_TOUCH_TARGET, RADIUS, SPACING } from '@/constants/theme';
 import { useAdapters } from '@/context/services-context';
 import { createThemedStyles } from '@/context/theme-context';
 
@@ -15,10 +16,10 @@ type PickerMode = 'date' | 'time';
 
 const PICKER_MODES = { date: ['date'], time: ['time'], datetime: ['date', 'time'] } as const;
 
-function formatPart(value: Date, mode: PickerMode): string {
-  return mode === 'date'
-    ? format(value, 'EEE d MMM yyyy')
-    : value.toLocaleTimeString(undefined, { hour: 'numeric', minute: '2-digit' });
+function formatPart(value: Date, mode: PickerMode, isCompact: boolean): string {
+  if (mode === 'time')
+    return value.toLocaleTimeString(undefined, { hour: 'numeric', minute: '2-digit' });
+  return format(value, isCompact && isThisYear(value) ? 'EEE d MMM' : 'EEE d MMM yyyy');
 }
 
 interface DateFieldProps extends FieldProps {
@@ -29,6 +30,8 @@ interface DateFieldProps extends FieldProps {
   /** Adds a clear button, for an optional date. */
   onClear?: () => void;
   minimumDate?: Date;
+  /** Renders a row for a RowGroup: the label, then compact buttons. */
+  isRow?: boolean;
 }
 
 export function DateField({
@@ -37,6 +40,7 @@ export function DateField({
   onChange,
   onClear,
   minimumDate,
+  isRow = false,
   ...fieldProps
 }: DateFieldProps): ReactElement {
   const { DatePicker } = useAdapters();
@@ -55,56 +59,72 @@ export function DateField({
   }
 
   return (
-    <Field {...fieldProps}>
-      <View style={styles.parts}>
-        {PICKER_MODES[mode].map((partMode) => {
-          const text = value ? formatPart(value, partMode) : `Choose a ${partMode}`;
-          return (
-            <Touchable
-              key={partMode}
-              label={`${getPartLabel(partMode)}: ${text}`}
-              aria-expanded={partMode === openMode}
-              onPress={() => togglePicker(partMode)}
-              style={[
-                styles.part,
-                partMode === openMode && styles.open,
-                Boolean(fieldProps.error) && styles.invalid,
-              ]}
-            >
-              <Icon
-                name={partMode === 'date' ? 'calendar-outline' : 'time-outline'}
-                size={18}
-                color="textSecondary"
-              />
-              <AppText color={value ? 'text' : 'textSecondary'} style={styles.text}>
-                {text}
-              </AppText>
-            </Touchable>
-          );
-        })}
-        {value && onClear && (
-          <IconButton
-            icon="close"
-            label={`Clear ${fieldProps.label}`}
-            onPress={() => {
-              setOpenMode(null);
-              onClear();
-            }}
-          />
+    <View style={isRow && styles.row}>
+      <Field isLabelHidden={isRow} {...fieldProps}>
+        <View style={[styles.parts, isRow && styles.rowParts]}>
+          {isRow && (
+            <AppText variant="bodyStrong" style={styles.rowLabel}>
+              {fieldProps.label}
+            </AppText>
+          )}
+          {PICKER_MODES[mode].map((partMode) => {
+            const text = value ? formatPart(value, partMode, isRow) : `Choose a ${partMode}`;
+            return (
+              <Touchable
+                key={partMode}
+                label={`${getPartLabel(partMode)}: ${text}`}
+                aria-expanded={partMode === openMode}
+                onPress={() => togglePicker(partMode)}
+                style={[
+                  styles.part,
+                  isRow && styles.rowPart,
+                  partMode === openMode && styles.open,
+                  Boolean(fieldProps.error) && styles.invalid,
+                ]}
+              >
+                {!isRow && (
+                  <Icon
+                    name={partMode === 'date' ? 'calendar-outline' : 'time-outline'}
+                    size={18}
+                    color="textSecondary"
+                  />
+                )}
+                <AppText
+                  variant={isRow ? 'smallStrong' : 'body'}
+                  color={value ? 'text' : 'textSecondary'}
+                  style={styles.text}
+                >
+                  {text}
+                </AppText>
+              </Touchable>
+            );
+          })}
+          {value && onClear && (
+            <IconButton
+              icon="close"
+              label={`Clear ${fieldProps.label}`}
+              onPress={() => {
+                setOpenMode(null);
+                onClear();
+              }}
+            />
+          )}
+        </View>
+        {openMode && value && (
+          <View style={isRow && styles.rowPicker}>
+            <DatePicker
+              key={openMode}
+              mode={openMode}
+              value={value}
+              minimumDate={minimumDate}
+              accessibilityLabel={`${getPartLabel(openMode)} picker`}
+              onChange={onChange}
+              onClose={() => setOpenMode(null)}
+            />
+          </View>
         )}
-      </View>
-      {openMode && value && (
-        <DatePicker
-          key={openMode}
-          mode={openMode}
-          value={value}
-          minimumDate={minimumDate}
-          accessibilityLabel={`${getPartLabel(openMode)} picker`}
-          onChange={onChange}
-          onClose={() => setOpenMode(null)}
-        />
-      )}
-    </Field>
+      </Field>
+    </View>
   );
 }
 
@@ -122,6 +142,17 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.border,
     borderRadius: RADIUS.control,
     borderWidth: 1,
+  },
+  row: { paddingLeft: SPACING.lg, paddingRight: SPACING.sm, paddingVertical: SPACING.sm },
+  rowParts: { justifyContent: 'flex-end', gap: SPACING.xs },
+  // The inline calendar of iOS needs the whole width of a small phone's card.
+  rowPicker: { marginLeft: -SPACING.lg, marginRight: -SPACING.sm },
+  rowLabel: { flexGrow: 1 },
+  rowPart: {
+    flexGrow: 0,
+    minHeight: MIN_TOUCH_TARGET,
+    backgroundColor: colors.muted,
+    borderColor: colors.muted,
   },
   open: { borderColor: colors.primary },
   invalid: { borderColor: colors.error },

@@ -2,8 +2,9 @@ import { format } from 'date-fns/format';
 import { isSameYear } from 'date-fns/isSameYear';
 import { parseISO } from 'date-fns/parseISO';
 
+import { EVENT_TYPE_LABELS } from '@/constants/calendar';
 import type { CalendarEvent } from '@/contracts/api.gen';
-import { getFirstDay, getLastDay, isMultiDay } from '@/domain/calendar/event-days';
+import { getFirstDay, getLastDay, hasEnded, isMultiDay } from '@/domain/calendar/event-days';
 import {
   countDays,
   formatClockTime,
@@ -48,9 +49,9 @@ export function formatDayAndTime(localTime: string): string {
 }
 
 /** For example "6:00 PM – 7:15 PM". A multi-day event also names its days. */
-export function describeTimeRange(event: CalendarEvent): string {
+export function describeTimeRange(event: CalendarEvent, separator = ' – '): string {
   const formatTime = isMultiDay(event) ? formatDayAndTime : formatClockTime;
-  const range = `${formatTime(event.localStartsAt)} – ${formatTime(event.localEndsAt)}`;
+  const range = `${formatTime(event.localStartsAt)}${separator}${formatTime(event.localEndsAt)}`;
   return appendZoneName(range, event);
 }
 
@@ -77,9 +78,25 @@ export function describeStart(event: CalendarEvent, now: Date): string {
 
 /** For example "In 3 days". */
 export function describeCountdown(event: CalendarEvent, now: Date): string {
-  if (new Date(event.endsAt) <= now) return 'Ended';
+  if (hasEnded(event, now)) return 'Ended';
   if (new Date(event.startsAt) <= now) return 'Happening now';
   const today = getDayInZone(now, event.timeZone);
   const day = getFirstDay(event);
   return getRelativeDayName(day, today) ?? `In ${countDays(today, day)} days`;
+}
+
+/** For example "Game · In 3 days". The type is omitted when it would add nothing to the title. */
+export function describeStatus(event: CalendarEvent, now: Date): string {
+  const status = event.isCancelled ? 'Cancelled' : describeCountdown(event, now);
+  const typeLabel = EVENT_TYPE_LABELS[event.type];
+  return event.type === 'other' || event.title === typeLabel ? status : `${typeLabel} · ${status}`;
+}
+
+/** Undefined when `days` is empty. */
+export function describeSeries(days: string[]): string | undefined {
+  const [firstDay, lastDay] = [days.at(0), days.at(-1)];
+  if (!firstDay || !lastDay) return undefined;
+  return days.length === 1
+    ? `1 event, on ${formatShortDay(firstDay)}`
+    : `${days.length} events, from ${formatShortDay(firstDay)} to ${formatShortDay(lastDay)}`;
 }

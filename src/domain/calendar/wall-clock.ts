@@ -1,4 +1,4 @@
-// The server gives and takes times as text on the team's clock: a day is `2027-03-02` and a local
+// The server sends and accepts times as text on the team's clock: a day is `2027-03-02` and a local
 // time `2027-03-02T18:00`. Both sort as text. Arithmetic reads them as UTC, where every day has
 // 24 hours, so that a clock change in the device's zone cannot move them.
 import { format } from 'date-fns/format';

@@ -5,7 +5,7 @@ import { subDays } from 'date-fns/subDays';
 
 import type { Message } from '@/contracts/api.gen';
 
-// Punctuation at the end belongs to the sentence and not to the address.
+// Trailing punctuation is not part of the URL.
 const LINK_PATTERN = /(https?:\/\/\S*[^\s.,;:!?)\]'"’”])/i;
 
 export function splitLinks(body: string): { text: string; isLink: boolean }[] {

@@ -3,8 +3,8 @@ import { useEffect } from 'react';
 
 import { useServices } from '@/context/services-context';
 import type { CalendarEvent } from '@/contracts/api.gen';
-import { getMonth, shiftMonth } from '@/domain/calendar/months';
-import { toLocalTime } from '@/domain/calendar/wall-clock';
+import { DAYS_PER_WEEK, getMonth, shiftMonth } from '@/domain/calendar/months';
+import { shiftDay, toLocalTime } from '@/domain/calendar/wall-clock';
 import { calendarKeys } from '@/services/calendar/calendar-keys';
 import type { Api } from '@/services/api/create-api';
 import { fetchAllPages } from '@/services/api/fetch-all-pages';
@@ -24,9 +24,11 @@ function createEventsQuery(
 ): UseQueryOptions<CalendarEvent[]> {
   const firstRecentMonth = shiftMonth(getMonth(toLocalTime(new Date())), -RECENT_MONTH_COUNT);
   const isRecent = month === undefined || month >= firstRecentMonth;
-  const range = isRecent
-    ? { from: `${firstRecentMonth}-01` }
-    : { from: `${month}-01`, to: `${shiftMonth(month, 1)}-01` };
+  // The first and last week of a month include days of its neighbours.
+  const range = {
+    from: shiftDay(`${isRecent ? firstRecentMonth : month}-01`, -DAYS_PER_WEEK),
+    to: isRecent ? undefined : shiftDay(`${shiftMonth(month, 1)}-01`, DAYS_PER_WEEK),
+  };
   return {
     queryKey: isRecent ? calendarKeys.recent(teamId) : calendarKeys.month(teamId, month),
     queryFn: ({ signal }) =>

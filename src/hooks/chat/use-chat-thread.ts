@@ -37,12 +37,15 @@ export function useChatThread(teamId: string, isScreenFocused: boolean): ChatThr
   const isReading = isScreenFocused && isForeground && thread !== undefined;
 
   // The "New" line is placed when reading starts, and stays although the messages become read.
-  const [visit, setVisit] = useState<{ isReading: boolean; firstUnreadId?: string }>({
+  const [readingState, setReadingState] = useState<{ isReading: boolean; firstUnreadId?: string }>({
     isReading: false,
   });
-  if (visit.isReading !== isReading) {
+  if (readingState.isReading !== isReading) {
     const firstUnreadId = thread && listUnreadMessages(thread, user.id)[0]?.id;
-    setVisit({ isReading, firstUnreadId: isReading ? firstUnreadId : visit.firstUnreadId });
+    setReadingState({
+      isReading,
+      firstUnreadId: isReading ? firstUnreadId : readingState.firstUnreadId,
+    });
   }
 
   useEffect(() => teamChat.thread.retainHistory(), [teamChat]);
@@ -57,9 +60,9 @@ export function useChatThread(teamId: string, isScreenFocused: boolean): ChatThr
     return buildChatRows(messages ?? [], queue, {
       user,
       today: new Date(todayMs),
-      firstUnreadId: visit.firstUnreadId,
+      firstUnreadId: readingState.firstUnreadId,
     });
-  }, [messages, outbox, teamId, user, todayMs, visit.firstUnreadId]);
+  }, [messages, outbox, teamId, user, todayMs, readingState.firstUnreadId]);
 
   return { query, rows, olderMessages };
 }

@@ -1,5 +1,4 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { setStringAsync } from 'expo-clipboard';
 
 import { useServices } from '@/context/services-context';
 import { useShowToast } from '@/context/toast-context';
@@ -7,7 +6,6 @@ import { useTeamChat } from '@/hooks/chat/use-team-chat';
 import { useShowError } from '@/hooks/use-show-error';
 
 interface MessageActions {
-  copyText: (text: string) => void;
   retryMessage: (clientId: string) => void;
   discardMessage: (clientId: string) => void;
   deletion: UseMutationResult<void, Error, string>;
@@ -20,7 +18,6 @@ export function useMessageActions(teamId: string): MessageActions {
   const showError = useShowError();
 
   return {
-    copyText: (text) => void setStringAsync(text).then(() => showToast('Copied'), showError),
     retryMessage: (clientId) => void teamChat.retryMessage(clientId).catch(showError),
     discardMessage: (clientId) => void outbox.remove(clientId),
     deletion: useMutation({

@@ -5,8 +5,8 @@ const ANSWERED_KEY = ['push-prompt-answered'];
 
 interface PushPrompt {
   isVisible: boolean;
-  accept: () => void;
-  dismiss: () => void;
+  acceptPrompt: () => void;
+  dismissPrompt: () => void;
 }
 
 /** The app's own invitation, which explains notifications before the system asks. Shown once. */
@@ -15,15 +15,15 @@ export function usePushPrompt(): PushPrompt {
   const isAnswered = usePreference<boolean>(ANSWERED_KEY);
   const setIsAnswered = useSetPreference<boolean>(ANSWERED_KEY);
 
-  function dismiss(): void {
+  function dismissPrompt(): void {
     setIsAnswered(true);
   }
 
   return {
     isVisible: permission === 'undetermined' && !isAnswered,
-    dismiss,
-    accept() {
-      dismiss();
+    dismissPrompt,
+    acceptPrompt() {
+      dismissPrompt();
       requestPermission();
     },
   };

@@ -1,21 +1,20 @@
 import { useState, type ReactElement } from 'react';
 
-import { AttendanceBar } from '@/components/calendar/attendance-bar';
-import { AttendanceSummary } from '@/components/calendar/attendance-summary';
+import { AttendanceCard } from '@/components/calendar/attendance-card';
+import { AttendanceNames } from '@/components/calendar/attendance-names';
 import { type EventAction, EventActionSheet } from '@/components/calendar/event-action-sheet';
 import { EventFacts } from '@/components/calendar/event-facts';
-import { EventHeadline } from '@/components/calendar/event-headline';
+import { EventHero } from '@/components/calendar/event-hero';
 import { EventPlanSection } from '@/components/calendar/event-plan-section';
-import { RsvpButtons } from '@/components/calendar/rsvp-buttons';
 import { ActionMenu } from '@/components/ui/action-menu';
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
-import { IconButton } from '@/components/ui/icon-button';
 import { Notice } from '@/components/ui/notice';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
-import { acceptsAnswers, countPlayers } from '@/domain/calendar/attendance';
+import type { AttendanceStatus } from '@/constants/calendar';
+import { countPlayers } from '@/domain/calendar/attendance';
 import { isTeamCoach } from '@/domain/teams/roles';
 import { type TeamEvent, useTeamEvent } from '@/hooks/calendar/use-team-event';
 import { useTeamCache } from '@/hooks/teams/use-team-cache';
@@ -34,11 +33,14 @@ export function EventDetailScreen({
   const [action, setAction] = useState<EventAction | null>(null);
   const isCoach = query.data !== undefined && isTeamCoach(query.data.team);
 
+  function openAttendance(status?: AttendanceStatus): void {
+    navigation.navigate('Attendance', { teamId, eventId, status });
+  }
+
   function renderEvent({ team, event }: TeamEvent): ReactElement {
     const restore = { label: 'Restore event', onPress: () => setAction('restore') };
     return (
       <>
-        <EventHeadline event={event} now={now} />
         {event.isCancelled && (
           <Notice
             tone="error"
@@ -47,18 +49,7 @@ export function EventDetailScreen({
           />
         )}
         <EventFacts event={event} now={now} />
-        {acceptsAnswers(event, now) && (
-          <Card>
-            <AppText variant="bodyStrong">Are you going?</AppText>
-            <RsvpButtons event={event} />
-            {!isCoach && <AttendanceBar event={event} />}
-          </Card>
-        )}
-        {event.notes ? (
-          <Section title="Notes">
-            <AppText selectable>{event.notes}</AppText>
-          </Section>
-        ) : null}
+        <AttendanceCard event={event} now={now} onOpenList={isCoach ? openAttendance : undefined} />
         <EventPlanSection
           event={event}
           team={team}
@@ -67,11 +58,15 @@ export function EventDetailScreen({
             navigation.navigate('PlanBuilder', { newPlanEvent: event, sourcePlanId })
           }
         />
+        {event.notes ? (
+          <Section title="Notes">
+            <Card>
+              <AppText selectable>{event.notes}</AppText>
+            </Card>
+          </Section>
+        ) : null}
         {isCoach && countPlayers(event.rsvpCounts) > 0 && (
-          <AttendanceSummary
-            event={event}
-            onOpenList={(status) => navigation.navigate('Attendance', { teamId, eventId, status })}
-          />
+          <AttendanceNames event={event} onOpenList={openAttendance} />
         )}
         <ActionMenu
           isOpen={isMenuOpen}
@@ -111,15 +106,15 @@ export function EventDetailScreen({
 
   return (
     <Screen
-      title="Event"
-      subtitle={query.data?.team.name}
+      title={query.data ? undefined : 'Event'}
       onBack={navigation.goBack}
-      action={
-        isCoach && (
-          <IconButton
-            icon="ellipsis-horizontal"
-            label="Event options"
-            onPress={() => setIsMenuOpen(true)}
+      hero={
+        query.data && (
+          <EventHero
+            {...query.data}
+            now={now}
+            onBack={navigation.goBack}
+            onOpenOptions={isCoach ? () => setIsMenuOpen(true) : undefined}
           />
         )
       }

@@ -3,11 +3,12 @@ import fc from 'fast-check';
 import { describeAttendance, isAnswerDue } from '@/domain/calendar/attendance';
 import {
   describeCountdown,
+  describeStatus,
   describeTimeOnDay,
   describeTimeRange,
 } from '@/domain/calendar/describe-event';
 import { groupEventsByDay, isMultiDay } from '@/domain/calendar/event-days';
-import { listMonthWeeks, listWeekdays, shiftMonth } from '@/domain/calendar/months';
+import { listDaysOfWeek, listMonthWeeks, listWeekdays, shiftMonth } from '@/domain/calendar/months';
 import {
   formatClockTime,
   getDayInZone,
@@ -57,6 +58,11 @@ test('a month grid has each day once, in the column of its weekday', () => {
   );
 });
 
+test('a week includes the days of a neighbouring month', () => {
+  const days = listDaysOfWeek('2027-04-01', 7);
+  expect([days.at(0), days.at(-1)]).toEqual(['2027-03-28', '2027-04-03']);
+});
+
 describe('the agenda', () => {
   function listDays(...parameters: Parameters<typeof groupEventsByDay>) {
     return groupEventsByDay(...parameters).map(({ day, events }) => [day, events.length]);
@@ -101,7 +107,7 @@ describe('descriptions', () => {
     expect(describeTimeOnDay(tournament, day)).toBe(expected);
   });
 
-  test('name the zone only when the device clock differs', () => {
+  test('a time range names the zone only when the device clock differs', () => {
     const event = buildEvent({ timeZone: 'America/New_York' });
     const startsAt = new Date(Date.parse(event.startsAt) + 3_600_000).toISOString();
     expect(describeTimeRange(event)).not.toContain('New York');
@@ -116,6 +122,16 @@ describe('descriptions', () => {
     ['2027-03-07T16:00', 'Ended'],
   ])('the countdown at %s is "%s"', (now, expected) => {
     expect(describeCountdown(tournament, new Date(now))).toBe(expected);
+  });
+
+  test.each([
+    [{ type: 'game', title: 'vs Lakeview' }, 'Game · Tomorrow'],
+    [{ type: 'game', title: 'Game' }, 'Tomorrow'],
+    [{ type: 'other', title: 'Photo day', isCancelled: true }, 'Cancelled'],
+  ] as const)('the status of %j is "%s"', (fields, expected) => {
+    expect(describeStatus({ ...tournament, ...fields }, new Date('2027-03-04T12:00'))).toBe(
+      expected,
+    );
   });
 
   test('attendance omits zero counts', () => {

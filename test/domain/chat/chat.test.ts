@@ -1,4 +1,3 @@
-import { describeExcludedReaders } from '@/domain/library/excluded-readers';
 import { buildChatRows } from '@/domain/chat/chat-rows';
 import { splitLinks } from '@/domain/chat/message-text';
 import { mergeCatchUpPage, prependOlderPage } from '@/domain/chat/thread';
@@ -47,13 +46,13 @@ function buildPage(data, latestSequenceNumber) {
   };
 }
 
-const getNumbers = ({ messages }) => messages.map(({ sequenceNumber }) => sequenceNumber);
+const listSequenceNumbers = ({ messages }) => messages.map(({ sequenceNumber }) => sequenceNumber);
 
 describe('merging a page', () => {
   test('keeps a message that arrived while the page was in transit', () => {
     const thread = buildThread([1, 2].map((number) => buildMessage(number)));
     const merged = mergeCatchUpPage(thread, 0, buildPage([buildMessage(1)], 1));
-    expect([getNumbers(merged), merged.sequenceNumber]).toEqual([[1, 2], 2]);
+    expect([listSequenceNumbers(merged), merged.sequenceNumber]).toEqual([[1, 2], 2]);
   });
 
   test('does not restore a message that was deleted while the page was in transit', () => {
@@ -65,7 +64,7 @@ describe('merging a page', () => {
   test('drops hidden messages and moves past their numbers', () => {
     const thread = buildThread([1, 2].map((number) => buildMessage(number)));
     const merged = mergeCatchUpPage(thread, 0, buildPage([buildMessage(1)], 3));
-    expect([getNumbers(merged), merged.sequenceNumber]).toEqual([[1], 3]);
+    expect([listSequenceNumbers(merged), merged.sequenceNumber]).toEqual([[1], 3]);
   });
 
   test('ignores an older page that no longer joins the thread', () => {
@@ -75,20 +74,22 @@ describe('merging a page', () => {
 });
 
 describe('rows', () => {
-  const sentOn = (day, minute = 0) => ({ sentAt: new Date(2024, 2, day, 9, minute).toISOString() });
+  const buildSentAt = (day, minute = 0) => ({
+    sentAt: new Date(2024, 2, day, 9, minute).toISOString(),
+  });
 
   test('label the first message of each day', () => {
-    const messages = [1, 4, 5, 5].map((day, index) => buildMessage(index, sentOn(day)));
+    const messages = [1, 4, 5, 5].map((day, index) => buildMessage(index, buildSentAt(day)));
     const labels = buildChatRows(messages, [], { user, today }).map(({ dayLabel }) => dayLabel);
     expect(labels).toEqual(['Friday 1 March', 'Yesterday', 'Today', undefined]);
   });
 
   test('start a group with another author or after five minutes', () => {
     const messages = [
-      buildMessage(1, sentOn(5, 0)),
-      buildMessage(2, sentOn(5, 4)),
-      buildMessage(3, sentOn(5, 9)),
-      buildMessage(4, { ...sentOn(5, 9), authorId: 'sam' }),
+      buildMessage(1, buildSentAt(5, 0)),
+      buildMessage(2, buildSentAt(5, 4)),
+      buildMessage(3, buildSentAt(5, 9)),
+      buildMessage(4, { ...buildSentAt(5, 9), authorId: 'sam' }),
     ];
     const flags = buildChatRows(messages, [], { user, today }).map((row) => row.startsGroup);
     expect(flags).toEqual([true, false, true, true]);
@@ -113,19 +114,3 @@ test.each([
   expect(parts.filter(({ isLink }) => isLink).map(({ text }) => text)).toEqual(expectedLinks);
   expect(parts.map(({ text }) => text).join('')).toBe(body);
 });
-
-test.each([
-  [null, [], /isn’t shared/],
-  ['staff', ['team'], /coaches only/],
-  [null, ['staff'], /coaches only/],
-  [null, ['team'], /^$/],
-  ['team', [], /^$/],
-])(
-  'an attachment shared to %s, in parents shared to %j, warns %s',
-  (audience, parentAudiences, pattern) => {
-    const parents = parentAudiences.map((parentAudience) => ({ audience: parentAudience }));
-    expect(describeExcludedReaders({ share: audience && { audience }, parents }) ?? '').toMatch(
-      pattern,
-    );
-  },
-);

@@ -36,7 +36,7 @@ async function openChat(storedBodies = [], phone = {}) {
 
 async function sendMessage(body) {
   await typeText('Message', body);
-  await act(async () => fireEvent.press(screen.getByLabelText('Send')));
+  await pressButton('Send');
 }
 
 test('a thread of 10,000 messages opens on its newest page without loading the rest', async () => {
@@ -67,11 +67,17 @@ test('with notifications refused, the badge counts a new message until the chat 
   expect(screen.queryByLabelText('Chat, 1 unread')).toBeNull();
 });
 
-test('a refused message says why and can be discarded', async () => {
+test('a refused message says why', async () => {
   const { server } = await openChat();
   server.controls.refusalCode = 'message_too_long';
   await sendMessage('Hello');
   expect(await screen.findByText(/This message is too long/)).toBeTruthy();
+});
+
+test('a refused message can be discarded', async () => {
+  const { server } = await openChat();
+  server.controls.refusalCode = 'message_too_long';
+  await sendMessage('Hello');
   await pressButton(/^You: Hello, .*Not sent$/);
   await pressButton('Discard');
   expect(await screen.findByText('No messages yet')).toBeTruthy();
@@ -120,7 +126,7 @@ describe('notifications', () => {
     );
   });
 
-  test('a refused permission is explained, with a way to the settings', async () => {
+  test('a refused permission is explained, with an Open Settings button', async () => {
     await openChat([], { permission: 'denied' });
     await pressButton('Notifications');
     expect(await screen.findByText('Open Settings')).toBeTruthy();

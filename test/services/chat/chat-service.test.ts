@@ -52,7 +52,7 @@ describe('the outbox', () => {
   test('50 queued messages arrive once each and in order across a dropped socket and a restart', async () => {
     const app = await startChat();
     const bodies = createBodies(50);
-    // The server stores the first 20, but the socket dies before their acknowledgements arrive.
+    // The server stores the first 20, but the socket drops before their acknowledgements arrive.
     app.server.controls.isDroppingFrames = true;
     for (const body of bodies.slice(0, 20)) await app.sendMessage(body);
     app.device.setOnline(false);

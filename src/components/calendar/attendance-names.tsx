@@ -13,13 +13,13 @@ import type { CalendarEvent } from '@/contracts/api.gen';
 import { describeNames, listPlayerRsvps } from '@/domain/calendar/attendance';
 import { useRsvps } from '@/hooks/calendar/use-rsvps';
 
-interface AttendanceSummaryProps {
+interface AttendanceNamesProps {
   event: CalendarEvent;
   onOpenList: (status?: AttendanceStatus) => void;
 }
 
-/** The counts come with the event, so they show before the names have loaded. */
-export function AttendanceSummary({ event, onOpenList }: AttendanceSummaryProps): ReactElement {
+/** The rows come from the event's counts, so they show before the names have loaded. */
+export function AttendanceNames({ event, onOpenList }: AttendanceNamesProps): ReactElement {
   const rsvps = useRsvps(event).data ?? [];
   return (
     <Section title="Attendance" action={{ label: 'See all', onPress: () => onOpenList() }}>
@@ -32,7 +32,6 @@ export function AttendanceSummary({ event, onOpenList }: AttendanceSummaryProps)
               leading={<IconTile icon={icon} tone={tone} />}
               title={label}
               subtitle={describeNames(listPlayerRsvps(rsvps, status))}
-              value={String(event.rsvpCounts[status])}
               onPress={() => onOpenList(status)}
             />
           );

@@ -1,12 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/app-text';
-import { Card } from '@/components/ui/card';
 import { CountBadge, formatBadgeCount } from '@/components/ui/count-badge';
-import { Icon } from '@/components/ui/icon';
 import { IconTile } from '@/components/ui/icon-tile';
-import { SPACING } from '@/constants/theme';
+import { ListRow } from '@/components/ui/list-row';
+import { RowGroup } from '@/components/ui/row-group';
 import { summarizeMessage } from '@/domain/chat/message-text';
 import type { Thread } from '@/domain/chat/thread';
 import { useThreadValue } from '@/hooks/chat/use-thread-value';
@@ -29,27 +26,18 @@ export function HubChatCard({ teamId, onPress }: HubChatCardProps): ReactElement
   const latestMessage = useThreadValue(teamId, describeLatestMessage);
   const unreadLabel = unreadCount > 0 && `${formatBadgeCount(unreadCount)} unread`;
   return (
-    <Card
-      label={['Team chat', unreadLabel, latestMessage].filter(Boolean).join(', ')}
-      onPress={onPress}
-      style={styles.card}
-    >
-      <IconTile icon="chatbubbles-outline" tone={unreadCount > 0 ? 'info' : 'neutral'} />
-      <View style={styles.texts}>
-        <AppText variant="bodyStrong">Team chat</AppText>
-        {latestMessage !== undefined && (
-          <AppText variant="small" color="textSecondary" numberOfLines={1}>
-            {latestMessage}
-          </AppText>
-        )}
-      </View>
-      <CountBadge count={unreadCount} />
-      <Icon name="chevron-forward" size={18} color="borderStrong" />
-    </Card>
+    <RowGroup>
+      <ListRow
+        leading={
+          <IconTile icon="chatbubbles-outline" tone={unreadCount > 0 ? 'info' : 'neutral'} />
+        }
+        title="Team chat"
+        subtitle={latestMessage}
+        maxLineCount={1}
+        accessibilityLabel={['Team chat', unreadLabel, latestMessage].filter(Boolean).join(', ')}
+        trailing={unreadCount > 0 ? <CountBadge count={unreadCount} /> : undefined}
+        onPress={onPress}
+      />
+    </RowGroup>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', paddingVertical: SPACING.md },
-  texts: { flex: 1 },
-});

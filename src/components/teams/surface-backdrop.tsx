@@ -14,7 +14,13 @@ export function SurfaceBackdrop({ sport }: { sport: Sport }): ReactElement {
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
       <SurfaceArt sport={sport} scheme="dark" />
-      <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
+      <Svg
+        width="100%"
+        height="100%"
+        viewBox="0 0 100 100"
+        preserveAspectRatio="none"
+        style={StyleSheet.absoluteFill}
+      >
         <Defs>
           <LinearGradient id={gradientId}>
             <Stop offset={0} stopColor={OVERLAY_COLOR} stopOpacity={0.62} />
@@ -22,7 +28,7 @@ export function SurfaceBackdrop({ sport }: { sport: Sport }): ReactElement {
             <Stop offset={1} stopColor={OVERLAY_COLOR} stopOpacity={0} />
           </LinearGradient>
         </Defs>
-        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+        <Rect width={100} height={100} fill={`url(#${gradientId})`} />
       </Svg>
     </View>
   );

@@ -103,7 +103,7 @@ export function HubScreen({ navigation }: TabScreenProps<'Hub'>): ReactElement {
           <ListRow
             icon="people-outline"
             title="Roster"
-            value={describeMemberCount(team.memberCount)}
+            subtitle={describeMemberCount(team.memberCount)}
             onPress={openRoster}
           />
         </RowGroup>

@@ -81,6 +81,11 @@ test('a coach’s playlist', async ({ openApp }) => {
   await pressButton(page, 'Add clips');
   await expect(getItemCard(page.getByRole('dialog'), 'The overlap')).toBeVisible();
   await captureScreen(page, 'builder-picker');
+  await pressButton(page, 'Done');
+  await pressButton(page, 'Remove clip 1');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await pressButton(page, 'Close');
+  await captureScreen(page, 'builder-leave');
 
   await page.goto(`/items/${await findDemoItemId(coach, 'The overlap', 'clip')}`);
   await pressButton(page, 'Add to playlist');

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import type { DrawingBody, DrawingKind } from '@/contracts/api.gen';
 import {
@@ -10,7 +10,7 @@ import {
   type BoardEdit,
 } from '@/domain/drawing/editing/board';
 import { useShapeEditor, type ShapeEditor } from '@/hooks/drawing/use-shape-editor';
-import { useDetailsForm, type DetailsForm } from '@/hooks/library/use-details-form';
+import { useBodyForm, type BodyForm } from '@/hooks/library/use-body-form';
 import type { ItemEditor } from '@/hooks/library/use-item-editor';
 
 /** The form supplies these. */
@@ -20,7 +20,7 @@ export interface BoardEditor extends ShapeEditor<Board> {
   applyEdit: (edit: BoardEdit) => void;
 }
 
-export interface DrawingEditor extends DetailsForm<DrawingBody> {
+export interface DrawingEditor extends BodyForm<DrawingBody> {
   editor: BoardEditor;
   kind: DrawingKind;
   setKind: (kind: DrawingKind) => void;
@@ -34,13 +34,13 @@ export function useDrawingEditor(
   const shapeEditor = useShapeEditor(initialBoard, completeBoardEdit);
   const [kind, setKind] = useState(initialBody.kind);
   const { content: board, dispatch } = shapeEditor;
-  const content = useMemo(
+  const getContent = useCallback(
     (): DrawingBody => ({ itemType: 'drawing', kind, ...toBoardFields(board), ...NO_DETAILS }),
     [board, kind],
   );
 
   return {
-    ...useDetailsForm(initialBody, itemEditor, content),
+    ...useBodyForm(initialBody, itemEditor, getContent),
     editor: {
       ...shapeEditor,
       applyEdit: (edit) => dispatch({ type: 'replaceContent', ...editBoard(shapeEditor, edit) }),

@@ -4,18 +4,17 @@ import type { UseFormReturn } from 'react-hook-form';
 import type { PlanBody } from '@/contracts/api.gen';
 import type { ItemDetailsValues } from '@/domain/library/item-details';
 import { findFirstBlockIssue, getTargetError } from '@/domain/plans/plan-validation';
-import { useBodyForm } from '@/hooks/library/use-details-form';
+import { type SaveOutcome, useBodyForm } from '@/hooks/library/use-body-form';
 import type { ItemEditor } from '@/hooks/library/use-item-editor';
 import { createPlanStore, type PlanStore } from '@/services/plans/plan-store';
 
-/** `failed` has been reported in a toast. The others name the invalid part of the plan. */
-type SaveOutcome = 'saved' | 'failed' | 'title' | 'details' | 'target' | 'block';
+type PlanIssue = 'target' | 'block';
 
 export interface PlanBuilder {
   store: PlanStore;
   form: UseFormReturn<ItemDetailsValues>;
   hasUnsavedChanges: () => boolean;
-  savePlan: () => Promise<SaveOutcome>;
+  savePlan: () => Promise<SaveOutcome | PlanIssue>;
 }
 
 /** Joins the blocks and the details into one body, and reports every change for autosave. */
@@ -28,7 +27,7 @@ export function usePlanBuilder(
     const { blockingIssue: _issue, ...fields } = store.getState();
     return { ...initialBody, ...fields };
   }, [initialBody, store]);
-  const { form, hasUnsavedChanges, reportBody, validateDetails, saveBody } = useBodyForm(
+  const { form, hasUnsavedChanges, reportBody, save } = useBodyForm(
     initialBody,
     itemEditor,
     getContent,
@@ -36,19 +35,14 @@ export function usePlanBuilder(
 
   useEffect(() => store.subscribe(reportBody), [store, reportBody]);
 
-  async function savePlan(): Promise<SaveOutcome> {
-    const invalidPart = await validateDetails();
-    if (invalidPart) return invalidPart;
-
+  function validateContent(): PlanIssue | undefined {
     const { targetMinutes, blocks } = store.getState();
     if (getTargetError(targetMinutes)) return 'target';
     const blockingIssue = findFirstBlockIssue(blocks);
-    if (blockingIssue) {
-      store.setState({ blockingIssue });
-      return 'block';
-    }
-    return saveBody();
+    if (!blockingIssue) return undefined;
+    store.setState({ blockingIssue });
+    return 'block';
   }
 
-  return { store, form, savePlan, hasUnsavedChanges };
+  return { store, form, savePlan: () => save({ validateContent }), hasUnsavedChanges };
 }

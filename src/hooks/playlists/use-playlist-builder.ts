@@ -5,11 +5,8 @@ import type { ItemSummary, PlaylistBody } from '@/contracts/api.gen';
 import { LIMITS } from '@/contracts/limits.gen';
 import type { ItemDetailsValues } from '@/domain/library/item-details';
 import { moveElement } from '@/domain/move-element';
-import { useBodyForm } from '@/hooks/library/use-details-form';
+import { type SaveOutcome, useBodyForm } from '@/hooks/library/use-body-form';
 import type { ItemEditor } from '@/hooks/library/use-item-editor';
-
-/** `failed` has been reported in a toast. The others name the invalid part of the playlist. */
-type SaveOutcome = 'saved' | 'failed' | 'title' | 'details' | 'clips';
 
 interface PlaylistBuilder {
   form: UseFormReturn<ItemDetailsValues>;
@@ -19,7 +16,7 @@ interface PlaylistBuilder {
   removeClip: (clipId: string) => void;
   moveClip: (fromIndex: number, toIndex: number) => void;
   hasUnsavedChanges: () => boolean;
-  save: () => Promise<SaveOutcome>;
+  save: () => Promise<SaveOutcome | 'clips'>;
 }
 
 /** Joins the clips and the details into one body, and reports every change for autosave. */
@@ -33,11 +30,7 @@ export function usePlaylistBuilder(
     () => ({ ...initialBody, sport, clipIds }),
     [initialBody, sport, clipIds],
   );
-  const { form, hasUnsavedChanges, validateDetails, saveBody } = useBodyForm(
-    initialBody,
-    itemEditor,
-    getContent,
-  );
+  const { form, hasUnsavedChanges, save } = useBodyForm(initialBody, itemEditor, getContent);
 
   const removeClip = useCallback(
     (clipId: string) => setClipIds((ids) => ids.filter((id) => id !== clipId)),
@@ -66,10 +59,6 @@ export function usePlaylistBuilder(
       return true;
     },
 
-    async save() {
-      const invalidPart = await validateDetails();
-      if (invalidPart) return invalidPart;
-      return clipIds.length === 0 ? 'clips' : saveBody();
-    },
+    save: () => save({ validateContent: () => (clipIds.length === 0 ? 'clips' : undefined) }),
   };
 }

@@ -1,9 +1,9 @@
-import { useMemo, useState, type Dispatch, type SetStateAction } from 'react';
+import { useCallback, useMemo, useState, type Dispatch, type SetStateAction } from 'react';
 
 import type { ClipBody } from '@/contracts/api.gen';
 import { NO_VOICEOVER, toStorableClip, type Voiceover } from '@/domain/video/clip-editing';
 import { createClipTimeline } from '@/domain/video/clip-timeline';
-import { useDetailsForm, type DetailsForm } from '@/hooks/library/use-details-form';
+import { useBodyForm, type BodyForm, type SaveOutcome } from '@/hooks/library/use-body-form';
 import type { ItemEditor } from '@/hooks/library/use-item-editor';
 import { useClipCover } from '@/hooks/video/use-clip-cover';
 import { useClipPlayback, type PlaybackSession } from '@/hooks/video/use-clip-playback';
@@ -24,7 +24,7 @@ interface VoiceoverEditor extends VoiceoverRecording {
   remove: () => void;
 }
 
-export interface ClipEditor extends Omit<DetailsForm<ClipBody>, 'save'> {
+export interface ClipEditor extends Omit<BodyForm<ClipBody>, 'save'> {
   clip: ClipBody;
   setClip: Dispatch<SetStateAction<ClipBody>>;
   timingWarning: TimingWarning;
@@ -34,7 +34,7 @@ export interface ClipEditor extends Omit<DetailsForm<ClipBody>, 'save'> {
   voiceover: VoiceoverEditor;
   /** Resolves to false when the frame could not be stored. */
   chooseCover: () => Promise<boolean>;
-  save: () => ReturnType<DetailsForm<ClipBody>['save']>;
+  save: () => Promise<SaveOutcome>;
 }
 
 export function useClipEditor(initialBody: ClipBody, itemEditor: ItemEditor<ClipBody>): ClipEditor {
@@ -57,10 +57,10 @@ export function useClipEditor(initialBody: ClipBody, itemEditor: ItemEditor<Clip
     voiceoverKey: isRecording ? null : voiceoverKey,
   });
   const { playback } = session;
-  const details = useDetailsForm(
+  const bodyForm = useBodyForm(
     initialBody,
     itemEditor,
-    useMemo(() => toStorableClip(clip), [clip]),
+    useCallback(() => toStorableClip(clip), [clip]),
   );
 
   function setVoiceover(voiceover: Voiceover, replaced: Voiceover | null): void {
@@ -78,7 +78,7 @@ export function useClipEditor(initialBody: ClipBody, itemEditor: ItemEditor<Clip
   });
 
   return {
-    ...details,
+    ...bodyForm,
     clip,
     setClip,
     source,
@@ -93,6 +93,6 @@ export function useClipEditor(initialBody: ClipBody, itemEditor: ItemEditor<Clip
     },
     timingWarning: useTimingWarning(playback, voiceoverKey),
     chooseCover: () => cover.chooseFrame(playback.store.getState().videoMs),
-    save: () => details.save(cover.refresh),
+    save: () => bodyForm.save({ createFields: cover.refresh }),
   };
 }

@@ -1,3 +1,4 @@
+import { NavigationContainer } from '@react-navigation/native';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
 
@@ -38,7 +39,12 @@ beforeEach(() => {
 async function renderBuilder(params: RootStackParams['PlanBuilder']) {
   const navigation = { goBack: jest.fn(), replace: jest.fn() };
   const props = { navigation, route: { params } } as unknown as RootScreenProps<'PlanBuilder'>;
-  const app = await renderScreen(<PlanBuilderScreen {...props} />, { api, user });
+  const app = await renderScreen(
+    <NavigationContainer>
+      <PlanBuilderScreen {...props} />
+    </NavigationContainer>,
+    { api, user },
+  );
   await screen.findByLabelText('Block 1 name');
   return { ...app, navigation };
 }

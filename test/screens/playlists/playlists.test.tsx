@@ -1,5 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 
 import { DownloadRow } from '@/components/playlists/download-row';
 import { PlaylistPlayer } from '@/components/playlists/playlist-player';
@@ -24,10 +25,15 @@ async function renderBuilder(titles) {
   const { api, user, clips, playlist } = createPlaylist(titles);
   const navigation = { goBack: jest.fn() };
   const route = { params: { itemId: playlist.id } };
-  const { services } = await renderScreen(<PlaylistBuilderScreen {...{ navigation, route }} />, {
-    api,
-    user,
-  });
+  const { services } = await renderScreen(
+    <NavigationContainer>
+      <PlaylistBuilderScreen {...{ navigation, route }} />
+    </NavigationContainer>,
+    {
+      api,
+      user,
+    },
+  );
   return { api, services, clips, playlist, navigation };
 }
 
@@ -60,13 +66,26 @@ describe('builder', () => {
     addTeam(api.state, user, { name: 'A Wolves', sport: 'hockey' });
     addTeam(api.state, user, { name: 'U14 Red', sport: playlist.sport });
     await renderScreen(
-      <PlaylistBuilderScreen navigation={{}} route={{ params: { itemId: playlist.id } }} />,
+      <NavigationContainer>
+        <PlaylistBuilderScreen navigation={{}} route={{ params: { itemId: playlist.id } }} />
+      </NavigationContainer>,
       { api, user },
     );
 
     await pressButton('Share');
 
     expect(await screen.findByRole('radio', { name: /^U14 Red/ })).toBeChecked();
+  });
+
+  test('asks about unsaved changes on Android’s back button', async () => {
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await renderBuilder(['Press', 'Finish']);
+    await pressButton('Remove clip 1');
+    const [, handleBackPress] = addListener.mock.lastCall;
+
+    act(() => void handleBackPress());
+
+    expect(await screen.findByText('Unsaved changes')).toBeOnTheScreen();
   });
 
   test('keeps unsaved changes as a draft when it closes', async () => {

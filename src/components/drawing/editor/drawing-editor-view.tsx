@@ -1,6 +1,8 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
+import { useBackButton } from '@/hooks/use-back-button';
 import { DetailsSheet } from '@/components/drawing/editor/details-sheet';
 import { EditorWorkspace } from '@/components/drawing/editor/editor-workspace';
 import { HistoryButtons } from '@/components/drawing/history-buttons';
@@ -38,7 +40,7 @@ export function DrawingEditorView({
 
   async function saveDrawing(): Promise<void> {
     const outcome = await drawingEditor.save();
-    setOpenSheet(outcome === 'invalid' ? 'save' : null);
+    setOpenSheet(outcome === 'title' || outcome === 'details' ? 'save' : null);
     if (outcome !== 'saved') return;
     showToast(`${kindLabel} saved${itemEditor.isNew ? ' to My Library' : ''}`);
     onSaved();
@@ -50,13 +52,17 @@ export function DrawingEditorView({
     else setOpenSheet('save');
   }
 
+  const requestClose = (): void =>
+    drawingEditor.hasUnsavedChanges() ? setOpenSheet('leave') : onClose();
+  useBackButton(useIsFocused(), requestClose);
+
   return (
     <Screen
       title={title || `${itemEditor.isNew ? 'New' : 'Untitled'} ${kind}`}
       subtitle={`${kindLabel} · ${getSurfaceName(editor.content)}`}
       titleAction={{ label: 'Edit details', onPress: () => setOpenSheet('details') }}
       backIcon="close"
-      onBack={() => (drawingEditor.hasUnsavedChanges() ? setOpenSheet('leave') : onClose())}
+      onBack={requestClose}
       action={
         <>
           {isLandscape && <HistoryButtons editor={editor} />}

@@ -1,9 +1,11 @@
+import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useRef, useState } from 'react';
 import { Keyboard, type TextInput } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useAnimatedRef } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
+import { useBackButton } from '@/hooks/use-back-button';
 import { LeaveEditorMenu } from '@/components/library/leave-editor-menu';
 import { SaveFooter } from '@/components/library/save-footer';
 import { ShareSheet } from '@/components/library/share-sheet';
@@ -67,12 +69,15 @@ export function PlanBuilderView({
     if (await trySave()) setOpenSheet('share');
   }
 
+  const requestClose = (): void => (hasUnsavedChanges() ? setOpenSheet('leave') : onClose());
+  useBackButton(useIsFocused(), requestClose);
+
   return (
     <Screen
       title={isNew ? 'New plan' : 'Edit plan'}
       subtitle={SPORT_LABELS[sport]}
       backIcon="close"
-      onBack={() => (hasUnsavedChanges() ? setOpenSheet('leave') : onClose())}
+      onBack={requestClose}
       action={
         <Button
           label="Details"
@@ -102,7 +107,7 @@ export function PlanBuilderView({
       />
       <ShareSheet
         itemId={planId}
-        teamId={teamId}
+        teamId={event?.teamId}
         isOpen={openSheet === 'share'}
         onDone={onSaved}
         onClose={closeSheet}

@@ -1,8 +1,10 @@
+import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { Keyboard } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useAnimatedRef } from 'react-native-reanimated';
 
+import { useBackButton } from '@/hooks/use-back-button';
 import { Card } from '@/components/ui/card';
 import { isTeamCoach } from '@/domain/teams/roles';
 import { ItemDetailsFields } from '@/components/library/item-details-fields';
@@ -70,12 +72,16 @@ export function PlaylistBuilderView({
     });
   }
 
+  const requestClose = (): void =>
+    builder.hasUnsavedChanges() ? setOpenSheet('leave') : onClose();
+  useBackButton(useIsFocused(), requestClose);
+
   return (
     <Screen
       title={itemEditor.isNew ? 'New playlist' : 'Edit playlist'}
       subtitle={lengthLabel}
       backIcon="close"
-      onBack={() => (builder.hasUnsavedChanges() ? setOpenSheet('leave') : onClose())}
+      onBack={requestClose}
       action={
         <Button
           label="Details"

@@ -50,7 +50,7 @@ export function ClipEditorView({
     setIsSaving(true);
     const outcome = await editor.save();
     setIsSaving(false);
-    setOpenSheet(outcome === 'invalid' ? 'save' : null);
+    setOpenSheet(outcome === 'title' || outcome === 'details' ? 'save' : null);
     if (outcome !== 'saved') return;
     showToast('Clip saved');
     onClose();

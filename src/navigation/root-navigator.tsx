@@ -62,53 +62,29 @@ export function RootNavigator({ user, signInFooter }: RootNavigatorProps): React
           <Stack.Screen name="ReadOnlyRoster" component={ReadOnlyRosterScreen} />
           <Stack.Screen name="EventDetail" component={EventDetailScreen} />
           <Stack.Screen name="Attendance" component={AttendanceScreen} />
-          <Stack.Screen name="NewEvent" component={NewEventRoute} options={EDITOR_OPTIONS} />
-          <Stack.Screen name="EditEvent" component={EditEventRoute} options={EDITOR_OPTIONS} />
           <Stack.Screen name="Passkeys" component={PasskeysScreen} />
           <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
-          <Stack.Screen
-            name="DrawingEditor"
-            component={DrawingEditorScreen}
-            options={EDITOR_OPTIONS}
-          />
-          <Stack.Screen name="PlanBuilder" component={PlanBuilderScreen} options={EDITOR_OPTIONS} />
           <Stack.Screen name="PracticeTimer" component={PracticeTimerScreen} />
           <Stack.Screen name="ItemDetail" component={ItemDetailScreen} />
           <Stack.Screen name="PublishedItem" component={PublishedItemScreen} />
           <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
           <Stack.Screen name="ItemHistory" component={ItemHistoryScreen} />
           <Stack.Screen name="Videos" component={VideosScreen} />
-          <Stack.Screen
-            name="VideoReview"
-            component={VideoReviewScreen}
-            options={EDITOR_OPTIONS}
-            layout={DarkLayout}
-          />
-          <Stack.Screen
-            name="ClipEditor"
-            component={ClipEditorScreen}
-            options={EDITOR_OPTIONS}
-            layout={DarkLayout}
-          />
-          <Stack.Screen
-            name="ClipViewer"
-            component={ClipViewerScreen}
-            options={EDITOR_OPTIONS}
-            layout={DarkLayout}
-          />
-          <Stack.Screen
-            name="PlaylistBuilder"
-            component={PlaylistBuilderScreen}
-            options={EDITOR_OPTIONS}
-          />
-          <Stack.Screen
-            name="PlaylistViewer"
-            component={PlaylistViewerScreen}
-            options={EDITOR_OPTIONS}
-            layout={DarkLayout}
-          />
           <Stack.Screen name="WatchedGrid" component={WatchedGridScreen} />
           <Stack.Screen name="Downloads" component={DownloadsScreen} />
+          <Stack.Group screenOptions={EDITOR_OPTIONS}>
+            <Stack.Screen name="NewEvent" component={NewEventRoute} />
+            <Stack.Screen name="EditEvent" component={EditEventRoute} />
+            <Stack.Screen name="DrawingEditor" component={DrawingEditorScreen} />
+            <Stack.Screen name="PlanBuilder" component={PlanBuilderScreen} />
+            <Stack.Screen name="PlaylistBuilder" component={PlaylistBuilderScreen} />
+          </Stack.Group>
+          <Stack.Group screenOptions={EDITOR_OPTIONS} screenLayout={DarkLayout}>
+            <Stack.Screen name="VideoReview" component={VideoReviewScreen} />
+            <Stack.Screen name="ClipEditor" component={ClipEditorScreen} />
+            <Stack.Screen name="ClipViewer" component={ClipViewerScreen} />
+            <Stack.Screen name="PlaylistViewer" component={PlaylistViewerScreen} />
+          </Stack.Group>
         </Stack.Group>
       ) : (
         <Stack.Screen name="SignIn">

@@ -97,8 +97,8 @@ describe('rate limits', () => {
         { email: createEmail() },
         { 'x-forwarded-for': address },
       );
-    await requestFrom('192.0.2.1');
-    expectStatus(await requestFrom('192.0.2.2'), expectedStatus);
+    await sendRequestFrom('192.0.2.1');
+    expectStatus(await sendRequestFrom('192.0.2.2'), expectedStatus);
   });
 });
 

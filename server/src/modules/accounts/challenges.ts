@@ -1,4 +1,4 @@
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 import { and, eq, gt } from 'drizzle-orm';
 import type { Database } from '../../db/client.js';
 import { getFirstRow } from '../../db/rows.js';

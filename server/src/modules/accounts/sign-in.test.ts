@@ -1,4 +1,5 @@
-import { subDays, subSeconds } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
+import { subSeconds } from 'date-fns/subSeconds';
 import { eq } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
 import { createAuthenticator } from '../../../test/authenticator.js';

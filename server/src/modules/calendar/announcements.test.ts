@@ -1,4 +1,5 @@
-import { addDays, addHours } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addHours } from 'date-fns/addHours';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { createTeamWithMembers } from '../../../test/builders.js';
 import { getBodies, getMessagePage, openChat } from '../../../test/chat-socket.js';

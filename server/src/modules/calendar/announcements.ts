@@ -1,5 +1,7 @@
 import { tz } from '@date-fns/tz';
-import { addDays, format, isSameDay } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { format } from 'date-fns/format';
+import { isSameDay } from 'date-fns/isSameDay';
 import type { Transaction } from '../../db/client.js';
 import type { EventRow } from '../../db/schema/calendar.js';
 import type { TeamRow } from '../../db/schema/teams.js';
@@ -43,7 +45,7 @@ function describeChange(
   return phrases.length > 0 ? `${subject} ${phrases.join(' and ')}.` : undefined;
 }
 
-function startsBefore({ previous, current }: AnnouncedChange, limit: Date, now: Date): boolean {
+function hasStartBefore({ previous, current }: AnnouncedChange, limit: Date, now: Date): boolean {
   return [previous, current].some((event) => event && event.endsAt > now && event.startsAt < limit);
 }
 
@@ -70,7 +72,7 @@ export async function announceEventChanges(
   const teamId = team.id;
   const eventId = first.current?.id;
   await enqueuePush(transaction, { subject: 'event', teamId, actorId, eventId, summary });
-  if (startsBefore(first, addDays(now, NOTICE_WINDOW_DAYS), now)) {
+  if (hasStartBefore(first, addDays(now, NOTICE_WINDOW_DAYS), now)) {
     await postNotice(transaction, { teamId, authorId: actorId, body: summary });
   }
 }

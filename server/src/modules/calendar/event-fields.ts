@@ -1,4 +1,4 @@
-import { isEqual } from 'date-fns';
+import { isEqual } from 'date-fns/isEqual';
 import type { EventRow } from '../../db/schema/calendar.js';
 import { createValidationError } from '../../lib/api-error.js';
 import type { EventBody } from './schemas.js';

@@ -78,9 +78,9 @@ describe('a linked plan', () => {
       'becomes a player',
       () => owner.patch(`/teams/${team.id}/members/${staff.id}`, { role: 'player' }),
     ],
-  ])("becomes the owner's copy when its author %s", async (_action, depart) => {
+  ])("becomes the owner's copy when its author %s", async (_action, endCoachRole) => {
     const event = await linkPlan(staff, 'team');
-    await depart();
+    await endCoachRole();
     const { planId } = await getEvent(player, event);
     expect(await getJson(player, `/items/${planId}`)).toMatchObject({
       title: 'Pressing day',

@@ -1,5 +1,5 @@
-import { subDays } from 'date-fns';
-import { and, eq, gt, inArray, isNotNull, lt, sql, type SQL } from 'drizzle-orm';
+import { subDays } from 'date-fns/subDays';
+import { and, eq, getTableColumns, gt, inArray, isNotNull, lt, sql, type SQL } from 'drizzle-orm';
 import type { Database, Executor } from '../../db/client.js';
 import { events, rsvps } from '../../db/schema/calendar.js';
 import { items } from '../../db/schema/items.js';
@@ -43,7 +43,7 @@ async function selectEvents(
 ): Promise<CalendarEvent[]> {
   const rows = await executor
     .select({
-      event: events,
+      ...getTableColumns(events),
       timeZone: teams.timeZone,
       planTitle: items.title,
       rsvpStatus: rsvps.status,
@@ -57,12 +57,12 @@ async function selectEvents(
     .orderBy(...sortColumns)
     .limit(limit);
 
-  return rows.map(({ event, ...details }) => ({
-    ...event,
-    ...details,
-    localStartsAt: formatLocalDateTime(event.startsAt, details.timeZone),
-    localEndsAt: formatLocalDateTime(event.endsAt, details.timeZone),
-  }));
+  return rows.map((row) =>
+    Object.assign(row, {
+      localStartsAt: formatLocalDateTime(row.startsAt, row.timeZone),
+      localEndsAt: formatLocalDateTime(row.endsAt, row.timeZone),
+    }),
+  );
 }
 
 export async function getEvent(

@@ -79,10 +79,10 @@ async function findMostSaved(
   };
   // The stored count, which is indexed, still holds for all but the few items saved since.
   const unchangedRows = await findRanked(not(isSavedLater), sql`${listings.saveCount}`);
-  const changedRows = await findRanked(
-    isSavedLater,
-    sql`(${listings.saveCount} - ${laterSaveCount})::int`,
-  );
+  const hasLaterSaves = (await database.$count(savedCopies, isLaterSave)) > 0;
+  const changedRows = hasLaterSaves
+    ? await findRanked(isSavedLater, sql`(${listings.saveCount} - ${laterSaveCount})::int`)
+    : [];
 
   const rows = [...unchangedRows, ...changedRows].sort(compareRanks);
   return createPage(rows, query.limit, (row) => [rankedAt, row.rank, row.publishedAt, row.id]);
@@ -102,7 +102,7 @@ export async function listPublishedItems(
   );
   const data = page.data.flatMap((publication) => {
     const summary = summaries.get(publication.id);
-    return summary ? [{ ...summary, publication }] : [];
+    return summary ? [Object.assign(summary, { publication })] : [];
   });
   return { data, nextCursor: page.nextCursor };
 }

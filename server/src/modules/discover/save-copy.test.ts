@@ -38,14 +38,14 @@ const AUTHOR_ACTIONS = [
   ['deletes the account', (author) => author.delete('/me')],
 ];
 
-describe.each(AUTHOR_ACTIONS)('after the author %s', (_name, act) => {
+describe.each(AUTHOR_ACTIONS)('after the author %s', (_name, runAction) => {
   test('a saved plan keeps its drills', async () => {
     const { author, reader, drawing } = await createPublishedDrawing(server);
     const plan = await createPlan(author, [drawing, drawing]);
     await publishItem(author, plan);
     const copy = await saveFromDiscover(reader, plan);
 
-    expect((await act(author, drawing)).statusCode).toBeLessThan(300);
+    expect((await runAction(author, drawing)).statusCode).toBeLessThan(300);
 
     const { blocks, drawings } = await getItem(reader, copy);
     expect(drawings).toMatchObject([
@@ -65,7 +65,7 @@ describe.each(AUTHOR_ACTIONS)('after the author %s', (_name, act) => {
     await publishItem(author, playlist);
     const copy = await saveFromDiscover(reader, playlist);
 
-    expect((await act(author, clip)).statusCode).toBeLessThan(300);
+    expect((await runAction(author, clip)).statusCode).toBeLessThan(300);
     await server.runJobs();
 
     const [savedClip] = (await getItem(reader, copy)).clips;

@@ -1,4 +1,4 @@
-import { getTableColumns, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { getTableColumns, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../db/client.js';
 import { items, type ItemRow } from '../../db/schema/items.js';
 
@@ -6,6 +6,8 @@ import { items, type ItemRow } from '../../db/schema/items.js';
 export const ACCESS_LEVEL = { none: 0, read: 1, member: 2, edit: 3, own: 4 } as const;
 
 export type AccessibleItem = ItemRow & { accessLevel: number };
+
+type UserId = string | Placeholder;
 
 function formatLevel(name: keyof typeof ACCESS_LEVEL): SQL {
   return sql.raw(String(ACCESS_LEVEL[name]));
@@ -28,20 +30,27 @@ export const needsVideoConsent = sql<boolean>`(
 )`;
 
 /**
- * The item itself, and the plans and playlists of the same owner that contain it. The parent is read
- * in a subquery, because for a join the planner may scan the owner's whole library for every item.
+ * The shares of the item, and of the plans and playlists of the same owner that contain it. The
+ * parent is read in a subquery, because for a join the planner may scan the owner's whole library
+ * for every item.
  */
-const grantingItems = sql`(
-  select items.id as item_id, false as is_inherited
+const grantingShares = sql`(
+  select share.team_id, share.audience, false as is_inherited
+  from shares share where share.item_id = items.id
   union all
-  select link.parent_id, true
-  from item_children link
+  select share.team_id, share.audience, true
+  from item_children link join shares share on share.item_id = link.parent_id
   where link.child_id = items.id and link.child_type = items.item_type
-    and (select parent.owner_id from items parent where parent.id = link.parent_id) = items.owner_id
+    and (select parent.owner_id from items parent where parent.id = share.item_id) = items.owner_id
 )`;
 
+/** An array, which PostgreSQL reads once for a query and not for each item. */
+function selectTeamIds(userId: UserId, roleCondition: SQL): SQL {
+  return sql`array(select team_id from memberships where user_id = ${userId} and ${roleCondition})`;
+}
+
 /** Whether a public share of the item, or of a parent, applies to this user. */
-export function isOpenToPublic(userId: string | SQLWrapper): SQL<boolean> {
+export function isOpenToPublic(userId: UserId): SQL<boolean> {
   return sql`(
     ${isPublishable} and not ${needsVideoConsent}
     and exists (select from users reader where reader.id = ${userId} and reader.role = 'coach')
@@ -52,48 +61,43 @@ export function isOpenToPublic(userId: string | SQLWrapper): SQL<boolean> {
   )`;
 }
 
-export function isReportedBy(userId: string | SQLWrapper): SQL<boolean> {
+export function isReportedBy(userId: UserId): SQL<boolean> {
   return sql`exists (
     select from reports report where report.item_id = items.id and report.reporter_id = ${userId}
   )`;
 }
 
-/** The only definition of the access rules. Only memberships that match `membershipFilter` count. */
-function createAccessLevel(userId: string | SQLWrapper, membershipFilter: SQL): SQL<number> {
+/** The only definition of the access rules. `playerTeamIds` is an SQL array. */
+function createAccessLevel(userId: UserId, playerTeamIds: SQL): SQL<number> {
+  const coachTeamIds = selectTeamIds(userId, sql`role in ('owner', 'staff')`);
   return sql`(case
     when items.owner_id = ${userId} then ${formatLevel('own')}
     when items.taken_down_at is not null or ${isReportedBy(userId)} then ${formatLevel('none')}
     else (
       select coalesce(max(case
-        when membership.role in ('owner', 'staff') then ${formatLevel('edit')}
-        when granting.is_inherited and ${hasStaffShare} then null
-        when membership.role = 'player' and share.audience = 'team' then ${formatLevel('member')}
+        when share.team_id = any(${coachTeamIds}) then ${formatLevel('edit')}
+        when share.is_inherited and ${hasStaffShare} then null
+        when share.audience = 'team' and share.team_id = any(${playerTeamIds})
+          then ${formatLevel('member')}
         when share.audience = 'public' and ${isOpenToPublic(userId)} then ${formatLevel('read')}
       end), ${formatLevel('none')})
-      from ${grantingItems} granting
-      join shares share on share.item_id = granting.item_id
-      left join memberships membership
-        on membership.team_id = share.team_id and membership.user_id = ${userId}
-          and ${membershipFilter}
+      from ${grantingShares} share
     )
   end)`;
 }
 
-/**
- * The user's `ACCESS_LEVEL` for the row of `items`. `userId` may be a column, to test many users
- * against one item.
- */
-export function selectAccessLevel(userId: string | SQLWrapper): SQL<number> {
-  return createAccessLevel(userId, sql`true`);
+/** The user's `ACCESS_LEVEL` for the row of `items`. */
+export function selectAccessLevel(userId: UserId): SQL<number> {
+  return createAccessLevel(userId, selectTeamIds(userId, sql`role = 'player'`));
 }
 
 /** Like `selectAccessLevel`, without the teams in which the user is a player. */
-export function selectCoachAccessLevel(userId: string): SQL<number> {
-  return createAccessLevel(userId, sql`membership.role <> 'player'`);
+export function selectCoachAccessLevel(userId: UserId): SQL<number> {
+  return createAccessLevel(userId, sql`array[]::uuid[]`);
 }
 
 /** A condition on `items`. */
-export function canReadItem(userId: string | SQLWrapper): SQL {
+export function canReadItem(userId: UserId): SQL {
   return sql`${selectAccessLevel(userId)} > ${formatLevel('none')}`;
 }
 

@@ -1,4 +1,4 @@
-import { sql, type AnyColumn, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { sql, type AnyColumn, type SQL } from 'drizzle-orm';
 import { items } from '../../db/schema/items.js';
 import { RawJson } from '../../lib/raw-json.js';
 import type { ClipVideo } from './schemas/item.js';
@@ -13,9 +13,19 @@ export function selectDisplayName<Name extends string | null = string | null>(
   return sql`(select named_user.display_name from users named_user where ${condition})`;
 }
 
-export function selectRawJson(json: SQLWrapper): SQL<RawJson> {
-  return sql`(${json})::text`.mapWith((text: string) => new RawJson(text));
+export const firstFrameColumn = sql`${items.firstFrame}::text`.mapWith(
+  (text: string) => new RawJson(text),
+);
+
+/** `frames` is the only array of a drawing's content. `content -> 'frames'` would parse every point. */
+function extractFrames(content: string): RawJson {
+  return new RawJson(content.slice(content.indexOf('['), content.lastIndexOf(']') + 1));
 }
+
+export const framesColumn =
+  sql`case when ${items.itemType} = 'drawing' then ${items.content}::text end`.mapWith(
+    extractFrames,
+  );
 
 const videoStatusColumn = sql<VideoStatus>`(
   select cut.status from media_files cut where cut.id = items.video_key

@@ -5,7 +5,7 @@ import { items } from '../../db/schema/items.js';
 import { createThumbnailUrl } from '../media/signed-url.js';
 import { ACCESS_LEVEL, hasStaffShare, selectAccessLevel } from './access.js';
 import { getChildReferences } from './children.js';
-import { clipVideoColumn, commonColumns, selectDisplayName, selectRawJson } from './columns.js';
+import { clipVideoColumn, commonColumns, framesColumn, selectDisplayName } from './columns.js';
 import { requireAccessLevel, throwMissingItem } from './guards.js';
 import type { ItemContent, ItemPreview } from './schemas/content.js';
 import type { Item, ItemChild } from './schemas/item.js';
@@ -29,7 +29,7 @@ const getDetailsQuery = cachePreparedQuery((executor) =>
       createdAt: items.createdAt,
       // A drawing's preview is its content without the frames, which then need no parsing.
       content: sql<ContentWithoutFrames>`case when ${items.itemType} = 'drawing' then ${items.preview} else ${items.content} end`,
-      frames: selectRawJson(sql`${items.content} -> 'frames'`),
+      frames: framesColumn,
       sourceVideoId: items.sourceVideoId,
       videoKey: items.videoKey,
       video: clipVideoColumn,
@@ -53,7 +53,6 @@ async function findDetails(
     const canEdit = accessLevel >= ACCESS_LEVEL.edit;
     // Holds the fields of every type; the response schema drops those of the other types.
     const fields = {
-      ...row,
       canEdit,
       credit: hasCredit ? { authorName } : null,
       sourceVideoId: canEdit ? row.sourceVideoId : null,
@@ -64,7 +63,7 @@ async function findDetails(
     };
     const isPublicPlan = content.itemType === 'plan' && accessLevel < ACCESS_LEVEL.member;
     const visibleContent = isPublicPlan ? removeTeamDetails(content) : content;
-    return { item: { ...fields, ...visibleContent }, accessLevel, isCoachesOnly };
+    return { item: Object.assign(row, fields, visibleContent), accessLevel, isCoachesOnly };
   });
 }
 

@@ -1,4 +1,4 @@
-import { and, count, desc, eq, sql } from 'drizzle-orm';
+import { and, count, desc, eq, not, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context.js';
 import type { Database } from '../../db/client.js';
 import { items } from '../../db/schema/items.js';
@@ -6,7 +6,7 @@ import { shares } from '../../db/schema/shares.js';
 import type { TeamRole } from '../../db/schema/teams.js';
 import { createKeysetCondition, createPage, type Page } from '../../lib/pagination.js';
 import { isCoachRole } from '../teams/guards.js';
-import { canReadItem } from './access.js';
+import { isReportedBy } from './access.js';
 import { matchItemFilters } from './filters.js';
 import type { ItemListQuery, LibraryCounts, TagCount } from './schemas/lists.js';
 import type { ItemSummary } from './schemas/summary.js';
@@ -53,7 +53,7 @@ export async function listTeamItems(
         eq(shares.teamId, team.id),
         isCoachRole(team.role) ? undefined : eq(shares.audience, 'team'),
         matchItemFilters(items, query),
-        canReadItem(userId),
+        not(isReportedBy(userId)),
         createKeysetCondition(query.cursor, [shares.createdAt, shares.itemId], 'desc'),
       ),
     )

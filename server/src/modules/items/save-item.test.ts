@@ -68,6 +68,11 @@ describe('PUT /items/:id', () => {
     });
   });
 
+  test('returns frames whose labels contain brackets', async () => {
+    const body = createShapeBody({ label: ']}["' });
+    expect((await createDrawing(coach, body)).frames).toEqual(body.frames);
+  });
+
   test('stores a plan that runs over its target', async () => {
     const blocks = [createBlock({ minutes: 65, leaderName: 'Sam', playerCount: 12 })];
 

@@ -6,7 +6,7 @@ import { playlistViews } from '../../db/schema/playlists.js';
 import type { Page } from '../../lib/pagination.js';
 import { createThumbnailUrl } from '../media/signed-url.js';
 import { ACCESS_LEVEL, selectAccessLevel } from './access.js';
-import { commonColumns, selectRawJson } from './columns.js';
+import { commonColumns, firstFrameColumn } from './columns.js';
 import type { ItemSummary } from './schemas/summary.js';
 
 const PLAN_THUMBNAIL_COUNT = 3;
@@ -45,7 +45,7 @@ const getRowsQuery = cachePreparedQuery((executor) =>
     .select({
       ...commonColumns,
       preview: items.preview,
-      firstFrame: selectRawJson(items.firstFrame),
+      firstFrame: firstFrameColumn,
       accessLevel: selectAccessLevel(userIdPlaceholder),
     })
     .from(items)

@@ -1,4 +1,4 @@
-import { addDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
 import { and, eq } from 'drizzle-orm';
 import type { ServerContext } from '../../context.js';
 import type { Executor, Transaction } from '../../db/client.js';

@@ -82,12 +82,19 @@ describe('a reported message', () => {
     );
   });
 
-  test('is erased for everyone by take-down-message, which closes the report', async () => {
+  test('is erased for everyone by take-down-message', async () => {
     const { team, owner, messageId } = await createReportedMessage();
 
     await runOperatorCommand(server, ['take-down-message', messageId]);
 
     expect(getBodies((await getMessagePage(owner, team)).data)).not.toContain('Rude');
+  });
+
+  test('has its report closed by take-down-message', async () => {
+    const { messageId } = await createReportedMessage();
+
+    await runOperatorCommand(server, ['take-down-message', messageId]);
+
     expect(await runOperatorCommand(server, ['reports'])).not.toContain(messageId);
   });
 });

@@ -61,11 +61,17 @@ describe('reporting an item', () => {
     expectStatus(await reportItem(author, drawing), 400);
   });
 
-  test('can be withdrawn, by the reporter only', async () => {
+  test('cannot be withdrawn by another user', async () => {
     const { author, reader, drawing } = await createPublishedDrawing(server);
     const { id } = expectStatus(await reportItem(reader, drawing), 201);
 
     expectStatus(await author.delete(`/reports/${id}`), 404);
+  });
+
+  test('shows the item again once withdrawn', async () => {
+    const { reader, drawing } = await createPublishedDrawing(server);
+    const { id } = expectStatus(await reportItem(reader, drawing), 201);
+
     expectStatus(await reader.delete(`/reports/${id}`), 204);
 
     expect(await listFeedIds(reader)).toContain(drawing.id);
@@ -73,12 +79,17 @@ describe('reporting an item', () => {
 });
 
 describe('blocking a user', () => {
-  test('hides their published items until they are unblocked', async () => {
+  test('hides their published items', async () => {
     const { author, reader, drawing } = await createPublishedDrawing(server);
 
     expectStatus(await reader.put(`/me/blocks/${author.id}`), 204);
     expect(await listFeedIds(reader)).not.toContain(drawing.id);
     expectStatus(await reader.post(`/discover/${drawing.id}/save`), 403);
+  });
+
+  test('ends when they are unblocked', async () => {
+    const { author, reader, drawing } = await createPublishedDrawing(server);
+    await reader.put(`/me/blocks/${author.id}`);
 
     expectStatus(await reader.delete(`/me/blocks/${author.id}`), 204);
     expect(await listFeedIds(reader)).toContain(drawing.id);

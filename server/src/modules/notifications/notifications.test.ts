@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { addDays, addHours } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addHours } from 'date-fns/addHours';
 import Fastify from 'fastify';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 import {
@@ -110,10 +111,10 @@ describe('messages', () => {
       'gave their phone to another user',
       async () => registerToken(await createPlayer(server), 'player'),
     ],
-  ])('do not notify a member who %s', async (_name, prepare) => {
+  ])('do not notify a member who %s', async (_name, applyChange) => {
     const members = await createRegisteredTeam();
     await storeMessages(members.owner, members.team, ['Hello']);
-    await prepare(members);
+    await applyChange(members);
     expect(await runMessageJob(members.team)).toMatchObject([{ tokens: ['staff'] }]);
   });
 
@@ -178,7 +179,7 @@ test('a join request notifies the coaches', async () => {
 });
 
 describe('the relay', () => {
-  function sendMany(count) {
+  function sendNotifications(count) {
     const device = { sessionId: randomUUID(), token: 'token', platform: 'android' };
     const notifications = Array(count).fill({
       device,
@@ -191,13 +192,13 @@ describe('the relay', () => {
 
   test('gets at most 100 entries a request', async () => {
     requests = [];
-    await sendMany(150);
+    await sendNotifications(150);
     expect(requests.map((entries) => entries.length)).toEqual([100, 50]);
   });
 
   test('fails the job with an error status, so that it is retried', async () => {
     respondToRequest = (_entries, reply) => reply.code(503).send();
-    await expect(sendMany(1)).rejects.toThrow('status 503');
+    await expect(sendNotifications(1)).rejects.toThrow('status 503');
   });
 
   test('removes a token that it reports as unregistered, and no other', async () => {

@@ -34,8 +34,8 @@ async function listViews(user, playlist, query = `teamId=${team.id}`) {
   return getJson(user, `/playlists/${playlist.id}/views?${query}`);
 }
 
-async function findTeamSummary(user, matches) {
-  return (await getJson(user, `/teams/${team.id}/items`)).data.find(matches);
+async function findTeamSummary(user, predicate) {
+  return (await getJson(user, `/teams/${team.id}/items`)).data.find(predicate);
 }
 
 describe('PUT /playlists/:id/views/:clipId', () => {
@@ -78,22 +78,33 @@ describe('PUT /playlists/:id/views/:clipId', () => {
 });
 
 describe('GET /playlists/:id/views', () => {
-  test("shows a coach their team's marks and a player only their own", async () => {
-    const playlist = await createSharedPlaylist();
-    const otherTeam = await createTeam(owner);
-    await shareItem(owner, playlist, otherTeam);
-    const [teammate, otherPlayer] = [
-      await addPlayer(server, team),
-      await addPlayer(server, otherTeam),
-    ];
-    for (const viewer of [player, teammate, otherPlayer])
-      expectStatus(await markWatched(viewer, playlist), 204);
-    const listViewerIds = async (user) =>
-      (await listViews(user, playlist)).data.map(({ userId }) => userId);
+  describe('with viewers in two teams', () => {
+    let playlist, otherTeam, teammate;
 
-    expect(await listViewerIds(staff)).toEqual([player.id, teammate.id].sort());
-    expect(await listViewerIds(player)).toEqual([player.id]);
-    expectStatus(await staff.get(`/playlists/${playlist.id}/views?teamId=${otherTeam.id}`), 403);
+    beforeAll(async () => {
+      playlist = await createSharedPlaylist();
+      otherTeam = await createTeam(owner);
+      await shareItem(owner, playlist, otherTeam);
+      teammate = await addPlayer(server, team);
+      for (const viewer of [player, teammate, await addPlayer(server, otherTeam)])
+        expectStatus(await markWatched(viewer, playlist), 204);
+    });
+
+    async function listViewerIds(user) {
+      return (await listViews(user, playlist)).data.map(({ userId }) => userId);
+    }
+
+    test("shows a coach their team's marks", async () => {
+      expect(await listViewerIds(staff)).toEqual([player.id, teammate.id].sort());
+    });
+
+    test('shows a player only their own marks', async () => {
+      expect(await listViewerIds(player)).toEqual([player.id]);
+    });
+
+    test('refuses the teamId of another team', async () => {
+      expectStatus(await staff.get(`/playlists/${playlist.id}/views?teamId=${otherTeam.id}`), 403);
+    });
   });
 
   test('continues from a cursor', async () => {

@@ -39,13 +39,13 @@ describe('when a coach departs', () => {
       ({ team, owner, staff }) =>
         owner.patch(`/teams/${team.id}/members/${staff.id}`, { role: 'player' }),
     ],
-  ])('and %s, the team keeps a copy that its owner owns', async (_name, depart) => {
+  ])('and %s, the team keeps a copy that its owner owns', async (_name, endCoachRole) => {
     const members = await createTeamWithMembers(server);
     const { team, owner, staff, player } = members;
     const plan = await createPlan(staff, [await createDrawing(staff)]);
     await shareItem(staff, plan, team);
 
-    await depart(members);
+    await endCoachRole(members);
     await staff.delete(`/items/${plan.drawings[0].id}`);
 
     const [copy] = await listLibrary(player, team);

@@ -1,5 +1,5 @@
 import { randomInt } from 'node:crypto';
-import { addDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
 import { and, eq, gt, isNull, or } from 'drizzle-orm';
 import type { Database, Executor, Transaction } from '../../db/client.js';
 import { staffInvites, type TeamRow, teams } from '../../db/schema/teams.js';

@@ -97,7 +97,7 @@ describe('DELETE /teams/:id/members/:userId', () => {
 
 describe('POST /teams/:id/transfer', () => {
   test('makes the former owner staff', async () => {
-    expect(expectStatus(await transferTo(staff), 200)).toMatchObject({
+    expect(expectStatus(await transferTeam(staff), 200)).toMatchObject({
       ownerId: staff.id,
       role: 'staff',
     });
@@ -105,19 +105,19 @@ describe('POST /teams/:id/transfer', () => {
   });
 
   test('changes nothing for a transfer to the owner', async () => {
-    expect(expectStatus(await transferTo(owner), 200)).toMatchObject({
+    expect(expectStatus(await transferTeam(owner), 200)).toMatchObject({
       ownerId: owner.id,
       role: 'owner',
     });
   });
 
   test('refuses a player account', async () => {
-    expectProblem(await transferTo(player), 409, 'member_not_coach_account');
+    expectProblem(await transferTeam(player), 409, 'member_not_coach_account');
   });
 
   test('accepts one of two simultaneous transfers', async () => {
     const responses = await Promise.all(
-      [staff, await addStaff(server, owner, team)].map(transferTo),
+      [staff, await addStaff(server, owner, team)].map(transferTeam),
     );
     expect(getSortedStatuses(responses)).toEqual([200, 403]);
   });
@@ -127,8 +127,8 @@ describe('POST /teams/:id/transfer', () => {
     ['deletes their account', () => staff.delete('/me')],
   ])(
     'leaves the team with an owner when the recipient %s at the same time',
-    async (_action, depart) => {
-      const responses = await Promise.all([transferTo(staff), depart()]);
+    async (_action, endMembership) => {
+      const responses = await Promise.all([transferTeam(staff), endMembership()]);
       expect([
         [200, 409],
         [404, 204],

@@ -21,12 +21,17 @@ describe('POST /teams', () => {
     expect(teams).toMatchObject([{ id, inviteCode, name: 'Wolves' }]);
   });
 
+  test('changes nothing on a repeat once the team has other members', async () => {
+    const { team, owner } = await createTeamWithMembers(server);
+    expect((await createTeam(owner, { id: team.id, sport: 'hockey' })).sport).toBe(team.sport);
+  });
+
   test('refuses the id of a team that the caller does not own', async () => {
     const { team, staff } = await createTeamWithMembers(server);
     expectProblem(await staff.post('/teams', { ...body, id: team.id }), 403, 'team_owner_required');
   });
 
-  test('makes the coach the owner and issues a code without look-alike characters', async () => {
+  test('makes the coach the owner', async () => {
     const coach = await createCoach(server);
     const team = expectStatus(await coach.post('/teams', { ...body, name: '  U14 Red ' }), 201);
     expect(team).toMatchObject({
@@ -37,6 +42,10 @@ describe('POST /teams', () => {
       requiresApproval: false,
       timeZone: 'UTC',
     });
+  });
+
+  test('issues a code without look-alike characters', async () => {
+    const team = await createTeam(await createCoach(server));
     expect(team.inviteCode).toMatch(/^[^01OILZ]{6}$/);
   });
 

@@ -1,4 +1,4 @@
-import { subMinutes } from 'date-fns';
+import { subMinutes } from 'date-fns/subMinutes';
 import { beforeAll, beforeEach, expect, test } from 'vitest';
 import { createCoach, createPlayer, createTeam } from '../../../test/builders.js';
 import { expectProblem, expectStatus } from '../../../test/client.js';

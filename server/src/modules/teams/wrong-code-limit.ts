@@ -1,5 +1,6 @@
 import { normalizeIP } from '@fastify/rate-limit';
-import { differenceInSeconds, subMinutes } from 'date-fns';
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
+import { subMinutes } from 'date-fns/subMinutes';
 import { and, desc, eq, gt, type SQL } from 'drizzle-orm';
 import type { Config } from '../../config.js';
 import { acquireAdvisoryLock } from '../../db/advisory-lock.js';

@@ -1,4 +1,4 @@
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 import { and, eq, inArray, isNull, lt, ne, notExists, or, type SQL } from 'drizzle-orm';
 import { alias, type PgColumn } from 'drizzle-orm/pg-core';
 import type { ServerContext } from '../../../context.js';
@@ -12,7 +12,7 @@ const BATCH_SIZE = 100;
 
 const otherFiles = alias(mediaFiles, 'other_files');
 
-function isAbsentFrom(executor: Executor, column: PgColumn, condition?: SQL): SQL {
+function matchAbsentKey(executor: Executor, column: PgColumn, condition?: SQL): SQL {
   return notExists(
     executor
       .select({ key: column })
@@ -24,7 +24,7 @@ function isAbsentFrom(executor: Executor, column: PgColumn, condition?: SQL): SQ
 function matchUnusedSources(executor: Executor): SQL | undefined {
   const isDiscarded = or(eq(mediaFiles.isDeleted, true), isNull(mediaFiles.ownerId));
   const isUnusable = inArray(mediaFiles.status, ['uploading', 'failed']);
-  const hasNoPendingCut = isAbsentFrom(
+  const hasNoPendingCut = matchAbsentKey(
     executor,
     otherFiles.sourceId,
     eq(otherFiles.status, 'processing'),
@@ -52,7 +52,7 @@ function matchUnreferencedFiles(executor: Executor): SQL | undefined {
       lt(mediaFiles.retainedUntil, new Date()),
     ),
     ...[...referringColumns, otherFiles.thumbnailKey].map((column) =>
-      isAbsentFrom(executor, column),
+      matchAbsentKey(executor, column),
     ),
   );
 }

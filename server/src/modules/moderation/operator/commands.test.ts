@@ -79,12 +79,19 @@ test("show-item prints a URL that serves a clip's video", async () => {
 });
 
 describe('take-down-item', () => {
-  test('hides the item and closes its reports', async () => {
-    const { reader, drawing, report } = await reportDrawing();
+  test('hides the item', async () => {
+    const { reader, drawing } = await reportDrawing();
 
     await runCommand('take-down-item', drawing.id);
 
     expect(await listAllIds(reader, '/discover')).not.toContain(drawing.id);
+  });
+
+  test("closes the item's reports", async () => {
+    const { drawing, report } = await reportDrawing();
+
+    await runCommand('take-down-item', drawing.id);
+
     expect(await listReportIds()).not.toContain(report.id);
   });
 

@@ -90,7 +90,7 @@ describe('rate limits', () => {
     const client = createClient(
       await server.startPeer({ SIGN_IN_REQUESTS_PER_MINUTE: '1', TRUST_PROXY }),
     );
-    const requestFrom = (address) =>
+    const sendRequestFrom = (address) =>
       client.send(
         'POST',
         '/auth/passkey/options',

@@ -12,7 +12,7 @@ beforeEach(async () => {
 });
 
 const getMemberPath = (user) => `/teams/${team.id}/members/${user.id}`;
-const transferTo = (user) => owner.post(`/teams/${team.id}/transfer`, { userId: user.id });
+const transferTeam = (user) => owner.post(`/teams/${team.id}/transfer`, { userId: user.id });
 
 async function getRoles() {
   const { data } = await getJson(player, `/teams/${team.id}/members`);

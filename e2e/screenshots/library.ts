@@ -93,6 +93,12 @@ test('new coach', async ({ openApp }) => {
   await page.getByRole('button', { name: 'Casey Morgan' }).click();
   await page.getByRole('slider').waitFor();
   await captureScreen(page, 'history-preview');
+
+  await page.goto(`/items/${(await saveItem(coach, buildPlanBody())).id}`);
+  await page.getByRole('button', { name: 'More actions' }).click();
+  await page.getByRole('button', { name: 'Version history' }).click();
+  await page.getByText('No earlier versions').waitFor();
+  await captureScreen(page, 'history-empty');
 });
 
 test('unsynced work', async ({ openApp }) => {

@@ -26,7 +26,7 @@ export function LeaveEditorMenu({
         { label: 'Save', icon: 'checkmark-circle-outline', onPress: onSave },
         {
           label: 'Keep as draft',
-          subtitle: 'Stays in your library, on this phone',
+          subtitle: 'Stays on this phone only',
           icon: 'document-outline',
           onPress: onLeave,
         },

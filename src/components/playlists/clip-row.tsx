@@ -25,7 +25,7 @@ export function ClipSummary({ clip, index }: ClipSummaryProps): ReactElement {
         <AppText variant="smallStrong" numberOfLines={2}>
           {index + 1}. {clip.title}
         </AppText>
-        <AppText variant="caption" color="textSecondary" isTabular numberOfLines={1}>
+        <AppText variant="caption" color="textSecondary" isTabular>
           {describeClip(clip)}
         </AppText>
       </View>

@@ -20,6 +20,7 @@ export function PlaylistViewerScreen({
   return (
     <Screen
       title={isOverlay ? undefined : title}
+      titleVariant="bodyStrong"
       backIcon="close"
       onBack={navigation.goBack}
       layout="fixed"

@@ -4,6 +4,7 @@ import { Keyboard } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useAnimatedRef } from 'react-native-reanimated';
 
+import { IconButton } from '@/components/ui/icon-button';
 import { useBackButton } from '@/hooks/use-back-button';
 import { Card } from '@/components/ui/card';
 import { isTeamCoach } from '@/domain/teams/roles';
@@ -83,11 +84,9 @@ export function PlaylistBuilderView({
       backIcon="close"
       onBack={requestClose}
       action={
-        <Button
-          label="Details"
-          accessibilityLabel="Details: tags and description"
-          variant="secondary"
-          size="compact"
+        <IconButton
+          icon="pricetags-outline"
+          label="Tags and description"
           onPress={() => setOpenSheet('details')}
         />
       }
@@ -146,7 +145,7 @@ export function PlaylistBuilderView({
       <Sheet
         isOpen={openSheet === 'details'}
         onClose={closeSheet}
-        title="Details"
+        title="Tags and description"
         footer={<Button label="Done" onPress={closeSheet} />}
       >
         <ItemDetailsFields

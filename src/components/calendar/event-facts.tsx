@@ -26,7 +26,7 @@ export function EventFacts({ event, now }: { event: CalendarEvent; now: Date }):
   const firstDay = getFirstDay(event);
   const deviceStartTime = getDeviceStartTime(event);
   const timeLines = [
-    describeTimeRange(event, isMultiDay(event) ? ' to\n' : undefined),
+    describeTimeRange(event, isMultiDay(event) ? '\nto ' : undefined),
     deviceStartTime && `Starts ${formatDayAndTime(deviceStartTime)} where you are`,
     event.seriesId && 'Repeats weekly',
   ];

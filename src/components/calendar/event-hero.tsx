@@ -12,7 +12,7 @@ import { describeStatus } from '@/domain/calendar/describe-event';
 import type { TeamEvent } from '@/hooks/calendar/use-team-event';
 
 /** The hero does not scroll, so it must leave room for the content. */
-const MAX_HERO_FONT_SCALE = 1.2;
+const MAX_HERO_FONT_SCALE = 1.4;
 
 interface EventHeroProps extends TeamEvent {
   now: Date;

@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { ItemPicture } from '@/components/library/item-picture';
+import { ItemThumbnail } from '@/components/library/item-picture';
 import { ListRow, type ListRowProps } from '@/components/ui/list-row';
-import { RADIUS } from '@/constants/theme';
 import type { ItemSummary } from '@/contracts/api.gen';
 import { describeItem } from '@/domain/library/item-labels';
 import { summarizeItem } from '@/domain/library/item-summary';
@@ -22,11 +20,7 @@ export function PlanRow({ plan, offlineLabel, ...rowProps }: PlanRowProps): Reac
   return (
     <ListRow
       {...rowProps}
-      leading={
-        <View style={styles.picture}>
-          <ItemPicture item={plan} />
-        </View>
-      }
+      leading={<ItemThumbnail item={plan} />}
       title={plan.title}
       subtitle={[describeItem(plan), offlineLabel].filter(Boolean).join(' · ')}
     />
@@ -56,7 +50,3 @@ export function LinkedPlanRow({
     />
   );
 }
-
-const styles = StyleSheet.create({
-  picture: { width: 72, overflow: 'hidden', borderRadius: RADIUS.small },
-});

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ItemPicture } from '@/components/library/item-picture';
+import { ItemThumbnail } from '@/components/library/item-picture';
 import { ShareOffer } from '@/components/library/share-offer';
 import { AppText } from '@/components/ui/app-text';
 import { IconButton } from '@/components/ui/icon-button';
-import { RADIUS, SPACING } from '@/constants/theme';
+import { SPACING } from '@/constants/theme';
 import type { ItemSummary, Team } from '@/contracts/api.gen';
 import { describeItem } from '@/domain/library/item-labels';
 import { isTeamCoach } from '@/domain/teams/roles';
@@ -20,9 +20,7 @@ export function AttachmentPreview({ item, team, onRemove }: AttachmentPreviewPro
   return (
     <>
       <View style={styles.preview}>
-        <View style={styles.picture}>
-          <ItemPicture item={item} />
-        </View>
+        <ItemThumbnail item={item} />
         <View style={styles.texts}>
           <AppText variant="bodyStrong" numberOfLines={1}>
             {item.title}
@@ -40,6 +38,5 @@ export function AttachmentPreview({ item, team, onRemove }: AttachmentPreviewPro
 
 const styles = StyleSheet.create({
   preview: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  picture: { width: 64, overflow: 'hidden', borderRadius: RADIUS.small },
   texts: { flex: 1 },
 });

@@ -46,7 +46,6 @@ export function MessageComposer({ team, onSend }: MessageComposerProps): ReactEl
         />
         <TextBox
           multiline
-          numberOfLines={composer.text === '' ? 1 : undefined}
           label="Message"
           placeholder="Message the team"
           value={composer.text}

@@ -4,7 +4,6 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AgendaView } from '@/components/calendar/agenda-view';
 import { MonthView } from '@/components/calendar/month-view';
 import { SubscribeSheet } from '@/components/calendar/subscribe-sheet';
-import { MAX_FONT_SCALE } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { SegmentedControl } from '@/components/ui/segmented-control';
@@ -21,8 +20,8 @@ import { useOpenEvent } from '@/screens/calendar/use-open-event';
 import { TeamTabScreen } from '@/screens/teams/team-tab-screen';
 import type { TabScreenProps } from '@/types/routes';
 
-/** At the default text size. With less room, Subscribe wraps to its own line. */
-const MIN_VIEWS_WIDTH = 130;
+/** With larger text, Subscribe becomes an icon, so that the header stays one row. */
+const MAX_LABELLED_FONT_SCALE = 1.15;
 
 const VIEW_OPTIONS = [
   { value: 'month', label: 'Month' },
@@ -46,6 +45,11 @@ export function CalendarScreen({ navigation, route }: TabScreenProps<'Calendar'>
   }
 
   const onAddEvent = isTeamCoach(team) ? addEvent : undefined;
+  const subscribeProps = {
+    label: 'Subscribe',
+    icon: 'sync',
+    onPress: () => setIsSubscribeOpen(true),
+  } as const;
   const viewProps = { query, today, onOpenEvent: openEvent, onAddEvent };
 
   return (
@@ -58,21 +62,14 @@ export function CalendarScreen({ navigation, route }: TabScreenProps<'Calendar'>
       }
       header={
         <View style={styles.header}>
-          <View
-            style={[
-              styles.views,
-              { minWidth: MIN_VIEWS_WIDTH * Math.min(fontScale, MAX_FONT_SCALE) },
-            ]}
-          >
+          <View style={styles.views}>
             <SegmentedControl label="View" options={VIEW_OPTIONS} value={view} onChange={setView} />
           </View>
-          <Button
-            label="Subscribe"
-            icon="sync"
-            variant="secondary"
-            size="compact"
-            onPress={() => setIsSubscribeOpen(true)}
-          />
+          {fontScale > MAX_LABELLED_FONT_SCALE ? (
+            <IconButton {...subscribeProps} />
+          ) : (
+            <Button {...subscribeProps} variant="secondary" size="compact" />
+          )}
         </View>
       }
       layout={isMonthView ? 'scroll' : 'fixed'}
@@ -99,7 +96,6 @@ export function CalendarScreen({ navigation, route }: TabScreenProps<'Calendar'>
 const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     gap: SPACING.sm,
     paddingHorizontal: SCREEN_GUTTER,

@@ -108,7 +108,7 @@ test('an empty calendar', async ({ openApp }) => {
   await captureScreen(page, 'error');
   await page.unroute('**/events?*');
   await page.getByRole('button', { name: 'Retry' }).click();
-  await page.getByText('Nothing scheduled').waitFor();
+  await page.getByRole('button', { name: /^Nothing scheduled/ }).waitFor();
   await openCalendarTab(page, 'Agenda');
   await captureScreen(page, 'agenda-empty');
 });

@@ -94,10 +94,10 @@ describe('a socket on the other server closes', () => {
     ['on sign-out', ({ player }) => player.delete('/auth/session')],
     ['on account deletion', ({ player }) => player.delete('/me')],
     ['on team deletion', ({ owner, team }) => owner.delete(`/teams/${team.id}`)],
-  ])('%s', async (_name, revoke) => {
+  ])('%s', async (_name, revokeAccess) => {
     const chats = await openTeamChats();
     await chats.reader.sendMessage('Connected');
-    expectStatus(await revoke(chats), 204);
+    expectStatus(await revokeAccess(chats), 204);
     expect(await chats.reader.closeCode).toBe(ACCESS_REVOKED_CLOSE_CODE);
   });
 

@@ -23,7 +23,7 @@ async function openTeamChats() {
 }
 
 describe('handshake', () => {
-  async function getRefusal(teamId, token?) {
+  async function getHandshakeError(teamId, token?) {
     const [error] = await once(createSocket(await server.listen(), teamId, token), 'error');
     return error.message;
   }
@@ -34,16 +34,16 @@ describe('handshake', () => {
   });
 
   test.each([undefined, 'unknown-token'])('refuses the token %s with 401', async (token) => {
-    expect(await getRefusal(randomUUID(), token)).toContain('401');
+    expect(await getHandshakeError(randomUUID(), token)).toContain('401');
   });
 
   test('refuses an outsider with 403', async () => {
     const { team } = await createTeamWithMembers(server);
-    expect(await getRefusal(team.id, (await createCoach(server)).token)).toContain('403');
+    expect(await getHandshakeError(team.id, (await createCoach(server)).token)).toContain('403');
   });
 
   test('refuses a malformed team id with 400', async () => {
-    expect(await getRefusal('red', (await createCoach(server)).token)).toContain('400');
+    expect(await getHandshakeError('red', (await createCoach(server)).token)).toContain('400');
   });
 });
 
@@ -100,16 +100,16 @@ describe('sending', () => {
     const { team, owner, sender, reader } = await openTeamChats();
     const bodies = createBodies(50);
     const clientIds = bodies.map(() => randomUUID());
-    const queueFirst = (chat, count) =>
+    const queueFirstMessages = (chat, count) =>
       clientIds
         .slice(0, count)
         .forEach((clientId, index) => chat.queueMessage(bodies[index], { clientId }));
 
-    queueFirst(sender, 30);
+    queueFirstMessages(sender, 30);
     await sender.waitForFrames('message:ack');
     sender.socket.terminate();
     const reconnected = await openChat(server, owner, team);
-    queueFirst(reconnected, 50);
+    queueFirstMessages(reconnected, 50);
 
     await reconnected.waitForFrames('message:ack', 50);
     expect(getBodies(await reader.waitForMessages(50))).toEqual(bodies);

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { createClipBody } from '@/domain/video/clip-editing';
 import { unwrap } from '@/services/api/unwrap';
-import { sendChunk } from '@/services/video/upload-requests';
+import { deleteSourceVideo, sendChunk } from '@/services/video/upload-requests';
 
 import { saveItem } from '../../dev/api/items';
 import { createTeam } from '../../dev/api/teams';
@@ -46,6 +46,9 @@ test('from a game to a narrated clip', async ({ openApp }) => {
   }
   await expect(page.getByText('Draft')).toHaveCount(0);
   await captureBothOrientations(page, 'game');
+  await getButton(page, /^Options for Clip 3/).click();
+  await captureScreen(page, 'game-clip-menu');
+  await getButton(page, 'Close').click();
 
   await getButton(page, 'New clip from here').click();
   await typeEdgeTime(page, 'Start', '0:09');
@@ -117,6 +120,29 @@ test('the viewer', async ({ openApp }) => {
   await page.goto(`/items/${clip.id}`);
   await expect(page.getByText('This video isn’t on your phone')).toBeVisible();
   await captureScreen(page, 'offline');
+});
+
+test('trimming that is refused', async ({ openApp }) => {
+  const { coach, videoId } = await createCoachWithDemoGame();
+  const clip = await saveDemoClip(coach, videoId, 'press');
+  const page = await openApp(coach, `/items/${clip.id}`);
+  await getButton(page, 'Edit').click();
+  await typeEdgeTime(page, 'Start', '0:03');
+  await getButton(page, 'Change anyway').click();
+  await expect(page.getByRole('dialog', { includeHidden: true })).toHaveCount(0);
+  await page.getByText('1 freeze-frame is outside the clip').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'trim-excluded');
+  await getButton(page, 'Type the start time').click();
+  await page.getByRole('textbox', { name: 'Time in the video' }).fill('12:00');
+  await getButton(page, 'Set start').click();
+  await captureScreen(page, 'trim-time-invalid');
+
+  await deleteSourceVideo(coach.api, videoId);
+  await page.goto(`/items/${clip.id}`);
+  await getButton(page, 'Edit').click();
+  await page.getByRole('radio', { name: 'Trim' }).click();
+  await expect(page.getByText('The start and end are fixed')).toBeVisible();
+  await captureScreen(page, 'trim-fixed');
 });
 
 test('a clip without a video', async ({ openApp }) => {

@@ -8,7 +8,6 @@ import type { Clip } from '@/contracts/api.gen';
 import { formatDuration } from '@/domain/format-time';
 import { getPlayedMs } from '@/domain/video/clip-timeline';
 
-/** What a clip holds, as one strip of figures. */
 export function ClipFacts({ clip }: { clip: Clip }): ReactElement {
   const { annotations, voiceoverMs } = clip;
   const facts = [
@@ -26,7 +25,12 @@ export function ClipFacts({ clip }: { clip: Clip }): ReactElement {
           <AppText variant="heading" isTabular>
             {value}
           </AppText>
-          <AppText variant="caption" color="textSecondary" align="center">
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            align="center"
+            maxFontSizeMultiplier={1.4}
+          >
             {label}
           </AppText>
         </View>

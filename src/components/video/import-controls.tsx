@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
@@ -8,7 +8,11 @@ import { MobileDataSheet } from '@/components/video/mobile-data-sheet';
 import { SPACING } from '@/constants/theme';
 import { useVideoImport } from '@/hooks/video/use-video-import';
 
+/** With large text, a notice would otherwise push the buttons off the screen. */
+const MAX_NOTICE_HEIGHT_RATIO = 0.4;
+
 export function ImportControls(): ReactElement {
+  const { height } = useWindowDimensions();
   const { start, isPreparing, isCameraDenied, errorMessage, cellularUpload, dismiss } =
     useVideoImport();
 
@@ -40,9 +44,12 @@ export function ImportControls(): ReactElement {
     ) : null;
   }
 
+  const notice = renderNotice();
   return (
     <>
-      {renderNotice()}
+      {notice && (
+        <ScrollView style={{ maxHeight: height * MAX_NOTICE_HEIGHT_RATIO }}>{notice}</ScrollView>
+      )}
       <View style={styles.buttons}>
         <Button
           label="Record"

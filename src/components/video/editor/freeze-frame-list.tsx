@@ -53,6 +53,7 @@ function FreezeFrameCard({
         color={isSelected ? 'text' : 'textSecondary'}
         align="center"
         isTabular
+        maxFontSizeMultiplier={1.2}
       >
         {time} · {hold}
       </AppText>

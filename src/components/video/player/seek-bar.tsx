@@ -18,6 +18,7 @@ import type { ClipPlayback, PlaybackState } from '@/services/video/clip-playback
 const THUMB_SIZE = 16;
 const TRACK_HEIGHT = 4;
 const MIN_MARK_WIDTH = 4;
+const MAX_FONT_SCALE = 1.4;
 const ACCESSIBILITY_STEP_MS = 5000;
 
 interface SeekBarProps {
@@ -33,18 +34,20 @@ export function SeekBar({ playback, marks }: SeekBarProps): ReactElement {
   const duration = formatDuration(durationMs);
   const [size, handleLayout] = useLayoutSize();
   const trackWidth = Math.max(1, (size?.width ?? 0) - THUMB_SIZE);
-  const scale = trackWidth / Math.max(1, durationMs);
-  const getX = useCallback((state: PlaybackState) => state.positionMs * scale, [scale]);
+  const pointsPerMs = trackWidth / Math.max(1, durationMs);
+  const getX = useCallback((state: PlaybackState) => state.positionMs * pointsPerMs, [pointsPerMs]);
   const fillStyle = usePlayheadStyle(playback, getX);
   const thumbStyle = usePlayheadStyle(playback, getX);
-  const gesture = useScrubGesture(playback, (x) => playback.seek((x - THUMB_SIZE / 2) / scale));
+  const gesture = useScrubGesture(playback, (x) =>
+    playback.seek((x - THUMB_SIZE / 2) / pointsPerMs),
+  );
   const holds = segments
     .filter(({ freezeFrame }) => freezeFrame)
     .map((hold) => ({ startMs: hold.positionMs, endMs: hold.positionMs + hold.durationMs }));
 
   return (
     <View style={styles.row}>
-      <AppText aria-hidden variant="caption" isTabular>
+      <AppText aria-hidden variant="caption" isTabular maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {position}
       </AppText>
       <GestureDetector gesture={gesture} touchAction="pan-y">
@@ -66,8 +69,8 @@ export function SeekBar({ playback, marks }: SeekBarProps): ReactElement {
               style={[
                 styles.mark,
                 {
-                  left: THUMB_SIZE / 2 + startMs * scale,
-                  width: Math.max(MIN_MARK_WIDTH, (endMs - startMs) * scale),
+                  left: THUMB_SIZE / 2 + startMs * pointsPerMs,
+                  width: Math.max(MIN_MARK_WIDTH, (endMs - startMs) * pointsPerMs),
                 },
               ]}
             />
@@ -75,7 +78,13 @@ export function SeekBar({ playback, marks }: SeekBarProps): ReactElement {
           <Animated.View style={[styles.thumb, thumbStyle]} />
         </View>
       </GestureDetector>
-      <AppText aria-hidden variant="caption" color="textSecondary" isTabular>
+      <AppText
+        aria-hidden
+        variant="caption"
+        color="textSecondary"
+        isTabular
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+      >
         {duration}
       </AppText>
     </View>

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
-import { SPACING } from '@/constants/theme';
+import { SCREEN_GUTTER } from '@/constants/theme';
 import type { SourceClip } from '@/contracts/api.gen';
 import { isUnsavedNewItem } from '@/domain/library/local-edit';
 import { useLocalStates } from '@/hooks/library/use-local-states';
@@ -48,8 +48,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    marginVertical: -SPACING.xs,
-    // Aligns the label of the borderless button with the gutter.
-    marginRight: -SPACING.lg,
+    // The borderless button's own padding is the right gutter.
+    paddingLeft: SCREEN_GUTTER,
   },
 });

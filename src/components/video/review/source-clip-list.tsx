@@ -8,6 +8,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { QueryView } from '@/components/ui/query-view';
 import { Touchable } from '@/components/ui/touchable';
 import { ClipThumbnail } from '@/components/video/clip-thumbnail';
+import { SourceClipHeader } from '@/components/video/review/source-clip-header';
 import { SCREEN_GUTTER, SPACING } from '@/constants/theme';
 import type { SourceClip } from '@/contracts/api.gen';
 import { QUICK_CLIP_MS } from '@/domain/video/clip-range';
@@ -67,10 +68,16 @@ const SourceClipRow = memo(function SourceClipRow({
   );
 });
 
+interface SourceClipListProps extends RowCallbacks {
+  query: QueryState<SourceClip[]>;
+  onCreatePlaylist: (clipIds: string[]) => void;
+}
+
 export function SourceClipList({
   query,
+  onCreatePlaylist,
   ...callbacks
-}: RowCallbacks & { query: QueryState<SourceClip[]> }): ReactElement {
+}: SourceClipListProps): ReactElement {
   const isCompact = useIsShortWindow();
   return (
     <QueryView query={query}>
@@ -82,6 +89,9 @@ export function SourceClipList({
           // A new clip must appear at the top, not above the visible rows.
           maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={clips.length === 0 ? styles.empty : undefined}
+          ListHeaderComponent={
+            <SourceClipHeader clips={clips} onCreatePlaylist={onCreatePlaylist} />
+          }
           ListEmptyComponent={
             <EmptyView
               icon={isCompact ? undefined : 'cut-outline'}

@@ -8,7 +8,6 @@ import { SeekBar } from '@/components/video/player/seek-bar';
 import { JumpButton, PlayButton, RateButton } from '@/components/video/player/transport-buttons';
 import { VideoStage } from '@/components/video/player/video-stage';
 import { VideoWorkspace } from '@/components/video/player/video-workspace';
-import { SourceClipHeader } from '@/components/video/review/source-clip-header';
 import { SourceClipList } from '@/components/video/review/source-clip-list';
 import { SourceClipMenu } from '@/components/video/review/source-clip-menu';
 import { MIN_TOUCH_TARGET, SCREEN_GUTTER, SPACING } from '@/constants/theme';
@@ -72,27 +71,25 @@ export function VideoReview({
       )}
       timeline={<SeekBar playback={playback} marks={clips} />}
     >
-      <View style={styles.controls}>
-        <View style={styles.transport}>
-          <RateButton playback={playback} rates={REVIEW_RATES} />
-          <View style={styles.group}>
-            <JumpButton playback={playback} seconds={-JUMP_SECONDS} />
-            <PlayButton playback={playback} size={isCompact ? MIN_TOUCH_TARGET : undefined} />
-            <JumpButton playback={playback} seconds={JUMP_SECONDS} />
-          </View>
-          <IconButton
-            icon="add"
-            label="New clip from here"
-            onPress={() =>
-              onCreateClip(getRangeFrom(playback.store.getState().videoMs, video.durationMs))
-            }
-          />
+      <View style={styles.transport}>
+        <RateButton playback={playback} rates={REVIEW_RATES} />
+        <View style={styles.group}>
+          <JumpButton playback={playback} seconds={-JUMP_SECONDS} />
+          <PlayButton playback={playback} size={isCompact ? MIN_TOUCH_TARGET : undefined} />
+          <JumpButton playback={playback} seconds={JUMP_SECONDS} />
         </View>
-        <SourceClipHeader clips={clips} onCreatePlaylist={onCreatePlaylist} />
+        <IconButton
+          icon="add"
+          label="New clip from here"
+          onPress={() =>
+            onCreateClip(getRangeFrom(playback.store.getState().videoMs, video.durationMs))
+          }
+        />
       </View>
       <View style={styles.list}>
         <SourceClipList
           query={clipsQuery}
+          onCreatePlaylist={onCreatePlaylist}
           onEdit={onEditClip}
           onNarrate={onNarrateClip}
           onOpenMenu={openMenu}
@@ -123,8 +120,13 @@ export function VideoReview({
 }
 
 const styles = StyleSheet.create({
-  controls: { gap: SPACING.md, paddingHorizontal: SCREEN_GUTTER, paddingBottom: SPACING.xs },
-  transport: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  transport: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: SCREEN_GUTTER,
+    paddingBottom: SPACING.sm,
+  },
   list: { flex: 1 },
   clipButton: { marginHorizontal: SCREEN_GUTTER, marginTop: SPACING.sm, marginBottom: SPACING.md },
   group: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },

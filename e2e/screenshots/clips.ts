@@ -10,7 +10,7 @@ import { saveDemoClip, uploadDemoGame } from '../../dev/demo-data/video';
 import { denyMicrophone, dragAcross, getButton, selectEdge, typeEdgeTime } from '../support/clips';
 import { createCoach, expect, test } from '../support/fixtures';
 import { goOffline } from '../support/network';
-import { captureScreen } from '../support/screenshot';
+import { captureScreen, waitForStableLayout } from '../support/screenshot';
 import { getPoint } from '../support/touch';
 
 async function createCoachWithDemoGame() {
@@ -25,6 +25,10 @@ async function captureBothOrientations(page: Page, name: string) {
   await page.setViewportSize({ width: portrait.height, height: portrait.width });
   await captureScreen(page, `${name}-landscape`);
   await page.setViewportSize(portrait);
+}
+
+async function waitForFilmstrip(page: Page) {
+  await expect(page.getByTestId('filmstrip').locator('img').first()).toBeVisible();
 }
 
 /** Call it while the clip plays. */
@@ -54,7 +58,7 @@ test('from a game to a narrated clip', async ({ openApp }) => {
   await typeEdgeTime(page, 'Start', '0:09');
   await typeEdgeTime(page, 'End', '0:17');
   await expect(page.getByRole('dialog', { includeHidden: true })).toHaveCount(0);
-  await expect(page.getByTestId('filmstrip').locator('img').first()).toBeVisible();
+  await waitForFilmstrip(page);
   await captureBothOrientations(page, 'trim');
 
   await page.getByRole('radio', { name: 'Draw' }).click();
@@ -101,7 +105,7 @@ test('from a game to a narrated clip', async ({ openApp }) => {
   await captureScreen(page, 'trim-warning');
   await getButton(page, 'Change anyway').click();
   await getButton(page, 'Save').click();
-  await getButton(page, 'Use this frame as cover').click();
+  await expect(getButton(page, 'Save clip')).toBeVisible();
   await captureScreen(page, 'details');
 });
 
@@ -131,8 +135,10 @@ test('trimming that is refused', async ({ openApp }) => {
   await getButton(page, 'Change anyway').click();
   await expect(page.getByRole('dialog', { includeHidden: true })).toHaveCount(0);
   await page.getByText('1 freeze-frame is outside the clip').scrollIntoViewIfNeeded();
+  await waitForFilmstrip(page);
   await captureScreen(page, 'trim-excluded');
   await getButton(page, 'Type the start time').click();
+  await waitForStableLayout(page);
   await page.getByRole('textbox', { name: 'Time in the video' }).fill('12:00');
   await getButton(page, 'Set start').click();
   await captureScreen(page, 'trim-time-invalid');
@@ -142,6 +148,7 @@ test('trimming that is refused', async ({ openApp }) => {
   await getButton(page, 'Edit').click();
   await page.getByRole('radio', { name: 'Trim' }).click();
   await expect(page.getByText('The start and end are fixed')).toBeVisible();
+  await waitForFilmstrip(page);
   await captureScreen(page, 'trim-fixed');
 });
 

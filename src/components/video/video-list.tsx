@@ -2,18 +2,18 @@ import { FlashList } from '@shopify/flash-list';
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Card } from '@/components/ui/card';
 import { QueryView } from '@/components/ui/query-view';
 import { Skeleton } from '@/components/ui/skeleton';
 import { VideoCard } from '@/components/video/video-card';
 import { VideoIntroduction } from '@/components/video/video-introduction';
-import { RADIUS, SCREEN_GUTTER, SPACING } from '@/constants/theme';
+import { SCREEN_GUTTER, SPACING } from '@/constants/theme';
 import type { VideoEntry } from '@/domain/video/video-entry';
 import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
 import type { PagedList } from '@/types/query-state';
 
 /** An imported video arrives at the top, where it should be seen. */
 const VISIBLE_POSITION = { disabled: true };
-const SKELETON_CARD_HEIGHT = 260;
 
 interface VideoListProps extends Omit<ComponentProps<typeof VideoCard>, 'video'> {
   list: PagedList<VideoEntry>;
@@ -24,7 +24,13 @@ export function VideoList({ list, ...cardProps }: VideoListProps): ReactElement 
   const skeleton = (
     <View style={[styles.content, styles.skeleton]}>
       {[0, 1].map((index) => (
-        <Skeleton key={index} height={SKELETON_CARD_HEIGHT} radius={RADIUS.card} />
+        <Card key={index} isPadded={false}>
+          <Skeleton height={190} radius={0} />
+          <View style={styles.skeletonLines}>
+            <Skeleton width="60%" />
+            <Skeleton width="30%" height={10} />
+          </View>
+        </Card>
       ))}
     </View>
   );
@@ -53,4 +59,5 @@ export function VideoList({ list, ...cardProps }: VideoListProps): ReactElement 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SCREEN_GUTTER, paddingTop: SPACING.xs },
   skeleton: { gap: SPACING.lg },
+  skeletonLines: { gap: SPACING.sm, padding: SPACING.lg },
 });

@@ -73,6 +73,22 @@ describe('the editor', () => {
     });
   });
 
+  test('saves the frame that was chosen as the cover', async () => {
+    const { adapters, getStoredClip } = await renderEditor();
+    await pressButton('Next frame');
+    await pressButton(/Edit details/);
+    await pressButton('Use this frame as cover');
+    await pressButton('Done');
+    await pressButton('Save');
+
+    await waitFor(() =>
+      expect(getStoredClip()).toMatchObject({ thumbnailKey: expect.any(String) }),
+    );
+    expect(jest.mocked(adapters.videoThumbnails.createThumbnail).mock.calls).toEqual([
+      [expect.any(String), 60_034],
+    ]);
+  });
+
   test('makes no draft of a clip that is only viewed', async () => {
     const { services } = await renderEditor({ thumbnailKey: null });
     await advanceTime(2000);

@@ -1,4 +1,5 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement, type Ref } from 'react';
+import type { TextInput } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
@@ -9,14 +10,18 @@ import { EDGE_NAMES, getAllowedTimes, setEdge } from '@/domain/video/clip-range'
 import { formatPreciseTime, parseVideoTime } from '@/domain/video/clip-time';
 import type { Trimming } from '@/hooks/video/use-trimming';
 
-const LENGTH_RULE = `A clip runs ${LIMITS.clipMinDurationMs / 1000} to ${LIMITS.clipMaxDurationMs / 1000} seconds.`;
+const BOUNDS_EXPLANATIONS: Record<Edge, string> = {
+  startMs: 'The video isn’t that long.',
+  endMs: `A clip runs ${LIMITS.clipMinDurationMs / 1000} to ${LIMITS.clipMaxDurationMs / 1000} seconds, within the video.`,
+};
 
 interface TimeFormProps {
   trimming: Trimming;
+  inputRef: Ref<TextInput>;
   onClose: () => void;
 }
 
-function TimeForm({ trimming, onClose }: TimeFormProps): ReactElement {
+function TimeForm({ trimming, inputRef, onClose }: TimeFormProps): ReactElement {
   const { selectedEdge: edge, range, sourceMs, commitRange } = trimming;
   const [text, setText] = useState(formatPreciseTime(range[edge]));
   const [error, setError] = useState<string>();
@@ -27,7 +32,7 @@ function TimeForm({ trimming, onClose }: TimeFormProps): ReactElement {
     const videoMs = parseVideoTime(text);
     if (videoMs === null) return setError('Type minutes and seconds, like 12:30 or 12:30.5');
     if (videoMs < minMs || videoMs > maxMs) {
-      return setError(`${LENGTH_RULE} Type a time from ${allowedText}.`);
+      return setError(`${BOUNDS_EXPLANATIONS[edge]} Type a time from ${allowedText}.`);
     }
     onClose();
     commitRange(setEdge(range, edge, videoMs, sourceMs), edge);
@@ -36,6 +41,7 @@ function TimeForm({ trimming, onClose }: TimeFormProps): ReactElement {
   return (
     <>
       <TextField
+        ref={inputRef}
         label="Time in the video"
         hint={`From ${allowedText}`}
         error={error}
@@ -46,7 +52,6 @@ function TimeForm({ trimming, onClose }: TimeFormProps): ReactElement {
         }}
         keyboardType="numbers-and-punctuation"
         returnKeyType="done"
-        autoFocus
         autoCorrect={false}
         selectTextOnFocus
         onSubmitEditing={submitTime}
@@ -58,14 +63,20 @@ function TimeForm({ trimming, onClose }: TimeFormProps): ReactElement {
   );
 }
 
-export function TimeSheet({ isOpen, ...props }: TimeFormProps & { isOpen: boolean }): ReactElement {
+interface TimeSheetProps extends Omit<TimeFormProps, 'inputRef'> {
+  isOpen: boolean;
+}
+
+export function TimeSheet({ trimming, isOpen, onClose }: TimeSheetProps): ReactElement {
+  const inputRef = useRef<TextInput>(null);
   return (
     <Sheet
       isOpen={isOpen}
-      onClose={props.onClose}
-      title={`${EDGE_NAMES[props.trimming.selectedEdge]} time`}
+      onClose={onClose}
+      onOpened={() => inputRef.current?.focus()}
+      title={`${EDGE_NAMES[trimming.selectedEdge]} time`}
     >
-      <TimeForm {...props} />
+      <TimeForm trimming={trimming} inputRef={inputRef} onClose={onClose} />
     </Sheet>
   );
 }

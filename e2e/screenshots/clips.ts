@@ -147,6 +147,9 @@ test('trimming that is refused', async ({ openApp }) => {
   await page.goto(`/items/${clip.id}`);
   await getButton(page, 'Edit').click();
   await page.getByRole('radio', { name: 'Trim' }).click();
+  await expect(getButton(page, 'Undo the trim')).toBeVisible();
+  await captureScreen(page, 'trim-unsavable');
+  await getButton(page, 'Undo the trim').click();
   await expect(page.getByText('The start and end are fixed')).toBeVisible();
   await waitForFilmstrip(page);
   await captureScreen(page, 'trim-fixed');

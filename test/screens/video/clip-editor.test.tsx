@@ -6,6 +6,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import type { ClipBody } from '@/contracts/api.gen';
 import { ClipEditorScreen } from '@/screens/video/clip-editor-screen';
+import { invalidateVideos } from '@/services/video/video-cache';
 
 import { pressButton, typeText } from '../../support/actions';
 import { seedClip } from '../../support/clips';
@@ -140,6 +141,17 @@ describe('trimming', () => {
     await pressButton('Trim', 'radio');
 
     expect(screen.getByText('The start and end are fixed')).toBeOnTheScreen();
+  });
+
+  test('can be undone after the source video is deleted', async () => {
+    const { api, clip, services } = await renderEditor();
+    await pressButton('Start 1 second later');
+    api.state.mediaFiles.delete(clip.sourceVideoId!);
+    act(() => invalidateVideos(services.queryClient));
+
+    await pressButton('Undo the trim');
+
+    expect(screen.getByText('1:00–1:05 · 5 s')).toBeOnTheScreen();
   });
 
   test('asks only once under a voiceover', async () => {

@@ -52,8 +52,17 @@ export function ClipDetailsSheet({
   action,
   ...sheetProps
 }: ClipDetailsSheetProps): ReactElement {
+  function focusEmptyTitle(): void {
+    if (!editor.form.getValues('title')) editor.form.setFocus('title');
+  }
+
   return (
-    <Sheet {...sheetProps} title="Details" footer={<Button {...action} />}>
+    <Sheet
+      {...sheetProps}
+      title="Details"
+      onOpened={focusEmptyTitle}
+      footer={<Button {...action} />}
+    >
       <ItemDetailsFields
         control={editor.form.control}
         titlePlaceholder="Late press, second half"

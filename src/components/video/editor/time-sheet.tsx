@@ -6,7 +6,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { SheetFooter } from '@/components/ui/sheet-footer';
 import { TextField } from '@/components/ui/text-field';
 import { LIMITS } from '@/contracts/limits.gen';
-import { EDGE_NAMES, getAllowedTimes, setEdge } from '@/domain/video/clip-range';
+import { EDGE_NAMES, getAllowedTimes, setEdge, type Edge } from '@/domain/video/clip-range';
 import { formatPreciseTime, parseVideoTime } from '@/domain/video/clip-time';
 import type { Trimming } from '@/hooks/video/use-trimming';
 

@@ -1,22 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Notice } from '@/components/ui/notice';
 import { SkeletonRows } from '@/components/ui/skeleton';
 import { EdgeButtons } from '@/components/video/editor/edge-buttons';
 import { EdgeSelector } from '@/components/video/editor/edge-selector';
 import { EdgeSlider } from '@/components/video/editor/edge-slider';
 import { ExcludedFreezeFrameNotice } from '@/components/video/editor/excluded-freeze-frame-notice';
+import { FixedRangeNotice } from '@/components/video/editor/fixed-range-notice';
 import { SPACING } from '@/constants/theme';
 import type { ClipEditor } from '@/hooks/video/use-clip-editor';
 import type { Trimming } from '@/hooks/video/use-trimming';
-
-function describeMissingSource({ clip, source }: ClipEditor): string {
-  if (clip.sourceVideoId === null) return 'This is a copy, without the full video.';
-  return source.isUnreachable
-    ? 'Trimming needs the full video, and there’s no connection to it.'
-    : 'The full video was deleted, or it isn’t open to you.';
-}
 
 interface TrimPanelProps {
   editor: ClipEditor;
@@ -27,15 +20,7 @@ interface TrimPanelProps {
 export function TrimPanel({ editor, trimming, isCompact }: TrimPanelProps): ReactElement {
   const { clip, source, session } = editor;
   if (source.isLoading) return <SkeletonRows rowCount={2} />;
-  if (!trimming) {
-    return (
-      <Notice
-        icon="lock-closed"
-        title="The start and end are fixed"
-        message={`${describeMissingSource(editor)} You can still draw on the clip and narrate it.`}
-      />
-    );
-  }
+  if (!trimming) return <FixedRangeNotice editor={editor} />;
   return (
     <>
       <View style={!isCompact && styles.regular}>
@@ -48,4 +33,4 @@ export function TrimPanel({ editor, trimming, isCompact }: TrimPanelProps): Reac
   );
 }
 
-const styles = StyleSheet.create({ regular: { gap: SPACING.lg } });
+const styles = StyleSheet.create({ regular: { gap: SPACING.lg, marginBottom: SPACING.sm } });

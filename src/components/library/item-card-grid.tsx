@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useIsNarrowForText } from '@/hooks/use-is-narrow-for-text';
 import { ItemCard } from '@/components/library/item-card';
 import { PICTURE_ASPECT_RATIO } from '@/components/library/item-picture';
 import { Card } from '@/components/ui/card';
@@ -11,12 +12,8 @@ import type { ItemSummary } from '@/contracts/api.gen';
 /** Half of the gap between two cards. */
 export const CELL_PADDING = SPACING.md / 2;
 
-/** In points at the default text size. Two narrower cards would cut most titles. */
-const MIN_TWO_COLUMN_WIDTH = 240;
-
 export function useCardColumnCount(): number {
-  const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < MIN_TWO_COLUMN_WIDTH ? 1 : 2;
+  return useIsNarrowForText() ? 1 : 2;
 }
 
 interface ItemCardGridProps {

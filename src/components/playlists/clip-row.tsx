@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsNarrowForText } from '@/hooks/use-is-narrow-for-text';
 import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
 import { Touchable } from '@/components/ui/touchable';
@@ -18,9 +19,11 @@ interface ClipSummaryProps {
 
 /** A clip's picture, number, title and length, to be placed in a row. */
 export function ClipSummary({ clip, index }: ClipSummaryProps): ReactElement {
+  const source = useThumbnailSource(clip);
+  const hasThumbnail = !useIsNarrowForText();
   return (
     <>
-      <ClipThumbnail source={useThumbnailSource(clip)} />
+      {hasThumbnail && <ClipThumbnail source={source} />}
       <View style={summaryStyles.texts}>
         <AppText variant="smallStrong" numberOfLines={2}>
           {index + 1}. {clip.title}

@@ -14,6 +14,9 @@ import type { Clip, Playlist } from '@/contracts/api.gen';
 import { describeLength, describeWatched } from '@/domain/playlists/describe-playlist';
 import { useWatchedMarks } from '@/hooks/playlists/use-watched-marks';
 
+/** The header does not scroll, and must leave room for the list. */
+const MAX_HEADER_FONT_SCALE = 1.3;
+
 interface PlaylistPlayerProps {
   playlist: Playlist;
   /** Without it, the first clip that is left to watch. */
@@ -98,10 +101,10 @@ export function PlaylistPlayer({
         <>
           <View style={styles.listHeader}>
             <View style={styles.fill}>
-              <AppText role="heading" variant="bodyStrong" isTabular>
+              <AppText role="heading" variant="bodyStrong" isTabular maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
                 Clip {currentIndex + 1} of {clips.length}
               </AppText>
-              <AppText aria-live="polite" variant="caption" color="textSecondary" isTabular>
+              <AppText aria-live="polite" variant="caption" color="textSecondary" isTabular maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
                 {isTracked ? describeWatched(watchedCount, clips.length) : describeLength(clips)}
               </AppText>
             </View>

@@ -24,7 +24,8 @@ export function PlaylistViewerScreen({
       backIcon="close"
       onBack={navigation.goBack}
       layout="fixed"
-      hasOfflineNotice={!isOverlay}
+      // The player says when a clip needs a connection.
+      hasOfflineNotice={false}
     >
       <QueryView query={query} skeleton={<Skeleton height={220} radius={0} />}>
         {(playlist) => (

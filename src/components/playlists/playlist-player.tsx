@@ -101,10 +101,21 @@ export function PlaylistPlayer({
         <>
           <View style={styles.listHeader}>
             <View style={styles.fill}>
-              <AppText role="heading" variant="bodyStrong" isTabular maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+              <AppText
+                role="heading"
+                variant="bodyStrong"
+                isTabular
+                maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+              >
                 Clip {currentIndex + 1} of {clips.length}
               </AppText>
-              <AppText aria-live="polite" variant="caption" color="textSecondary" isTabular maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+              <AppText
+                aria-live="polite"
+                variant="caption"
+                color="textSecondary"
+                isTabular
+                maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+              >
                 {isTracked ? describeWatched(watchedCount, clips.length) : describeLength(clips)}
               </AppText>
             </View>

@@ -36,11 +36,20 @@ export function useDeleteItem(
     }
   }
 
+  /** The first write of a new item may be in flight, or stored without a response. */
+  async function deleteAfterSync(): Promise<void> {
+    await drafts.sync();
+    await deleteOnServer();
+    removeItemFromLists(queryClient, itemId);
+    invalidateItems(queryClient);
+  }
+
   return useMutation({
     async mutationFn() {
       if (isOnServer(localState)) await deleteOnServer();
       removeItemFromLists(queryClient, itemId);
       await drafts.discardAll(itemId);
+      if (!isOnServer(localState) && localState?.write) deleteAfterSync().catch(() => undefined);
       invalidateItems(queryClient);
     },
     onSuccess: onDeleted,

@@ -54,5 +54,5 @@ export function AttendanceCard({ event, now, onOpenList }: AttendanceCardProps):
 
 const styles = StyleSheet.create({
   answer: { gap: SPACING.md, padding: SPACING.lg },
-  counts: { flexDirection: 'row', padding: SPACING.sm },
+  counts: { flexDirection: 'row', flexWrap: 'wrap', padding: SPACING.sm },
 });

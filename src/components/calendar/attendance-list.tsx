@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { CountColumn } from '@/components/calendar/count-column';
 import { RsvpButtons } from '@/components/calendar/rsvp-buttons';
@@ -23,6 +23,8 @@ import { isTeamCoach } from '@/domain/teams/roles';
 import { useRsvpControl, useRsvps } from '@/hooks/calendar/use-rsvps';
 import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
 
+/** The window width, divided by the font scale, below which a player's buttons move under the name. */
+const MIN_INLINE_BUTTONS_WIDTH = 260;
 const ALL_OPTION = { label: 'All', tone: 'neutral' } as const;
 
 interface AttendanceListProps {
@@ -90,6 +92,9 @@ export function AttendanceList({ event, initialStatus }: AttendanceListProps): R
 
 function PlayerRow({ event, player }: { event: CalendarEvent; player: Rsvp }): ReactElement {
   const { status, isDelayed } = useRsvpControl(event, player);
+  const { width, fontScale } = useWindowDimensions();
+  const isStacked = width / fontScale < MIN_INLINE_BUTTONS_WIDTH;
+  const buttons = <RsvpButtons event={event} player={player} />;
   const details = [
     player.jerseyNumber !== null && `#${player.jerseyNumber}`,
     ATTENDANCE_OPTIONS[status ?? 'unanswered'].label,
@@ -99,8 +104,10 @@ function PlayerRow({ event, player }: { event: CalendarEvent; player: Rsvp }): R
     <ListRow
       title={player.displayName}
       subtitle={details.filter(Boolean).join(' · ')}
-      trailing={<RsvpButtons event={event} player={player} />}
-    />
+      trailing={isStacked ? null : buttons}
+    >
+      {isStacked && buttons}
+    </ListRow>
   );
 }
 
@@ -121,7 +128,12 @@ function CoachAnswers({ rsvps }: { rsvps: Rsvp[] }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  filters: { flexDirection: 'row', paddingHorizontal: SCREEN_GUTTER, paddingBottom: SPACING.md },
+  filters: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    paddingHorizontal: SCREEN_GUTTER,
+    paddingBottom: SPACING.md,
+  },
   content: { paddingHorizontal: SCREEN_GUTTER, paddingBottom: SPACING.xl },
   coaches: { paddingTop: SPACING.md },
 });

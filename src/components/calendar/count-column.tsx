@@ -68,7 +68,6 @@ export function CountColumn(props: CountColumnProps): ReactElement {
 const useStyles = createThemedStyles(({ colors }) => ({
   column: {
     flexGrow: 1,
-    flexShrink: 1,
     alignItems: 'center',
     minWidth: MIN_TOUCH_TARGET,
     padding: SPACING.xs,

@@ -102,6 +102,12 @@ describe('rate limits', () => {
   });
 });
 
+describe('caching', () => {
+  test('is forbidden for an API response', async () => {
+    expect((await coach.get('/me')).headers['cache-control']).toBe('no-store');
+  });
+});
+
 describe('CORS', () => {
   const sendPreflight = (origin) =>
     anonymous.send('OPTIONS', '/me', undefined, {

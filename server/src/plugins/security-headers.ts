@@ -11,4 +11,8 @@ export const securityHeadersPlugin = fastifyPlugin(async (app) => {
     exposedHeaders: ['Retry-After', 'Upload-Offset'],
     maxAge: 3600,
   });
+  // The HTTP caches of iOS and Android would keep responses on disk after a sign-out.
+  app.addHook('onRequest', async (_request, reply) => {
+    reply.header('cache-control', 'no-store');
+  });
 });

@@ -89,7 +89,7 @@ export const uploadRoutes: FastifyPluginAsyncZod = async (app) => {
         app,
         await requireOwnUpload(app.database, params.id, user.id),
       );
-      return reply.headers({ 'upload-offset': offset, 'cache-control': 'no-store' }).send();
+      return reply.header('upload-offset', offset).send();
     },
   );
 

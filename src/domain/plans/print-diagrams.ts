@@ -11,7 +11,7 @@ const SYMBOL_SCALE = 1.3;
 /** In CSS pixels. More frames are drawn smaller, so that a block always fits on one page. */
 function getFrameBounds(frameCount: number): Size {
   if (frameCount <= 2) return { width: 280, height: 200 };
-  return frameCount <= 12 ? { width: 192, height: 170 } : { width: 112, height: 90 };
+  return frameCount <= 12 ? { width: 184, height: 170 } : { width: 108, height: 90 };
 }
 
 function getOrientation({ surface }: Drawing): 'upright' | 'sideways' {

@@ -47,6 +47,8 @@ export const browserMediaFileStore: MediaFileStore = {
   getUri,
   getSize: async (uri) => (await fetchBlob(uri)).size,
   discardFile: async (uri) => URL.revokeObjectURL(uri),
+  // A page's temporary files are object URLs, which are never written to storage.
+  deleteTemporaryFiles: async () => undefined,
   moveFile: async (uri, path) => writeBlob(path, await fetchBlob(uri)),
 
   async exportFile(path) {

@@ -4,6 +4,12 @@ import { shareAsync } from 'expo-sharing';
 import type { MediaFileStore } from '@/types/media-adapters';
 
 const ROOT_DIRECTORY_NAME = 'media';
+/** Where expo-image-picker, expo-print and expo-video-thumbnails write, in the cache directory. */
+const OUTPUT_DIRECTORY_NAMES = ['ImagePicker', 'Print', 'VideoThumbnails'];
+/** Where expo-audio records on iOS and on Android, in the document directory. */
+const RECORDING_DIRECTORY_NAMES = ['ExpoAudio', 'Audio'];
+/** The fonts that expo-asset copied to the cache directory, which are in use. */
+const ASSET_FILE_PREFIX = 'ExponentAsset-';
 
 function getFile(path: string): File {
   return new File(Paths.document, ROOT_DIRECTORY_NAME, path);
@@ -23,8 +29,21 @@ async function moveFile(uri: string, path: string): Promise<void> {
   await new File(uri).move(destination, { overwrite: true });
 }
 
+/** The other subdirectories of the cache directory hold databases that native code has open. */
+function isTemporary(cacheEntry: File | Directory): boolean {
+  return cacheEntry instanceof File
+    ? !cacheEntry.name.startsWith(ASSET_FILE_PREFIX)
+    : OUTPUT_DIRECTORY_NAMES.includes(cacheEntry.name);
+}
+
+async function deleteTemporaryFiles(): Promise<void> {
+  const recordings = RECORDING_DIRECTORY_NAMES.map((name) => new Directory(Paths.document, name));
+  [...Paths.cache.list().filter(isTemporary), ...recordings].forEach(deleteIfPresent);
+}
+
 export const mediaFileStore: MediaFileStore = {
   moveFile,
+  deleteTemporaryFiles,
   getSize: async (uri) => new File(uri).size,
   discardFile: async (uri) => deleteIfPresent(new File(uri)),
   exportFile: (path) => shareAsync(getFile(path).uri),

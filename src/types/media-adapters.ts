@@ -44,6 +44,8 @@ export interface MediaFileStore {
   listFiles(directoryPath: string): Promise<StoredFile[]>;
   deleteFile(path: string): Promise<void>;
   deleteDirectory(directoryPath: string): Promise<void>;
+  /** Deletes what sharing, printing, picking, recording and downloading left outside the store. */
+  deleteTemporaryFiles(): Promise<void>;
 }
 
 export interface VideoThumbnails {

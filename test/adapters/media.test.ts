@@ -1,4 +1,4 @@
-import { File } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 
 import { mediaFileStore } from '@/adapters/media-file-store';
@@ -75,4 +75,35 @@ test('an interrupted download leaves no file in the store', async () => {
   ).rejects.toThrow('Connection reset');
 
   expect(await mediaFileStore.getUri('user/downloads/a.mp4')).toBeNull();
+});
+
+describe('deleting the temporary files', () => {
+  function createFile(directoryName: 'cache' | 'document', path: string) {
+    const file = new File(Paths[directoryName], path);
+    file.create({ intermediates: true });
+    return file;
+  }
+
+  test.each([
+    ['a shared image', 'cache', 'Overlap.png'],
+    ['a picked video', 'cache', 'ImagePicker/a.mp4'],
+    ['a PDF', 'cache', 'Print/a.pdf'],
+    ['a thumbnail', 'cache', 'VideoThumbnails/a.jpg'],
+    ['an iOS recording', 'document', 'ExpoAudio/a.m4a'],
+    ['an Android recording', 'document', 'Audio/a.m4a'],
+  ] as const)('deletes %s', async (_description, directoryName, path) => {
+    const file = createFile(directoryName, path);
+    await mediaFileStore.deleteTemporaryFiles();
+    expect(file.exists).toBe(false);
+  });
+
+  test.each([
+    ['a font', 'cache', 'ExponentAsset-a.ttf'],
+    ['a native cache', 'cache', 'http-cache/journal'],
+    ['stored media', 'document', 'media/other-user/uploads/a.mp4'],
+  ] as const)('keeps %s', async (_description, directoryName, path) => {
+    const file = createFile(directoryName, path);
+    await mediaFileStore.deleteTemporaryFiles();
+    expect(file.exists).toBe(true);
+  });
 });

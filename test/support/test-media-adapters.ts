@@ -50,6 +50,7 @@ export function createTestMediaAdapters() {
       deleteFile: async (path) => void mediaFiles.delete(STORE_URI + path),
       deleteDirectory: async (directoryPath) =>
         listUris(directoryPath).forEach((uri) => mediaFiles.delete(uri)),
+      deleteTemporaryFiles: jest.fn(async () => {}),
     },
     videoThumbnails: {
       createThumbnail: jest.fn(async () => createTemporaryFile(new Uint8Array(8), 'jpg')),

@@ -130,7 +130,11 @@ export function createMediaSourceService({
       signedUrls.clear();
     },
     async clear(userId) {
-      await Promise.all([cache.clear?.(userId), adapters.videoThumbnails.clearCache()]);
+      await Promise.all([
+        cache.clear?.(userId),
+        adapters.videoThumbnails.clearCache(),
+        adapters.mediaFileStore.deleteTemporaryFiles(),
+      ]);
     },
   };
 }

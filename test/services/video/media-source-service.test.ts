@@ -132,6 +132,12 @@ test('deletes the cached thumbnails at sign-out', async () => {
   expect(adapters.videoThumbnails.clearCache).toHaveBeenCalled();
 });
 
+test('deletes the temporary files at sign-out', async () => {
+  const { adapters, services } = await startWithFiles();
+  await services.session.end();
+  expect(adapters.mediaFileStore.deleteTemporaryFiles).toHaveBeenCalled();
+});
+
 test('deletes the downloads at sign-out', async () => {
   const { device, keys, mediaSources, services } = await startWithFiles(100);
   await mediaSources.download(keys);

@@ -108,6 +108,9 @@ test('tapping a notification opens the chat of its team', async ({ openApp }) =>
   await expect(page.getByRole('button', { name: /1 unread$/ })).toBeVisible();
 
   const notification = { isTapped: true, data: { subject: 'message', teamId: team.id } };
-  await page.evaluate((tapped) => fireTestNotification(tapped), notification);
+  await page.evaluate(
+    (tappedNotification) => fireTestNotification(tappedNotification),
+    notification,
+  );
   await expect(getMessage(page, /Is practice on\?/)).toBeVisible();
 });

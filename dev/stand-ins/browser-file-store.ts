@@ -5,5 +5,5 @@ const KEY_PREFIX = 'drillside-dev/files/';
 export const browserFileStore: FileStore = {
   readText: async (fileName) => localStorage.getItem(KEY_PREFIX + fileName),
   writeText: async (fileName, text) => localStorage.setItem(KEY_PREFIX + fileName, text),
-  remove: async (fileName) => localStorage.removeItem(KEY_PREFIX + fileName),
+  removeFile: async (fileName) => localStorage.removeItem(KEY_PREFIX + fileName),
 };

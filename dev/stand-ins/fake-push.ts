@@ -26,7 +26,7 @@ async function getPermission(): Promise<PushPermission> {
 /** Grants permission without a prompt, and delivers only what `fireTestNotification` fires. */
 export const fakePush: PushGateway = {
   getPermission,
-  async register() {
+  async requestToken() {
     if ((await getPermission()) === 'denied') return null;
     await AsyncStorage.setItem(PERMISSION_KEY, 'granted');
     return TOKEN;

@@ -67,9 +67,9 @@ export async function dragTouch(page: Page, points: Point[]): Promise<void> {
 export async function dragSortableItem(item: Locator, end: Point): Promise<void> {
   const steps = subdividePath([await getPoint(item), end]).map((point) => [point]);
   const getWidth = () => item.evaluate((element) => element.getBoundingClientRect().width);
-  const restingWidth = await getWidth();
+  const initialWidth = await getWidth();
   await dispatchTouches(item.page(), steps, () =>
-    expect.poll(getWidth).toBeGreaterThan(restingWidth),
+    expect.poll(getWidth).toBeGreaterThan(initialWidth),
   );
 }
 

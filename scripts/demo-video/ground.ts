@@ -84,19 +84,25 @@ function drawMarkings(project: Projector): string {
   ].join('');
 }
 
-/** A terrace of spectators behind boards. `locate` maps (metres along, metres back, height). */
+/** A terrace of spectators behind boards. `getPosition` maps its coordinates to the pitch. */
 function drawStand(
   project: Projector,
-  locate: (along: number, back: number, height: number) => Position,
+  getPosition: (alongMetres: number, depthMetres: number, height: number) => Position,
 ): string {
-  const drawWall = (from: number, to: number, back: number, height: number, fill: string): string =>
+  const drawWall = (
+    from: number,
+    to: number,
+    depthMetres: number,
+    height: number,
+    fill: string,
+  ): string =>
     drawPolygon(
       project,
       [
-        locate(from, back, 0),
-        locate(to, back, 0),
-        locate(to, back, height),
-        locate(from, back, height),
+        getPosition(from, depthMetres, 0),
+        getPosition(to, depthMetres, 0),
+        getPosition(to, depthMetres, height),
+        getPosition(from, depthMetres, height),
       ],
       fill,
     );
@@ -107,18 +113,18 @@ function drawStand(
     const spectators = drawSequence(95, (seat) => {
       const seed = row * 131 + seat;
       if (getNoise(seed) > 0.5) return '';
-      const along = seat * 0.8 + getNoise(seed + 7) * 0.3;
+      const alongMetres = seat * 0.8 + getNoise(seed + 7) * 0.3;
       const coat = COAT_COLORS[Math.floor(getNoise(seed + 3) * COAT_COLORS.length)] ?? 'gray';
       return (
         drawLine(
           project,
-          [locate(along, back, height), locate(along, back, height + 0.4)],
+          [getPosition(alongMetres, back, height), getPosition(alongMetres, back, height + 0.4)],
           coat,
           0.48,
         ) +
         drawSphere(
           project,
-          locate(along, back, height + 0.76),
+          getPosition(alongMetres, back, height + 0.76),
           0.14,
           seat % 3 ? '#b08d75' : '#7a4f35',
         )
@@ -139,8 +145,16 @@ export function drawGround(project: Projector): string {
     '<rect width="100%" height="100%" fill="#518f39"/>',
     drawGrass(project),
     drawMarkings(project),
-    drawStand(project, (along, back, height) => [FENCE.x + back, FENCE.y - along, height]),
-    drawStand(project, (along, back, height) => [FENCE.x - along, FENCE.y + back, height]),
+    drawStand(project, (alongMetres, depthMetres, height) => [
+      FENCE.x + depthMetres,
+      FENCE.y - alongMetres,
+      height,
+    ]),
+    drawStand(project, (alongMetres, depthMetres, height) => [
+      FENCE.x - alongMetres,
+      FENCE.y + depthMetres,
+      height,
+    ]),
   ].join('');
 }
 

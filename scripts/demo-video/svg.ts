@@ -34,8 +34,8 @@ export function drawSphere(
   return `<circle cx="${x}" cy="${y}" r="${radius * scale}" fill="${fill}"/>`;
 }
 
-export function drawSequence(count: number, draw: (index: number) => string): string {
-  return Array.from({ length: count }, (_, index) => draw(index)).join('');
+export function drawSequence(elementCount: number, drawElement: (index: number) => string): string {
+  return Array.from({ length: elementCount }, (_, index) => drawElement(index)).join('');
 }
 
 /** A repeatable pseudo-random number from 0 to 1. */

@@ -20,7 +20,7 @@ describe('authentication', () => {
 
 describe('errors', () => {
   const postText = (payload, contentType = 'application/json') =>
-    coach.send('POST', '/teams', payload, { 'content-type': contentType });
+    coach.callRoute('POST', '/teams', payload, { 'content-type': contentType });
 
   test('are problem+json with a request id', async () => {
     const response = await anonymous.get('/unknown');
@@ -91,7 +91,7 @@ describe('rate limits', () => {
       await server.startPeer({ SIGN_IN_REQUESTS_PER_MINUTE: '1', TRUST_PROXY }),
     );
     const sendRequestFrom = (address) =>
-      client.send(
+      client.callRoute(
         'POST',
         '/auth/passkey/options',
         { email: createEmail() },
@@ -110,7 +110,7 @@ describe('caching', () => {
 
 describe('CORS', () => {
   const sendPreflight = (origin) =>
-    anonymous.send('OPTIONS', '/me', undefined, {
+    anonymous.callRoute('OPTIONS', '/me', undefined, {
       origin,
       'access-control-request-method': 'PATCH',
     });

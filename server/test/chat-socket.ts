@@ -25,8 +25,8 @@ export async function openChat(server, user, team, options = {}) {
 
   const listFrames = (type) => frames.filter((frame) => frame.type === type);
 
-  async function waitForFrames(type, count = 1) {
-    while (listFrames(type).length < count) await once(socket, 'message');
+  async function waitForFrames(type, expectedCount = 1) {
+    while (listFrames(type).length < expectedCount) await once(socket, 'message');
     return listFrames(type);
   }
 
@@ -48,8 +48,8 @@ export async function openChat(server, user, team, options = {}) {
       queueMessage(body, fields);
       return (await waitForFrames('message:ack', ackCount + 1)).at(-1);
     },
-    async waitForMessages(count = 1) {
-      return (await waitForFrames('message:new', count)).map(({ message }) => message);
+    async waitForMessages(expectedCount = 1) {
+      return (await waitForFrames('message:new', expectedCount)).map(({ message }) => message);
     },
   };
 }
@@ -65,8 +65,8 @@ export async function getMessagePage(user, team, query = '') {
   return getJson(user, `/teams/${team.id}/messages?${query}`);
 }
 
-export function createBodies(count, prefix = 'Message') {
-  return Array.from({ length: count }, (_, index) => `${prefix} ${index + 1}`);
+export function createBodies(expectedCount, prefix = 'Message') {
+  return Array.from({ length: expectedCount }, (_, index) => `${prefix} ${index + 1}`);
 }
 
 export function getBodies(messages) {

@@ -4,16 +4,16 @@ import type { TestServer } from './test-server.js';
 /** Sends requests to a test server or a server process, with the bearer token if one is given. */
 export function createClient(server: Pick<TestServer, 'sendRequest'>, token?: string) {
   const authorization = token ? { authorization: `Bearer ${token}` } : {};
-  const send = (method, url, payload?, headers = {}) =>
+  const callRoute = (method, url, payload?, headers = {}) =>
     server.sendRequest({ method, url, payload, headers: { ...authorization, ...headers } });
 
   return {
-    send,
-    get: (url) => send('GET', url),
-    post: (url, body?) => send('POST', url, body),
-    put: (url, body?) => send('PUT', url, body),
-    patch: (url, body?) => send('PATCH', url, body),
-    delete: (url) => send('DELETE', url),
+    callRoute,
+    get: (url) => callRoute('GET', url),
+    post: (url, body?) => callRoute('POST', url, body),
+    put: (url, body?) => callRoute('PUT', url, body),
+    patch: (url, body?) => callRoute('PATCH', url, body),
+    delete: (url) => callRoute('DELETE', url),
   };
 }
 

@@ -21,7 +21,7 @@ export async function startDatabaseProxy(databaseUrl) {
   const url = new URL(databaseUrl);
   url.host = `127.0.0.1:${listener.address().port}`;
 
-  /** Cuts every connection, and each new one until `restore` is called. */
+  /** Cuts every connection, and each new one until `restoreConnections` is called. */
   function cutAll() {
     shouldCut = () => true;
     for (const socket of sockets) socket.destroy();
@@ -29,7 +29,7 @@ export async function startDatabaseProxy(databaseUrl) {
 
   return {
     url: url.href,
-    /** Cuts each connection that sends `text`, until `restore` is called. */
+    /** Cuts each connection that sends `text`, until `restoreConnections` is called. */
     cutOnText(text) {
       shouldCut = (chunk) => chunk.includes(text);
     },
@@ -42,10 +42,10 @@ export async function startDatabaseProxy(databaseUrl) {
         return true;
       };
     },
-    restore() {
+    restoreConnections() {
       shouldCut = () => false;
     },
-    stop() {
+    stopProxy() {
       listener.close();
       for (const socket of sockets) socket.destroy();
     },

@@ -20,7 +20,7 @@ export async function createUpload(user, content, overrides = {}) {
 
 /** Sends the bytes of `content` from `start` up to, but not including, `end`. */
 export function sendChunk(user, id, content, start = 0, end = content.length) {
-  return user.send('PUT', `/uploads/${id}`, content.subarray(start, end), {
+  return user.callRoute('PUT', `/uploads/${id}`, content.subarray(start, end), {
     'content-type': 'application/octet-stream',
     'content-range': `bytes ${start}-${end - 1}/${content.length}`,
   });
@@ -67,11 +67,11 @@ export async function createCutClip(server, user, sourceVideoId, overrides = {})
 /** Follows the signed URL without a token, as a video player does. */
 export async function downloadMedia(server, user, key, headers = {}) {
   const { url } = await getJson(user, `/media/${key}`);
-  return createClient(server).send('GET', url, undefined, headers);
+  return createClient(server).callRoute('GET', url, undefined, headers);
 }
 
 export async function getUploadOffset(user, uploadId) {
-  return Number((await user.send('HEAD', `/uploads/${uploadId}`)).headers['upload-offset']);
+  return Number((await user.callRoute('HEAD', `/uploads/${uploadId}`)).headers['upload-offset']);
 }
 
 /**

@@ -13,7 +13,7 @@ class ServerProcess {
   private exit;
   private origin;
 
-  async start(environment) {
+  async startServer(environment) {
     this.child = spawn(
       process.execPath,
       ['--throw-deprecation', '--import', 'tsx', 'src/main.ts'],
@@ -62,7 +62,7 @@ class ServerProcess {
   }
 
   /** Resolves to the exit code, which is null after SIGKILL. */
-  async stop(signal) {
+  async stopServer(signal) {
     this.child.kill(signal);
     return (await this.exit)[0];
   }
@@ -71,15 +71,17 @@ class ServerProcess {
 /** Starts a process on the database and media directory of `server`, until the test ends. */
 export async function startServerProcess(server, overrides = {}) {
   const serverProcess = new ServerProcess();
-  onTestFinished(() => serverProcess.stop('SIGKILL'));
-  await serverProcess.start({ ...server.environment, ...overrides });
+  onTestFinished(() => serverProcess.stopServer('SIGKILL'));
+  await serverProcess.startServer({ ...server.environment, ...overrides });
   return serverProcess;
 }
 
 /** Like `startServerProcess`, for all tests of the enclosing file. */
 export function setUpServerProcess(server, getOverrides = async () => ({})) {
   const serverProcess = new ServerProcess();
-  beforeAll(async () => serverProcess.start({ ...server.environment, ...(await getOverrides()) }));
-  afterAll(() => serverProcess.stop('SIGKILL'));
+  beforeAll(async () =>
+    serverProcess.startServer({ ...server.environment, ...(await getOverrides()) }),
+  );
+  afterAll(() => serverProcess.stopServer('SIGKILL'));
   return serverProcess;
 }

@@ -12,7 +12,7 @@ const createCaller: CreateCaller = async (role) => {
     ? await createUser(server, { role, displayName: role })
     : createClient(server);
   return async (method, path, body) => {
-    const response = await client.send(method, path, body);
+    const response = await client.callRoute(method, path, body);
     return { status: response.statusCode, body: JSON.parse(response.body || '{}') };
   };
 };
@@ -23,8 +23,8 @@ beforeAll(async () => {
   scenario = await createScenario(createCaller);
 });
 
-test.each(STATUS_CASES)('%s answers %i', async (_name, status, code, run) => {
-  const response = await run(scenario);
+test.each(STATUS_CASES)('%s answers %i', async (_name, status, code, sendRequest) => {
+  const response = await sendRequest(scenario);
 
   expect([response.status, response.body.code]).toEqual([status, code]);
 });

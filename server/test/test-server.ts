@@ -20,7 +20,7 @@ export class TestServer {
   logLines: string[] = [];
   private peers: TestServer[] = [];
 
-  async start(environment) {
+  async startServer(environment) {
     this.environment = environment;
     this.config = parseEnvironment(configSchema, environment);
     this.database = createDatabase(this.config.DATABASE_URL, this.config.DATABASE_POOL_SIZE);
@@ -32,7 +32,7 @@ export class TestServer {
   /** Starts a second server on the same database and media directory. */
   async startPeer(overrides = {}) {
     const peer = new TestServer();
-    await peer.start({ ...this.environment, ...overrides });
+    await peer.startServer({ ...this.environment, ...overrides });
     this.peers.push(peer);
     return peer;
   }
@@ -52,8 +52,8 @@ export class TestServer {
     await runOnce({ ...createRunnerOptions(this.app), pgPool: this.database.$client });
   }
 
-  async stop() {
-    await Promise.all(this.peers.map((peer) => peer.stop()));
+  async stopServer() {
+    await Promise.all(this.peers.map((peer) => peer.stopServer()));
     await this.app.close();
     await this.database.$client.end();
   }
@@ -70,7 +70,7 @@ export function setUpTestServer(overrides = {}) {
 
   beforeAll(async () => {
     const templateName = inject('templateName');
-    await server.start({
+    await server.startServer({
       DATABASE_URL: getDatabaseUrl(await createTestDatabase(templateName, templateName)),
       DATABASE_POOL_SIZE: '4',
       MEDIA_DIRECTORY: await mkdtemp(join(tmpdir(), 'drillside-media-')),
@@ -84,7 +84,7 @@ export function setUpTestServer(overrides = {}) {
   });
 
   afterAll(async () => {
-    await server.stop();
+    await server.stopServer();
     await rm(server.config.MEDIA_DIRECTORY, { recursive: true, force: true });
   });
 

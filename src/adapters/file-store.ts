@@ -18,7 +18,7 @@ export const fileStore: FileStore = {
     temporaryFile.write(text);
     temporaryFile.moveSync(getFile(fileName), { overwrite: true });
   },
-  async remove(fileName) {
+  async removeFile(fileName) {
     const file = getFile(fileName);
     if (file.exists) file.delete();
   },

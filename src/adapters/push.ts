@@ -21,7 +21,7 @@ function readPushNotification(
 }
 
 export const push: PushGateway = {
-  async register() {
+  async requestToken() {
     if (!(await requestNotificationPermission(CHANNEL))) return null;
     return String((await Notifications.getDevicePushTokenAsync()).data);
   },

@@ -10,7 +10,7 @@ const OPTIONS: SecureStore.SecureStoreOptions = {
 };
 
 export const tokenStore: TokenStore = {
-  read: () => SecureStore.getItemAsync(TOKEN_KEY, OPTIONS),
-  write: (token) => SecureStore.setItemAsync(TOKEN_KEY, token, OPTIONS),
-  remove: () => SecureStore.deleteItemAsync(TOKEN_KEY, OPTIONS),
+  readToken: () => SecureStore.getItemAsync(TOKEN_KEY, OPTIONS),
+  writeToken: (token) => SecureStore.setItemAsync(TOKEN_KEY, token, OPTIONS),
+  removeToken: () => SecureStore.deleteItemAsync(TOKEN_KEY, OPTIONS),
 };

@@ -19,7 +19,7 @@ export function ServicesProvider({
   adapters,
   children,
 }: ServicesProviderProps): ReactElement {
-  useEffect(() => services.start(), [services]);
+  useEffect(() => services.startServices(), [services]);
 
   return (
     <AdaptersContext value={adapters}>

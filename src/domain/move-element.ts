@@ -4,8 +4,8 @@ export function moveElement<Element>(
   fromIndex: number,
   toIndex: number,
 ): Element[] {
-  const moved = elements[fromIndex];
-  if (moved === undefined || elements[toIndex] === undefined) return elements;
-  const others = elements.filter((_, index) => index !== fromIndex);
-  return [...others.slice(0, toIndex), moved, ...others.slice(toIndex)];
+  const movedElement = elements[fromIndex];
+  if (movedElement === undefined || elements[toIndex] === undefined) return elements;
+  const otherElements = elements.filter((_, index) => index !== fromIndex);
+  return [...otherElements.slice(0, toIndex), movedElement, ...otherElements.slice(toIndex)];
 }

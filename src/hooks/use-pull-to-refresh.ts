@@ -8,7 +8,7 @@ interface PullToRefreshProps {
 }
 
 /** Props for a list or RefreshControl. Background refetches do not show its spinner. */
-export function usePullToRefresh(refresh?: () => Promise<unknown>): PullToRefreshProps {
+export function usePullToRefresh(refreshData?: () => Promise<unknown>): PullToRefreshProps {
   const [isRefreshing, setIsRefreshing] = useState(false);
   // An offline refetch is paused, and its promise stays pending until the network returns.
   const isOnline = useIsOnline();
@@ -16,7 +16,7 @@ export function usePullToRefresh(refresh?: () => Promise<unknown>): PullToRefres
     refreshing: isRefreshing && isOnline,
     onRefresh: () => {
       setIsRefreshing(true);
-      void refresh?.().finally(() => setIsRefreshing(false));
+      void refreshData?.().finally(() => setIsRefreshing(false));
     },
   };
 }

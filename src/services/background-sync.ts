@@ -6,14 +6,14 @@ const DEFAULT_BACKOFF: Backoff = { firstDelayMs: 15_000, maxDelayMs: 15_000 };
 
 export interface BackgroundSync {
   /** Runs are serialized, so no request is in flight twice. Never rejects. */
-  run(): Promise<void>;
-  start(): void;
-  stop(): void;
+  runSync(): Promise<void>;
+  startSync(): void;
+  stopSync(): void;
 }
 
-/** Calls `send` at the start, on reconnecting, in the foreground, and again after it rejects. */
+/** Calls `sendQueue` at the start, on reconnecting, in the foreground, and again after it rejects. */
 export function createBackgroundSync(
-  send: () => Promise<void>,
+  sendQueue: () => Promise<void>,
   backoff = DEFAULT_BACKOFF,
 ): BackgroundSync {
   let unsubscribers: (() => void)[] = [];
@@ -24,28 +24,28 @@ export function createBackgroundSync(
   async function sendOrScheduleRetry(): Promise<void> {
     clearTimeout(retryTimer);
     try {
-      await send();
+      await sendQueue();
       retryCount = 0;
     } catch {
       const isStopped = unsubscribers.length === 0;
       if (isStopped) return;
-      retryTimer = setTimeout(run, getRetryDelayMs(backoff, retryCount));
+      retryTimer = setTimeout(runSync, getRetryDelayMs(backoff, retryCount));
       retryCount += 1;
     }
   }
 
-  function run(): Promise<void> {
+  function runSync(): Promise<void> {
     lastRun = lastRun.then(sendOrScheduleRetry);
     return lastRun;
   }
 
   return {
-    run,
-    start() {
-      unsubscribers = [onlineManager.subscribe(run), focusManager.subscribe(run)];
-      void run();
+    runSync,
+    startSync() {
+      unsubscribers = [onlineManager.subscribe(runSync), focusManager.subscribe(runSync)];
+      void runSync();
     },
-    stop() {
+    stopSync() {
       unsubscribers.splice(0).forEach((unsubscribe) => unsubscribe());
       clearTimeout(retryTimer);
     },

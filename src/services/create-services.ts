@@ -44,7 +44,7 @@ export interface Services {
   playlistDownloads: PlaylistDownloadService;
   watchedMarks: WatchedMarkService;
   /** Restores the session and listens to the device. Returns the function that stops both. */
-  start(): () => void;
+  startServices(): () => void;
 }
 
 interface ServiceOptions {
@@ -77,27 +77,29 @@ export function createServices({ adapters, apiBaseUrl }: ServiceOptions): Servic
   const watchedMarks = createWatchedMarkService({ api, queryClient });
   const chat = createChatService({ api, queryClient, adapters, apiBaseUrl, session });
 
-  session.register(createCachePersistence(queryClient, adapters.fileStore, isDrawingOrPlanQuery));
-  session.register(
+  session.registerServices(
+    createCachePersistence(queryClient, adapters.fileStore, isDrawingOrPlanQuery),
+  );
+  session.registerServices(
     uploads,
     drafts,
     createClipUploadSync(uploads, drafts),
     createImportRecovery(uploads, adapters),
     mediaSources,
   );
-  session.register(playlistDownloads, watchedMarks);
-  session.register(chat, rsvpQueue);
-  session.register(planLinks, timer);
+  session.registerServices(playlistDownloads, watchedMarks);
+  session.registerServices(chat, rsvpQueue);
+  session.registerServices(planLinks, timer);
 
-  function start(): () => void {
+  function startServices(): () => void {
     const disconnectDeviceEvents = connectDeviceEvents(adapters.network);
-    void session.restore().then(() => {
+    void session.restoreUser().then(() => {
       // The stored profile serves until this succeeds.
       if (session.getToken()) account.refreshUser().catch(() => undefined);
     });
     return () => {
       disconnectDeviceEvents();
-      session.suspend();
+      session.stopServices();
     };
   }
 
@@ -116,6 +118,6 @@ export function createServices({ adapters, apiBaseUrl }: ServiceOptions): Servic
     mediaSources,
     playlistDownloads,
     watchedMarks,
-    start,
+    startServices,
   };
 }

@@ -10,9 +10,9 @@ import type { OpenSocket } from '@/types/socket';
 
 /** Holds the session token in the device's encrypted storage. */
 export interface TokenStore {
-  read(): Promise<string | null>;
-  write(token: string): Promise<void>;
-  remove(): Promise<void>;
+  readToken(): Promise<string | null>;
+  writeToken(token: string): Promise<void>;
+  removeToken(): Promise<void>;
 }
 
 /** Text files in the app's private directory, for data too large for AsyncStorage. */
@@ -20,7 +20,7 @@ export interface FileStore {
   /** Resolves to null when `fileName` does not exist. */
   readText(fileName: string): Promise<string | null>;
   writeText(fileName: string, text: string): Promise<void>;
-  remove(fileName: string): Promise<void>;
+  removeFile(fileName: string): Promise<void>;
 }
 
 export interface NetworkStatus {

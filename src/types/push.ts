@@ -11,7 +11,7 @@ export interface PushNotification {
 
 export interface PushGateway {
   /** Asks for permission if the system still allows that. Resolves to null when it is refused. */
-  register(): Promise<string | null>;
+  requestToken(): Promise<string | null>;
   /** Also reports the tap that launched the app. Returns the unsubscribe function. */
   onReceive(listener: (notification: PushNotification) => void): () => void;
   /** Never prompts. */

@@ -26,12 +26,12 @@ test.each([
   ['denied', null],
 ])('with the permission %s, register resolves to %s', async (status, expectedToken) => {
   Notifications.requestPermissionsAsync.mockResolvedValue({ status });
-  expect(await push.register()).toBe(expectedToken);
+  expect(await push.requestToken()).toBe(expectedToken);
 });
 
 test('register creates the Android channel before it prompts', async () => {
   Notifications.requestPermissionsAsync.mockResolvedValue({ status: 'granted' });
-  await push.register();
+  await push.requestToken();
   const [channelCallIndex] = Notifications.setNotificationChannelAsync.mock.invocationCallOrder;
   const [promptCallIndex] = Notifications.requestPermissionsAsync.mock.invocationCallOrder;
   expect(channelCallIndex).toBeLessThan(promptCallIndex);

@@ -9,7 +9,7 @@ jest.mock('expo-secure-store', () => ({
 }));
 
 test('the token is stored for this device only', async () => {
-  await tokenStore.write('secret');
+  await tokenStore.writeToken('secret');
 
   expect(SecureStore.setItemAsync).toHaveBeenCalledWith(expect.any(String), 'secret', {
     keychainAccessible: 'this-device-only',
@@ -24,7 +24,7 @@ test('a file holds the text that was written last', async () => {
 });
 
 test('a missing file can be removed and reads as null', async () => {
-  await fileStore.remove('missing.json');
+  await fileStore.removeFile('missing.json');
 
   expect(await fileStore.readText('missing.json')).toBeNull();
 });

@@ -24,8 +24,8 @@ beforeAll(async () => {
   scenario = await createScenario(createCaller);
 });
 
-test.each(STATUS_CASES)('%s responds with %i', async (_name, status, code, run) => {
-  const response = await run(scenario);
+test.each(STATUS_CASES)('%s responds with %i', async (_name, status, code, sendRequest) => {
+  const response = await sendRequest(scenario);
 
   expect([response.status, response.body.code]).toEqual([status, code]);
 });

@@ -108,7 +108,7 @@ export function createFakeApi() {
     },
 
     /** Replaces or adds one route. Returns the function that undoes it. */
-    override(route: string, handler: FakeHandler) {
+    overrideRoute(route: string, handler: FakeHandler) {
       overrides[route] = handler;
       return () => void delete overrides[route];
     },

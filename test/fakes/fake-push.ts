@@ -13,7 +13,7 @@ export function createFakePush() {
   };
   const gateway: PushGateway = {
     getPermission: async () => controls.permission,
-    async register() {
+    async requestToken() {
       if (controls.permission === 'undetermined') controls.permission = controls.promptResult;
       return controls.permission === 'granted' ? 'test-push-token' : null;
     },

@@ -55,14 +55,14 @@ export type FakeHandler = {
 /** Handlers by method and OpenAPI path, such as `GET /teams/{id}`. */
 export type FakeRoutes = Record<string, FakeHandler>;
 
-export function respond<Body>(status: number, body?: Body): FakeResponse {
+export function createResponse<Body>(status: number, body?: Body): FakeResponse {
   return { status, body };
 }
 
 export function respondWithList<Row>(data: Row[]): FakeResponse {
-  return respond(200, { data, nextCursor: null });
+  return createResponse(200, { data, nextCursor: null });
 }
 
 export function respondWithProblem(status: number, code: ErrorCode): FakeResponse {
-  return respond<Problem>(status, { status, code, detail: code, requestId: 'fake-request' });
+  return createResponse<Problem>(status, { status, code, detail: code, requestId: 'fake-request' });
 }

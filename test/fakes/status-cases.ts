@@ -81,7 +81,7 @@ type StatusCase = [
   name: string,
   status: number,
   code: string | undefined,
-  run: (scenario: Scenario) => ReturnType<Send>,
+  sendRequest: (scenario: Scenario) => ReturnType<Send>,
 ];
 
 const NO_CODE = undefined;

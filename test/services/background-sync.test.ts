@@ -17,12 +17,12 @@ beforeEach(async () => {
   jest.useFakeTimers();
   send.mockRejectedValue(new Error('HTTP 503'));
   sync = createBackgroundSync(send, { firstDelayMs: 1000, maxDelayMs: 3000 });
-  sync.start();
+  sync.startSync();
   await jest.advanceTimersByTimeAsync(0);
 });
 
 afterEach(() => {
-  sync.stop();
+  sync.stopSync();
   jest.useRealTimers();
 });
 
@@ -32,16 +32,16 @@ test('doubles the retry delay up to the maximum', async () => {
 
 test('resets the retry delay after a success', async () => {
   send.mockResolvedValueOnce(undefined);
-  await sync.run();
+  await sync.runSync();
 
-  await sync.run();
+  await sync.runSync();
 
   expect(await listRetryDelays(1)).toEqual([1000]);
 });
 
 test('schedules no retry for a run that fails after stop', async () => {
-  const run = sync.run();
-  sync.stop();
+  const run = sync.runSync();
+  sync.stopSync();
   await run;
 
   expect(jest.getTimerCount()).toBe(0);

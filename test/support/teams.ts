@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import type { CalendarEvent, Hub, Team } from '@/contracts/api.gen';
 
 import { createFakeApi, type FakeApi } from '../fakes/fake-api';
-import { respond } from '../fakes/route';
+import { createResponse } from '../fakes/route';
 import { addTeam } from '../fakes/routes/teams';
 import { pressButton } from './actions';
 import { buildUser } from './builders';
@@ -11,8 +11,8 @@ import { renderApp } from './render-app';
 
 /** Makes the Hub of `team` list `upcomingEvents`, also those that have ended. */
 export function setHubEvents(api: FakeApi, team: Team, upcomingEvents: CalendarEvent[]) {
-  api.override('GET /teams/{id}/hub', () =>
-    respond<Hub>(200, {
+  api.overrideRoute('GET /teams/{id}/hub', () =>
+    createResponse<Hub>(200, {
       team,
       joinRequestCount: 0,
       unreadCount: 0,

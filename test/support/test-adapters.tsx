@@ -34,14 +34,14 @@ export function createTestDevice(api: FakeApi) {
       get: jest.fn(async () => ({ credential: { id: 'test-credential' } })),
     },
     tokenStore: {
-      read: async () => token,
-      write: async (newToken) => void (token = newToken),
-      remove: async () => void (token = null),
+      readToken: async () => token,
+      writeToken: async (newToken) => void (token = newToken),
+      removeToken: async () => void (token = null),
     },
     fileStore: {
       readText: async (fileName) => files.get(fileName) ?? null,
       writeText: async (fileName, text) => void files.set(fileName, text),
-      remove: async (fileName) => void files.delete(fileName),
+      removeFile: async (fileName) => void files.delete(fileName),
     },
     network: {
       subscribe(listener) {

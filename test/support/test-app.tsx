@@ -40,7 +40,7 @@ export async function createTestApp(options: TestAppOptions = {}) {
   const device = options.device ?? createTestDevice(api);
   const adapters = { ...device.adapters, ...options.adapters };
   if (isSignedIn && !options.device) {
-    await adapters.tokenStore.write(api.createToken(user));
+    await adapters.tokenStore.writeToken(api.createToken(user));
     await AsyncStorage.setItem(USER_STORAGE_KEY, JSON.stringify(user));
   }
   const services = createServices({ adapters, apiBaseUrl: FAKE_API_URL });
@@ -71,13 +71,13 @@ export function waitUntilRestored({ session }: Services) {
 
 const stopFunctions: (() => void)[] = [];
 
-afterEach(() => stopFunctions.splice(0).forEach((stop) => stop()));
+afterEach(() => stopFunctions.splice(0).forEach((stopServices) => stopServices()));
 
 /** Starts the services without a UI. They stop after the test. */
 export async function startTestApp(options?: TestAppOptions) {
   const app = await createTestApp(options);
-  const stop = app.services.start();
-  stopFunctions.push(stop);
+  const stopServices = app.services.startServices();
+  stopFunctions.push(stopServices);
   await waitUntilRestored(app.services);
-  return { ...app, stop };
+  return { ...app, stopServices };
 }

@@ -27,9 +27,13 @@ export function createProjector(time: number): Projector {
   return ([worldX, worldY, worldZ = 0]) => {
     const [x, y, z] = [worldX - CAMERA.x, worldY - CAMERA.y, worldZ - CAMERA.z];
     const right = x * Math.cos(yaw) - y * Math.sin(yaw);
-    const ahead = x * Math.sin(yaw) + y * Math.cos(yaw);
-    const up = ahead * Math.sin(tilt) + z * Math.cos(tilt);
-    const scale = focalLength / (ahead * Math.cos(tilt) - z * Math.sin(tilt));
-    return { x: PICTURE_WIDTH / 2 + right * scale, y: PICTURE_HEIGHT / 2 - up * scale, scale };
+    const forwardDistance = x * Math.sin(yaw) + y * Math.cos(yaw);
+    const upwardDistance = forwardDistance * Math.sin(tilt) + z * Math.cos(tilt);
+    const scale = focalLength / (forwardDistance * Math.cos(tilt) - z * Math.sin(tilt));
+    return {
+      x: PICTURE_WIDTH / 2 + right * scale,
+      y: PICTURE_HEIGHT / 2 - upwardDistance * scale,
+      scale,
+    };
   };
 }

@@ -13,19 +13,19 @@ beforeEach(async () => {
   peer = await server.startPeer({ DATABASE_URL: proxy.url, DATABASE_POOL_SIZE: '2' });
   coach = await createCoach(peer);
 });
-afterEach(() => proxy.stop());
+afterEach(() => proxy.stopProxy());
 
 test('gives 503 while the database is unreachable and recovers without a restart', async () => {
   proxy.cutAll();
   expectProblem(await coach.get('/me'), 503, 'service_unavailable');
-  proxy.restore();
+  proxy.restoreConnections();
   expectStatus(await coach.get('/me'), 200);
 });
 
 test('is live but not ready while the database refuses connections', async () => {
   const client = createClient(peer);
   expectStatus(await client.get('/health/ready'), 200);
-  proxy.stop();
+  proxy.stopProxy();
   expectStatus(await client.get('/health/live'), 200);
   expectProblem(await client.get('/health/ready'), 503, 'service_unavailable');
 });
@@ -35,7 +35,7 @@ test('loses no pool capacity to connections that are cut at BEGIN', async () => 
   for (let attempt = 0; attempt < peer.config.DATABASE_POOL_SIZE; attempt += 1) {
     expectProblem(await coach.post('/teams', teamBody), 503, 'service_unavailable');
   }
-  proxy.restore();
+  proxy.restoreConnections();
   await createTeam(coach);
 });
 

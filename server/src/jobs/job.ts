@@ -2,12 +2,12 @@ import { sql } from 'drizzle-orm';
 import type { BackgroundContext } from '../context.js';
 import type { Executor } from '../db/client.js';
 
-/** A job runs at least once, so `run` must be idempotent. A rejection is retried with backoff. */
+/** A job runs at least once, so `runJob` must be idempotent. A rejection is retried with backoff. */
 export interface Job<Payload = unknown> {
   name: string;
   /** A crontab pattern in UTC, for a recurring job without payload. */
   schedule?: string;
-  run(context: BackgroundContext, payload: Payload): Promise<void>;
+  runJob(context: BackgroundContext, payload: Payload): Promise<void>;
 }
 
 /** Inside a transaction, the job exists only if that transaction commits. `payload` must be JSON. */

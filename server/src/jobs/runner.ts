@@ -27,7 +27,7 @@ const LOG_LEVEL_BY_WORKER_LEVEL = {
 function createTask(job: Job, context: BackgroundContext): Task {
   return async (payload) => {
     try {
-      await job.run(context, payload);
+      await job.runJob(context, payload);
     } catch (error) {
       // graphile-worker logs and stores the message of the error.
       throw unwrapQueryError(error);

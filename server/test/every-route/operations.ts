@@ -128,5 +128,5 @@ export function sendInput(client, { method, path }, { params, query, headers, bo
   const url = `${path.replace(/\{(\w+)\}/g, (_match, name) => params[name])}?${search}`;
   const contentType = Buffer.isBuffer(body) ? 'application/octet-stream' : 'application/json';
   const bodyHeaders = body === undefined ? {} : { 'content-type': contentType };
-  return client.send(method, url, body, { ...bodyHeaders, ...headers });
+  return client.callRoute(method, url, body, { ...bodyHeaders, ...headers });
 }

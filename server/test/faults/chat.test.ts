@@ -15,7 +15,7 @@ test('after SIGKILL, resending 50 messages stores each once and repeats the ackn
   const chat = await openChat(serverProcess, owner, team);
   for (const { body, clientId } of queue.slice(0, 30)) chat.queueMessage(body, { clientId });
   await chat.waitForFrames('message:ack');
-  await serverProcess.stop('SIGKILL');
+  await serverProcess.stopServer('SIGKILL');
   await chat.closeCode;
 
   const reconnected = await openChat(server, owner, team);
@@ -35,13 +35,13 @@ test('SIGTERM closes the sockets and exits, also when a peer does not answer', a
   (await openChat(serverProcess, player, team)).socket.pause();
   await chat.sendMessage('Hello');
 
-  expect(await serverProcess.stop('SIGTERM')).toBe(0);
+  expect(await serverProcess.stopServer('SIGTERM')).toBe(0);
   expect(await chat.closeCode).not.toBe(1006);
 });
 
 test('an open socket gets what was written while its server had no database', async () => {
   const proxy = await startDatabaseProxy(server.config.DATABASE_URL);
-  onTestFinished(() => proxy.stop());
+  onTestFinished(() => proxy.stopProxy());
   const { team, owner, player } = await createTeamWithMembers(server);
   const peer = await server.startPeer({ DATABASE_URL: proxy.url });
   const reader = await openChat(peer, player, team);
@@ -50,6 +50,6 @@ test('an open socket gets what was written while its server had no database', as
 
   proxy.cutAll();
   await sender.sendMessage('During');
-  proxy.restore();
+  proxy.restoreConnections();
   expect(getBodies(await reader.waitForMessages(2))).toEqual(['Before', 'During']);
 });

@@ -19,8 +19,8 @@ const serverProcess = setUpServerProcess(server, async () => {
   return { DATABASE_URL: proxy.url };
 });
 
-afterEach(() => proxy.restore());
-afterAll(() => proxy.stop());
+afterEach(() => proxy.restoreConnections());
+afterAll(() => proxy.stopProxy());
 
 /** Saves 20 drawings and repeats each save until it succeeds, as the app does. */
 async function saveDrawings(client, onResponse) {
@@ -47,7 +47,7 @@ test('concurrent saves get 503 during two outages, and each is stored once after
       if (successCount === 30 || successCount === 90) proxy.cutAll();
     } else {
       failures.push([response.statusCode, response.json().code, response.headers['retry-after']]);
-      if (failures.length % 40 === 0) proxy.restore();
+      if (failures.length % 40 === 0) proxy.restoreConnections();
     }
   }
   const savedIds = await Promise.all(
@@ -72,7 +72,7 @@ test.each([
   await expect
     .poll(() => serverProcess.logLines.slice(logOffset).join())
     .toMatch(/Failed to (fail|complete) jobs/);
-  proxy.restore();
+  proxy.restoreConnections();
 
   await waitUntilCut(createClient(serverProcess, coach.token), clip);
   await waitUntilJobsFinish(server);

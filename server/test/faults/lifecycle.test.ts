@@ -26,7 +26,7 @@ test('SIGTERM finishes a running request and does not wait for its keep-alive co
   chunkRequest.write(content.subarray(0, -1));
   await expect.poll(() => getUploadOffset(coach, id)).toBeGreaterThan(0);
 
-  const exitCode = serverProcess.stop('SIGTERM');
+  const exitCode = serverProcess.stopServer('SIGTERM');
   await expect.poll(() => serverProcess.logLines.join()).toContain('Shutting down');
   const [response] = await once(chunkRequest.end(content.subarray(-1)), 'response');
 

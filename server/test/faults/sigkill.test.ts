@@ -31,8 +31,8 @@ async function killDuringJob(mediaKey) {
   const lock = await lockRows(server, 'media_files', 'id', mediaKey);
   const serverProcess = await startServerProcess(server);
   await lock.waitUntilBlocking();
-  await serverProcess.stop('SIGKILL');
-  await lock.release();
+  await serverProcess.stopServer('SIGKILL');
+  await lock.releaseLocks();
 }
 
 test('an upload that is killed inside a chunk resumes to the same bytes', async () => {
@@ -46,7 +46,7 @@ test('an upload that is killed inside a chunk resumes to the same bytes', async 
   const chunkRequest = await openChunkRequest(serverProcess, coach, id, content, MEBIBYTE);
   chunkRequest.write(content.subarray(MEBIBYTE, -1));
   await expect.poll(() => getUploadOffset(coach, id)).toBeGreaterThan(MEBIBYTE);
-  await Promise.all([once(chunkRequest, 'error'), serverProcess.stop('SIGKILL')]);
+  await Promise.all([once(chunkRequest, 'error'), serverProcess.stopServer('SIGKILL')]);
 
   expectStatus(await sendChunk(coach, id, content, await getUploadOffset(coach, id)), 204);
   expect(readFileSync(getMediaPath(server, id)).equals(content)).toBe(true);
@@ -76,8 +76,8 @@ test('an account deletion that is killed before its commit deletes nothing', asy
 
   const deletion = createClient(serverProcess, coach.token).delete('/me');
   await lock.waitUntilBlocking();
-  await Promise.all([expect(deletion).rejects.toThrow(), serverProcess.stop('SIGKILL')]);
-  await lock.release();
+  await Promise.all([expect(deletion).rejects.toThrow(), serverProcess.stopServer('SIGKILL')]);
+  await lock.releaseLocks();
 
   expect(await listAllIds(coach, '/teams')).toEqual([team.id]);
   expect(await listAllIds(coach, '/items')).toEqual([drawing.id]);

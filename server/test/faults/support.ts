@@ -25,7 +25,7 @@ export async function lockRows(server, table, column, value) {
   return {
     waitUntilBlocking: () =>
       expect.poll(countBlockedStatements, JOB_POLL_OPTIONS).toBeGreaterThan(0),
-    release: () => client.query('rollback'),
+    releaseLocks: () => client.query('rollback'),
   };
 }
 

@@ -26,7 +26,7 @@ export function WeekdaySelect({ value, error, onChange }: WeekdaySelectProps): R
         <View style={styles.weekdays}>
           {listWeekdays(firstWeekday).map(({ weekday, name }) => {
             const isSelected = value.includes(weekday);
-            const otherWeekdays = value.filter((selected) => selected !== weekday);
+            const otherWeekdays = value.filter((selectedWeekday) => selectedWeekday !== weekday);
             return (
               <Touchable
                 key={weekday}

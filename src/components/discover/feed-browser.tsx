@@ -53,8 +53,8 @@ export function FeedBrowser({
     level !== undefined || hasFilters({ ...filterState.filters, sport: undefined });
 
   function clearFilters(): void {
-    filterState.clear();
-    filterState.select({ sport: defaultSport });
+    filterState.clearFilters();
+    filterState.selectFilters({ sport: defaultSport });
     setLevel(undefined);
   }
 
@@ -66,7 +66,7 @@ export function FeedBrowser({
       action={
         filterState.selection.sport && {
           label: 'Show all sports',
-          onPress: () => filterState.select({ sport: undefined }),
+          onPress: () => filterState.selectFilters({ sport: undefined }),
         }
       }
     />

@@ -25,7 +25,7 @@ interface DrawingPlayerProps {
   stageHeight?: number;
   hasFrameStrip?: boolean;
   /** Shown after the controls, given the index of the current frame. A still drawing has no controls. */
-  renderAccessory?: (frameIndex: number, isAlone: boolean) => ReactNode;
+  renderAccessory?: (frameIndex: number, isStatic: boolean) => ReactNode;
   style?: StyleProp<ViewStyle>;
 }
 

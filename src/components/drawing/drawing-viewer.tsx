@@ -35,13 +35,13 @@ export function DrawingViewer({ drawing }: DrawingViewerProps): ReactElement {
         orientation="upright"
         stageHeight={Math.round(stageSize.height)}
         hasFrameStrip
-        renderAccessory={(frameIndex, isAlone) => {
+        renderAccessory={(frameIndex, isStatic) => {
           const action = {
             icon: 'image-outline',
             label: 'Share as image',
             onPress: () => setSharedFrameIndex(frameIndex),
           } as const;
-          return isAlone ? (
+          return isStatic ? (
             <Button {...action} variant="ghost" size="compact" style={styles.fill} />
           ) : (
             <IconButton {...action} />

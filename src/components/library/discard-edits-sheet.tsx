@@ -20,7 +20,8 @@ export function DiscardEditsSheet({
   onClose,
 }: DiscardEditsSheetProps): ReactElement {
   const { drafts } = useServices();
-  const discardEdits = localState?.status === 'draft' ? drafts.discardDraft : drafts.discardAll;
+  const discardEdits =
+    localState?.status === 'draft' ? drafts.discardDraft : drafts.discardLocalEdits;
   return (
     <ConfirmSheet
       isOpen={isOpen}

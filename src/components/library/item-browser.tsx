@@ -55,7 +55,7 @@ export function ItemBrowser({
         key={JSON.stringify(filterState.filters)}
         {...listProps}
         list={list}
-        emptyView={isFiltered ? <NoResultsView onClear={filterState.clear} /> : emptyView}
+        emptyView={isFiltered ? <NoResultsView onClear={filterState.clearFilters} /> : emptyView}
       />
     </>
   );

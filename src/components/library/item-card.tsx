@@ -51,13 +51,13 @@ function PictureCard<Summary extends ItemSummary>({
   item,
   onPress,
   footnote,
-  badge: givenBadge,
+  badge: badgeOverride,
   isSelected,
   hasFixedHeight,
 }: ItemCardProps<Summary>): ReactElement {
   const { colors } = useTheme();
   const status = useLocalState(item.id)?.status;
-  const badge = givenBadge ?? (status && SYNC_BADGES[status]);
+  const badge = badgeOverride ?? (status && SYNC_BADGES[status]);
   const description = describeItem(item);
   const captions = footnote ? [description, footnote] : [description];
   const textHeight =

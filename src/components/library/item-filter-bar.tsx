@@ -25,7 +25,7 @@ interface ItemFilterBarProps {
 }
 
 export function ItemFilterBar({
-  state: { selection, select },
+  state: { selection, selectFilters },
   searchLabel,
   categories,
   hasSportFilter,
@@ -39,7 +39,7 @@ export function ItemFilterBar({
         label={searchLabel}
         value={selection.search}
         maxLength={LIMITS.searchMaxLength}
-        onChangeText={(search) => select({ search })}
+        onChangeText={(search) => selectFilters({ search })}
       />
       <ChipRow>
         {hasSportFilter && (
@@ -49,7 +49,7 @@ export function ItemFilterBar({
             options={SPORT_OPTIONS}
             value={selection.sport}
             accent={selection.sport && sportAccents[selection.sport]}
-            onChange={(sport) => select({ sport })}
+            onChange={(sport) => selectFilters({ sport })}
           />
         )}
         {(tags.length > 0 || selection.tag !== undefined) && (
@@ -58,7 +58,7 @@ export function ItemFilterBar({
             allLabel="All tags"
             options={tags.map((tag) => ({ value: tag, label: tag }))}
             value={selection.tag}
-            onChange={(tag) => select({ tag })}
+            onChange={(tag) => selectFilters({ tag })}
           />
         )}
         {children}
@@ -69,7 +69,7 @@ export function ItemFilterBar({
             label={CATEGORY_LABELS[category].plural}
             isSelected={category === selection.category}
             onPress={() =>
-              select({ category: category === selection.category ? undefined : category })
+              selectFilters({ category: category === selection.category ? undefined : category })
             }
           />
         ))}

@@ -21,16 +21,16 @@ export function LibraryCountStrip({ counts, onSelect }: LibraryCountStripProps):
     <Card isPadded={false} style={styles.strip}>
       {CATEGORIES.map((category) => {
         const { singular, plural } = CATEGORY_LABELS[category];
-        const count = counts?.[`${category}s`];
+        const itemCount = counts?.[`${category}s`];
         return (
           <Touchable
             key={category}
-            label={count === undefined ? plural : `${plural}: ${count}`}
+            label={itemCount === undefined ? plural : `${plural}: ${itemCount}`}
             onPress={() => onSelect(category)}
             style={styles.cell}
           >
             <AppText variant="title" isTabular maxFontSizeMultiplier={MAX_STRIP_FONT_SCALE}>
-              {count ?? '–'}
+              {itemCount ?? '–'}
             </AppText>
             <AppText
               variant="caption"
@@ -39,7 +39,7 @@ export function LibraryCountStrip({ counts, onSelect }: LibraryCountStripProps):
               adjustsFontSizeToFit
               maxFontSizeMultiplier={MAX_STRIP_FONT_SCALE}
             >
-              {count === 1 ? singular : plural}
+              {itemCount === 1 ? singular : plural}
             </AppText>
           </Touchable>
         );

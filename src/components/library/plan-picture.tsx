@@ -20,27 +20,27 @@ interface PlanPictureProps {
 export function PlanPicture({ plan, aspectRatio }: PlanPictureProps): ReactElement {
   const styles = useStyles();
   const accent = useTheme().sportAccents[plan.sport];
-  const [lead, ...others] = plan.drawings.slice(0, 3);
+  const [firstDrawing, ...otherDrawings] = plan.drawings.slice(0, 3);
   const areaAspectRatio = aspectRatio / DRILL_AREA_RATIO;
-  const leadWidthRatio = others.length > 0 ? LEAD_WIDTH_RATIO : 1;
+  const leadWidthRatio = otherDrawings.length > 0 ? LEAD_WIDTH_RATIO : 1;
 
   return (
     <View style={[styles.picture, { backgroundColor: accent.tint }]}>
       <View style={[styles.drills, { aspectRatio: areaAspectRatio }]}>
         <View style={{ flex: leadWidthRatio }}>
-          {lead ? (
-            <Tile drawing={lead} aspectRatio={areaAspectRatio * leadWidthRatio} />
+          {firstDrawing ? (
+            <Tile drawing={firstDrawing} aspectRatio={areaAspectRatio * leadWidthRatio} />
           ) : (
             <SurfaceArt sport={plan.sport} />
           )}
         </View>
-        {others.length > 0 && (
+        {otherDrawings.length > 0 && (
           <View style={[styles.column, { flex: 1 - leadWidthRatio }]}>
-            {others.map((drawing) => (
+            {otherDrawings.map((drawing) => (
               <Tile
                 key={drawing.id}
                 drawing={drawing}
-                aspectRatio={areaAspectRatio * (1 - leadWidthRatio) * others.length}
+                aspectRatio={areaAspectRatio * (1 - leadWidthRatio) * otherDrawings.length}
               />
             ))}
           </View>

@@ -23,21 +23,23 @@ export function SyncNotices(): ReactElement {
   const { drafts, planLinks, rsvpQueue } = useServices();
   const showToast = useShowToast();
   const moveToNewItem = useMoveToNewItem();
-  const [refused, setRefused] = useState<{ write: QueuedWrite; message: string } | null>(null);
+  const [refusedSave, setRefusedSave] = useState<{ write: QueuedWrite; message: string } | null>(
+    null,
+  );
   const [parent, setParent] = useState<{ item: Item; isAsking: boolean } | null>(null);
 
   useEffect(
     () =>
       drafts.notice.subscribe((notice) => {
         if (!notice) {
-          setRefused(null);
+          setRefusedSave(null);
           setParent(null);
         } else if (notice.type === 'addedOwnChildren') {
           setParent({ item: notice.item, isAsking: true });
         } else if (notice.type === 'overwrote') {
           showToast(describeOverwrite(notice), { tone: 'info' });
         } else if (needsNewItem(notice.write)) {
-          setRefused({ write: notice.write, message: describeRefusal(notice.write) });
+          setRefusedSave({ write: notice.write, message: describeRefusal(notice.write) });
         } else {
           showToast(describeRefusal(notice.write), { tone: 'error' });
         }
@@ -79,16 +81,16 @@ export function SyncNotices(): ReactElement {
         />
       )}
       <ConfirmSheet
-        isOpen={refused !== null}
-        onClose={() => setRefused(null)}
+        isOpen={refusedSave !== null}
+        onClose={() => setRefusedSave(null)}
         title="Keep your changes?"
-        message={`${refused?.message} You can keep your version as a new item in My Library.`}
+        message={`${refusedSave?.message} You can keep your version as a new item in My Library.`}
         confirmLabel="Keep as a new item"
         cancelLabel="Decide later"
         isDestructive={false}
         onConfirm={() => {
-          if (refused) moveToNewItem.mutate(refused.write.id);
-          setRefused(null);
+          if (refusedSave) moveToNewItem.mutate(refusedSave.write.id);
+          setRefusedSave(null);
         }}
       />
     </>

@@ -29,11 +29,11 @@ export function VersionList({
   onRestored,
 }: VersionListProps): ReactElement {
   const showToast = useShowToast();
-  const [selected, setSelected] = useState<Revision | null>(null);
+  const [selectedRevision, setSelectedRevision] = useState<Revision | null>(null);
   const restoreRevision = useRestoreRevision(item.id);
 
   function closeSheet(): void {
-    setSelected(null);
+    setSelectedRevision(null);
     restoreRevision.reset();
   }
 
@@ -62,7 +62,7 @@ export function VersionList({
             key={revision.id}
             item={item}
             revision={revision}
-            onPress={() => setSelected(revision)}
+            onPress={() => setSelectedRevision(revision)}
           />
         ))}
       </RowGroup>
@@ -80,10 +80,10 @@ export function VersionList({
       </RowGroup>
       <QueryView query={revisionsQuery}>{renderRevisions}</QueryView>
       <ConfirmSheet
-        isOpen={selected !== null}
+        isOpen={selectedRevision !== null}
         onClose={closeSheet}
         title="Restore this version?"
-        subtitle={selected ? formatEditTime(selected.editedAt) : undefined}
+        subtitle={selectedRevision ? formatEditTime(selectedRevision.editedAt) : undefined}
         message={
           hasLocalEdits
             ? 'It replaces the current version for everyone, and your changes on this phone are lost.'
@@ -94,10 +94,11 @@ export function VersionList({
         isBusy={restoreRevision.isPending}
         error={restoreRevision.error ? getErrorMessage(restoreRevision.error) : undefined}
         onConfirm={() =>
-          selected && restoreRevision.mutate(selected.id, { onSuccess: handleRestored })
+          selectedRevision &&
+          restoreRevision.mutate(selectedRevision.id, { onSuccess: handleRestored })
         }
       >
-        {selected && <RevisionPreview item={item} revision={selected} />}
+        {selectedRevision && <RevisionPreview item={item} revision={selectedRevision} />}
       </ConfirmSheet>
     </>
   );

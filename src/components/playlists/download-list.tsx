@@ -26,7 +26,7 @@ function DownloadEntry({ download, onOpen, onRemove }: DownloadEntryProps): Reac
   const { mediaSources, playlistDownloads } = useServices();
   const { id, title, keys } = download;
   const files = useStore(mediaSources.downloads);
-  const isRunning = useStore(playlistDownloads.progress, (running) => id in running);
+  const isRunning = useStore(playlistDownloads.progress, (progressById) => id in progressById);
   const note = isRunning ? 'Downloading…' : keys.some((key) => !files[key]) && 'Incomplete';
   return (
     <View style={styles.entry}>
@@ -57,7 +57,7 @@ interface DownloadListProps {
 
 export function DownloadList({ downloads, onOpenPlaylist }: DownloadListProps): ReactElement {
   // The selection outlives its sheet, and its row, so that the sheet can animate out.
-  const [selected, setSelected] = useState<PlaylistDownload | null>(null);
+  const [selectedDownload, setSelectedDownload] = useState<PlaylistDownload | null>(null);
   const [isRemoving, setIsRemoving] = useState(false);
   return (
     <>
@@ -78,7 +78,7 @@ export function DownloadList({ downloads, onOpenPlaylist }: DownloadListProps): 
                 download={item}
                 onOpen={() => onOpenPlaylist(item)}
                 onRemove={() => {
-                  setSelected(item);
+                  setSelectedDownload(item);
                   setIsRemoving(true);
                 }}
               />
@@ -86,9 +86,9 @@ export function DownloadList({ downloads, onOpenPlaylist }: DownloadListProps): 
           )}
         />
       )}
-      {selected && (
+      {selectedDownload && (
         <RemoveDownloadSheet
-          playlist={selected}
+          playlist={selectedDownload}
           isOpen={isRemoving}
           onClose={() => setIsRemoving(false)}
         />

@@ -34,7 +34,7 @@ export function DownloadRow({ playlist }: { playlist: Playlist }): ReactElement 
   const { id, title, clips } = playlist;
   const files = useStore(mediaSources.downloads);
   const record = useStore(playlistDownloads.records, (records) => records[id]);
-  const progress = useStore(playlistDownloads.progress, (running) => running[id]);
+  const progress = useStore(playlistDownloads.progress, (progressById) => progressById[id]);
   const keys = clips.flatMap(getClipKeys);
   const missingClips = listMissingClips(clips, files);
   const missingSize = formatBytes(estimateDownloadBytes(missingClips));
@@ -52,7 +52,7 @@ export function DownloadRow({ playlist }: { playlist: Playlist }): ReactElement 
   function startDownload(): void {
     setIsConfirmingMobileData(false);
     playlistDownloads
-      .download(playlist)
+      .downloadPlaylist(playlist)
       .then((isComplete) => isComplete && showToast(`Downloaded “${title}”`), showError);
   }
 

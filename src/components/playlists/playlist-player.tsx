@@ -44,13 +44,15 @@ export function PlaylistPlayer({
     0,
     clips.findIndex(({ id }) => id === currentId),
   );
-  const [previous, current, next] = [-1, 0, 1].map((offset) => clips[currentIndex + offset]);
+  const [previousClip, currentClip, nextClip] = [-1, 0, 1].map(
+    (offset) => clips[currentIndex + offset],
+  );
 
   useEffect(() => {
     void listRef.current?.scrollToIndex({ index: currentIndex, viewPosition: 0.5, animated: true });
   }, [currentIndex]);
 
-  if (!current) return <EmptyPlaylistView playlist={playlist} />;
+  if (!currentClip) return <EmptyPlaylistView playlist={playlist} />;
 
   function handleWatched(clipId: string): void {
     const isLastUnwatched = !watchedIds.has(clipId) && watchedCount === clips.length - 1;
@@ -72,16 +74,16 @@ export function PlaylistPlayer({
   return (
     <>
       <View style={isLandscape ? styles.fill : styles.inlinePlayer}>
-        {(next ? [current, next] : [current]).map((clip) => (
+        {(nextClip ? [currentClip, nextClip] : [currentClip]).map((clip) => (
           <ClipPlayer
             key={clip.id}
             clip={clip}
             layout={isLandscape ? 'overlay' : 'inline'}
-            isActive={clip === current}
+            isActive={clip === currentClip}
             isAutoPlaying
             header={
               <TopBar
-                title={current.title}
+                title={currentClip.title}
                 subtitle={`Clip ${currentIndex + 1} of ${clips.length} · ${playlist.title}`}
                 backIcon="close"
                 onBack={onClose}
@@ -89,11 +91,11 @@ export function PlaylistPlayer({
               />
             }
             skip={{
-              onPrevious: previous && (() => setCurrentId(previous.id)),
-              onNext: next && (() => setCurrentId(next.id)),
+              onPrevious: previousClip && (() => setCurrentId(previousClip.id)),
+              onNext: nextClip && (() => setCurrentId(nextClip.id)),
             }}
             onWatched={() => handleWatched(clip.id)}
-            onEnd={() => isAutoAdvancing && next && setCurrentId(next.id)}
+            onEnd={() => isAutoAdvancing && nextClip && setCurrentId(nextClip.id)}
           />
         ))}
       </View>

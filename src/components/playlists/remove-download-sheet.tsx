@@ -29,7 +29,9 @@ export function RemoveDownloadSheet({
       confirmLabel="Remove"
       onConfirm={() => {
         onClose();
-        playlistDownloads.remove(playlist.id).then(() => showToast('Download removed'), showError);
+        playlistDownloads
+          .removeDownload(playlist.id)
+          .then(() => showToast('Download removed'), showError);
       }}
     />
   );

@@ -5,7 +5,7 @@ import Svg, { Path } from 'react-native-svg';
 import { AppText } from '@/components/ui/app-text';
 import type { Accent } from '@/constants/theme';
 
-const SIZE = 40;
+const JERSEY_SIZE = 40;
 const SHIRT_PATH = 'M13 3 C15 8 25 8 27 3 L35 6 L39 16 L32 19 L32 37 L8 37 L8 19 L1 16 L5 6 Z';
 
 interface JerseyProps {
@@ -18,7 +18,7 @@ export function Jersey({ jerseyNumber, accent }: JerseyProps): ReactElement {
   return (
     <View aria-hidden style={styles.jersey}>
       <View style={StyleSheet.absoluteFill}>
-        <Svg width={SIZE} height={SIZE}>
+        <Svg width={JERSEY_SIZE} height={JERSEY_SIZE}>
           <Path
             d={SHIRT_PATH}
             fill={accent.tint}
@@ -37,8 +37,8 @@ export function Jersey({ jerseyNumber, accent }: JerseyProps): ReactElement {
 
 const styles = StyleSheet.create({
   jersey: {
-    width: SIZE,
-    height: SIZE,
+    width: JERSEY_SIZE,
+    height: JERSEY_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     paddingTop: 3,

@@ -6,7 +6,7 @@ import { getVideoTitle, type VideoEntry } from '@/domain/video/video-entry';
 import { useDeleteVideo } from '@/hooks/video/use-video-mutations';
 import { getErrorMessage } from '@/services/api/error-messages';
 
-const WORDING = {
+const SHEET_TEXTS = {
   cancel: {
     title: 'Cancel this upload?',
     consequence: 'is removed from Drillside, and clips that you have made from it won’t play.',
@@ -34,7 +34,7 @@ export function DeleteVideoSheet({ video, isOpen, onClose }: DeleteVideoSheetPro
   const showToast = useShowToast();
   const { mutate, isPending, error, reset } = useDeleteVideo(video.id);
   const { consequence, toast, ...labels } =
-    WORDING[video.status === 'uploading' ? 'cancel' : 'delete'];
+    SHEET_TEXTS[video.status === 'uploading' ? 'cancel' : 'delete'];
 
   function closeSheet(): void {
     reset();

@@ -13,7 +13,7 @@ const MAX_NOTICE_HEIGHT_RATIO = 0.4;
 
 export function ImportControls(): ReactElement {
   const { height } = useWindowDimensions();
-  const { start, isPreparing, isCameraDenied, errorMessage, cellularUpload, dismiss } =
+  const { startImport, isPreparing, isCameraDenied, errorMessage, cellularUpload, dismissImport } =
     useVideoImport();
 
   function renderNotice(): ReactElement | null {
@@ -32,7 +32,7 @@ export function ImportControls(): ReactElement {
           tone="error"
           title="Can’t import this video"
           message={errorMessage}
-          action={{ label: 'Dismiss', onPress: dismiss }}
+          action={{ label: 'Dismiss', onPress: dismissImport }}
         />
       );
     }
@@ -56,7 +56,7 @@ export function ImportControls(): ReactElement {
           icon="videocam-outline"
           variant="secondary"
           isDisabled={isPreparing || isCameraDenied}
-          onPress={() => start('camera')}
+          onPress={() => startImport('camera')}
           style={styles.button}
         />
         <Button
@@ -64,11 +64,11 @@ export function ImportControls(): ReactElement {
           accessibilityLabel="Import video"
           icon="images-outline"
           isBusy={isPreparing}
-          onPress={() => start('gallery')}
+          onPress={() => startImport('gallery')}
           style={styles.button}
         />
       </View>
-      <MobileDataSheet upload={cellularUpload} onClose={dismiss} />
+      <MobileDataSheet upload={cellularUpload} onClose={dismissImport} />
     </>
   );
 }

@@ -41,9 +41,9 @@ export function UploadProgress({ upload, onCancel }: UploadProgressProps): React
           </AppText>
         </View>
         {isPaused ? (
-          <IconButton icon="play" label="Resume upload" onPress={() => uploads.resume(id)} />
+          <IconButton icon="play" label="Resume upload" onPress={() => uploads.resumeUpload(id)} />
         ) : (
-          <IconButton icon="pause" label="Pause upload" onPress={() => uploads.pause(id)} />
+          <IconButton icon="pause" label="Pause upload" onPress={() => uploads.pauseUpload(id)} />
         )}
         <IconButton icon="close" label="Cancel upload" onPress={onCancel} />
       </View>

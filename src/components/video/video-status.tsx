@@ -29,7 +29,7 @@ export function VideoStatus({ video, onDelete }: VideoStatusProps): ReactElement
       upload &&
       !zMediaFailureCode.safeParse(failureCode).success &&
       !findExceededLimit(upload.sizeBytes, upload.durationMs);
-    const retry = { label: 'Try again', onPress: () => uploads.resume(id) };
+    const retry = { label: 'Try again', onPress: () => uploads.resumeUpload(id) };
     return (
       <Notice
         tone="error"

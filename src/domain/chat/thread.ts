@@ -51,14 +51,14 @@ export function applyDeletion(thread: Thread, messageId: string, deletionNumber:
 }
 
 /**
- * Replaces the messages after `after` with the last page of the server's history, and keeps what
+ * Replaces the messages after `afterNumber` with the last page of the server's history, and keeps what
  * the socket delivered while that page was in transit. Earlier messages get current report flags.
  */
-export function mergeCatchUpPage(thread: Thread, after: number, page: MessagePage): Thread {
+export function mergeCatchUpPage(thread: Thread, afterNumber: number, page: MessagePage): Thread {
   const reportedIds = new Set(page.reportedIds);
   const messages = [
     ...thread.messages
-      .filter((message) => message.sequenceNumber <= after)
+      .filter((message) => message.sequenceNumber <= afterNumber)
       .map((message) => ({ ...message, isReported: reportedIds.has(message.id) })),
     ...page.data,
     ...thread.messages.filter((message) => message.sequenceNumber > page.latestSequenceNumber),
@@ -76,9 +76,9 @@ export function mergeCatchUpPage(thread: Thread, after: number, page: MessagePag
   );
 }
 
-/** Prepends the page that was requested with `before`, unless the thread has changed its start. */
-export function prependOlderPage(thread: Thread, before: number, page: MessagePage): Thread {
-  if (thread.messages[0]?.sequenceNumber !== before) return thread;
+/** Prepends the page that was requested with `beforeNumber`, unless the thread has changed its start. */
+export function prependOlderPage(thread: Thread, beforeNumber: number, page: MessagePage): Thread {
+  if (thread.messages[0]?.sequenceNumber !== beforeNumber) return thread;
   return {
     ...thread,
     messages: [...page.data, ...thread.messages],

@@ -40,17 +40,19 @@ function reflectTangent(chordAngle: number, otherTangent: number): number {
 }
 
 function sampleBezierSegment(
-  before: Vector | undefined,
+  previousPoint: Vector | undefined,
   start: Vector,
   end: Vector,
-  after: Vector | undefined,
+  nextPoint: Vector | undefined,
 ): Vector[] {
   const length = getDistance(start, end);
   const chordAngle = getAngle(start, end);
-  const startTangent = before
-    ? getAngle(before, end)
-    : reflectTangent(chordAngle, getAngle(start, after ?? end));
-  const endTangent = after ? getAngle(start, after) : reflectTangent(chordAngle, startTangent);
+  const startTangent = previousPoint
+    ? getAngle(previousPoint, end)
+    : reflectTangent(chordAngle, getAngle(start, nextPoint ?? end));
+  const endTangent = nextPoint
+    ? getAngle(start, nextPoint)
+    : reflectTangent(chordAngle, startTangent);
   // Handles scale with their own segment, so a short segment beside a long one cannot overshoot.
   const startHandle = offsetVector(start, startTangent, length / 3);
   const endHandle = offsetVector(end, endTangent, -length / 3);

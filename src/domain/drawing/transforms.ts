@@ -8,9 +8,9 @@ const SIDED_LABEL_PATTERN = /^[LR](?=(W|D|B|M|CB|CM|WB)$)/;
 
 function mapFrameShapes<EditedFrame extends Frame>(
   frames: readonly EditedFrame[],
-  transform: (shape: Shape) => Shape,
+  transformShape: (shape: Shape) => Shape,
 ): EditedFrame[] {
-  return frames.map((frame) => ({ ...frame, shapes: frame.shapes.map(transform) }));
+  return frames.map((frame) => ({ ...frame, shapes: frame.shapes.map(transformShape) }));
 }
 
 function mirrorShape(shape: Shape): Shape {
@@ -58,10 +58,12 @@ export function convertFrames<EditedFrame extends Frame>(
 
 /** True when changing `spec` to a half would move a shape of `frames`. */
 export function hasShapesOutsideHalf(frames: readonly Frame[], spec: SurfaceSpec): boolean {
-  const half: SurfaceSpec = { ...spec, surface: 'half' };
+  const halfSpec: SurfaceSpec = { ...spec, surface: 'half' };
   return frames.some(({ shapes }) =>
     shapes.some((shape) =>
-      [shape, ...(shape.points ?? [])].some((point) => convertPoint(point, spec, half).x < -0.001),
+      [shape, ...(shape.points ?? [])].some(
+        (point) => convertPoint(point, spec, halfSpec).x < -0.001,
+      ),
     ),
   );
 }

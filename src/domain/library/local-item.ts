@@ -8,14 +8,14 @@ export const UNCUT_VIDEO = { width: null, height: null, sizeBytes: 0, failureCod
 const NO_CHILDREN: ItemChildren = { drawings: [], clips: [], children: [] };
 
 /** The item as the server would return it after storing `edit`, without its children. */
-export function buildLocalItem(edit: LocalEdit, user: User, stored: Item | undefined): Item {
+export function buildLocalItem(edit: LocalEdit, user: User, storedItem: Item | undefined): Item {
   const { baseUpdatedAt: _base, ...body } = edit.body;
   const fields = {
     id: edit.id,
-    ownerId: stored?.ownerId ?? user.id,
-    ownerName: stored?.ownerName ?? user.displayName,
-    createdAt: stored?.createdAt ?? edit.editedAt,
-    credit: stored?.credit ?? null,
+    ownerId: storedItem?.ownerId ?? user.id,
+    ownerName: storedItem?.ownerName ?? user.displayName,
+    createdAt: storedItem?.createdAt ?? edit.editedAt,
+    credit: storedItem?.credit ?? null,
     updatedAt: edit.editedAt,
     canEdit: true,
     title: body.title.trim() || 'Untitled',
@@ -25,7 +25,7 @@ export function buildLocalItem(edit: LocalEdit, user: User, stored: Item | undef
   if (body.itemType === 'plan') return { ...body, ...fields, ...NO_CHILDREN };
   if (body.itemType === 'playlist') return { ...body, ...fields, clips: [], children: [] };
 
-  const storedClip = stored?.itemType === 'clip' ? stored : undefined;
+  const storedClip = storedItem?.itemType === 'clip' ? storedItem : undefined;
   const hasSameCut = storedClip?.startMs === body.startMs && storedClip.endMs === body.endMs;
   return {
     ...body,
@@ -42,10 +42,16 @@ export function attachChildren(item: Item, { drawings, clips, children }: ItemCh
   return item.itemType === 'playlist' ? { ...item, clips, children } : item;
 }
 
-export function groupChildren(readable: Item[], unreadable: Plan['children'] = []): ItemChildren {
+export function groupChildren(
+  readableChildren: Item[],
+  unreadableChildren: Plan['children'] = [],
+): ItemChildren {
   return {
-    drawings: readable.filter((child) => child.itemType === 'drawing'),
-    clips: readable.filter((child) => child.itemType === 'clip'),
-    children: [...readable.map(({ id }) => ({ id, status: 'readable' as const })), ...unreadable],
+    drawings: readableChildren.filter((child) => child.itemType === 'drawing'),
+    clips: readableChildren.filter((child) => child.itemType === 'clip'),
+    children: [
+      ...readableChildren.map(({ id }) => ({ id, status: 'readable' as const })),
+      ...unreadableChildren,
+    ],
   };
 }

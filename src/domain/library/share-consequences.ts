@@ -38,8 +38,9 @@ export function describeShareConsequences(team: TeamSharing, audience: TeamAudie
   const filterChildren = (...visibilities: SharedChild['visibility'][]): SharedChild[] =>
     children.filter(({ visibility }) => visibilities.includes(visibility));
   const coachesOnly = filterChildren('coaches_only');
-  const hidden = filterChildren('needs_own_share', 'not_publishable');
-  const hiddenSentence = hidden.length > 0 && `Not included: ${listTitles(hidden)}.`;
+  const hiddenChildren = filterChildren('needs_own_share', 'not_publishable');
+  const hiddenSentence =
+    hiddenChildren.length > 0 && `Not included: ${listTitles(hiddenChildren)}.`;
   const teamParents = parents.filter((parent) => parent.audience === 'team');
 
   const sentences = {
@@ -63,11 +64,11 @@ export function describeShareConsequences(team: TeamSharing, audience: TeamAudie
 
 /** The sentences that say what is, or would be, public. */
 export function describePublishConsequences({ share, children, parents }: PublicSharing): string[] {
-  const included = children.filter(({ visibility }) => visibility === 'visible');
-  const hidden = children.filter(({ visibility }) => visibility !== 'visible');
+  const includedChildren = children.filter(({ visibility }) => visibility === 'visible');
+  const hiddenChildren = children.filter(({ visibility }) => visibility !== 'visible');
   return [
-    `Every coach on Drillside can see and save this${describeIncluded(included)}. It shows your name and nothing about your teams.`,
-    hidden.length > 0 && `Not included: ${listTitles(hidden)}.`,
+    `Every coach on Drillside can see and save this${describeIncluded(includedChildren)}. It shows your name and nothing about your teams.`,
+    hiddenChildren.length > 0 && `Not included: ${listTitles(hiddenChildren)}.`,
     'Saved copies stay if you unpublish.',
     share !== null && parents.length > 0 && `It also stays public in ${listTitles(parents)}.`,
   ].filter((sentence) => sentence !== false);

@@ -13,13 +13,13 @@ export interface BlockChildren {
 
 export function findChild<Child extends Drawing | Clip>(
   childId: string | null | undefined,
-  readable: Child[],
+  readableChildren: Child[],
   statuses: ItemChildren['children'],
 ): BlockChild<Child> {
   if (!childId) return undefined;
   const status = statuses.find(({ id }) => id === childId)?.status;
   if (status && status !== 'readable') return status;
-  return readable.find(({ id }) => id === childId) ?? 'not_loaded';
+  return readableChildren.find(({ id }) => id === childId) ?? 'not_loaded';
 }
 
 export function getBlockChildren(

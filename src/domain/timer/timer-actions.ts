@@ -39,22 +39,22 @@ export function applyTimerAction(
 ): PracticeTimer {
   const { blocks } = timer;
   const { blockIndex, elapsedMs, totalRemainingMs } = getPosition(timer, nowMs);
-  const current = { ...timer, elapsedMs, changedAtMs: nowMs };
+  const currentTimer = { ...timer, elapsedMs, changedAtMs: nowMs };
   const getStartMs = (index: number): number => sumDurations(blocks.slice(0, Math.max(0, index)));
 
   switch (action) {
     case 'pause':
     case 'resume':
-      return { ...current, isPaused: action === 'pause' };
+      return { ...currentTimer, isPaused: action === 'pause' };
     case 'skip':
-      return { ...current, elapsedMs: getStartMs(blockIndex + 1) };
+      return { ...currentTimer, elapsedMs: getStartMs(blockIndex + 1) };
     case 'back': {
       const isNearStart = elapsedMs - getStartMs(blockIndex) < RESTART_THRESHOLD_MS;
-      return { ...current, elapsedMs: getStartMs(isNearStart ? blockIndex - 1 : blockIndex) };
+      return { ...currentTimer, elapsedMs: getStartMs(isNearStart ? blockIndex - 1 : blockIndex) };
     }
     case 'extend':
       return {
-        ...current,
+        ...currentTimer,
         blocks: blocks.map((block, index) =>
           index === blockIndex
             ? { ...block, durationMs: block.durationMs + EXTENSION_MINUTES * millisecondsInMinute }
@@ -62,9 +62,9 @@ export function applyTimerAction(
         ),
       };
     case 'finishOnTime': {
-      if (!canFinishOnTime(timer, nowMs)) return current;
+      if (!canFinishOnTime(timer, nowMs)) return currentTimer;
       const ratio = (timer.deadlineMs - nowMs) / totalRemainingMs;
-      return { ...current, blocks: scaleRemainder(blocks, elapsedMs, ratio) };
+      return { ...currentTimer, blocks: scaleRemainder(blocks, elapsedMs, ratio) };
     }
   }
 }

@@ -49,8 +49,8 @@ export function setEdge(
 ): TimeRange {
   if (edge === 'endMs') return moveEdge(range, edge, videoMs, sourceMs);
   const startMs = clamp(Math.round(videoMs), 0, getAllowedTimes(range, edge, sourceMs).endMs);
-  const trimmed = moveEdge(range, 'startMs', startMs, sourceMs);
-  if (trimmed.startMs === startMs) return trimmed;
+  const trimmedRange = moveEdge(range, 'startMs', startMs, sourceMs);
+  if (trimmedRange.startMs === startMs) return trimmedRange;
   return { startMs, endMs: Math.min(sourceMs, startMs + range.endMs - range.startMs) };
 }
 

@@ -19,7 +19,7 @@ export function formatRange({ startMs, endMs }: TimeRange): string {
 
 /** Reads "1:20", "1:20.5", "1:20,5", "1 20", "1m20s", "80" and "0:01:20". Null for anything else. */
 export function parseVideoTime(text: string): number | null {
-  const normalized = text
+  const normalizedText = text
     .normalize('NFKC')
     .trim()
     .toLowerCase()
@@ -27,7 +27,7 @@ export function parseVideoTime(text: string): number | null {
     .replace(/\s*s(ec)?$/, '')
     .replace(/\s*m(in)?$/, ':0')
     .replace(/\s*(min|m|:|;)\s*|\s+/g, ':');
-  const match = TIME_PATTERN.exec(normalized);
+  const match = TIME_PATTERN.exec(normalizedText);
   if (!match) return null;
   const [, hours = 0, minutes = 0, seconds] = match;
   return Math.round(((Number(hours) * 60 + Number(minutes)) * 60 + Number(seconds)) * 1000);

@@ -7,15 +7,15 @@ export interface TimeRange {
 export const WATCHED_FRACTION = 0.9;
 
 /** Returns disjoint ranges, so that a part that plays twice counts once. */
-export function addPlayedRange(ranges: readonly TimeRange[], added: TimeRange): TimeRange[] {
+export function addPlayedRange(ranges: readonly TimeRange[], addedRange: TimeRange): TimeRange[] {
   const isOverlapping = ({ startMs, endMs }: TimeRange): boolean =>
-    startMs <= added.endMs && endMs >= added.startMs;
-  const merged = [added, ...ranges.filter(isOverlapping)];
+    startMs <= addedRange.endMs && endMs >= addedRange.startMs;
+  const mergedRanges = [addedRange, ...ranges.filter(isOverlapping)];
   return [
     ...ranges.filter((range) => !isOverlapping(range)),
     {
-      startMs: Math.min(...merged.map(({ startMs }) => startMs)),
-      endMs: Math.max(...merged.map(({ endMs }) => endMs)),
+      startMs: Math.min(...mergedRanges.map(({ startMs }) => startMs)),
+      endMs: Math.max(...mergedRanges.map(({ endMs }) => endMs)),
     },
   ];
 }

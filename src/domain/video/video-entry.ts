@@ -34,12 +34,12 @@ export function getVideoTitle({ fileName, createdAt }: VideoEntry): string {
 
 /** The phone's record of its own upload is never older than the server's. */
 export function applyUpload(
-  stored: SourceVideo | undefined,
+  storedVideo: SourceVideo | undefined,
   upload: LocalUpload,
   user: User,
 ): VideoEntry {
   const { id, fileName, sizeBytes, durationMs, thumbnailKey, createdAt, status } = upload;
-  const details = stored ?? {
+  const details = storedVideo ?? {
     id,
     fileName,
     sizeBytes,

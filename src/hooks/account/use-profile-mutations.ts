@@ -27,7 +27,7 @@ export function useDeleteAccount(): UseMutationResult<void, Error, void> {
   return useMutation({
     async mutationFn() {
       await unwrap(api.DELETE('/me'));
-      await session.end();
+      await session.signOutUser();
     },
     onSuccess: () => showToast('Your account was deleted'),
     // Someone may have joined one of the user's teams since the list was loaded.

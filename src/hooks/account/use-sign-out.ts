@@ -12,5 +12,5 @@ interface SignOut {
 export function useSignOut(): SignOut {
   const { account, session } = useServices();
   const { mutate, isPending } = useMutation({ mutationFn: account.signOut });
-  return { unsyncedCount: session.countUnsynced(), isPending, signOut: () => mutate() };
+  return { unsyncedCount: session.countUnsyncedChanges(), isPending, signOut: () => mutate() };
 }

@@ -51,7 +51,7 @@ export function useChatThread(teamId: string, isScreenFocused: boolean): ChatThr
   useEffect(() => teamChat.thread.retainHistory(), [teamChat]);
 
   useEffect(() => {
-    if (isReading) teamChat.thread.markRead();
+    if (isReading) teamChat.thread.markThreadRead();
   }, [isReading, teamChat, thread?.sequenceNumber]);
 
   const messages = thread?.messages;

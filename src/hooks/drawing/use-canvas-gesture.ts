@@ -29,7 +29,7 @@ export function useCanvasGesture(touch: CanvasTouch): CanvasGesture {
       locateTouch(point, viewport.viewBox, container);
 
     function cancelDrag(): void {
-      tracker.cancel();
+      tracker.cancelTouch();
       setDraggedShape(undefined);
     }
 
@@ -47,18 +47,18 @@ export function useCanvasGesture(touch: CanvasTouch): CanvasGesture {
       .runOnJS(true)
       .minDistance(DRAG_THRESHOLD_POINTS)
       .maxPointers(1)
-      .onBegin((event) => tracker.begin(toCanvasPosition(event), context))
+      .onBegin((event) => tracker.beginTouch(toCanvasPosition(event), context))
       .onTouchesDown(({ numberOfTouches }) => {
         if (numberOfTouches > 1) cancelDrag();
       })
       .onChange((event) => {
         if (tracker.isCancelled) return;
-        const shape = tracker.extend(toCanvasPosition(event), canvas);
+        const shape = tracker.extendTouch(toCanvasPosition(event), canvas);
         if (shape) setDraggedShape(shape);
         else viewport.panBy({ x: event.changeX, y: event.changeY });
       })
       .onEnd((_event, hasSucceeded) => {
-        const shape = tracker.finish(canvas);
+        const shape = tracker.finishTouch(canvas);
         if (shape && hasSucceeded)
           editor.dispatch({ type: 'putShape', shape, shouldSelect: context.tool === 'select' });
       })

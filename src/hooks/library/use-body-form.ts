@@ -27,7 +27,7 @@ export interface BodyForm<Body> {
   /** Reports a change of content that did not change the identity of `getContent`. */
   reportBody: () => void;
   hasUnsavedChanges: () => boolean;
-  save: <Issue extends string = never>(
+  saveItem: <Issue extends string = never>(
     options?: SaveOptions<Body, Issue>,
   ) => Promise<SaveOutcome | Issue>;
 }
@@ -43,14 +43,14 @@ export function useBodyForm<Body extends ItemBody>(
     resolver: zodResolver(itemDetailsSchema),
   });
   const savedBody = useRef(initialBody);
-  const { update } = itemEditor;
+  const { updateBody } = itemEditor;
   const { getValues, subscribe } = form;
 
   const getBody = useCallback(
     (): Body => ({ ...getContent(), ...parseDetailsValues(getValues()) }),
     [getContent, getValues],
   );
-  const reportBody = useCallback(() => update(getBody()), [getBody, update]);
+  const reportBody = useCallback(() => updateBody(getBody()), [getBody, updateBody]);
 
   useEffect(() => {
     reportBody();
@@ -71,12 +71,12 @@ export function useBodyForm<Body extends ItemBody>(
     form,
     reportBody,
     hasUnsavedChanges: () => itemEditor.hasDraft || !isSameBody(getBody(), savedBody.current),
-    async save({ validateContent, createFields } = {}) {
+    async saveItem({ validateContent, createFields } = {}) {
       const invalidPart = (await validateDetails()) ?? validateContent?.();
       if (invalidPart) return invalidPart;
       const fields = await createFields?.();
       const body = getBody();
-      if (!(await itemEditor.save({ ...body, ...fields }))) return 'failed';
+      if (!(await itemEditor.saveBody({ ...body, ...fields }))) return 'failed';
       savedBody.current = body;
       return 'saved';
     },

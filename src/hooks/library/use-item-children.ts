@@ -54,16 +54,16 @@ export function useItemChildren(parentId: string, childIds: readonly string[]): 
   });
 
   return useMemo(() => {
-    const readable: Item[] = [];
-    const unreadable: ItemChild[] = [];
+    const readableChildren: Item[] = [];
+    const unreadableChildren: ItemChild[] = [];
     for (const id of ids) {
       const child = embeddedChildren.get(id) ?? fetchedChildren[missingIds.indexOf(id)];
-      const stored = typeof child === 'string' ? undefined : child;
+      const storedChild = typeof child === 'string' ? undefined : child;
       const localEdit = localStates.get(id)?.edit;
-      if (localEdit) readable.push(buildLocalItem(localEdit, user, stored));
-      else if (stored) readable.push(stored);
-      else if (typeof child === 'string') unreadable.push({ id, status: child });
+      if (localEdit) readableChildren.push(buildLocalItem(localEdit, user, storedChild));
+      else if (storedChild) readableChildren.push(storedChild);
+      else if (typeof child === 'string') unreadableChildren.push({ id, status: child });
     }
-    return groupChildren(readable, unreadable);
+    return groupChildren(readableChildren, unreadableChildren);
   }, [ids, embeddedChildren, missingIds, fetchedChildren, localStates, user]);
 }

@@ -26,9 +26,9 @@ export interface ItemEditor<Body> {
   query: QueryState<Body>;
   hasDraft: boolean;
   /** Reports the current body, for autosave. Stable, and causes no render. */
-  update: (body: Body) => void;
+  updateBody: (body: Body) => void;
   /** Queues the write, also offline. Shows a toast and resolves to false when storing fails. */
-  save: (body: Body) => Promise<boolean>;
+  saveBody: (body: Body) => Promise<boolean>;
   /** Drops the changes made since the last save. The caller then closes the editor. */
   discardDraft: () => Promise<void>;
 }
@@ -51,29 +51,34 @@ export function useItemEditor<Type extends ItemType>(
   }));
   const localState = useLocalState(itemId);
 
-  const [initial, setInitial] = useState<InitialState | undefined>(() => {
+  const [initialState, setInitialState] = useState<InitialState | undefined>(() => {
     if (isNew) return { body: options.createBody(), baseUpdatedAt: null, isDraft: false };
     return localState && { ...localState.edit, isDraft: localState.draft !== undefined };
   });
   const {
-    data: stored,
+    data: storedItem,
     error,
     fetchStatus,
     refetch,
   } = useQuery({
     ...createItemQuery(api, itemId),
-    enabled: !initial,
+    enabled: !initialState,
   });
-  if (!initial && stored) {
-    setInitial({ body: toItemBody(stored), baseUpdatedAt: stored.updatedAt, isDraft: false });
+  if (!initialState && storedItem) {
+    setInitialState({
+      body: toItemBody(storedItem),
+      baseUpdatedAt: storedItem.updatedAt,
+      isDraft: false,
+    });
   }
 
-  const baseUpdatedAt = initial?.baseUpdatedAt ?? null;
+  const baseUpdatedAt = initialState?.baseUpdatedAt ?? null;
   const lastSavedBody = useRef<ItemBody>(undefined);
 
-  const autosave = useDebouncedCallback(
+  const autosaveBody = useDebouncedCallback(
     (body: ItemBody) => {
-      const savedBody = lastSavedBody.current ?? (initial?.isDraft ? undefined : initial?.body);
+      const savedBody =
+        lastSavedBody.current ?? (initialState?.isDraft ? undefined : initialState?.body);
       const isUnchanged = savedBody !== undefined && isSameBody(body, savedBody);
       if (isUnchanged) drafts.discardDraft(itemId).catch(showError);
       else drafts.saveDraft({ id: itemId, body, baseUpdatedAt }).catch(showError);
@@ -82,17 +87,17 @@ export function useItemEditor<Type extends ItemType>(
     { maxWait: AUTOSAVE_INTERVAL_MS },
   );
 
-  const update = useCallback(
+  const updateBody = useCallback(
     (body: ItemBody) => {
-      autosave(body);
+      autosaveBody(body);
       // Timers stop in the background, where an interrupted voiceover arrives.
-      if (!focusManager.isFocused()) autosave.flush();
+      if (!focusManager.isFocused()) autosaveBody.flush();
     },
-    [autosave],
+    [autosaveBody],
   );
 
   useEffect(() => {
-    const flushAutosave = (): void => void autosave.flush();
+    const flushAutosave = (): void => void autosaveBody.flush();
     // The end of a session closes the draft store before this editor unmounts.
     const unsubscribers = [
       focusManager.subscribe(flushAutosave),
@@ -102,11 +107,11 @@ export function useItemEditor<Type extends ItemType>(
       flushAutosave();
       unsubscribers.forEach((unsubscribe) => unsubscribe());
     };
-  }, [autosave, session]);
+  }, [autosaveBody, session]);
 
-  if (initial && initial.body.itemType !== options.itemType) {
+  if (initialState && initialState.body.itemType !== options.itemType) {
     throw new Error(
-      `Item ${itemId} has type ${initial.body.itemType}, expected ${options.itemType}`,
+      `Item ${itemId} has type ${initialState.body.itemType}, expected ${options.itemType}`,
     );
   }
 
@@ -114,15 +119,15 @@ export function useItemEditor<Type extends ItemType>(
     itemId,
     isNew,
     query: {
-      data: initial?.body as BodyOf<Type> | undefined,
-      error: initial ? null : error,
+      data: initialState?.body as BodyOf<Type> | undefined,
+      error: initialState ? null : error,
       fetchStatus,
       refetch,
     },
     hasDraft: localState?.draft !== undefined,
-    update,
-    async save(body) {
-      autosave.cancel();
+    updateBody,
+    async saveBody(body) {
+      autosaveBody.cancel();
       try {
         await drafts.queueWrite({ id: itemId, body, baseUpdatedAt });
       } catch (saveError) {
@@ -133,7 +138,7 @@ export function useItemEditor<Type extends ItemType>(
       return true;
     },
     async discardDraft() {
-      autosave.cancel();
+      autosaveBody.cancel();
       await drafts.discardDraft(itemId);
     },
   };

@@ -18,17 +18,20 @@ export interface ItemFilterState {
   selection: FilterSelection;
   /** The selection as list filters. The search text follows once typing pauses. */
   filters: ItemFilters;
-  select: (change: Partial<FilterSelection>) => void;
-  clear: () => void;
+  selectFilters: (change: Partial<FilterSelection>) => void;
+  clearFilters: () => void;
 }
 
 /** `requested` is the initial selection, and replaces the selection whenever its identity changes. */
-export function useItemFilters(requested?: Partial<FilterSelection>): ItemFilterState {
-  const [selection, setSelection] = useState<FilterSelection>({ search: '', ...requested });
-  const [appliedRequest, setAppliedRequest] = useState(requested);
-  if (requested !== appliedRequest) {
-    setAppliedRequest(requested);
-    if (requested) setSelection({ search: '', ...requested });
+export function useItemFilters(requestedSelection?: Partial<FilterSelection>): ItemFilterState {
+  const [selection, setSelection] = useState<FilterSelection>({
+    search: '',
+    ...requestedSelection,
+  });
+  const [appliedRequest, setAppliedRequest] = useState(requestedSelection);
+  if (requestedSelection !== appliedRequest) {
+    setAppliedRequest(requestedSelection);
+    if (requestedSelection) setSelection({ search: '', ...requestedSelection });
   }
   const [debouncedSearch] = useDebounce(selection.search.trim(), SEARCH_DEBOUNCE_MS);
   const { category, sport, tag } = selection;
@@ -37,7 +40,7 @@ export function useItemFilters(requested?: Partial<FilterSelection>): ItemFilter
   return {
     selection,
     filters: { ...toCategoryFilters(category), sport, tag, search },
-    select: (change) => setSelection((current) => ({ ...current, ...change })),
-    clear: () => setSelection({ search: '' }),
+    selectFilters: (change) => setSelection((current) => ({ ...current, ...change })),
+    clearFilters: () => setSelection({ search: '' }),
   };
 }

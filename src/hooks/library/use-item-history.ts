@@ -67,7 +67,7 @@ export function useRestoreRevision(itemId: string): UseMutationResult<Item, Erro
       ),
     async onSuccess(item) {
       cacheItem(queryClient, item, item.ownerId === user.id);
-      await drafts.discardAll(itemId);
+      await drafts.discardLocalEdits(itemId);
     },
   });
 }

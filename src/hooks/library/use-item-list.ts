@@ -23,12 +23,12 @@ const NO_FILTERS: ItemFilters = {};
 
 /** Either list may hold more pages than the other. `preferred` wins for an item in both. */
 function mergeSummaries(
-  preferred: ItemSummary[] | undefined,
-  others: ItemSummary[] | undefined,
+  preferredItems: ItemSummary[] | undefined,
+  otherItems: ItemSummary[] | undefined,
 ): ItemSummary[] | undefined {
-  if (!preferred || !others) return preferred ?? others;
-  const preferredIds = new Set(preferred.map(({ id }) => id));
-  return [...preferred, ...others.filter(({ id }) => !preferredIds.has(id))];
+  if (!preferredItems || !otherItems) return preferredItems ?? otherItems;
+  const preferredIds = new Set(preferredItems.map(({ id }) => id));
+  return [...preferredItems, ...otherItems.filter(({ id }) => !preferredIds.has(id))];
 }
 
 /** A library, newest first, with local edits replacing the server's entries. */
@@ -57,20 +57,20 @@ export function useItemList({
   const data = useMemo(() => {
     const isMatch = (item: ItemSummary): boolean => matchesFilters(item, activeFilters);
     // Until the server answers a filter, and offline, the cached library is filtered here.
-    const result = flattenPages(query.data);
-    const listed =
-      result && !isPaused
-        ? result
-        : mergeSummaries(flattenPages(unfilteredPages)?.filter(isMatch), result);
+    const fetchedItems = flattenPages(query.data);
+    const listedItems =
+      fetchedItems && !isPaused
+        ? fetchedItems
+        : mergeSummaries(flattenPages(unfilteredPages)?.filter(isMatch), fetchedItems);
 
     const items = teamId
-      ? listed?.map((item) => localSummaries.get(item.id) ?? item)
+      ? listedItems?.map((item) => localSummaries.get(item.id) ?? item)
       : [
           ...[...localSummaries.values()].filter(isMatch),
-          ...(listed ?? []).filter(({ id }) => !localSummaries.has(id)),
+          ...(listedItems ?? []).filter(({ id }) => !localSummaries.has(id)),
         ];
     // An empty list means "no results" only when it is known to be complete.
-    return items?.length === 0 && (!listed || isAwaitingResponse) ? undefined : items;
+    return items?.length === 0 && (!listedItems || isAwaitingResponse) ? undefined : items;
   }, [
     query.data,
     unfilteredPages,

@@ -38,7 +38,7 @@ export function useDeleteItem(
 
   /** The first write of a new item may be in flight, or stored without a response. */
   async function deleteAfterSync(): Promise<void> {
-    await drafts.sync();
+    await drafts.syncWrites();
     await deleteOnServer();
     removeItemFromLists(queryClient, itemId);
     invalidateItems(queryClient);
@@ -48,7 +48,7 @@ export function useDeleteItem(
     async mutationFn() {
       if (isOnServer(localState)) await deleteOnServer();
       removeItemFromLists(queryClient, itemId);
-      await drafts.discardAll(itemId);
+      await drafts.discardLocalEdits(itemId);
       if (!isOnServer(localState) && localState?.write) deleteAfterSync().catch(() => undefined);
       invalidateItems(queryClient);
     },

@@ -25,7 +25,7 @@ export function useItem(itemId: string): ItemQuery {
   const localState = useLocalState(itemId);
   const edit = localState?.edit;
   const {
-    data: stored,
+    data: storedItem,
     error,
     fetchStatus,
     refetch,
@@ -35,8 +35,8 @@ export function useItem(itemId: string): ItemQuery {
   });
 
   const item = useMemo(
-    () => (edit ? buildLocalItem(edit, user, stored) : stored),
-    [edit, user, stored],
+    () => (edit ? buildLocalItem(edit, user, storedItem) : storedItem),
+    [edit, user, storedItem],
   );
   const children = useItemChildren(itemId, item ? getChildIds(item) : []);
   const data = useMemo(() => item && attachChildren(item, children), [item, children]);

@@ -18,21 +18,22 @@ export function useLocalSummaries(isSavedOnly: boolean): ReadonlyMap<string, Ite
 
   return useMemo(() => {
     function resolveItem(itemId: string): Item | undefined {
-      const stored = getCachedItem(queryClient, itemId);
+      const storedItem = getCachedItem(queryClient, itemId);
       const edit = localStates.get(itemId)?.edit;
-      return edit ? buildLocalItem(edit, user, stored) : stored;
+      return edit ? buildLocalItem(edit, user, storedItem) : storedItem;
     }
 
     const states = [...localStates.values()].filter(
       (state) => !isSavedOnly || !isUnsavedNewItem(state),
     );
     const summaries = states.map(({ edit }) => {
-      const stored = getCachedItem(queryClient, edit.id);
+      const storedItem = getCachedItem(queryClient, edit.id);
       const children = getChildIds(edit.body).flatMap(
-        (id) => resolveItem(id) ?? getEmbeddedChildren(stored).filter((child) => child.id === id),
+        (id) =>
+          resolveItem(id) ?? getEmbeddedChildren(storedItem).filter((child) => child.id === id),
       );
       return summarizeItem(
-        attachChildren(buildLocalItem(edit, user, stored), groupChildren(children)),
+        attachChildren(buildLocalItem(edit, user, storedItem), groupChildren(children)),
       );
     });
     summaries.sort((first, second) => second.updatedAt.localeCompare(first.updatedAt));

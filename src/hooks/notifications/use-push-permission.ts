@@ -26,7 +26,7 @@ export function usePushPermission(): PushPermissionState {
     networkMode: 'always',
   });
   const request = useMutation({
-    mutationFn: () => push.register(),
+    mutationFn: () => push.requestToken(),
     onSuccess(token) {
       if (token) showToast('Notifications are on');
     },

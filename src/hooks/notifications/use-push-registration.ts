@@ -15,7 +15,7 @@ export function usePushRegistration(): void {
   const { permission } = usePushPermission();
   const { mutate: registerToken } = useMutation({
     async mutationFn() {
-      const token = await push.register();
+      const token = await push.requestToken();
       if (token === null) return;
       const platform = Platform.OS === 'ios' ? 'ios' : 'android';
       await unwrap(api.PUT('/me/push-token', { body: { token, platform } }));

@@ -4,7 +4,7 @@ import { useServices } from '@/context/services-context';
 import { useShowError } from '@/hooks/use-show-error';
 import { unwrap } from '@/services/api/unwrap';
 
-const PATH = '/teams/{id}/notification-settings';
+const SETTINGS_PATH = '/teams/{id}/notification-settings';
 
 interface TeamMute {
   isMuted: boolean;
@@ -20,13 +20,13 @@ export function useTeamMute(teamId: string): TeamMute {
 
   const { data: settings } = useQuery({
     queryKey,
-    queryFn: ({ signal }) => unwrap(api.GET(PATH, { params, signal })),
+    queryFn: ({ signal }) => unwrap(api.GET(SETTINGS_PATH, { params, signal })),
   });
   const update = useMutation({
     scope: { id: `mute/${teamId}` },
-    mutationFn: (isMuted: boolean) => unwrap(api.PUT(PATH, { params, body: { isMuted } })),
+    mutationFn: (isMuted: boolean) => unwrap(api.PUT(SETTINGS_PATH, { params, body: { isMuted } })),
     onMutate: () => queryClient.cancelQueries({ queryKey }),
-    onSuccess: (saved) => queryClient.setQueryData(queryKey, saved),
+    onSuccess: (savedSettings) => queryClient.setQueryData(queryKey, savedSettings),
     onError: showError,
   });
 

@@ -27,7 +27,7 @@ export function usePlanBuilder(
     const { blockingIssue: _issue, ...fields } = store.getState();
     return { ...initialBody, ...fields };
   }, [initialBody, store]);
-  const { form, hasUnsavedChanges, reportBody, save } = useBodyForm(
+  const { form, hasUnsavedChanges, reportBody, saveItem } = useBodyForm(
     initialBody,
     itemEditor,
     getContent,
@@ -44,5 +44,5 @@ export function usePlanBuilder(
     return 'block';
   }
 
-  return { store, form, savePlan: () => save({ validateContent }), hasUnsavedChanges };
+  return { store, form, savePlan: () => saveItem({ validateContent }), hasUnsavedChanges };
 }

@@ -16,7 +16,7 @@ interface PlaylistBuilder {
   removeClip: (clipId: string) => void;
   moveClip: (fromIndex: number, toIndex: number) => void;
   hasUnsavedChanges: () => boolean;
-  save: () => Promise<SaveOutcome | 'clips'>;
+  saveItem: () => Promise<SaveOutcome | 'clips'>;
 }
 
 /** Joins the clips and the details into one body, and reports every change for autosave. */
@@ -30,7 +30,7 @@ export function usePlaylistBuilder(
     () => ({ ...initialBody, sport, clipIds }),
     [initialBody, sport, clipIds],
   );
-  const { form, hasUnsavedChanges, save } = useBodyForm(initialBody, itemEditor, getContent);
+  const { form, hasUnsavedChanges, saveItem } = useBodyForm(initialBody, itemEditor, getContent);
 
   const removeClip = useCallback(
     (clipId: string) => setClipIds((ids) => ids.filter((id) => id !== clipId)),
@@ -59,6 +59,7 @@ export function usePlaylistBuilder(
       return true;
     },
 
-    save: () => save({ validateContent: () => (clipIds.length === 0 ? 'clips' : undefined) }),
+    saveItem: () =>
+      saveItem({ validateContent: () => (clipIds.length === 0 ? 'clips' : undefined) }),
   };
 }

@@ -27,9 +27,9 @@ export function useTeamCache(): TeamCache {
 
   function updateListedTeam(team: Team): void {
     queryClient.setQueryData<TeamSummary[]>(teamKeys.list, (teams) =>
-      teams?.map((listed) =>
+      teams?.map((listedTeam) =>
         // A response omits `inviteCode` once the user is no longer a coach.
-        listed.id === team.id ? { ...listed, inviteCode: undefined, ...team } : listed,
+        listedTeam.id === team.id ? { ...listedTeam, inviteCode: undefined, ...team } : listedTeam,
       ),
     );
   }

@@ -19,7 +19,7 @@ interface ClipCover {
   /** Resolves to false when the frame could not be stored. */
   chooseFrame: (videoMs: number) => Promise<boolean>;
   /** Resolves to a new `thumbnailKey` when the cover is missing or out of date. */
-  refresh: () => Promise<Partial<ClipBody>>;
+  refreshCover: () => Promise<Partial<ClipBody>>;
 }
 
 /** Keeps the cover in sync with the edits, so that a draft has one, until the user chooses it. */
@@ -39,7 +39,7 @@ export function useClipCover({ initialBody, clip, setClip, file }: ClipCoverOpti
     return thumbnailKey;
   }
 
-  async function refresh(): Promise<Partial<ClipBody>> {
+  async function refreshCover(): Promise<Partial<ClipBody>> {
     const isTrimmed = clip.startMs !== initialBody.startMs || clip.endMs !== initialBody.endMs;
     const isInitialCoverValid =
       clip.thumbnailKey !== null && clip.thumbnailKey === initialBody.thumbnailKey && !isTrimmed;
@@ -48,12 +48,15 @@ export function useClipCover({ initialBody, clip, setClip, file }: ClipCoverOpti
     return thumbnailKey ? { thumbnailKey } : {};
   }
 
-  const refreshCover = useEffectEvent(() => void refresh());
+  const handleRefreshTimeout = useEffectEvent(() => void refreshCover());
   useEffect(() => {
     if (!isEdited) return;
-    const timer = setTimeout(() => refreshCover(), REFRESH_DELAY_MS);
+    const timer = setTimeout(() => handleRefreshTimeout(), REFRESH_DELAY_MS);
     return () => clearTimeout(timer);
   }, [isEdited, coverMs]);
 
-  return { refresh, chooseFrame: async (videoMs) => (await storeFrame(videoMs, true)) !== null };
+  return {
+    refreshCover,
+    chooseFrame: async (videoMs) => (await storeFrame(videoMs, true)) !== null,
+  };
 }

@@ -21,7 +21,7 @@ interface VoiceoverEditor extends VoiceoverRecording {
   isInReview: boolean;
   keepTake: () => void;
   discardTake: () => void;
-  remove: () => void;
+  removeVoiceover: () => void;
 }
 
 export interface ClipEditor extends Omit<BodyForm<ClipBody>, 'save'> {
@@ -34,7 +34,7 @@ export interface ClipEditor extends Omit<BodyForm<ClipBody>, 'save'> {
   voiceover: VoiceoverEditor;
   /** Resolves to false when the frame could not be stored. */
   chooseCover: () => Promise<boolean>;
-  save: () => Promise<SaveOutcome>;
+  saveItem: () => Promise<SaveOutcome>;
 }
 
 export function useClipEditor(initialBody: ClipBody, itemEditor: ItemEditor<ClipBody>): ClipEditor {
@@ -63,11 +63,11 @@ export function useClipEditor(initialBody: ClipBody, itemEditor: ItemEditor<Clip
     useCallback(() => toStorableClip(clip), [clip]),
   );
 
-  function setVoiceover(voiceover: Voiceover, replaced: Voiceover | null): void {
+  function setVoiceover(voiceover: Voiceover, previousVoiceover: Voiceover | null): void {
     playback.pause();
     playback.seek(0);
     setClip((current) => ({ ...current, ...voiceover }));
-    setReplacedVoiceover(replaced);
+    setReplacedVoiceover(previousVoiceover);
   }
 
   const recording = useVoiceoverRecording({
@@ -89,10 +89,10 @@ export function useClipEditor(initialBody: ClipBody, itemEditor: ItemEditor<Clip
       isInReview: replacedVoiceover !== null,
       keepTake: () => setReplacedVoiceover(null),
       discardTake: () => setVoiceover(replacedVoiceover ?? NO_VOICEOVER, null),
-      remove: () => setVoiceover(NO_VOICEOVER, null),
+      removeVoiceover: () => setVoiceover(NO_VOICEOVER, null),
     },
     timingWarning: useTimingWarning(playback, voiceoverKey),
     chooseCover: () => cover.chooseFrame(playback.store.getState().videoMs),
-    save: () => bodyForm.save({ createFields: cover.refresh }),
+    saveItem: () => bodyForm.saveItem({ createFields: cover.refreshCover }),
   };
 }

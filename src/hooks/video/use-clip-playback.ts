@@ -27,7 +27,7 @@ interface ClipPlaybackOptions {
 export interface PlaybackSession {
   playback: ClipPlayback;
   failure: 'offline' | 'unavailable' | 'error' | null;
-  retry: () => void;
+  retryLoad: () => void;
 }
 
 /** Loads a video and its voiceover. Pauses when the screen or the app loses the focus. */
@@ -45,7 +45,7 @@ export function useClipPlayback({
   const openVideo = useCallback(
     (uri: string): OpenTrack => {
       const track = mediaPlayers.openVideo(uri);
-      return { track, detach: playback.attachVideo({ track, fileStartMs }) };
+      return { track, detachTrack: playback.attachVideo({ track, fileStartMs }) };
     },
     [mediaPlayers, playback, fileStartMs],
   );
@@ -54,7 +54,7 @@ export function useClipPlayback({
       const track = mediaPlayers.openAudio(uri);
       return {
         track,
-        detach: playback.attachVoice({ track, gameVolume: GAME_VOLUME_UNDER_VOICE }),
+        detachTrack: playback.attachVoice({ track, gameVolume: GAME_VOLUME_UNDER_VOICE }),
       };
     },
     [mediaPlayers, playback],
@@ -62,7 +62,7 @@ export function useClipPlayback({
   const video = useMediaTrack(file?.key ?? null, openVideo);
   const voice = useMediaTrack(voiceoverKey, openVoice);
   const failedTracks = [video, voice].filter(({ hasFailed }) => hasFailed);
-  const retry = (): void => failedTracks.forEach((track) => track.retry());
+  const retryLoad = (): void => failedTracks.forEach((track) => track.retryLoad());
 
   useLayoutEffect(() => playback.setTimeline(timeline), [playback, timeline]);
 
@@ -75,7 +75,7 @@ export function useClipPlayback({
     };
   }, [playback, isScreenFocused]);
 
-  const retryOnReconnect = useEffectEvent(retry);
+  const retryOnReconnect = useEffectEvent(retryLoad);
   useEffect(() => {
     if (isOnline) retryOnReconnect();
   }, [isOnline]);
@@ -86,5 +86,5 @@ export function useClipPlayback({
     return isOnline ? 'error' : 'offline';
   }
 
-  return { playback, failure: getFailure(), retry };
+  return { playback, failure: getFailure(), retryLoad };
 }

@@ -53,10 +53,10 @@ function useCutClip(clip: Clip): Clip {
 }
 
 export function useClipPlayer(
-  givenClip: Clip,
+  inputClip: Clip,
   { isActive = true, isAutoPlaying = false, onEnd, onWatched }: ClipPlayerOptions,
 ): ClipPlayer {
-  const clip = useCutClip(givenClip);
+  const clip = useCutClip(inputClip);
   const { startMs, endMs, annotations, voiceoverMs, voiceoverKey, sourceVideoId } = clip;
   const timeline = useMemo(
     () => createClipTimeline({ startMs, endMs, annotations }, voiceoverKey ? voiceoverMs : null),

@@ -44,24 +44,24 @@ export function useFreezeFrameEditor({
     state.freezeFrame && !state.isPlaying ? state.videoMs : null,
   );
   const annotation = clip.annotations.find(({ atMs }) => clip.startMs + atMs === videoMs);
-  const current = annotation && videoMs !== null ? { ...annotation, videoMs } : null;
+  const currentFreezeFrame = annotation && videoMs !== null ? { ...annotation, videoMs } : null;
 
   const loadShapes = useEffectEvent(() => {
-    const frames = current ? [{ shapes: current.shapes }] : [];
+    const frames = currentFreezeFrame ? [{ shapes: currentFreezeFrame.shapes }] : [];
     dispatch({ type: 'resetContent', content: { videoMs, frames } });
   });
   useLayoutEffect(() => loadShapes(), [videoMs]);
 
   const storeShapes = useEffectEvent(
     ({ videoMs: editedMs, frames: [frame] }: FreezeFrameContent) => {
-      if (editedMs === null || !frame || frame.shapes === current?.shapes) return;
+      if (editedMs === null || !frame || frame.shapes === currentFreezeFrame?.shapes) return;
       setClip((previous) => changeFreezeFrame(previous, editedMs, { shapes: frame.shapes }));
     },
   );
   useEffect(() => storeShapes(content), [content]);
 
   return {
-    current,
+    current: currentFreezeFrame,
     shapeEditor,
     tool,
     setTool(nextTool) {

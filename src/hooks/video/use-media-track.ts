@@ -12,14 +12,14 @@ const STALL_TIMEOUT_MS = 4000;
 
 export interface OpenTrack {
   track: MediaTrack;
-  detach: () => void;
+  detachTrack: () => void;
 }
 
 interface MediaTrackState {
   /** The request for the URL failed, or the player did, even with a new URL. */
   hasFailed: boolean;
   error: unknown;
-  retry: () => void;
+  retryLoad: () => void;
 }
 
 /** Keeps the file of `key` open in a player, and reopens it when its URL expires. */
@@ -27,7 +27,7 @@ export function useMediaTrack(
   key: string | null,
   openTrack: (uri: string) => OpenTrack,
 ): MediaTrackState {
-  const { query, renew } = useMediaUri(key);
+  const { query, renewUri } = useMediaUri(key);
   // A renewal can return the same URI, so each response is identified by its time.
   const { data: uri, dataUpdatedAt, error, isFetching } = query;
   const [failedResponseAt, setFailedResponseAt] = useState<number | null>(null);
@@ -37,17 +37,17 @@ export function useMediaTrack(
     setFailedResponseAt(dataUpdatedAt);
     if (Date.now() - lastRenewalAt.current < MIN_RENEWAL_INTERVAL_MS) return;
     lastRenewalAt.current = Date.now();
-    renew();
+    renewUri();
   });
 
   // A player may respond to a refused range request by buffering forever, with no error.
   const handleStall = useEffectEvent(() => {
-    if (Date.now() - dataUpdatedAt > MIN_URL_LIFETIME_MS) renew();
+    if (Date.now() - dataUpdatedAt > MIN_URL_LIFETIME_MS) renewUri();
   });
 
   useEffect(() => {
     if (!uri) return;
-    const { track, detach } = openTrack(uri);
+    const { track, detachTrack } = openTrack(uri);
     let stallTimer: ReturnType<typeof setTimeout> | undefined;
     const unsubscribe = track.subscribe(() => {
       clearTimeout(stallTimer);
@@ -58,11 +58,11 @@ export function useMediaTrack(
     return () => {
       clearTimeout(stallTimer);
       unsubscribe();
-      detach();
+      detachTrack();
       track.release();
     };
   }, [uri, dataUpdatedAt, openTrack]);
 
   const hasFailed = !isFetching && (error !== null || failedResponseAt === dataUpdatedAt);
-  return { hasFailed, error, retry: renew };
+  return { hasFailed, error, retryLoad: renewUri };
 }

@@ -6,10 +6,10 @@ import { useServices } from '@/context/services-context';
 interface MediaUri {
   query: UseQueryResult<string>;
   /** Requests a new signed URL. Call it when the player reports an error, as it does on expiry. */
-  renew(): void;
+  renewUri(): void;
 }
 
-/** The URI to play or show for a storage key. It changes only on `renew`, never under a player. */
+/** The URI to play or show for a storage key. It changes only on `renewUri`, never under a player. */
 export function useMediaUri(key: string | null | undefined): MediaUri {
   const { mediaSources } = useServices();
   const query = useQuery({
@@ -24,11 +24,11 @@ export function useMediaUri(key: string | null | undefined): MediaUri {
   });
   const { refetch } = query;
 
-  const renew = useCallback(() => {
+  const renewUri = useCallback(() => {
     if (!key) return;
     mediaSources.invalidateUrl(key);
     void refetch();
   }, [key, mediaSources, refetch]);
 
-  return { query, renew };
+  return { query, renewUri };
 }

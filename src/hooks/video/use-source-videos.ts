@@ -31,8 +31,8 @@ export function useSourceVideos(): PagedList<VideoEntry> {
 
   const videos = useMemo(() => {
     const storedVideos = flattenPages(query.data);
-    const merged = mergeVideos(storedVideos ?? [], listRecords(records), user);
-    return storedVideos || merged.length > 0 ? merged : undefined;
+    const mergedVideos = mergeVideos(storedVideos ?? [], listRecords(records), user);
+    return storedVideos || mergedVideos.length > 0 ? mergedVideos : undefined;
   }, [query.data, records, user]);
 
   return toPagedList(query, videos);

@@ -6,8 +6,8 @@ export interface TimingWarning {
   isOpen: boolean;
   /** Runs an edit that moves the picture against the voiceover, once the user has accepted that. */
   changeTiming: (applyEdit: () => void) => void;
-  accept: () => void;
-  dismiss: () => void;
+  acceptWarning: () => void;
+  dismissWarning: () => void;
 }
 
 /** Asks once for each voiceover. */
@@ -25,12 +25,12 @@ export function useTimingWarning(
       playback.pause();
       setPendingEdit({ applyEdit });
     },
-    accept() {
+    acceptWarning() {
       setAcceptedVoiceoverKey(voiceoverKey);
       setPendingEdit(null);
       pendingEdit?.applyEdit();
     },
-    dismiss() {
+    dismissWarning() {
       setPendingEdit(null);
       // A trim control may be showing a frame that the clip does not include.
       playback.seek(playback.store.getState().positionMs);

@@ -10,7 +10,7 @@ import type { PickedVideo } from '@/types/media-adapters';
 const CAMERA_DENIED_KEY = ['camera-denied'];
 
 interface VideoImport {
-  start(origin: VideoOrigin): void;
+  startImport(origin: VideoOrigin): void;
   /** True from opening the picker until the video is queued, which includes the system's export. */
   isPreparing: boolean;
   isCameraDenied: boolean;
@@ -18,7 +18,7 @@ interface VideoImport {
   /** The last import, while the coach has yet to say whether it may use mobile data. */
   cellularUpload: LocalUpload | undefined;
   /** Clears `errorMessage` and `cellularUpload`. */
-  dismiss(): void;
+  dismissImport(): void;
 }
 
 export function useVideoImport(): VideoImport {
@@ -51,11 +51,11 @@ export function useVideoImport(): VideoImport {
   });
 
   return {
-    start: mutate,
+    startImport: mutate,
     isPreparing: isPending,
     isCameraDenied,
     errorMessage: error && getErrorMessage(error),
     cellularUpload: data,
-    dismiss: reset,
+    dismissImport: reset,
   };
 }

@@ -31,9 +31,9 @@ export interface VoiceoverRecording {
   isMicrophoneDenied: boolean;
   /** The microphone's level, from 0 to 1. */
   level: SharedValue<number>;
-  start: () => Promise<void>;
+  startTake: () => Promise<void>;
   /** Cancels the countdown, or ends the recording and keeps it. */
-  stop: () => void;
+  stopTake: () => void;
 }
 
 export function useVoiceoverRecording({
@@ -97,7 +97,7 @@ export function useVoiceoverRecording({
     phase,
     isMicrophoneDenied,
     level,
-    async start() {
+    async startTake() {
       playback.pause();
       const isGranted = await recorder.requestPermission();
       setIsMicrophoneDenied(!isGranted);
@@ -105,7 +105,7 @@ export function useVoiceoverRecording({
       playback.seek(0);
       setPhase({ name: 'countdown', secondsLeft: COUNTDOWN_SECONDS });
     },
-    stop() {
+    stopTake() {
       if (phase.name === 'countdown') setPhase({ name: 'idle' });
       playback.pause();
     },

@@ -46,8 +46,8 @@ function DrawingLoader({
 
   /** Returns to the Library, unless the editor was opened from a team or from another editor. */
   function leaveAfterSave(): void {
-    const openers = navigation.getState().routes.slice(0, -1);
-    if (openers.every(({ name }) => LIBRARY_ROUTE_NAMES.includes(name)))
+    const previousRoutes = navigation.getState().routes.slice(0, -1);
+    if (previousRoutes.every(({ name }) => LIBRARY_ROUTE_NAMES.includes(name)))
       navigation.popTo('Main', { screen: 'Library' });
     else closeEditor();
   }

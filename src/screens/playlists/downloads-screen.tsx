@@ -23,7 +23,7 @@ export function DownloadsScreen({ navigation }: RootScreenProps<'Downloads'>): R
 
   function removeAll(): void {
     setIsConfirming(false);
-    playlistDownloads.removeAll().then(() => showToast('Downloads removed'), showError);
+    playlistDownloads.removeAllDownloads().then(() => showToast('Downloads removed'), showError);
   }
 
   return (

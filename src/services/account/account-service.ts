@@ -59,7 +59,7 @@ export function createAccountService({
           challengeId,
           credential: requireCredential(await passkeys.get(options)),
         };
-        await session.begin(await unwrap(api.POST('/auth/passkey/login', { body })));
+        await session.signInUser(await unwrap(api.POST('/auth/passkey/login', { body })));
         return 'signedIn';
       }
       if (!profile) return 'unknownEmail';
@@ -69,7 +69,7 @@ export function createAccountService({
         challengeId,
         credential: requireCredential(await passkeys.create(options)),
       };
-      await session.begin(await unwrap(api.POST('/auth/passkey/register', { body })));
+      await session.signInUser(await unwrap(api.POST('/auth/passkey/register', { body })));
       return 'signedIn';
     },
 
@@ -77,7 +77,7 @@ export function createAccountService({
       // Not awaited: signing out works offline, where the unused token expires on the server.
       const headers = { Authorization: `Bearer ${session.getToken()}` };
       api.DELETE('/auth/session', { headers }).catch(() => undefined);
-      await session.end();
+      await session.signOutUser();
     },
 
     async addPasskey() {

@@ -18,18 +18,18 @@ export type SessionState =
 export interface Session {
   store: StoreApi<SessionState>;
   getToken(): string | null;
-  register(...services: UserScopedService[]): void;
+  registerServices(...services: UserScopedService[]): void;
   /** Resumes the stored session without a request, so that the app opens offline. */
-  restore(): Promise<void>;
-  begin(credentials: { token: string; user: User }): Promise<void>;
+  restoreUser(): Promise<void>;
+  signInUser(credentials: { token: string; user: User }): Promise<void>;
   updateUser(user: User): Promise<void>;
   /** Drops a token that the server refused, and keeps the user's local data. */
-  expire(): Promise<void>;
+  expireToken(): Promise<void>;
   /** Drops the token and deletes the user's local data. */
-  end(): Promise<void>;
+  signOutUser(): Promise<void>;
   /** Stops the registered services without changing anything stored. */
-  suspend(): void;
-  countUnsynced(): number;
+  stopServices(): void;
+  countUnsyncedChanges(): number;
 }
 
 async function readStoredUser(): Promise<User> {
@@ -47,9 +47,9 @@ export function createSession(tokenStore: TokenStore): Session {
     currentUser = user;
     // In registration order: the query cache is restored before any service writes to it.
     for (const service of services) {
-      await service.start(user.id);
+      await service.startService(user.id);
       // A service that started earlier may already have had the token refused.
-      if (token !== newToken) return service.stop();
+      if (token !== newToken) return service.stopService();
     }
     store.setState({ status: 'signedIn', user }, true);
   }
@@ -59,30 +59,30 @@ export function createSession(tokenStore: TokenStore): Session {
     store.setState(state, true);
     token = null;
     currentUser = null;
-    services.forEach((service) => service.stop());
+    services.forEach((service) => service.stopService());
   }
 
   return {
     store,
-    suspend: () => stopSession({ status: 'restoring' }),
+    stopServices: () => stopSession({ status: 'restoring' }),
     getToken: () => token,
-    register: (...newServices) => void services.push(...newServices),
-    countUnsynced: () =>
-      services.reduce((sum, { countUnsynced }) => sum + (countUnsynced?.() ?? 0), 0),
+    registerServices: (...newServices) => void services.push(...newServices),
+    countUnsyncedChanges: () =>
+      services.reduce((sum, { countUnsyncedChanges }) => sum + (countUnsyncedChanges?.() ?? 0), 0),
 
-    async restore() {
+    async restoreUser() {
       const [storedToken, user] = await Promise.all([
-        tokenStore.read().catch(() => null),
+        tokenStore.readToken().catch(() => null),
         readStoredUser().catch(() => null),
       ]);
       if (storedToken && user) await startSession(storedToken, user);
       else store.setState({ status: 'signedOut', expiredEmail: user?.email ?? null }, true);
     },
 
-    async begin({ token: newToken, user }) {
+    async signInUser({ token: newToken, user }) {
       // The user is written first: a stored token must never pair with another user's record.
       await AsyncStorage.setItem(USER_STORAGE_KEY, JSON.stringify(user));
-      await tokenStore.write(newToken);
+      await tokenStore.writeToken(newToken);
       await startSession(newToken, user);
     },
 
@@ -93,20 +93,20 @@ export function createSession(tokenStore: TokenStore): Session {
       await AsyncStorage.setItem(USER_STORAGE_KEY, JSON.stringify(user));
     },
 
-    async expire() {
+    async expireToken() {
       stopSession({ status: 'signedOut', expiredEmail: currentUser?.email ?? null });
-      await tokenStore.remove();
+      await tokenStore.removeToken();
     },
 
-    async end() {
+    async signOutUser() {
       // A request can expire the session while the user is signing out.
       const { id: userId } = currentUser ?? (await readStoredUser());
       stopSession({ status: 'signedOut', expiredEmail: null });
       await Promise.all([
-        tokenStore.remove(),
+        tokenStore.removeToken(),
         AsyncStorage.removeItem(USER_STORAGE_KEY),
         clearLocalStores(userId),
-        ...services.map((service) => service.clear?.(userId)),
+        ...services.map((service) => service.deleteUserFiles?.(userId)),
       ]);
     },
   };

@@ -11,7 +11,7 @@ export type Api = Client<paths>;
 interface ApiOptions {
   baseUrl: string;
   fetch: Adapters['fetch'];
-  session: Pick<Session, 'getToken' | 'expire'>;
+  session: Pick<Session, 'getToken' | 'expireToken'>;
 }
 
 export function createApi({ baseUrl, fetch, session }: ApiOptions): Api {
@@ -28,7 +28,7 @@ export function createApi({ baseUrl, fetch, session }: ApiOptions): Api {
         'The session token changed during the request',
       );
     }
-    if (response.status === 401) await session.expire();
+    if (response.status === 401) await session.expireToken();
     return response;
   }
 

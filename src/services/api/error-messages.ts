@@ -4,8 +4,8 @@ import { ApiError } from '@/services/api/api-error';
 
 const FALLBACK_MESSAGE = 'Something went wrong. Try again.';
 const UNAVAILABLE_MESSAGE = 'This is no longer available.';
-const SPLIT_VIDEO_ADVICE = 'Trim it in your gallery and import one period at a time.';
-const VIDEO_TOO_LONG_MESSAGE = `This video is over the ${LIMITS.videoMaxDurationMs / 60_000}-minute limit. ${SPLIT_VIDEO_ADVICE}`;
+const SPLIT_VIDEO_HINT = 'Trim it in your gallery and import one period at a time.';
+const VIDEO_TOO_LONG_MESSAGE = `This video is over the ${LIMITS.videoMaxDurationMs / 60_000}-minute limit. ${SPLIT_VIDEO_HINT}`;
 const SOURCE_FAILED_MESSAGE = 'The video that this clip comes from didn’t finish uploading.';
 
 /** Keyed by the `code` of the server's problem documents and of the app's own errors. */
@@ -56,7 +56,7 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   clip_not_publishable: 'Only clips from video that you uploaded yourself can be published.',
   video_consent_required: 'Confirm that everyone in the video agreed before you publish it.',
 
-  upload_too_large: `This video is over the ${formatBytes(LIMITS.videoMaxBytes)} limit. ${SPLIT_VIDEO_ADVICE}`,
+  upload_too_large: `This video is over the ${formatBytes(LIMITS.videoMaxBytes)} limit. ${SPLIT_VIDEO_HINT}`,
   upload_too_long: VIDEO_TOO_LONG_MESSAGE,
   too_long: VIDEO_TOO_LONG_MESSAGE,
   storage_quota_exceeded:

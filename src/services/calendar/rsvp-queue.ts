@@ -79,18 +79,18 @@ export function createRsvpQueue(api: Api, queryClient: QueryClient): RsvpQueue {
     enqueueRsvp(rsvp) {
       // An RSVP that the phone could not store is still sent from memory.
       rsvps.put({ ...rsvp, id: getRsvpId(rsvp.eventId, rsvp.userId) }).catch(() => undefined);
-      void sync.run();
+      void sync.runSync();
     },
-    async start(userId) {
+    async startService(userId) {
       await rsvps.open(userId);
-      sync.start();
+      sync.startSync();
     },
-    stop() {
-      sync.stop();
+    stopService() {
+      sync.stopSync();
       rsvps.close();
       isRetrying.setState(false);
       refusal.setState(null, true);
     },
-    countUnsynced: () => rsvps.list().length,
+    countUnsyncedChanges: () => rsvps.list().length,
   };
 }

@@ -60,8 +60,8 @@ export function createChatService(options: ChatServiceOptions): ChatService {
 
   function updateConnections(): void {
     for (const chat of memberTeamIds.map(getTeamChat)) {
-      if (onlineManager.isOnline()) chat.connect();
-      else chat.disconnect();
+      if (onlineManager.isOnline()) chat.connectSocket();
+      else chat.disconnectSocket();
     }
   }
 
@@ -71,7 +71,7 @@ export function createChatService(options: ChatServiceOptions): ChatService {
     getTeamChat,
     setTeams(teamIds) {
       for (const teamId of memberTeamIds.filter((id) => !teamIds.includes(id))) {
-        getTeamChat(teamId).disconnect();
+        getTeamChat(teamId).disconnectSocket();
         queryClient.removeQueries({ queryKey: getThreadKey(teamId) });
       }
       for (const { id, teamId } of outbox.list()) {
@@ -86,25 +86,25 @@ export function createChatService(options: ChatServiceOptions): ChatService {
     reloadThreads() {
       for (const teamId of memberTeamIds) {
         void queryClient.resetQueries({ queryKey: getThreadKey(teamId) });
-        void getTeamChat(teamId).thread.catchUp();
+        void getTeamChat(teamId).thread.fetchMissedMessages();
       }
     },
-    async start(userId) {
+    async startService(userId) {
       await Promise.all([outbox.open(userId), composerDrafts.open(userId)]);
       // Either event skips what remains of the reconnect delay.
       unsubscribers = [onlineManager, focusManager].map((manager) =>
         manager.subscribe(updateConnections),
       );
     },
-    stop() {
+    stopService() {
       unsubscribers.forEach((unsubscribe) => unsubscribe());
-      chats.forEach((chat) => chat.disconnect());
+      chats.forEach((chat) => chat.disconnectSocket());
       chats.clear();
       memberTeamIds = [];
       outbox.close();
       composerDrafts.close();
     },
-    countUnsynced: () =>
+    countUnsyncedChanges: () =>
       outbox.list().filter((message) => getDeliveryStatus(message) !== 'sent').length,
   };
 }

@@ -21,8 +21,8 @@ interface ChatSocketOptions {
 
 export interface ChatSocket {
   /** Connects at once, unless the socket is open or opening. */
-  connect(): void;
-  disconnect(): void;
+  connectSocket(): void;
+  disconnectSocket(): void;
   /** Does nothing unless the socket is open; resend from `onOpen`. */
   sendFrame(frame: MessageSendFrameInput): void;
 }
@@ -54,7 +54,7 @@ export function createChatSocket(options: ChatSocketOptions): ChatSocket {
     timer = setTimeout(callback, delayMs);
   }
 
-  function disconnect(): void {
+  function disconnectSocket(): void {
     clearTimeout(timer);
     socket?.close();
     socket = undefined;
@@ -62,30 +62,30 @@ export function createChatSocket(options: ChatSocketOptions): ChatSocket {
   }
 
   function handleDrop(): void {
-    disconnect();
-    restartTimer(connect, getReconnectDelayMs(failureCount));
+    disconnectSocket();
+    restartTimer(connectSocket, getReconnectDelayMs(failureCount));
     failureCount += 1;
     options.onDrop();
   }
 
-  function awaitHeartbeat(): void {
+  function startHeartbeatTimeout(): void {
     isAwaitingResponse = false;
     restartTimer(handleDrop, HEARTBEAT_TIMEOUT_MS);
   }
 
-  function connect(): void {
+  function connectSocket(): void {
     const token = options.getToken();
     if (socket || !token) return;
     restartTimer(handleDrop, RESPONSE_TIMEOUT_MS);
     socket = options.openSocket(options.url, ['bearer', token], {
       onOpen() {
         isOpen = true;
-        awaitHeartbeat();
+        startHeartbeatTimeout();
         options.onOpen();
       },
       onMessage(text) {
         failureCount = 0;
-        awaitHeartbeat();
+        startHeartbeatTimeout();
         const frame = parseFrame(text);
         if (frame) options.onFrame(frame);
       },
@@ -100,5 +100,5 @@ export function createChatSocket(options: ChatSocketOptions): ChatSocket {
     socket?.send(JSON.stringify(frame));
   }
 
-  return { connect, disconnect, sendFrame };
+  return { connectSocket, disconnectSocket, sendFrame };
 }

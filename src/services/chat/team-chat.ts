@@ -26,8 +26,8 @@ export interface TeamChatOptions {
 
 export interface TeamChat {
   thread: ThreadCache;
-  connect(): void;
-  disconnect(): void;
+  connectSocket(): void;
+  disconnectSocket(): void;
   /** Rejects with StorageWriteError when the message is queued in memory only. */
   sendMessage(content: MessageContent): Promise<void>;
   /** Moves a refused message to the end of the queue. */
@@ -45,21 +45,21 @@ export function createTeamChat(options: TeamChatOptions): TeamChat {
     openSocket: adapters.openSocket,
     onOpen() {
       teamOutbox.resendPendingMessages();
-      void catchUp();
+      void syncThread();
     },
     onFrame(frame) {
       handleFrame(frame);
-      teamOutbox.removeDeliveredMessages(thread.get()?.sequenceNumber ?? 0);
+      teamOutbox.removeDeliveredMessages(thread.getThread()?.sequenceNumber ?? 0);
     },
     // A WebSocket hides the status of a refused handshake; an HTTP request reveals it.
-    onDrop: () => void catchUp(),
+    onDrop: () => void syncThread(),
   });
   const teamOutbox = createTeamOutbox(outbox, teamId, socket);
 
-  async function catchUp(): Promise<void> {
-    const previousNumber = thread.get()?.sequenceNumber ?? Infinity;
-    await thread.catchUp();
-    const { messages = [], sequenceNumber = 0 } = thread.get() ?? {};
+  async function syncThread(): Promise<void> {
+    const previousNumber = thread.getThread()?.sequenceNumber ?? Infinity;
+    await thread.fetchMissedMessages();
+    const { messages = [], sequenceNumber = 0 } = thread.getThread() ?? {};
     teamOutbox.removeDeliveredMessages(sequenceNumber);
 
     // A missed notice implies a missed `team:changed`, which the server does not replay.
@@ -71,10 +71,12 @@ export function createTeamChat(options: TeamChatOptions): TeamChat {
   }
 
   function catchUpIfBehind({ sequenceNumber = 0, deletionNumber = 0 }): void {
-    const cached = thread.get();
+    const cachedThread = thread.getThread();
     const isCurrent =
-      cached && cached.sequenceNumber >= sequenceNumber && cached.deletionNumber >= deletionNumber;
-    if (!isCurrent) void catchUp();
+      cachedThread &&
+      cachedThread.sequenceNumber >= sequenceNumber &&
+      cachedThread.deletionNumber >= deletionNumber;
+    if (!isCurrent) void syncThread();
   }
 
   function handleFrame(frame: ServerFrame): void {
@@ -87,16 +89,18 @@ export function createTeamChat(options: TeamChatOptions): TeamChat {
         thread.addMessage(frame.message);
         return catchUpIfBehind(frame.message);
       case 'message:deleted':
-        thread.update((cached) => applyDeletion(cached, frame.id, frame.deletionNumber));
+        thread.updateThread((cachedThread) =>
+          applyDeletion(cachedThread, frame.id, frame.deletionNumber),
+        );
         return catchUpIfBehind(frame);
       case 'team:changed':
         // An author's name may have changed, and a new role changes which items the user may read.
-        void catchUp();
+        void syncThread();
         return invalidateItems(queryClient);
       case 'rsvps:changed':
         return cacheRsvpCounts(queryClient, teamId, frame);
       case 'reports:changed':
-        return void catchUp();
+        return void syncThread();
       case 'heartbeat':
         return catchUpIfBehind(frame);
     }
@@ -104,8 +108,8 @@ export function createTeamChat(options: TeamChatOptions): TeamChat {
 
   return {
     thread,
-    connect: socket.connect,
-    disconnect: socket.disconnect,
+    connectSocket: socket.connectSocket,
+    disconnectSocket: socket.disconnectSocket,
     sendMessage: (content) => teamOutbox.enqueueMessage(adapters.createUuid(), content),
     async retryMessage(clientId) {
       const message = outbox.get(clientId);
@@ -113,7 +117,7 @@ export function createTeamChat(options: TeamChatOptions): TeamChat {
     },
     async deleteMessage(id) {
       await unwrap(api.DELETE('/messages/{id}', { params: { path: { id } } }));
-      thread.update((cached) => markMessagesDeleted(cached, [id]));
+      thread.updateThread((cachedThread) => markMessagesDeleted(cachedThread, [id]));
     },
   };
 }

@@ -24,16 +24,16 @@ export interface ThreadCache {
     queryKey: string[];
     queryFn: (context: Pick<QueryFunctionContext, 'signal'>) => Promise<Thread>;
   };
-  get(): Thread | undefined;
-  update(change: (thread: Thread) => Thread): void;
+  getThread(): Thread | undefined;
+  updateThread(changeThread: (thread: Thread) => Thread): void;
   /** Adds the message of a frame, and drops the oldest beyond one page unless history is retained. */
   addMessage(message: Message): void;
   /** Keeps loaded history in memory until the returned function is called. */
   retainHistory(): () => void;
   /** Fetches what was missed. Never rejects: the query holds the error. */
-  catchUp(): Promise<void>;
+  fetchMissedMessages(): Promise<void>;
   loadOlderMessages(): Promise<void>;
-  markRead(): void;
+  markThreadRead(): void;
 }
 
 export function getThreadKey(teamId: string): string[] {
@@ -47,12 +47,12 @@ export function createThreadCache(api: Api, queryClient: QueryClient, teamId: st
   let isCatchUpRequested = false;
   let isHistoryRetained = false;
 
-  function get(): Thread | undefined {
+  function getThread(): Thread | undefined {
     return queryClient.getQueryData<Thread>(queryKey);
   }
 
-  function update(change: (thread: Thread) => Thread): void {
-    queryClient.setQueryData<Thread>(queryKey, (thread) => thread && change(thread));
+  function updateThread(changeThread: (thread: Thread) => Thread): void {
+    queryClient.setQueryData<Thread>(queryKey, (thread) => thread && changeThread(thread));
   }
 
   function fetchPage(query: MessageQuery, signal?: AbortSignal): Promise<MessagePage> {
@@ -68,18 +68,22 @@ export function createThreadCache(api: Api, queryClient: QueryClient, teamId: st
   }
 
   async function fetchThread(signal: AbortSignal): Promise<Thread> {
-    const cached = get();
-    if (!cached) return createThread(await fetchPage({}, signal));
+    const cachedThread = getThread();
+    if (!cachedThread) return createThread(await fetchPage({}, signal));
 
-    const after = Math.max(0, cached.sequenceNumber - RECENT_MESSAGE_COUNT);
-    const page = await fetchPage({ after, afterDeletion: cached.deletionNumber }, signal);
+    const afterNumber = Math.max(0, cachedThread.sequenceNumber - RECENT_MESSAGE_COUNT);
+    const page = await fetchPage(
+      { after: afterNumber, afterDeletion: cachedThread.deletionNumber },
+      signal,
+    );
     // A server that is behind was restored from a backup, which invalidates the cached numbers.
-    if (page.latestSequenceNumber < cached.sequenceNumber) {
+    if (page.latestSequenceNumber < cachedThread.sequenceNumber) {
       return createThread(await fetchPage({}, signal));
     }
-    const readSequenceNumber = Math.max(cached.readSequenceNumber, page.readSequenceNumber);
+    const readSequenceNumber = Math.max(cachedThread.readSequenceNumber, page.readSequenceNumber);
     if (readSequenceNumber > page.readSequenceNumber) saveReadCursor(readSequenceNumber);
-    if (page.nextCursor === null) return mergeCatchUpPage(get() ?? cached, after, page);
+    if (page.nextCursor === null)
+      return mergeCatchUpPage(getThread() ?? cachedThread, afterNumber, page);
     // After a long absence, start again from the newest page; scrolling up loads the rest.
     return { ...createThread(await fetchPage({}, signal)), readSequenceNumber };
   }
@@ -101,36 +105,36 @@ export function createThreadCache(api: Api, queryClient: QueryClient, teamId: st
 
   return {
     queryOptions,
-    get,
-    update,
+    getThread,
+    updateThread,
     addMessage(message) {
       const maxCount = isHistoryRetained ? Infinity : LIMITS.pageMaxSize;
-      update((thread) => trimThread(appendMessage(thread, message), maxCount));
+      updateThread((thread) => trimThread(appendMessage(thread, message), maxCount));
     },
     retainHistory() {
       isHistoryRetained = true;
       return () => {
         isHistoryRetained = false;
-        update((thread) => {
+        updateThread((thread) => {
           const hasUnread = thread.readSequenceNumber < thread.sequenceNumber;
           return trimThread(thread, hasUnread ? LIMITS.pageMaxSize : RECENT_MESSAGE_COUNT);
         });
       };
     },
-    catchUp() {
+    fetchMissedMessages() {
       isCatchUpRequested = true;
       return (runningCatchUp ??= runCatchUps());
     },
     async loadOlderMessages() {
-      const before = get()?.messages[0]?.sequenceNumber;
-      if (before === undefined) return;
-      const page = await fetchPage({ before });
-      update((thread) => prependOlderPage(thread, before, page));
+      const beforeNumber = getThread()?.messages[0]?.sequenceNumber;
+      if (beforeNumber === undefined) return;
+      const page = await fetchPage({ before: beforeNumber });
+      updateThread((thread) => prependOlderPage(thread, beforeNumber, page));
     },
-    markRead() {
-      const { sequenceNumber = 0, readSequenceNumber = 0 } = get() ?? {};
+    markThreadRead() {
+      const { sequenceNumber = 0, readSequenceNumber = 0 } = getThread() ?? {};
       if (readSequenceNumber >= sequenceNumber) return;
-      update((thread) => ({ ...thread, readSequenceNumber: sequenceNumber }));
+      updateThread((thread) => ({ ...thread, readSequenceNumber: sequenceNumber }));
       saveReadCursor(sequenceNumber);
     },
   };

@@ -40,12 +40,12 @@ export interface DraftService extends UserScopedService {
   queueWrite(edit: EditInput): Promise<void>;
   discardDraft(itemId: string): Promise<void>;
   /** Discards the draft and the queued write. */
-  discardAll(itemId: string): Promise<void>;
+  discardLocalEdits(itemId: string): Promise<void>;
   /** Moves the local edits of an item to a new id, which it returns. */
   moveToNewItem(itemId: string): Promise<string>;
-  /** Holds writes back. The gate's owner calls `sync` when its answer may have changed. */
+  /** Holds writes back. The gate's owner calls `syncWrites` when its answer may have changed. */
   addSyncGate(gate: SyncGate): void;
-  sync(): Promise<void>;
+  syncWrites(): Promise<void>;
 }
 
 interface DraftDependencies {
@@ -62,29 +62,29 @@ export function createDraftService({
   const drafts = createRecordStore({ name: 'drafts', version: 1, schema: localEditSchema });
   const writes = createRecordStore({ name: 'item-writes', version: 1, schema: queuedWriteSchema });
   const notice = createStore<SyncNotice | null>(() => null);
-  const sync = createItemSync(writes, sendWrite);
+  const syncWrites = createItemSync(writes, sendWrite);
   let userId: string | null = null;
 
   function createLocalEdit({ id, body, baseUpdatedAt }: EditInput): LocalEdit {
     // An item that was new when its editor opened may have reached the server since.
-    const base = baseUpdatedAt ?? getCachedItem(queryClient, id)?.updatedAt ?? null;
-    return { id, body, baseUpdatedAt: base, editedAt: new Date().toISOString() };
+    const baseTimestamp = baseUpdatedAt ?? getCachedItem(queryClient, id)?.updatedAt ?? null;
+    return { id, body, baseUpdatedAt: baseTimestamp, editedAt: new Date().toISOString() };
   }
 
   async function sendWrite(write: QueuedWrite): Promise<void> {
     const { id, body, baseUpdatedAt } = write;
     try {
-      const stored = await unwrap(
+      const storedItem = await unwrap(
         api.PUT('/items/{id}', { params: { path: { id } }, body: { ...body, baseUpdatedAt } }),
       );
-      await acceptWrite(write, stored);
+      await acceptWrite(write, storedItem);
     } catch (error) {
       if (!isRefusalError(error)) throw error;
       // Another save, or the end of the session, may have replaced the write meanwhile.
       if (writes.get(id) !== write) return;
-      const refused = { ...write, refusal: { status: error.status, code: error.code } };
-      notice.setState({ type: 'refused', write: refused }, true);
-      await writes.put(refused);
+      const refusedWrite = { ...write, refusal: { status: error.status, code: error.code } };
+      notice.setState({ type: 'refused', write: refusedWrite }, true);
+      await writes.put(refusedWrite);
     }
   }
 
@@ -119,16 +119,16 @@ export function createDraftService({
       await writes.put(createLocalEdit(edit));
     } catch (storageError) {
       // The write is still queued in memory, so the server can store what the phone cannot.
-      await sync.run();
+      await syncWrites.runSync();
       if (writes.get(edit.id)) throw storageError;
     }
     if (replacedDraft) await drafts.remove(edit.id);
-    void sync.run();
+    void syncWrites.runSync();
   }
 
-  async function discardAll(itemId: string): Promise<void> {
+  async function discardLocalEdits(itemId: string): Promise<void> {
     await Promise.all([drafts.remove(itemId), writes.remove(itemId)]);
-    void sync.run();
+    void syncWrites.runSync();
   }
 
   return {
@@ -136,12 +136,12 @@ export function createDraftService({
     writes: writes.state,
     notice,
     queueWrite,
-    discardAll,
+    discardLocalEdits,
     saveDraft: (edit) => drafts.put(createLocalEdit(edit)),
     discardDraft: drafts.remove,
-    addSyncGate: sync.addGate,
-    sync: sync.run,
-    countUnsynced: () =>
+    addSyncGate: syncWrites.addGate,
+    syncWrites: syncWrites.runSync,
+    countUnsyncedChanges: () =>
       new Set([...drafts.list(), ...writes.list()].map(({ id }) => id)).size +
       drafts.countUnreadable() +
       writes.countUnreadable(),
@@ -151,23 +151,23 @@ export function createDraftService({
       const [write, draft] = [writes.get(itemId), drafts.get(itemId)];
       if (write) await writes.put({ ...write, ...newItem, refusal: undefined });
       if (draft) await drafts.put({ ...draft, ...newItem });
-      await discardAll(itemId);
+      await discardLocalEdits(itemId);
       return newItem.id;
     },
 
-    async start(startedUserId) {
+    async startService(startedUserId) {
       userId = startedUserId;
       await Promise.all([drafts.open(userId), writes.open(userId)]);
       // The app can be killed after a save queued its write and before it removed the draft.
       for (const { id, editedAt } of drafts.list()) {
         if (editedAt < (writes.get(id)?.editedAt ?? editedAt)) await drafts.remove(id);
       }
-      sync.start();
+      syncWrites.startSync();
     },
 
-    stop() {
+    stopService() {
       userId = null;
-      sync.stop();
+      syncWrites.stopSync();
       drafts.close();
       writes.close();
       notice.setState(null, true);

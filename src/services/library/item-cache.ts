@@ -36,7 +36,9 @@ export function cacheItem(queryClient: QueryClient, item: Item, isOwnItem: boole
   void queryClient.cancelQueries({ queryKey: itemKeys.all });
   queryClient.setQueryData(itemKeys.detail(item.id), item);
   queryClient.setQueriesData<ItemPages>({ queryKey: itemKeys.lists }, (list) =>
-    mapPages(list, (items) => items.map((listed) => (listed.id === item.id ? summary : listed))),
+    mapPages(list, (items) =>
+      items.map((listedItem) => (listedItem.id === item.id ? summary : listedItem)),
+    ),
   );
   if (isOwnItem) {
     queryClient.setQueryData<ItemPages>(itemKeys.list(undefined, {}), (list) =>

@@ -16,12 +16,12 @@ export interface ItemSync extends BackgroundSync {
 }
 
 /**
- * Decides when each queued write is sent. `send` removes the write or marks it as refused, and
+ * Decides when each queued write is sent. `sendWrite` removes the write or marks it as refused, and
  * rejects when it has to be tried again.
  */
 export function createItemSync(
   writes: RecordStore<QueuedWrite>,
-  send: (write: QueuedWrite) => Promise<void>,
+  sendWrite: (write: QueuedWrite) => Promise<void>,
 ): ItemSync {
   const gates: SyncGate[] = [];
 
@@ -37,9 +37,11 @@ export function createItemSync(
   async function sendReadyWrites(): Promise<void> {
     const failedIds = new Set<string>();
     while (onlineManager.isOnline()) {
-      const write = writes.list().find((queued) => !failedIds.has(queued.id) && isReady(queued));
+      const write = writes
+        .list()
+        .find((queuedWrite) => !failedIds.has(queuedWrite.id) && isReady(queuedWrite));
       if (!write) break;
-      await send(write).catch(() => failedIds.add(write.id));
+      await sendWrite(write).catch(() => failedIds.add(write.id));
     }
     const retryIds = [...failedIds].filter(isPending);
     if (retryIds.length > 0) throw new Error(`Sending items ${retryIds.join(', ')} failed`);

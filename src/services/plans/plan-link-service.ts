@@ -83,16 +83,16 @@ export function createPlanLinkService({
     requestLink: (id, event) =>
       links.put({ id, event, isPlanStored: false }).catch(() => undefined),
 
-    async start(userId) {
+    async startService(userId) {
       await links.open(userId);
       for (const link of links.list().filter(isAbandoned)) await links.remove(link.id);
-      unsubscribeFromWrites = drafts.writes.subscribe(sync.run);
-      sync.start();
+      unsubscribeFromWrites = drafts.writes.subscribe(sync.runSync);
+      sync.startSync();
     },
 
-    stop() {
+    stopService() {
       unsubscribeFromWrites?.();
-      sync.stop();
+      sync.stopSync();
       links.close();
       refusal.setState(null, true);
     },

@@ -23,8 +23,8 @@ export interface PlanStore extends StoreApi<PlanState> {
 export function createPlanStore({ sport, date, targetMinutes, blocks }: PlanBody): PlanStore {
   const store = createStore<PlanState>(() => ({ sport, date, targetMinutes, blocks }));
 
-  function editBlocks(edit: (current: PlanBlock[]) => PlanBlock[]): void {
-    store.setState((state) => ({ blocks: edit(state.blocks) }));
+  function editBlocks(applyEdit: (current: PlanBlock[]) => PlanBlock[]): void {
+    store.setState((state) => ({ blocks: applyEdit(state.blocks) }));
   }
 
   function insertAt(current: PlanBlock[], block: PlanBlock, index: number): PlanBlock[] {

@@ -33,11 +33,11 @@ export interface PlaylistDownloadService extends UserScopedService {
   /** From 0 to 1, for each running download by playlist id. */
   progress: StoreApi<RecordsById<number>>;
   /** Fetches the missing files, and deletes those no longer needed. Resolves to false if stopped. */
-  download(playlist: Playlist): Promise<boolean>;
-  /** Keeps the finished clips, so that the next `download` continues. */
+  downloadPlaylist(playlist: Playlist): Promise<boolean>;
+  /** Keeps the finished clips, so that the next `downloadPlaylist` continues. */
   stopDownload(playlistId: string): void;
-  remove(playlistId: string): Promise<void>;
-  removeAll(): Promise<void>;
+  removeDownload(playlistId: string): Promise<void>;
+  removeAllDownloads(): Promise<void>;
 }
 
 interface PlaylistDownloadDependencies {
@@ -82,7 +82,7 @@ export function createPlaylistDownloadService({
     for (const clip of missingClips) {
       if (signal.aborted) return;
       const clipBytes = estimateDownloadBytes([clip]);
-      await mediaSources.download(getClipKeys(clip), {
+      await mediaSources.downloadFiles(getClipKeys(clip), {
         signal,
         onProgress(receivedBytes, expectedBytes) {
           const doneBytes = completedBytes + (clipBytes * receivedBytes) / expectedBytes;
@@ -102,7 +102,7 @@ export function createPlaylistDownloadService({
     void keepAwake.deactivate(`download:${playlistId}`);
   }
 
-  async function remove(playlistId: string): Promise<void> {
+  async function removeDownload(playlistId: string): Promise<void> {
     const keys = records.get(playlistId)?.keys ?? [];
     stopDownload(playlistId);
     await records.remove(playlistId);
@@ -110,12 +110,12 @@ export function createPlaylistDownloadService({
   }
 
   return {
-    remove,
+    removeDownload,
     records: records.state,
     progress,
     stopDownload,
 
-    async download(playlist) {
+    async downloadPlaylist(playlist) {
       const { id } = playlist;
       stopDownload(id);
       const controller = new AbortController();
@@ -142,18 +142,18 @@ export function createPlaylistDownloadService({
       }
     },
 
-    async removeAll() {
-      await Promise.all(records.list().map(({ id }) => remove(id)));
+    async removeAllDownloads() {
+      await Promise.all(records.list().map(({ id }) => removeDownload(id)));
       await removeUnusedFiles(Object.keys(mediaSources.downloads.getState()));
     },
 
-    async start(userId) {
+    async startService(userId) {
       await records.open(userId);
       const files = mediaSources.downloads.getState();
       const emptyRecords = records.list().filter(({ keys }) => !keys.some((key) => files[key]));
       for (const { id } of emptyRecords) await records.remove(id);
     },
-    stop() {
+    stopService() {
       [...controllers.keys()].forEach(stopDownload);
       records.close();
     },

@@ -69,15 +69,15 @@ export function createWatchedMarkService({
       void marks
         .put({ id: `${playlistId}:${clipId}`, playlistId, clipId })
         .catch(() => undefined)
-        .then(sync.run);
+        .then(sync.runSync);
     },
-    countUnsynced: () => marks.list().length,
-    async start(userId) {
+    countUnsyncedChanges: () => marks.list().length,
+    async startService(userId) {
       await marks.open(userId);
-      sync.start();
+      sync.startSync();
     },
-    stop() {
-      sync.stop();
+    stopService() {
+      sync.stopSync();
       marks.close();
     },
   };

@@ -102,14 +102,14 @@ export function createCachePersistence(
   let stopPersisting: (() => void) | undefined;
 
   return {
-    async start(userId) {
+    async startService(userId) {
       let isStopped = false;
       const persister = createAsyncStoragePersister({
         key: CACHE_FILE_NAME,
         serialize: (cache) => serializeCache(cache, isEvictable),
         storage: {
           getItem: fileStore.readText,
-          removeItem: fileStore.remove,
+          removeItem: fileStore.removeFile,
           // Writes are throttled, so one can fall due after sign-out deleted the file.
           setItem: async (key, text) => (isStopped ? undefined : fileStore.writeText(key, text)),
         },
@@ -135,10 +135,10 @@ export function createCachePersistence(
         unsubscribe();
       };
     },
-    stop() {
+    stopService() {
       stopPersisting?.();
       queryClient.clear();
     },
-    clear: () => fileStore.remove(CACHE_FILE_NAME),
+    deleteUserFiles: () => fileStore.removeFile(CACHE_FILE_NAME),
   };
 }

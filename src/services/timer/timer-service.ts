@@ -82,8 +82,8 @@ export function createTimerService(notifications: LocalNotifications): TimerServ
     void scheduleSignals();
   }
 
-  async function savePermission(answer: Promise<boolean>): Promise<void> {
-    const isGranted = await answer.catch(() => false);
+  async function savePermission(permissionRequest: Promise<boolean>): Promise<void> {
+    const isGranted = await permissionRequest.catch(() => false);
     const record = records.get(TIMER_RECORD_ID);
     if (record) saveRecord({ ...record, areNotificationsRefused: !isGranted });
   }
@@ -110,16 +110,16 @@ export function createTimerService(notifications: LocalNotifications): TimerServ
 
     refreshPermission: () => savePermission(notifications.hasPermission()),
 
-    async start(userId) {
+    async startService(userId) {
       await records.open(userId);
       void scheduleSignals();
     },
 
-    stop() {
+    stopService() {
       clearTimeout(hapticTimeout);
       records.close();
     },
 
-    clear: scheduleSignals,
+    deleteUserFiles: scheduleSignals,
   };
 }

@@ -92,7 +92,7 @@ export function createClipPlayback(initialTimeline: ClipTimeline): ClipPlayback 
     const isStalled = video?.track.getStatus() !== 'ready' || stalledMs > STALL_THRESHOLD_MS;
     const isVideoLoading = !video || (!freezeFrame && isStalled);
     const hasVoice = positionMs < timeline.voiceoverMs;
-    mixer.apply(video?.track, voice, {
+    mixer.applyMix(video?.track, voice, {
       videoRate: isPlaying && !freezeFrame && !isVoiceLoading() ? rate : 0,
       voiceRate: isPlaying && hasVoice && (!isVideoLoading || isVoiceLoading()) ? rate : 0,
       hasVoice,
@@ -118,12 +118,12 @@ export function createClipPlayback(initialTimeline: ClipTimeline): ClipPlayback 
     const segmentEndMs = segment.positionMs + segment.durationMs;
     let positionMs = Math.min(readClock(segment, video, stepMs), segmentEndMs);
 
-    const next = getSegmentAt(timeline, positionMs);
-    const isFreezing = next !== segment && next.freezeFrame !== null;
+    const nextSegment = getSegmentAt(timeline, positionMs);
+    const isFreezing = nextSegment !== segment && nextSegment.freezeFrame !== null;
     if (isFreezing) {
       // The video lags a little at every restart. The hold absorbs that, so the voice never skips.
       const voiceMs = mixer.getVoiceMs(voice, positionMs) ?? positionMs;
-      positionMs = clamp(voiceMs, positionMs, positionMs + next.durationMs / 2);
+      positionMs = clamp(voiceMs, positionMs, positionMs + nextSegment.durationMs / 2);
     }
 
     playedRanges = addPlayedRange(playedRanges, { startMs: previousMs, endMs: positionMs });

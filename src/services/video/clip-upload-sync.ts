@@ -38,7 +38,7 @@ export function createClipUploadSync(
     listRecords(writes)
       .filter((write) => write !== previousWrites[write.id] && !write.refusal)
       .flatMap(({ body }) => getAttachmentKeys(body))
-      .forEach((key) => uploads.resume(key));
+      .forEach((key) => uploads.resumeUpload(key));
   });
 
   uploads.records.subscribe((records, previousRecords) => {
@@ -46,12 +46,12 @@ export function createClipUploadSync(
       ({ id, status, isRegistered }) =>
         records[id]?.status !== status || records[id].isRegistered !== isRegistered,
     );
-    if (hasAdvanced) void drafts.sync();
+    if (hasAdvanced) void drafts.syncWrites();
   });
 
   return {
     // At start no editor is open, so a file that no stored edit names is no longer needed.
-    async start() {
+    async startService() {
       const edits = [drafts.drafts, drafts.writes].flatMap((store) =>
         listRecords(store.getState()),
       );
@@ -62,6 +62,6 @@ export function createClipUploadSync(
       // A file that cannot be deleted must not keep the app from opening.
       await uploads.deleteUnusedFiles(new Set(usedKeys)).catch(() => undefined);
     },
-    stop: () => undefined,
+    stopService: () => undefined,
   };
 }

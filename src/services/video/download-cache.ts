@@ -18,12 +18,12 @@ const EXTENSION_BY_CONTENT_TYPE: Partial<Record<string, string>> = {
 export interface DownloadCache extends UserScopedService {
   files: StoreApi<RecordsById<StoredFile>>;
   getUri(key: string): Promise<string | null>;
-  add(
+  addFile(
     key: string,
     source: Pick<MediaUrl, 'url' | 'contentType' | 'sizeBytes'>,
     options: DownloadOptions,
   ): Promise<void>;
-  remove(key: string): Promise<void>;
+  removeFile(key: string): Promise<void>;
 }
 
 function getDownloadDirectory(userId: string): string {
@@ -42,7 +42,7 @@ export function createDownloadCache(fileStore: MediaFileStore): DownloadCache {
       return file ? fileStore.getUri(`${directoryPath}/${file.name}`) : null;
     },
 
-    async add(key, { url, contentType, sizeBytes }, options) {
+    async addFile(key, { url, contentType, sizeBytes }, options) {
       const targetDirectoryPath = directoryPath;
       const name = `${key}.${EXTENSION_BY_CONTENT_TYPE[contentType] ?? 'mp4'}`;
       const path = `${targetDirectoryPath}/${name}`;
@@ -53,14 +53,14 @@ export function createDownloadCache(fileStore: MediaFileStore): DownloadCache {
       else await fileStore.deleteFile(path);
     },
 
-    async remove(key) {
+    async removeFile(key) {
       const file = files.getState()[key];
       if (!file) return;
       files.setState(({ [key]: _removed, ...remaining }) => remaining, true);
       await fileStore.deleteFile(`${directoryPath}/${file.name}`);
     },
 
-    async start(userId) {
+    async startService(userId) {
       directoryPath = getDownloadDirectory(userId);
       const storedFiles = await fileStore.listFiles(directoryPath);
       files.setState(
@@ -68,10 +68,10 @@ export function createDownloadCache(fileStore: MediaFileStore): DownloadCache {
         true,
       );
     },
-    stop() {
+    stopService() {
       directoryPath = null;
       files.setState({}, true);
     },
-    clear: (userId) => fileStore.deleteDirectory(getDownloadDirectory(userId)),
+    deleteUserFiles: (userId) => fileStore.deleteDirectory(getDownloadDirectory(userId)),
   };
 }

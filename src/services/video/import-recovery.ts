@@ -19,7 +19,7 @@ export function createImportRecovery(
 
   return {
     // Reading a large video takes time, and neither that nor a failure may keep the app from opening.
-    start: async () => void importPendingVideo().catch(() => undefined),
-    stop: () => undefined,
+    startService: async () => void importPendingVideo().catch(() => undefined),
+    stopService: () => undefined,
   };
 }

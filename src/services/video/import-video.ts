@@ -40,7 +40,7 @@ export async function importVideo(
     .createThumbnail(uri, (durationMs ?? 0) * THUMBNAIL_POSITION)
     .then((thumbnailUri) => uploads.addFile('thumbnail', thumbnailUri))
     .catch(() => null);
-  if (thumbnailKey && !refusalCode) uploads.resume(thumbnailKey);
+  if (thumbnailKey && !refusalCode) uploads.resumeUpload(thumbnailKey);
 
   return uploads.addFile('video', uri, {
     thumbnailKey,

@@ -28,7 +28,7 @@ export interface MediaSourceService extends UserScopedService {
   /** The total size of `keys`, including those that are already downloaded. */
   getTotalBytes(keys: string[]): Promise<number>;
   /** Files that were complete before a failure or an abort stay, so a repeat continues. */
-  download(keys: string[], request?: DownloadRequest): Promise<void>;
+  downloadFiles(keys: string[], request?: DownloadRequest): Promise<void>;
   removeDownloads(keys: string[]): Promise<void>;
 }
 
@@ -49,15 +49,15 @@ export function createMediaSourceService({
   const signedUrls = new Map<string, { mediaUrl: MediaUrl; receivedAt: number }>();
 
   async function getMediaUrl(key: string): Promise<MediaUrl> {
-    const signed = signedUrls.get(key);
-    if (signed && Date.now() - signed.receivedAt < URL_REUSE_MS) return signed.mediaUrl;
+    const signedUrl = signedUrls.get(key);
+    if (signedUrl && Date.now() - signedUrl.receivedAt < URL_REUSE_MS) return signedUrl.mediaUrl;
     try {
       const response = await unwrap(api.GET('/media/{key}', { params: { path: { key } } }));
       const mediaUrl = { ...response, url: apiBaseUrl + response.url };
       signedUrls.set(key, { mediaUrl, receivedAt: Date.now() });
       return mediaUrl;
     } catch (error) {
-      if (isUnavailableError(error)) await cache.remove(key);
+      if (isUnavailableError(error)) await cache.removeFile(key);
       throw error;
     }
   }
@@ -91,7 +91,7 @@ export function createMediaSourceService({
     downloads: cache.files,
     getTotalBytes,
     invalidateUrl: (key) => void signedUrls.delete(key),
-    removeDownloads: async (keys) => void (await Promise.all(keys.map(cache.remove))),
+    removeDownloads: async (keys) => void (await Promise.all(keys.map(cache.removeFile))),
 
     async getUri(key) {
       const localUri = (await uploads.getLocalUri(key)) ?? (await cache.getUri(key));
@@ -100,7 +100,7 @@ export function createMediaSourceService({
       return localUri;
     },
 
-    async download(keys, { signal, onProgress } = {}) {
+    async downloadFiles(keys, { signal, onProgress } = {}) {
       const totalBytes = await getTotalBytes(keys);
       let completedBytes = 0;
       for (const key of new Set(keys)) {
@@ -108,7 +108,7 @@ export function createMediaSourceService({
           const reportProgress = (bytes: number): void =>
             onProgress?.(completedBytes + bytes, totalBytes);
           await cache
-            .add(key, await getMediaUrl(key), { signal, onProgress: reportProgress })
+            .addFile(key, await getMediaUrl(key), { signal, onProgress: reportProgress })
             .catch((error: unknown) => {
               throw signal?.aborted
                 ? error
@@ -120,18 +120,18 @@ export function createMediaSourceService({
       }
     },
 
-    async start(userId) {
-      await cache.start(userId);
-      accessCheck.start();
+    async startService(userId) {
+      await cache.startService(userId);
+      accessCheck.startSync();
     },
-    stop() {
-      accessCheck.stop();
-      cache.stop();
+    stopService() {
+      accessCheck.stopSync();
+      cache.stopService();
       signedUrls.clear();
     },
-    async clear(userId) {
+    async deleteUserFiles(userId) {
       await Promise.all([
-        cache.clear?.(userId),
+        cache.deleteUserFiles?.(userId),
         adapters.videoThumbnails.clearCache(),
         adapters.mediaFileStore.deleteTemporaryFiles(),
       ]);

@@ -28,7 +28,7 @@ interface Mix {
 
 export interface TrackMixer {
   /** Brings both tracks to `mix`. Safe to call on every tick. */
-  apply(video: VideoTrack | undefined, voice: VoiceInput | null, mix: Mix): void;
+  applyMix(video: VideoTrack | undefined, voice: VoiceInput | null, mix: Mix): void;
   /** The time of a playing voice that is in sync with `positionMs`, otherwise null. */
   getVoiceMs(voice: VoiceInput | null, positionMs: number): number | null;
 }
@@ -50,7 +50,7 @@ export function createTrackMixer(): TrackMixer {
   }
 
   return {
-    apply(video, voice, { videoRate, voiceRate, hasVoice, positionMs }) {
+    applyMix(video, voice, { videoRate, voiceRate, hasVoice, positionMs }) {
       if (video) {
         const volume = hasVoice && voice ? voice.gameVolume : 1;
         if (volume !== volumes.get(video)) video.setVolume(volume);

@@ -25,9 +25,9 @@ export interface UploadQueue
    * `failureCode` is only stored. Rejects with StorageWriteError.
    */
   addFile(kind: LocalUpload['kind'], uri: string, details?: FileDetails): Promise<string>;
-  pause(id: string): void;
+  pauseUpload(id: string): void;
   /** Also retries a failed upload. */
-  resume(id: string): void;
+  resumeUpload(id: string): void;
   allowCellular(id: string): void;
   /** Deletes a video from the phone and, as soon as there is a connection, from the server. */
   deleteVideo(id: string): Promise<void>;
@@ -84,10 +84,10 @@ export function createUploadQueue({ api, queryClient, adapters }: QueueDependenc
     records: uploads.state,
     connection: runner.connection,
     activities: runner.activities,
-    pause: (id) => updateUpload(id, { status: 'paused' }),
+    pauseUpload: (id) => updateUpload(id, { status: 'paused' }),
     allowCellular: (id) => updateUpload(id, { allowsCellular: true }),
 
-    resume(id) {
+    resumeUpload(id) {
       const upload = uploads.get(id);
       const changes = { status: 'queued', failureCode: null } as const;
       if (upload?.thumbnailKey && !upload.isRegistered) updateUpload(upload.thumbnailKey, changes);
@@ -148,18 +148,18 @@ export function createUploadQueue({ api, queryClient, adapters }: QueueDependenc
       }
     },
 
-    async start(userId) {
+    async startService(userId) {
       directoryPath = getUploadDirectory(userId);
       await uploads.open(userId);
-      stopRunner = runner.start();
+      stopRunner = runner.startRunner();
     },
-    stop() {
+    stopService() {
       stopRunner?.();
       uploads.close();
     },
-    countUnsynced: () =>
+    countUnsyncedChanges: () =>
       uploads.list().filter((upload) => isUnfinishedVideo(upload) && upload.status !== 'cancelled')
         .length,
-    clear: (userId) => fileStore.deleteDirectory(getUploadDirectory(userId)),
+    deleteUserFiles: (userId) => fileStore.deleteDirectory(getUploadDirectory(userId)),
   };
 }

@@ -21,7 +21,7 @@ export interface UploadRunner {
   connection: StoreApi<Connection>;
   activities: StoreApi<RecordsById<UploadActivity>>;
   /** Returns the function that aborts every step and stops the runner. */
-  start(): () => void;
+  startRunner(): () => void;
 }
 
 interface RunningStep {
@@ -42,38 +42,39 @@ export function createUploadRunner(
   const activities = createStore<RecordsById<UploadActivity>>(() => ({}));
   const runningSteps = new Map<string, RunningStep>();
 
-  async function runStep(id: string, running: RunningStep): Promise<void> {
-    const { step } = running;
-    const { signal } = running.controller;
+  async function runStep(id: string, runningStep: RunningStep): Promise<void> {
+    const { step } = runningStep;
+    const { signal } = runningStep.controller;
 
-    function update(changes: Partial<LocalUpload>): void {
-      const current = uploads.get(id);
+    function updateUpload(changes: Partial<LocalUpload>): void {
+      const currentUpload = uploads.get(id);
       // When the phone's storage is full, the upload continues from the record in memory.
-      if (current && !signal.aborted)
-        uploads.put({ ...current, ...changes }).catch(() => undefined);
+      if (currentUpload && !signal.aborted)
+        uploads.put({ ...currentUpload, ...changes }).catch(() => undefined);
     }
     function reportRate(bytesPerSecond: number): void {
-      running.retryCount = 0;
+      runningStep.retryCount = 0;
       if (!signal.aborted) activities.setState({ [id]: { step, bytesPerSecond } });
     }
     function repeatStep(delayMs: number): void {
-      if (!signal.aborted) running.timer = setTimeout(() => void runStep(id, running), delayMs);
+      if (!signal.aborted)
+        runningStep.timer = setTimeout(() => void runStep(id, runningStep), delayMs);
     }
 
     const upload = uploads.get(id);
     if (!upload) return;
     try {
-      await steps[step](upload, { signal, update, reportRate });
-      running.retryCount = 0;
+      await steps[step](upload, { signal, updateUpload, reportRate });
+      runningStep.retryCount = 0;
       repeatStep(POLL_INTERVAL_MS);
     } catch (error) {
       if (signal.aborted) return;
       const code = error instanceof ApiError ? error.code : 'local_file_unreadable';
       if (!isTransientError(error) && step !== 'delete')
-        return update({ status: 'failed', failureCode: code });
+        return updateUpload({ status: 'failed', failureCode: code });
       activities.setState({ [id]: { step, retryCode: code } });
-      repeatStep(getRetryDelayMs(BACKOFF, running.retryCount));
-      running.retryCount += 1;
+      repeatStep(getRetryDelayMs(BACKOFF, runningStep.retryCount));
+      runningStep.retryCount += 1;
     }
   }
 
@@ -86,15 +87,15 @@ export function createUploadRunner(
 
   function applyPlan(): void {
     const plan = planUploadSteps(uploads.list(), connection.getState());
-    runningSteps.forEach((running, id) => {
-      if (plan.get(id) !== running.step) abortStep(running, id);
+    runningSteps.forEach((runningStep, id) => {
+      if (plan.get(id) !== runningStep.step) abortStep(runningStep, id);
     });
     plan.forEach((step, id) => {
       if (runningSteps.has(id)) return;
-      const running = { step, controller: new AbortController(), retryCount: 0 };
-      runningSteps.set(id, running);
+      const runningStep = { step, controller: new AbortController(), retryCount: 0 };
+      runningSteps.set(id, runningStep);
       activities.setState({ [id]: { step } });
-      void runStep(id, running);
+      void runStep(id, runningStep);
     });
   }
 
@@ -105,7 +106,7 @@ export function createUploadRunner(
     applyPlan();
   }
 
-  function start(): () => void {
+  function startRunner(): () => void {
     const unsubscribers = [
       networkType.subscribe((isCellular) => connection.setState({ isCellular })),
       onlineManager.subscribe((isOnline) => connection.setState({ isOnline })),
@@ -120,5 +121,5 @@ export function createUploadRunner(
     };
   }
 
-  return { connection, activities, start };
+  return { connection, activities, startRunner };
 }

@@ -20,7 +20,7 @@ const CHUNK_BYTES = 2 * 1024 ** 2;
 interface StepContext {
   signal: AbortSignal;
   /** Changes the upload's record. Does nothing once `signal` has aborted. */
-  update(changes: Partial<LocalUpload>): void;
+  updateUpload(changes: Partial<LocalUpload>): void;
   reportRate(bytesPerSecond: number): void;
 }
 
@@ -55,7 +55,7 @@ export function createUploadSteps({
   }
 
   return {
-    async register(upload, { signal, update }) {
+    async register(upload, { signal, updateUpload }) {
       const thumbnail = upload.thumbnailKey ? uploads.get(upload.thumbnailKey) : undefined;
       await registerUpload(
         api,
@@ -63,29 +63,29 @@ export function createUploadSteps({
         thumbnail?.status === 'ready' ? thumbnail.id : null,
         signal,
       );
-      update({ isRegistered: true });
+      updateUpload({ isRegistered: true });
       invalidateVideos(queryClient);
     },
 
-    async transfer(upload, { signal, update, reportRate }) {
+    async transfer(upload, { signal, updateUpload, reportRate }) {
       await registerUpload(api, upload, null, signal);
       let offset = await fetchUploadOffset(api, upload.id, signal);
       let bytesPerSecond: number | undefined;
       while (offset < upload.sizeBytes && !signal.aborted) {
-        update({ uploadedBytes: offset });
+        updateUpload({ uploadedBytes: offset });
         const startedAt = Date.now();
         const chunk = await readChunk(upload, offset);
         offset = await sendChunk(api, upload, offset, chunk, signal);
         bytesPerSecond = updateTransferRate(bytesPerSecond, chunk.length, Date.now() - startedAt);
         reportRate(bytesPerSecond);
       }
-      update({ uploadedBytes: offset, status: 'processing' });
+      updateUpload({ uploadedBytes: offset, status: 'processing' });
     },
 
-    async awaitProbe({ id, kind }, { signal, update }) {
+    async awaitProbe({ id, kind }, { signal, updateUpload }) {
       const { status, failureCode, durationMs } = await fetchUpload(api, id, signal);
       if (status === 'processing') return;
-      update({ status: status === 'uploading' ? 'queued' : status, failureCode, durationMs });
+      updateUpload({ status: status === 'uploading' ? 'queued' : status, failureCode, durationMs });
       if (kind === 'video') invalidateVideos(queryClient);
     },
 

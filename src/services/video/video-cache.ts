@@ -22,7 +22,7 @@ export function replaceCachedVideo(
 ): void {
   queryClient.setQueryData<Pages<SourceVideo>>(videoKeys.list, (list) =>
     mapPages(list, (videos) =>
-      videos.flatMap((cached) => (cached.id === id ? (video ?? []) : cached)),
+      videos.flatMap((cachedVideo) => (cachedVideo.id === id ? (video ?? []) : cachedVideo)),
     ),
   );
   invalidateVideos(queryClient);

@@ -6,7 +6,11 @@ import { renderScreen } from '../../support/render-screen';
 
 test('warns of unsynced work before signing out', async () => {
   const { services } = await renderScreen(<SignOutButton />);
-  services.session.register({ start: async () => {}, stop: () => {}, countUnsynced: () => 2 });
+  services.session.registerServices({
+    startService: async () => {},
+    stopService: () => {},
+    countUnsyncedChanges: () => 2,
+  });
 
   await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Sign out' })));
 

@@ -38,8 +38,8 @@ async function renderEditor(shapes: Shape[], title = 'Rondo') {
     isNew: false,
     hasDraft: false,
     query: { data: body, error: null, fetchStatus: 'idle', refetch: jest.fn() } as const,
-    update: jest.fn(),
-    save: jest.fn(async () => true),
+    updateBody: jest.fn(),
+    saveBody: jest.fn(async () => true),
     discardDraft: jest.fn(async () => {}),
   };
   const onClose = jest.fn();
@@ -55,7 +55,7 @@ async function renderEditor(shapes: Shape[], title = 'Rondo') {
   );
   for (const testId of ['board-stage', 'board-canvas'])
     fireEvent(screen.getByTestId(testId), 'layout', { nativeEvent: { layout: CANVAS_SIZE } });
-  const getShapes = (): Shape[] => itemEditor.update.mock.lastCall[0].frames[0].shapes;
+  const getShapes = (): Shape[] => itemEditor.updateBody.mock.lastCall[0].frames[0].shapes;
   return { itemEditor, onClose, getShapes };
 }
 
@@ -128,7 +128,9 @@ test('a drag in the first frame also moves the marker in the second', async () =
   await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Next frame' })));
   await act(async () => fireEvent.press(screen.getByLabelText(/^Frame 1/)));
   beginDragFromCenter().liftFinger();
-  expect(itemEditor.update.mock.lastCall[0].frames[1].shapes).toEqual([{ ...striker, y: 0.75 }]);
+  expect(itemEditor.updateBody.mock.lastCall[0].frames[1].shapes).toEqual([
+    { ...striker, y: 0.75 },
+  ]);
 });
 
 test('a second finger cancels a stroke', async () => {
@@ -190,7 +192,7 @@ test('saving without a title asks for one', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Save' }));
   fireEvent.press(screen.getByRole('button', { name: 'Save drill' }));
   expect(await screen.findByText('Give it a title')).toBeOnTheScreen();
-  expect(itemEditor.save).not.toHaveBeenCalled();
+  expect(itemEditor.saveBody).not.toHaveBeenCalled();
 });
 
 test('details reach the draft as they are typed', async () => {
@@ -198,7 +200,7 @@ test('details reach the draft as they are typed', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Edit details' }));
   fireEvent.changeText(screen.getByLabelText('Tags'), 'warm-up, passing');
   await waitFor(() =>
-    expect(itemEditor.update.mock.lastCall[0].tags).toEqual(['warm-up', 'passing']),
+    expect(itemEditor.updateBody.mock.lastCall[0].tags).toEqual(['warm-up', 'passing']),
   );
 });
 

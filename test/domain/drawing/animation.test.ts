@@ -223,10 +223,10 @@ describe('frame interpolation', () => {
           [[buildPlayer('a', start.x, start.y)], [buildPlayer('a', end.x, end.y)]],
           'a',
         );
-        const longestDetour = Math.max(
+        const maxPathLength = Math.max(
           ...path.map((point) => getDistance(from, point) + getDistance(point, to)),
         );
-        expect(longestDetour).toBeCloseTo(getDistance(from, to));
+        expect(maxPathLength).toBeCloseTo(getDistance(from, to));
       }),
       PROPERTY_OPTIONS,
     );

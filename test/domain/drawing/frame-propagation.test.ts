@@ -23,8 +23,8 @@ const cone = buildShape('cone', 0.9, 0.9);
 /** The shapes of every frame after the first one is replaced by `editedShapes`. */
 function editFirstFrame(frameShapes: Shape[][], editedShapes: Shape[]) {
   const frames = frameShapes.map((shapes) => ({ shapes }));
-  const edited = [{ shapes: editedShapes }, ...frames.slice(1)];
-  return propagateEdit(frames, edited, 0, SQUARE_CANVAS).map(({ shapes }) => shapes);
+  const editedFrames = [{ shapes: editedShapes }, ...frames.slice(1)];
+  return propagateEdit(frames, editedFrames, 0, SQUARE_CANVAS).map(({ shapes }) => shapes);
 }
 
 function buildFrames(shapes: Shape[]) {
@@ -47,8 +47,10 @@ test('an arrow in a later frame stays attached to its player', () => {
 });
 
 test('a marker that was moved manually in a later frame stays', () => {
-  const placed = buildPlayer('a', 0.5, 0.9);
-  expect(editFirstFrame([[player, run], [placed]], [player, longerRun])[1]).toEqual([placed]);
+  const movedPlayer = buildPlayer('a', 0.5, 0.9);
+  expect(editFirstFrame([[player, run], [movedPlayer]], [player, longerRun])[1]).toEqual([
+    movedPlayer,
+  ]);
 });
 
 test('a moved player keeps their ball', () => {
@@ -81,12 +83,12 @@ test('a deleted shape is deleted from later frames', () => {
 test('moving any shape leaves frames that the server accepts', () => {
   fc.assert(
     fc.property(framesArbitrary, pointArbitrary, (frames, point) => {
-      const edited = frames[0].shapes.map((shape, index) =>
+      const editedFrames = frames[0].shapes.map((shape, index) =>
         index === 0 ? { ...shape, ...point } : shape,
       );
       for (const shapes of editFirstFrame(
         frames.map((frame) => frame.shapes),
-        edited,
+        editedFrames,
       )) {
         const points = shapes.flatMap((shape) => [shape, ...(shape.points ?? [])]);
         expect(points.filter(({ x, y }) => !(x >= 0 && x <= 1 && y >= 0 && y <= 1))).toEqual([]);

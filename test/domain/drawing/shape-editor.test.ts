@@ -24,9 +24,9 @@ function applyActions(frames: Frame[], ...actions: ShapeEditorAction<{ frames: F
   );
 }
 
-function buildPenStrokes(count: number): Shape[] {
+function buildPenStrokes(strokeCount: number): Shape[] {
   const points = Array.from({ length: LIMITS.pathPointMaxCount }, () => ({ x: 0.1234, y: 0.5678 }));
-  return Array.from({ length: count }, (_, index) =>
+  return Array.from({ length: strokeCount }, (_, index) =>
     buildShape('pen', 0, 0, { id: `pen-${index}`, points }),
   );
 }

@@ -2,8 +2,8 @@ import { appendClip, createPlaylistBody } from '@/domain/playlists/playlist-body
 
 import { buildPlaylistBody } from '../../support/builders';
 
-function createIds(count) {
-  return Array.from({ length: count }, (_, index) => `clip-${index}`);
+function createIds(idCount) {
+  return Array.from({ length: idCount }, (_, index) => `clip-${index}`);
 }
 
 test('starts a playlist with at most 100 clips', () => {

@@ -57,10 +57,10 @@ const lateArbitrary = stateArbitrary.filter(({ timer, nowMs }) => canFinishOnTim
 
 function checkStates(
   arbitrary: typeof stateArbitrary,
-  check: (timer: PracticeTimer, nowMs: number, delayMs: number) => void,
+  checkProperty: (timer: PracticeTimer, nowMs: number, delayMs: number) => void,
 ) {
   const property = fc.property(arbitrary, delayArbitrary, ({ timer, nowMs }, delayMs) =>
-    check(timer, nowMs, delayMs),
+    checkProperty(timer, nowMs, delayMs),
   );
   fc.assert(property, OPTIONS);
 }
@@ -75,23 +75,23 @@ describe('in any state', () => {
 
   test('a stored and restored timer has the same position', () =>
     checkStates(stateArbitrary, (timer, nowMs) => {
-      const restored = practiceTimerSchema.parse(JSON.parse(JSON.stringify(timer)));
-      expect(getPosition(restored, nowMs)).toEqual(getPosition(timer, nowMs));
+      const restoredTimer = practiceTimerSchema.parse(JSON.parse(JSON.stringify(timer)));
+      expect(getPosition(restoredTimer, nowMs)).toEqual(getPosition(timer, nowMs));
     }));
 
   test('a running timer loses exactly the time that passes', () =>
     checkStates(stateArbitrary, (timer, nowMs, delayMs) => {
-      const running = applyTimerAction(timer, 'resume', nowMs);
-      expect(getPosition(running, nowMs + delayMs).totalRemainingMs).toBe(
+      const runningTimer = applyTimerAction(timer, 'resume', nowMs);
+      expect(getPosition(runningTimer, nowMs + delayMs).totalRemainingMs).toBe(
         Math.max(0, getPosition(timer, nowMs).totalRemainingMs - delayMs),
       );
     }));
 
   test('a pause of any length keeps the position', () =>
     checkStates(stateArbitrary, (timer, nowMs, delayMs) => {
-      const paused = applyTimerAction(timer, 'pause', nowMs);
-      const resumed = applyTimerAction(paused, 'resume', nowMs + delayMs);
-      expect(getPosition(resumed, nowMs + delayMs)).toEqual(getPosition(timer, nowMs));
+      const pausedTimer = applyTimerAction(timer, 'pause', nowMs);
+      const resumedTimer = applyTimerAction(pausedTimer, 'resume', nowMs + delayMs);
+      expect(getPosition(resumedTimer, nowMs + delayMs)).toEqual(getPosition(timer, nowMs));
     }));
 
   test('skip starts the next block at its full length', () =>
@@ -105,31 +105,31 @@ describe('in any state', () => {
 
   test('extend adds two minutes to the current block and to the finish', () =>
     checkStates(unfinishedArbitrary, (timer, nowMs) => {
-      const extended = applyTimerAction(timer, 'extend', nowMs);
-      expect(getPosition(extended, nowMs).blockRemainingMs).toBe(
+      const extendedTimer = applyTimerAction(timer, 'extend', nowMs);
+      expect(getPosition(extendedTimer, nowMs).blockRemainingMs).toBe(
         getPosition(timer, nowMs).blockRemainingMs + 2 * MINUTE_MS,
       );
-      expect(getProjectedFinishMs(extended, nowMs)).toBe(
+      expect(getProjectedFinishMs(extendedTimer, nowMs)).toBe(
         getProjectedFinishMs(timer, nowMs) + 2 * MINUTE_MS,
       );
     }));
 
   test('each block end is the instant at which the timer leaves that block', () =>
     checkStates(unfinishedArbitrary, (timer, nowMs) => {
-      const running = applyTimerAction(timer, 'resume', nowMs);
-      const ends = listBlockEnds(running, nowMs);
-      expect(ends.at(-1)?.endsAtMs).toBe(getProjectedFinishMs(running, nowMs));
-      expect(ends.map(({ endsAtMs }) => getPosition(running, endsAtMs - 1).block?.id)).toEqual(
-        ends.map(({ block }) => block.id),
-      );
+      const runningTimer = applyTimerAction(timer, 'resume', nowMs);
+      const blockEnds = listBlockEnds(runningTimer, nowMs);
+      expect(blockEnds.at(-1)?.endsAtMs).toBe(getProjectedFinishMs(runningTimer, nowMs));
+      expect(
+        blockEnds.map(({ endsAtMs }) => getPosition(runningTimer, endsAtMs - 1).block?.id),
+      ).toEqual(blockEnds.map(({ block }) => block.id));
     }));
 });
 
 describe('finishing on time', () => {
   test('ends exactly at the deadline', () =>
     checkStates(lateArbitrary, (timer, nowMs) => {
-      const shortened = applyTimerAction(timer, 'finishOnTime', nowMs);
-      expect(getProjectedFinishMs(shortened, nowMs)).toBe(timer.deadlineMs);
+      const shortenedTimer = applyTimerAction(timer, 'finishOnTime', nowMs);
+      expect(getProjectedFinishMs(shortenedTimer, nowMs)).toBe(timer.deadlineMs);
     }));
 
   test('shortens the later blocks by one ratio', () =>
@@ -164,7 +164,7 @@ test.each([
   ['goes to the previous block from the first seconds of one', 10 * MINUTE_MS + 2_000, 0],
   ['stays in the first block', 1_000, 0],
   ['reopens the last block of a finished practice', 99 * MINUTE_MS, 1],
-])('back %s', (_behaviour, elapsedMs, blockIndex) => {
+])('back %s', (_description, elapsedMs, blockIndex) => {
   const nowMs = START_MS + elapsedMs;
   const timer = applyTimerAction(startTimerWithBlocks([10, 10]), 'back', nowMs);
   expect(getPosition(timer, nowMs)).toMatchObject({ blockIndex, blockRemainingMs: 10 * MINUTE_MS });

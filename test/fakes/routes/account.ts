@@ -7,7 +7,7 @@ import {
   type FakeRequest,
   type FakeRoutes,
   type FakeState,
-  respond,
+  createResponse,
   respondWithProblem,
 } from '../route';
 
@@ -32,7 +32,7 @@ export const accountRoutes: FakeRoutes = {
     const challengeId = randomUUID();
     state.emailsByChallengeId.set(challengeId, body.email);
     const mode = state.users.some(({ email }) => email === body.email) ? 'login' : 'register';
-    return respond(200, { mode, challengeId, options: { challenge: challengeId } });
+    return createResponse(200, { mode, challengeId, options: { challenge: challengeId } });
   },
 
   'POST /auth/passkey/register'({ state, body }: FakeRequest<Registration>) {
@@ -40,22 +40,22 @@ export const accountRoutes: FakeRoutes = {
     if (!email) return respondWithProblem(400, 'challenge_invalid');
     const user = buildUser({ email, displayName: body.displayName, role: body.role });
     state.users.push(user);
-    return respond(201, createSession(state, user));
+    return createResponse(201, createSession(state, user));
   },
 
   'POST /auth/passkey/login'({ state, body }: FakeRequest<{ challengeId: string }>) {
     const email = consumeChallenge(state, body.challengeId);
     const user = state.users.find((candidate) => candidate.email === email);
     if (!user) return respondWithProblem(400, 'challenge_invalid');
-    return respond(200, createSession(state, user));
+    return createResponse(200, createSession(state, user));
   },
 
   'DELETE /auth/session'({ state, headers }) {
     state.userIdsByToken.delete(headers.get('Authorization')!.replace('Bearer ', ''));
-    return respond(204);
+    return createResponse(204);
   },
 
-  'GET /me': ({ user }) => respond(200, user),
+  'GET /me': ({ user }) => createResponse(200, user),
 
-  'PATCH /me': ({ user, body }) => respond(200, Object.assign(user, body)),
+  'PATCH /me': ({ user, body }) => createResponse(200, Object.assign(user, body)),
 };

@@ -6,19 +6,19 @@ import {
   type FakeRequest,
   type FakeResponse,
   type FakeRoutes,
-  respond,
+  createResponse,
   respondWithList,
   respondWithProblem,
 } from '../route';
 import { createMemberHandler } from './teams';
 
 function createEventHandler<Body>(
-  handle: (request: FakeRequest<Body>, event: CalendarEvent) => FakeResponse,
+  handleRequest: (request: FakeRequest<Body>, event: CalendarEvent) => FakeResponse,
 ): FakeHandler {
   return (request) => {
     const event = request.state.events.find(({ id }) => id === request.params.id);
     return event
-      ? handle(request as FakeRequest<Body>, event)
+      ? handleRequest(request as FakeRequest<Body>, event)
       : respondWithProblem(404, 'not_found');
   };
 }
@@ -41,17 +41,17 @@ export const calendarRoutes: FakeRoutes = {
       teamId: team.id,
     });
     state.events.push(event);
-    return respond(201, event);
+    return createResponse(201, event);
   }),
 
-  'GET /events/{id}': createEventHandler((_request, event) => respond(200, event)),
+  'GET /events/{id}': createEventHandler((_request, event) => createResponse(200, event)),
 
   'PUT /events/{id}': createEventHandler<EventBody>(({ body }, event) =>
-    respond(200, Object.assign(event, body, buildEventTimes(body.startsAt, body.endsAt))),
+    createResponse(200, Object.assign(event, body, buildEventTimes(body.startsAt, body.endsAt))),
   ),
 
   'PUT /events/{id}/rsvp': createEventHandler<{ status: RsvpStatus }>(({ body }, event) => {
     event.rsvpStatus = body.status;
-    return respond(204);
+    return createResponse(204);
   }),
 };

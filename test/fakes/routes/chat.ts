@@ -1,6 +1,6 @@
 import type { MessagePage, NotificationSettings } from '@/contracts/api.gen';
 
-import { type FakeRequest, type FakeRoutes, respond } from '../route';
+import { type FakeRequest, type FakeRoutes, createResponse } from '../route';
 import { createMemberHandler } from './teams';
 
 export const chatRoutes: FakeRoutes = {
@@ -12,7 +12,7 @@ export const chatRoutes: FakeRoutes = {
     const matches = query.has('after')
       ? messages.slice(Number(query.get('after')))
       : messages.slice(0, Number(query.get('before') ?? Infinity) - 1);
-    return respond<MessagePage>(200, {
+    return createResponse<MessagePage>(200, {
       data: query.has('after') ? matches.slice(0, limit) : matches.slice(-limit),
       nextCursor: matches.length > limit ? 'next-page' : null,
       deletedIds: query.has('after') ? deletedIds.slice(Number(query.get('afterDeletion'))) : [],
@@ -26,22 +26,22 @@ export const chatRoutes: FakeRoutes = {
   'PUT /teams/{id}/read-cursor': createMemberHandler<{ sequenceNumber: number }>(
     ({ state, user, body }, team) => {
       state.chat.readCursors.set(`${team.id}/${user.id}`, body.sequenceNumber);
-      return respond(204);
+      return createResponse(204);
     },
   ),
 
   'DELETE /messages/{id}'({ state, params }: FakeRequest<unknown>) {
     state.chat.deleteMessage(params.id);
-    return respond(204);
+    return createResponse(204);
   },
 
-  'PUT /me/push-token': () => respond(204),
+  'PUT /me/push-token': () => createResponse(204),
 
   'GET /teams/{id}/notification-settings': createMemberHandler(() =>
-    respond<NotificationSettings>(200, { isMuted: false }),
+    createResponse<NotificationSettings>(200, { isMuted: false }),
   ),
 
   'PUT /teams/{id}/notification-settings': createMemberHandler<NotificationSettings>(({ body }) =>
-    respond(200, body),
+    createResponse(200, body),
   ),
 };

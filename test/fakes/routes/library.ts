@@ -12,7 +12,7 @@ import {
   type FakeRequest,
   type FakeResponse,
   type FakeRoutes,
-  respond,
+  createResponse,
   respondWithList,
   respondWithProblem,
 } from '../route';
@@ -23,7 +23,7 @@ type AnyRequest = FakeRequest<unknown>;
 function handleItemRequest(
   { state, user, params }: AnyRequest,
   level: 'read' | 'edit' | 'own',
-  handle: (item: Item) => FakeResponse,
+  handleRequest: (item: Item) => FakeResponse,
   itemId = params.id,
 ) {
   if (state.deletedItemIds.has(itemId)) return respondWithProblem(410, 'item_deleted');
@@ -36,7 +36,7 @@ function handleItemRequest(
     own: item.ownerId === user.id,
   };
   return isAllowed[level]
-    ? handle(presentItem(state, item, user))
+    ? handleRequest(presentItem(state, item, user))
     : respondWithProblem(403, 'forbidden');
 }
 
@@ -69,13 +69,13 @@ function saveItem(request: FakeRequest<ItemBody>) {
   const storeBody = () => presentItem(state, storeItem(state, user, body, params.id), user);
   if (!state.items.has(params.id) && !state.deletedItemIds.has(params.id)) {
     return user.role === 'coach'
-      ? respond(201, storeBody())
+      ? createResponse(201, storeBody())
       : respondWithProblem(403, 'coach_account_required');
   }
   return handleItemRequest(request, 'edit', (previous) => {
     const revision = buildRevision(previous, state.lastEditors.get(previous.id)!, user);
     const isStale = body.baseUpdatedAt && body.baseUpdatedAt !== previous.updatedAt;
-    return respond(200, { ...storeBody(), overwrittenEdit: isStale ? revision : undefined });
+    return createResponse(200, { ...storeBody(), overwrittenEdit: isStale ? revision : undefined });
   });
 }
 
@@ -113,7 +113,7 @@ export const libraryRoutes: FakeRoutes = {
     for (const item of state.items.values()) {
       if (item.ownerId === user.id) counts[`${getCategory(item)}s`] += 1;
     }
-    return respond(200, counts);
+    return createResponse(200, counts);
   },
 
   'GET /items/tags'({ state, user }) {
@@ -139,7 +139,8 @@ export const libraryRoutes: FakeRoutes = {
     ),
   ),
 
-  'GET /items/{id}': (request) => handleItemRequest(request, 'read', (item) => respond(200, item)),
+  'GET /items/{id}': (request) =>
+    handleItemRequest(request, 'read', (item) => createResponse(200, item)),
 
   'PUT /items/{id}': saveItem,
 
@@ -147,17 +148,22 @@ export const libraryRoutes: FakeRoutes = {
     handleItemRequest(request, 'own', ({ id }) => {
       request.state.items.delete(id);
       request.state.deletedItemIds.add(id);
-      return respond(204);
+      return createResponse(204);
     }),
 
   'POST /items/{id}/duplicate': (request) =>
     handleItemRequest(request, 'edit', (item) => {
       const { state, user } = request;
-      return respond(201, presentItem(state, storeItem(state, user, toItemBody(item)), user));
+      return createResponse(
+        201,
+        presentItem(state, storeItem(state, user, toItemBody(item)), user),
+      );
     }),
 
   'GET /items/{id}/sharing': (request) =>
-    handleItemRequest(request, 'edit', (item) => respond(200, describeSharing(request, item))),
+    handleItemRequest(request, 'edit', (item) =>
+      createResponse(200, describeSharing(request, item)),
+    ),
 
   'POST /shares'(
     request: FakeRequest<{ itemId: string; teamId: string; audience: 'staff' | 'team' }>,
@@ -165,7 +171,7 @@ export const libraryRoutes: FakeRoutes = {
     const { state, user, body } = request;
     const shareItem = (item: Item) =>
       ['owner', 'staff'].includes(findRole(state, body.teamId, user.id) ?? '')
-        ? respond(201, storeShare(state, item, body.teamId, body.audience))
+        ? createResponse(201, storeShare(state, item, body.teamId, body.audience))
         : respondWithProblem(403, 'team_coach_required');
     return handleItemRequest(request, 'edit', shareItem, body.itemId);
   },
@@ -174,6 +180,6 @@ export const libraryRoutes: FakeRoutes = {
     if (!state.shares.some(({ id }) => id === params.id))
       return respondWithProblem(404, 'not_found');
     state.shares = state.shares.filter(({ id }) => id !== params.id);
-    return respond(204);
+    return createResponse(204);
   },
 };

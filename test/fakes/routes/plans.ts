@@ -1,4 +1,4 @@
-import { type FakeRoutes, respond, respondWithList, respondWithProblem } from '../route';
+import { type FakeRoutes, createResponse, respondWithList, respondWithProblem } from '../route';
 
 export const planRoutes: FakeRoutes = {
   'GET /me/planned-events': ({ state }) =>
@@ -10,6 +10,6 @@ export const planRoutes: FakeRoutes = {
     const plan = state.items.get(planId);
     if (!event) return respondWithProblem(404, 'not_found');
     if (!plan) return respondWithProblem(400, 'plan_not_linkable');
-    return respond(200, Object.assign(event, { planId, planTitle: plan.title }));
+    return createResponse(200, Object.assign(event, { planId, planTitle: plan.title }));
   },
 };

@@ -7,7 +7,7 @@ import {
   type FakeResponse,
   type FakeRoutes,
   type FakeState,
-  respond,
+  createResponse,
   respondWithList,
   respondWithProblem,
 } from '../route';
@@ -50,7 +50,7 @@ export function listTeams(state: FakeState, user: User) {
 
 /** Wraps the handler of a route under /teams/{id} in the membership check. */
 export function createMemberHandler<Body>(
-  handle: (request: FakeRequest<Body>, team: Team) => FakeResponse,
+  handleRequest: (request: FakeRequest<Body>, team: Team) => FakeResponse,
 ): FakeHandler {
   return (request) => {
     const { state, user, params } = request;
@@ -58,7 +58,7 @@ export function createMemberHandler<Body>(
     if (!team) return respondWithProblem(404, 'not_found');
     if (!findRole(state, team.id, user.id))
       return respondWithProblem(403, 'team_membership_required');
-    return handle(request as FakeRequest<Body>, presentTeam(state, team, user));
+    return handleRequest(request as FakeRequest<Body>, presentTeam(state, team, user));
   };
 }
 
@@ -71,20 +71,20 @@ export const teamRoutes: FakeRoutes = {
   'POST /teams'({ state, user, body }: FakeRequest<CreateTeamBody>) {
     if (!body.name.trim()) return respondWithProblem(400, 'validation_failed');
     if (user.role !== 'coach') return respondWithProblem(403, 'coach_account_required');
-    return respond(201, addTeam(state, user, body));
+    return createResponse(201, addTeam(state, user, body));
   },
 
   'POST /teams/join'({ state, user, body }: FakeRequest<{ code: string }>) {
     const team = state.teams.find(({ inviteCode }) => inviteCode === body.code.toUpperCase());
     if (!team) return respondWithProblem(404, 'invite_code_not_found');
     addMember(state, team, user, 'player');
-    return respond(200, presentTeam(state, team, user));
+    return createResponse(200, presentTeam(state, team, user));
   },
 
-  'GET /teams/{id}': createMemberHandler((_request, team) => respond(200, team)),
+  'GET /teams/{id}': createMemberHandler((_request, team) => createResponse(200, team)),
 
   'GET /teams/{id}/hub': createMemberHandler((_request, team) =>
-    respond<Hub>(200, {
+    createResponse<Hub>(200, {
       team,
       joinRequestCount: 0,
       unreadCount: 0,

@@ -6,7 +6,7 @@ import {
   type FakeRequest,
   type FakeRoutes,
   type FakeState,
-  respond,
+  createResponse,
   respondWithList,
   respondWithProblem,
 } from '../route';
@@ -45,11 +45,14 @@ function toSourceVideo({ kind: _kind, content: _content, ...video }: FakeMediaFi
 }
 
 function createFileHandler<Body>(
-  handle: (file: FakeMediaFile, request: FakeRequest<Body>) => ReturnType<typeof respond>,
+  handleRequest: (
+    file: FakeMediaFile,
+    request: FakeRequest<Body>,
+  ) => ReturnType<typeof createResponse>,
 ) {
   return (request: FakeRequest<Body>) => {
     const file = request.state.mediaFiles.get(request.params.id);
-    return file ? handle(file, request) : respondWithProblem(404, 'not_found');
+    return file ? handleRequest(file, request) : respondWithProblem(404, 'not_found');
   };
 }
 
@@ -65,7 +68,7 @@ export const videoRoutes: FakeRoutes = {
   }: FakeRequest<Partial<FakeMediaFile> & { id: string }>) => {
     if (!state.mediaFiles.has(body.id))
       storeMediaFile(state, user, { ...body, status: 'uploading' });
-    return respond(201, { id: body.id });
+    return createResponse(201, { id: body.id });
   },
 
   'HEAD /uploads/{id}': createFileHandler((file) => ({
@@ -85,7 +88,9 @@ export const videoRoutes: FakeRoutes = {
     return { status: 204, headers: getOffsetHeaders(file) };
   }),
 
-  'GET /uploads/{id}': createFileHandler((file) => respond<Upload>(200, toSourceVideo(file))),
+  'GET /uploads/{id}': createFileHandler((file) =>
+    createResponse<Upload>(200, toSourceVideo(file)),
+  ),
 
   'GET /videos': ({ state }) =>
     respondWithList(
@@ -95,7 +100,7 @@ export const videoRoutes: FakeRoutes = {
   'GET /videos/{id}': ({ state, params }) => {
     const file = state.mediaFiles.get(params.id);
     return file
-      ? respond(200, toSourceVideo(file))
+      ? createResponse(200, toSourceVideo(file))
       : respondWithProblem(404, 'source_video_not_found');
   },
 
@@ -107,22 +112,22 @@ export const videoRoutes: FakeRoutes = {
     ),
 
   'PATCH /videos/{id}': createFileHandler<Partial<SourceVideo>>((file, { body }) =>
-    respond(200, toSourceVideo(Object.assign(file, body))),
+    createResponse(200, toSourceVideo(Object.assign(file, body))),
   ),
 
   'DELETE /videos/{id}': createFileHandler(({ id }, { state }) => {
     state.mediaFiles.delete(id);
-    return respond(204);
+    return createResponse(204);
   }),
 
   'GET /me/storage': ({ state }) =>
-    respond<StorageUsage>(200, {
+    createResponse<StorageUsage>(200, {
       usedBytes: [...state.mediaFiles.values()].reduce((sum, { sizeBytes }) => sum + sizeBytes, 0),
       quotaBytes: LIMITS.storageQuotaBytes,
     }),
 
   'GET /media/{id}': createFileHandler(({ id, sizeBytes }) =>
-    respond<MediaUrl>(200, {
+    createResponse<MediaUrl>(200, {
       url: `/media/${id}/content`,
       expiresAt: new Date().toISOString(),
       contentType: 'video/mp4',

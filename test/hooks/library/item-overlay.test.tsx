@@ -46,7 +46,7 @@ test('a new drill never leaves the list while it syncs', async () => {
 
   await act(async () => {
     device.setOnline(true);
-    await services.drafts.sync();
+    await services.drafts.syncWrites();
   });
   await waitFor(() => expect(services.queryClient.isFetching()).toBe(0));
 

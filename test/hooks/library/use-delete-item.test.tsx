@@ -16,7 +16,7 @@ test('deletes a new item with no connection', async () => {
 
   await act(() => result.current.mutateAsync());
 
-  expect(services.session.countUnsynced()).toBe(0);
+  expect(services.session.countUnsyncedChanges()).toBe(0);
 });
 
 test('deletes a new item on the server when its first write was in flight', async () => {
@@ -24,7 +24,7 @@ test('deletes a new item on the server when its first write was in flight', asyn
   const { api, services, result } = await renderAppHook(() => useDeleteItem(edit.id));
   let releaseWrite;
   const writeGate = new Promise((resolve) => (releaseWrite = resolve));
-  api.override(SAVE_ROUTE, async (request) => {
+  api.overrideRoute(SAVE_ROUTE, async (request) => {
     await writeGate;
     return libraryRoutes[SAVE_ROUTE]!(request);
   });

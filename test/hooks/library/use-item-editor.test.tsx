@@ -34,7 +34,7 @@ test('autosaves within 10 seconds while edits continue', async () => {
   jest.useFakeTimers();
 
   for (let second = 0; second < 10; second += 1) {
-    result.current.update(buildDrawingBody({ title: `Edit ${second}` }));
+    result.current.updateBody(buildDrawingBody({ title: `Edit ${second}` }));
     await act(() => jest.advanceTimersByTimeAsync(1000));
   }
 
@@ -43,7 +43,7 @@ test('autosaves within 10 seconds while edits continue', async () => {
 
 test('writes the draft when the app goes to the background', async () => {
   const { result } = await openEditor();
-  result.current.update(editedBody);
+  result.current.updateBody(editedBody);
 
   await act(async () => focusManager.setFocused(false));
 
@@ -52,7 +52,7 @@ test('writes the draft when the app goes to the background', async () => {
 
 test('writes the draft when the editor closes', async () => {
   const app = await openEditor();
-  app.result.current.update(editedBody);
+  app.result.current.updateBody(editedBody);
 
   app.unmount();
 
@@ -61,9 +61,9 @@ test('writes the draft when the editor closes', async () => {
 
 test('writes the draft when the session expires', async () => {
   const { result, services, user } = await openEditor();
-  result.current.update(editedBody);
+  result.current.updateBody(editedBody);
 
-  await act(() => services.session.expire());
+  await act(() => services.session.expireToken());
   await act(() => services.account.signIn(user.email));
 
   expect(result.current.hasDraft).toBe(true);
@@ -71,7 +71,7 @@ test('writes the draft when the session expires', async () => {
 
 test('leaves no draft when nothing changed', async () => {
   const app = await openEditor();
-  app.result.current.update(buildDrawingBody());
+  app.result.current.updateBody(buildDrawingBody());
 
   app.unmount();
 
@@ -80,9 +80,9 @@ test('leaves no draft when nothing changed', async () => {
 
 test('leaves no draft after a save', async () => {
   const app = await openEditor();
-  app.result.current.update(editedBody);
+  app.result.current.updateBody(editedBody);
 
-  await act(() => app.result.current.save(editedBody));
+  await act(() => app.result.current.saveBody(editedBody));
   app.unmount();
 
   expect(await readDraftsAfterRestart(app)).toEqual([]);
@@ -101,7 +101,7 @@ test('reopens the draft instead of the stored item', async () => {
   const [api, user] = [createFakeApi(), buildUser()];
   const { id } = storeItem(api.state, user, buildDrawingBody());
   const first = await openEditor(id, { api, user });
-  first.result.current.update(editedBody);
+  first.result.current.updateBody(editedBody);
   first.unmount();
 
   const { result } = await openEditor(id, { api, device: first.device });
@@ -114,7 +114,7 @@ test('a save fails when the phone is offline and its storage is full', async () 
   act(() => device.setOnline(false));
   jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('database or disk is full'));
 
-  const isSaved = await act(() => result.current.save(editedBody));
+  const isSaved = await act(() => result.current.saveBody(editedBody));
 
   expect(isSaved).toBe(false);
   expect(screen.getByText(/storage is full/)).toBeOnTheScreen();

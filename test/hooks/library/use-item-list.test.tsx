@@ -5,7 +5,7 @@ import { useItemList } from '@/hooks/library/use-item-list';
 
 import { createFakeApi } from '../../fakes/fake-api';
 import { storeItem } from '../../fakes/item-store';
-import { respond } from '../../fakes/route';
+import { createResponse } from '../../fakes/route';
 import { buildDrawingBody, buildUser } from '../../support/builders';
 import { renderAppHook } from '../../support/render-screen';
 
@@ -16,11 +16,11 @@ test('loads the next page when the end of the list is reached during a refetch',
   );
   let responseGate = Promise.resolve();
   let releaseResponse;
-  api.override('GET /items', async ({ query }) => {
+  api.overrideRoute('GET /items', async ({ query }) => {
     await responseGate;
     return query.has('cursor')
-      ? respond(200, { data: [second], nextCursor: null })
-      : respond(200, { data: [first], nextCursor: 'page-2' });
+      ? createResponse(200, { data: [second], nextCursor: null })
+      : createResponse(200, { data: [first], nextCursor: 'page-2' });
   });
   const { result } = await renderAppHook(() => useItemList(), { api, user });
   await waitFor(() => expect(result.current.data).toHaveLength(1));

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeApi } from '../../fakes/fake-api';
-import { respond, respondWithList, respondWithProblem } from '../../fakes/route';
+import { createResponse, respondWithList, respondWithProblem } from '../../fakes/route';
 import { pressButton, typeText } from '../../support/actions';
 import { buildUser } from '../../support/builders';
 import { renderApp } from '../../support/render-app';
@@ -64,7 +64,9 @@ describe('sign-in', () => {
 
   test('keeps the name and role when the registration has expired', async () => {
     const { api } = await renderSignIn();
-    api.override('POST /auth/passkey/register', () => respondWithProblem(400, 'challenge_invalid'));
+    api.overrideRoute('POST /auth/passkey/register', () =>
+      respondWithProblem(400, 'challenge_invalid'),
+    );
     await submitEmail('pat@example.test');
     await pressButton('Create an account');
     fireEvent.press(await screen.findByRole('radio', { name: /^Player/ }));
@@ -78,7 +80,7 @@ describe('sign-in', () => {
 
   test('offers the address of a session that the server ended', async () => {
     const api = createFakeApi();
-    api.override('GET /me', () => respondWithProblem(401, 'unauthenticated'));
+    api.overrideRoute('GET /me', () => respondWithProblem(401, 'unauthenticated'));
     const { user } = await renderApp({ api });
     expect(await screen.findByText('Your session has ended')).toBeOnTheScreen();
     expect(screen.getByLabelText('E-mail address')).toHaveDisplayValue(user.email);
@@ -112,13 +114,13 @@ describe('Profile', () => {
   test('offers to remove a passkey only once there is a second', async () => {
     const { api } = await renderProfile();
     const passkeys = [{ id: 'a', name: 'Phone', createdAt: '2026-09-01T09:00:00Z' }];
-    api.override('GET /me/passkeys', () => respondWithList(passkeys));
-    api.override('POST /me/passkeys/options', () =>
-      respond(200, { challengeId: 'c', options: {} }),
+    api.overrideRoute('GET /me/passkeys', () => respondWithList(passkeys));
+    api.overrideRoute('POST /me/passkeys/options', () =>
+      createResponse(200, { challengeId: 'c', options: {} }),
     );
-    api.override('POST /me/passkeys', () => {
+    api.overrideRoute('POST /me/passkeys', () => {
       passkeys.push({ ...passkeys[0]!, id: 'b', name: 'Tablet' });
-      return respond(201, passkeys[1]);
+      return createResponse(201, passkeys[1]);
     });
     await pressButton(/^Passkeys/);
     await screen.findByText('Phone');

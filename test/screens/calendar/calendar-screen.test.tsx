@@ -2,7 +2,7 @@ import { screen, within } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
 import { createFakeApi } from '../../fakes/fake-api';
-import { respond, respondWithProblem } from '../../fakes/route';
+import { createResponse, respondWithProblem } from '../../fakes/route';
 import { addTeam } from '../../fakes/routes/teams';
 import { pressButton } from '../../support/actions';
 import { buildUser } from '../../support/builders';
@@ -24,7 +24,9 @@ async function findDayCells() {
 
 test('says to copy the link when no app handles a subscription', async () => {
   const api = createFakeApi();
-  api.override('POST /teams/{id}/calendar-feed', () => respond(200, { url: 'https://feed.test' }));
+  api.overrideRoute('POST /teams/{id}/calendar-feed', () =>
+    createResponse(200, { url: 'https://feed.test' }),
+  );
   const { adapters } = await openCalendar(api);
   jest.mocked(adapters.externalApps.subscribeToCalendar).mockRejectedValue(new Error('No handler'));
   await pressButton('Subscribe');
@@ -34,7 +36,7 @@ test('says to copy the link when no app handles a subscription', async () => {
 
 test('a month that failed to load shows the error and no empty days', async () => {
   const api = createFakeApi();
-  api.override('GET /teams/{id}/events', () => respondWithProblem(400, 'validation_failed'));
+  api.overrideRoute('GET /teams/{id}/events', () => respondWithProblem(400, 'validation_failed'));
   await openCalendar(api);
   await screen.findByText('Couldn’t load this');
   expect(screen.queryByLabelText(GRID_LABEL)).toBeNull();

@@ -3,7 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { CalendarEvent, Team } from '@/contracts/api.gen';
 
 import { createFakeApi } from '../../fakes/fake-api';
-import { respond, respondWithProblem } from '../../fakes/route';
+import { createResponse, respondWithProblem } from '../../fakes/route';
 import { addTeam } from '../../fakes/routes/teams';
 import { pressButton, typeText } from '../../support/actions';
 import { buildUser } from '../../support/builders';
@@ -36,7 +36,7 @@ async function openForm(option: 'Edit event' | 'Duplicate event', fields?: Parti
 describe('the event detail', () => {
   test('shows a refused answer and keeps the stored one', async () => {
     const { api } = await openEvent('player', { rsvpStatus: 'yes' });
-    api.override('PUT /events/{id}/rsvp', () =>
+    api.overrideRoute('PUT /events/{id}/rsvp', () =>
       respondWithProblem(403, 'team_membership_required'),
     );
     fireEvent.press(screen.getByRole('radio', { name: 'Maybe' }));
@@ -117,7 +117,7 @@ describe('the event form', () => {
   test('repeats the id of a new event when its save is retried', async () => {
     const { api } = await openForm('Duplicate event');
     const route = 'POST /teams/{id}/events';
-    api.override(route, () => respond(504));
+    api.overrideRoute(route, () => createResponse(504));
     await pressButton('Add to calendar');
     await screen.findByRole('alert');
     await pressButton('Add to calendar');

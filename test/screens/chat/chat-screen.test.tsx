@@ -15,20 +15,20 @@ import { createTestDevice } from '../../support/test-adapters';
 const teammate = buildUser({ displayName: 'Robin' });
 
 /** Renders the app of a player, whose team has `storedBodies` in its chat. */
-async function renderPlayerApp(storedBodies = [], phone = {}) {
+async function renderPlayerApp(storedBodies = [], deviceOptions = {}) {
   const api = createFakeApi();
   const user = buildUser({ role: 'player' });
   const team = addTeam(api.state, user, { role: 'player' });
   const server = api.state.chat;
   storedBodies.forEach((body) => server.postMessage(team.id, teammate, body));
   const { adapters, push } = createTestDevice(api);
-  Object.assign(push, typeof phone === 'function' ? phone(team) : phone);
+  Object.assign(push, typeof deviceOptions === 'function' ? deviceOptions(team) : deviceOptions);
   await renderApp({ api, user, adapters: { push: adapters.push } });
   return { api, team, server, push };
 }
 
-async function openChat(storedBodies = [], phone = {}) {
-  const app = await renderPlayerApp(storedBodies, phone);
+async function openChat(storedBodies = [], deviceOptions = {}) {
+  const app = await renderPlayerApp(storedBodies, deviceOptions);
   await pressButton(/^Chat/);
   await screen.findByText(storedBodies.at(-1) ?? 'No messages yet');
   return app;

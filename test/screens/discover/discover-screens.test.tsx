@@ -5,7 +5,7 @@ import { summarizeItem } from '@/domain/library/item-summary';
 
 import { createFakeApi } from '../../fakes/fake-api';
 import { storeItem } from '../../fakes/item-store';
-import { respond, respondWithList, respondWithProblem } from '../../fakes/route';
+import { createResponse, respondWithList, respondWithProblem } from '../../fakes/route';
 import { addTeam } from '../../fakes/routes/teams';
 import { pressButton, typeText } from '../../support/actions';
 import { buildDrawingBody, buildUser } from '../../support/builders';
@@ -32,14 +32,14 @@ async function renderFeed({ api = createFakeApi(), user = buildUser() } = {}) {
   ].map(([title, displayName]) =>
     storeItem(api.state, buildUser({ displayName }), buildDrawingBody({ title })),
   ) as [Item, Item];
-  api.override('GET /discover', () =>
+  api.overrideRoute('GET /discover', () =>
     respondWithList([gates, rondo].map(summarizeItem).map(addPublication)),
   );
-  api.override('GET /discover/{id}', () => respond(200, addPublication(gates)));
+  api.overrideRoute('GET /discover/{id}', () => createResponse(200, addPublication(gates)));
   await renderApp({ api, user });
   fireEvent.press(await screen.findByLabelText(/^Discover/));
   await screen.findByLabelText(/^Gates, /);
-  api.override('GET /discover', () => new Promise(() => undefined));
+  api.overrideRoute('GET /discover', () => new Promise(() => undefined));
   return api;
 }
 
@@ -57,7 +57,7 @@ async function expectOnlyRondoInFeed() {
 
 test('a reported item leaves the feed before the feed reloads', async () => {
   const api = await renderFeed();
-  api.override('POST /reports', () => respond(201, { id: 'report' }));
+  api.overrideRoute('POST /reports', () => createResponse(201, { id: 'report' }));
   await openReportForm();
 
   await pressButton('Send report');
@@ -67,7 +67,7 @@ test('a reported item leaves the feed before the feed reloads', async () => {
 
 test('a report that fails keeps its details', async () => {
   const api = await renderFeed();
-  api.override('POST /reports', () => respondWithProblem(429, 'rate_limited'));
+  api.overrideRoute('POST /reports', () => respondWithProblem(429, 'rate_limited'));
   await openReportForm();
   await typeText('Details (optional)', 'It sells boots');
 
@@ -79,7 +79,7 @@ test('a report that fails keeps its details', async () => {
 
 test("a blocked author's items leave the feed before the feed reloads", async () => {
   const api = await renderFeed();
-  api.override('PUT /me/blocks/{id}', () => respond(204));
+  api.overrideRoute('PUT /me/blocks/{id}', () => createResponse(204));
   await pressButton(/^Gates, /);
   await pressButton('Report or block');
   await pressButton('Block Ines');
@@ -91,7 +91,7 @@ test("a blocked author's items leave the feed before the feed reloads", async ()
 
 test('an item that was unpublished after the feed loaded leaves the feed', async () => {
   const api = await renderFeed();
-  api.override('GET /discover/{id}', () => respondWithProblem(403, 'forbidden'));
+  api.overrideRoute('GET /discover/{id}', () => respondWithProblem(403, 'forbidden'));
   await pressButton(/^Gates, /);
   await screen.findByText('No longer available');
 

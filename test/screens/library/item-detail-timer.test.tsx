@@ -5,7 +5,7 @@ import { ItemDetailScreen } from '@/screens/library/item-detail-screen';
 
 import { createFakeApi } from '../../fakes/fake-api';
 import { storeItem } from '../../fakes/item-store';
-import { respond } from '../../fakes/route';
+import { createResponse } from '../../fakes/route';
 import { buildPlanBody, buildUser } from '../../support/builders';
 import { renderScreen } from '../../support/render-screen';
 
@@ -18,7 +18,9 @@ test.each([
     const api = createFakeApi();
     const plan = storeItem(api.state, buildUser(), buildPlanBody());
     const children = { drawings: [], clips: [], children: [] };
-    api.override('GET /items/{id}', () => respond(200, { ...plan, ...children, canEdit: false }));
+    api.overrideRoute('GET /items/{id}', () =>
+      createResponse(200, { ...plan, ...children, canEdit: false }),
+    );
     const props = { route: { params: { itemId: plan.id } }, navigation: {} } as never as Parameters<
       typeof ItemDetailScreen
     >[0];

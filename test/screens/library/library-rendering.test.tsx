@@ -23,7 +23,7 @@ async function renderLibrary(itemCount: number) {
   const items = Array.from({ length: itemCount }, (_, index) =>
     storeItem(api.state, user, buildDrawingBody({ title: `Drill ${index}` })),
   );
-  api.override('GET /items', () => respondWithList(items.map(summarizeItem)));
+  api.overrideRoute('GET /items', () => respondWithList(items.map(summarizeItem)));
   // Prefetching is not under test, and would request every item.
   const fetch = (request: Request) =>
     /\/items\/[\da-f]{8}/.test(request.url)
@@ -66,13 +66,13 @@ test('after a restart with no signal, the first render shows the library', async
 
 test('a render error in an editor shows the recovery screen and keeps the draft', async () => {
   function FaultyEditor() {
-    const { update } = useItemEditor({
+    const { updateBody } = useItemEditor({
       itemType: 'drawing',
       itemId: undefined,
       createBody: buildDrawingBody,
     });
     const [hasFault, setHasFault] = useState(false);
-    useEffect(() => update(buildDrawingBody({ title: 'Edited' })), [update]);
+    useEffect(() => updateBody(buildDrawingBody({ title: 'Edited' })), [updateBody]);
     if (hasFault) throw new Error('Render failed');
     return <Text onPress={() => setHasFault(true)}>Fail</Text>;
   }

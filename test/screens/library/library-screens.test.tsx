@@ -84,7 +84,7 @@ test('marks a save that waits for a connection', async () => {
 test('an item that was deleted elsewhere leaves the list once opened', async () => {
   const { api, drill } = await renderLibrary();
   api.state.deletedItemIds.add(drill.id);
-  api.override('GET /items', () => respondWithProblem(503, 'service_unavailable'));
+  api.overrideRoute('GET /items', () => respondWithProblem(503, 'service_unavailable'));
 
   await pressLabel(/^Pressão alta, /);
   await screen.findByText('No longer available');
@@ -163,6 +163,6 @@ test('a save of a deleted item can be moved to a new item', async () => {
 
   await pressLabel('Keep as a new item');
 
-  await waitFor(() => expect(services.session.countUnsynced()).toBe(0));
+  await waitFor(() => expect(services.session.countUnsyncedChanges()).toBe(0));
   expect([...api.state.items.values()].at(-1)).toMatchObject({ title: 'Edited' });
 });

@@ -61,7 +61,7 @@ test('removes the share on confirmation', async () => {
 
 test('shows the error of a failed share', async () => {
   const { api } = await renderShareSheet();
-  api.override('POST /shares', () => respondWithProblem(503, 'service_unavailable'));
+  api.overrideRoute('POST /shares', () => respondWithProblem(503, 'service_unavailable'));
 
   await pressButton(/^Staff only/, 'radio');
   await pressButton('Share with staff');

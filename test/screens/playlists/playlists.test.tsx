@@ -139,7 +139,7 @@ test('renders one page of a grid of 100 clips and 200 players', async () => {
 test('stops listing a download when its files are evicted', async () => {
   const { api, user, clips, playlist } = createPlaylist(['Press']);
   const { result, services } = await renderAppHook(usePlaylistDownloads, { api, user });
-  await act(() => services.playlistDownloads.download(playlist));
+  await act(() => services.playlistDownloads.downloadPlaylist(playlist));
   expect(result.current).toHaveLength(1);
 
   await act(() => services.mediaSources.removeDownloads([clips[0].videoKey]));

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { respond } from '../../fakes/route';
+import { createResponse } from '../../fakes/route';
 import { addMember } from '../../fakes/routes/teams';
 import { pressButton } from '../../support/actions';
 import { buildUser } from '../../support/builders';
@@ -8,8 +8,8 @@ import { renderHub } from '../../support/teams';
 
 test('gives the owner a staff code', async () => {
   const { api } = await renderHub('owner');
-  api.override('POST /teams/{id}/staff-invites', () =>
-    respond(201, { code: 'STAFF2', expiresAt: '2027-01-18T12:00:00Z' }),
+  api.overrideRoute('POST /teams/{id}/staff-invites', () =>
+    createResponse(201, { code: 'STAFF2', expiresAt: '2027-01-18T12:00:00Z' }),
   );
   await pressButton(/^Roster/);
   await pressButton('Invite');

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { respond } from '../../fakes/route';
+import { createResponse } from '../../fakes/route';
 import { pressButton, typeText } from '../../support/actions';
 import { buildUser } from '../../support/builders';
 import { renderApp } from '../../support/render-app';
@@ -26,7 +26,9 @@ describe('Create Team', () => {
 
 test('Join Team says that a request awaits approval', async () => {
   const { api } = await renderApp({ user: buildUser({ role: 'player' }) });
-  api.override('POST /teams/join', () => respond(202, { teamId: 'id', teamName: 'Wolves' }));
+  api.overrideRoute('POST /teams/join', () =>
+    createResponse(202, { teamId: 'id', teamName: 'Wolves' }),
+  );
   await pressButton('Join with code');
   await typeText('Invite code', 'ABC234');
   await pressButton('Join team');

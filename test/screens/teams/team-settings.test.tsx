@@ -19,7 +19,7 @@ test.each([
 
 test('shows a failed action in its confirmation sheet', async () => {
   const { api } = await renderHub('owner');
-  api.override('POST /teams/{id}/invite-code', () =>
+  api.overrideRoute('POST /teams/{id}/invite-code', () =>
     respondWithProblem(503, 'service_unavailable'),
   );
   await pressButton('Team settings');

@@ -32,7 +32,7 @@ function importFromGallery({ adapters, device }) {
 
 /** Never answers a chunk of the video, but accepts its thumbnail. */
 function stallChunks({ api }) {
-  return api.override('PUT /uploads/{id}', (request) =>
+  return api.overrideRoute('PUT /uploads/{id}', (request) =>
     request.body.length === 2048
       ? new Promise(() => {})
       : videoRoutes['PUT /uploads/{id}'](request),

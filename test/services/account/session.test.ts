@@ -21,8 +21,8 @@ async function expireSession({ api, services }) {
 }
 
 test('opens signed in without a connection', async () => {
-  const { api, device, user, stop } = await startTestApp();
-  stop();
+  const { api, device, user, stopServices } = await startTestApp();
+  stopServices();
   device.setOnline(false);
 
   const { services } = await startTestApp({ api, device });
@@ -43,12 +43,15 @@ test('an expired session signs out and remembers the address', async () => {
 
 test('no service keeps running when the session expires while services start', async () => {
   const { session } = (await createTestApp()).services;
-  const laterService = { start: jest.fn(async () => {}), stop: jest.fn() };
-  session.register({ start: session.expire, stop: jest.fn() }, laterService);
+  const laterService = { startService: jest.fn(async () => {}), stopService: jest.fn() };
+  session.registerServices(
+    { startService: session.expireToken, stopService: jest.fn() },
+    laterService,
+  );
 
-  await session.restore();
+  await session.restoreUser();
 
-  expect(laterService.start).not.toHaveBeenCalled();
+  expect(laterService.startService).not.toHaveBeenCalled();
   expect(session.store.getState().status).toBe('signedOut');
 });
 
@@ -58,7 +61,7 @@ test('drafts return when the user of an expired session signs in again', async (
 
   await app.services.account.signIn(app.user.email);
 
-  expect(app.services.session.countUnsynced()).toBe(1);
+  expect(app.services.session.countUnsyncedChanges()).toBe(1);
 });
 
 test('another user sees none of the drafts of an expired session', async () => {
@@ -81,7 +84,7 @@ test('signing out offline deletes everything of the user from the phone', async 
   await services.account.signOut();
 
   expect(await AsyncStorage.getAllKeys()).toEqual([]);
-  expect(await device.adapters.tokenStore.read()).toBeNull();
+  expect(await device.adapters.tokenStore.readToken()).toBeNull();
   expect(device.files.size).toBe(0);
   expect(services.queryClient.getQueryCache().getAll()).toEqual([]);
 });

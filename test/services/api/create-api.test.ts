@@ -3,7 +3,7 @@ import { getErrorMessage } from '@/services/api/error-messages';
 import { unwrap } from '@/services/api/unwrap';
 
 function createClient(fetch) {
-  const session = { getToken: jest.fn(() => 'first-token'), expire: jest.fn(async () => {}) };
+  const session = { getToken: jest.fn(() => 'first-token'), expireToken: jest.fn(async () => {}) };
   const api = createApi({ baseUrl: 'https://api.drillside.test', fetch, session });
   return { session, getMe: () => unwrap(api.GET('/me')) };
 }
@@ -14,7 +14,7 @@ test('throws the status and code of a problem document', async () => {
   const problem = { status: 404, code: 'invite_code_not_found', detail: 'No team has this code' };
   const { getMe } = createClient(async () => Response.json(problem, { status: 404 }));
 
-  const error = await getMe().catch((thrown) => thrown);
+  const error = await getMe().catch((rejection) => rejection);
 
   expect(error).toMatchObject({ status: 404, code: 'invite_code_not_found' });
   expect(getErrorMessage(error)).toBe('Code not found');
@@ -63,5 +63,5 @@ test('a 401 for a replaced token does not expire the new session', async () => {
 
   await expect(getMe()).rejects.toMatchObject({ code: 'session_changed' });
 
-  expect(session.expire).not.toHaveBeenCalled();
+  expect(session.expireToken).not.toHaveBeenCalled();
 });

@@ -21,11 +21,11 @@ async function startWithEvent() {
 }
 
 test('only the last offline answer is sent, after a restart and a reconnect', async () => {
-  const { api, device, services, stop, event, rsvp } = await startWithEvent();
+  const { api, device, services, stopServices, event, rsvp } = await startWithEvent();
   device.setOnline(false);
   services.rsvpQueue.enqueueRsvp({ ...rsvp, status: 'yes' });
   services.rsvpQueue.enqueueRsvp({ ...rsvp, status: 'no' });
-  stop();
+  stopServices();
 
   const { rsvpQueue } = (await startTestApp({ api, device })).services;
   device.setOnline(true);
@@ -37,9 +37,9 @@ test('only the last offline answer is sent, after a restart and a reconnect', as
 
 test('an answer stays queued, as unsynced work, while the server fails', async () => {
   const { api, services, rsvp } = await startWithEvent();
-  api.override(RSVP_ROUTE, () => respondWithProblem(503, 'service_unavailable'));
+  api.overrideRoute(RSVP_ROUTE, () => respondWithProblem(503, 'service_unavailable'));
   services.rsvpQueue.enqueueRsvp({ ...rsvp, status: 'yes' });
 
   await waitFor(() => expect(services.rsvpQueue.isRetrying.getState()).toBe(true));
-  expect(services.rsvpQueue.countUnsynced?.()).toBe(1);
+  expect(services.rsvpQueue.countUnsyncedChanges?.()).toBe(1);
 });

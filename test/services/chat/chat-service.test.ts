@@ -19,7 +19,8 @@ afterEach(() => jest.useRealTimers());
 
 /** Runs every promise callback, and the timers that fall due. */
 const advanceTime = (durationMs = 0) => jest.advanceTimersByTimeAsync(durationMs);
-const createBodies = (count) => Array.from({ length: count }, (_, index) => `Message ${index + 1}`);
+const createBodies = (messageCount) =>
+  Array.from({ length: messageCount }, (_, index) => `Message ${index + 1}`);
 
 async function connectApp(options, team) {
   const app = await startTestApp(options);
@@ -33,7 +34,7 @@ async function connectApp(options, team) {
     teamChat,
     server: app.api.state.chat,
     sendMessage: (body) => teamChat.sendMessage({ body, itemRef: null }),
-    listBodies: () => teamChat.thread.get()?.messages.map(({ body }) => body),
+    listBodies: () => teamChat.thread.getThread()?.messages.map(({ body }) => body),
     listStatuses: () => chat.outbox.list().map(getDeliveryStatus),
     postMessages: (bodies) =>
       bodies.map((body) => app.api.state.chat.postMessage(team.id, teammate, body)),
@@ -57,17 +58,17 @@ describe('the outbox', () => {
     for (const body of bodies.slice(0, 20)) await app.sendMessage(body);
     app.device.setOnline(false);
     for (const body of bodies.slice(20)) await app.sendMessage(body);
-    app.stop();
+    app.stopServices();
 
     app.server.controls.isDroppingFrames = false;
-    const restarted = await connectApp({ api: app.api, device: app.device }, app.team);
-    expect(restarted.listStatuses()).toEqual(Array(50).fill('pending'));
+    const restartedApp = await connectApp({ api: app.api, device: app.device }, app.team);
+    expect(restartedApp.listStatuses()).toEqual(Array(50).fill('pending'));
     app.device.setOnline(true);
     await advanceTime();
 
     expect(app.server.listMessages(app.team.id).map(({ body }) => body)).toEqual(bodies);
-    expect(restarted.listBodies()).toEqual(bodies);
-    expect(restarted.listStatuses()).toEqual([]);
+    expect(restartedApp.listBodies()).toEqual(bodies);
+    expect(restartedApp.listStatuses()).toEqual([]);
   });
 
   test('a refused message is not resent until the user retries it', async () => {
@@ -97,7 +98,7 @@ describe('the outbox', () => {
     const app = await startChat();
     app.device.setOnline(false);
     await app.sendMessage('Hello');
-    expect(app.services.session.countUnsynced()).toBe(1);
+    expect(app.services.session.countUnsyncedChanges()).toBe(1);
   });
 
   test('leaving a team closes its socket and drops its thread and queue', async () => {
@@ -147,7 +148,7 @@ describe('the socket', () => {
 
   test('stays open while heartbeats arrive', async () => {
     const app = await startChat();
-    for (let count = 0; count < 5; count += 1) {
+    for (let messageCount = 0; messageCount < 5; messageCount += 1) {
       app.server.broadcastFrame(app.team.id, {
         type: 'heartbeat',
         sequenceNumber: 0,
@@ -222,7 +223,7 @@ describe('catching up', () => {
   test('saves a read cursor that was moved offline', async () => {
     const app = await startChat(['Hello']);
     app.device.setOnline(false);
-    app.teamChat.thread.markRead();
+    app.teamChat.thread.markThreadRead();
     await advanceTime();
     app.device.setOnline(true);
     await advanceTime();
@@ -246,7 +247,7 @@ test('a team change replaces the name of an author who deleted their account', a
   app.server.broadcastFrame(app.team.id, { type: 'team:changed' });
   await advanceTime();
   const { thread } = app.services.chat.getTeamChat(app.team.id);
-  expect(thread.get()?.messages).toMatchObject([{ authorName: 'Deleted user' }]);
+  expect(thread.getThread()?.messages).toMatchObject([{ authorName: 'Deleted user' }]);
 });
 
 test('a report flags a loaded message that is older than those a catch-up reads again', async () => {
@@ -254,7 +255,7 @@ test('a report flags a loaded message that is older than those a catch-up reads 
   app.server.listMessages(app.team.id)[0].isReported = true;
   app.server.broadcastFrame(app.team.id, { type: 'reports:changed' });
   await advanceTime();
-  expect(app.teamChat.thread.get().messages[0].isReported).toBe(true);
+  expect(app.teamChat.thread.getThread().messages[0].isReported).toBe(true);
 });
 
 test("a notice that was missed offline invalidates the team's queries", async () => {

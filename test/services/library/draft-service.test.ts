@@ -23,7 +23,7 @@ const SAVE_ROUTE = 'PUT /items/{id}';
 
 async function saveAndSync({ services: { drafts } }: TestApp, edit) {
   await drafts.queueWrite(edit);
-  await drafts.sync();
+  await drafts.syncWrites();
 }
 
 function listSavedIds({ api }: TestApp) {
@@ -45,7 +45,7 @@ test('a draft is never sent', async () => {
   const app = await startTestApp();
 
   await app.services.drafts.saveDraft(buildEdit());
-  await app.services.drafts.sync();
+  await app.services.drafts.syncWrites();
 
   expect(listSavedIds(app)).toEqual([]);
 });
@@ -55,9 +55,9 @@ test('a draft that breaks a limit survives a restart', async () => {
   const edit = buildEdit(buildPlanBody({ title: '', blocks: [buildPlanBlock({ minutes: 0 })] }));
   await services.drafts.saveDraft(edit);
 
-  const restarted = await startTestApp({ api, device });
+  const restartedApp = await startTestApp({ api, device });
 
-  expect(restarted.services.drafts.drafts.getState()[edit.id]).toMatchObject(edit);
+  expect(restartedApp.services.drafts.drafts.getState()[edit.id]).toMatchObject(edit);
 });
 
 test('a draft with a broken structure is skipped, and the others load', async () => {
@@ -66,26 +66,26 @@ test('a draft with a broken structure is skipped, and the others load', async ()
   await services.drafts.saveDraft(validEdit);
   await services.drafts.saveDraft(buildEdit(buildDrawingBody({ frames: 'none' as never })));
 
-  const restarted = await startTestApp({ api, device });
+  const restartedApp = await startTestApp({ api, device });
 
-  expect(Object.keys(restarted.services.drafts.drafts.getState())).toEqual([validEdit.id]);
+  expect(Object.keys(restartedApp.services.drafts.drafts.getState())).toEqual([validEdit.id]);
 });
 
 test('after an offline restart, reconnecting sends the drill before its plan', async () => {
-  const { api, device, services, stop } = await startTestApp();
+  const { api, device, services, stopServices } = await startTestApp();
   device.setOnline(false);
   const drill = buildEdit();
   const plan = buildEdit(buildPlanBody({ blocks: [buildPlanBlock({ drawingId: drill.id })] }));
   await services.drafts.queueWrite(plan);
   await services.drafts.queueWrite(drill);
-  stop();
-  const restarted = await startTestApp({ api, device });
+  stopServices();
+  const restartedApp = await startTestApp({ api, device });
 
   device.setOnline(true);
-  await restarted.services.drafts.sync();
+  await restartedApp.services.drafts.syncWrites();
 
-  expect(listSavedIds(restarted)).toEqual([drill.id, plan.id]);
-  expect(restarted.services.session.countUnsynced()).toBe(0);
+  expect(listSavedIds(restartedApp)).toEqual([drill.id, plan.id]);
+  expect(restartedApp.services.session.countUnsyncedChanges()).toBe(0);
 });
 
 test('sends the saved version and keeps a later draft of the same item', async () => {
@@ -96,7 +96,7 @@ test('sends the saved version and keeps a later draft of the same item', async (
   await services.drafts.saveDraft({ ...edit, body: buildDrawingBody({ title: 'Half done' }) });
 
   device.setOnline(true);
-  await services.drafts.sync();
+  await services.drafts.syncWrites();
 
   expect(api.state.items.get(edit.id)?.title).toBe('Rondo');
   expect(services.drafts.drafts.getState()[edit.id]?.body.title).toBe('Half done');
@@ -105,7 +105,7 @@ test('sends the saved version and keeps a later draft of the same item', async (
 test('a save made while an earlier one is in flight is sent too', async () => {
   const app = await startTestApp();
   const edit = buildEdit();
-  const restoreRoute = app.api.override(SAVE_ROUTE, async (request) => {
+  const restoreRoute = app.api.overrideRoute(SAVE_ROUTE, async (request) => {
     restoreRoute();
     await app.services.drafts.queueWrite({ ...edit, body: buildDrawingBody({ title: 'Newer' }) });
     return libraryRoutes[SAVE_ROUTE]!(request);
@@ -119,7 +119,7 @@ test('a save made while an earlier one is in flight is sent too', async () => {
 test('a save made while a new item is in flight is based on the stored item', async () => {
   const app = await startTestApp();
   const edit = buildEdit();
-  app.api.override(SAVE_ROUTE, async (request) => {
+  app.api.overrideRoute(SAVE_ROUTE, async (request) => {
     await app.services.drafts.queueWrite({ ...edit, body: buildDrawingBody({ title: 'Newer' }) });
     app.device.setOnline(false);
     return libraryRoutes[SAVE_ROUTE]!(request);
@@ -135,7 +135,7 @@ test('a save made while a new item is in flight is based on the stored item', as
 test('retries automatically after a server error', async () => {
   const app = await startTestApp();
   jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
-  const restoreRoute = app.api.override(SAVE_ROUTE, () =>
+  const restoreRoute = app.api.overrideRoute(SAVE_ROUTE, () =>
     respondWithProblem(503, 'service_unavailable'),
   );
   await saveAndSync(app, buildEdit());
@@ -190,7 +190,7 @@ test('a refused write stays stored and is not sent again', async () => {
   app.api.state.deletedItemIds.add(edit.id);
 
   await saveAndSync(app, edit);
-  await app.services.drafts.sync();
+  await app.services.drafts.syncWrites();
 
   expect(listSavedIds(app)).toEqual([edit.id]);
   expect(app.services.drafts.writes.getState()[edit.id]?.refusal?.status).toBe(410);
@@ -202,7 +202,7 @@ test('a write survives a session that expires while it is sent', async () => {
   await saveAndSync(app, buildEdit());
 
   await app.services.account.signIn(app.user.email);
-  await app.services.drafts.sync();
+  await app.services.drafts.syncWrites();
 
   expect(app.api.state.items.size).toBe(1);
 });
@@ -234,14 +234,14 @@ test('a draft with a newer store version counts as unsynced', async () => {
   const { api, device, user } = await startTestApp();
   await AsyncStorage.setItem(`user/${user.id}/drafts/2/${randomUUID()}`, '{}');
 
-  const restarted = await startTestApp({ api, device });
+  const restartedApp = await startTestApp({ api, device });
 
-  expect(restarted.services.session.countUnsynced()).toBe(1);
+  expect(restartedApp.services.session.countUnsyncedChanges()).toBe(1);
 });
 
 test('a response that arrives after sign-out stays out of the cache', async () => {
   const app = await startTestApp();
-  app.api.override(SAVE_ROUTE, async (request) => {
+  app.api.overrideRoute(SAVE_ROUTE, async (request) => {
     const response = await libraryRoutes[SAVE_ROUTE]!(request);
     await app.services.account.signOut();
     return response;

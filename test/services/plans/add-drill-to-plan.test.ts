@@ -22,7 +22,7 @@ async function startWithPlan(body = buildPlanWithBlocks('Warm-up')) {
   async function addDrill() {
     const drill = { id: randomUUID(), title: 'Gates' };
     const result = await addDrillToPlan(app.services, { planId, drill, blockId: randomUUID() });
-    await app.services.drafts.sync();
+    await app.services.drafts.syncWrites();
     return result;
   }
   const listStoredNames = () => listBlockNames(app.api.state.items.get(planId));

@@ -17,9 +17,9 @@ async function requestLinkOffline() {
 }
 
 test('a plan that was saved offline is linked after a restart and a reconnect', async () => {
-  const { api, device, services, stop, event, edit } = await requestLinkOffline();
+  const { api, device, services, stopServices, event, edit } = await requestLinkOffline();
   await services.drafts.queueWrite(edit);
-  stop();
+  stopServices();
 
   const { planLinks } = (await startTestApp({ api, device })).services;
   device.setOnline(true);
@@ -32,7 +32,7 @@ test('a draft is linked only once it is saved', async () => {
   const { api, device, services, event, edit } = await requestLinkOffline();
   await services.drafts.saveDraft(edit);
   device.setOnline(true);
-  await services.drafts.sync();
+  await services.drafts.syncWrites();
 
   await services.drafts.queueWrite(edit);
 
@@ -41,8 +41,8 @@ test('a draft is linked only once it is saved', async () => {
 });
 
 test('the link of a plan that was never saved is dropped at the next start', async () => {
-  const { api, device, stop } = await requestLinkOffline();
-  stop();
+  const { api, device, stopServices } = await requestLinkOffline();
+  stopServices();
   const { services } = await startTestApp({ api, device });
   expect(services.planLinks.links.getState()).toEqual({});
 });

@@ -19,10 +19,10 @@ async function startWithClips() {
 
 test('keeps a clip that another downloaded playlist needs', async () => {
   const { api, user, clips, playlist, downloads, listStoredKeys } = await startWithClips();
-  await downloads.download(playlist);
-  await downloads.download(storePlaylist(api, user, [clips[1]]));
+  await downloads.downloadPlaylist(playlist);
+  await downloads.downloadPlaylist(storePlaylist(api, user, [clips[1]]));
 
-  await downloads.remove(playlist.id);
+  await downloads.removeDownload(playlist.id);
 
   expect(listStoredKeys()).toEqual([clips[1].videoKey]);
 });
@@ -30,16 +30,16 @@ test('keeps a clip that another downloaded playlist needs', async () => {
 test('fetches a shared clip once when two playlists download together', async () => {
   const { api, user, clips, playlist, downloads, downloadFile } = await startWithClips();
 
-  await Promise.all([playlist, storePlaylist(api, user, clips)].map(downloads.download));
+  await Promise.all([playlist, storePlaylist(api, user, clips)].map(downloads.downloadPlaylist));
 
   expect(downloadFile).toHaveBeenCalledTimes(2);
 });
 
 test('deletes the file of a clip that left the playlist when it is updated', async () => {
   const { api, user, clips, playlist, downloads, listStoredKeys } = await startWithClips();
-  await downloads.download(playlist);
+  await downloads.downloadPlaylist(playlist);
 
-  await downloads.download(storePlaylist(api, user, [clips[0]], playlist.id));
+  await downloads.downloadPlaylist(storePlaylist(api, user, [clips[0]], playlist.id));
 
   expect(listStoredKeys()).toEqual([clips[0].videoKey]);
 });
@@ -47,10 +47,12 @@ test('deletes the file of a clip that left the playlist when it is updated', asy
 test('continues after the last finished clip when a download failed', async () => {
   const { playlist, downloads, downloadFile, listStoredKeys } = await startWithClips();
   downloadFile.mockResolvedValueOnce(undefined).mockRejectedValueOnce(new Error('ENOSPC'));
-  await expect(downloads.download(playlist)).rejects.toMatchObject({ code: 'download_failed' });
+  await expect(downloads.downloadPlaylist(playlist)).rejects.toMatchObject({
+    code: 'download_failed',
+  });
   expect(downloads.progress.getState()).toEqual({});
 
-  await downloads.download(playlist);
+  await downloads.downloadPlaylist(playlist);
 
   expect(downloadFile).toHaveBeenCalledTimes(3);
   expect(listStoredKeys()).toHaveLength(2);
@@ -60,10 +62,10 @@ test('leaves no file when a playlist is removed during its download', async () =
   const { playlist, downloads, downloadFile, listStoredKeys } = await startWithClips();
   let finishFile;
   downloadFile.mockReturnValueOnce(new Promise((resolve) => (finishFile = resolve)));
-  const outcome = downloads.download(playlist);
+  const outcome = downloads.downloadPlaylist(playlist);
   await waitFor(() => expect(downloadFile).toHaveBeenCalled());
 
-  await downloads.remove(playlist.id);
+  await downloads.removeDownload(playlist.id);
   finishFile();
 
   expect(await outcome).toBe(false);

@@ -23,7 +23,7 @@ async function startCache(userId = 'ann') {
     device.adapters.fileStore,
     isDrawingOrPlanQuery,
   );
-  await persistence.start(userId);
+  await persistence.startService(userId);
   return { queryClient, persistence };
 }
 
@@ -155,8 +155,8 @@ test('a throttled write does not recreate the file after sign-out', async () => 
   await jest.advanceTimersByTimeAsync(0);
   queryClient.setQueryData(queryKey, TEAMS);
 
-  persistence.stop();
-  await persistence.clear?.('ann');
+  persistence.stopService();
+  await persistence.deleteUserFiles?.('ann');
   await jest.runAllTimersAsync();
 
   expect(device.files.size).toBe(0);

@@ -51,7 +51,7 @@ test('a notification is scheduled for the end of each block', async () => {
 test.each([
   ['pausing', ({ services }: TestApp) => services.timer.applyAction('pause')],
   ['ending', ({ services }: TestApp) => services.timer.endPractice()],
-  ['signing out', ({ services }: TestApp) => services.session.end()],
+  ['signing out', ({ services }: TestApp) => services.session.signOutUser()],
 ])('%s cancels the notifications', async (_name, runAction) => {
   const app = await startPractice();
   await runAction(app);
@@ -67,8 +67,8 @@ test('a haptic marks the end of each block', async () => {
 });
 
 test('the timer’s position includes the time during which the app was closed', async () => {
-  const { api, device, stop } = await startPractice();
-  stop();
+  const { api, device, stopServices } = await startPractice();
+  stopServices();
   jest.setSystemTime(START_MS + 12 * MINUTE_MS);
 
   const { services } = await startTestApp({ api, device });

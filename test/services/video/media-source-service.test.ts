@@ -58,9 +58,9 @@ test('plays the local file of a video that has not been uploaded', async () => {
 });
 
 test('plays a download offline after a restart', async () => {
-  const { api, device, keys, mediaSources, stop } = await startWithFiles(100);
-  await mediaSources.download(keys);
-  stop();
+  const { api, device, keys, mediaSources, stopServices } = await startWithFiles(100);
+  await mediaSources.downloadFiles(keys);
+  stopServices();
   device.setOnline(false);
 
   const { services } = await startTestApp({ api, device });
@@ -70,10 +70,10 @@ test('plays a download offline after a restart', async () => {
 
 test('reports progress over all files', async () => {
   const { keys, mediaSources } = await startWithFiles(100, 300);
-  await mediaSources.download([keys[0]]);
+  await mediaSources.downloadFiles([keys[0]]);
   const onProgress = jest.fn();
 
-  await mediaSources.download(keys, { onProgress });
+  await mediaSources.downloadFiles(keys, { onProgress });
 
   expect(onProgress.mock.calls).toEqual([
     [100, 400],
@@ -83,9 +83,9 @@ test('reports progress over all files', async () => {
 
 test('downloads only the missing files', async () => {
   const { adapters, keys, mediaSources } = await startWithFiles(100, 300);
-  await mediaSources.download([keys[0]]);
+  await mediaSources.downloadFiles([keys[0]]);
 
-  await mediaSources.download(keys);
+  await mediaSources.downloadFiles(keys);
 
   expect(adapters.mediaFileStore.downloadFile).toHaveBeenCalledTimes(2);
 });
@@ -96,16 +96,16 @@ test('does not list a download that failed', async () => {
     .mocked(adapters.mediaFileStore.downloadFile)
     .mockRejectedValueOnce(new Error('Connection reset'));
 
-  await expect(mediaSources.download(keys)).rejects.toMatchObject({ code: 'download_failed' });
+  await expect(mediaSources.downloadFiles(keys)).rejects.toMatchObject({ code: 'download_failed' });
 
   expect(mediaSources.downloads.getState()).toEqual({});
 });
 
 test('evicts a download that the server refuses', async () => {
-  const { api, device, keys, mediaSources, stop } = await startWithFiles(100);
-  await mediaSources.download(keys);
-  stop();
-  api.override(URL_ROUTE, () => respondWithProblem(403, 'forbidden'));
+  const { api, device, keys, mediaSources, stopServices } = await startWithFiles(100);
+  await mediaSources.downloadFiles(keys);
+  stopServices();
+  api.overrideRoute(URL_ROUTE, () => respondWithProblem(403, 'forbidden'));
 
   const { services } = await startTestApp({ api, device });
 
@@ -114,12 +114,12 @@ test('evicts a download that the server refuses', async () => {
 });
 
 test('evicts a refused download on reconnecting, without a restart', async () => {
-  const { api, device, keys, mediaSources, stop } = await startWithFiles(100);
-  await mediaSources.download(keys);
-  stop();
+  const { api, device, keys, mediaSources, stopServices } = await startWithFiles(100);
+  await mediaSources.downloadFiles(keys);
+  stopServices();
   device.setOnline(false);
   await startTestApp({ api, device });
-  api.override(URL_ROUTE, () => respondWithProblem(403, 'forbidden'));
+  api.overrideRoute(URL_ROUTE, () => respondWithProblem(403, 'forbidden'));
 
   device.setOnline(true);
 
@@ -128,7 +128,7 @@ test('evicts a refused download on reconnecting, without a restart', async () =>
 
 test('deletes the cached thumbnails at sign-out', async () => {
   const { adapters, services } = await startWithFiles();
-  await services.session.end();
+  await services.session.signOutUser();
   expect(adapters.videoThumbnails.clearCache).toHaveBeenCalled();
 });
 
@@ -140,7 +140,7 @@ test('deletes the temporary files at sign-out', async () => {
 
 test('deletes the downloads at sign-out', async () => {
   const { device, keys, mediaSources, services } = await startWithFiles(100);
-  await mediaSources.download(keys);
-  await services.session.end();
+  await mediaSources.downloadFiles(keys);
+  await services.session.signOutUser();
   expect(device.mediaFiles.size).toBe(0);
 });

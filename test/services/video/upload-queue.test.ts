@@ -5,7 +5,7 @@ import { waitFor } from '@testing-library/react-native';
 import { LIMITS } from '@/contracts/limits.gen';
 import { importVideo } from '@/services/video/import-video';
 
-import { respond, respondWithProblem } from '../../fakes/route';
+import { createResponse, respondWithProblem } from '../../fakes/route';
 import { videoRoutes } from '../../fakes/routes/video';
 import { buildClipBody } from '../../support/builders';
 import { startTestApp } from '../../support/test-app';
@@ -26,7 +26,7 @@ function waitForRecord({ services }, id, expected) {
 
 /** Accepts a file's first chunk and never answers a later one. Returns the function that undoes it. */
 function stallAfterFirstChunk({ api }) {
-  return api.override(CHUNK_ROUTE, (request) =>
+  return api.overrideRoute(CHUNK_ROUTE, (request) =>
     request.headers.get('Content-Range').startsWith('bytes 0-')
       ? videoRoutes[CHUNK_ROUTE](request)
       : new Promise(() => {}),
@@ -43,7 +43,7 @@ describe('a video upload', () => {
     const release = stallAfterFirstChunk(app);
     const id = await addVideo(app);
     await waitForRecord(app, id, { uploadedBytes: CHUNK_BYTES });
-    app.stop();
+    app.stopServices();
     release();
     app.api.requests.length = 0;
 
@@ -57,7 +57,7 @@ describe('a video upload', () => {
 
   test('retries after a server error', async () => {
     const app = await startTestApp();
-    const restore = app.api.override(CHUNK_ROUTE, () => {
+    const restore = app.api.overrideRoute(CHUNK_ROUTE, () => {
       restore();
       return respondWithProblem(503, 'service_unavailable');
     });
@@ -70,7 +70,7 @@ describe('a video upload', () => {
 
   test('continues from the offset of a 409', async () => {
     const app = await startTestApp();
-    const restore = app.api.override(CHUNK_ROUTE, (request) => {
+    const restore = app.api.overrideRoute(CHUNK_ROUTE, (request) => {
       restore();
       app.api.state.mediaFiles.get(request.params.id).content = Buffer.from(
         content.subarray(0, 700),
@@ -93,21 +93,21 @@ describe('a video upload', () => {
     expect(activate).toHaveBeenCalledTimes(1);
     expect(deactivate).not.toHaveBeenCalled();
 
-    app.services.uploads.pause(id);
+    app.services.uploads.pauseUpload(id);
 
     expect(deactivate).toHaveBeenCalledTimes(1);
   });
 
   test('keeps its file when the server refuses it, so that a retry succeeds', async () => {
     const app = await startTestApp();
-    const restore = app.api.override('POST /uploads', () =>
+    const restore = app.api.overrideRoute('POST /uploads', () =>
       respondWithProblem(413, 'storage_quota_exceeded'),
     );
     const id = await addVideo(app);
     await waitForRecord(app, id, { status: 'failed', failureCode: 'storage_quota_exceeded' });
 
     restore();
-    app.services.uploads.resume(id);
+    app.services.uploads.resumeUpload(id);
 
     await waitForRecord(app, id, { status: 'ready' });
   });
@@ -136,7 +136,7 @@ describe('a video upload', () => {
     const app = await startTestApp();
     app.device.setOnline(false);
     await addVideo(app);
-    expect(app.services.session.countUnsynced()).toBe(1);
+    expect(app.services.session.countUnsyncedChanges()).toBe(1);
   });
 
   test('has its file deleted at sign-out', async () => {
@@ -144,7 +144,7 @@ describe('a video upload', () => {
     app.device.setOnline(false);
     await addVideo(app);
 
-    await app.services.session.end();
+    await app.services.session.signOutUser();
 
     expect(app.device.mediaFiles.size).toBe(0);
   });
@@ -186,8 +186,8 @@ describe('importVideo', () => {
   });
 
   test('runs at the next start for a recording that ended while the app was destroyed', async () => {
-    const { adapters, api, device, stop } = await startTestApp();
-    stop();
+    const { adapters, api, device, stopServices } = await startTestApp();
+    stopServices();
     const uri = device.createTemporaryFile(new Uint8Array(10));
     jest
       .mocked(adapters.mediaPicker.takePendingVideo)
@@ -229,13 +229,13 @@ describe('a clip with local media', () => {
     app.device.setCellular(true);
     const edit = await buildEdit(app);
     const statusesAtSave = new Promise((resolve) => {
-      app.api.override('PUT /items/{id}', ({ state: { mediaFiles } }) => {
+      app.api.overrideRoute('PUT /items/{id}', ({ state: { mediaFiles } }) => {
         resolve(
           [edit.body.voiceoverKey, edit.body.sourceVideoId].map(
             (key) => mediaFiles.get(key)?.status,
           ),
         );
-        return respond(400);
+        return createResponse(400);
       });
     });
     await app.services.drafts.queueWrite(edit);
@@ -250,7 +250,7 @@ describe('a clip with local media', () => {
     const [draft, discarded] = [await buildEdit(app), await buildEdit(app)];
     await app.services.drafts.saveDraft(draft);
     await waitForRecord(app, discarded.body.sourceVideoId, { status: 'ready' });
-    app.stop();
+    app.stopServices();
 
     await startTestApp({ api: app.api, device: app.device });
 

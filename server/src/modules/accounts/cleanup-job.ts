@@ -6,7 +6,7 @@ import { getSessionCutoff } from './sessions.js';
 export const deleteExpiredCredentialsJob: Job<void> = {
   name: 'delete_expired_credentials',
   schedule: '7 * * * *',
-  async run({ database }) {
+  async runJob({ database }) {
     await database.delete(passkeyChallenges).where(lt(passkeyChallenges.expiresAt, new Date()));
     await database.delete(sessions).where(lt(sessions.lastUsedAt, getSessionCutoff()));
   },

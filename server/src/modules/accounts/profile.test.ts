@@ -94,8 +94,12 @@ describe('passkeys', () => {
   });
 
   test("refuses another user's challenge", async () => {
-    const [coach, other] = [await createCoach(server), await createCoach(server)];
-    expectProblem(await addPasskey(coach, createAuthenticator(), other), 400, 'challenge_invalid');
+    const [coach, otherCoach] = [await createCoach(server), await createCoach(server)];
+    expectProblem(
+      await addPasskey(coach, createAuthenticator(), otherCoach),
+      400,
+      'challenge_invalid',
+    );
   });
 
   test('refuses a passkey that the account already has', async () => {
@@ -105,7 +109,8 @@ describe('passkeys', () => {
 
   test('refuses a passkey over the limit', async () => {
     const coach = await createCoach(server);
-    for (let count = 1; count < LIMITS.passkeyMaxCount; count += 1) await addPasskey(coach);
+    for (let passkeyCount = 1; passkeyCount < LIMITS.passkeyMaxCount; passkeyCount += 1)
+      await addPasskey(coach);
     expectProblem(await coach.post('/me/passkeys/options'), 409, 'passkey_limit_reached');
   });
 
@@ -132,8 +137,8 @@ describe('passkeys', () => {
   });
 
   test("does not remove another user's passkey", async () => {
-    const [coach, other] = [await createCoach(server), await createCoach(server)];
-    const { id } = expectStatus(await addPasskey(other), 201);
+    const [coach, otherCoach] = [await createCoach(server), await createCoach(server)];
+    const { id } = expectStatus(await addPasskey(otherCoach), 201);
     expectProblem(await coach.delete(`/me/passkeys/${id}`), 404, 'not_found');
   });
 });

@@ -91,7 +91,7 @@ export async function verifyAuthentication(
   config: Config,
   challenge: string,
   credential: AuthenticationCredential,
-  stored: StoredCredential,
+  storedCredential: StoredCredential,
 ): Promise<number> {
   const { authenticationInfo } = await requireVerified(
     verifyAuthenticationResponse({
@@ -100,9 +100,9 @@ export async function verifyAuthentication(
       expectedOrigin: config.PASSKEY_ORIGINS,
       expectedRPID: config.PASSKEY_RP_ID,
       credential: {
-        id: stored.credentialId,
-        publicKey: new Uint8Array(Buffer.from(stored.publicKey, 'base64url')),
-        counter: stored.counter,
+        id: storedCredential.credentialId,
+        publicKey: new Uint8Array(Buffer.from(storedCredential.publicKey, 'base64url')),
+        counter: storedCredential.counter,
       },
     }),
   );

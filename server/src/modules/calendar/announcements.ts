@@ -60,19 +60,20 @@ export async function announceEventChanges(
   changes: AnnouncedChange[],
 ): Promise<void> {
   const now = new Date();
-  const [first, ...later] = changes
+  const [firstChange, ...laterChanges] = changes
     .filter(({ previous, current = previous }) => previous.endsAt > now || current.endsAt > now)
     .map((change) => ({ ...change, description: describeChange(change, team.timeZone) }))
     .filter(({ description }) => description !== undefined)
     .sort((a, b) => a.previous.startsAt.getTime() - b.previous.startsAt.getTime());
-  if (!first) return;
+  if (!firstChange) return;
 
-  const laterEvents = later.length === 1 ? 'the next one' : `the ${later.length} after it`;
-  const summary = `${first.description}${later.length > 0 ? ` The same goes for ${laterEvents}.` : ''}`;
+  const laterEvents =
+    laterChanges.length === 1 ? 'the next one' : `the ${laterChanges.length} after it`;
+  const summary = `${firstChange.description}${laterChanges.length > 0 ? ` The same goes for ${laterEvents}.` : ''}`;
   const teamId = team.id;
-  const eventId = first.current?.id;
+  const eventId = firstChange.current?.id;
   await enqueuePush(transaction, { subject: 'event', teamId, actorId, eventId, summary });
-  if (hasStartBefore(first, addDays(now, NOTICE_WINDOW_DAYS), now)) {
+  if (hasStartBefore(firstChange, addDays(now, NOTICE_WINDOW_DAYS), now)) {
     await postNotice(transaction, { teamId, authorId: actorId, body: summary });
   }
 }

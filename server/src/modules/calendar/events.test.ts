@@ -106,14 +106,14 @@ describe('a single event', () => {
   });
 
   test('is deleted alone, also with scope following', async () => {
-    const [event, other] = [await createEvent(coach, team), await createEvent(coach, team)];
+    const [event, otherEvent] = [await createEvent(coach, team), await createEvent(coach, team)];
     expectStatus(await coach.delete(`/events/${event.id}?scope=following`), 204);
-    expect(await listField('id')).toEqual([other.id]);
+    expect(await listField('id')).toEqual([otherEvent.id]);
   });
 
   test.each(['GET', 'PUT', 'DELETE'])('gives 404 for %s of an unknown id', async (method) => {
     const body = method === 'PUT' ? EVENT_BODY : undefined;
-    expectProblem(await coach.send(method, `/events/${randomUUID()}`, body), 404, 'not_found');
+    expectProblem(await coach.callRoute(method, `/events/${randomUUID()}`, body), 404, 'not_found');
   });
 });
 
@@ -133,8 +133,8 @@ describe('GET /teams/:id/events', () => {
       ({ id }) => id,
     );
     const first = await getJson(coach, `/teams/${team.id}/events?limit=2`);
-    const rest = await listField('id', `cursor=${first.nextCursor}`);
-    expect([...first.data.map(({ id }) => id), ...rest]).toEqual(ids.sort());
+    const remainingIds = await listField('id', `cursor=${first.nextCursor}`);
+    expect([...first.data.map(({ id }) => id), ...remainingIds]).toEqual(ids.sort());
   });
 
   test.each(['from=soon', 'to=0000-01-01'])('refuses %s', async (query) => {
@@ -248,11 +248,11 @@ describe('editing a series on Tuesdays and Thursdays', () => {
   });
 
   test('deletes the following events of this series only', async () => {
-    const other = await createEvent(coach, team, {
+    const otherEvent = await createEvent(coach, team, {
       recurrence: { weekdays: [5], until: '2098-03-07' },
     });
     expectStatus(await coach.delete(`/events/${series[1].id}?scope=following`), 204);
-    expect(await listField('id')).toEqual([series[0].id, other.id]);
+    expect(await listField('id')).toEqual([series[0].id, otherEvent.id]);
   });
 });
 

@@ -101,7 +101,7 @@ export async function listUpcomingEvents(
   userId: string,
   countPerTeam: number,
 ): Promise<CalendarEvent[]> {
-  const upcoming = database
+  const upcomingEvents = database
     .select({ id: events.id })
     .from(events)
     .where(
@@ -115,9 +115,9 @@ export async function listUpcomingEvents(
     .limit(countPerTeam)
     .as('upcoming');
   const eventIds = database
-    .select({ id: upcoming.id })
+    .select({ id: upcomingEvents.id })
     .from(teams)
-    .crossJoinLateral(upcoming)
+    .crossJoinLateral(upcomingEvents)
     .where(inArray(teams.id, teamIds));
   return selectEvents(
     database,

@@ -152,8 +152,11 @@ export async function deleteEvent(
 ): Promise<void> {
   await database.transaction(async (transaction) => {
     const { event, team } = await lockEventForCoach(transaction, eventId, userId);
-    const deleted = await transaction.delete(events).where(matchScope(event, scope)).returning();
-    const changes = deleted.map((previous) => ({ previous }));
+    const deletedEvents = await transaction
+      .delete(events)
+      .where(matchScope(event, scope))
+      .returning();
+    const changes = deletedEvents.map((previous) => ({ previous }));
     await announceEventChanges(transaction, team, userId, changes);
     await publishTeamChange(transaction, team.id);
   });

@@ -103,11 +103,14 @@ export async function appendMessages(
   teamId: string,
   drafts: MessageDraft[],
 ): Promise<AppendResult> {
-  const inserted = await insertBatch(database, teamId, drafts);
+  const insertedRows = await insertBatch(database, teamId, drafts);
   const rows: StoredMessage[] =
-    inserted.length === drafts.length
-      ? inserted
+    insertedRows.length === drafts.length
+      ? insertedRows
       : await findStoredMessages(database, teamId, drafts);
   const rowsByKey = new Map(rows.map((row) => [getIdempotencyKey(row), row]));
-  return { inserted, stored: drafts.map((draft) => rowsByKey.get(getIdempotencyKey(draft))) };
+  return {
+    inserted: insertedRows,
+    stored: drafts.map((draft) => rowsByKey.get(getIdempotencyKey(draft))),
+  };
 }

@@ -33,13 +33,13 @@ export async function listDeletions(
 export async function listDeliveries(
   database: Database,
   teamId: string,
-  after: number,
+  afterNumber: number,
 ): Promise<DeliveryRow[]> {
   return database
     .select({ ...messageColumns, blockerIds })
     .from(messages)
     .leftJoin(users, eq(users.id, messages.authorId))
-    .where(and(eq(messages.teamId, teamId), gt(messages.sequenceNumber, after)))
+    .where(and(eq(messages.teamId, teamId), gt(messages.sequenceNumber, afterNumber)))
     .orderBy(messages.sequenceNumber)
     .limit(DELIVERY_BATCH_SIZE);
 }

@@ -20,9 +20,9 @@ beforeAll(async () => {
 });
 
 /** Each test finds its own items by a tag. */
-async function publishDrawings(tag, count) {
+async function publishDrawings(tag, drawingCount) {
   const drawings = [];
-  for (let index = 0; index < count; index += 1) {
+  for (let index = 0; index < drawingCount; index += 1) {
     drawings.push(await createDrawing(author, { tags: [tag] }));
     await publishItem(author, drawings[index]);
   }

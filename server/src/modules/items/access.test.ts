@@ -55,18 +55,53 @@ function createShare(item, audience) {
 }
 
 // [read, edit, share, delete]. "share" repeats the existing share, or else shares to the team.
-const ALL = [200, 200, 201, 204];
-const EDITOR = [200, 200, 201, 403];
-const READER = [200, 403, 403, 403];
-const NONE = [403, 403, 403, 403];
+const OWNER_STATUSES = [200, 200, 201, 204];
+const EDITOR_STATUSES = [200, 200, 201, 403];
+const READER_STATUSES = [200, 403, 403, 403];
+const FORBIDDEN_STATUSES = [403, 403, 403, 403];
 const ACCESS_TABLE = {
-  'item owner': { none: ALL, staff: ALL, team: ALL, public: ALL },
-  'team owner': { none: NONE, staff: EDITOR, team: EDITOR, public: READER },
-  staff: { none: NONE, staff: EDITOR, team: EDITOR, public: READER },
-  player: { none: NONE, staff: NONE, team: READER, public: NONE },
-  'coach account that plays': { none: NONE, staff: NONE, team: READER, public: READER },
-  'other coach': { none: NONE, staff: NONE, team: NONE, public: READER },
-  'other player': { none: NONE, staff: NONE, team: NONE, public: NONE },
+  'item owner': {
+    none: OWNER_STATUSES,
+    staff: OWNER_STATUSES,
+    team: OWNER_STATUSES,
+    public: OWNER_STATUSES,
+  },
+  'team owner': {
+    none: FORBIDDEN_STATUSES,
+    staff: EDITOR_STATUSES,
+    team: EDITOR_STATUSES,
+    public: READER_STATUSES,
+  },
+  staff: {
+    none: FORBIDDEN_STATUSES,
+    staff: EDITOR_STATUSES,
+    team: EDITOR_STATUSES,
+    public: READER_STATUSES,
+  },
+  player: {
+    none: FORBIDDEN_STATUSES,
+    staff: FORBIDDEN_STATUSES,
+    team: READER_STATUSES,
+    public: FORBIDDEN_STATUSES,
+  },
+  'coach account that plays': {
+    none: FORBIDDEN_STATUSES,
+    staff: FORBIDDEN_STATUSES,
+    team: READER_STATUSES,
+    public: READER_STATUSES,
+  },
+  'other coach': {
+    none: FORBIDDEN_STATUSES,
+    staff: FORBIDDEN_STATUSES,
+    team: FORBIDDEN_STATUSES,
+    public: READER_STATUSES,
+  },
+  'other player': {
+    none: FORBIDDEN_STATUSES,
+    staff: FORBIDDEN_STATUSES,
+    team: FORBIDDEN_STATUSES,
+    public: FORBIDDEN_STATUSES,
+  },
 };
 const CELLS = Object.entries(ACCESS_TABLE).flatMap(([callerName, row]) =>
   Object.entries(row).map(([audience, expected]) => ({ callerName, audience, expected })),

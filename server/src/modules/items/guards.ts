@@ -9,10 +9,10 @@ type AccessName = Exclude<keyof typeof ACCESS_LEVEL, 'none'>;
 
 export function requireAccessLevel(
   item: { id: string; accessLevel: number },
-  required: AccessName,
+  requiredAccess: AccessName,
 ): void {
-  if (item.accessLevel < ACCESS_LEVEL[required]) {
-    throw new ApiError('forbidden', `The caller lacks ${required} access to item ${item.id}`);
+  if (item.accessLevel < ACCESS_LEVEL[requiredAccess]) {
+    throw new ApiError('forbidden', `The caller lacks ${requiredAccess} access to item ${item.id}`);
   }
 }
 
@@ -33,11 +33,11 @@ export async function requireItemAccess(
   executor: Executor,
   userId: string,
   itemId: string,
-  required: AccessName,
+  requiredAccess: AccessName,
 ): Promise<AccessibleItem> {
   const [item] = await findItemsWithAccess(executor, userId, eq(items.id, itemId));
   if (!item) return throwMissingItem(executor, itemId);
-  requireAccessLevel(item, required);
+  requireAccessLevel(item, requiredAccess);
   return item;
 }
 

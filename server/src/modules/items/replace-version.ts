@@ -21,7 +21,8 @@ async function requireEditableNewChildren(
   if (editorId === parent.ownerId) return;
   const knownReferences = getChildReferences(parent.content);
   const newReferences = getChildReferences(content).filter(
-    (reference) => !knownReferences.some((known) => isDeepStrictEqual(known, reference)),
+    (reference) =>
+      !knownReferences.some((knownReference) => isDeepStrictEqual(knownReference, reference)),
   );
   if (newReferences.length === 0) return;
 

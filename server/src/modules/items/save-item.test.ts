@@ -25,7 +25,7 @@ beforeAll(async () => {
   coach = await createCoach(server);
 });
 
-const repeatValue = (count, value) => Array.from({ length: count }, () => value);
+const repeatValue = (repeatCount, value) => Array.from({ length: repeatCount }, () => value);
 const createShapeBody = (overrides) =>
   createDrawingBody({ frames: [{ shapes: [createShape(overrides)] }] });
 const createBlockBody = (overrides) => createPlanBody([], { blocks: [createBlock(overrides)] });

@@ -47,11 +47,11 @@ function truncateToken(token: string): string {
 
 /** The value of `items.searchVector`. Matchups are indexed in every spelling, for partial input. */
 export function createSearchVector(texts: string[]): SQL {
-  const spelledOut = foldText(texts.join(' | ')).replace(
+  const expandedText = foldText(texts.join(' | ')).replace(
     MATCHUP_PATTERN,
     ' $& $1v$2 $1-vs-$2 $1-on-$2 ',
   );
-  const tokens = splitWords(spelledOut).flatMap((parts) => [...parts, parts.join('')]);
+  const tokens = splitWords(expandedText).flatMap((parts) => [...parts, parts.join('')]);
   return sql`array_to_tsvector(${sql.param([...new Set(tokens.map(truncateToken))])}::text[])`;
 }
 

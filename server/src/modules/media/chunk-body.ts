@@ -12,9 +12,12 @@ export interface ChunkRange {
 
 /** `contentRange` has already been validated to have the form `bytes first-last/total`. */
 export function parseChunkRange(contentRange: string, sizeBytes: number): ChunkRange {
-  const [start = 0, end = 0, total] = contentRange.slice('bytes '.length).split(/[-/]/).map(Number);
+  const [start = 0, end = 0, totalBytes] = contentRange
+    .slice('bytes '.length)
+    .split(/[-/]/)
+    .map(Number);
   const length = end - start + 1;
-  if (total !== sizeBytes || length < 1 || end >= total) {
+  if (totalBytes !== sizeBytes || length < 1 || end >= totalBytes) {
     throw createValidationError(
       'content-range',
       `expected a range within ${sizeBytes} bytes, got ${contentRange}`,

@@ -87,7 +87,7 @@ describe('deleting a source video', () => {
     const { videoKey } = await createClip(coach, id);
 
     await coach.delete(`/videos/${id}`);
-    await deleteUnusedMediaJob.run(server, {});
+    await deleteUnusedMediaJob.runJob(server, {});
 
     expect(await filterStoredKeys([id, videoKey])).toEqual([videoKey]);
   });

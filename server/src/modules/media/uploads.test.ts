@@ -160,7 +160,7 @@ describe('PUT /uploads/:id', () => {
       const content = Buffer.alloc(10);
       const id = await createUpload(coach, content);
       const headers = { 'content-type': 'application/octet-stream', 'content-range': contentRange };
-      expectStatus(await coach.send('PUT', `/uploads/${id}`, content, headers), 400);
+      expectStatus(await coach.callRoute('PUT', `/uploads/${id}`, content, headers), 400);
     },
   );
 
@@ -181,7 +181,7 @@ describe('PUT /uploads/:id', () => {
   test('refuses a JSON body', async () => {
     const id = await createUpload(coach, Buffer.alloc(2));
     expectStatus(
-      await coach.send('PUT', `/uploads/${id}`, {}, { 'content-range': 'bytes 0-1/2' }),
+      await coach.callRoute('PUT', `/uploads/${id}`, {}, { 'content-range': 'bytes 0-1/2' }),
       400,
     );
   });
@@ -195,7 +195,7 @@ describe('PUT /uploads/:id', () => {
     const id = await createUpload(await createCoach(server), video);
     expectStatus(await sendChunk(coach, id, video), 403);
     expectStatus(await coach.get(`/uploads/${id}`), 403);
-    expect((await coach.send('HEAD', `/uploads/${id}`)).statusCode).toBe(403);
+    expect((await coach.callRoute('HEAD', `/uploads/${id}`)).statusCode).toBe(403);
   });
 
   test('reports a full disk, stays unfinished and resumes once there is space', async () => {

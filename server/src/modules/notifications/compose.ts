@@ -49,10 +49,10 @@ async function composeForMessages(
   const unreadByUserId = new Map(unreadRows.map((row) => [row.userId, row]));
 
   return (await listRecipients(database, teamId)).flatMap(({ userId, device, teamName }) => {
-    const unread = unreadByUserId.get(userId);
-    if (!unread) return [];
+    const unreadMessages = unreadByUserId.get(userId);
+    if (!unreadMessages) return [];
     // A card grants nothing, so its title stays out of the notification.
-    const message = `${unread.authorName}: ${unread.body || `Sent a ${unread.itemType}`}`;
+    const message = `${unreadMessages.authorName}: ${unreadMessages.body || `Sent a ${unreadMessages.itemType}`}`;
     return { device, title: teamName, message, data: { subject: 'message', teamId } };
   });
 }

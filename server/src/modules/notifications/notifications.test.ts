@@ -61,7 +61,7 @@ async function listNotifiedTokens() {
 /** Runs the job that a socket enqueues after a commit, once the test has changed the recipients. */
 async function runMessageJob(team, lastSequenceNumber = 1) {
   const trigger = { teamId: team.id, firstSequenceNumber: 1, lastSequenceNumber };
-  await sendPushJob.run(server.app, { subject: 'message', ...trigger });
+  await sendPushJob.runJob(server.app, { subject: 'message', ...trigger });
   return requests.flat();
 }
 
@@ -179,9 +179,9 @@ test('a join request notifies the coaches', async () => {
 });
 
 describe('the relay', () => {
-  function sendNotifications(count) {
+  function sendNotifications(notificationCount) {
     const device = { sessionId: randomUUID(), token: 'token', platform: 'android' };
-    const notifications = Array(count).fill({
+    const notifications = Array(notificationCount).fill({
       device,
       title: 'Team',
       message: 'Hello',

@@ -9,7 +9,7 @@ const MAX_ATTEMPTS = 7;
 
 export const sendPushJob: Job<PushTrigger> = {
   name: 'send_push',
-  async run(context, trigger) {
+  async runJob(context, trigger) {
     const relayUrl = context.config.PUSH_RELAY_URL;
     if (relayUrl === undefined) return;
     await sendToRelay(context, relayUrl, await composeNotifications(context.database, trigger));

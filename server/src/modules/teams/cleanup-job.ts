@@ -6,7 +6,7 @@ import { getFailureWindowStart } from './wrong-code-limit.js';
 export const deleteExpiredInvitesJob: Job<void> = {
   name: 'delete_expired_invites',
   schedule: '17 * * * *',
-  async run({ database }) {
+  async runJob({ database }) {
     await database.delete(staffInvites).where(lt(staffInvites.expiresAt, new Date()));
     await database
       .delete(inviteCodeFailures)

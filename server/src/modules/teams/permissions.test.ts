@@ -52,7 +52,7 @@ async function createFixture() {
 async function getStatus(fixture, role, method, path, body) {
   const insertIds = (text) => text.replace(/:([a-z]+)/g, (_match, name) => fixture[name].id);
   const payload = body && JSON.parse(insertIds(JSON.stringify(body)));
-  return (await fixture[role].send(method, insertIds(path), payload)).statusCode;
+  return (await fixture[role].callRoute(method, insertIds(path), payload)).statusCode;
 }
 
 let sharedFixture;

@@ -46,18 +46,18 @@ export async function listTeams(
   userId: string,
   { cursor, limit }: PageQuery,
 ): Promise<Page<Team>> {
-  const own = alias(memberships, 'own_membership');
-  const sortColumns = [own.joinedAt, own.teamId];
+  const ownMembership = alias(memberships, 'own_membership');
+  const sortColumns = [ownMembership.joinedAt, ownMembership.teamId];
   const rows = await database
     .select({
       team: teams,
-      role: own.role,
-      joinedAt: own.joinedAt,
+      role: ownMembership.role,
+      joinedAt: ownMembership.joinedAt,
       memberCount: database.$count(memberships, eq(memberships.teamId, teams.id)),
     })
-    .from(own)
-    .innerJoin(teams, eq(teams.id, own.teamId))
-    .where(and(eq(own.userId, userId), createKeysetCondition(cursor, sortColumns, 'asc')))
+    .from(ownMembership)
+    .innerJoin(teams, eq(teams.id, ownMembership.teamId))
+    .where(and(eq(ownMembership.userId, userId), createKeysetCondition(cursor, sortColumns, 'asc')))
     .orderBy(...sortColumns)
     .limit(limit + 1);
   const page = createPage(rows, limit, (row) => [row.joinedAt, row.team.id]);

@@ -29,14 +29,14 @@ export function ContextBar({ editor, tools, isVertical }: ContextBarProps): Reac
 
   function renderSymbols(
     symbols: readonly ShapeSymbol[],
-    current: ShapeSymbol,
+    currentSymbol: ShapeSymbol,
     onSelect: (symbol: ShapeSymbol) => void,
   ): ReactNode {
     return symbols.map((symbol) => (
       <ToolButton
         key={symbol.type + symbol.style}
         label={getSymbolName(symbol, content.sport)}
-        isSelected={isSameSymbol(symbol, current)}
+        isSelected={isSameSymbol(symbol, currentSymbol)}
         selectionStyle="outlined"
         onPress={() => onSelect(symbol)}
       >

@@ -39,7 +39,7 @@ export function DrawingEditorView({
   const closeSheet = (): void => setOpenSheet(null);
 
   async function saveDrawing(): Promise<void> {
-    const outcome = await drawingEditor.save();
+    const outcome = await drawingEditor.saveItem();
     setOpenSheet(outcome === 'title' || outcome === 'details' ? 'save' : null);
     if (outcome !== 'saved') return;
     showToast(`${kindLabel} saved${itemEditor.isNew ? ' to My Library' : ''}`);

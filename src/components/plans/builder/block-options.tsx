@@ -41,9 +41,9 @@ export function BlockOptions({
   const { drawing, clip } = getBlockChildren(block, planChildren);
   const playerCountError = getBlockError(block, 'playerCount');
 
-  function deleteBlock(deleted: PlanBlock): void {
+  function deleteBlock(deletedBlock: PlanBlock): void {
     store.removeBlock(blockId);
-    const action = { label: 'Undo', onPress: () => store.insertBlock(deleted, index) };
+    const action = { label: 'Undo', onPress: () => store.insertBlock(deletedBlock, index) };
     showToast('Block deleted', { tone: 'info', action });
   }
 
@@ -92,7 +92,9 @@ export function BlockOptions({
         <Stepper
           label="Players needed"
           value={block.playerCount ?? 0}
-          onChange={(count) => store.updateBlock(blockId, { playerCount: count || null })}
+          onChange={(newPlayerCount) =>
+            store.updateBlock(blockId, { playerCount: newPlayerCount || null })
+          }
           min={0}
           max={LIMITS.teamMemberMaxCount}
           isInvalid={playerCountError !== undefined}

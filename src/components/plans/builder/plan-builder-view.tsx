@@ -51,7 +51,7 @@ export function PlanBuilderView({
   const teamId = event?.teamId ?? currentTeam?.id;
 
   /** An invalid title or block takes the focus by itself. */
-  async function trySave(): Promise<boolean> {
+  async function validateAndSavePlan(): Promise<boolean> {
     const outcome = await savePlan();
     if (outcome === 'details') setOpenSheet('details');
     if (outcome === 'target') targetInputRef.current?.focus();
@@ -60,13 +60,13 @@ export function PlanBuilderView({
   }
 
   async function saveAndLeave(): Promise<void> {
-    if (!(await trySave())) return;
+    if (!(await validateAndSavePlan())) return;
     showToast('Plan saved');
     onSaved();
   }
 
   async function saveAndShare(): Promise<void> {
-    if (await trySave()) setOpenSheet('share');
+    if (await validateAndSavePlan()) setOpenSheet('share');
   }
 
   const requestClose = (): void => (hasUnsavedChanges() ? setOpenSheet('leave') : onClose());

@@ -60,7 +60,7 @@ export function PlaylistBuilderView({
 
   /** An invalid title takes the focus by itself. */
   async function savePlaylist(onSuccess: () => void): Promise<void> {
-    const outcome = await builder.save();
+    const outcome = await builder.saveItem();
     if (outcome === 'details') setOpenSheet('details');
     if (outcome !== 'title') Keyboard.dismiss();
     if (outcome === 'saved') onSuccess();

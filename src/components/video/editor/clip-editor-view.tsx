@@ -48,7 +48,7 @@ export function ClipEditorView({
 
   async function saveClip(): Promise<void> {
     setIsSaving(true);
-    const outcome = await editor.save();
+    const outcome = await editor.saveItem();
     setIsSaving(false);
     setOpenSheet(outcome === 'title' || outcome === 'details' ? 'save' : null);
     if (outcome !== 'saved') return;
@@ -60,7 +60,7 @@ export function ClipEditorView({
 
   function requestClose(): void {
     // Leaving in the middle of a take would lose it.
-    if (isRecording) voiceover.stop();
+    if (isRecording) voiceover.stopTake();
     else if (isSaving) return;
     else if (editor.hasUnsavedChanges()) showSheet('leave');
     else onClose();
@@ -108,12 +108,12 @@ export function ClipEditorView({
       />
       <ConfirmSheet
         isOpen={timingWarning.isOpen}
-        onClose={timingWarning.dismiss}
+        onClose={timingWarning.dismissWarning}
         title="This clip has a voiceover"
         message="Trimming it or changing its freeze-frames moves the picture against your words, and a shorter clip cuts them off. You can record again afterwards."
         confirmLabel="Change anyway"
         isDestructive={false}
-        onConfirm={timingWarning.accept}
+        onConfirm={timingWarning.acceptWarning}
       />
     </Screen>
   );

@@ -42,7 +42,7 @@ export function ClipWorkspace({
   const hasNoVideo = !source.file && !source.isLoading;
 
   const startFirstTake = useEffectEvent(() => {
-    if (mode === 'voice' && !clip.voiceoverKey) void voiceover.start();
+    if (mode === 'voice' && !clip.voiceoverKey) void voiceover.startTake();
   });
   useEffect(() => {
     if (!isNarrating) return;

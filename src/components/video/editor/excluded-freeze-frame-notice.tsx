@@ -5,8 +5,8 @@ import type { ClipBody } from '@/contracts/api.gen';
 import { countExcludedFreezeFrames } from '@/domain/video/clip-editing';
 
 export function ExcludedFreezeFrameNotice({ clip }: { clip: ClipBody }): ReactNode {
-  const count = countExcludedFreezeFrames(clip);
-  if (count === 0) return null;
-  const subject = count === 1 ? '1 freeze-frame is' : `${count} freeze-frames are`;
+  const excludedCount = countExcludedFreezeFrames(clip);
+  if (excludedCount === 0) return null;
+  const subject = excludedCount === 1 ? '1 freeze-frame is' : `${excludedCount} freeze-frames are`;
   return <Notice tone="warning" message={`${subject} outside the clip and won’t be saved.`} />;
 }

@@ -31,7 +31,7 @@ export function RecordingOverlay({ phase }: { phase: RecordingPhase }): ReactNod
 
 export function RecordingPanel({ editor }: { editor: ClipEditor }): ReactElement {
   const styles = useStyles();
-  const { phase, level, stop } = editor.voiceover;
+  const { phase, level, stopTake } = editor.voiceover;
   const { store } = editor.session.playback;
   const position = useStore(store, (state) => formatDuration(state.positionMs));
   const duration = useStore(store, (state) => formatDuration(state.timeline.durationMs));
@@ -53,13 +53,13 @@ export function RecordingPanel({ editor }: { editor: ClipEditor }): ReactElement
       </View>
       <LevelMeter level={level} />
       {isRecording ? (
-        <Button label="Stop recording" icon="stop" variant="destructive" onPress={stop} />
+        <Button label="Stop recording" icon="stop" variant="destructive" onPress={stopTake} />
       ) : (
         <Button
           label="Cancel"
           variant="secondary"
           isBusy={phase.name === 'starting'}
-          onPress={stop}
+          onPress={stopTake}
         />
       )}
     </View>

@@ -21,7 +21,7 @@ export function VoiceoverPanel({ editor }: { editor: ClipEditor }): ReactElement
   const isVideoLoaded = useStore(playback.store, (state) => state.video !== null);
   const [isDeleting, setIsDeleting] = useState(false);
   const { isInReview } = voiceover;
-  const recordProps = { isDisabled: !isVideoLoaded, onPress: () => void voiceover.start() };
+  const recordProps = { isDisabled: !isVideoLoaded, onPress: () => void voiceover.startTake() };
 
   function playVoiceover(): void {
     playback.seek(0);
@@ -96,7 +96,7 @@ export function VoiceoverPanel({ editor }: { editor: ClipEditor }): ReactElement
         confirmLabel="Delete"
         onConfirm={() => {
           setIsDeleting(false);
-          voiceover.remove();
+          voiceover.removeVoiceover();
         }}
       />
     </>

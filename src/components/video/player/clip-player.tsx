@@ -31,7 +31,7 @@ export function ClipPlayer(props: ClipPlayerProps): ReactElement {
 }
 
 function PlayerContent({
-  clip: givenClip,
+  clip: inputClip,
   layout = 'inline',
   header,
   skip,
@@ -40,7 +40,7 @@ function PlayerContent({
 }: ClipPlayerProps): ReactElement {
   const styles = useStyles();
   const { height } = useWindowDimensions();
-  const { clip, session, hasFile, aspectRatio } = useClipPlayer(givenClip, options);
+  const { clip, session, hasFile, aspectRatio } = useClipPlayer(inputClip, options);
   const { playback } = session;
   const [areControlsVisible, toggleControls] = useControlsVisibility(playback);
   const isOverlay = layout === 'overlay';

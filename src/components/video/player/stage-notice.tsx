@@ -59,10 +59,13 @@ function StageNotice({ icon, title, message, onRetry }: StageNoticeProps): React
 }
 
 export function PlaybackFailure({ session }: { session: PlaybackSession }): ReactNode {
-  const { failure, retry } = session;
+  const { failure, retryLoad } = session;
   if (!failure) return null;
   return (
-    <StageNotice {...FAILURE_NOTICES[failure]} onRetry={failure === 'error' ? retry : undefined} />
+    <StageNotice
+      {...FAILURE_NOTICES[failure]}
+      onRetry={failure === 'error' ? retryLoad : undefined}
+    />
   );
 }
 

@@ -27,10 +27,10 @@ export interface Pass {
   isShot: boolean;
 }
 
-/** From `startTime` until the next leg starts, the ball is where `locate` says. */
+/** From `startTime` until the next leg starts, the ball follows `getPositionAt`. */
 export interface BallLeg {
   startTime: number;
-  locate: (time: number) => Vector;
+  getPositionAt: (time: number) => Vector;
 }
 
 interface Release {
@@ -67,7 +67,7 @@ function createFlightLeg(
   const endOffset = subtractVectors(to, samplePolyline(curve, curve.length));
   return {
     startTime,
-    locate: (time) => {
+    getPositionAt: (time) => {
       const fraction = Math.min(1, (time - startTime) / duration);
       const position = samplePolyline(curve, curve.length * fraction);
       return translateVector(
@@ -89,20 +89,20 @@ export function scheduleBall(
   passes: Pass[],
   runners: readonly Runner[],
 ): BallLeg[] {
-  const legs: BallLeg[] = [{ startTime: 0, locate: () => start }];
+  const legs: BallLeg[] = [{ startTime: 0, getPositionAt: () => start }];
   let position = start;
   let meeting = firstMeeting;
   let time = meeting ? getArrivalTime(meeting.runner, meeting.distance) : 0;
 
   for (;;) {
     const holder = meeting?.runner;
-    // `locate` is called after the loop has reassigned `meeting` and `position`.
+    // `getPositionAt` is called after the loop has reassigned `meeting` and `position`.
     const reception = meeting;
     const receptionPosition = position;
     reception?.runner.checkpoints.push({ time, distance: reception.distance });
     legs.push({
       startTime: time,
-      locate: (now) =>
+      getPositionAt: (now) =>
         reception
           ? locateHeldBall(reception, receptionPosition, getCoveredDistance(reception.runner, now))
           : receptionPosition,

@@ -58,7 +58,7 @@ function scheduleBalls(
 }
 
 function locateBall(legs: readonly BallLeg[], time: number): Vector {
-  return legs.reduce((current, leg) => (leg.startTime <= time ? leg : current)).locate(time);
+  return legs.reduce((current, leg) => (leg.startTime <= time ? leg : current)).getPositionAt(time);
 }
 
 export function createFrameMotion(shapes: readonly Shape[], projection: Projection): FrameMotion {

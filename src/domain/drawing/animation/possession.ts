@@ -62,14 +62,15 @@ export function locateHeldBall(
   const { route } = meeting.runner;
   const initialOffset = subtractVectors(receptionPosition, samplePolyline(route, meeting.distance));
   const initialLead = getLeadOffset(route, meeting.distance);
-  const lead = getLeadOffset(route, distance);
+  const leadOffset = getLeadOffset(route, distance);
   const initialAngle = normalizeAngle(
     getAngle(ORIGIN, initialOffset) - getAngle(ORIGIN, initialLead),
   );
   const progress = clamp((distance - meeting.distance) / ROTATION_DISTANCE, 0, 1);
   // The offset, expressed relative to the lead, turns from `initialAngle` to 0.
-  const angle = getAngle(ORIGIN, lead) + initialAngle * (1 - progress);
+  const angle = getAngle(ORIGIN, leadOffset) + initialAngle * (1 - progress);
   const radius =
-    getDistance(ORIGIN, initialOffset) * (1 - progress) + getDistance(ORIGIN, lead) * progress;
+    getDistance(ORIGIN, initialOffset) * (1 - progress) +
+    getDistance(ORIGIN, leadOffset) * progress;
   return offsetVector(samplePolyline(route, distance), angle, radius);
 }

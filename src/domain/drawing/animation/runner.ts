@@ -16,10 +16,10 @@ export interface Runner {
   checkpoints: Checkpoint[];
 }
 
-const START: Checkpoint = { time: 0, distance: 0 };
+const START_CHECKPOINT: Checkpoint = { time: 0, distance: 0 };
 
 export function getLastCheckpoint({ checkpoints }: Runner): Checkpoint {
-  return checkpoints.at(-1) ?? START;
+  return checkpoints.at(-1) ?? START_CHECKPOINT;
 }
 
 /** The earliest time at which `runner` can be at `distance`. */
@@ -30,13 +30,13 @@ export function getArrivalTime(runner: Runner, distance: number): number {
 
 /** Arc length that `runner` has covered at `time`. */
 export function getCoveredDistance({ checkpoints }: Runner, time: number): number {
-  let previous = START;
-  for (const next of checkpoints) {
-    if (time < next.time) {
-      const fraction = clamp((time - previous.time) / (next.time - previous.time), 0, 1);
-      return previous.distance + (next.distance - previous.distance) * fraction;
+  let previous = START_CHECKPOINT;
+  for (const nextCheckpoint of checkpoints) {
+    if (time < nextCheckpoint.time) {
+      const fraction = clamp((time - previous.time) / (nextCheckpoint.time - previous.time), 0, 1);
+      return previous.distance + (nextCheckpoint.distance - previous.distance) * fraction;
     }
-    previous = next;
+    previous = nextCheckpoint;
   }
   return previous.distance;
 }

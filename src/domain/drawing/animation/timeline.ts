@@ -70,7 +70,7 @@ function easeProgress(fraction: number): number {
 
 /** Positions at equal intervals of the travel time, ending on `target` when that is within `MAX_DRIFT`. */
 function sampleTravel(
-  locate: (fraction: number) => Vector,
+  getPositionAt: (fraction: number) => Vector,
   target: Vector | undefined,
   seconds: number,
 ): Vector[] {
@@ -78,12 +78,12 @@ function sampleTravel(
   const fractions = Array.from({ length: sampleCount + 1 }, (_, index) =>
     easeProgress(index / sampleCount),
   );
-  const [start, end] = [locate(0), locate(1)];
-  const hasRoute = fractions.some((fraction) => getDistance(locate(fraction), start) > 0.01);
+  const [start, end] = [getPositionAt(0), getPositionAt(1)];
+  const hasRoute = fractions.some((fraction) => getDistance(getPositionAt(fraction), start) > 0.01);
   if (!hasRoute && (!target || getDistance(start, target) < 0.01)) return [start, start];
   const shouldDrift = target && (!hasRoute || getDistance(end, target) <= MAX_DRIFT);
   const drift = subtractVectors(shouldDrift ? target : end, end);
-  return fractions.map((fraction) => translateVector(locate(fraction), drift, fraction));
+  return fractions.map((fraction) => translateVector(getPositionAt(fraction), drift, fraction));
 }
 
 export function createTimeline(frames: readonly Frame[], projection: Projection): Timeline {
@@ -110,9 +110,9 @@ export function createTimeline(frames: readonly Frame[], projection: Projection)
 
     for (const marker of markers) {
       const start = projectPoint(marker, projection);
-      const locate = motion.locators.get(marker.id) ?? (() => start);
+      const getPositionAt = motion.locators.get(marker.id) ?? (() => start);
       const positions = sampleTravel(
-        (fraction) => locate(fraction * motion.duration),
+        (fraction) => getPositionAt(fraction * motion.duration),
         targets.get(marker.id),
         seconds,
       );

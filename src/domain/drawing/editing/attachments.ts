@@ -28,15 +28,16 @@ function bendArrow(arrow: Shape, points: Point[], startOffset: Vector, endOffset
 }
 
 /**
- * Completes the edit of a frame from `before` to `after`: a player who moved keeps their ball, the
- * arrows that start on them and the passes that end on them. Other shapes keep their identity.
+ * Completes the edit of a frame from `shapesBeforeEdit` to `shapesAfterEdit`: a player who moved
+ * keeps their ball, the arrows that start on them and the passes that end on them. Other shapes
+ * keep their identity.
  */
 export function moveAttachments(
-  before: readonly Shape[],
-  after: readonly Shape[],
+  shapesBeforeEdit: readonly Shape[],
+  shapesAfterEdit: readonly Shape[],
   projection: Projection,
 ): Shape[] {
-  const players = before.filter(({ type }) => type === 'player');
+  const players = shapesBeforeEdit.filter(({ type }) => type === 'player');
   const measureDistance = (first: Point, second: Point): number =>
     getDistance(projectPoint(first, projection), projectPoint(second, projection));
 
@@ -46,9 +47,9 @@ export function moveAttachments(
   }
 
   function getOffset(player: Shape | undefined): Vector {
-    const moved = after.find(({ id }) => id === player?.id);
-    return player && moved && !isSamePosition(player, moved)
-      ? subtractVectors(moved, player)
+    const movedPlayer = shapesAfterEdit.find(({ id }) => id === player?.id);
+    return player && movedPlayer && !isSamePosition(player, movedPlayer)
+      ? subtractVectors(movedPlayer, player)
       : NO_OFFSET;
   }
 
@@ -57,7 +58,7 @@ export function moveAttachments(
     const offset = getOffset(holder);
     if (!holder || offset === NO_OFFSET) return ball;
     // A player takes one ball from a pile.
-    const balls = before.filter(({ type }) => type === 'ball');
+    const balls = shapesBeforeEdit.filter(({ type }) => type === 'ball');
     const isHeld = findNearest(balls, (other) => measureDistance(holder, other)) === ball;
     return isHeld ? { ...ball, ...normalizePoint(translateVector(ball, offset)) } : ball;
   }
@@ -72,8 +73,8 @@ export function moveAttachments(
     return bendArrow(arrow, points, startOffset, endOffset);
   }
 
-  const previousShapes = new Set(before);
-  return after.map((shape) => {
+  const previousShapes = new Set(shapesBeforeEdit);
+  return shapesAfterEdit.map((shape) => {
     if (!previousShapes.has(shape)) return shape;
     if (shape.type === 'ball') return moveBall(shape);
     return shape.type === 'arrow' ? moveArrow(shape) : shape;

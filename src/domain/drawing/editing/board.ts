@@ -97,8 +97,8 @@ export function editBoard(view: BoardView, edit: BoardEdit): BoardView {
     case 'applyFormation': {
       const markers = createFormationShapes(edit.formation, board, board.frames);
       const staticShapes = shapes.filter((shape) => !isMovingMarker(shape));
-      const edited = replaceShapes(board, frameIndex, [...staticShapes, ...markers]);
-      return { content: completeBoardEdit(board, edited, frameIndex), frameIndex };
+      const editedBoard = replaceShapes(board, frameIndex, [...staticShapes, ...markers]);
+      return { content: completeBoardEdit(board, editedBoard, frameIndex), frameIndex };
     }
   }
 }

@@ -15,27 +15,27 @@ export class DragTracker {
   private drag: Drag | undefined;
   private path: Vector[] = [];
 
-  begin(position: Vector, context: TouchContext): void {
+  beginTouch(position: Vector, context: TouchContext): void {
     this.isCancelled = false;
     this.drag = beginDrag(position, context);
     this.path = [position];
   }
 
   /** The dragged shape with the finger at `position`; undefined when no shape is being dragged. */
-  extend(position: Vector, canvas: Canvas): Shape | undefined {
+  extendTouch(position: Vector, canvas: Canvas): Shape | undefined {
     if (!this.drag) return undefined;
     this.path.push(position);
     return previewDrag(this.drag, this.path, canvas);
   }
 
   /** The shape to store, if any. */
-  finish(canvas: Canvas): Shape | undefined {
+  finishTouch(canvas: Canvas): Shape | undefined {
     const { drag } = this;
     this.drag = undefined;
     return drag && finishDrag(drag, this.path, canvas);
   }
 
-  cancel(): void {
+  cancelTouch(): void {
     this.drag = undefined;
     this.isCancelled = true;
   }

@@ -10,8 +10,8 @@ const FOLLOW_RADIUS = LINK_RADIUS / 2;
 
 /** The same frame before and after an edit. */
 interface FrameEdit {
-  before: readonly Shape[];
-  after: readonly Shape[];
+  shapesBeforeEdit: readonly Shape[];
+  shapesAfterEdit: readonly Shape[];
 }
 
 function findShape(shapes: readonly Shape[], { id }: Shape): Shape | undefined {
@@ -24,8 +24,8 @@ function isSameShape(first: Shape, second: Shape): boolean {
 
 /** `shapes`, the frame after the edited one, with the shapes that it inherited from that frame updated. */
 function followEdit(shapes: readonly Shape[], edit: FrameEdit, projection: Projection): Shape[] {
-  const oldEnds = advanceShapes(edit.before, projection);
-  const newEnds = advanceShapes(edit.after, projection);
+  const oldEnds = advanceShapes(edit.shapesBeforeEdit, projection);
+  const newEnds = advanceShapes(edit.shapesAfterEdit, projection);
 
   function followShape(shape: Shape): Shape | undefined {
     const [oldEnd, newEnd] = [findShape(oldEnds, shape), findShape(newEnds, shape)];
@@ -45,12 +45,15 @@ function followEdit(shapes: readonly Shape[], edit: FrameEdit, projection: Proje
       !findShape(oldEnds, shape) &&
       !findShape(shapes, shape),
   );
-  const keptShapes = shapes.flatMap((shape) => followShape(shape) ?? []);
-  return moveAttachments(shapes, [...keptShapes, ...addedShapes], projection);
+  const retainedShapes = shapes.flatMap((shape) => followShape(shape) ?? []);
+  return moveAttachments(shapes, [...retainedShapes, ...addedShapes], projection);
 }
 
-function hasChanges({ before, after }: FrameEdit): boolean {
-  return before.length !== after.length || before.some((shape, index) => shape !== after[index]);
+function hasChanges({ shapesBeforeEdit, shapesAfterEdit }: FrameEdit): boolean {
+  return (
+    shapesBeforeEdit.length !== shapesAfterEdit.length ||
+    shapesBeforeEdit.some((shape, index) => shape !== shapesAfterEdit[index])
+  );
 }
 
 /**
@@ -63,15 +66,16 @@ export function propagateEdit<EditedFrame extends Frame>(
   frameIndex: number,
   projection: Projection,
 ): EditedFrame[] {
-  let edit: FrameEdit = { before: [], after: [] };
+  let edit: FrameEdit = { shapesBeforeEdit: [], shapesAfterEdit: [] };
   return frames.map((frame, index) => {
     if (index !== frameIndex && !hasChanges(edit)) return frame;
-    const before = index === frameIndex ? (previousFrames[index]?.shapes ?? []) : frame.shapes;
-    const after =
+    const shapesBeforeEdit =
+      index === frameIndex ? (previousFrames[index]?.shapes ?? []) : frame.shapes;
+    const shapesAfterEdit =
       index === frameIndex
-        ? moveAttachments(before, frame.shapes, projection)
-        : followEdit(before, edit, projection);
-    edit = { before, after };
-    return hasChanges(edit) ? { ...frame, shapes: after } : frame;
+        ? moveAttachments(shapesBeforeEdit, frame.shapes, projection)
+        : followEdit(shapesBeforeEdit, edit, projection);
+    edit = { shapesBeforeEdit, shapesAfterEdit };
+    return hasChanges(edit) ? { ...frame, shapes: shapesAfterEdit } : frame;
   });
 }

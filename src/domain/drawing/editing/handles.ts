@@ -103,8 +103,8 @@ export function moveHandle(
         index === handleIndex ? position : handle,
       );
       // Moving an end of a straight arrow keeps it straight.
-      const staysStraight = handles.length > points.length && handleIndex !== 1;
-      return applyPoints(staysStraight ? handles.filter((_, index) => index !== 1) : handles);
+      const isStraight = handles.length > points.length && handleIndex !== 1;
+      return applyPoints(isStraight ? handles.filter((_, index) => index !== 1) : handles);
     }
   }
 }

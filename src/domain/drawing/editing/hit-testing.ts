@@ -74,12 +74,12 @@ export function findShapeAt(
       ? distance - tolerance / 2
       : distance;
   };
-  const sorted = sortByPaintOrder(shapes);
+  const sortedShapes = sortByPaintOrder(shapes);
   return (
     findNearest(
-      sorted.filter((shape) => !isArea(shape)),
+      sortedShapes.filter((shape) => !isArea(shape)),
       getWeightedDistance,
       tolerance,
-    ) ?? findNearest(sorted.filter(isArea), getWeightedDistance, tolerance)
+    ) ?? findNearest(sortedShapes.filter(isArea), getWeightedDistance, tolerance)
   );
 }

@@ -43,7 +43,7 @@ export type ShapeEditorAction<Content> =
 /** Adds the consequences of a shape edit in frame `frameIndex`, within the same undo step. */
 export type CompleteEdit<Content> = (
   previous: Content,
-  edited: Content,
+  editedContent: Content,
   frameIndex: number,
 ) => Content;
 
@@ -108,12 +108,15 @@ function changeShape<Content extends EditableContent>(
 export function reduceShapeEditor<Content extends EditableContent>(
   state: ShapeEditorState<Content>,
   action: ShapeEditorAction<Content>,
-  completeEdit: CompleteEdit<Content> = (_previous, edited) => edited,
+  completeEdit: CompleteEdit<Content> = (_previous, editedContent) => editedContent,
 ): ShapeEditorState<Content> {
   const { content, frameIndex, past, future } = state;
   const shapes = getCurrentShapes(state);
-  const commitShapeEdit = (edited: Content, selectedId: string | null): ShapeEditorState<Content> =>
-    commitEdit(state, completeEdit(content, edited, frameIndex), selectedId);
+  const commitShapeEdit = (
+    editedContent: Content,
+    selectedId: string | null,
+  ): ShapeEditorState<Content> =>
+    commitEdit(state, completeEdit(content, editedContent, frameIndex), selectedId);
 
   switch (action.type) {
     case 'putShape': {
@@ -150,11 +153,11 @@ export function reduceShapeEditor<Content extends EditableContent>(
       };
     }
     case 'redo': {
-      const next = future.at(-1);
-      if (!next) return state;
+      const nextSnapshot = future.at(-1);
+      if (!nextSnapshot) return state;
       return {
         ...state,
-        ...next,
+        ...nextSnapshot,
         selectedId: null,
         past: [...past, takeSnapshot(state)],
         future: future.slice(0, -1),

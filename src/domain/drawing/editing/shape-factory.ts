@@ -44,8 +44,8 @@ export function replacePoints(shape: Shape, points: Point[]): Shape {
   return { ...shape, ...points[0], points };
 }
 
-export function mapShapePoints(shape: Shape, transform: (point: Point) => Vector): Shape {
-  const mapPoint = (point: Point): Point => normalizePoint(transform(point));
+export function mapShapePoints(shape: Shape, transformPoint: (point: Point) => Vector): Shape {
+  const mapPoint = (point: Point): Point => normalizePoint(transformPoint(point));
   return {
     ...shape,
     ...mapPoint(shape),

@@ -28,7 +28,7 @@ export function isStrokeSymbol({ type }: ShapeSymbol): boolean {
 export function getToolGroups(sport: Sport): ToolGroup[] {
   const createPlayer = (style: Shape['style']): ShapeSymbol => ({ type: 'player', style });
   const createArrow = (style: Shape['style']): ShapeSymbol => ({ type: 'arrow', style });
-  const createPlain = (type: Shape['type']): ShapeSymbol => ({ type, style: 'default' });
+  const createDefaultSymbol = (type: Shape['type']): ShapeSymbol => ({ type, style: 'default' });
   return [
     {
       name: 'players',
@@ -49,7 +49,21 @@ export function getToolGroups(sport: Sport): ToolGroup[] {
         ...EXTRA_ARROW_STYLES[sport].map(createArrow),
       ],
     },
-    { name: 'gear', symbols: [createPlain('ball'), createPlain('cone'), createPlain('net')] },
-    { name: 'notes', symbols: [createPlain('pen'), createPlain('text'), createPlain('zone')] },
+    {
+      name: 'gear',
+      symbols: [
+        createDefaultSymbol('ball'),
+        createDefaultSymbol('cone'),
+        createDefaultSymbol('net'),
+      ],
+    },
+    {
+      name: 'notes',
+      symbols: [
+        createDefaultSymbol('pen'),
+        createDefaultSymbol('text'),
+        createDefaultSymbol('zone'),
+      ],
+    },
   ];
 }

@@ -72,12 +72,12 @@ export function resolveTap(position: Vector, context: TouchContext): TapResult {
       : { kind: 'select', shape: target };
   if (tool === 'select' || isStrokeSymbol(tool)) return selection;
   if (tool.type === 'ball' && target?.type === 'player') {
-    const besidePlayer = offsetVector(
+    const ballPosition = offsetVector(
       projectPoint(target, canvas),
       -Math.PI / 4,
       BALL_HOLD_DISTANCE,
     );
-    return { kind: 'create', shape: createShapeAt(tool, besidePlayer, context) };
+    return { kind: 'create', shape: createShapeAt(tool, ballPosition, context) };
   }
   if (target) return selection;
   const shape = createShapeAt(tool, position, context);

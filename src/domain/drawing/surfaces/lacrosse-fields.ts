@@ -72,10 +72,10 @@ export const createMensLacrosseField: MarkingsFactory = (palette, lineWidth) => 
 ];
 
 /** Converts metres from the centre of a women's goal line to field yards. */
-function locateFromGoal(sign: number, towardMidfield: number, across: number): Vector {
+function locateFromGoal(sign: number, towardMidfield: number, lateralMetres: number): Vector {
   return {
     x: (WOMENS_GOAL_X - towardMidfield * YARDS_PER_METER) * sign,
-    y: across * YARDS_PER_METER,
+    y: lateralMetres * YARDS_PER_METER,
   };
 }
 

@@ -9,14 +9,14 @@ export type MarkingsFactory = (palette: SurfacePalette, lineWidth: number) => Pa
 
 const SIGNS = [1, -1];
 
-export function traceBothSigns(trace: (sign: number) => string | string[]): string[] {
-  return SIGNS.flatMap(trace);
+export function traceBothSigns(tracePath: (sign: number) => string | string[]): string[] {
+  return SIGNS.flatMap(tracePath);
 }
 
 export function traceQuadrants(
-  trace: (signX: number, signY: number) => string | string[],
+  tracePath: (signX: number, signY: number) => string | string[],
 ): string[] {
-  return traceBothSigns((signX) => traceBothSigns((signY) => trace(signX, signY)));
+  return traceBothSigns((signX) => traceBothSigns((signY) => tracePath(signX, signY)));
 }
 
 /** SVG sweep flag of an arc that is clockwise for a positive `sign` and mirrored otherwise. */

@@ -85,12 +85,12 @@ export function createBallElements(ball: Shape, canvas: Canvas): PathElement[] {
 export function createConeElements(cone: Shape, canvas: Canvas): PathElement[] {
   const { palette, symbolScale: scale } = canvas;
   const { x, y } = projectPoint(cone, canvas);
-  const base = y + 5.5 * scale;
+  const baseY = y + 5.5 * scale;
   return [
     createPath(
       [
-        formatPath`M${x} ${y - 6.5 * scale}L${x + 4.6 * scale} ${base}H${x - 4.6 * scale}Z`,
-        traceLine(x - 6.5 * scale, base, x + 6.5 * scale, base),
+        formatPath`M${x} ${y - 6.5 * scale}L${x + 4.6 * scale} ${baseY}H${x - 4.6 * scale}Z`,
+        traceLine(x - 6.5 * scale, baseY, x + 6.5 * scale, baseY),
       ],
       { fill: palette.cone, stroke: palette.cone, strokeWidth: 2 * scale },
     ),

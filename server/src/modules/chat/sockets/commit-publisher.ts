@@ -25,10 +25,10 @@ export class CommitPublisher {
   publishCommit(range: CommittedRange): void {
     const { firstSequenceNumber } = this.pendingRanges.get(range.teamId) ?? range;
     this.pendingRanges.set(range.teamId, { ...range, firstSequenceNumber });
-    this.flushTimer ??= setTimeout(() => void this.flush(), FLUSH_DELAY_MS);
+    this.flushTimer ??= setTimeout(() => void this.flushCommits(), FLUSH_DELAY_MS);
   }
 
-  async flush(): Promise<void> {
+  async flushCommits(): Promise<void> {
     clearTimeout(this.flushTimer);
     this.flushTimer = undefined;
     const ranges = [...this.pendingRanges.values()];

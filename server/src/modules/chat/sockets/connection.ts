@@ -79,7 +79,7 @@ export class ChatConnection {
     this.socket.ping();
   }
 
-  abort(code: (typeof CLOSE_CODE)[keyof typeof CLOSE_CODE]): void {
+  abortConnection(code: (typeof CLOSE_CODE)[keyof typeof CLOSE_CODE]): void {
     this.isAborted = true;
     this.socket.close(code);
   }

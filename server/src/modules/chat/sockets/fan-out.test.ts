@@ -111,10 +111,14 @@ describe('a socket on the other server closes', () => {
 
 test("sign-out leaves the socket of the user's other session open", async () => {
   const { team, player, reader } = await openTeamChats();
-  const otherPhone = await openChat(peer, expectStatus(await logIn(server, player), 200), team);
+  const otherSessionChat = await openChat(
+    peer,
+    expectStatus(await logIn(server, player), 200),
+    team,
+  );
   await player.delete('/auth/session');
   await reader.closeCode;
-  expect((await otherPhone.sendMessage('Still here')).sequenceNumber).toBe(1);
+  expect((await otherSessionChat.sendMessage('Still here')).sequenceNumber).toBe(1);
 });
 
 test('a draft of a former member is not stored', async () => {

@@ -44,15 +44,15 @@ export class ChatGateway {
     });
   }
 
-  async start(): Promise<void> {
+  async startGateway(): Promise<void> {
     this.heartbeatTimer = setInterval(() => this.runHeartbeat(), LIMITS.chatHeartbeatIntervalMs);
-    await this.listener.start();
+    await this.listener.startListening();
   }
 
-  async stop(): Promise<void> {
+  async stopGateway(): Promise<void> {
     clearInterval(this.heartbeatTimer);
     await this.writer.waitUntilIdle();
-    await Promise.all([this.publisher.flush(), this.listener.stop()]);
+    await Promise.all([this.publisher.flushCommits(), this.listener.stopListening()]);
   }
 
   /** `position` is the thread as the handshake read it. */
@@ -112,7 +112,8 @@ export class ChatGateway {
 
   private revokeConnections(filter: SocketFilter): void {
     for (const connection of this.listConnections()) {
-      if (matchesFilter(connection.identity, filter)) connection.abort(CLOSE_CODE.accessRevoked);
+      if (matchesFilter(connection.identity, filter))
+        connection.abortConnection(CLOSE_CODE.accessRevoked);
     }
   }
 
@@ -135,7 +136,7 @@ export class ChatGateway {
       const identities = connections.map(({ identity }) => identity);
       const { isAllowed, positions } = await getSocketAccess(database, identities);
       for (const connection of connections) {
-        if (!isAllowed(connection.identity)) connection.abort(CLOSE_CODE.accessRevoked);
+        if (!isAllowed(connection.identity)) connection.abortConnection(CLOSE_CODE.accessRevoked);
       }
       this.advanceRooms(positions);
     } catch (error) {

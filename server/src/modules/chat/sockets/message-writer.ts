@@ -53,7 +53,7 @@ export class MessageWriter {
       } catch (error) {
         // Storing a sender's later messages would reorder them. The app resends after reconnecting.
         this.log.error({ err: error, teamId }, 'Storing chat messages failed');
-        for (const { connection } of batch) connection.abort(CLOSE_CODE.tryAgainLater);
+        for (const { connection } of batch) connection.abortConnection(CLOSE_CODE.tryAgainLater);
       }
     }
     this.queues.delete(teamId);

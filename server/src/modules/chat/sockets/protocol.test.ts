@@ -100,18 +100,18 @@ describe('sending', () => {
     const { team, owner, sender, reader } = await openTeamChats();
     const bodies = createBodies(50);
     const clientIds = bodies.map(() => randomUUID());
-    const queueFirstMessages = (chat, count) =>
+    const queueFirstMessages = (chat, messageCount) =>
       clientIds
-        .slice(0, count)
+        .slice(0, messageCount)
         .forEach((clientId, index) => chat.queueMessage(bodies[index], { clientId }));
 
     queueFirstMessages(sender, 30);
     await sender.waitForFrames('message:ack');
     sender.socket.terminate();
-    const reconnected = await openChat(server, owner, team);
-    queueFirstMessages(reconnected, 50);
+    const reconnectedChat = await openChat(server, owner, team);
+    queueFirstMessages(reconnectedChat, 50);
 
-    await reconnected.waitForFrames('message:ack', 50);
+    await reconnectedChat.waitForFrames('message:ack', 50);
     expect(getBodies(await reader.waitForMessages(50))).toEqual(bodies);
     expect((await getMessagePage(owner, team)).latestSequenceNumber).toBe(50);
   });

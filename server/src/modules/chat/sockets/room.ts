@@ -63,10 +63,10 @@ export class ChatRoom {
     try {
       while (this.connections.size > 0) {
         if (delivered.sequenceNumber < committed.sequenceNumber) {
-          const after = delivered.sequenceNumber;
-          const rows = await listDeliveries(database, teamId, after);
+          const afterNumber = delivered.sequenceNumber;
+          const rows = await listDeliveries(database, teamId, afterNumber);
           // The next message is missing only when the team has been deleted.
-          if (rows[0]?.sequenceNumber !== after + 1) return;
+          if (rows[0]?.sequenceNumber !== afterNumber + 1) return;
           this.broadcastMessages(rows);
         } else if (delivered.deletionNumber < committed.deletionNumber) {
           const deletions = await listDeletions(database, teamId, delivered.deletionNumber);
@@ -93,8 +93,8 @@ export class ChatRoom {
     }
     for (const connection of this.connections) {
       const { userId } = connection.identity;
-      const visible = deliveries.filter(({ blockerIds }) => !blockerIds.includes(userId));
-      connection.sendFrames(visible.map(({ frame }) => frame));
+      const visibleDeliveries = deliveries.filter(({ blockerIds }) => !blockerIds.includes(userId));
+      connection.sendFrames(visibleDeliveries.map(({ frame }) => frame));
     }
   }
 

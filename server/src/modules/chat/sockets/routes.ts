@@ -26,8 +26,8 @@ export const chatSocketRoutes: FastifyPluginAsyncZod = async (app) => {
       socket.close();
     },
   });
-  app.addHook('onListen', () => gateway.start());
-  app.addHook('onClose', () => gateway.stop());
+  app.addHook('onListen', () => gateway.startGateway());
+  app.addHook('onClose', () => gateway.stopGateway());
   app.decorateRequest('threadPosition');
 
   app.get(

@@ -1,8 +1,13 @@
 import { describe, expect, test } from 'vitest';
 import { SendRateLimiter } from './send-rate-limiter.js';
 
-function reserveDelays(limiter: SendRateLimiter, userId: string, count: number, now: number) {
-  return Array.from({ length: count }, () => limiter.reserveDelayMs(userId, now));
+function reserveDelays(
+  limiter: SendRateLimiter,
+  userId: string,
+  messageCount: number,
+  now: number,
+) {
+  return Array.from({ length: messageCount }, () => limiter.reserveDelayMs(userId, now));
 }
 
 describe('SendRateLimiter', () => {

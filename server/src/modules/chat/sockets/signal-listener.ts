@@ -20,7 +20,7 @@ export class SignalListener {
 
   constructor(private readonly options: SignalListenerOptions) {}
 
-  async start(): Promise<void> {
+  async startListening(): Promise<void> {
     const client = new pg.Client({
       connectionString: this.options.databaseUrl,
       application_name: 'drillside-chat-listener',
@@ -47,7 +47,7 @@ export class SignalListener {
     await client?.query('SELECT 1').catch((error: unknown) => this.replaceClient(client, error));
   }
 
-  async stop(): Promise<void> {
+  async stopListening(): Promise<void> {
     const { client } = this;
     this.client = undefined;
     clearTimeout(this.reconnectTimer);
@@ -57,7 +57,7 @@ export class SignalListener {
   private replaceClient(client: pg.Client, error: unknown): void {
     if (client !== this.client) return;
     this.options.log.warn({ err: error }, 'Chat LISTEN connection failed; reconnecting');
-    void this.stop();
-    this.reconnectTimer = setTimeout(() => void this.start(), RECONNECT_DELAY_MS);
+    void this.stopListening();
+    this.reconnectTimer = setTimeout(() => void this.startListening(), RECONNECT_DELAY_MS);
   }
 }

@@ -68,7 +68,7 @@ function writeCut(
 /** Does nothing while the source is unfinished: the probe job then enqueues this job again. */
 export const cutClipJob: Job<{ id: string }> = {
   name: 'cut_clip',
-  async run(context, { id }) {
+  async runJob(context, { id }) {
     const { database } = context;
     const cut = await findMediaFile(database, id);
     if (cut?.status !== 'processing' || cut.startMs === null || cut.endMs === null) return;

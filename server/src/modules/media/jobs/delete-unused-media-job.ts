@@ -88,7 +88,7 @@ function deleteBatch(
 export const deleteUnusedMediaJob: Job<{ keys?: string[] }> = {
   name: 'delete_unused_media',
   schedule: '23 * * * *',
-  async run(context, { keys }) {
+  async runJob(context, { keys }) {
     const scope = keys && inArray(mediaFiles.id, keys);
     // Repeats, because deleting a cut can free its source, and deleting a source its thumbnail.
     let deletedCount: number;

@@ -28,7 +28,7 @@ function getProbedColumns(upload: MediaFileRow, result: ProcessingResult): Parti
 /** Marks a complete upload `ready` or `failed`, then starts the cuts that waited for it. */
 export const probeUploadJob: Job<{ id: string }> = {
   name: 'probe_upload',
-  async run({ config, database }, { id }) {
+  async runJob({ config, database }, { id }) {
     const upload = await findMediaFile(database, id);
     if (upload?.status !== 'processing' || upload.kind === 'cut') return;
 

@@ -16,68 +16,68 @@ interface Command {
   parameter?: 'report-id' | 'item-id' | 'message-id' | 'account';
   summary: string;
   /** `id` is the validated argument; an account's e-mail address is already resolved to its id. */
-  run: (context: ServerContext, id: string) => Promise<object | void>;
+  runCommand: (context: ServerContext, id: string) => Promise<object | void>;
 }
 
 const COMMANDS: Command[] = [
   {
     name: 'reports',
     summary: 'List the open reports',
-    run: ({ database }) => listOpenReports(database),
+    runCommand: ({ database }) => listOpenReports(database),
   },
   {
     name: 'dismiss',
     parameter: 'report-id',
     summary: 'Close a report without action',
-    run: ({ database }, id) => dismissReport(database, id),
+    runCommand: ({ database }, id) => dismissReport(database, id),
   },
   {
     name: 'show-item',
     parameter: 'item-id',
     summary: 'Print an item and the URLs of its media',
-    run: describeItem,
+    runCommand: describeItem,
   },
   {
     name: 'take-down-item',
     parameter: 'item-id',
     summary: 'Hide an item from everyone but its owner',
-    run: ({ database }, id) => takeDownItem(database, id),
+    runCommand: ({ database }, id) => takeDownItem(database, id),
   },
   {
     name: 'reinstate-item',
     parameter: 'item-id',
     summary: 'Let the owner share the item again',
-    run: ({ database }, id) => reinstateItem(database, id),
+    runCommand: ({ database }, id) => reinstateItem(database, id),
   },
   {
     name: 'purge-item',
     parameter: 'item-id',
     summary: 'Delete an item and all its copies',
-    run: async ({ database }, id) => ({ deletedItemCount: await purgeItem(database, id) }),
+    runCommand: async ({ database }, id) => ({ deletedItemCount: await purgeItem(database, id) }),
   },
   {
     name: 'take-down-message',
     parameter: 'message-id',
     summary: 'Erase a chat message',
-    run: ({ database }, id) => takeDownMessage(database, id),
+    runCommand: ({ database }, id) => takeDownMessage(database, id),
   },
   {
     name: 'suspend',
     parameter: 'account',
     summary: 'Lock an account out and unpublish its items',
-    run: ({ database }, id) => suspendAccount(database, id),
+    runCommand: ({ database }, id) => suspendAccount(database, id),
   },
   {
     name: 'reinstate-account',
     parameter: 'account',
     summary: 'End a suspension',
-    run: ({ database }, id) => reinstateAccount(database, id),
+    runCommand: ({ database }, id) => reinstateAccount(database, id),
   },
   {
     name: 'delete-account',
     parameter: 'account',
     summary: 'Delete an account, as its user could in the app',
-    run: ({ database }, id) => deleteAccount(database, id),
+    runCommand: ({ database }, id) => deleteAccount(database, id),
   },
 ];
 
@@ -111,6 +111,6 @@ export async function runOperatorCommand(
   if (!command || commandArguments.length !== (command.parameter ? 1 : 0)) throw new Error(USAGE);
 
   const id = await resolveArgument(context, command, commandArguments[0] ?? '');
-  const result = await command.run(context, id);
+  const result = await command.runCommand(context, id);
   return result ? JSON.stringify(result, null, 2) : 'Done.';
 }

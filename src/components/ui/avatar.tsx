@@ -7,7 +7,8 @@ import { RADIUS, type Accent } from '@/constants/theme';
 import { useTheme } from '@/context/theme-context';
 
 function getInitials(name: string): string {
-  const nameParts = name.trim().split(/\s+/);
+  // Each word from its first letter on; a name without letters is kept whole.
+  const nameParts = name.match(/\p{L}\S*/gu) ?? [name.trim()];
   const outerParts = nameParts.length > 1 ? [nameParts[0], nameParts.at(-1)] : nameParts;
   // Array.from splits by code point, so an emoji or a rare character is not cut in half.
   return outerParts.map((part = '') => Array.from(part)[0]?.toUpperCase()).join('');

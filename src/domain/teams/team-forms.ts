@@ -12,10 +12,16 @@ export const teamFormSchema = z.object({
 
 export type TeamForm = z.infer<typeof teamFormSchema>;
 
+/** `text` is a typed code, or a pasted invitation whose link ends in the code. */
+function extractInviteCode(text: string): string {
+  const code = /\/join\/(\w+)/.exec(text)?.[1] ?? text;
+  return code.replace(/[^\p{L}\p{N}]/gu, '').toUpperCase();
+}
+
 export const joinFormSchema = z.object({
   code: z
     .string()
-    .transform((text) => text.replace(/[^\p{L}\p{N}]/gu, '').toUpperCase())
+    .transform(extractInviteCode)
     .pipe(
       z
         .string()

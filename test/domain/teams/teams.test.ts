@@ -5,6 +5,11 @@ test.each(['abc234', ' ABC 234\n', 'abc-234', 'ABC–234.'])('reads the invite c
   expect(joinFormSchema.parse({ code }).code).toBe('ABC234');
 });
 
+test('reads the invite code from a pasted invitation', () => {
+  const invitation = 'Join U14 Red on Drillside with the code ABC234\ndrillside://join/ABC234';
+  expect(joinFormSchema.parse({ code: invitation }).code).toBe('ABC234');
+});
+
 test('names the length of an incomplete invite code', () => {
   expect(joinFormSchema.safeParse({ code: 'ABC' }).error?.issues).toMatchObject([
     { message: 'A code has 6 letters and numbers' },

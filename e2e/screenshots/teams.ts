@@ -153,6 +153,12 @@ test('removed members', async ({ openApp }) => {
   await page.getByRole('tab', { name: 'Roster' }).click();
   await page.getByText('No players yet').waitFor();
   await captureScreen(page, 'roster-empty');
+  await page.getByRole('button', { name: 'Invite players' }).click();
+  await page.getByRole('radio', { name: 'Staff coach' }).click();
+  await page.getByRole('button', { name: 'Create a staff code' }).click();
+  await page.getByRole('button', { name: 'Create another code' }).waitFor();
+  await captureScreen(page, 'staff-code');
+  await page.getByRole('button', { name: 'Close' }).click();
   await page.getByRole('tab', { name: 'Hub' }).click();
   await page.getByRole('button', { name: 'Team settings' }).click();
   await page.getByRole('button', { name: 'Removed members' }).click();

@@ -1,4 +1,4 @@
-import { createCoach, createTeamWithMembers } from '../builders.js';
+import { createCoach, createStaffCode, createTeamWithMembers } from '../builders.js';
 import { createEvent } from '../calendar-builders.js';
 import { storeMessage } from '../chat-socket.js';
 import { expectStatus, getJson } from '../client.js';
@@ -78,6 +78,7 @@ export async function createScenario(server) {
     teams: team.id,
     members: staff.id,
     'join-requests': player.id,
+    'staff-invites': await createStaffCode(owner, team),
     'removed-members': player.id,
     events: event.id,
     'calendar-feeds': feed.url.split('/').at(-2),

@@ -16,6 +16,8 @@ interface InviteCodeCardProps {
   code: string;
   title?: string;
   description: string;
+  /** A button beside the description. */
+  action?: ReactElement;
 }
 
 export function InviteCodeCard({
@@ -23,6 +25,7 @@ export function InviteCodeCard({
   code,
   title,
   description,
+  action,
 }: InviteCodeCardProps): ReactElement {
   const { color, tint } = useTheme().sportAccents[team.sport];
   const { copyCode, shareCode } = useInviteSharing(team.name, code);
@@ -46,9 +49,12 @@ export function InviteCodeCard({
           {code}
         </AppText>
       </View>
-      <AppText variant="small" color="textSecondary">
-        {description}
-      </AppText>
+      <View style={styles.descriptionRow}>
+        <AppText variant="small" color="textSecondary" style={styles.description}>
+          {description}
+        </AppText>
+        {action}
+      </View>
       <View style={styles.actions}>
         <Button
           label="Copy"
@@ -73,6 +79,8 @@ export function InviteCodeCard({
 const styles = StyleSheet.create({
   codeBox: { paddingVertical: SPACING.md, borderRadius: RADIUS.control },
   code: { letterSpacing: 6 },
+  descriptionRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  description: { flex: 1 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   action: { flexGrow: 1 },
 });

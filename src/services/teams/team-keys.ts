@@ -6,5 +6,6 @@ export const teamKeys = {
   hub: (teamId: string) => ['teams', teamId, 'hub'],
   members: (teamId: string) => ['teams', teamId, 'members'],
   joinRequests: (teamId: string) => ['teams', teamId, 'join-requests'],
+  staffInvites: (teamId: string) => ['teams', teamId, 'staff-invites'],
   removedMembers: (teamId: string) => ['teams', teamId, 'removed-members'],
 } as const;

@@ -106,6 +106,8 @@ describe('a staff code', () => {
     coach = await createCoach(server);
   });
 
+  const revokeCode = (user, { id }) => user.delete(`/teams/${id}/staff-invites/${code}`);
+
   test('admits one of two simultaneous coaches', async () => {
     const responses = await Promise.all(
       [coach, await createCoach(server)].map((user) => joinTeam(user, code)),
@@ -148,6 +150,38 @@ describe('a staff code', () => {
   test('expires', async () => {
     await expireStaffCode(code);
     expectProblem(await joinTeam(coach, code), 404, 'invite_code_not_found');
+  });
+
+  test('is listed, newest first, across pages', async () => {
+    const newerCode = await createStaffCode(owner, team);
+    const firstPage = await getJson(owner, `${teamPath}/staff-invites?limit=1`);
+    const secondPage = await getJson(
+      owner,
+      `${teamPath}/staff-invites?cursor=${firstPage.nextCursor}`,
+    );
+    expect([...firstPage.data, ...secondPage.data]).toMatchObject([{ code: newerCode }, { code }]);
+  });
+
+  test.each([
+    ['redeemed', () => joinTeam(coach, code)],
+    ['expired', () => expireStaffCode(code)],
+  ])('is not listed once %s', async (_state, invalidateCode) => {
+    await invalidateCode();
+    expect((await getJson(owner, `${teamPath}/staff-invites`)).data).toEqual([]);
+  });
+
+  test('admits nobody once revoked', async () => {
+    expectStatus(await revokeCode(owner, team), 204);
+    expectProblem(await joinTeam(coach, code), 404, 'invite_code_not_found');
+  });
+
+  test('cannot be revoked once redeemed', async () => {
+    await joinTeam(coach, code);
+    expectProblem(await revokeCode(owner, team), 404, 'invite_code_not_found');
+  });
+
+  test("cannot be revoked through another owner's team", async () => {
+    expectProblem(await revokeCode(coach, await createTeam(coach)), 404, 'invite_code_not_found');
   });
 
   test('is deleted by the cleanup job only once expired', async () => {

@@ -1,5 +1,10 @@
 import { beforeAll, describe, expect, test } from 'vitest';
-import { addPlayer, createCoach, createTeamWithMembers } from '../../../test/builders.js';
+import {
+  addPlayer,
+  createCoach,
+  createStaffCode,
+  createTeamWithMembers,
+} from '../../../test/builders.js';
 import { createEvent, EVENT_BODY } from '../../../test/calendar-builders.js';
 import { setUpTestServer } from '../../../test/test-server.js';
 
@@ -25,6 +30,8 @@ const CASES = [
   ['DELETE', '/events/:event', 'staff', 204],
   ['POST', '/teams/:team/invite-code', 'owner', 200],
   ['POST', '/teams/:team/staff-invites', 'owner', 201],
+  ['GET', '/teams/:team/staff-invites', 'owner', 200],
+  ['DELETE', '/teams/:team/staff-invites/:invite', 'owner', 204],
   ['PATCH', '/teams/:team/members/:member', 'owner', 200, { jerseyNumber: 9 }],
   ['DELETE', '/teams/:team/members/:member', 'owner', 204],
   ['GET', '/teams/:team/removed-members', 'owner', 200],
@@ -46,7 +53,8 @@ async function createFixture() {
   await owner.delete(`/teams/${team.id}/members/${removed.id}`);
   await owner.patch(`/teams/${team.id}`, { requiresApproval: true });
   await requester.post('/teams/join', { code: team.inviteCode });
-  return { ...members, member, removed, requester, outsider, event };
+  const invite = { id: await createStaffCode(owner, team) };
+  return { ...members, invite, member, removed, requester, outsider, event };
 }
 
 async function getStatus(fixture, role, method, path, body) {

@@ -61,12 +61,12 @@ export const updateTeamBodySchema = z
   .partial()
   .meta({ id: 'UpdateTeamBody' });
 
-export const joinTeamBodySchema = z.object({
-  code: createTextSchema(64)
-    .overwrite((code) => code.replace(/[\s\p{Dash}\p{Format}]/gu, ''))
-    .toUpperCase()
-    .min(1),
-});
+const inviteCodeSchema = createTextSchema(64)
+  .overwrite((code) => code.replace(/[\s\p{Dash}\p{Format}]/gu, ''))
+  .toUpperCase()
+  .min(1);
+
+export const joinTeamBodySchema = z.object({ code: inviteCodeSchema });
 
 export const pendingJoinSchema = z
   .object({ teamId: idSchema, teamName: z.string(), requestedAt: timestampSchema })
@@ -75,6 +75,8 @@ export const pendingJoinSchema = z
 export const staffInviteSchema = z
   .object({ code: z.string(), expiresAt: timestampSchema })
   .meta({ id: 'StaffInvite' });
+
+export const staffInviteParamsSchema = idParamsSchema.extend({ code: inviteCodeSchema });
 
 export const memberParamsSchema = idParamsSchema.extend({ userId: idSchema });
 export const transferTeamBodySchema = z.object({ userId: idSchema });

@@ -1,8 +1,10 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import { createPageSchema, pageQuerySchema } from '../../lib/pagination.js';
 import { idParamsSchema, noContentSchema } from '../../lib/schemas.js';
-import { createStaffInvite } from './invite-codes.js';
+import { createStaffInvite, listStaffInvites, revokeStaffInvite } from './invite-codes.js';
 import {
   createTeamBodySchema,
+  staffInviteParamsSchema,
   staffInviteSchema,
   teamSchema,
   updateTeamBodySchema,
@@ -80,5 +82,33 @@ export const teamSettingsRoutes: FastifyPluginAsyncZod = async (app) => {
     },
     async ({ user, params }, reply) =>
       reply.code(201).send(await createStaffInvite(app.database, params.id, user.id)),
+  );
+
+  app.get(
+    '/teams/:id/staff-invites',
+    {
+      schema: {
+        operationId: 'listStaffInvites',
+        params: idParamsSchema,
+        querystring: pageQuerySchema,
+        response: { 200: createPageSchema(staffInviteSchema) },
+      },
+    },
+    ({ user, params, query }) => listStaffInvites(app.database, params.id, user.id, query),
+  );
+
+  app.delete(
+    '/teams/:id/staff-invites/:code',
+    {
+      schema: {
+        operationId: 'revokeStaffInvite',
+        params: staffInviteParamsSchema,
+        response: { 204: noContentSchema },
+      },
+    },
+    async ({ user, params }, reply) => {
+      await revokeStaffInvite(app.database, params.id, user.id, params.code);
+      return reply.code(204).send();
+    },
   );
 };

@@ -1,4 +1,4 @@
-import { and, count, desc, eq, not, sql } from 'drizzle-orm';
+import { and, count, desc, eq, not, or, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context.js';
 import type { Database } from '../../db/client.js';
 import { items } from '../../db/schema/items.js';
@@ -53,7 +53,7 @@ export async function listTeamItems(
         eq(shares.teamId, team.id),
         isCoachRole(team.role) ? undefined : eq(shares.audience, 'team'),
         matchItemFilters(items, query),
-        not(isReportedBy(userId)),
+        or(eq(items.ownerId, userId), not(isReportedBy(userId))),
         createKeysetCondition(query.cursor, [shares.createdAt, shares.itemId], 'desc'),
       ),
     )

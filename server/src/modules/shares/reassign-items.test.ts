@@ -207,6 +207,18 @@ describe('when a coach departs', () => {
     expect(await listLibrary(player, team)).toEqual([]);
   });
 
+  test("the team library lists the copy for the team's owner, who had reported the item", async () => {
+    const members = await createTeamWithMembers(server);
+    const { team, owner, staff } = members;
+    const drawing = await createDrawing(staff);
+    await shareItem(staff, drawing, team);
+    await owner.post('/reports', { targetType: 'item', targetId: drawing.id, reason: 'privacy' });
+
+    await removeStaff(members);
+
+    expect(await listLibrary(owner, team)).toMatchObject([{ ownerId: owner.id }]);
+  });
+
   test('a share concurrent with the removal is either copied or refused', async () => {
     const members = await createTeamWithMembers(server);
     const { team, owner, staff } = members;

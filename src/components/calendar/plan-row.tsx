@@ -11,12 +11,8 @@ import { isUnavailableError } from '@/services/api/api-error';
 
 type RowProps = Pick<ListRowProps, 'onPress' | 'trailing'>;
 
-interface PlanRowProps extends RowProps {
-  plan: ItemSummary;
-  offlineLabel?: string;
-}
-
-export function PlanRow({ plan, offlineLabel, ...rowProps }: PlanRowProps): ReactElement {
+export function PlanRow({ plan, ...rowProps }: RowProps & { plan: ItemSummary }): ReactElement {
+  const offlineLabel = useOfflineLabel(plan.id);
   return (
     <ListRow
       {...rowProps}
@@ -39,8 +35,7 @@ export function LinkedPlanRow({
   ...rowProps
 }: LinkedPlanRowProps): ReactElement {
   const { data: plan, error } = useItem(planId);
-  const offlineLabel = useOfflineLabel(planId);
-  if (plan) return <PlanRow {...rowProps} plan={summarizeItem(plan)} offlineLabel={offlineLabel} />;
+  if (plan) return <PlanRow {...rowProps} plan={summarizeItem(plan)} />;
   return (
     <ListRow
       {...rowProps}

@@ -2,6 +2,7 @@ import type { QueryClient } from '@tanstack/react-query';
 
 import type { CalendarEvent, Hub, Rsvp, RsvpsChangedFrame, RsvpStatus } from '@/contracts/api.gen';
 import { calendarKeys } from '@/services/calendar/calendar-keys';
+import { PLANNED_EVENTS_KEY } from '@/services/plans/planned-events';
 import { teamKeys } from '@/services/teams/team-keys';
 
 type EventsUpdater = (events: CalendarEvent[]) => CalendarEvent[];
@@ -47,7 +48,7 @@ function updateEventLists(queryClient: QueryClient, teamId: string, update: Even
   );
 }
 
-/** Merges `changes` into the event's own query, the lists and the Hub. */
+/** Merges `changes` into the event's own query, the lists, the Hub and the planned events. */
 function patchEvent(
   queryClient: QueryClient,
   teamId: string,
@@ -58,8 +59,12 @@ function patchEvent(
     calendarKeys.event(teamId, eventId),
     (event) => event && { ...event, ...changes },
   );
-  updateEventLists(queryClient, teamId, (events) =>
-    events.map((event) => (event.id === eventId ? { ...event, ...changes } : event)),
+  const applyChanges: EventsUpdater = (events) =>
+    events.map((event) => (event.id === eventId ? { ...event, ...changes } : event));
+  updateEventLists(queryClient, teamId, applyChanges);
+  queryClient.setQueryData<CalendarEvent[]>(
+    PLANNED_EVENTS_KEY,
+    (events) => events && applyChanges(events),
   );
 }
 

@@ -6,7 +6,7 @@ import { fetchAllPages } from '@/services/api/fetch-all-pages';
 import { unwrap } from '@/services/api/unwrap';
 
 /** Starts with 'teams', so it is refetched whenever an event or an item changes. */
-const PLANNED_EVENTS_KEY = ['teams', 'planned-events'];
+export const PLANNED_EVENTS_KEY = ['teams', 'planned-events'];
 
 /** The recent and coming events of all the user's teams that have a plan the user may read. */
 export function createPlannedEventsQuery(api: Api): UseQueryOptions<CalendarEvent[]> {

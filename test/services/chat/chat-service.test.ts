@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { LIMITS } from '@/contracts/limits.gen';
 import { getDeliveryStatus } from '@/domain/chat/outgoing-message';
 import { calendarKeys } from '@/services/calendar/calendar-keys';
+import { createPlannedEventsQuery } from '@/services/plans/planned-events';
 import { teamKeys } from '@/services/teams/team-keys';
 
 import { createFakeApi } from '../../fakes/fake-api';
@@ -270,10 +271,13 @@ test("a notice that was missed offline invalidates the team's queries", async ()
   expect(queryClient.getQueryState(queryKey).isInvalidated).toBe(true);
 });
 
-test("a teammate's answer updates the cached counts without invalidating the calendar", async () => {
+test.each([
+  ['the calendar', ({ team }) => calendarKeys.recent(team.id)],
+  ['the planned events', ({ services }) => createPlannedEventsQuery(services.api).queryKey],
+])("a teammate's answer updates the counts of %s without a refetch", async (_name, getQueryKey) => {
   const app = await startChat();
   const { queryClient } = app.services;
-  const queryKey = calendarKeys.recent(app.team.id);
+  const queryKey = getQueryKey(app);
   const event = buildEvent({ teamId: app.team.id });
   queryClient.setQueryData(queryKey, [event]);
   const rsvpCounts = { yes: 1, maybe: 0, no: 0, unanswered: 3 };

@@ -6,6 +6,7 @@ import { type Api, createApi } from '@/services/api/create-api';
 import { createRsvpQueue, type RsvpQueue } from '@/services/calendar/rsvp-queue';
 import { type ChatService, createChatService } from '@/services/chat/chat-service';
 import { connectDeviceEvents } from '@/services/connect-device-events';
+import { createDeletionQueue, type DeletionQueue } from '@/services/library/deletion-queue';
 import { createDraftService, type DraftService } from '@/services/library/draft-service';
 import { isDrawingOrPlanQuery } from '@/services/library/item-cache';
 import { createPlanLinkService, type PlanLinkService } from '@/services/plans/plan-link-service';
@@ -35,6 +36,7 @@ export interface Services {
   session: Session;
   account: AccountService;
   drafts: DraftService;
+  deletionQueue: DeletionQueue;
   planLinks: PlanLinkService;
   rsvpQueue: RsvpQueue;
   timer: TimerService;
@@ -58,6 +60,7 @@ export function createServices({ adapters, apiBaseUrl }: ServiceOptions): Servic
   const api = createApi({ baseUrl: apiBaseUrl, fetch: adapters.fetch, session });
   const account = createAccountService({ api, session, passkeys: adapters.passkeys });
   const drafts = createDraftService({ api, queryClient, createUuid: adapters.createUuid });
+  const deletionQueue = createDeletionQueue({ api, queryClient, drafts });
   const planLinks = createPlanLinkService({ api, queryClient, drafts });
   const rsvpQueue = createRsvpQueue(api, queryClient);
   const timer = createTimerService(adapters.localNotifications);
@@ -83,6 +86,7 @@ export function createServices({ adapters, apiBaseUrl }: ServiceOptions): Servic
   session.registerServices(
     uploads,
     drafts,
+    deletionQueue,
     createClipUploadSync(uploads, drafts),
     createImportRecovery(uploads, adapters),
     mediaSources,
@@ -110,6 +114,7 @@ export function createServices({ adapters, apiBaseUrl }: ServiceOptions): Servic
     session,
     account,
     drafts,
+    deletionQueue,
     planLinks,
     rsvpQueue,
     timer,

@@ -1,5 +1,6 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
+import { useStore } from 'zustand';
 
 import { useServices } from '@/context/services-context';
 import type { ItemSummary } from '@/contracts/api.gen';
@@ -37,7 +38,8 @@ export function useItemList({
   filters = NO_FILTERS,
   isSavedOnly = false,
 }: ItemListOptions = {}): PagedList<ItemSummary> {
-  const { api } = useServices();
+  const { api, deletionQueue } = useServices();
+  const deletions = useStore(deletionQueue.deletions);
   const { itemType, kind, sport, tag } = filters;
   const search = filters.search?.trim() || undefined;
   const activeFilters = useMemo(
@@ -67,7 +69,7 @@ export function useItemList({
       ? listedItems?.map((item) => localSummaries.get(item.id) ?? item)
       : [
           ...[...localSummaries.values()].filter(isMatch),
-          ...(listedItems ?? []).filter(({ id }) => !localSummaries.has(id)),
+          ...(listedItems ?? []).filter(({ id }) => !localSummaries.has(id) && !deletions[id]),
         ];
     // An empty list means "no results" only when it is known to be complete.
     return items?.length === 0 && (!listedItems || isAwaitingResponse) ? undefined : items;
@@ -75,6 +77,7 @@ export function useItemList({
     query.data,
     unfilteredPages,
     localSummaries,
+    deletions,
     activeFilters,
     teamId,
     isPaused,

@@ -25,7 +25,7 @@ export function useDeleteItem(
   itemId: string,
   onDeleted?: () => void,
 ): UseMutationResult<void, Error, void> {
-  const { api, drafts, queryClient } = useServices();
+  const { api, deletionQueue, drafts, queryClient } = useServices();
   const localState = useLocalState(itemId);
 
   async function deleteOnServer(): Promise<void> {
@@ -36,20 +36,12 @@ export function useDeleteItem(
     }
   }
 
-  /** The first write of a new item may be in flight, or stored without a response. */
-  async function deleteAfterSync(): Promise<void> {
-    await drafts.syncWrites();
-    await deleteOnServer();
-    removeItemFromLists(queryClient, itemId);
-    invalidateItems(queryClient);
-  }
-
   return useMutation({
     async mutationFn() {
       if (isOnServer(localState)) await deleteOnServer();
       removeItemFromLists(queryClient, itemId);
       await drafts.discardLocalEdits(itemId);
-      if (!isOnServer(localState) && localState?.write) deleteAfterSync().catch(() => undefined);
+      if (!isOnServer(localState) && localState?.write) deletionQueue.enqueueDeletion(itemId);
       invalidateItems(queryClient);
     },
     onSuccess: onDeleted,

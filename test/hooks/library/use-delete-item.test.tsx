@@ -1,10 +1,14 @@
-import { act, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { useItemList } from '@/hooks/library/use-item-list';
 import { useDeleteItem } from '@/hooks/library/use-item-mutations';
 
+import { storeItem } from '../../fakes/item-store';
+import { respondWithProblem } from '../../fakes/route';
 import { libraryRoutes } from '../../fakes/routes/library';
-import { buildEdit } from '../../support/builders';
+import { buildDrawingBody, buildEdit } from '../../support/builders';
 import { renderAppHook } from '../../support/render-screen';
+import { startTestApp } from '../../support/test-app';
 
 const SAVE_ROUTE = 'PUT /items/{id}';
 
@@ -35,4 +39,43 @@ test('deletes a new item on the server when its first write was in flight', asyn
   releaseWrite();
 
   await waitFor(() => expect(api.state.deletedItemIds).toContain(edit.id));
+});
+
+/** Saves a new item, which the server stores without confirming it, and deletes it offline. */
+async function deleteUnconfirmedItem() {
+  const edit = buildEdit();
+  const app = await renderAppHook(() => ({
+    deletion: useDeleteItem(edit.id),
+    list: useItemList(),
+  }));
+  app.api.override(SAVE_ROUTE, async (request) => {
+    await libraryRoutes[SAVE_ROUTE]!(request);
+    return respondWithProblem(504, 'internal_error');
+  });
+  await act(() => app.services.drafts.queueWrite(edit));
+  await act(() => app.services.drafts.syncWrites());
+  act(() => app.device.setOnline(false));
+  await act(() => app.result.current.deletion.mutateAsync());
+  return { ...app, itemId: edit.id };
+}
+
+test('deletes an unconfirmed item on the server after a restart', async () => {
+  const { api, device, user, services, itemId } = await deleteUnconfirmedItem();
+  await screen.unmountAsync();
+  services.session.suspend();
+
+  device.setOnline(true);
+  await startTestApp({ api, device, user });
+
+  await waitFor(() => expect(api.state.deletedItemIds).toContain(itemId));
+});
+
+test('omits an unconfirmed item from the library while its deletion is retried', async () => {
+  const { api, device, user, result } = await deleteUnconfirmedItem();
+  const otherItem = storeItem(api.state, user, buildDrawingBody());
+  api.override('DELETE /items/{id}', () => respondWithProblem(503, 'internal_error'));
+
+  act(() => device.setOnline(true));
+
+  await waitFor(() => expect(result.current.list.data).toMatchObject([{ id: otherItem.id }]));
 });

@@ -65,6 +65,19 @@ describe('RSVP', () => {
     ]);
   });
 
+  test("tells a player's app to refetch when a coach answers for them", async () => {
+    const chat = await openChat(server, player, team);
+    await putRsvp(staff, 'no', player.id);
+    expect(await chat.waitForFrames('team:changed')).toHaveLength(1);
+  });
+
+  test("does not tell a teammate's app to refetch when a coach answers for a player", async () => {
+    const chat = await openChat(server, await addPlayer(server, team), team);
+    await putRsvp(staff, 'no', player.id);
+    await chat.waitForFrames('rsvps:changed');
+    expect(chat.listFrames('team:changed')).toEqual([]);
+  });
+
   test('lets a coach answer for a player', async () => {
     expectStatus(await putRsvp(staff, 'no', player.id), 204);
     expect((await getEvent(player, event)).rsvpStatus).toBe('no');

@@ -10,7 +10,7 @@ import {
   type Page,
   type PageQuery,
 } from '../../lib/pagination.js';
-import { publishRsvpChange } from '../chat/signals.js';
+import { publishRsvpChange, publishTeamChange } from '../chat/signals.js';
 import { isCoachRole, requireTeamCoach, requireTeamMember } from '../teams/guards.js';
 import { getMembership } from '../teams/members.js';
 import { requireEvent } from './guards.js';
@@ -51,6 +51,7 @@ export async function setRsvp(
     .insert(rsvps)
     .values({ eventId, teamId, userId, status })
     .onConflictDoUpdate({ target: [rsvps.eventId, rsvps.userId], set: { status } });
+  if (userId !== callerId) await publishTeamChange(database, teamId, userId);
   await publishRsvpCounts(database, eventId);
 }
 

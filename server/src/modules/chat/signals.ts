@@ -16,7 +16,7 @@ export type ChatSignal =
   | { type: 'advanced'; positions: ThreadAdvance[] }
   | { type: 'revoked'; filter: SocketFilter }
   // `frame` replaces `team:changed` with a frame that needs no refetch.
-  | { type: 'team_changed'; teamId: string; frame?: RsvpsChangedFrame }
+  | { type: 'team_changed'; teamId: string; userId?: string; frame?: RsvpsChangedFrame }
   | { type: 'reports_changed'; teamId: string; coachId: string };
 
 /** Reaches every process, this one included. Inside a transaction it is sent on commit. */
@@ -29,9 +29,16 @@ export async function revokeSockets(executor: Executor, filter: SocketFilter): P
   await publishSignal(executor, { type: 'revoked', filter });
 }
 
-/** Tells the team's open apps to refetch its settings, roster and calendar, on commit. */
-export async function publishTeamChange(executor: Executor, teamId: string): Promise<void> {
-  await publishSignal(executor, { type: 'team_changed', teamId });
+/**
+ * Tells the team's open apps to refetch its settings, roster and calendar, on commit.
+ * With `userId`, tells only that member's apps.
+ */
+export async function publishTeamChange(
+  executor: Executor,
+  teamId: string,
+  userId?: string,
+): Promise<void> {
+  await publishSignal(executor, { type: 'team_changed', teamId, userId });
 }
 
 /** Sends an event's RSVP counts to the team's open apps, on commit. */

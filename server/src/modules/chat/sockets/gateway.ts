@@ -102,7 +102,7 @@ export class ChatGateway {
       case 'team_changed':
         return this.rooms
           .get(signal.teamId)
-          ?.broadcastFrame(signal.frame ?? { type: 'team:changed' });
+          ?.broadcastFrame(signal.frame ?? { type: 'team:changed' }, signal.userId);
       case 'reports_changed':
         return this.rooms
           .get(signal.teamId)

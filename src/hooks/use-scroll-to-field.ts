@@ -20,32 +20,30 @@ function measureVerticalBounds(view: View | null): Promise<{ top: number; bottom
   );
 }
 
-/** The value of a ScrollToFieldContext. Of the fields requested within one frame, the first wins. */
+/** The value of a ScrollToFieldContext. Of the fields requested within one frame, the topmost wins. */
 export function useScrollToField({
   scrollRef,
   viewportRef,
   contentRef,
   coveredHeight = 0,
 }: ScrollToFieldOptions): ScrollToField {
-  const isScheduled = useRef(false);
+  const requestedViews = useRef<View[]>([]);
 
-  async function scrollIfHidden(fieldView: View): Promise<void> {
-    const [field, viewport, content] = await Promise.all([
-      measureVerticalBounds(fieldView),
+  async function scrollIfHidden(fieldViews: View[]): Promise<void> {
+    const [viewport, content, ...fields] = await Promise.all([
       measureVerticalBounds(viewportRef.current),
       measureVerticalBounds(contentRef.current),
+      ...fieldViews.map(measureVerticalBounds),
     ]);
+    const field = fields.reduce((topmost, other) => (other.top < topmost.top ? other : topmost));
     if (field.top >= viewport.top && field.bottom <= viewport.bottom - coveredHeight) return;
     const offset = Math.max(0, field.top - content.top - SPACING.sm);
     scrollRef.current?.scrollTo({ y: offset, animated: false });
   }
 
   return (fieldView) => {
-    if (isScheduled.current) return;
-    isScheduled.current = true;
-    requestAnimationFrame(() => {
-      isScheduled.current = false;
-      void scrollIfHidden(fieldView);
-    });
+    const views = requestedViews.current;
+    if (views.length === 0) requestAnimationFrame(() => void scrollIfHidden(views.splice(0)));
+    views.push(fieldView);
   };
 }

@@ -38,6 +38,6 @@ test('does not scroll to a visible field', async () => {
   expect(await requestFields([400])).not.toHaveBeenCalled();
 });
 
-test('does not scroll away from the first invalid field to a later one', async () => {
-  expect(await requestFields([200, 700])).not.toHaveBeenCalled();
+test('does not scroll away from the topmost invalid field to a lower one', async () => {
+  expect(await requestFields([700, 200, 900])).not.toHaveBeenCalled();
 });

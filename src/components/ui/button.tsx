@@ -1,10 +1,11 @@
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Touchable } from '@/components/ui/touchable';
 import { MIN_TOUCH_TARGET, RADIUS, SPACING, type ColorName } from '@/constants/theme';
+import { ReportFooterPressContext } from '@/context/footer-press-context';
 import { createThemedStyles, useTheme } from '@/context/theme-context';
 
 const CONTENT_COLORS = {
@@ -45,11 +46,18 @@ export function Button({
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
+  const reportFooterPress = use(ReportFooterPressContext);
   const contentColor = CONTENT_COLORS[variant];
+
+  function handlePress(): void {
+    reportFooterPress?.();
+    onPress();
+  }
+
   return (
     <Touchable
       label={accessibilityLabel}
-      onPress={onPress}
+      onPress={handlePress}
       isDisabled={isDisabled || isBusy}
       aria-busy={isBusy}
       style={[styles.button, styles[size], styles[variant], style]}

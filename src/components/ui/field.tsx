@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
 import { SPACING } from '@/constants/theme';
+import { FooterPressCountContext } from '@/context/footer-press-context';
 import { ScrollToFieldContext } from '@/context/scroll-to-field-context';
 import { useAnnouncement } from '@/hooks/use-announcement';
 
@@ -15,7 +16,10 @@ export interface FieldProps {
   error?: string;
 }
 
-/** The label above a form control, and the hint or error under it. While invalid, it scrolls into view. */
+/**
+ * The label above a form control, and the hint or error under it. It scrolls into view when it
+ * becomes invalid, and again on focus and on each press of a footer button.
+ */
 export function Field({
   label,
   isLabelHidden,
@@ -24,6 +28,7 @@ export function Field({
   children,
 }: FieldProps & { children: ReactNode }): ReactElement {
   const scrollToField = use(ScrollToFieldContext);
+  const footerPressCount = use(FooterPressCountContext);
   const fieldRef = useRef<View>(null);
 
   function scrollIfInvalid(): void {
@@ -31,8 +36,8 @@ export function Field({
   }
 
   const hasError = Boolean(error);
-  const handleValidityChange = useEffectEvent(scrollIfInvalid);
-  useEffect(() => handleValidityChange(), [hasError]);
+  const revealError = useEffectEvent(scrollIfInvalid);
+  useEffect(() => revealError(), [hasError, footerPressCount]);
 
   return (
     <View ref={fieldRef} collapsable={false} onFocus={scrollIfInvalid} style={styles.field}>

@@ -1,5 +1,13 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { use, useRef, useState, type ReactElement, type ReactNode, type RefObject } from 'react';
+import {
+  use,
+  useReducer,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type RefObject,
+} from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 import {
   KeyboardAvoidingView,
@@ -12,6 +20,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ConnectionNotice } from '@/components/ui/connection-notice';
 import { TopBar, type TopBarProps } from '@/components/ui/top-bar';
 import { SCREEN_GUTTER, SPACING } from '@/constants/theme';
+import { FooterPressCountContext, ReportFooterPressContext } from '@/context/footer-press-context';
 import { ScrollToFieldContext } from '@/context/scroll-to-field-context';
 import { createThemedStyles, useTheme } from '@/context/theme-context';
 import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
@@ -54,6 +63,7 @@ export function Screen({
   const refreshProps = usePullToRefresh(onRefresh);
   const defaultScrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const scrollRef = scrollRefProp ?? defaultScrollRef;
+  const [footerPressCount, reportFooterPress] = useReducer((count) => count + 1, 0);
   const viewportRef = useRef<View>(null);
   const contentRef = useRef<View>(null);
   const scrollToField = useScrollToField({ scrollRef, viewportRef, contentRef });
@@ -98,7 +108,11 @@ export function Screen({
                 },
               ]}
             >
-              <ScrollToFieldContext value={scrollToField}>{children}</ScrollToFieldContext>
+              <ScrollToFieldContext value={scrollToField}>
+                <FooterPressCountContext value={footerPressCount}>
+                  {children}
+                </FooterPressCountContext>
+              </ScrollToFieldContext>
             </View>
           </KeyboardAwareScrollView>
         </View>
@@ -112,7 +126,7 @@ export function Screen({
           onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
           style={[styles.footer, { paddingBottom: SPACING.md + bottomInset }]}
         >
-          {footer}
+          <ReportFooterPressContext value={reportFooterPress}>{footer}</ReportFooterPressContext>
         </KeyboardStickyView>
       )}
     </KeyboardAvoidingView>

@@ -1,10 +1,11 @@
 import { BottomSheetScrollView, type BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useReducer, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SetSheetFooterContext } from '@/components/ui/sheet-footer';
 import { SCREEN_GUTTER, SPACING } from '@/constants/theme';
+import { FooterPressCountContext, ReportFooterPressContext } from '@/context/footer-press-context';
 import { ScrollToFieldContext } from '@/context/scroll-to-field-context';
 import { createThemedStyles } from '@/context/theme-context';
 import { useFocusedInputScrolling } from '@/hooks/use-focused-input-scrolling';
@@ -37,6 +38,7 @@ export function SheetBody({
   const footerHeight = footer && footerSize ? footerSize.height : 0;
   const isPinned = availableHeight - insets.top - footerHeight >= MIN_HEIGHT_ABOVE_FOOTER;
   const coveredHeight = isPinned ? footerHeight : 0;
+  const [footerPressCount, reportFooterPress] = useReducer((count) => count + 1, 0);
   const viewportRef = useRef<View>(null);
   const { scrollRef, contentRef, onLayout } =
     useFocusedInputScrolling<BottomSheetScrollViewMethods>(coveredHeight);
@@ -62,7 +64,7 @@ export function SheetBody({
         { paddingBottom: SPACING.md + insets.bottom },
       ]}
     >
-      {footer}
+      <ReportFooterPressContext value={reportFooterPress}>{footer}</ReportFooterPressContext>
     </View>
   ) : null;
 
@@ -76,7 +78,11 @@ export function SheetBody({
             keyboardShouldPersistTaps="handled"
           >
             <View ref={contentRef} collapsable={false} style={contentStyle}>
-              <ScrollToFieldContext value={scrollToField}>{children}</ScrollToFieldContext>
+              <ScrollToFieldContext value={scrollToField}>
+                <FooterPressCountContext value={footerPressCount}>
+                  {children}
+                </FooterPressCountContext>
+              </ScrollToFieldContext>
             </View>
             {!isPinned && footerView}
           </BottomSheetScrollView>

@@ -1,7 +1,13 @@
 import { fireEvent, renderAsync, screen } from '@testing-library/react-native';
 
+import { Button } from '@/components/ui/button';
+import { Screen } from '@/components/ui/screen';
+import { Sheet } from '@/components/ui/sheet';
 import { TextField } from '@/components/ui/text-field';
 import { ScrollToFieldContext } from '@/context/scroll-to-field-context';
+
+import { pressButton } from '../../support/actions';
+import { renderScreen } from '../../support/render-screen';
 
 const scrollToField = jest.fn();
 
@@ -35,4 +41,22 @@ test.each([
   fireEvent(screen.getByText('Title'), 'focus');
 
   expect(scrollToField).toHaveBeenCalledTimes(expectedCount);
+});
+
+const formProps = {
+  title: 'Rename',
+  footer: <Button label="Save" onPress={jest.fn()} />,
+  children: <TitleField error="Enter a title" />,
+};
+
+test.each([
+  ['Screen', <Screen key="screen" {...formProps} />],
+  ['Sheet', <Sheet key="sheet" isOpen onClose={jest.fn()} {...formProps} />],
+])('a footer button of a %s scrolls to an unchanged error', async (_container, form) => {
+  await renderScreen(form);
+  scrollToField.mockClear();
+
+  await pressButton('Save');
+
+  expect(scrollToField).toHaveBeenCalledTimes(1);
 });

@@ -1,26 +1,34 @@
-import type { Route } from '@playwright/test';
+import type { Locator, Route } from '@playwright/test';
 
 import { unwrap } from '@/services/api/unwrap';
 
 import { postMessages } from '../dev/api/chat';
 import { saveItem } from '../dev/api/items';
-import { addPlayer, createTeam } from '../dev/api/teams';
+import { buildDrawingBody } from '../test/support/builders';
 import { getMessage, openChat, sendMessage } from './support/chat';
-import { createCoach, createPlayer, expect, test } from './support/fixtures';
+import { expect, test } from './support/fixtures';
 import { goOffline, goOnline } from './support/network';
+import { createTeamWithPlayer } from './support/teams';
 
-async function createMembers() {
-  const coach = await createCoach('Casey Coach');
-  const player = await createPlayer('Pat Player');
-  const team = await createTeam(coach);
-  await addPlayer(team, player);
+/** A team whose chat has the messages "Line 1" to "Line `messageCount`". */
+async function createThread(messageCount: number) {
+  const { coach, player, team } = await createTeamWithPlayer();
+  const bodies = Array.from({ length: messageCount }, (_, index) => `Line ${index + 1}`);
+  await postMessages(coach, team, bodies);
   return { coach, player, team };
+}
+
+async function scrollUpUntilVisible(target: Locator) {
+  await expect(async () => {
+    await target.page().mouse.wheel(0, -3000);
+    await expect(target).toBeInViewport({ timeout: 250 });
+  }).toPass({ intervals: [0] });
 }
 
 test('acceptance check 9: a message written offline is pending, then sent on reconnecting', async ({
   openApp,
 }) => {
-  const { coach, player, team } = await createMembers();
+  const { coach, player, team } = await createTeamWithPlayer();
   const page = await openApp(player);
   await openChat(page);
   await expect(page.getByText('No messages yet')).toBeVisible();
@@ -39,16 +47,8 @@ test('acceptance check 9: a message written offline is pending, then sent on rec
 test('a coach attaches and shares a drill, and the player sees a badge and the card', async ({
   openApp,
 }) => {
-  const { coach, player, team } = await createMembers();
-  const frames = [{ shapes: [] }];
-  await saveItem(coach, {
-    itemType: 'drawing',
-    kind: 'drill',
-    sport: 'soccer',
-    surface: 'half',
-    title: 'Rondo',
-    frames,
-  });
+  const { coach, player, team } = await createTeamWithPlayer();
+  await saveItem(coach, buildDrawingBody({ title: 'Rondo' }));
   const playerPage = await openApp(player);
   const coachPage = await openApp(coach, `/teams/${team.id}`);
 
@@ -70,39 +70,46 @@ test('a coach attaches and shares a drill, and the player sees a badge and the c
   await expect(playerPage.getByRole('heading', { name: 'Rondo' })).toBeVisible();
 });
 
-test('a long thread opens at its end, follows new messages and keeps its position when paging back', async ({
+test('a long thread opens at its end and stays there when a message arrives', async ({
   openApp,
 }) => {
-  const { coach, player, team } = await createMembers();
-  await postMessages(
-    coach,
-    team,
-    Array.from({ length: 250 }, (_, index) => `Line ${index + 1}`),
-  );
+  const { coach, player, team } = await createThread(60);
   const page = await openApp(player);
   await openChat(page);
-  await expect(getMessage(page, /Line 250,/)).toBeInViewport();
+  await expect(getMessage(page, /Line 60,/)).toBeInViewport();
 
   await postMessages(coach, team, ['Newest']);
-  await expect(getMessage(page, /Newest/)).toBeInViewport();
 
-  // The earlier page is held back, to compare the list before and after it arrives.
-  const earlierPage = new Promise<Route>((resolve) => void page.route(/before=/, resolve));
-  await getMessage(page, /Newest/).hover();
-  await expect(async () => {
-    await page.mouse.wheel(0, -3000);
-    await expect(page.getByLabel('Loading earlier messages')).toBeInViewport({ timeout: 250 });
-  }).toPass();
-  await (await earlierPage).continue();
-  await expect(getMessage(page, /Line 150,/)).toBeAttached();
-  await expect(getMessage(page, /Line 153,/)).toBeInViewport();
-
-  await page.getByRole('button', { name: 'Go to the newest message' }).click();
   await expect(getMessage(page, /Newest/)).toBeInViewport();
 });
 
+test('a thread keeps its position when an earlier page arrives', async ({ openApp }) => {
+  const page = await openApp((await createThread(250)).player);
+  await openChat(page);
+  // The earlier page is held back, to compare the list before and after it arrives.
+  const earlierPage = new Promise<Route>((resolve) => void page.route(/before=/, resolve));
+  await getMessage(page, /Line 250,/).hover();
+  await scrollUpUntilVisible(page.getByLabel('Loading earlier messages'));
+
+  await (await earlierPage).continue();
+
+  await expect(getMessage(page, /Line 150,/)).toBeAttached();
+  await expect(getMessage(page, /Line 152,/)).toBeInViewport();
+});
+
+test('a button returns from earlier messages to the newest one', async ({ openApp }) => {
+  const page = await openApp((await createThread(60)).player);
+  await openChat(page);
+  await getMessage(page, /Line 60,/).hover();
+  await scrollUpUntilVisible(getMessage(page, /Line 1,/));
+
+  await page.getByRole('button', { name: 'Go to the newest message' }).click();
+
+  await expect(getMessage(page, /Line 60,/)).toBeInViewport();
+});
+
 test('tapping a notification opens the chat of its team', async ({ openApp }) => {
-  const { coach, player, team } = await createMembers();
+  const { coach, player, team } = await createTeamWithPlayer();
   await postMessages(player, team, ['Is practice on?']);
   const page = await openApp(coach);
   await expect(page.getByRole('button', { name: /1 unread$/ })).toBeVisible();

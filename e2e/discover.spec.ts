@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import type { Page } from '@playwright/test';
+
 import type { DrawingBody, Level } from '@/contracts/api.gen';
 import { unwrap } from '@/services/api/unwrap';
 
@@ -72,28 +74,59 @@ test('acceptance check 8: a saved copy is unchanged when its author edits the or
   await expect(page.getByText(/Original by Coach A/)).toBeVisible();
 });
 
-test("the feed starts on the team's sport, then filters and sorts", async ({ openApp }) => {
-  const [author, coach] = [await createCoach(), await createCoach()];
+/** A hockey coach, and three published drawings of which only they know the tag. */
+async function createFeed() {
+  const [author, coach] = await Promise.all([createCoach(), createCoach()]);
   await createTeam(coach, { sport: 'hockey' });
   const tag = createTag();
   const fields = { sport: 'hockey' as const, tags: [tag] };
   await saveCopy(coach, await publishDrill(author, { ...fields, title: 'Popular' }, 'club'));
   await publishDrill(author, { ...fields, title: 'Recent', kind: 'system' });
   await publishDrill(author, { ...fields, title: 'Grass', sport: 'soccer' });
-  const page = await openApp(coach);
-  const cards = page.getByRole('button', { name: / · 1 frame/ });
-  await openDiscoverTab(page);
+  return { coach, tag };
+}
 
-  await searchDiscover(page, tag);
-  await expect(cards).toHaveText([/Recent/, /Popular/]);
-  await chooseFilter(page, 'Sort', 'Most saved');
-  await expect(cards).toHaveText([/Popular/, /Recent/]);
-  await chooseFilter(page, 'Sport', 'All sports');
-  await chooseFilter(page, 'Level', 'Youth');
-  await expect(cards).toHaveText([/Grass/, /Recent/]);
-  await page.getByRole('checkbox', { name: 'Systems' }).click();
-  await expect(cards).toHaveText([/Recent/]);
-});
+const FILTER_CASES: {
+  title: string;
+  applyFilter: (page: Page) => Promise<void>;
+  expectedTitles: RegExp[];
+}[] = [
+  {
+    title: 'Most saved sorts the feed by saves',
+    applyFilter: (page) => chooseFilter(page, 'Sort', 'Most saved'),
+    expectedTitles: [/Popular/, /Recent/],
+  },
+  {
+    title: 'All sports adds the sports that the coach has no team in',
+    applyFilter: (page) => chooseFilter(page, 'Sport', 'All sports'),
+    expectedTitles: [/Grass/, /Recent/, /Popular/],
+  },
+  {
+    title: 'a level narrows the feed',
+    applyFilter: (page) => chooseFilter(page, 'Level', 'Club'),
+    expectedTitles: [/Popular/],
+  },
+  {
+    title: 'a type narrows the feed',
+    applyFilter: (page) => page.getByRole('checkbox', { name: 'Systems' }).click(),
+    expectedTitles: [/Recent/],
+  },
+];
+
+for (const { title, applyFilter, expectedTitles } of FILTER_CASES) {
+  test(title, async ({ openApp }) => {
+    const { coach, tag } = await createFeed();
+    const page = await openApp(coach);
+    const cards = page.getByRole('button', { name: / · 1 frame/ });
+    await openDiscoverTab(page);
+    await searchDiscover(page, tag);
+    await expect(cards, 'the team’s sport, newest first').toHaveText([/Recent/, /Popular/]);
+
+    await applyFilter(page);
+
+    await expect(cards).toHaveText(expectedTitles);
+  });
+}
 
 test('scrolling loads the feed to its end', async ({ openApp }) => {
   const author = await createCoach();
@@ -158,30 +191,44 @@ test('a new plan starts with the drill, and its picker finds another in Discover
     ]);
 });
 
-test('a clip is published only with consent, and plays until it is unpublished', async ({
-  openApp,
-}) => {
+test('a clip is published only with consent', async ({ openApp }) => {
   const author = await createCoach();
   await createTeam(author);
   const clip = await createPlayableClip(author, 'Counter');
-  const authorPage = await openApp(author, `/items/${clip.id}`);
-  await openPublishForm(authorPage);
-  await authorPage.getByRole('button', { name: 'Publish', exact: true }).click();
-  await expect(authorPage.getByText(/^Confirm that everyone in the video agreed/)).toBeVisible();
-  await authorPage.getByRole('switch', { name: 'Everyone in the video agreed' }).click();
-  await authorPage.getByRole('button', { name: 'Publish', exact: true }).click();
-  await expect(authorPage.getByText('Published to Discover')).toBeVisible();
+  const page = await openApp(author, `/items/${clip.id}`);
+  await openPublishForm(page);
 
+  await page.getByRole('button', { name: 'Publish', exact: true }).click();
+  await expect(page.getByText(/^Confirm that everyone in the video agreed/)).toBeVisible();
+  await page.getByRole('switch', { name: 'Everyone in the video agreed' }).click();
+  await page.getByRole('button', { name: 'Publish', exact: true }).click();
+
+  await expect(page.getByText('Published to Discover')).toBeVisible();
+});
+
+test('a published clip plays for another coach', async ({ openApp }) => {
+  const author = await createCoach();
+  const clip = await createPlayableClip(author, 'Counter');
+  await publishItem(author, clip);
   const page = await openApp(await createCoach(), `/discover/${clip.id}`);
+
   await page.getByRole('button', { name: 'Play', exact: true }).click();
+
   await expect(page.getByRole('slider', { name: 'Position' })).toHaveAttribute(
     'aria-valuetext',
     /^0:0[1-9]/,
   );
+});
+
+test('an unpublished item is no longer available to another coach', async ({ openApp }) => {
+  const author = await createCoach();
+  const drill = await publishDrill(author, { title: 'Gates' });
+  const authorPage = await openApp(author, `/items/${drill.id}`);
 
   await openPublishForm(authorPage);
   await authorPage.getByRole('button', { name: 'Unpublish' }).click();
   await expect(authorPage.getByText('Removed from Discover')).toBeVisible();
-  await page.reload();
+
+  const page = await openApp(await createCoach(), `/discover/${drill.id}`);
   await expect(page.getByText('No longer available')).toBeVisible();
 });

@@ -53,9 +53,7 @@ test('acceptance check 4: a block of 0 minutes blocks Save', async ({ openApp })
   expect((await unwrap(coach.api.GET('/items'))).data).toEqual([]);
 });
 
-test('a coach drags a block below the next one and shares from the builder', async ({
-  openApp,
-}) => {
+test('sharing from the builder first saves a block that was dragged', async ({ openApp }) => {
   const { coach, team } = await createCoachWithTeam();
   const blocks = ['Warm-up', 'Rondos'].map((name) => buildPlanBlock({ name }));
   const plan = await saveItem(coach, buildPlanBody({ blocks }));

@@ -81,7 +81,7 @@ test('Profile lists a download and frees its space', async ({ openApp }) => {
   await expect(page.getByText(/on this phone/)).toHaveCount(0);
 });
 
-test('a coach builds a playlist, reorders it by dragging and shares it', async ({ openApp }) => {
+test('a coach builds a playlist and shares it from the builder', async ({ openApp }) => {
   const { coach, player, team } = await createFilmTeam();
   const [press, finish] = await createClips(coach, ['Press', 'Finish'], 20_000);
   const page = await openApp(coach);
@@ -99,10 +99,6 @@ test('a coach builds a playlist, reorders it by dragging and shares it', async (
   await pressButton(picker, 'Done');
   // The picker shows the total too, until it has closed.
   await expect(page.getByText('2 clips · 0:40')).toHaveCount(1);
-
-  const handles = [page.getByLabel('Reorder clip 1'), page.getByLabel('Reorder clip 2')];
-  await dragSortableItem(handles[0], await getPoint(handles[1]));
-  await expect(page.getByText('1. Press')).toBeVisible();
   await pressButton(page, 'Share');
   await pressButton(page, 'Share with the whole team');
 
@@ -114,7 +110,20 @@ test('a coach builds a playlist, reorders it by dragging and shares it', async (
   const { data: shared } = await player.api.GET('/items/{id}', {
     params: { path: { id: list.data[0].id } },
   });
-  expect(shared).toMatchObject({ title: 'Film session', clipIds: [press.id, finish.id] });
+  expect(shared).toMatchObject({ title: 'Film session', clipIds: [finish.id, press.id] });
+});
+
+test('a coach reorders a playlist by dragging', async ({ openApp }) => {
+  const { coach, playlist } = await createSharedPlaylist(['Finish', 'Press']);
+  const page = await openApp(coach, `/items/${playlist.id}`);
+  await pressButton(page, 'Edit');
+
+  const end = await getPoint(page.getByLabel('Reorder clip 2'));
+  await dragSortableItem(page.getByLabel('Reorder clip 1'), end);
+  await expect(page.getByText('1. Press')).toBeVisible();
+  await pressButton(page, 'Save', { exact: true });
+
+  await expect(getClipRow(page, 1)).toHaveAccessibleName(/Press/);
 });
 
 test('a video’s clips become a playlist in the order of the game', async ({ openApp }) => {

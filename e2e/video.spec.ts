@@ -1,10 +1,10 @@
 import { unwrap } from '@/services/api/unwrap';
 
-import { addStaff, createTeam } from '../dev/api/teams';
 import { uploadFile } from '../dev/api/video';
 import { getApiBaseUrl } from './support/addresses';
 import { createCoach, expect, test } from './support/fixtures';
 import { goOffline, goOnline } from './support/network';
+import { createTeamWithStaff } from './support/teams';
 import {
   createPaddedVideo,
   GAME_VIDEO_PATH,
@@ -46,28 +46,40 @@ test('an import resumes after a restart and a lost connection, and arrives intac
   expect(Buffer.from(await response.arrayBuffer()).equals(video)).toBe(true);
 });
 
-test('a video that cannot be used is refused with its reason', async ({ openApp }) => {
+test('a video over 60 minutes is refused', async ({ openApp }) => {
   const page = await openApp(await createCoach(), '/videos');
 
   await pickVideo(page, 'Tournament.mp4', readServerFixture('61-minutes.mp4'));
+
   await expect(page.getByText(/over the 60-minute limit.*one period at a time/)).toBeVisible();
+});
+
+test('a file that is not a video is refused', async ({ openApp }) => {
+  const page = await openApp(await createCoach(), '/videos');
 
   await pickVideo(page, 'Notes.mp4', Buffer.from('Line-up for Saturday'));
+
   await expect(page.getByText('This file isn’t a video that Drillside can read.')).toBeVisible();
 });
 
-test('a coach opens a video to the staff, and then deletes it', async ({ openApp }) => {
-  const [owner, staff] = await Promise.all([createCoach('Casey Morgan'), createCoach('Sam Lee')]);
-  await addStaff(owner, await createTeam(owner, { name: 'U14 Red' }), staff);
+test('a coach shares a video with the staff', async ({ openApp }) => {
+  const { owner, staff } = await createTeamWithStaff();
   await uploadFile(owner, 'video', GAME_VIDEO_PATH, { fileName: 'Final.mp4' });
   const page = await openApp(owner, '/videos');
 
   await page.getByRole('button', { name: 'Options for Final' }).click();
   await page.getByRole('button', { name: 'Share with coaches' }).click();
   await page.getByRole('radio', { name: 'U14 Red coaches' }).click();
+
   await expect(page.getByText('Shared with U14 Red coaches')).toBeVisible();
   const staffPage = await openApp(staff, '/videos');
   await expect(staffPage.getByText('From Casey Morgan')).toBeVisible();
+});
+
+test('a coach deletes a video, for the staff too', async ({ openApp }) => {
+  const { owner, staff, team } = await createTeamWithStaff();
+  await uploadFile(owner, 'video', GAME_VIDEO_PATH, { fileName: 'Final.mp4', teamId: team.id });
+  const page = await openApp(owner, '/videos');
 
   await page.getByRole('button', { name: 'Options for Final' }).click();
   await page.getByRole('button', { name: 'Delete video' }).click();

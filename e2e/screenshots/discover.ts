@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
-import { addDays, format } from 'date-fns';
 
 import { unwrap } from '@/services/api/unwrap';
 
+import { createEvent } from '../../dev/api/calendar';
 import { publishItem, saveItem } from '../../dev/api/items';
 import { createTeam } from '../../dev/api/teams';
 import { buildDrawingBody } from '../../test/support/builders';
@@ -61,19 +61,7 @@ test('playlist', async ({ openApp }) => {
 
 test('first plan', async ({ openApp }) => {
   const coach = await createCoach();
-  const { id } = await createTeam(coach);
-  const day = format(addDays(new Date(), 1), 'yyyy-MM-dd');
-  await unwrap(
-    coach.api.POST('/teams/{id}/events', {
-      params: { path: { id } },
-      body: {
-        title: 'Practice',
-        type: 'practice',
-        startsAt: `${day}T18:00`,
-        endsAt: `${day}T19:00`,
-      },
-    }),
-  );
+  await createEvent(coach, await createTeam(coach));
   const page = await openApp(coach);
   await openDiscoverTab(page);
   await openPublishedItem(page, 'Passing diamond');

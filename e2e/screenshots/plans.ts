@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 
 import { unwrap } from '@/services/api/unwrap';
 

@@ -1,5 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 
 import type { CreateEventBody } from '@/contracts/api.gen';
 

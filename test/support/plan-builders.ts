@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 
 import type { CalendarEvent, Drawing, DrawingBody, ItemBody, Plan } from '@/contracts/api.gen';
 import { buildLocalItem } from '@/domain/library/local-item';

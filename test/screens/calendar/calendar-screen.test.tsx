@@ -42,6 +42,13 @@ test('a month that failed to load shows the error and no empty days', async () =
   expect(screen.queryByLabelText(GRID_LABEL)).toBeNull();
 });
 
+test('Today returns from another month and selects today', async () => {
+  await openCalendar();
+  await pressButton('Previous month');
+  await pressButton('Today');
+  expect(screen.getByRole('radio', { name: /^Today/ })).toBeChecked();
+});
+
 describe('on a short phone', () => {
   const defaultWindow = Dimensions.get('window');
   beforeAll(() => Dimensions.set({ window: { ...defaultWindow, height: 568 } }));

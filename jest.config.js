@@ -23,6 +23,8 @@ const sharedOptions = {
 };
 
 module.exports = {
+  // Jest's default leaves one core unused, which is half of a two-core CI machine.
+  maxWorkers: 2,
   // The first render in a file includes transforming React Native when Jest's cache is cold.
   testTimeout: 60_000,
   projects: [

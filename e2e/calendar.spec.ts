@@ -1,7 +1,6 @@
 import type { Page } from '@playwright/test';
 
 import { formatLongDay } from '@/domain/calendar/describe-event';
-import { formatMonth, getMonth, shiftMonth } from '@/domain/calendar/months';
 import { getWeekday } from '@/domain/calendar/wall-clock';
 
 import { createEvent, getTeamDay, listEvents, setRsvp, updateEvent } from '../dev/api/calendar';
@@ -34,6 +33,11 @@ function getPracticeRows(page: Page) {
 async function openSecondPractice(page: Page) {
   await openCalendarTab(page, 'Agenda');
   await getPracticeRows(page).nth(1).click();
+}
+
+async function openMarch2020(page: Page) {
+  await page.clock.setSystemTime('2020-03-15T12:00:00Z');
+  await openCalendarTab(page);
 }
 
 test.describe('a phone in Tokyo, with a team in New York', () => {
@@ -196,31 +200,26 @@ test.describe('a phone in the team’s zone', () => {
 
   test('a swipe to the right shows the previous month', async ({ openApp }) => {
     const { coach, team } = await createNewYorkTeam();
-    const currentMonth = getMonth(getTeamDay(team, 0));
     const page = await openApp(coach, `/teams/${team.id}`);
-    await openCalendarTab(page);
-    const grid = page.getByRole('radiogroup', { name: formatMonth(currentMonth) });
+    await openMarch2020(page);
+    const grid = page.getByRole('radiogroup', { name: 'March 2020' });
 
     await dragTouch(page, [await getPoint(grid, 0.2, 0.5), await getPoint(grid, 0.8, 0.5)]);
 
-    await expect(
-      page.getByRole('radiogroup', { name: formatMonth(shiftMonth(currentMonth, -1)) }),
-    ).toBeVisible();
+    await expect(page.getByRole('radiogroup', { name: 'February 2020' })).toBeVisible();
   });
 
   test('the arrows reach a month before the cached ones', async ({ openApp }) => {
     const { coach, team } = await createNewYorkTeam();
-    const monthCount = 5;
-    const day = `${shiftMonth(getMonth(getTeamDay(team, 0)), -monthCount)}-01`;
     await createEvent(coach, team, {
       title: 'Tryouts',
-      startsAt: `${day}T09:00`,
-      endsAt: `${day}T10:00`,
+      startsAt: '2019-10-01T09:00',
+      endsAt: '2019-10-01T10:00',
     });
     const page = await openApp(coach, `/teams/${team.id}`);
-    await openCalendarTab(page);
+    await openMarch2020(page);
 
-    for (let tapCount = 0; tapCount < monthCount; tapCount += 1) {
+    for (let tapCount = 0; tapCount < 5; tapCount += 1) {
       await page.getByRole('button', { name: 'Previous month' }).click();
     }
 

@@ -12,9 +12,12 @@ import { unwrap } from '@/services/api/unwrap';
 
 import type { Account } from './accounts';
 
+// Read once, so that days computed before and after midnight have the same origin.
+const NOW = new Date();
+
 /** The day that is `dayOffset` days from today on the team's clock. */
 export function getTeamDay(team: Team, dayOffset: number): string {
-  return shiftDay(getDayInZone(new Date(), team.timeZone), dayOffset);
+  return shiftDay(getDayInZone(NOW, team.timeZone), dayOffset);
 }
 
 /** By default, a practice tomorrow evening. */

@@ -4,6 +4,7 @@ import { saveItem, shareItem } from '../dev/api/items';
 import { addPlayer, addStaff, createTeam } from '../dev/api/teams';
 import { buildDrawingBody, buildPlanBody } from '../test/support/builders';
 import { signUp } from './support/account';
+import { waitUntilCached } from './support/cache';
 import { tapDrawing } from './support/drawing';
 import { createCoach, createEmail, createPlayer, expect, test } from './support/fixtures';
 import { getItemCard } from './support/library';
@@ -94,7 +95,7 @@ test('offline, the drill picker offers a team library that was never opened', as
   const drill = await saveItem(owner, buildDrawingBody({ title: 'Rondo' }));
   await shareItem(owner, drill, team);
   const page = await openApp(staff);
-  await page.waitForResponse((response) => response.url().endsWith(`/items/${drill.id}`));
+  await waitUntilCached(page, drill.id);
   await goOffline(page);
 
   await openNewPlan(page);

@@ -62,7 +62,7 @@ async function deleteUnconfirmedItem() {
 test('deletes an unconfirmed item on the server after a restart', async () => {
   const { api, device, user, services, itemId } = await deleteUnconfirmedItem();
   await screen.unmountAsync();
-  services.session.suspend();
+  services.session.stopServices();
 
   device.setOnline(true);
   await startTestApp({ api, device, user });

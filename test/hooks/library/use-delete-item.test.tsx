@@ -48,7 +48,7 @@ async function deleteUnconfirmedItem() {
     deletion: useDeleteItem(edit.id),
     list: useItemList(),
   }));
-  app.api.override(SAVE_ROUTE, async (request) => {
+  app.api.overrideRoute(SAVE_ROUTE, async (request) => {
     await libraryRoutes[SAVE_ROUTE]!(request);
     return respondWithProblem(504, 'internal_error');
   });
@@ -73,7 +73,7 @@ test('deletes an unconfirmed item on the server after a restart', async () => {
 test('omits an unconfirmed item from the library while its deletion is retried', async () => {
   const { api, device, user, result } = await deleteUnconfirmedItem();
   const otherItem = storeItem(api.state, user, buildDrawingBody());
-  api.override('DELETE /items/{id}', () => respondWithProblem(503, 'internal_error'));
+  api.overrideRoute('DELETE /items/{id}', () => respondWithProblem(503, 'internal_error'));
 
   act(() => device.setOnline(true));
 

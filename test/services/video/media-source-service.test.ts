@@ -134,7 +134,7 @@ test('deletes the cached thumbnails at sign-out', async () => {
 
 test('deletes the temporary files at sign-out', async () => {
   const { adapters, services } = await startWithFiles();
-  await services.session.end();
+  await services.session.signOutUser();
   expect(adapters.mediaFileStore.deleteTemporaryFiles).toHaveBeenCalled();
 });
 

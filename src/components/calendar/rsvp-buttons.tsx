@@ -20,11 +20,12 @@ export function RsvpButtons({ event, player }: RsvpButtonsProps): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
   const { status: selectedStatus, isDelayed, setStatus } = useRsvpControl(event, player);
+  const groupLabel = player ? `Answer for ${player.displayName}` : `Your answer for ${event.title}`;
 
   return (
     <View
       role="radiogroup"
-      aria-label={player ? `Answer for ${player.displayName}` : `Your answer for ${event.title}`}
+      aria-label={groupLabel}
       style={[styles.group, player && styles.compactGroup]}
     >
       {RSVP_STATUSES.map((status) => {
@@ -36,6 +37,8 @@ export function RsvpButtons({ event, player }: RsvpButtonsProps): ReactElement {
             role="radio"
             aria-checked={isSelected}
             label={player ? `${player.displayName}: ${label}` : label}
+            // VoiceOver does not read the label of a group, and an agenda has one for each event.
+            accessibilityHint={player ? undefined : groupLabel}
             onPress={() => setStatus(status)}
             style={[
               styles.button,

@@ -51,17 +51,16 @@ export function DrawingPlayer({
   const { time, stepIndex } = playback;
   const isAnimated = timeline.duration > 0;
   const summary = summarizeShapes(frames[stepIndex]?.shapes ?? [], sport);
+  const description = `Frame ${stepIndex + 1} of ${frames.length}: ${summary}`;
 
   return (
     <View style={[styles.player, stageHeight === undefined && styles.fill, style]}>
       <View
-        accessible
-        role="img"
-        aria-label={`Frame ${stepIndex + 1} of ${frames.length}: ${summary}`}
+        testID="stage-area"
         onLayout={handleLayout}
         style={stageHeight === undefined ? styles.fill : { height: stageHeight }}
       >
-        {size && <AnimationStage {...{ canvas, timeline, size, time, stepIndex }} />}
+        {size && <AnimationStage {...{ canvas, timeline, size, time, stepIndex, description }} />}
       </View>
       {(isAnimated || renderAccessory) && (
         <View style={styles.controlRow}>

@@ -70,8 +70,13 @@ function Toast({
 }: ToastContent & { onDismiss: () => void }): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const offsets = {
+    right: insets.right + SCREEN_GUTTER,
+    bottom: insets.bottom + BOTTOM_OFFSET,
+    left: insets.left + SCREEN_GUTTER,
+  };
   return (
-    <KeyboardStickyView style={[styles.position, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+    <KeyboardStickyView style={[styles.position, offsets]}>
       <Animated.View entering={FadeInDown.duration(DURATION_MS.normal)} style={styles.animation}>
         <View role="status" style={[styles.toast, !action && styles.passive]}>
           <Icon name={TONE_ICONS[tone]} color="onPrimary" />
@@ -100,12 +105,7 @@ function Toast({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   app: { flex: 1 },
-  position: {
-    position: 'absolute',
-    left: SCREEN_GUTTER,
-    right: SCREEN_GUTTER,
-    pointerEvents: 'box-none',
-  },
+  position: { position: 'absolute', pointerEvents: 'box-none' },
   animation: { alignItems: 'center', pointerEvents: 'box-none' },
   toast: {
     flexDirection: 'row',

@@ -67,7 +67,8 @@ export function TopBar({
         />
       )}
       {titleAction ? (
-        <Touchable {...titleAction} style={styles.titles}>
+        // The button's label replaces the heading inside it, so the title is read as its value.
+        <Touchable {...titleAction} aria-valuetext={title} style={styles.titles}>
           {titles}
         </Touchable>
       ) : (

@@ -195,6 +195,11 @@ test('saving without a title asks for one', async () => {
   expect(itemEditor.saveBody).not.toHaveBeenCalled();
 });
 
+test('the details button reads the title to a screen reader', async () => {
+  await renderEditor([striker], 'Rondo');
+  expect(screen.getByRole('button', { name: 'Edit details' })).toHaveAccessibilityValue({ text: 'Rondo' });
+});
+
 test('details reach the draft as they are typed', async () => {
   const { itemEditor } = await renderEditor([striker]);
   fireEvent.press(screen.getByRole('button', { name: 'Edit details' }));

@@ -22,6 +22,9 @@ function renderPlayer(frames: Frame[], isAutoPlaying = false) {
     />,
     { wrapper: UiProvider },
   );
+  fireEvent(screen.getByTestId('stage-area'), 'layout', {
+    nativeEvent: { layout: { width: 300, height: 450 } },
+  });
 }
 
 function advanceClock(milliseconds: number) {

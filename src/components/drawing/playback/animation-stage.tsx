@@ -17,6 +17,8 @@ interface AnimationStageProps extends Pick<Playback, 'time' | 'stepIndex'> {
   canvas: Canvas;
   timeline: Timeline;
   size: Size;
+  /** The picture's accessible name. */
+  description: string;
 }
 
 /** The current frame's arrows and equipment, under markers that follow `time`. */
@@ -26,6 +28,7 @@ export function AnimationStage({
   size,
   time,
   stepIndex,
+  description,
 }: AnimationStageProps): ReactElement | null {
   const viewport = useViewport(canvas, size);
   const { viewBox, setViewport } = viewport;
@@ -37,7 +40,7 @@ export function AnimationStage({
   return (
     <>
       <GestureDetector gesture={gesture} touchAction={isZoomed ? 'none' : 'pan-y'}>
-        <View style={styles.stage}>
+        <View accessible role="img" aria-label={description} style={styles.stage}>
           <CanvasView
             canvas={canvas}
             shapes={step.staticShapes}

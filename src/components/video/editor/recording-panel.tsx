@@ -9,19 +9,21 @@ import { LevelMeter } from '@/components/video/editor/level-meter';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/context/theme-context';
 import { formatDuration } from '@/domain/format-time';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import type { ClipEditor } from '@/hooks/video/use-clip-editor';
 import type { RecordingPhase } from '@/hooks/video/use-voiceover-recording';
 
 /** Shows over the picture, where the coach is looking. */
 export function RecordingOverlay({ phase }: { phase: RecordingPhase }): ReactNode {
   const styles = useStyles();
+  useAnnouncement(phase.name === 'countdown' ? String(phase.secondsLeft) : undefined);
   if (phase.name === 'recording') {
     return <Badge label="Recording" icon="radio-button-on" tone="error" style={styles.badge} />;
   }
   return (
     phase.name === 'countdown' && (
       <View style={styles.countdown}>
-        <AppText aria-live="assertive" variant="display" color="onScrim" isTabular>
+        <AppText variant="display" color="onScrim" isTabular>
           {phase.secondsLeft}
         </AppText>
       </View>

@@ -7,6 +7,7 @@ import { Icon, type IconName } from '@/components/ui/icon';
 import { SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/context/theme-context';
 import type { Clip } from '@/contracts/api.gen';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useIsOnline } from '@/hooks/use-is-online';
 import type { PlaybackSession } from '@/hooks/video/use-clip-playback';
 import { getCodeMessage } from '@/services/api/error-messages';
@@ -41,9 +42,10 @@ const FAILURE_NOTICES = {
 
 function StageNotice({ icon, title, message, onRetry }: StageNoticeProps): ReactElement {
   const styles = useStyles();
+  useAnnouncement(title);
   const textProps = { align: 'center', maxFontSizeMultiplier: MAX_NOTICE_FONT_SCALE } as const;
   return (
-    <View aria-live="polite" style={styles.notice}>
+    <View style={styles.notice}>
       <Icon name={icon} size={28} color="onScrim" />
       <AppText variant="bodyStrong" color="onScrim" {...textProps}>
         {title}

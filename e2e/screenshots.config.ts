@@ -16,6 +16,7 @@ export default defineConfig(baseConfig, {
   projects: VIEWPORTS.flatMap((viewport) =>
     COLOR_SCHEMES.map((colorScheme) => ({
       name: `${colorScheme}-${viewport.width}`,
+      metadata: { hasNotch: viewport.width === 390 },
       use: {
         colorScheme,
         viewport,

@@ -10,7 +10,7 @@ import { saveDemoClip, uploadDemoGame } from '../../dev/demo-data/video';
 import { denyMicrophone, dragAcross, getButton, selectEdge, typeEdgeTime } from '../support/clips';
 import { createCoach, expect, test } from '../support/fixtures';
 import { goOffline } from '../support/network';
-import { captureScreen, waitForStableLayout } from '../support/screenshot';
+import { captureLandscape, captureScreen, waitForStableLayout } from '../support/screenshot';
 import { getPoint } from '../support/touch';
 
 async function createCoachWithDemoGame() {
@@ -20,11 +20,8 @@ async function createCoachWithDemoGame() {
 }
 
 async function captureBothOrientations(page: Page, name: string) {
-  const portrait = page.viewportSize()!;
   await captureScreen(page, name);
-  await page.setViewportSize({ width: portrait.height, height: portrait.width });
-  await captureScreen(page, `${name}-landscape`);
-  await page.setViewportSize(portrait);
+  await captureLandscape(page, name);
 }
 
 async function waitForFilmstrip(page: Page) {
@@ -121,6 +118,8 @@ test('the viewer', async ({ openApp }) => {
   await captureBothOrientations(page, 'viewer');
 
   await goOffline(page);
+  // With the CDP session of the safe area attached, Chromium resets `onLine` at a navigation.
+  await page.addInitScript(() => Object.defineProperty(navigator, 'onLine', { value: false }));
   await page.goto(`/items/${clip.id}`);
   await expect(page.getByText('This video isn’t on your phone')).toBeVisible();
   await captureScreen(page, 'offline');

@@ -10,7 +10,7 @@ import {
 } from '../support/drawing';
 import { createCoach, expect, test } from '../support/fixtures';
 import { getItemCard, openLibraryTab } from '../support/library';
-import { captureScreen } from '../support/screenshot';
+import { captureScreen, rotateScreen } from '../support/screenshot';
 import { getPoint, pinchTouch } from '../support/touch';
 
 test('editor', async ({ openApp }) => {
@@ -60,15 +60,14 @@ test('editor', async ({ openApp }) => {
   await pickTool(page, 'Select');
   await captureScreen(page, 'editor-select-tool');
 
-  const portraitSize = page.viewportSize()!;
-  await page.setViewportSize({ width: portraitSize.height, height: portraitSize.width });
+  await rotateScreen(page);
   await pickTool(page, 'Arrows');
   await captureScreen(page, 'editor-landscape');
   await page.getByRole('button', { name: 'Play animation' }).tap();
   await page.getByRole('slider').tap();
   await captureScreen(page, 'editor-preview-landscape');
   await page.getByRole('button', { name: 'Edit', exact: true }).tap();
-  await page.setViewportSize(portraitSize);
+  await rotateScreen(page);
 
   await pinchTouch(page, await getPoint(getDrawingArea(page), 0.5, 0.2), 2);
   await captureScreen(page, 'editor-zoomed');

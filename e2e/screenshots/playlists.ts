@@ -6,16 +6,9 @@ import { createPlayer, expect, signInDemoAccount, test } from '../support/fixtur
 import { getItemCard, openLibraryTab } from '../support/library';
 import { goOffline } from '../support/network';
 import { createClips, createSharedPlaylist, getClipRow } from '../support/playlists';
-import { captureScreen, waitForStableLayout } from '../support/screenshot';
+import { captureLandscape, captureScreen, waitForStableLayout } from '../support/screenshot';
 
 const TITLE = 'Our winner against Oakfield';
-
-async function captureLandscape(page, name) {
-  const { width, height } = page.viewportSize();
-  await page.setViewportSize({ width: height, height: width });
-  await captureScreen(page, `${name}-landscape`);
-  await page.setViewportSize({ width, height });
-}
 
 async function findDemoItemId(account, search, itemType) {
   const { data } = await account.api.GET('/items', { params: { query: { search, itemType } } });

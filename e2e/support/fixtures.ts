@@ -6,6 +6,7 @@ import { type Account, type AccountProfile, signInAccount } from '../../dev/api/
 import { API_BASE_URL_STORAGE_KEY, SESSION_TOKEN_STORAGE_KEY } from '../../dev/constants';
 import { DEMO_ACCOUNTS, type DemoAccountName } from '../../dev/demo-accounts';
 import { getApiBaseUrl, getAppUrl } from './addresses';
+import { applySafeAreaInsets } from './safe-area';
 
 interface Fixtures {
   /** Starts the app as on a new phone: signed in as `account`, or signed out without one. */
@@ -59,6 +60,7 @@ export const test = baseTest.extend<Fixtures>({
       contexts.push(context);
       const page = await context.newPage();
       page.on('pageerror', (error) => pageErrors.push(error.stack ?? error.message));
+      await applySafeAreaInsets(page);
       await page.goto(path);
       return page;
     });

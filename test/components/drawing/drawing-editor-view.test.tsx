@@ -197,7 +197,9 @@ test('saving without a title asks for one', async () => {
 
 test('the details button reads the title to a screen reader', async () => {
   await renderEditor([striker], 'Rondo');
-  expect(screen.getByRole('button', { name: 'Edit details' })).toHaveAccessibilityValue({ text: 'Rondo' });
+  expect(screen.getByRole('button', { name: 'Edit details' })).toHaveAccessibilityValue({
+    text: 'Rondo',
+  });
 });
 
 test('details reach the draft as they are typed', async () => {

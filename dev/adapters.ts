@@ -1,27 +1,6 @@
 import { Platform } from 'react-native';
 
-import { captureImage } from '@/adapters/capture-image';
-import { createUuid } from '@/adapters/create-uuid';
-import { DatePicker } from '@/adapters/date-picker';
-import { externalApps } from '@/adapters/external-apps';
-import { fileStore } from '@/adapters/file-store';
-import { keepAwake } from '@/adapters/keep-awake';
-import { localNotifications } from '@/adapters/local-notifications';
-import { mediaFileStore } from '@/adapters/media-file-store';
-import { mediaPicker } from '@/adapters/media-picker';
-import { mediaPlayers } from '@/adapters/media-players';
-import { network } from '@/adapters/network';
-import { networkType } from '@/adapters/network-type';
-import { openSettings } from '@/adapters/open-settings';
-import { openSocket } from '@/adapters/open-socket';
-import { orientation } from '@/adapters/orientation';
-import { printToFile } from '@/adapters/print-to-file';
-import { sendRequest } from '@/adapters/send-request';
-import { shareFile } from '@/adapters/share-file';
-import { shareText } from '@/adapters/share-text';
-import { tokenStore } from '@/adapters/token-store';
-import { useVoiceRecorder } from '@/adapters/use-voice-recorder';
-import { videoThumbnails } from '@/adapters/video-thumbnails';
+import { commonAdapters } from '@/adapters/common-adapters';
 import type { Adapters } from '@/types/adapters';
 
 import { captureImageInBrowser } from './stand-ins/browser-capture-image';
@@ -44,32 +23,7 @@ import { fakePasskeys } from './stand-ins/fake-passkeys';
 import { fakePush } from './stand-ins/fake-push';
 
 /** The production adapters, except where Expo Go lacks the native module. */
-const expoGoAdapters: Adapters = {
-  passkeys: fakePasskeys,
-  tokenStore,
-  fileStore,
-  network,
-  orientation,
-  DatePicker,
-  fetch: sendRequest,
-  openSocket,
-  push: fakePush,
-  localNotifications,
-  createUuid,
-  shareText,
-  shareFile,
-  captureImage,
-  printToFile,
-  openSettings,
-  externalApps,
-  mediaPicker,
-  mediaFileStore,
-  videoThumbnails,
-  mediaPlayers,
-  useVoiceRecorder,
-  keepAwake,
-  networkType,
-};
+const expoGoAdapters: Adapters = { ...commonAdapters, passkeys: fakePasskeys, push: fakePush };
 
 const browserAdapters: Adapters = {
   ...expoGoAdapters,

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { formatLongDay } from '@/domain/calendar/describe-event';
+import { formatLongDay } from '@/domain/calendar/format-day';
 import { getWeekday } from '@/domain/calendar/wall-clock';
 
 import { createEvent, getTeamDay, listEvents, setRsvp, updateEvent } from '../dev/api/calendar';

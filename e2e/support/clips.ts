@@ -47,7 +47,7 @@ export async function dragAcross(page: Page, area: Locator, from: Fractions, to:
   await dragTouch(page, [await getPoint(area, ...from), await getPoint(area, ...to)]);
 }
 
-/** Chromium's flag for the synthetic microphone grants it whatever the context's permissions say. */
+/** Chromium's flag for the synthetic microphone grants it regardless of the context's permissions. */
 export async function denyMicrophone(page: Page) {
   await page.evaluate(() => {
     navigator.mediaDevices.getUserMedia = () =>

@@ -73,7 +73,7 @@ export function getBodies(messages) {
   return messages.map(({ body }) => body);
 }
 
-/** Stores a message without a socket, so no process learns of it. */
+/** Stores a message without a socket, so no process is signalled. */
 export function storeMessage(server, author, team, body) {
   const draft = { type: 'message:send', clientId: randomUUID(), authorId: author.id, body };
   return appendMessages(server.database, team.id, [draft]);

@@ -13,7 +13,7 @@ export const fileStore: FileStore = {
     return file.exists ? file.text() : null;
   },
   async writeText(fileName, text) {
-    // `write` truncates first, so a force-quit during it would cost the previous content too.
+    // `write` truncates first, so a force-quit during it would lose the previous content too.
     const temporaryFile = getFile(`${fileName}.tmp`);
     temporaryFile.write(text);
     temporaryFile.moveSync(getFile(fileName), { overwrite: true });

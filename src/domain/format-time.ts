@@ -7,8 +7,8 @@ export function formatDate(instant: string): string {
   return format(instant, 'd MMM yyyy');
 }
 
-/** The time of an ISO `instant` in the device's time zone and locale. */
-export function formatTimeOfDay(instant: string): string {
+/** The time of `instant` (ISO text or epoch milliseconds) in the device's time zone and locale. */
+export function formatTimeOfDay(instant: string | number): string {
   return formatClockTime(toLocalTime(new Date(instant)));
 }
 

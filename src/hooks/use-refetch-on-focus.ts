@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
 
-/** A tab stays mounted, so returning to it refetches nothing by itself. `refetch` must be stable. */
+/** A tab stays mounted, so returning to it triggers no refetch. `refetch` must be stable. */
 export function useRefetchOnFocus(refetch: () => unknown): void {
   const hasBeenFocused = useRef(false);
   useFocusEffect(

@@ -20,7 +20,7 @@ function measureVerticalBounds(view: View | null): Promise<{ top: number; bottom
   );
 }
 
-/** The value of a ScrollToFieldContext. Of the fields requested within one frame, the topmost wins. */
+/** The value of a ScrollToFieldContext. Scrolls to the topmost field requested in a frame. */
 export function useScrollToField({
   scrollRef,
   viewportRef,

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { CalendarEvent } from '@/contracts/api.gen';
 import { toLocalTime } from '@/domain/calendar/wall-clock';
 
-/** An event of a team whose clock agrees with the device's, unless `startsAt` says otherwise. */
+/** An event of a team in the device's time zone, unless `startsAt` is overridden. */
 export function buildEvent(overrides: Partial<CalendarEvent> = {}): CalendarEvent {
   const { localStartsAt = '2099-03-03T18:00', localEndsAt = '2099-03-03T19:30' } = overrides;
   return {

@@ -1,7 +1,7 @@
 import fastifyPlugin from 'fastify-plugin';
 
 /**
- * Closing the server ends only the connections that are idle at that moment. This also ends each
+ * Closing the server ends only the connections that are currently idle. This also ends each
  * busy one after its response, which would otherwise stay open until the keep-alive timeout.
  */
 export const drainingPlugin = fastifyPlugin(async (app) => {

@@ -24,7 +24,7 @@ import { lockRows, waitUntilCut, waitUntilJobsFinish } from './support.js';
 vi.setConfig({ testTimeout: 150_000 });
 
 const MEBIBYTE = 1024 ** 2;
-// It runs no jobs by itself, so a job that it enqueues waits for a server process.
+// It has no job runner, so a job that it enqueues waits for a server process.
 const server = setUpTestServer();
 
 async function killDuringJob(mediaKey) {

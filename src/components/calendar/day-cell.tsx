@@ -9,8 +9,8 @@ import { EVENT_TYPE_LABELS } from '@/constants/calendar';
 import { RADIUS } from '@/constants/theme';
 import { createThemedStyles, useTheme } from '@/context/theme-context';
 import type { CalendarEvent } from '@/contracts/api.gen';
-import { formatLongDay } from '@/domain/calendar/describe-event';
 import { getFirstDay, getLastDay, isMultiDay } from '@/domain/calendar/event-days';
+import { formatLongDay } from '@/domain/calendar/format-day';
 
 const MAX_MARKER_COUNT = 3;
 const CANCELLED_OPACITY = 0.3;

@@ -9,8 +9,8 @@ import { SPACING } from '@/constants/theme';
 import { useOpenTeam } from '@/context/open-team-context';
 import type { CalendarEvent } from '@/contracts/api.gen';
 import { isAnswerDue } from '@/domain/calendar/attendance';
-import { formatLongDay, getRelativeDayName } from '@/domain/calendar/describe-event';
 import { type AgendaDay, getFirstDay } from '@/domain/calendar/event-days';
+import { formatLongDay, getRelativeDayName } from '@/domain/calendar/format-day';
 import { isTeamCoach } from '@/domain/teams/roles';
 
 interface DaySectionProps extends AgendaDay {

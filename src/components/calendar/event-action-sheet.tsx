@@ -4,8 +4,8 @@ import { ScopeSelect } from '@/components/calendar/scope-select';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { useShowToast } from '@/context/toast-context';
 import type { CalendarEvent } from '@/contracts/api.gen';
-import { formatDayAndTime } from '@/domain/calendar/describe-event';
 import { hasEnded } from '@/domain/calendar/event-days';
+import { formatDayAndTime } from '@/domain/calendar/format-day';
 import {
   type EventScope,
   useDeleteEvent,

@@ -8,13 +8,9 @@ import { RowGroup } from '@/components/ui/row-group';
 import { useAdapters } from '@/context/services-context';
 import { useShowToast } from '@/context/toast-context';
 import type { CalendarEvent } from '@/contracts/api.gen';
-import {
-  describeTimeRange,
-  formatDayAndTime,
-  formatLongDay,
-  getDeviceStartTime,
-} from '@/domain/calendar/describe-event';
+import { describeTimeRange, getDeviceStartTime } from '@/domain/calendar/describe-event';
 import { getFirstDay, getLastDay, isMultiDay } from '@/domain/calendar/event-days';
+import { formatDayAndTime, formatLongDay } from '@/domain/calendar/format-day';
 import { countDays, getDayInZone } from '@/domain/calendar/wall-clock';
 
 /** The event's time and location. */

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { CountBadge, formatBadgeCount } from '@/components/ui/count-badge';
+import { CountBadge, describeUnreadCount } from '@/components/ui/count-badge';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
 import { RowGroup } from '@/components/ui/row-group';
@@ -24,7 +24,7 @@ function describeLatestMessage({ messages }: Thread): string {
 export function HubChatCard({ teamId, onPress }: HubChatCardProps): ReactElement {
   const unreadCount = useUnreadCount(teamId);
   const latestMessage = useThreadValue(teamId, describeLatestMessage);
-  const unreadLabel = unreadCount > 0 && `${formatBadgeCount(unreadCount)} unread`;
+  const unreadLabel = describeUnreadCount(unreadCount);
   return (
     <RowGroup>
       <ListRow

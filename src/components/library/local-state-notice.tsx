@@ -10,7 +10,7 @@ interface LocalStateNoticeProps {
   onMovedToNewItem: (itemId: string) => void;
 }
 
-/** Says why the item on this phone differs from the server's, and what to do about it. */
+/** Displays why the local item differs from the server's, with the actions that resolve it. */
 export function LocalStateNotice({
   localState,
   onMovedToNewItem,

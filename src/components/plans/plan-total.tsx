@@ -5,6 +5,7 @@ import { AppText } from '@/components/ui/app-text';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { createThemedStyles, useTheme } from '@/context/theme-context';
 import type { Sport } from '@/contracts/api.gen';
+import { clamp, sumValues } from '@/domain/math';
 import { describeTimeBalance } from '@/domain/plans/plan-timing';
 
 interface PlanTotalProps {
@@ -17,13 +18,13 @@ interface PlanTotalProps {
 export function PlanTotal({ blockMinutes, targetMinutes, sport }: PlanTotalProps): ReactElement {
   const styles = useStyles();
   const { color } = useTheme().sportAccents[sport];
-  const totalMinutes = blockMinutes.reduce((total, minutes) => total + minutes, 0);
+  const totalMinutes = sumValues(blockMinutes);
   const isOver = totalMinutes > targetMinutes;
   const balance = describeTimeBalance(totalMinutes, targetMinutes);
 
   function renderSegment(minutes: number, index: number): ReactElement {
-    const endMinutes = blockMinutes.slice(0, index + 1).reduce((total, value) => total + value);
-    const overMinutes = Math.min(minutes, Math.max(0, endMinutes - targetMinutes));
+    const endMinutes = sumValues(blockMinutes.slice(0, index + 1));
+    const overMinutes = clamp(endMinutes - targetMinutes, 0, minutes);
     return (
       <View key={index} style={[styles.segment, { flexGrow: minutes }]}>
         <View style={{ flexGrow: minutes - overMinutes, backgroundColor: color }} />
@@ -54,7 +55,7 @@ export function PlanTotal({ blockMinutes, targetMinutes, sport }: PlanTotalProps
         {blockMinutes.map(renderSegment)}
         {totalMinutes < targetMinutes && (
           <View
-            style={[styles.segment, styles.spare, { flexGrow: targetMinutes - totalMinutes }]}
+            style={[styles.segment, styles.remainder, { flexGrow: targetMinutes - totalMinutes }]}
           />
         )}
       </View>
@@ -69,5 +70,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   bar: { flexDirection: 'row', gap: 2, height: 10 },
   segment: { flexDirection: 'row', overflow: 'hidden', borderRadius: RADIUS.small / 2 },
   overrun: { backgroundColor: colors.error },
-  spare: { backgroundColor: colors.border },
+  remainder: { backgroundColor: colors.border },
 }));

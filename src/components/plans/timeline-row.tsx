@@ -9,7 +9,7 @@ const MAX_TIME_FONT_SCALE = 1.2;
 
 interface TimelineRowProps {
   time: string;
-  /** Sits on the line, under the time. */
+  /** Rendered on the line, under the time. */
   handle?: ReactNode;
   /** The last row ends the line. */
   isLast?: boolean;

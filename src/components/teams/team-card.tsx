@@ -7,7 +7,7 @@ import { SurfaceBackdrop } from '@/components/teams/surface-backdrop';
 import { AppText } from '@/components/ui/app-text';
 import { Badge } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
-import { CountBadge, formatBadgeCount } from '@/components/ui/count-badge';
+import { CountBadge, describeUnreadCount } from '@/components/ui/count-badge';
 import { Icon } from '@/components/ui/icon';
 import { IconTile } from '@/components/ui/icon-tile';
 import { TEAM_ROLE_LABELS } from '@/constants/teams';
@@ -32,7 +32,7 @@ export function TeamCard({ team, onPress }: TeamCardProps): ReactElement {
   const labels = [
     team.name,
     describeTeam(team),
-    unreadCount > 0 && `${formatBadgeCount(unreadCount)} unread`,
+    describeUnreadCount(unreadCount),
     nextEvent && `next: ${nextEvent.title}, ${describeStart(nextEvent, now)}`,
   ];
   return (

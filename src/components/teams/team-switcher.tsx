@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { PendingJoinList } from '@/components/teams/pending-join-list';
 import { SportTile } from '@/components/teams/sport-tile';
-import { CountBadge, formatBadgeCount } from '@/components/ui/count-badge';
+import { CountBadge, describeUnreadCount } from '@/components/ui/count-badge';
 import { ListRow, type ListRowProps } from '@/components/ui/list-row';
 import { RowGroup } from '@/components/ui/row-group';
 import { Sheet } from '@/components/ui/sheet';
@@ -65,7 +65,7 @@ function TeamRow({
   ...rowProps
 }: { team: Team } & Pick<ListRowProps, 'isSelected' | 'onPress'>): ReactElement {
   const unreadCount = useUnreadCount(team.id);
-  const unreadLabel = unreadCount > 0 && `${formatBadgeCount(unreadCount)} unread`;
+  const unreadLabel = describeUnreadCount(unreadCount);
   return (
     <ListRow
       {...rowProps}

@@ -4,16 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { MIN_TOUCH_TARGET, SPACING } from '@/constants/theme';
-import { formatClockTime, toLocalTime } from '@/domain/calendar/wall-clock';
+import { formatTimeOfDay } from '@/domain/format-time';
 import { getProjectedFinishMs, type PracticeTimer } from '@/domain/timer/practice-timer';
 import { canFinishOnTime } from '@/domain/timer/timer-actions';
 import { describeLateness, getLateMinutes } from '@/domain/timer/timer-labels';
 
 const MAX_FONT_SCALE = 1.3;
-
-function formatDeviceTime(instantMs: number): string {
-  return formatClockTime(toLocalTime(new Date(instantMs)));
-}
 
 interface ProjectedFinishProps {
   timer: PracticeTimer;
@@ -31,7 +27,7 @@ export function ProjectedFinish({
   const lateMinutes = getLateMinutes(finishMs, deadlineMs);
   const isLate = lateMinutes > 0;
   const hasButton = isLate && canFinishOnTime(timer, nowMs);
-  const projection = `${formatDeviceTime(finishMs)} · ${describeLateness(lateMinutes)}`;
+  const projection = `${formatTimeOfDay(finishMs)} · ${describeLateness(lateMinutes)}`;
 
   return (
     <View style={styles.row}>
@@ -50,7 +46,7 @@ export function ProjectedFinish({
           isTabular
           maxFontSizeMultiplier={MAX_FONT_SCALE}
         >
-          {eventId ? 'Event ends' : 'Target'} {formatDeviceTime(deadlineMs)}
+          {eventId ? 'Event ends' : 'Target'} {formatTimeOfDay(deadlineMs)}
         </AppText>
       </View>
       {hasButton && (

@@ -9,7 +9,7 @@ import { SurfacePanel } from '@/components/timer/surface-panel';
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
 import { FONT_FAMILY } from '@/constants/theme';
-import { clamp } from '@/domain/drawing/geometry';
+import { clamp } from '@/domain/math';
 import { getBlockChildren, getBlockNotes } from '@/domain/plans/block-children';
 import { listStaffingFacts } from '@/domain/plans/plan-facts';
 import type { PracticeTimer } from '@/domain/timer/practice-timer';

@@ -10,6 +10,11 @@ export function formatBadgeCount(count: number): string {
   return count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : String(count);
 }
 
+/** For a screen reader. Undefined when nothing is unread. */
+export function describeUnreadCount(unreadCount: number): string | undefined {
+  return unreadCount > 0 ? `${formatBadgeCount(unreadCount)} unread` : undefined;
+}
+
 /** An unread count; renders nothing for zero. */
 export function CountBadge({ count, icon }: { count: number; icon?: IconName }): ReactNode {
   const { colors } = useTheme();

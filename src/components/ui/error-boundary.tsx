@@ -9,7 +9,7 @@ interface ErrorBoundaryProps {
   children: ReactNode;
 }
 
-/** Sits outside the app's UiProvider, so that it also catches an error in a sheet. */
+/** Mounted outside the app's UiProvider, so that it also catches an error in a sheet. */
 export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasError: boolean }> {
   override state = { hasError: false };
 

@@ -5,7 +5,7 @@ import { useAdapters } from '@/context/services-context';
 
 interface PermissionNoticeProps {
   title: string;
-  /** Says what the permission is for, and what still works without it. */
+  /** The purpose of the permission, and the features that work without it. */
   message: string;
 }
 

@@ -17,7 +17,7 @@ interface QueryViewProps<Data> {
   query: QueryState<Data>;
   /** A placeholder in the shape of the content. */
   skeleton?: ReactNode;
-  /** Says why the resource is unavailable, after a 403, 404 or 410. */
+  /** The message for an unavailable resource, after a 403, 404 or 410. */
   unavailableMessage?: string;
   children: (data: Data) => ReactNode;
 }

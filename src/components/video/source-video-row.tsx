@@ -12,7 +12,7 @@ interface SourceVideoRowProps {
   onOpen: (videoId: string) => void;
 }
 
-/** Leads from a clip to its moment in the full video, for a coach who may open that video. */
+/** Links a clip to its start time in the full video, for a coach who may open that video. */
 export function SourceVideoRow({ clip, onOpen }: SourceVideoRowProps): ReactNode {
   const video = useSourceVideo(clip.canEdit ? clip.sourceVideoId : null).data;
   if (!video || !isClippable(video)) return null;

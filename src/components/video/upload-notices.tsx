@@ -5,7 +5,7 @@ import { useShowToast } from '@/context/toast-context';
 import { isWaitingForWifi } from '@/domain/video/local-upload';
 import { listRecords } from '@/services/storage/record-store';
 
-/** Says when a video's upload ends or stops for Wi-Fi, on whichever screen the coach is by then. */
+/** Shows a toast, on any screen, when a video's upload ends or pauses to wait for Wi-Fi. */
 export function UploadNotices(): null {
   const { uploads } = useServices();
   const showToast = useShowToast();

@@ -47,7 +47,7 @@ export function getAttendanceStatus({ status }: Rsvp): AttendanceStatus {
 export function listPlayerRsvps(rsvps: readonly Rsvp[], status?: AttendanceStatus): Rsvp[] {
   return rsvps
     .filter((rsvp) => !isTeamCoach(rsvp) && (!status || getAttendanceStatus(rsvp) === status))
-    .sort((a, b) => a.displayName.localeCompare(b.displayName));
+    .sort((first, second) => first.displayName.localeCompare(second.displayName));
 }
 
 export function describeNames(rsvps: readonly Rsvp[]): string {

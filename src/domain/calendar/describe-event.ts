@@ -1,34 +1,14 @@
-import { format } from 'date-fns/format';
-import { isSameYear } from 'date-fns/isSameYear';
-import { parseISO } from 'date-fns/parseISO';
-
 import { EVENT_TYPE_LABELS } from '@/constants/calendar';
 import type { CalendarEvent } from '@/contracts/api.gen';
 import { getFirstDay, getLastDay, hasEnded, isMultiDay } from '@/domain/calendar/event-days';
+import { formatDayAndTime, formatShortDay, getRelativeDayName } from '@/domain/calendar/format-day';
 import {
   countDays,
   formatClockTime,
-  getDay,
   getDayInZone,
   toLocalTime,
 } from '@/domain/calendar/wall-clock';
 import { getTimeZoneCity } from '@/domain/teams/time-zones';
-
-const RELATIVE_DAY_NAMES: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
-
-export function formatShortDay(day: string): string {
-  return format(parseISO(day), 'EEE d MMM');
-}
-
-/** Includes the year when it is not that of `today`. */
-export function formatLongDay(day: string, today: string): string {
-  const date = parseISO(day);
-  return format(date, isSameYear(date, parseISO(today)) ? 'EEEE d MMMM' : 'EEEE d MMMM yyyy');
-}
-
-export function getRelativeDayName(day: string, today: string): string | undefined {
-  return RELATIVE_DAY_NAMES[countDays(today, day)];
-}
 
 export function formatZoneName(timeZone: string): string {
   return timeZone === 'UTC' ? timeZone : `${getTimeZoneCity(timeZone)} time`;
@@ -42,10 +22,6 @@ export function getDeviceStartTime(event: CalendarEvent): string | undefined {
 
 function appendZoneName(text: string, event: CalendarEvent): string {
   return getDeviceStartTime(event) ? `${text} ${formatZoneName(event.timeZone)}` : text;
-}
-
-export function formatDayAndTime(localTime: string): string {
-  return `${formatShortDay(getDay(localTime))}, ${formatClockTime(localTime)}`;
 }
 
 /** For example "6:00 PM – 7:15 PM". A multi-day event also names its days. */

@@ -51,5 +51,5 @@ export function groupEventsByDay(events: readonly CalendarEvent[], fromDay: stri
   }
   return [...eventsByDay]
     .map(([day, dayEvents]) => ({ day, events: dayEvents }))
-    .sort((a, b) => countDays(b.day, a.day));
+    .sort((first, second) => countDays(second.day, first.day));
 }

@@ -3,7 +3,7 @@ import { daysInWeek } from 'date-fns/constants';
 import { parseISO } from 'date-fns/parseISO';
 
 import type { CalendarEvent, ItemSummary } from '@/contracts/api.gen';
-import { formatShortDay } from '@/domain/calendar/describe-event';
+import { formatShortDay } from '@/domain/calendar/format-day';
 import { countDays, formatClockTime, getDay, getDayInZone } from '@/domain/calendar/wall-clock';
 import { findPlanEvent } from '@/domain/plans/plan-events';
 

@@ -5,9 +5,10 @@ import {
   type SymbolPalette,
 } from '@/constants/drawing-palettes';
 import type { Point, Shape, Sport } from '@/contracts/api.gen';
-import { clamp, type Size, type Vector } from '@/domain/drawing/geometry';
+import type { Size, Vector } from '@/domain/drawing/geometry';
 import { getSurfaceDefinition, getSurfaceExtent, type SurfaceSpec } from '@/domain/drawing/surface';
 import { createPath, traceBox, type PathElement } from '@/domain/drawing/svg-elements';
+import { clamp } from '@/domain/math';
 
 /** `upright` puts the length on the vertical axis, with `x` = 1 at the top. */
 export type Orientation = 'upright' | 'sideways';

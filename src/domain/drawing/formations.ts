@@ -2,11 +2,11 @@ import type { Frame, Shape, Sport } from '@/contracts/api.gen';
 import { FORMATIONS, type Formation } from '@/constants/formations';
 import { normalizePoint } from '@/domain/drawing/canvas';
 import { createShapeId } from '@/domain/drawing/editing/shape-factory';
-import type { SurfaceSpec } from '@/domain/drawing/surface';
+import { isWomensLacrosse, type SurfaceSpec } from '@/domain/drawing/surface';
 import { locateOnSurface } from '@/domain/drawing/transforms';
 
-function getFormationSet({ sport, fieldVariant }: SurfaceSpec): Sport | 'womensLacrosse' {
-  return sport === 'lacrosse' && fieldVariant === 'womens' ? 'womensLacrosse' : sport;
+function getFormationSet(spec: SurfaceSpec): Sport | 'womensLacrosse' {
+  return isWomensLacrosse(spec) ? 'womensLacrosse' : spec.sport;
 }
 
 /** The formations that fit on the surface. */

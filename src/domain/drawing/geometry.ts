@@ -1,3 +1,5 @@
+import { clamp } from '@/domain/math';
+
 /** A position in canvas or surface units. Stored 0–1 coordinates are `Point`s. */
 export interface Vector {
   x: number;
@@ -10,11 +12,6 @@ export interface Size {
 }
 
 export type Rectangle = Vector & Size;
-
-export function clamp(value: number, minimum: number, maximum: number): number {
-  'worklet';
-  return Math.min(Math.max(value, minimum), maximum);
-}
 
 export function getDistance(from: Vector, to: Vector): number {
   return Math.hypot(to.x - from.x, to.y - from.y);
@@ -33,7 +30,7 @@ export function translateVector(origin: Vector, offset: Vector, factor = 1): Vec
   return { x: origin.x + offset.x * factor, y: origin.y + offset.y * factor };
 }
 
-/** The candidate with the lowest `getScore`, when that is at most `maximumScore`. The last one wins a tie. */
+/** The candidate with the lowest `getScore`, when that is at most `maximumScore`. A tie returns the last. */
 export function findNearest<Candidate>(
   candidates: readonly Candidate[],
   getScore: (candidate: Candidate) => number,

@@ -1,5 +1,4 @@
 import {
-  clamp,
   getAngle,
   getDistance,
   projectOntoSegment,
@@ -8,6 +7,7 @@ import {
   offsetVector,
   type Vector,
 } from '@/domain/drawing/geometry';
+import { clamp } from '@/domain/math';
 
 const SAMPLE_SPACING = 5;
 const MAX_END_DEVIATION = Math.PI / 5;

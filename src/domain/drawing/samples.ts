@@ -34,7 +34,7 @@ const SAMPLE_POINTS: Partial<Record<Shape['type'], readonly (readonly [number, n
   ],
 };
 
-/** `symbol` as the renderer draws it, inside `SAMPLE_SIZE`. */
+/** A symbol as the renderer draws it, inside `SAMPLE_SIZE`. */
 export function createSampleElements(
   { type, style }: ShapeSymbol,
   { sport, palette }: Pick<Canvas, 'sport' | 'palette'>,

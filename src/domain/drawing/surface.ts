@@ -51,8 +51,12 @@ const WOMENS_LACROSSE: SurfaceDefinition = {
   createMarkings: createWomensLacrosseField,
 };
 
-export function getSurfaceDefinition({ sport, fieldVariant }: SurfaceSpec): SurfaceDefinition {
-  return sport === 'lacrosse' && fieldVariant === 'womens' ? WOMENS_LACROSSE : SURFACES[sport];
+export function isWomensLacrosse({ sport, fieldVariant }: SurfaceSpec): boolean {
+  return sport === 'lacrosse' && fieldVariant === 'womens';
+}
+
+export function getSurfaceDefinition(spec: SurfaceSpec): SurfaceDefinition {
+  return isWomensLacrosse(spec) ? WOMENS_LACROSSE : SURFACES[spec.sport];
 }
 
 /** The area that shape coordinates 0–1 span, margins included, in the surface's own unit. */

@@ -1,6 +1,6 @@
 import type { Rectangle, Vector } from '@/domain/drawing/geometry';
 
-/** Paths have round caps and joins unless `strokeLinecap` says otherwise, and no default fill. */
+/** Paths have round caps and joins unless `strokeLinecap` is set, and no default fill. */
 export interface PathElement {
   kind: 'path';
   d: string;

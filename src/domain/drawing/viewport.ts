@@ -1,4 +1,5 @@
-import { clamp, fitSize, type Rectangle, type Size, type Vector } from '@/domain/drawing/geometry';
+import { fitSize, type Rectangle, type Size, type Vector } from '@/domain/drawing/geometry';
+import { clamp } from '@/domain/math';
 
 const MAX_ZOOM = 4;
 

@@ -31,7 +31,7 @@ export function listMissingShares(teams: TeamSharing[], ownChildIds: string[]): 
   });
 }
 
-/** Says what the share makes visible, and to whom. */
+/** Describes what the share makes visible, and to whom. */
 export function describeMissingShare({ teamName, audience, children }: MissingShare): string {
   const titles = listTitles(children);
   return audience === 'team'

@@ -1,6 +1,6 @@
 import type { TeamSharing } from '@/contracts/api.gen';
 
-/** Says who in the team could not open the item. Undefined when everybody can. */
+/** Describes the team members who cannot read the item. Undefined when there are none. */
 export function describeExcludedReaders({ share, parents }: TeamSharing): string | undefined {
   // An item's own share overrides what it inherits from a plan or playlist.
   const audiences = (share ? [share] : parents).map(({ audience }) => audience);

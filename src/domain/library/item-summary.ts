@@ -1,4 +1,5 @@
 import type { Drawing, DrawingSummary, Item, ItemSummary } from '@/contracts/api.gen';
+import { sumValues } from '@/domain/math';
 import { getPlayedMs } from '@/domain/video/clip-timeline';
 
 type CommonFields = Pick<
@@ -9,10 +10,6 @@ type CommonFields = Pick<
 function pickCommonFields(item: Item): CommonFields {
   const { id, ownerId, ownerName, title, sport, tags, updatedAt, canEdit } = item;
   return { id, ownerId, ownerName, title, sport, tags, updatedAt, canEdit };
-}
-
-function sumValues(values: number[]): number {
-  return values.reduce((total, value) => total + value, 0);
 }
 
 function summarizeDrawing(drawing: Drawing): DrawingSummary {

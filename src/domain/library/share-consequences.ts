@@ -32,7 +32,7 @@ function describeIncluded(children: SharedChild[]): string {
   return children.length > 0 ? `, with its ${counts.filter(Boolean).join(' and ')}` : '';
 }
 
-/** The sentences that say what `audience` makes visible in `team`, and to whom. */
+/** The sentences that describe what `audience` makes visible in `team`, and to whom. */
 export function describeShareConsequences(team: TeamSharing, audience: TeamAudience): string[] {
   const { teamName, children, parents } = team;
   const filterChildren = (...visibilities: SharedChild['visibility'][]): SharedChild[] =>
@@ -62,7 +62,7 @@ export function describeShareConsequences(team: TeamSharing, audience: TeamAudie
   return sentences[audience].filter((sentence) => sentence !== false);
 }
 
-/** The sentences that say what is, or would be, public. */
+/** The sentences that describe what is, or would be, public. */
 export function describePublishConsequences({ share, children, parents }: PublicSharing): string[] {
   const includedChildren = children.filter(({ visibility }) => visibility === 'visible');
   const hiddenChildren = children.filter(({ visibility }) => visibility !== 'visible');

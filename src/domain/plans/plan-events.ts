@@ -1,8 +1,9 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
 import type { CalendarEvent } from '@/contracts/api.gen';
-import { describeTimeRange, formatShortDay } from '@/domain/calendar/describe-event';
+import { describeTimeRange } from '@/domain/calendar/describe-event';
 import { getFirstDay, hasEnded } from '@/domain/calendar/event-days';
+import { formatShortDay } from '@/domain/calendar/format-day';
 
 const OFFLINE_WINDOW_MS = 7 * millisecondsInDay;
 

@@ -1,11 +1,12 @@
 import type { Clip, TeamProgress } from '@/contracts/api.gen';
 import { formatCount } from '@/domain/format-count';
 import { formatDuration } from '@/domain/format-time';
+import { sumValues } from '@/domain/math';
 import { getPlayedMs } from '@/domain/video/clip-timeline';
 
 /** For example "3 clips · 0:52". The length includes freeze-frames. */
 export function describeLength(clips: readonly Clip[]): string {
-  const totalMs = clips.reduce((sum, clip) => sum + getPlayedMs(clip), 0);
+  const totalMs = sumValues(clips.map(getPlayedMs));
   return `${formatCount(clips.length, 'clip')} · ${formatDuration(totalMs)}`;
 }
 

@@ -7,11 +7,12 @@ export type RosterRow =
   | { type: 'member'; key: string; member: Membership; isFirst: boolean; isLast: boolean };
 
 /** The owner first, then by jersey number with unnumbered members last, then by name. */
-function compareMembers(a: Membership, b: Membership): number {
+function compareMembers(first: Membership, second: Membership): number {
   return (
-    Number(b.role === 'owner') - Number(a.role === 'owner') ||
-    (a.jerseyNumber ?? Number.MAX_SAFE_INTEGER) - (b.jerseyNumber ?? Number.MAX_SAFE_INTEGER) ||
-    a.displayName.localeCompare(b.displayName)
+    Number(second.role === 'owner') - Number(first.role === 'owner') ||
+    (first.jerseyNumber ?? Number.MAX_SAFE_INTEGER) -
+      (second.jerseyNumber ?? Number.MAX_SAFE_INTEGER) ||
+    first.displayName.localeCompare(second.displayName)
   );
 }
 

@@ -32,8 +32,8 @@ export function searchTimeZones(search: string, currentTimeZone: string): TimeZo
       description: `${countryName} · ${alternativeName}`,
     }))
     .sort(
-      (a, b) =>
-        Number(b.aliases.includes(currentTimeZone)) - Number(a.aliases.includes(currentTimeZone)) ||
-        a.city.localeCompare(b.city),
+      (first, second) =>
+        Number(second.aliases.includes(currentTimeZone)) -
+          Number(first.aliases.includes(currentTimeZone)) || first.city.localeCompare(second.city),
     );
 }

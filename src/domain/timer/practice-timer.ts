@@ -5,13 +5,13 @@ import type { CalendarEvent, Plan } from '@/contracts/api.gen';
 import { zSport } from '@/contracts/zod.gen';
 import { getBlockChildren, getBlockTitle } from '@/domain/plans/block-children';
 
-/** A timer started earlier than this before its event is a rehearsal, and ignores the event. */
+/** A timer started earlier than this before its event ignores the event. */
 const EARLY_START_LIMIT_MS = 2 * millisecondsInHour;
 
 const timerBlockSchema = z.object({ id: z.string(), title: z.string(), durationMs: z.number() });
 
 /**
- * Nothing in a timer ticks: its position follows from `elapsedMs` at the instant `changedAtMs`, so
+ * A timer has no interval: its position derives from `elapsedMs` at the instant `changedAtMs`, so
  * it stays right while the app is suspended or closed. Durations are a copy of the plan's.
  */
 export const practiceTimerSchema = z.object({

@@ -21,7 +21,7 @@ export function describeNextBlock(block: TimerBlock | undefined): string {
 }
 
 /**
- * Minutes late, as the difference of the two clock times on show; negative when early. Less than a
+ * Minutes late, as the difference of the two displayed clock times; negative when early. Less than a
  * minute either way is on time.
  */
 export function getLateMinutes(finishMs: number, deadlineMs: number): number {

@@ -1,6 +1,6 @@
 import type { Annotation, ClipBody, Sport } from '@/contracts/api.gen';
 import { LIMITS } from '@/contracts/limits.gen';
-import { clamp } from '@/domain/drawing/geometry';
+import { clamp } from '@/domain/math';
 import { getFreezeFrames, getPlayedMs } from '@/domain/video/clip-timeline';
 import type { TimeRange } from '@/domain/video/played-ranges';
 

@@ -1,5 +1,5 @@
 import { LIMITS } from '@/contracts/limits.gen';
-import { clamp } from '@/domain/drawing/geometry';
+import { clamp } from '@/domain/math';
 import type { TimeRange } from '@/domain/video/played-ranges';
 
 export type Edge = keyof TimeRange;

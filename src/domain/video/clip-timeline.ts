@@ -1,5 +1,5 @@
 import type { Annotation, ClipBody } from '@/contracts/api.gen';
-import { clamp } from '@/domain/drawing/geometry';
+import { clamp } from '@/domain/math';
 
 /*
  * Two clocks describe a clip. `videoMs` is a time in the source video. `positionMs` is a time in

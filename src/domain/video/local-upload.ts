@@ -32,7 +32,7 @@ export interface Connection {
 
 export type UploadStep = 'register' | 'transfer' | 'awaitProbe' | 'delete';
 
-/** What an upload is doing at this moment. It is never persisted. */
+/** The running step of an upload. It is never persisted. */
 export interface UploadActivity {
   step: UploadStep;
   bytesPerSecond?: number;

@@ -22,7 +22,7 @@ export interface ItemFilterState {
   clearFilters: () => void;
 }
 
-/** `requested` is the initial selection, and replaces the selection whenever its identity changes. */
+/** `requestedSelection` is the initial selection, and replaces it whenever its identity changes. */
 export function useItemFilters(requestedSelection?: Partial<FilterSelection>): ItemFilterState {
   const [selection, setSelection] = useState<FilterSelection>({
     search: '',

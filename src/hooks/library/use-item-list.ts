@@ -22,7 +22,7 @@ export interface ItemListOptions {
 
 const NO_FILTERS: ItemFilters = {};
 
-/** Either list may hold more pages than the other. `preferred` wins for an item in both. */
+/** Either list may hold more pages. `preferredItems` takes precedence for an item in both. */
 function mergeSummaries(
   preferredItems: ItemSummary[] | undefined,
   otherItems: ItemSummary[] | undefined,

@@ -15,7 +15,7 @@ interface VideoImport {
   isPreparing: boolean;
   isCameraDenied: boolean;
   errorMessage: string | null;
-  /** The last import, while the coach has yet to say whether it may use mobile data. */
+  /** The last import, until the coach has allowed or refused mobile data. */
   cellularUpload: LocalUpload | undefined;
   /** Clears `errorMessage` and `cellularUpload`. */
   dismissImport(): void;

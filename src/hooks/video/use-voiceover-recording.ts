@@ -5,8 +5,8 @@ import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 
 import { useAdapters, useServices } from '@/context/services-context';
 import { useShowToast } from '@/context/toast-context';
+import { clamp } from '@/domain/math';
 import type { Voiceover } from '@/domain/video/clip-editing';
-import { clamp } from '@/domain/drawing/geometry';
 import type { ClipPlayback } from '@/services/video/clip-playback';
 import { recordNarration } from '@/services/video/narration';
 

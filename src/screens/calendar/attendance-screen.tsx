@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { AttendanceList } from '@/components/calendar/attendance-list';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
-import { formatShortDay } from '@/domain/calendar/describe-event';
 import { getFirstDay } from '@/domain/calendar/event-days';
+import { formatShortDay } from '@/domain/calendar/format-day';
 import { useEvent } from '@/hooks/calendar/use-event';
 import type { RootScreenProps } from '@/types/routes';
 

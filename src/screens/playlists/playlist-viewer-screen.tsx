@@ -24,7 +24,7 @@ export function PlaylistViewerScreen({
       backIcon="close"
       onBack={navigation.goBack}
       layout="fixed"
-      // The player says when a clip needs a connection.
+      // The player shows a notice when a clip needs a connection.
       hasOfflineNotice={false}
     >
       <QueryView query={query} skeleton={<Skeleton height={220} radius={0} />}>

@@ -77,7 +77,7 @@ export function cacheEvent(queryClient: QueryClient, event: CalendarEvent): void
   queryClient.setQueryData(calendarKeys.event(event.teamId, event.id), event);
   updateEventLists(queryClient, event.teamId, (events) =>
     [...events.filter(({ id }) => id !== event.id), event].sort(
-      (a, b) => Date.parse(a.startsAt) - Date.parse(b.startsAt),
+      (first, second) => Date.parse(first.startsAt) - Date.parse(second.startsAt),
     ),
   );
   invalidateTeams(queryClient);

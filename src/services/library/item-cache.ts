@@ -10,6 +10,10 @@ export function getCachedItem(queryClient: QueryClient, itemId: string): Item | 
   return queryClient.getQueryData<Item>(itemKeys.detail(itemId));
 }
 
+export function isDrawingOrPlan({ itemType }: Pick<Item, 'itemType'>): boolean {
+  return itemType === 'drawing' || itemType === 'plan';
+}
+
 /** Clips and playlists do not count: a downloaded playlist needs them offline for any time. */
 export function isDrawingOrPlanQuery({
   queryKey,
@@ -18,9 +22,7 @@ export function isDrawingOrPlanQuery({
   queryKey: QueryKey;
   state: { data: unknown };
 }): boolean {
-  if (!partialMatchKey(queryKey, itemKeys.details)) return false;
-  const { itemType } = state.data as Item;
-  return itemType === 'drawing' || itemType === 'plan';
+  return partialMatchKey(queryKey, itemKeys.details) && isDrawingOrPlan(state.data as Item);
 }
 
 /** Team queries are included because the Hub and the calendar embed item summaries. */

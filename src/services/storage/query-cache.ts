@@ -110,7 +110,7 @@ export function createCachePersistence(
         storage: {
           getItem: fileStore.readText,
           removeItem: fileStore.removeFile,
-          // Writes are throttled, so one can fall due after sign-out deleted the file.
+          // Writes are throttled, so one can run after sign-out deleted the file.
           setItem: async (key, text) => (isStopped ? undefined : fileStore.writeText(key, text)),
         },
       });

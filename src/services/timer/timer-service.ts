@@ -71,7 +71,7 @@ export function createTimerService(notifications: LocalNotifications): TimerServ
         const blockEnds = timer ? listBlockEnds(timer, Date.now()) : [];
         return notifications.replaceScheduled(blockEnds.map(createBlockEndNotification));
       })
-      // The timer runs without notifications, and its screen says when they are refused.
+      // The timer runs without notifications, and its screen shows a notice when they are refused.
       .catch(() => undefined);
     return lastScheduling;
   }

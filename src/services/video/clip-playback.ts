@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Annotation } from '@/contracts/api.gen';
-import { clamp } from '@/domain/drawing/geometry';
+import { clamp } from '@/domain/math';
 import {
   getPositionMs,
   getSegmentAt,
@@ -202,7 +202,7 @@ export function createClipPlayback(initialTimeline: ClipTimeline): ClipPlayback 
       const { timeline: previous, videoMs, positionMs } = getState();
       const isSameLength = timeline.durationMs === previous.durationMs;
       if (!isSameLength) playedRanges = [];
-      // Within a hold, the frame alone does not say how much of it has passed.
+      // Within a hold, the frame alone does not determine the elapsed time.
       const canKeepPosition = isSameLength && getVideoMs(timeline, positionMs) === videoMs;
       const nextMs = canKeepPosition ? positionMs : getPositionMs(timeline, videoMs);
       setState({ timeline, ...getLocation(timeline, nextMs) });

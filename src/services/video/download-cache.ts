@@ -14,7 +14,7 @@ const EXTENSION_BY_CONTENT_TYPE: Partial<Record<string, string>> = {
   'video/quicktime': 'mov',
 };
 
-/** Downloaded media by storage key. The directory is the only record, so nothing can drift. */
+/** Downloaded media by storage key. The directory listing is the only index. */
 export interface DownloadCache extends UserScopedService {
   files: StoreApi<RecordsById<StoredFile>>;
   getUri(key: string): Promise<string | null>;

@@ -1,6 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
 
 import type { MediaUrl } from '@/contracts/api.gen';
+import { sumValues } from '@/domain/math';
 import type { UserScopedService } from '@/services/account/user-scoped-service';
 import { ApiError, isUnavailableError, NO_RESPONSE_STATUS } from '@/services/api/api-error';
 import type { Api } from '@/services/api/create-api';
@@ -84,7 +85,7 @@ export function createMediaSourceService({
 
   async function getTotalBytes(keys: string[]): Promise<number> {
     const sizes = await Promise.all([...new Set(keys)].map(getSize));
-    return sizes.reduce((total, size) => total + size, 0);
+    return sumValues(sizes);
   }
 
   return {

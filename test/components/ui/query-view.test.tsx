@@ -33,7 +33,7 @@ test('hides cached content after a refusal', async () => {
   expect(screen.getByText('No longer available')).toBeOnTheScreen();
 });
 
-test('says that it is offline when nothing is cached', async () => {
+test('shows the offline state when nothing is cached', async () => {
   await renderState({ fetchStatus: 'paused' });
   expect(screen.getByText('You’re offline')).toBeOnTheScreen();
 });

@@ -11,7 +11,7 @@ import {
   respondWithProblem,
 } from '../route';
 
-/** Stores a ready source video unless `fields` says otherwise. */
+/** Stores a ready source video with the overrides in `fields`. */
 export function storeMediaFile(
   state: FakeState,
   owner: User,

@@ -22,7 +22,7 @@ async function findDayCells() {
   return within(await screen.findByLabelText(GRID_LABEL)).getAllByRole('radio');
 }
 
-test('says to copy the link when no app handles a subscription', async () => {
+test('suggests copying the link when no app handles a subscription', async () => {
   const api = createFakeApi();
   api.overrideRoute('POST /teams/{id}/calendar-feed', () =>
     createResponse(200, { url: 'https://feed.test' }),

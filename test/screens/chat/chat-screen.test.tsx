@@ -67,7 +67,7 @@ test('with notifications refused, the badge counts a new message until the chat 
   expect(screen.queryByLabelText('Chat, 1 unread')).toBeNull();
 });
 
-test('a refused message says why', async () => {
+test('a refused message shows the reason', async () => {
   const { server } = await openChat();
   server.controls.refusalCode = 'message_too_long';
   await sendMessage('Hello');
@@ -108,7 +108,7 @@ test("a player is not offered to delete a teammate's message", async () => {
   expect(screen.queryByText('Delete')).toBeNull();
 });
 
-test('the card of an item that the reader may not open says so', async () => {
+test('the card of an item that the reader may not open shows as unavailable', async () => {
   const { server, team } = await openChat();
   const itemRef = { itemType: 'plan', itemId: randomUUID() };
   await act(async () => server.postMessage(team.id, teammate, '', { itemRef }));

@@ -114,7 +114,7 @@ test('a picked drill names a block that has no name', async () => {
   expect(await savePlan()).toMatchObject({ blocks: [{ name: 'Rondo', drawingId: drill.id }] });
 });
 
-test('a block whose drill was deleted says so and still saves', async () => {
+test('a block whose drill was deleted shows a notice and still saves', async () => {
   const drawingId = buildUser().id;
   await editPlan([{ drawingId }]);
   expect(screen.getByText('Drill removed')).toBeOnTheScreen();

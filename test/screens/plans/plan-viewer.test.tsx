@@ -29,7 +29,7 @@ test('the screen stays awake until the practice is ended', async () => {
   expect(keepAwake.deactivate).toHaveBeenCalledWith('practice-timer');
 });
 
-test('with notifications refused, the timer runs and says what is missing', async () => {
+test('with notifications refused, the timer runs and shows a permission notice', async () => {
   await openPlan({
     localNotifications: {
       requestPermission: async () => false,

@@ -24,7 +24,7 @@ describe('Create Team', () => {
   });
 });
 
-test('Join Team says that a request awaits approval', async () => {
+test('Join Team shows that a request awaits approval', async () => {
   const { api } = await renderApp({ user: buildUser({ role: 'player' }) });
   api.overrideRoute('POST /teams/join', () =>
     createResponse(202, { teamId: 'id', teamName: 'Wolves' }),

@@ -201,7 +201,7 @@ describe('a voiceover', () => {
     expect(await screen.findByText('2 s of 5 s')).toBeOnTheScreen();
   });
 
-  test('keeps what was said before a phone call', async () => {
+  test('keeps the audio recorded before a phone call', async () => {
     const { device } = await renderEditor();
     await startRecording();
     await advanceTime(2000);

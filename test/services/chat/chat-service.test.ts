@@ -18,7 +18,7 @@ const teammate = buildUser({ displayName: 'Robin' });
 beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] }));
 afterEach(() => jest.useRealTimers());
 
-/** Runs every promise callback, and the timers that fall due. */
+/** Runs every promise callback, and the timers that expire. */
 const advanceTime = (durationMs = 0) => jest.advanceTimersByTimeAsync(durationMs);
 const createBodies = (messageCount) =>
   Array.from({ length: messageCount }, (_, index) => `Message ${index + 1}`);

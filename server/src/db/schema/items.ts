@@ -98,7 +98,7 @@ export const itemChildren = pgTable(
       .notNull()
       .references(() => items.id, { onDelete: 'cascade' }),
     childId: uuid().notNull(),
-    /** The type that the parent's field stands for. An item of another type is not a child. */
+    /** The type that the parent's field requires. An item of another type is not a child. */
     childType: itemTypeEnum().notNull(),
     position: smallint().notNull(),
   },

@@ -11,7 +11,7 @@ import { deleteUnusedMediaJob } from '../media/jobs/delete-unused-media-job.js';
 import { lockSignedInUser } from './guards.js';
 
 async function deleteOwnedTeams(transaction: Transaction, userId: string): Promise<void> {
-  // Locked first, so that nobody joins between the check and the deletion.
+  // Locked first, so that no user joins between the check and the deletion.
   await transaction
     .select({ id: teams.id })
     .from(teams)

@@ -71,7 +71,7 @@ test('deleting an event counts as cancelling it', async () => {
   expect(await listNotices()).toEqual([expect.stringContaining('is cancelled')]);
 });
 
-test('an event that is restored is back on', async () => {
+test('restoring a cancelled event posts a notice', async () => {
   const { updateEvent, listNotices } = await createPractice();
   await updateEvent({ isCancelled: true });
   await updateEvent({ isCancelled: false });

@@ -50,7 +50,7 @@ function hasStartBefore({ previous, current }: AnnouncedChange, limit: Date, now
 }
 
 /**
- * Tells the team about one edit, however many events of a series it touched: by push, and in the
+ * Notifies the team of one edit, however many events of a series it touched: by push, and in the
  * chat when the event is near, which also reaches people who get no push.
  */
 export async function announceEventChanges(
@@ -64,7 +64,9 @@ export async function announceEventChanges(
     .filter(({ previous, current = previous }) => previous.endsAt > now || current.endsAt > now)
     .map((change) => ({ ...change, description: describeChange(change, team.timeZone) }))
     .filter(({ description }) => description !== undefined)
-    .sort((a, b) => a.previous.startsAt.getTime() - b.previous.startsAt.getTime());
+    .sort(
+      (first, second) => first.previous.startsAt.getTime() - second.previous.startsAt.getTime(),
+    );
   if (!firstChange) return;
 
   const laterEvents =

@@ -30,7 +30,7 @@ function createEventComponent(event: EventRow): Component {
     createTimeProperty('dtstamp', event.updatedAt),
     createTimeProperty('dtstart', event.startsAt),
     createTimeProperty('dtend', event.endsAt),
-    // Some calendar apps show a cancelled event like any other, so the title says it too.
+    // Some calendar apps show a cancelled event like any other, so the title includes the status.
     createTextProperty('summary', event.isCancelled ? `Cancelled: ${event.title}` : event.title),
   ];
   if (event.location) properties.push(createTextProperty('location', event.location));

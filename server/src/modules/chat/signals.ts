@@ -11,7 +11,7 @@ export const CHAT_CHANNEL = 'chat';
 export type SocketFilter =
   { sessionId: string } | { userId: string; teamId?: string } | { teamId: string };
 
-/** What server processes tell each other. Signals carry numbers and ids, never message text. */
+/** A message between server processes. Signals carry numbers and ids, never message text. */
 export type ChatSignal =
   | { type: 'advanced'; positions: ThreadAdvance[] }
   | { type: 'revoked'; filter: SocketFilter }
@@ -30,8 +30,8 @@ export async function revokeSockets(executor: Executor, filter: SocketFilter): P
 }
 
 /**
- * Tells the team's open apps to refetch its settings, roster and calendar, on commit.
- * With `userId`, tells only that member's apps.
+ * Makes the team's open apps refetch its settings, roster and calendar, on commit.
+ * With `userId`, signals only that member's apps.
  */
 export async function publishTeamChange(
   executor: Executor,
@@ -59,7 +59,7 @@ export async function publishMemberChange(executor: Executor, userId: string): P
   for (const { teamId } of rows) await publishTeamChange(executor, teamId);
 }
 
-/** Tells the open apps of the team's coaches to read the report flags again, on commit. */
+/** Makes the open apps of the team's coaches refetch the report flags, on commit. */
 export async function publishReportChange(executor: Executor, teamId: string): Promise<void> {
   const coaches = await executor
     .select({ coachId: memberships.userId })

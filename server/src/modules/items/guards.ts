@@ -28,7 +28,7 @@ export async function throwMissingItem(executor: Executor, itemId: string): Prom
   throw new ApiError('not_found', `Item ${itemId} does not exist`);
 }
 
-/** Throws 403, 404 or 410 unless the item exists and the user has the `required` access. */
+/** Throws 403, 404 or 410 unless the item exists and the user has `requiredAccess`. */
 export async function requireItemAccess(
   executor: Executor,
   userId: string,

@@ -1,7 +1,7 @@
 import { type AnyColumn, type SQL, sql } from 'drizzle-orm';
 
 // Text is tokenised here and not by PostgreSQL's parser, which reads "2-on-1" as a negative
-// number, drops emoji, and cannot know that "2v1" is the same drill.
+// number, drops emoji, and does not match it with "2v1".
 
 const MAX_TOKEN_LENGTH = 64;
 

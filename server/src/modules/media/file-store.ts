@@ -12,7 +12,7 @@ import {
 import { dirname, join, resolve } from 'node:path';
 import type { Config } from '../../config.js';
 
-/** The only code that knows the layout of the media directory, which all processes share. */
+/** The only code that depends on the layout of the media directory, which all processes share. */
 export class FileStore {
   readonly rootDirectory: string;
   private readonly temporaryDirectory: string;

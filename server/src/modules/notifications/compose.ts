@@ -104,7 +104,7 @@ async function composeForJoin(
   );
 }
 
-/** Names nobody, and skips a coach who wrote or reported the message. */
+/** Includes no user name, and skips a coach who wrote or reported the message. */
 async function composeForReport(
   database: Database,
   { teamId, reportId }: TriggerOf<'report'>,

@@ -1,5 +1,5 @@
 /**
- * What happened. A job turns it into notifications later, so recipients and content follow the
+ * The cause of a notification. A job composes it later, so recipients and content follow the
  * access rules at the time of sending.
  */
 export type PushTrigger = { teamId: string } & (

@@ -7,7 +7,7 @@ import { getItemSharing } from '../shares/sharing.js';
 import type { PlaylistProgress } from './schemas.js';
 import { requireReadablePlaylist } from './views.js';
 
-/** Who watched what, in each team that the user coaches and whose players have the playlist. */
+/** Watched marks by player, in each team that the user coaches and whose players have the playlist. */
 export async function getPlaylistProgress(
   database: Database,
   userId: string,

@@ -87,7 +87,7 @@ describe('DELETE /shares/:id', () => {
 });
 
 describe('GET /items/:id/sharing', () => {
-  test('tells the owner how many people each team share reaches', async () => {
+  test('gives the owner the member counts of each team share', async () => {
     const members = await createTeamWithMembers(server);
     const drawing = await createDrawing(members.owner);
 

@@ -16,7 +16,7 @@ interface LoadResult {
   skippedCount: number;
 }
 
-/** Not a valid e-mail address, so nobody can register it or sign in with it. */
+/** Not a valid e-mail address, so no user can register it or sign in with it. */
 const AUTHOR_EMAIL = 'starter-library';
 
 async function ensureAuthor(database: Database): Promise<UserRow> {

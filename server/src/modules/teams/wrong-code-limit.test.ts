@@ -47,7 +47,7 @@ test('holds the address limit under simultaneous attempts on two servers', async
   expect(await sendWrongCodes(players)).toBe(5);
 });
 
-test('refuses even the right code over the limit, and says when to retry', async () => {
+test('refuses even a valid code over the limit, with the retry delay', async () => {
   const player = await createPlayer(server);
   await sendWrongCodes(Array(3).fill(player));
   const response = await joinTeam(player, team.inviteCode, { remoteAddress: '192.0.2.2' });

@@ -19,7 +19,7 @@ interface FrameBarProps {
   onPlay: () => void;
 }
 
-/** True when `canvas` is larger inside `container` with the bar beside it than with the bar below it. */
+/** True when `canvas` is larger inside the container with the bar beside it than with the bar below it. */
 export function isCanvasLargerBesideBar(canvas: Size, { width, height }: Size): boolean {
   const sizeBesideBar = fitSize(canvas, { width: width - COLUMN_WIDTH, height });
   const sizeAboveBar = fitSize(canvas, { width, height: height - ROW_HEIGHT });

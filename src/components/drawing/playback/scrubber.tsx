@@ -8,7 +8,7 @@ import { createSliderProps } from '@/components/ui/slider-props';
 import { MIN_TOUCH_TARGET, RADIUS } from '@/constants/theme';
 import { createThemedStyles } from '@/context/theme-context';
 import type { Timeline } from '@/domain/drawing/animation/timeline';
-import { clamp } from '@/domain/drawing/geometry';
+import { clamp } from '@/domain/math';
 import type { Playback } from '@/hooks/drawing/use-playback';
 import { useLayoutSize } from '@/hooks/use-layout-size';
 

@@ -50,7 +50,7 @@ export function PlanBuilderView({
   const { itemId: planId, isNew } = itemEditor;
   const teamId = event?.teamId ?? currentTeam?.id;
 
-  /** An invalid title or block takes the focus by itself. */
+  /** An invalid title or block focuses its own input. */
   async function validateAndSavePlan(): Promise<boolean> {
     const outcome = await savePlan();
     if (outcome === 'details') setOpenSheet('details');

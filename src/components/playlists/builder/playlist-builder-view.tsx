@@ -58,7 +58,7 @@ export function PlaylistBuilderView({
     onPress: () => setOpenSheet('clips'),
   } as const;
 
-  /** An invalid title takes the focus by itself. */
+  /** An invalid title focuses its own input. */
   async function savePlaylist(onSuccess: () => void): Promise<void> {
     const outcome = await builder.saveItem();
     if (outcome === 'details') setOpenSheet('details');

@@ -8,7 +8,7 @@ import { HANDLE_WIDTH, TrimHandle } from '@/components/video/editor/trim-handle'
 import { RADIUS, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/context/theme-context';
 import type { ClipBody } from '@/contracts/api.gen';
-import { clamp } from '@/domain/drawing/geometry';
+import { clamp } from '@/domain/math';
 import { EDGES, getFilmstripWindow } from '@/domain/video/clip-range';
 import { getFreezeFrames } from '@/domain/video/clip-timeline';
 import { useLayoutSize } from '@/hooks/use-layout-size';
@@ -22,7 +22,7 @@ const FRAME_COUNT = 7;
 const FRAME_PIXEL_WIDTH = 240;
 const STRIP_HEIGHT = { compact: 48, regular: 68 };
 const MARK_SIZE = 10;
-/** A touch this near a freeze-frame lands on it. */
+/** A touch this near a freeze-frame snaps to it. */
 const SNAP_DISTANCE = 8;
 
 interface FilmstripProps {

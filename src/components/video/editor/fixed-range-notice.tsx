@@ -12,7 +12,7 @@ function describeMissingSource({ clip, source }: ClipEditor): string {
     : 'The full video was deleted, or it isn’t open to you.';
 }
 
-/** Says why a clip cannot be trimmed. */
+/** Displays why a clip cannot be trimmed. */
 export function FixedRangeNotice({ editor }: { editor: ClipEditor }): ReactElement {
   const { clip, setClip, source } = editor;
   const { storedClip } = source;

@@ -71,7 +71,7 @@ export function PlaybackFailure({ session }: { session: PlaybackSession }): Reac
   );
 }
 
-/** Says why a clip has no file to play. */
+/** Displays why a clip has no file to play. */
 export function MissingCutNotice({ clip }: { clip: Clip | undefined }): ReactElement {
   const isOnline = useIsOnline();
   if (!clip) return <StageNotice {...FAILURE_NOTICES[isOnline ? 'unavailable' : 'offline']} />;

@@ -1,7 +1,6 @@
 import { LINK_RADIUS } from '@/domain/drawing/animation/routes';
 import { getLastCheckpoint, type Runner } from '@/domain/drawing/animation/runner';
 import {
-  clamp,
   findNearest,
   getAngle,
   getDistance,
@@ -12,6 +11,7 @@ import {
 } from '@/domain/drawing/geometry';
 import { findNearestPoint, samplePolyline, type Polyline } from '@/domain/drawing/polyline';
 import { BALL_HOLD_DISTANCE } from '@/domain/drawing/symbols/equipment';
+import { clamp } from '@/domain/math';
 
 const ROTATION_DISTANCE = 30;
 const ORIGIN: Vector = { x: 0, y: 0 };

@@ -1,5 +1,5 @@
-import { clamp } from '@/domain/drawing/geometry';
 import type { Polyline } from '@/domain/drawing/polyline';
+import { clamp } from '@/domain/math';
 
 /** Canvas units per second. */
 export const PLAYER_SPEED = 80;

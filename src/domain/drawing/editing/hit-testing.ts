@@ -34,7 +34,7 @@ function getDistanceToRectangle({ x, y }: Vector, box: Rectangle): number {
   );
 }
 
-/** Distance from `position` to the shape's edge: negative inside a marker, so the nearest centre wins. */
+/** Distance from `position` to the shape's edge: negative inside a marker, so the nearest centre is hit. */
 function getEdgeDistance(shape: Shape, position: Vector, canvas: Canvas): number {
   switch (shape.type) {
     case 'arrow':

@@ -1,7 +1,8 @@
 import type { Frame, Point, Shape } from '@/contracts/api.gen';
 import { normalizePoint } from '@/domain/drawing/canvas';
-import { clamp, getBounds, translateVector, type Vector } from '@/domain/drawing/geometry';
+import { getBounds, translateVector, type Vector } from '@/domain/drawing/geometry';
 import type { ShapeSymbol } from '@/domain/drawing/notation';
+import { clamp } from '@/domain/math';
 
 const DUPLICATE_OFFSET: Vector = { x: -0.03, y: 0.07 };
 

@@ -1,6 +1,6 @@
 import type { Shape } from '@/contracts/api.gen';
 import { projectShapePoints, type Canvas } from '@/domain/drawing/canvas';
-import { clamp, getAngle, offsetVector, type Vector } from '@/domain/drawing/geometry';
+import { getAngle, offsetVector, type Vector } from '@/domain/drawing/geometry';
 import { getLinePattern, type LinePattern } from '@/domain/drawing/notation';
 import {
   createCurve,
@@ -15,6 +15,7 @@ import {
   tracePolyline,
   type PathElement,
 } from '@/domain/drawing/svg-elements';
+import { clamp } from '@/domain/math';
 
 const STROKE_WIDTH = 2.2;
 const HEAD_LENGTH = 10;

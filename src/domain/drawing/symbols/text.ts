@@ -1,12 +1,13 @@
 import type { Shape } from '@/contracts/api.gen';
 import { projectPoint, type Canvas } from '@/domain/drawing/canvas';
-import { clamp, type Rectangle } from '@/domain/drawing/geometry';
+import type { Rectangle } from '@/domain/drawing/geometry';
 import {
   createPath,
   createText,
   traceRoundedRectangle,
   type SvgElement,
 } from '@/domain/drawing/svg-elements';
+import { clamp } from '@/domain/math';
 
 const FONT_SIZE = 11.5;
 const LINE_HEIGHT = 15;

@@ -43,7 +43,7 @@ export class ChatConnection {
     this.socket = options.socket;
     this.socket.on('message', (data) => this.receiveFrame(data.toString()));
     this.socket.on('pong', () => (this.isResponsive = true));
-    // The automatic pongs fill the send buffer as any other frame does.
+    // The automatic pongs fill the send buffer like other frames.
     this.socket.on('ping', () => this.terminateIfBufferFull());
   }
 

@@ -9,7 +9,7 @@ interface SignalListenerOptions {
   databaseUrl: string;
   log: FastifyBaseLogger;
   onSignal: (signal: ChatSignal) => void;
-  /** Called after each LISTEN: PostgreSQL does not replay what was sent while nobody listened. */
+  /** Called after each LISTEN: PostgreSQL does not replay notifications sent without a listener. */
   onListening: () => void;
 }
 
@@ -41,7 +41,7 @@ export class SignalListener {
     }
   }
 
-  /** A connection that only listens never notices that the network dropped it, so probe it. */
+  /** A connection that only listens cannot detect a network failure, so it is probed. */
   async probeConnection(): Promise<void> {
     const { client } = this;
     await client?.query('SELECT 1').catch((error: unknown) => this.replaceClient(client, error));

@@ -76,7 +76,7 @@ function deleteBatch(
       .update(mediaFiles)
       .set({ status: 'failed', failureCode: 'source_unavailable' })
       .where(and(inArray(mediaFiles.sourceId, keys), eq(mediaFiles.status, 'processing')));
-    // Foreign keys fail this statement if a reference appeared meanwhile, before any file is gone.
+    // Foreign keys fail this statement if a reference appeared meanwhile, before any file is deleted.
     await transaction.delete(mediaFiles).where(inArray(mediaFiles.id, keys));
     const fileStore = new FileStore(config);
     await Promise.all(keys.map((key) => fileStore.deleteFile(key)));

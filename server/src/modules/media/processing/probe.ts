@@ -61,7 +61,7 @@ async function probeImage(path: string): Promise<ProcessingResult> {
     : { failureCode: 'unsupported_format' };
 }
 
-/** A container with no track at all lost its index, which cameras write last. */
+/** A container with no track at all lacks its index, which cameras write last. */
 async function classifyMissingTrack(input: Input): Promise<ProcessingResult> {
   const tracks = await input.getTracks();
   return { failureCode: tracks.length === 0 ? 'damaged_file' : 'missing_track' };

@@ -8,6 +8,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 
 import { SyncNotices } from '@/components/library/sync-notices';
+import { ConnectionAnnouncer } from '@/components/ui/connection-notice';
 import { ErrorBoundary } from '@/components/ui/error-boundary';
 import { UiProvider } from '@/components/ui/ui-provider';
 import { UploadNotices } from '@/components/video/upload-notices';
@@ -41,6 +42,7 @@ export function App({ adapters, apiBaseUrl, signInFooter }: AppProps): ReactElem
       <ErrorBoundary onError={hideSplashScreen}>
         <UiProvider>
           {(areFontsLoaded || fontError) && <AppNavigation signInFooter={signInFooter} />}
+          <ConnectionAnnouncer />
           <SyncNotices />
           <UploadNotices />
         </UiProvider>

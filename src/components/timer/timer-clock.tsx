@@ -7,6 +7,7 @@ import { SCREEN_GUTTER, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/context/theme-context';
 import type { TimerBlock } from '@/domain/timer/practice-timer';
 import { describeNextBlock, formatCountdown } from '@/domain/timer/timer-labels';
+import { useAnnouncement } from '@/hooks/use-announcement';
 
 const LAST_MINUTE_MS = 60_000;
 const MAX_LABEL_FONT_SCALE = 1.3;
@@ -34,10 +35,11 @@ export function TimerClock({
   const color = isPaused ? 'textSecondary' : runningColor;
   const countdown = formatCountdown(remainingMs);
   const labelProps = { align: 'center', maxFontSizeMultiplier: MAX_LABEL_FONT_SCALE } as const;
+  useAnnouncement(block.title);
 
   return (
     <View style={styles.clock}>
-      <AppText {...labelProps} role="heading" aria-live="polite" variant="title" numberOfLines={2}>
+      <AppText {...labelProps} role="heading" variant="title" numberOfLines={2}>
         {block.title}
       </AppText>
       <View accessible role="timer" aria-label={`${countdown} left${isPaused ? ', paused' : ''}`}>

@@ -5,7 +5,16 @@ import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
 import { SCREEN_GUTTER, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/context/theme-context';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useIsOnline } from '@/hooks/use-is-online';
+
+const OFFLINE_MESSAGE = 'Offline. Showing what’s saved on this phone.';
+
+/** Mounted once at the root, because every screen of the stack has its own `ConnectionNotice`. */
+export function ConnectionAnnouncer(): null {
+  useAnnouncement(useIsOnline() ? undefined : OFFLINE_MESSAGE);
+  return null;
+}
 
 export function ConnectionNotice(): ReactNode {
   const styles = useStyles();
@@ -13,8 +22,8 @@ export function ConnectionNotice(): ReactNode {
   return (
     <View style={styles.banner}>
       <Icon name="cloud-offline-outline" size={16} color="textSecondary" />
-      <AppText aria-live="polite" variant="caption" color="textSecondary" style={styles.message}>
-        Offline. Showing what’s saved on this phone.
+      <AppText variant="caption" color="textSecondary" style={styles.message}>
+        {OFFLINE_MESSAGE}
       </AppText>
     </View>
   );

@@ -104,7 +104,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   invalid: { borderColor: colors.error },
   input: {
-    width: 40,
+    width: MIN_TOUCH_TARGET,
     minHeight: MIN_TOUCH_TARGET,
     padding: 0,
     color: colors.text,
@@ -113,5 +113,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     fontVariant: ['tabular-nums'],
     textAlign: 'center',
   },
-  compactInput: { width: 36, minHeight: COMPACT_BUTTON_SIZE },
+  compactInput: { width: COMPACT_BUTTON_SIZE, minHeight: COMPACT_BUTTON_SIZE },
 }));

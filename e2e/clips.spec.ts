@@ -10,7 +10,7 @@ import {
   createCoachWithGame,
   createCutClip,
   denyMicrophone,
-  dragAcross,
+  dragAcrossArea,
   getButton,
   typeEdgeTime,
 } from './support/clips';
@@ -109,7 +109,7 @@ test('dragging a handle moves its edge, which is then shown and selected', async
   const handle = page.getByRole('slider', { name: 'End handle' });
   await handle.hover();
 
-  await dragAcross(page, handle, [0.5, 0.5], [-2, 0.5]);
+  await dragAcrossArea(page, handle, [0.5, 0.5], [-2, 0.5]);
 
   await expect(handle).toHaveAttribute('aria-valuetext', /^0:0[45]\.\d$/);
   expect(Math.round(await getVideoSeconds(page))).toBe(5);
@@ -123,7 +123,7 @@ test('the start slider moves the clip through the whole game', async ({ openApp 
   const slider = page.getByLabel('Start of the clip');
   await slider.hover();
 
-  await dragAcross(page, slider, [0.03, 0.5], [0.75, 0.5]);
+  await dragAcrossArea(page, slider, [0.03, 0.5], [0.75, 0.5]);
 
   await expect(page.getByText(/^7:\d\d–[78]:\d\d · 10 s$/)).toBeVisible();
 });
@@ -138,7 +138,7 @@ test('a player sees a drawing at the same position in the picture in either orie
   await editor.getByRole('radio', { name: 'Draw' }).click();
   await getButton(editor, 'Freeze this frame').click();
   await editor.getByRole('radio', { name: 'Circle' }).click();
-  await dragAcross(
+  await dragAcrossArea(
     editor,
     editor.getByRole('img', { name: /^Drawing area/ }),
     [0.25, 0.7],

@@ -109,8 +109,8 @@ test('a plan started offline from the last one is linked when the signal returns
   await goOnline(page);
 
   await expect(page.getByRole('button', { name: /^Practice, Plan .* offline/ })).toBeVisible();
-  const linked = await unwrap(
+  const linkedEvent = await unwrap(
     coach.api.GET('/events/{id}', { params: { path: { id: event.id } } }),
   );
-  expect(linked.planTitle).toBe('Practice');
+  expect(linkedEvent.planTitle).toBe('Practice');
 });

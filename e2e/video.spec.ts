@@ -37,10 +37,10 @@ test('an import resumes after a restart and a lost connection, and arrives intac
   expect((await resumedChunk).headers()['content-range']).toMatch(/^bytes 2097152-/);
   await expect(page.getByText('Video uploaded')).toBeVisible();
   await expect(page.getByText('10:00')).toBeVisible();
-  const [stored] = (await unwrap(coach.api.GET('/videos'))).data;
-  expect(stored).toMatchObject({ status: 'ready', thumbnailKey: expect.any(String) });
+  const [storedVideo] = (await unwrap(coach.api.GET('/videos'))).data;
+  expect(storedVideo).toMatchObject({ status: 'ready', thumbnailKey: expect.any(String) });
   const { url } = await unwrap(
-    coach.api.GET('/media/{key}', { params: { path: { key: stored!.storageKey } } }),
+    coach.api.GET('/media/{key}', { params: { path: { key: storedVideo!.storageKey } } }),
   );
   const response = await fetch(getApiBaseUrl() + url);
   expect(Buffer.from(await response.arrayBuffer()).equals(video)).toBe(true);

@@ -49,8 +49,10 @@ test('states', async ({ openApp }) => {
   await page.getByRole('button', { name: 'Not now' }).click();
   await page.getByRole('tab', { name: 'Hub' }).click();
 
-  const deleted = await postMessages(player, team, ['Wrong chat']);
-  await unwrap(player.api.DELETE('/messages/{id}', { params: { path: { id: deleted.id } } }));
+  const deletedMessage = await postMessages(player, team, ['Wrong chat']);
+  await unwrap(
+    player.api.DELETE('/messages/{id}', { params: { path: { id: deletedMessage.id } } }),
+  );
   const event = await createEvent(coach, team);
   await unwrap(coach.api.DELETE('/events/{id}', { params: { path: { id: event.id } } }));
   await postMessages(player, team, [''], privateDrill);

@@ -7,7 +7,13 @@ import { deleteSourceVideo, sendChunk } from '@/services/video/upload-requests';
 import { saveItem } from '../../dev/api/items';
 import { createTeam } from '../../dev/api/teams';
 import { saveDemoClip, uploadDemoGame } from '../../dev/demo-data/video';
-import { denyMicrophone, dragAcross, getButton, selectEdge, typeEdgeTime } from '../support/clips';
+import {
+  denyMicrophone,
+  dragAcrossArea,
+  getButton,
+  selectEdge,
+  typeEdgeTime,
+} from '../support/clips';
 import { createCoach, expect, test } from '../support/fixtures';
 import { goOffline } from '../support/network';
 import { captureLandscape, captureScreen, waitForStableLayout } from '../support/screenshot';
@@ -63,9 +69,9 @@ test('from a game to a narrated clip', async ({ openApp }) => {
   await captureScreen(page, 'draw-empty');
   await getButton(page, 'Freeze this frame').click();
   const picture = page.getByRole('img', { name: /^Drawing area/ });
-  await dragAcross(page, picture, [0.15, 0.8], [0.5, 0.3]);
+  await dragAcrossArea(page, picture, [0.15, 0.8], [0.5, 0.3]);
   await page.getByRole('radio', { name: 'Spotlight' }).click();
-  await dragAcross(page, picture, [0.7, 0.4], [0.8, 0.5]);
+  await dragAcrossArea(page, picture, [0.7, 0.4], [0.8, 0.5]);
   await page.getByRole('radio', { name: 'Text' }).click();
   await picture.tap({ position: { x: 70, y: 50 } });
   await page.getByRole('textbox').fill('Step up');

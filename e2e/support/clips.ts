@@ -43,7 +43,7 @@ export async function typeEdgeTime(page: Page, edge: 'Start' | 'End', time: stri
 
 type Fractions = [x: number, y: number];
 
-export async function dragAcross(page: Page, area: Locator, from: Fractions, to: Fractions) {
+export async function dragAcrossArea(page: Page, area: Locator, from: Fractions, to: Fractions) {
   await dragTouch(page, [await getPoint(area, ...from), await getPoint(area, ...to)]);
 }
 

@@ -5,7 +5,7 @@ import { createClient, expectProblem, expectStatus } from '../test/client.js';
 import { setUpTestServer } from '../test/test-server.js';
 
 const server = setUpTestServer({ CORS_ORIGINS: 'https://preview.test', LOG_LEVEL: 'info' });
-const anonymous = createClient(server);
+const anonymousClient = createClient(server);
 let coach;
 
 beforeAll(async () => {
@@ -23,7 +23,7 @@ describe('errors', () => {
     coach.callRoute('POST', '/teams', payload, { 'content-type': contentType });
 
   test('are problem+json with a request id', async () => {
-    const response = await anonymous.get('/unknown');
+    const response = await anonymousClient.get('/unknown');
     expect(response.headers['content-type']).toMatch(/^application\/problem\+json/);
     expect(response.json()).toEqual({
       status: 404,
@@ -110,7 +110,7 @@ describe('caching', () => {
 
 describe('CORS', () => {
   const sendPreflight = (origin) =>
-    anonymous.callRoute('OPTIONS', '/me', undefined, {
+    anonymousClient.callRoute('OPTIONS', '/me', undefined, {
       origin,
       'access-control-request-method': 'PATCH',
     });

@@ -11,7 +11,7 @@ const SHUTDOWN_TIMEOUT_MS = 20_000;
 
 async function startServer(): Promise<void> {
   const config = parseEnvironment(configSchema, process.env);
-  await new FileStore(config).requireWritable();
+  await new FileStore(config).requireWritableDirectory();
   const database = createDatabase(config.DATABASE_URL, config.DATABASE_POOL_SIZE);
   await requireMigratedDatabase(database);
   const app = await createServer({ config, database });

@@ -39,12 +39,12 @@ export function getSortedStatuses(responses) {
   return responses.map((response) => response.statusCode).sort();
 }
 
-/** Follows `nextCursor` to the end, awaiting `betweenPages` before each further page. */
-export async function listAllIds(user, path, query = {}, betweenPages = async () => {}) {
+/** Follows `nextCursor` to the end, awaiting `onPageRead` before each further page. */
+export async function listAllIds(user, path, query = {}, onPageRead = async () => {}) {
   let page = await getJson(user, path, query);
   const rows = [...page.data];
   while (page.nextCursor) {
-    await betweenPages();
+    await onPageRead();
     page = await getJson(user, path, { ...query, cursor: page.nextCursor });
     rows.push(...page.data);
   }

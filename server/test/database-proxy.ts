@@ -22,7 +22,7 @@ export async function startDatabaseProxy(databaseUrl) {
   url.host = `127.0.0.1:${listener.address().port}`;
 
   /** Cuts every connection, and each new one until `restoreConnections` is called. */
-  function cutAll() {
+  function cutConnections() {
     shouldCut = () => true;
     for (const socket of sockets) socket.destroy();
   }
@@ -30,15 +30,15 @@ export async function startDatabaseProxy(databaseUrl) {
   return {
     url: url.href,
     /** Cuts each connection that sends `text`, until `restoreConnections` is called. */
-    cutOnText(text) {
+    cutSenderOnText(text) {
       shouldCut = (chunk) => chunk.includes(text);
     },
-    cutAll,
-    /** Calls `cutAll` when a connection sends `text`. */
-    cutAllOnText(text) {
+    cutConnections,
+    /** Calls `cutConnections` when a connection sends `text`. */
+    cutConnectionsOnText(text) {
       shouldCut = (chunk) => {
         if (!chunk.includes(text)) return false;
-        cutAll();
+        cutConnections();
         return true;
       };
     },

@@ -19,7 +19,7 @@ function getDirectory(path: string): Directory {
   return new Directory(Paths.document, ROOT_DIRECTORY_NAME, path);
 }
 
-function deleteIfPresent(entry: File | Directory): void {
+function deleteEntryIfPresent(entry: File | Directory): void {
   if (entry.exists) entry.delete();
 }
 
@@ -38,17 +38,17 @@ function isTemporary(cacheEntry: File | Directory): boolean {
 
 async function deleteTemporaryFiles(): Promise<void> {
   const recordings = RECORDING_DIRECTORY_NAMES.map((name) => new Directory(Paths.document, name));
-  [...Paths.cache.list().filter(isTemporary), ...recordings].forEach(deleteIfPresent);
+  [...Paths.cache.list().filter(isTemporary), ...recordings].forEach(deleteEntryIfPresent);
 }
 
 export const mediaFileStore: MediaFileStore = {
   moveFile,
   deleteTemporaryFiles,
   getSize: async (uri) => new File(uri).size,
-  discardFile: async (uri) => deleteIfPresent(new File(uri)),
+  discardFile: async (uri) => deleteEntryIfPresent(new File(uri)),
   exportFile: (path) => shareAsync(getFile(path).uri),
-  deleteFile: async (path) => deleteIfPresent(getFile(path)),
-  deleteDirectory: async (directoryPath) => deleteIfPresent(getDirectory(directoryPath)),
+  deleteFile: async (path) => deleteEntryIfPresent(getFile(path)),
+  deleteDirectory: async (directoryPath) => deleteEntryIfPresent(getDirectory(directoryPath)),
 
   async getUri(path) {
     const file = getFile(path);

@@ -29,7 +29,7 @@ export function useScrollToField({
 }: ScrollToFieldOptions): ScrollToField {
   const requestedViews = useRef<View[]>([]);
 
-  async function scrollIfHidden(fieldViews: View[]): Promise<void> {
+  async function scrollToHiddenField(fieldViews: View[]): Promise<void> {
     const [viewport, content, ...fields] = await Promise.all([
       measureVerticalBounds(viewportRef.current),
       measureVerticalBounds(contentRef.current),
@@ -43,7 +43,7 @@ export function useScrollToField({
 
   return (fieldView) => {
     const views = requestedViews.current;
-    if (views.length === 0) requestAnimationFrame(() => void scrollIfHidden(views.splice(0)));
+    if (views.length === 0) requestAnimationFrame(() => void scrollToHiddenField(views.splice(0)));
     views.push(fieldView);
   };
 }

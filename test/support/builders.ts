@@ -94,7 +94,7 @@ export function buildPlaylistBody(overrides: Partial<PlaylistBody> = {}): Playli
   return { ...buildCommonFields('Game review'), itemType: 'playlist', clipIds: [], ...overrides };
 }
 
-/** A local edit of `stored`, or of a new item without it. */
-export function buildEdit(body: ItemBody = buildDrawingBody(), stored?: Item) {
-  return { id: stored?.id ?? randomUUID(), body, baseUpdatedAt: stored?.updatedAt ?? null };
+/** A local edit of `storedItem`, or of a new item without it. */
+export function buildEdit(body: ItemBody = buildDrawingBody(), storedItem?: Item) {
+  return { id: storedItem?.id ?? randomUUID(), body, baseUpdatedAt: storedItem?.updatedAt ?? null };
 }

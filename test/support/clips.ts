@@ -17,7 +17,7 @@ export function seedClip(fields: Partial<ClipBody> = {}) {
     if (id) storeMediaFile(api.state, user, { id });
   }
   const body = createClipBody(sourceId, 'soccer', { startMs: 60_000, endMs: 65_000 });
-  const stored = storeItem(api.state, user, { ...body, title: 'Late press', ...fields });
-  const clip = Object.assign(stored, { videoKey, videoStatus: 'ready' }) as Clip;
+  const storedClip = storeItem(api.state, user, { ...body, title: 'Late press', ...fields });
+  const clip = Object.assign(storedClip, { videoKey, videoStatus: 'ready' }) as Clip;
   return { api, user, clip };
 }

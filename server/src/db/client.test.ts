@@ -16,7 +16,7 @@ beforeEach(async () => {
 afterEach(() => proxy.stopProxy());
 
 test('gives 503 while the database is unreachable and recovers without a restart', async () => {
-  proxy.cutAll();
+  proxy.cutConnections();
   expectProblem(await coach.get('/me'), 503, 'service_unavailable');
   proxy.restoreConnections();
   expectStatus(await coach.get('/me'), 200);
@@ -31,7 +31,7 @@ test('is live but not ready while the database refuses connections', async () =>
 });
 
 test('loses no pool capacity to connections that are cut at BEGIN', async () => {
-  proxy.cutOnText('begin');
+  proxy.cutSenderOnText('begin');
   for (let attempt = 0; attempt < peer.config.DATABASE_POOL_SIZE; attempt += 1) {
     expectProblem(await coach.post('/teams', teamBody), 503, 'service_unavailable');
   }
@@ -40,7 +40,7 @@ test('loses no pool capacity to connections that are cut at BEGIN', async () => 
 });
 
 test('keeps nothing of a transaction whose connection is cut midway', async () => {
-  proxy.cutOnText('insert into "memberships"');
+  proxy.cutSenderOnText('insert into "memberships"');
   expectProblem(await coach.post('/teams', teamBody), 503, 'service_unavailable');
   const { rowCount } = await server.database.$client.query(
     'select from teams where owner_id = $1',

@@ -18,9 +18,9 @@ test('after SIGKILL, resending 50 messages stores each once and repeats the ackn
   await serverProcess.stopServer('SIGKILL');
   await chat.closeCode;
 
-  const reconnected = await openChat(server, owner, team);
-  for (const { body, clientId } of queue) reconnected.queueMessage(body, { clientId });
-  expect(await reconnected.waitForFrames('message:ack', 50)).toEqual(
+  const reconnectedChat = await openChat(server, owner, team);
+  for (const { body, clientId } of queue) reconnectedChat.queueMessage(body, { clientId });
+  expect(await reconnectedChat.waitForFrames('message:ack', 50)).toEqual(
     expect.arrayContaining(chat.listFrames('message:ack')),
   );
   expect(getBodies((await getMessagePage(owner, team, 'limit=100')).data)).toEqual(
@@ -48,7 +48,7 @@ test('an open socket gets what was written while its server had no database', as
   const sender = await openChat(server, owner, team);
   await reader.sendMessage('Before');
 
-  proxy.cutAll();
+  proxy.cutConnections();
   await sender.sendMessage('During');
   proxy.restoreConnections();
   expect(getBodies(await reader.waitForMessages(2))).toEqual(['Before', 'During']);

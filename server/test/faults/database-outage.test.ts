@@ -44,7 +44,7 @@ test('concurrent saves get 503 during two outages, and each is stored once after
   function handleResponse(response) {
     if (response.statusCode < 300) {
       successCount += 1;
-      if (successCount === 30 || successCount === 90) proxy.cutAll();
+      if (successCount === 30 || successCount === 90) proxy.cutConnections();
     } else {
       failures.push([response.statusCode, response.json().code, response.headers['retry-after']]);
       if (failures.length % 40 === 0) proxy.restoreConnections();
@@ -67,7 +67,7 @@ test.each([
   await waitUntilJobsFinish(server);
   const logOffset = serverProcess.logLines.length;
 
-  proxy.cutAllOnText(statement);
+  proxy.cutConnectionsOnText(statement);
   const clip = await createClip(coach, sourceId);
   await expect
     .poll(() => serverProcess.logLines.slice(logOffset).join())
@@ -83,10 +83,10 @@ test('the log of failed queries holds no token, e-mail address or message text',
   const chat = await openChat(serverProcess, coach, await createTeam(coach));
   const messageText = 'Practice is at the north rink';
 
-  proxy.cutOnText(messageText);
+  proxy.cutSenderOnText(messageText);
   chat.queueMessage(messageText);
   await chat.closeCode;
-  proxy.cutOnText(coach.email);
+  proxy.cutSenderOnText(coach.email);
   expectStatus(await coach.post('/auth/passkey/options', { email: coach.email }), 503);
 
   const getLog = () => serverProcess.logLines.join('\n');

@@ -21,7 +21,7 @@ export function DrawingLegend({ frames, sport, variant }: DrawingLegendProps): R
   const styles = useStyles();
   const entries = getLegendEntries(frames, sport);
   if (entries.length === 0) return null;
-  const list = (
+  const legendList = (
     <View role="list" aria-label="Legend" style={[styles.list, styles[variant]]}>
       {entries.map(({ name, type, style }) => (
         <View key={name} role="listitem" style={styles.entry}>
@@ -33,10 +33,10 @@ export function DrawingLegend({ frames, sport, variant }: DrawingLegendProps): R
       ))}
     </View>
   );
-  if (variant === 'poster') return list;
+  if (variant === 'poster') return legendList;
   return (
     <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.scroller}>
-      {list}
+      {legendList}
     </ScrollView>
   );
 }

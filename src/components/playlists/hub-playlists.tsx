@@ -7,7 +7,7 @@ import { Section } from '@/components/ui/section';
 import { ClipThumbnail } from '@/components/video/clip-thumbnail';
 import type { PlaylistSummary } from '@/contracts/api.gen';
 import { formatDuration } from '@/domain/format-time';
-import { describeWatched } from '@/domain/playlists/describe-playlist';
+import { describeWatchedCount } from '@/domain/playlists/describe-playlist';
 import { useUnfinishedPlaylists } from '@/hooks/playlists/use-unfinished-playlists';
 import { useThumbnailSource } from '@/hooks/video/use-thumbnail-source';
 
@@ -23,7 +23,7 @@ function PlaylistRow({
   onOpen: OpenHandler;
 }): ReactElement {
   const { title, watchedCount, clipCount, durationMs } = playlist;
-  const watchedLabel = describeWatched(watchedCount, clipCount);
+  const watchedLabel = describeWatchedCount(watchedCount, clipCount);
   return (
     <ListRow
       leading={<ClipThumbnail source={useThumbnailSource(playlist)} />}

@@ -15,7 +15,7 @@ import { ProgressBar } from '@/components/ui/progress-bar';
 import { RowGroup } from '@/components/ui/row-group';
 import { SPACING } from '@/constants/theme';
 import type { Playlist } from '@/contracts/api.gen';
-import { describeLength, describeWatched } from '@/domain/playlists/describe-playlist';
+import { describeLength, describeWatchedCount } from '@/domain/playlists/describe-playlist';
 import { useWatchedMarks } from '@/hooks/playlists/use-watched-marks';
 
 /** The viewer lists them all, virtualised. */
@@ -62,7 +62,7 @@ export function PlaylistOverview({
                 color={watchedCount === clips.length ? 'success' : 'textSecondary'}
                 isTabular
               >
-                {describeWatched(watchedCount, clips.length)}
+                {describeWatchedCount(watchedCount, clips.length)}
               </AppText>
             )}
           </View>

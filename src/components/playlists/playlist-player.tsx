@@ -11,7 +11,7 @@ import { ClipPlayer } from '@/components/video/player/clip-player';
 import { SCREEN_GUTTER, SPACING } from '@/constants/theme';
 import { useShowToast } from '@/context/toast-context';
 import type { Clip, Playlist } from '@/contracts/api.gen';
-import { describeLength, describeWatched } from '@/domain/playlists/describe-playlist';
+import { describeLength, describeWatchedCount } from '@/domain/playlists/describe-playlist';
 import { useWatchedMarks } from '@/hooks/playlists/use-watched-marks';
 
 /** The header does not scroll, and must leave room for the list. */
@@ -118,7 +118,9 @@ export function PlaylistPlayer({
                 isTabular
                 maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
               >
-                {isTracked ? describeWatched(watchedCount, clips.length) : describeLength(clips)}
+                {isTracked
+                  ? describeWatchedCount(watchedCount, clips.length)
+                  : describeLength(clips)}
               </AppText>
             </View>
             {autoplayChip}

@@ -32,7 +32,7 @@ export function TeamSwitcher({
 }: TeamSwitcherProps): ReactElement {
   const { data: teams = [] } = useTeams();
 
-  function closeAndRun(action: () => void): void {
+  function closeAndRunAction(action: () => void): void {
     onClose();
     action();
   }
@@ -45,16 +45,20 @@ export function TeamSwitcher({
             key={team.id}
             team={team}
             isSelected={team.id === currentTeamId}
-            onPress={() => closeAndRun(() => onSelect(team.id))}
+            onPress={() => closeAndRunAction(() => onSelect(team.id))}
           />
         ))}
       </RowGroup>
       <PendingJoinList />
       <RowGroup>
         {onCreate && (
-          <ListRow icon="add" title="Create a team" onPress={() => closeAndRun(onCreate)} />
+          <ListRow icon="add" title="Create a team" onPress={() => closeAndRunAction(onCreate)} />
         )}
-        <ListRow icon="keypad-outline" title="Join with code" onPress={() => closeAndRun(onJoin)} />
+        <ListRow
+          icon="keypad-outline"
+          title="Join with code"
+          onPress={() => closeAndRunAction(onJoin)}
+        />
       </RowGroup>
     </Sheet>
   );

@@ -31,16 +31,16 @@ export function Field({
   const footerPressCount = use(FooterPressCountContext);
   const fieldRef = useRef<View>(null);
 
-  function scrollIfInvalid(): void {
+  function scrollToInvalidField(): void {
     if (error && fieldRef.current) scrollToField?.(fieldRef.current);
   }
 
   const hasError = Boolean(error);
-  const revealError = useEffectEvent(scrollIfInvalid);
+  const revealError = useEffectEvent(scrollToInvalidField);
   useEffect(() => revealError(), [hasError, footerPressCount]);
 
   return (
-    <View ref={fieldRef} collapsable={false} onFocus={scrollIfInvalid} style={styles.field}>
+    <View ref={fieldRef} collapsable={false} onFocus={scrollToInvalidField} style={styles.field}>
       {!isLabelHidden && <AppText variant="smallStrong">{label}</AppText>}
       {children}
       {error ? <FieldError message={error} /> : null}

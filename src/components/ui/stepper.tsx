@@ -41,7 +41,7 @@ export function Stepper({
   const [isCleared, setIsCleared] = useState(false);
   const buttonSize = isCompact ? COMPACT_BUTTON_SIZE : MIN_TOUCH_TARGET;
 
-  function stepTo(nextValue: number): void {
+  function stepToValue(nextValue: number): void {
     onChange(Math.min(max, Math.max(min, nextValue)));
   }
 
@@ -59,7 +59,7 @@ export function Stepper({
         size={buttonSize}
         label={`Decrease ${label}`}
         isDisabled={value <= min}
-        onPress={() => stepTo((Math.ceil(value / step) - 1) * step)}
+        onPress={() => stepToValue((Math.ceil(value / step) - 1) * step)}
       />
       <TextInput
         ref={ref}
@@ -86,7 +86,7 @@ export function Stepper({
         size={buttonSize}
         label={`Increase ${label}`}
         isDisabled={value >= max}
-        onPress={() => stepTo((Math.floor(value / step) + 1) * step)}
+        onPress={() => stepToValue((Math.floor(value / step) + 1) * step)}
       />
     </View>
   );

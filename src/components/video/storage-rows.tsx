@@ -11,12 +11,12 @@ export function VideoStorageRow({ onPress }: { onPress: () => void }): ReactElem
 }
 
 export function DownloadsRow({ onPress }: { onPress: () => void }): ReactElement {
-  const size = useDownloadedSize();
+  const downloadedSize = useDownloadedSize();
   return (
     <ListRow
       icon="download-outline"
       title="Downloads"
-      subtitle={size ? `${size} on this phone` : 'Playlists to watch offline'}
+      subtitle={downloadedSize ? `${downloadedSize} on this phone` : 'Playlists to watch offline'}
       onPress={onPress}
     />
   );

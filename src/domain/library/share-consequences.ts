@@ -22,7 +22,7 @@ export function listTitles(items: { title: string | null }[]): string {
 }
 
 /** For example ", with its 2 drills and 1 clip". */
-function describeIncluded(children: SharedChild[]): string {
+function describeIncludedChildren(children: SharedChild[]): string {
   const clipCount = children.filter(({ itemType }) => itemType === 'clip').length;
   const drillCount = children.length - clipCount;
   const counts = [
@@ -45,12 +45,12 @@ export function describeShareConsequences(team: TeamSharing, audience: TeamAudie
 
   const sentences = {
     team: [
-      `Everyone on ${teamName} can see this${describeIncluded(filterChildren('visible'))}. Only coaches can edit.`,
+      `Everyone on ${teamName} can see this${describeIncludedChildren(filterChildren('visible'))}. Only coaches can edit.`,
       coachesOnly.length > 0 && `Still for coaches only: ${listTitles(coachesOnly)}.`,
       hiddenSentence,
     ],
     staff: [
-      `The coaches of ${teamName} can see and edit this${describeIncluded(filterChildren('visible', 'coaches_only'))}. Players can’t see it.`,
+      `The coaches of ${teamName} can see and edit this${describeIncludedChildren(filterChildren('visible', 'coaches_only'))}. Players can’t see it.`,
       teamParents.length > 0 && `It is also hidden from players in ${listTitles(teamParents)}.`,
       hiddenSentence,
     ],
@@ -67,7 +67,7 @@ export function describePublishConsequences({ share, children, parents }: Public
   const includedChildren = children.filter(({ visibility }) => visibility === 'visible');
   const hiddenChildren = children.filter(({ visibility }) => visibility !== 'visible');
   return [
-    `Every coach on Drillside can see and save this${describeIncluded(includedChildren)}. It shows your name and nothing about your teams.`,
+    `Every coach on Drillside can see and save this${describeIncludedChildren(includedChildren)}. It shows your name and nothing about your teams.`,
     hiddenChildren.length > 0 && `Not included: ${listTitles(hiddenChildren)}.`,
     'Saved copies stay if you unpublish.',
     share !== null && parents.length > 0 && `It also stays public in ${listTitles(parents)}.`,

@@ -57,7 +57,7 @@ function renderBlock(
   // A single frame is rendered beside the text, and a sequence under it.
   const diagram = getReadableChild(drawing);
   const sequence = diagram && diagram.frames.length > 1 ? renderFrames(diagram) : '';
-  const side =
+  const sideColumn =
     diagram?.frames.length === 1
       ? `<td class="side" style="width:${getFrameWidth(diagram) + SIDE_GAP_PX}px">${renderFrames(diagram)}</td>`
       : '';
@@ -65,7 +65,7 @@ function renderBlock(
   return `<section><table><tr>
     <td class="time"><h2>${escapeMarkup(startTime)}</h2><p class="details">${block.minutes} min</p></td>
     <td><h2>${escapeMarkup(title)}</h2>${details}${renderParagraph('notes', getBlockNotes(block, drawing))}${sequence}</td>
-    ${side}</tr></table></section>`;
+    ${sideColumn}</tr></table></section>`;
 }
 
 /** The plan as a self-contained HTML document for printing. */

@@ -17,7 +17,7 @@ export function describeClip(clip: Clip): string {
   return [formatDuration(getPlayedMs(clip)), note].filter(Boolean).join(' · ');
 }
 
-export function describeWatched(watchedCount: number, clipCount: number): string {
+export function describeWatchedCount(watchedCount: number, clipCount: number): string {
   return `${watchedCount} of ${clipCount} watched`;
 }
 

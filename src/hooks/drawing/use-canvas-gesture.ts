@@ -55,7 +55,7 @@ export function useCanvasGesture(touch: CanvasTouch): CanvasGesture {
         if (tracker.isCancelled) return;
         const shape = tracker.extendTouch(toCanvasPosition(event), canvas);
         if (shape) setDraggedShape(shape);
-        else viewport.panBy({ x: event.changeX, y: event.changeY });
+        else viewport.applyPan({ x: event.changeX, y: event.changeY });
       })
       .onEnd((_event, hasSucceeded) => {
         const shape = tracker.finishTouch(canvas);

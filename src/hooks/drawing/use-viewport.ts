@@ -18,8 +18,8 @@ export interface CanvasViewport {
   zoom: number;
   setViewport: Dispatch<SetStateAction<Viewport>>;
   /** `offset` and `focalPoint` are in points. */
-  panBy: (offset: Vector) => void;
-  zoomBy: (factor: number, focalPoint: Vector) => void;
+  applyPan: (offset: Vector) => void;
+  applyZoom: (factor: number, focalPoint: Vector) => void;
 }
 
 interface ZoomGestureOptions {
@@ -35,8 +35,9 @@ export function useViewport(canvas: Size, container: Size): CanvasViewport {
       viewBox: getViewBox(canvas, container, viewport),
       zoom: viewport.zoom,
       setViewport,
-      panBy: (offset) => setViewport((current) => panViewport(canvas, container, current, offset)),
-      zoomBy: (factor, focalPoint) =>
+      applyPan: (offset) =>
+        setViewport((current) => panViewport(canvas, container, current, offset)),
+      applyZoom: (factor, focalPoint) =>
         setViewport((current) => zoomViewport(canvas, container, current, factor, focalPoint)),
     }),
     [canvas, container, viewport],
@@ -45,13 +46,15 @@ export function useViewport(canvas: Size, container: Size): CanvasViewport {
 
 /** A native pinch activates only when the span of the fingers changes, so panning is its own gesture. */
 export function createZoomGesture(
-  { panBy, zoomBy }: CanvasViewport,
+  { applyPan, applyZoom }: CanvasViewport,
   { minPanPointerCount, onStart }: ZoomGestureOptions,
 ): ComposedGesture {
   const pinch = Gesture.Pinch()
     .runOnJS(true)
     .onStart(() => onStart?.())
-    .onChange(({ scaleChange, focalX, focalY }) => zoomBy(scaleChange, { x: focalX, y: focalY }));
+    .onChange(({ scaleChange, focalX, focalY }) =>
+      applyZoom(scaleChange, { x: focalX, y: focalY }),
+    );
   const pan = Gesture.Pan()
     .withTestId('viewport-pan')
     .runOnJS(true)
@@ -59,6 +62,6 @@ export function createZoomGesture(
     .minDistance(PAN_THRESHOLD_POINTS)
     .averageTouches(true)
     .onStart(() => onStart?.())
-    .onChange(({ changeX, changeY }) => panBy({ x: changeX, y: changeY }));
+    .onChange(({ changeX, changeY }) => applyPan({ x: changeX, y: changeY }));
   return Gesture.Simultaneous(pinch, pan);
 }

@@ -28,7 +28,7 @@ export function useDeleteItem(
   const { api, deletionQueue, drafts, queryClient } = useServices();
   const localState = useLocalState(itemId);
 
-  async function deleteOnServer(): Promise<void> {
+  async function deleteItemOnServer(): Promise<void> {
     try {
       await unwrap(api.DELETE('/items/{id}', { params: { path: { id: itemId } } }));
     } catch (error) {
@@ -38,7 +38,7 @@ export function useDeleteItem(
 
   return useMutation({
     async mutationFn() {
-      if (isOnServer(localState)) await deleteOnServer();
+      if (isOnServer(localState)) await deleteItemOnServer();
       removeItemFromLists(queryClient, itemId);
       await drafts.discardLocalEdits(itemId);
       if (!isOnServer(localState) && localState?.write) deletionQueue.enqueueDeletion(itemId);

@@ -3,18 +3,18 @@ import { useSharedValue } from 'react-native-reanimated';
 
 import type { ClipPlayback } from '@/services/video/clip-playback';
 
-/** A tap or a horizontal drag that calls `scrubTo`. Playing waits until the finger lifts. */
+/** A tap or a horizontal drag that calls `scrubToOffset`. Playing waits until the finger lifts. */
 export function useScrubGesture(
   playback: ClipPlayback,
-  scrubTo: (x: number) => void,
+  scrubToOffset: (x: number) => void,
 ): ComposedGesture {
   const wasPlayingAtDragStart = useSharedValue(false);
 
   /** Returns whether it was playing. */
-  function pauseAt(x: number): boolean {
+  function pauseAtOffset(x: number): boolean {
     const { isPlaying } = playback.store.getState();
     playback.pause();
-    scrubTo(x);
+    scrubToOffset(x);
     return isPlaying;
   }
 
@@ -27,8 +27,8 @@ export function useScrubGesture(
     Gesture.Pan()
       .runOnJS(true)
       .activeOffsetX([-4, 4])
-      .onStart(({ x }) => wasPlayingAtDragStart.set(pauseAt(x)))
-      .onUpdate(({ x }) => scrubTo(x))
+      .onStart(({ x }) => wasPlayingAtDragStart.set(pauseAtOffset(x)))
+      .onUpdate(({ x }) => scrubToOffset(x))
       .onEnd(() => {
         if (wasPlayingAtDragStart.get()) resumePlayback();
       }),
@@ -36,7 +36,7 @@ export function useScrubGesture(
     Gesture.Tap()
       .runOnJS(true)
       .onStart(({ x }) => {
-        if (pauseAt(x)) resumePlayback();
+        if (pauseAtOffset(x)) resumePlayback();
       }),
   );
 }

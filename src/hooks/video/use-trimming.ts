@@ -10,7 +10,7 @@ export interface Trimming {
   /** The clip's range, which a drag does not change until it ends. */
   range: TimeRange;
   /** The range under the finger during a drag, otherwise `range`. */
-  shownRange: TimeRange;
+  displayedRange: TimeRange;
   /** The edge that the trim panel's controls move. */
   selectedEdge: Edge;
   /** Leaves the playhead where it is, so that the edge can be moved there. */
@@ -35,7 +35,7 @@ export function useTrimming({
   return {
     sourceMs,
     range: clip,
-    shownRange: draggedRange ?? clip,
+    displayedRange: draggedRange ?? clip,
     selectedEdge,
     selectEdge,
     previewRange(range, edge) {

@@ -17,7 +17,7 @@ export function DownloadsScreen({ navigation }: RootScreenProps<'Downloads'>): R
   const { openItem } = useItemNavigation();
   const showToast = useShowToast();
   const showError = useShowError();
-  const size = useDownloadedSize();
+  const downloadedSize = useDownloadedSize();
   const [isConfirming, setIsConfirming] = useState(false);
   const downloads = usePlaylistDownloads();
 
@@ -29,11 +29,11 @@ export function DownloadsScreen({ navigation }: RootScreenProps<'Downloads'>): R
   return (
     <Screen
       title="Downloads"
-      subtitle={size && `${size} on this phone`}
+      subtitle={downloadedSize && `${downloadedSize} on this phone`}
       onBack={navigation.goBack}
       layout="fixed"
       footer={
-        size && (
+        downloadedSize && (
           <Button
             label="Remove all"
             accessibilityLabel="Remove all downloads"

@@ -70,7 +70,7 @@ export function createTeamChat(options: TeamChatOptions): TeamChat {
     if (hasMissedNotice || isUnavailableError(error)) invalidateItems(queryClient);
   }
 
-  function catchUpIfBehind({ sequenceNumber = 0, deletionNumber = 0 }): void {
+  function syncThreadIfBehind({ sequenceNumber = 0, deletionNumber = 0 }): void {
     const cachedThread = thread.getThread();
     const isCurrent =
       cachedThread &&
@@ -87,12 +87,12 @@ export function createTeamChat(options: TeamChatOptions): TeamChat {
         return teamOutbox.recordResponse(frame.clientId ?? '', { errorCode: frame.code });
       case 'message:new':
         thread.addMessage(frame.message);
-        return catchUpIfBehind(frame.message);
+        return syncThreadIfBehind(frame.message);
       case 'message:deleted':
         thread.updateThread((cachedThread) =>
           applyDeletion(cachedThread, frame.id, frame.deletionNumber),
         );
-        return catchUpIfBehind(frame);
+        return syncThreadIfBehind(frame);
       case 'team:changed':
         // An author's name may have changed, and a new role changes which items the user may read.
         void syncThread();
@@ -102,7 +102,7 @@ export function createTeamChat(options: TeamChatOptions): TeamChat {
       case 'reports:changed':
         return void syncThread();
       case 'heartbeat':
-        return catchUpIfBehind(frame);
+        return syncThreadIfBehind(frame);
     }
   }
 

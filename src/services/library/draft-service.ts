@@ -143,8 +143,8 @@ export function createDraftService({
     syncWrites: syncWrites.runSync,
     countUnsyncedChanges: () =>
       new Set([...drafts.list(), ...writes.list()].map(({ id }) => id)).size +
-      drafts.countUnreadable() +
-      writes.countUnreadable(),
+      drafts.countUnreadableRecords() +
+      writes.countUnreadableRecords(),
 
     async moveToNewItem(itemId) {
       const newItem = { id: createUuid(), baseUpdatedAt: null };

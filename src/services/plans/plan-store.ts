@@ -27,7 +27,7 @@ export function createPlanStore({ sport, date, targetMinutes, blocks }: PlanBody
     store.setState((state) => ({ blocks: applyEdit(state.blocks) }));
   }
 
-  function insertAt(current: PlanBlock[], block: PlanBlock, index: number): PlanBlock[] {
+  function insertBlockAt(current: PlanBlock[], block: PlanBlock, index: number): PlanBlock[] {
     return [...current.slice(0, index), block, ...current.slice(index)];
   }
 
@@ -40,7 +40,7 @@ export function createPlanStore({ sport, date, targetMinutes, blocks }: PlanBody
     insertBlock: (block, index) =>
       editBlocks((current) =>
         current.length < LIMITS.planBlockMaxCount
-          ? insertAt(current, block, index ?? current.length)
+          ? insertBlockAt(current, block, index ?? current.length)
           : current,
       ),
     removeBlock: (blockId) => editBlocks((current) => current.filter(({ id }) => id !== blockId)),

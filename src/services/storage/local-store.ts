@@ -20,7 +20,7 @@ interface StoreContents<Value> {
 /** One user's records of one kind, each under a storage key of its own. */
 export interface LocalStore<Value> {
   /** Migrates the records of earlier versions. Never rejects for an unreadable record. */
-  readAll(): Promise<StoreContents<Value>>;
+  readRecords(): Promise<StoreContents<Value>>;
   /** Rejects with StorageWriteError. */
   write(id: string, value: Value): Promise<void>;
   remove(id: string): Promise<void>;
@@ -77,7 +77,7 @@ export function openLocalStore<Value>(
   }
 
   return {
-    async readAll() {
+    async readRecords() {
       const results = await Promise.allSettled((await listKeys(prefix)).map(readRecord));
       const records = results.flatMap((result) =>
         result.status === 'fulfilled' ? [result.value] : [],

@@ -16,7 +16,7 @@ export interface RecordStore<Value> {
   get(id: string): Value | undefined;
   list(): Value[];
   /** The stored records that this release could not read, which only signing out deletes. */
-  countUnreadable(): number;
+  countUnreadableRecords(): number;
   /** Does nothing while closed. When it rejects with StorageWriteError, `state` keeps `record`. */
   put(record: Value): Promise<void>;
   remove(id: string): Promise<void>;
@@ -37,10 +37,10 @@ export function createRecordStore<Value extends { id: string }>(
     state,
     get: (id) => state.getState()[id],
     list: () => listRecords(state.getState()),
-    countUnreadable: () => unreadableCount,
+    countUnreadableRecords: () => unreadableCount,
     async open(userId) {
       localStore = openLocalStore(definition, userId);
-      const contents = await localStore.readAll();
+      const contents = await localStore.readRecords();
       unreadableCount = contents.unreadableCount;
       state.setState(
         Object.fromEntries(contents.records.map((record) => [record.id, record])),

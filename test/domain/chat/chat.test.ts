@@ -51,8 +51,8 @@ const listSequenceNumbers = ({ messages }) => messages.map(({ sequenceNumber }) 
 describe('merging a page', () => {
   test('keeps a message that arrived while the page was in transit', () => {
     const thread = buildThread([1, 2].map((number) => buildMessage(number)));
-    const merged = mergeCatchUpPage(thread, 0, buildPage([buildMessage(1)], 1));
-    expect([listSequenceNumbers(merged), merged.sequenceNumber]).toEqual([[1, 2], 2]);
+    const mergedThread = mergeCatchUpPage(thread, 0, buildPage([buildMessage(1)], 1));
+    expect([listSequenceNumbers(mergedThread), mergedThread.sequenceNumber]).toEqual([[1, 2], 2]);
   });
 
   test('does not restore a message that was deleted while the page was in transit', () => {
@@ -63,8 +63,8 @@ describe('merging a page', () => {
 
   test('drops hidden messages and moves past their numbers', () => {
     const thread = buildThread([1, 2].map((number) => buildMessage(number)));
-    const merged = mergeCatchUpPage(thread, 0, buildPage([buildMessage(1)], 3));
-    expect([listSequenceNumbers(merged), merged.sequenceNumber]).toEqual([[1], 3]);
+    const mergedThread = mergeCatchUpPage(thread, 0, buildPage([buildMessage(1)], 3));
+    expect([listSequenceNumbers(mergedThread), mergedThread.sequenceNumber]).toEqual([[1], 3]);
   });
 
   test('ignores an older page that no longer joins the thread', () => {
@@ -96,9 +96,15 @@ describe('rows', () => {
   });
 
   test('show a message once when it is both stored and still queued', () => {
-    const stored = buildMessage(1, { authorId: user.id });
-    const queued = { id: stored.clientId, body: stored.body, createdAt: stored.sentAt };
-    expect(buildChatRows([stored], [queued], { user, today })).toMatchObject([{ status: 'sent' }]);
+    const storedMessage = buildMessage(1, { authorId: user.id });
+    const queuedMessage = {
+      id: storedMessage.clientId,
+      body: storedMessage.body,
+      createdAt: storedMessage.sentAt,
+    };
+    expect(buildChatRows([storedMessage], [queuedMessage], { user, today })).toMatchObject([
+      { status: 'sent' },
+    ]);
   });
 });
 

@@ -21,7 +21,7 @@ import {
   SQUARE_CANVAS,
 } from '../../support/shapes';
 
-function findAdvanced(shapes: Shape[], id: string) {
+function findAdvancedShape(shapes: Shape[], id: string) {
   return advanceShapes(shapes, SQUARE_CANVAS).find((shape) => shape.id === id)!;
 }
 
@@ -73,7 +73,7 @@ describe('the next frame', () => {
       buildArrow('carry', [0.1, 0.5], [0.8, 0.5]),
       buildArrow('run', [0.15, 0.1], [0.15, 0.49]),
     ];
-    expect(findAdvanced(shapes, 'ball').x).toBeGreaterThan(0.8);
+    expect(findAdvancedShape(shapes, 'ball').x).toBeGreaterThan(0.8);
   });
 
   test('has the ball at the end of a shot that follows a carry', () => {
@@ -83,7 +83,7 @@ describe('the next frame', () => {
       buildArrow('carry', [0.1, 0.5], [0.5, 0.5]),
       buildArrow('shot', [0.5, 0.5], [0.9, 0.3]),
     ];
-    expect(findAdvanced(shapes, 'ball')).toMatchObject({ x: 0.9, y: 0.3 });
+    expect(findAdvancedShape(shapes, 'ball')).toMatchObject({ x: 0.9, y: 0.3 });
   });
 
   test('leaves the rest of a pile of pucks behind', () => {
@@ -93,7 +93,7 @@ describe('the next frame', () => {
       buildBall(0.14, 0.5),
       buildArrow('carry', [0.1, 0.5], [0.6, 0.5]),
     ];
-    expect([findAdvanced(shapes, 'ball').x, findAdvanced(shapes, 'spare').x]).toEqual([
+    expect([findAdvancedShape(shapes, 'ball').x, findAdvancedShape(shapes, 'spare').x]).toEqual([
       0.6425, 0.15,
     ]);
   });

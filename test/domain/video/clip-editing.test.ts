@@ -36,15 +36,22 @@ describe('a clip’s range', () => {
         fc.nat(HOUR_MS),
         edits,
         (sourceMs, tapMs, steps) => {
-          const edited = steps.reduce(
-            (current, [edit, edge, videoMs]) => edit(current, edge, videoMs, sourceMs),
+          const editedRange = steps.reduce(
+            (currentRange, [edit, edge, videoMs]) => edit(currentRange, edge, videoMs, sourceMs),
             getRangeBefore(tapMs, sourceMs),
           );
-          const window = getFilmstripWindow(edited, sourceMs);
-          const times = [0, window.startMs, edited.startMs, edited.endMs, window.endMs, sourceMs];
+          const window = getFilmstripWindow(editedRange, sourceMs);
+          const times = [
+            0,
+            window.startMs,
+            editedRange.startMs,
+            editedRange.endMs,
+            window.endMs,
+            sourceMs,
+          ];
           expect(times).toEqual([...times].sort((first, second) => first - second));
-          expect(edited.endMs - edited.startMs).toBeGreaterThanOrEqual(1000);
-          expect(edited.endMs - edited.startMs).toBeLessThanOrEqual(90_000);
+          expect(editedRange.endMs - editedRange.startMs).toBeGreaterThanOrEqual(1000);
+          expect(editedRange.endMs - editedRange.startMs).toBeLessThanOrEqual(90_000);
         },
       ),
       PROPERTY_OPTIONS,
@@ -64,27 +71,32 @@ describe('a clip’s range', () => {
 });
 
 describe('trimming', () => {
-  const annotated = addFreezeFrame(clip, 65_000);
+  const annotatedClip = addFreezeFrame(clip, 65_000);
 
   test('leaves a freeze-frame on its frame', () => {
-    expect(trimClip(annotated, { ...range, startMs: 62_000 }).annotations).toMatchObject([
+    expect(trimClip(annotatedClip, { ...range, startMs: 62_000 }).annotations).toMatchObject([
       { atMs: 3000 },
     ]);
   });
 
   test('stores no freeze-frame outside the clip', () => {
-    expect(toStorableClip(trimClip(annotated, { ...range, startMs: 70_000 })).annotations).toEqual(
-      [],
-    );
+    expect(
+      toStorableClip(trimClip(annotatedClip, { ...range, startMs: 70_000 })).annotations,
+    ).toEqual([]);
   });
 
   test('restores a freeze-frame when the trim is reversed', () => {
-    expect(trimClip(trimClip(annotated, { ...range, startMs: 70_000 }), range)).toEqual(annotated);
+    expect(trimClip(trimClip(annotatedClip, { ...range, startMs: 70_000 }), range)).toEqual(
+      annotatedClip,
+    );
   });
 
   test('shortens the stored voiceover to the played length', () => {
-    const trimmed = trimClip({ ...annotated, voiceoverMs: 23_000 }, { ...range, endMs: 70_000 });
-    expect(toStorableClip(trimmed).voiceoverMs).toBe(13_000);
+    const trimmedClip = trimClip(
+      { ...annotatedClip, voiceoverMs: 23_000 },
+      { ...range, endMs: 70_000 },
+    );
+    expect(toStorableClip(trimmedClip).voiceoverMs).toBe(13_000);
   });
 });
 

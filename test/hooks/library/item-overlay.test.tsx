@@ -20,15 +20,15 @@ import { renderAppHook } from '../../support/render-screen';
 /** Loads My Library with the drill "Rondo", then goes offline. */
 async function renderOfflineList(options?: ItemListOptions) {
   const [api, user] = [createFakeApi(), buildUser()];
-  const stored = storeItem(api.state, user, buildDrawingBody());
+  const storedItem = storeItem(api.state, user, buildDrawingBody());
   const renderedTitles: (string[] | undefined)[] = [];
   const app = await renderAppHook(
     () => renderedTitles.push(useItemList(options).data?.map(({ title }) => title)),
     { api, user },
   );
-  await waitFor(() => expect(getCachedItem(app.services.queryClient, stored.id)).toBeDefined());
+  await waitFor(() => expect(getCachedItem(app.services.queryClient, storedItem.id)).toBeDefined());
   act(() => app.device.setOnline(false));
-  return { ...app, stored, renderedTitles };
+  return { ...app, storedItem, renderedTitles };
 }
 
 test('a drill saved offline is listed first', async () => {
@@ -54,10 +54,10 @@ test('a new drill never leaves the list while it syncs', async () => {
 });
 
 test('a draft replaces the entry of its item', async () => {
-  const { services, stored, renderedTitles } = await renderOfflineList();
+  const { services, storedItem, renderedTitles } = await renderOfflineList();
 
   await act(() =>
-    services.drafts.saveDraft(buildEdit(buildDrawingBody({ title: 'Renamed' }), stored)),
+    services.drafts.saveDraft(buildEdit(buildDrawingBody({ title: 'Renamed' }), storedItem)),
   );
 
   expect(renderedTitles.at(-1)).toEqual(['Renamed']);
@@ -74,14 +74,14 @@ test('a picker omits a draft that was never saved', async () => {
 test('an offline plan includes an offline drill and a cached one', async () => {
   const planId = randomUUID();
   const [api, user] = [createFakeApi(), buildUser()];
-  const stored = storeItem(api.state, user, buildDrawingBody());
+  const storedItem = storeItem(api.state, user, buildDrawingBody());
   const { services, device, result } = await renderAppHook(
-    () => ({ plan: useItem(planId), drill: useItem(stored.id) }),
+    () => ({ plan: useItem(planId), drill: useItem(storedItem.id) }),
     { api, user },
   );
   await waitFor(() => expect(result.current.drill.data).toBeDefined());
   const drill = buildEdit(buildDrawingBody({ title: 'Overlap' }));
-  const blocks = [drill.id, stored.id].map((drawingId) => buildPlanBlock({ drawingId }));
+  const blocks = [drill.id, storedItem.id].map((drawingId) => buildPlanBlock({ drawingId }));
 
   await act(async () => {
     device.setOnline(false);

@@ -23,7 +23,7 @@ test.each([
   await store.write('valid', NOTE);
   await AsyncStorage.setItem(`user/ann/notes/${version}/invalid`, storedText);
 
-  expect(await store.readAll()).toEqual({ records: [NOTE], unreadableCount: 1 });
+  expect(await store.readRecords()).toEqual({ records: [NOTE], unreadableCount: 1 });
 });
 
 test('writing and removing an id leaves its record of another version', async () => {
@@ -31,19 +31,19 @@ test('writing and removing an id leaves its record of another version', async ()
   await laterStore.write('first', NOTE);
   const store = openLocalStore(DEFINITION, 'ann');
 
-  await store.readAll();
+  await store.readRecords();
   await store.write('first', { text: 'Other' });
   await store.remove('first');
 
-  expect((await laterStore.readAll()).records).toEqual([NOTE]);
+  expect((await laterStore.readRecords()).records).toEqual([NOTE]);
 });
 
 test('a record of an earlier version is migrated once', async () => {
   await AsyncStorage.setItem(EARLIER_KEY, '"Bring cones"');
 
-  await openLocalStore({ ...DEFINITION, migrations }, 'ann').readAll();
+  await openLocalStore({ ...DEFINITION, migrations }, 'ann').readRecords();
 
-  expect(await openLocalStore(DEFINITION, 'ann').readAll()).toEqual({
+  expect(await openLocalStore(DEFINITION, 'ann').readRecords()).toEqual({
     records: [NOTE],
     unreadableCount: 0,
   });
@@ -53,7 +53,7 @@ test('a migration that cannot be stored keeps the earlier record', async () => {
   await AsyncStorage.setItem(EARLIER_KEY, '"Bring cones"');
   jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('database or disk is full'));
 
-  await openLocalStore({ ...DEFINITION, migrations }, 'ann').readAll();
+  await openLocalStore({ ...DEFINITION, migrations }, 'ann').readRecords();
 
   expect(await AsyncStorage.getItem(EARLIER_KEY)).toBe('"Bring cones"');
 });
@@ -64,8 +64,8 @@ test('clearing one user leaves the records of another', async () => {
 
   await clearLocalStores('ann');
 
-  expect((await openLocalStore(DEFINITION, 'ann').readAll()).records).toEqual([]);
-  expect((await openLocalStore(DEFINITION, 'anna').readAll()).records).toEqual([NOTE]);
+  expect((await openLocalStore(DEFINITION, 'ann').readRecords()).records).toEqual([]);
+  expect((await openLocalStore(DEFINITION, 'anna').readRecords()).records).toEqual([NOTE]);
 });
 
 test('rejects a refused write with StorageWriteError', async () => {

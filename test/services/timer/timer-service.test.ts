@@ -28,13 +28,13 @@ async function startPractice() {
   return app;
 }
 
-async function getScheduled({ adapters }: TestApp) {
+async function getScheduledNotifications({ adapters }: TestApp) {
   await jest.advanceTimersByTimeAsync(0);
   return jest.mocked(adapters.localNotifications.replaceScheduled).mock.lastCall?.[0];
 }
 
 test('a notification is scheduled for the end of each block', async () => {
-  expect(await getScheduled(await startPractice())).toEqual([
+  expect(await getScheduledNotifications(await startPractice())).toEqual([
     {
       title: 'Time’s up: Warm-up',
       body: 'Next: Rondos · 20 min',
@@ -55,7 +55,7 @@ test.each([
 ])('%s cancels the notifications', async (_name, runAction) => {
   const app = await startPractice();
   await runAction(app);
-  expect(await getScheduled(app)).toEqual([]);
+  expect(await getScheduledNotifications(app)).toEqual([]);
 });
 
 test('a haptic marks the end of each block', async () => {

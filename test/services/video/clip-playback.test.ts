@@ -137,8 +137,8 @@ test('continues at the same position in a reopened file', () => {
   playback.seek(2000);
   detachVideo();
   jest.advanceTimersByTime(3000);
-  const reopened = createFakeTrack('video');
-  playback.attachVideo({ track: reopened, fileStartMs: 60_000 });
+  const reopenedTrack = createFakeTrack('video');
+  playback.attachVideo({ track: reopenedTrack, fileStartMs: 60_000 });
 
-  expect([reopened.getTimeMs(), reopened.rate]).toEqual([2000, 1]);
+  expect([reopenedTrack.getTimeMs(), reopenedTrack.rate]).toEqual([2000, 1]);
 });

@@ -247,9 +247,9 @@ describe('a clip with local media', () => {
 
   test("keeps a draft's files across a restart and deletes the others", async () => {
     const app = await startTestApp();
-    const [draft, discarded] = [await buildEdit(app), await buildEdit(app)];
+    const [draft, discardedEdit] = [await buildEdit(app), await buildEdit(app)];
     await app.services.drafts.saveDraft(draft);
-    await waitForRecord(app, discarded.body.sourceVideoId, { status: 'ready' });
+    await waitForRecord(app, discardedEdit.body.sourceVideoId, { status: 'ready' });
     app.stopServices();
 
     await startTestApp({ api: app.api, device: app.device });

@@ -16,7 +16,7 @@ import { enqueueJob } from '../../jobs/job.js';
 import { deleteExpiredCredentialsJob } from './cleanup-job.js';
 
 const server = setUpTestServer();
-const anonymous = createClient(server);
+const anonymousClient = createClient(server);
 
 async function createRegisterBody({
   email = createEmail(),
@@ -31,7 +31,7 @@ async function createRegisterBody({
   };
 }
 
-const postRegistration = (body) => anonymous.post('/auth/passkey/register', body);
+const postRegistration = (body) => anonymousClient.post('/auth/passkey/register', body);
 
 function setLastUse(user, dayCount) {
   return server.database
@@ -54,7 +54,7 @@ describe('POST /auth/passkey/options', () => {
     'refuses %j',
     async (email) => {
       expectProblem(
-        await anonymous.post('/auth/passkey/options', { email }),
+        await anonymousClient.post('/auth/passkey/options', { email }),
         400,
         'validation_failed',
       );
@@ -173,7 +173,7 @@ describe('POST /auth/passkey/login', () => {
     const { email, authenticator } = await createCoach(server);
     const { challengeId, options } = await requestSignInOptions(server, email);
     const body = { challengeId, credential: authenticator.createAssertion(options) };
-    const clients = [anonymous, createClient(await server.startPeer())];
+    const clients = [anonymousClient, createClient(await server.startPeer())];
     const responses = await Promise.all(
       clients.map((client) => client.post('/auth/passkey/login', body)),
     );
@@ -213,11 +213,11 @@ describe('sessions', () => {
   });
 
   test('is deleted by the cleanup job only once expired', async () => {
-    const [expired, active] = [await createCoach(server), await createCoach(server)];
-    await setLastUse(expired, 91);
+    const [expiredCoach, activeCoach] = [await createCoach(server), await createCoach(server)];
+    await setLastUse(expiredCoach, 91);
     await enqueueJob(server.database, deleteExpiredCredentialsJob, undefined);
     await server.runJobs();
-    expect(await server.database.$count(sessions, eq(sessions.userId, expired.id))).toBe(0);
-    expectStatus(await active.get('/me'), 200);
+    expect(await server.database.$count(sessions, eq(sessions.userId, expiredCoach.id))).toBe(0);
+    expectStatus(await activeCoach.get('/me'), 200);
   });
 });

@@ -24,7 +24,7 @@ export interface StoredCredential {
 }
 
 /** The library throws for most invalid responses, and reports a wrong signature in `verified`. */
-async function requireVerified<Result extends { verified: boolean }>(
+async function requireVerification<Result extends { verified: boolean }>(
   verification: Promise<Result>,
 ): Promise<Result & { verified: true }> {
   const result = await verification.catch((error: Error) => {
@@ -71,7 +71,7 @@ export async function verifyRegistration(
   challenge: string,
   credential: RegistrationCredential,
 ): Promise<StoredCredential> {
-  const { registrationInfo } = await requireVerified(
+  const { registrationInfo } = await requireVerification(
     verifyRegistrationResponse({
       response: { ...credential, clientExtensionResults: {} },
       expectedChallenge: challenge,
@@ -93,7 +93,7 @@ export async function verifyAuthentication(
   credential: AuthenticationCredential,
   storedCredential: StoredCredential,
 ): Promise<number> {
-  const { authenticationInfo } = await requireVerified(
+  const { authenticationInfo } = await requireVerification(
     verifyAuthenticationResponse({
       response: { ...credential, clientExtensionResults: {} },
       expectedChallenge: challenge,

@@ -41,11 +41,11 @@ describe('a linked plan', () => {
 
   test('survives an edit by a coach who cannot read it', async () => {
     const event = await linkPlan(owner);
-    const edited = expectStatus(
+    const editedEvent = expectStatus(
       await staff.put(`/events/${event.id}`, { ...event, title: 'Renamed' }),
       200,
     );
-    expect(edited).toMatchObject({ planId: event.planId, planTitle: null });
+    expect(editedEvent).toMatchObject({ planId: event.planId, planTitle: null });
   });
 
   test('must exist', async () => {

@@ -65,13 +65,13 @@ describe('RSVP', () => {
     ]);
   });
 
-  test("tells a player's app to refetch when a coach answers for them", async () => {
+  test("signals team:changed to a player's app when a coach answers for them", async () => {
     const chat = await openChat(server, player, team);
     await putRsvp(staff, 'no', player.id);
     expect(await chat.waitForFrames('team:changed')).toHaveLength(1);
   });
 
-  test("does not tell a teammate's app to refetch when a coach answers for a player", async () => {
+  test("does not signal a teammate's app when a coach answers for a player", async () => {
     const chat = await openChat(server, await addPlayer(server, team), team);
     await putRsvp(staff, 'no', player.id);
     await chat.waitForFrames('rsvps:changed');

@@ -58,8 +58,8 @@ describe('history', () => {
 
   test('a thread of 10,000 messages returns only its newest page', async () => {
     const { team, player } = await createTeamWithLongThread();
-    const numbers = listSequenceNumbers(await getMessagePage(player, team));
-    expect([numbers.length, numbers.at(-1)]).toEqual([50, 10_000]);
+    const sequenceNumbers = listSequenceNumbers(await getMessagePage(player, team));
+    expect([sequenceNumbers.length, sequenceNumbers.at(-1)]).toEqual([50, 10_000]);
   });
 
   test.each(['after=1&before=3', 'after=-1', 'before=99999999999', 'cursor=x'])(

@@ -22,7 +22,7 @@ function matchFilters(query: DiscoverQuery): SQL | undefined {
   return and(matchItemFilters(listings, query), query.level && eq(listings.level, query.level));
 }
 
-async function findNewest(
+async function findNewestPage(
   database: Database,
   userId: string,
   query: DiscoverQuery,
@@ -49,7 +49,7 @@ function compareRanks(first: PublicationRow, second: PublicationRow): number {
  * Every page ranks by the counts at the time of the first page. Otherwise an item that is saved
  * meanwhile would move before the cursor and be skipped.
  */
-async function findMostSaved(
+async function findMostSavedPage(
   database: Database,
   userId: string,
   query: DiscoverQuery,
@@ -67,7 +67,7 @@ async function findMostSaved(
     and(eq(savedCopies.originItemId, listings.itemId), isLaterSave),
   );
 
-  const findRanked = (subset: SQL, rank: SQL<number>): Promise<PublicationRow[]> => {
+  const findRankedRows = (subset: SQL, rank: SQL<number>): Promise<PublicationRow[]> => {
     const isAfterCursor = query.cursor
       ? sql`${[rank, listings.publishedAt, listings.itemId]} < ${lastSortKey}`
       : undefined;
@@ -78,10 +78,10 @@ async function findMostSaved(
     });
   };
   // The stored count, which is indexed, still holds for all but the few items saved since.
-  const unchangedRows = await findRanked(not(isSavedLater), sql`${listings.saveCount}`);
+  const unchangedRows = await findRankedRows(not(isSavedLater), sql`${listings.saveCount}`);
   const hasLaterSaves = (await database.$count(savedCopies, isLaterSave)) > 0;
   const changedRows = hasLaterSaves
-    ? await findRanked(isSavedLater, sql`(${listings.saveCount} - ${laterSaveCount})::int`)
+    ? await findRankedRows(isSavedLater, sql`(${listings.saveCount} - ${laterSaveCount})::int`)
     : [];
 
   const rows = [...unchangedRows, ...changedRows].sort(compareRanks);
@@ -93,7 +93,7 @@ export async function listPublishedItems(
   userId: string,
   query: DiscoverQuery,
 ): Promise<Page<DiscoverSummary>> {
-  const findPage = query.sort === 'newest' ? findNewest : findMostSaved;
+  const findPage = query.sort === 'newest' ? findNewestPage : findMostSavedPage;
   const page = await findPage(context.database, userId, query);
   const summaries = await getItemSummaries(
     context,

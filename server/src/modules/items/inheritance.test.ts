@@ -157,10 +157,10 @@ describe('saving a parent', () => {
     const plan = await createSharedPlan([drawing]);
     await owner.delete(`/items/${drawing.id}`);
 
-    const saved = await editItem(staff, plan, { title: 'Edited' });
+    const savedPlan = await editItem(staff, plan, { title: 'Edited' });
 
-    expect(saved.blocks[0].drawingId).toBe(drawing.id);
-    expect(saved.children).toEqual([{ id: drawing.id, status: 'removed' }]);
+    expect(savedPlan.blocks[0].drawingId).toBe(drawing.id);
+    expect(savedPlan.children).toEqual([{ id: drawing.id, status: 'removed' }]);
   });
 
   test("refuses an editor who adds a private child of the plan's owner", async () => {

@@ -26,12 +26,12 @@ describe('the last write wins', () => {
     const drawing = await createSharedDrawing();
     await editItem(staff, drawing, { title: 'By staff' });
 
-    const saved = await editItem(owner, drawing, {
+    const savedItem = await editItem(owner, drawing, {
       title: 'By owner',
       baseUpdatedAt: drawing.updatedAt,
     });
 
-    expect(saved).toMatchObject({
+    expect(savedItem).toMatchObject({
       title: 'By owner',
       overwrittenEdit: { title: 'By staff', editorId: staff.id, editorName: 'Sam Staff' },
     });
@@ -40,20 +40,20 @@ describe('the last write wins', () => {
   test('reports nothing when the base was current', async () => {
     const drawing = await createSharedDrawing();
 
-    const saved = await editItem(staff, drawing, {
+    const savedItem = await editItem(staff, drawing, {
       title: 'Second',
       baseUpdatedAt: drawing.updatedAt,
     });
 
-    expect(saved).not.toHaveProperty('overwrittenEdit');
+    expect(savedItem).not.toHaveProperty('overwrittenEdit');
   });
 
   test('treats a retried request as no change', async () => {
     const drawing = await createSharedDrawing();
     const changes = { title: 'Second', baseUpdatedAt: drawing.updatedAt };
-    const saved = await editItem(owner, drawing, changes);
+    const savedItem = await editItem(owner, drawing, changes);
 
-    expect(await editItem(owner, drawing, changes)).toEqual(saved);
+    expect(await editItem(owner, drawing, changes)).toEqual(savedItem);
     expect(await listRevisions(owner, drawing)).toHaveLength(1);
   });
 
@@ -105,12 +105,12 @@ describe('revisions', () => {
     await editItem(owner, drawing, { title: 'Second', frames: [{ shapes: [] }] });
     const [revision] = await listRevisions(owner, drawing);
 
-    const restored = expectStatus(
+    const restoredItem = expectStatus(
       await owner.post(`/items/${drawing.id}/revisions/${revision.id}/restore`),
       200,
     );
 
-    expect(restored).toMatchObject({ title: 'First', frames: drawing.frames });
+    expect(restoredItem).toMatchObject({ title: 'First', frames: drawing.frames });
     expect(await listRevisions(owner, drawing)).toMatchObject([
       { title: 'Second' },
       { title: 'First' },

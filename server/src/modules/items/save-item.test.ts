@@ -242,16 +242,16 @@ describe('POST /items/:id/duplicate', () => {
 
   test("refers to the caller's children, copies the readable ones and drops the rest", async () => {
     const { team, owner, staff } = await createTeamWithMembers(server);
-    const [own, readable, unreadable] = await Promise.all(
+    const [ownChild, readableChild, unreadableChild] = await Promise.all(
       [staff, owner, coach].map((user) => createDrawing(user)),
     );
-    const plan = await createPlan(owner, [own, readable, unreadable]);
+    const plan = await createPlan(owner, [ownChild, readableChild, unreadableChild]);
     await shareItem(owner, plan, team, 'staff');
 
     const copy = expectStatus(await staff.post(`/items/${plan.id}/duplicate`), 201);
 
     expect(copy.blocks.map((block) => block.drawingId)).toEqual([
-      own.id,
+      ownChild.id,
       copy.drawings[1].id,
       null,
     ]);

@@ -121,8 +121,11 @@ describe('a source video', () => {
 
   test("is not needed to change a clip's title", async () => {
     const { clip } = await createSharedClip();
-    const saved = expectStatus(await putClip(staff, privateId, { title: 'Renamed' }, clip.id), 200);
-    expect(saved).toMatchObject({ videoKey: clip.videoKey, videoStatus: 'ready' });
+    const savedClip = expectStatus(
+      await putClip(staff, privateId, { title: 'Renamed' }, clip.id),
+      200,
+    );
+    expect(savedClip).toMatchObject({ videoKey: clip.videoKey, videoStatus: 'ready' });
   });
 });
 

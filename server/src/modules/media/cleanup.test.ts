@@ -98,9 +98,9 @@ describe('deleting a source video', () => {
     await coach.delete(`/videos/${id}`);
     await server.runJobs();
 
-    const saved = expectStatus(await putClip(coach, id, { title: 'Renamed' }, clip.id), 200);
+    const savedClip = expectStatus(await putClip(coach, id, { title: 'Renamed' }, clip.id), 200);
 
-    expect(saved.videoStatus).toBe('ready');
+    expect(savedClip.videoStatus).toBe('ready');
   });
 });
 
@@ -130,12 +130,12 @@ describe('the hourly sweep', () => {
     expect(await filterStoredKeys(keys)).toEqual(keys);
 
     const [revision] = (await getJson(coach, `/items/${clip.id}/revisions`)).data;
-    const restored = expectStatus(
+    const restoredClip = expectStatus(
       await coach.post(`/items/${clip.id}/revisions/${revision.id}/restore`),
       200,
     );
 
-    expect(restored).toMatchObject({
+    expect(restoredClip).toMatchObject({
       videoKey: clip.videoKey,
       videoStatus: 'ready',
       voiceoverKey: clip.voiceoverKey,

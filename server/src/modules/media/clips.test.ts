@@ -35,10 +35,10 @@ describe('saving a clip', () => {
   test('cuts a new file for a new range', async () => {
     const clip = await createCutClip(server, owner, sourceId);
 
-    const trimmed = expectStatus(await putClip(owner, sourceId, { endMs: 6000 }, clip.id), 200);
+    const trimmedClip = expectStatus(await putClip(owner, sourceId, { endMs: 6000 }, clip.id), 200);
 
-    expect(trimmed.videoStatus).toBe('processing');
-    expect(trimmed.videoKey).not.toBe(clip.videoKey);
+    expect(trimmedClip.videoStatus).toBe('processing');
+    expect(trimmedClip.videoKey).not.toBe(clip.videoKey);
     expect((await getClipAfterJobs(clip)).videoStatus).toBe('ready');
   });
 
@@ -165,12 +165,12 @@ describe('an account over its quota', () => {
 describe('listing the clips of a video', () => {
   test('returns the ranges of the caller’s own clips only', async () => {
     const videoId = await uploadVideo(server, owner, { teamId: team.id });
-    const own = await createClip(owner, videoId, { startMs: 1000, endMs: 3000 });
+    const ownClip = await createClip(owner, videoId, { startMs: 1000, endMs: 3000 });
     await putClip(staff, videoId);
     await putClip(owner, sourceId);
 
     const { data } = await getJson(owner, `/videos/${videoId}/clips`);
 
-    expect(data).toMatchObject([{ id: own.id, startMs: 1000, endMs: 3000 }]);
+    expect(data).toMatchObject([{ id: ownClip.id, startMs: 1000, endMs: 3000 }]);
   });
 });

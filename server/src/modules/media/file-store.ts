@@ -23,7 +23,7 @@ export class FileStore {
   }
 
   /** Creates the directory if it is missing, and writes a file to prove that uploads can. */
-  async requireWritable(): Promise<void> {
+  async requireWritableDirectory(): Promise<void> {
     await this.withTemporaryPath((path) => writeFile(path, '')).catch((error: Error) => {
       throw new Error(`Cannot write to MEDIA_DIRECTORY. ${error.message}`);
     });

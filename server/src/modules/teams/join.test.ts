@@ -170,7 +170,7 @@ describe('a staff code', () => {
     expect((await getJson(owner, `${teamPath}/staff-invites`)).data).toEqual([]);
   });
 
-  test('admits nobody once revoked', async () => {
+  test('is refused once revoked', async () => {
     expectStatus(await revokeCode(owner, team), 204);
     expectProblem(await joinTeam(coach, code), 404, 'invite_code_not_found');
   });

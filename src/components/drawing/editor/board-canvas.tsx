@@ -15,18 +15,18 @@ interface BoardCanvasProps {
   editor: BoardEditor;
   tool: Tool;
   orientation: Orientation;
-  isPreviousFrameShown: boolean;
+  isPreviousFrameVisible: boolean;
 }
 
 export function BoardCanvas({
   editor,
   tool,
   orientation,
-  isPreviousFrameShown,
+  isPreviousFrameVisible,
 }: BoardCanvasProps): ReactElement {
   const [size, handleLayout] = useLayoutSize();
   const canvas = useSurfaceCanvas(editor.content, orientation);
-  const previousFrame = isPreviousFrameShown
+  const previousFrame = isPreviousFrameVisible
     ? editor.content.frames[editor.frameIndex - 1]
     : undefined;
   const faintShapes = useMemo(

@@ -23,15 +23,15 @@ interface BoardSheetProps {
   editor: BoardEditor;
   isOpen: boolean;
   onClose: () => void;
-  isPreviousFrameShown: boolean;
-  onShowPreviousFrame: (isShown: boolean) => void;
+  isPreviousFrameVisible: boolean;
+  onShowPreviousFrame: (isVisible: boolean) => void;
 }
 
 export function BoardSheet({
   editor,
   isOpen,
   onClose,
-  isPreviousFrameShown,
+  isPreviousFrameVisible,
   onShowPreviousFrame,
 }: BoardSheetProps): ReactElement {
   const { content: board, shapes, applyEdit } = editor;
@@ -41,7 +41,7 @@ export function BoardSheet({
       ? 'A half keeps the top end. Anything at the other end moves to the centre line; Undo puts it back.'
       : undefined;
 
-  function applyAndClose(edit: BoardEdit): void {
+  function applyEditAndClose(edit: BoardEdit): void {
     applyEdit(edit);
     onClose();
   }
@@ -75,7 +75,7 @@ export function BoardSheet({
       <FormationPicker
         spec={board}
         hint={shapes.some(isMovingMarker) ? 'Replaces the players in this frame.' : undefined}
-        onPick={(formation) => applyAndClose({ type: 'applyFormation', formation })}
+        onPick={(formation) => applyEditAndClose({ type: 'applyFormation', formation })}
       />
       <RowGroup>
         <ListRow
@@ -83,13 +83,13 @@ export function BoardSheet({
           subtitle="Swap sides in every frame"
           icon="swap-horizontal-outline"
           trailing={null}
-          onPress={() => applyAndClose({ type: 'mirror' })}
+          onPress={() => applyEditAndClose({ type: 'mirror' })}
         />
         <SwitchRow
           title="Previous frame"
           subtitle="Show it faintly"
           icon="layers-outline"
-          value={isPreviousFrameShown}
+          value={isPreviousFrameVisible}
           onChange={onShowPreviousFrame}
         />
       </RowGroup>

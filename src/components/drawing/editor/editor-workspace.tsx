@@ -26,7 +26,7 @@ export function EditorWorkspace({ editor, isLandscape }: EditorWorkspaceProps): 
   const tools = useTools(board.sport, shapes.length === 0 ? 'players' : null);
   const [isPreviewing, setIsPreviewing] = useState(false);
   const [isBoardSheetOpen, setIsBoardSheetOpen] = useState(false);
-  const [isPreviousFrameShown, setIsPreviousFrameShown] = useState(true);
+  const [isPreviousFrameVisible, setIsPreviousFrameVisible] = useState(true);
   const [stageSize, handleStageLayout] = useLayoutSize();
   const orientation = selectOrientation(board, isLandscape);
 
@@ -72,7 +72,7 @@ export function EditorWorkspace({ editor, isLandscape }: EditorWorkspaceProps): 
               editor={editor}
               tool={tools.tool}
               orientation={orientation}
-              isPreviousFrameShown={isPreviousFrameShown}
+              isPreviousFrameVisible={isPreviousFrameVisible}
             />
             <FrameBar
               editor={editor}
@@ -94,8 +94,8 @@ export function EditorWorkspace({ editor, isLandscape }: EditorWorkspaceProps): 
         editor={editor}
         isOpen={isBoardSheetOpen}
         onClose={() => setIsBoardSheetOpen(false)}
-        isPreviousFrameShown={isPreviousFrameShown}
-        onShowPreviousFrame={setIsPreviousFrameShown}
+        isPreviousFrameVisible={isPreviousFrameVisible}
+        onShowPreviousFrame={setIsPreviousFrameVisible}
       />
     </View>
   );

@@ -28,23 +28,23 @@ export function Scrubber({ timeline: { duration, steps }, playback }: ScrubberPr
   const { time, stepIndex, setIsPlaying, showStep } = playback;
   const trackWidth = Math.max(1, (size?.width ?? 0) - THUMB_SIZE);
 
-  function seekTo({ x }: { x: number }): void {
+  function seekToTouch({ x }: { x: number }): void {
     'worklet';
     time.set(clamp((x - THUMB_SIZE / 2) / trackWidth, 0, 1) * duration);
   }
 
-  function pauseAt(event: { x: number }): void {
+  function pauseAtTouch(event: { x: number }): void {
     'worklet';
     scheduleOnRN(setIsPlaying, false);
-    seekTo(event);
+    seekToTouch(event);
   }
 
   const pan = Gesture.Pan()
     .withTestId('scrubber-pan')
     .activeOffsetX([-4, 4])
-    .onStart(pauseAt)
-    .onUpdate(seekTo);
-  const tap = Gesture.Tap().onStart(pauseAt);
+    .onStart(pauseAtTouch)
+    .onUpdate(seekToTouch);
+  const tap = Gesture.Tap().onStart(pauseAtTouch);
   const fillStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: (time.get() / duration - 1) * trackWidth }],
   }));

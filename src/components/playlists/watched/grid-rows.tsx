@@ -7,7 +7,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { MIN_TOUCH_TARGET, RADIUS, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/context/theme-context';
 import type { PlayerProgress } from '@/contracts/api.gen';
-import { describeWatched } from '@/domain/playlists/describe-playlist';
+import { describeWatchedCount } from '@/domain/playlists/describe-playlist';
 
 export const COLUMN_WIDTH = MIN_TOUCH_TARGET;
 const MAX_COLUMN_FONT_SCALE = 1.3;
@@ -73,7 +73,7 @@ export const PlayerRow = memo(function PlayerRow({
   selectedIndex,
 }: PlayerRowProps): ReactElement {
   const styles = useStyles();
-  const watchedLabel = describeWatched(watchedIndexes.length, clipCount);
+  const watchedLabel = describeWatchedCount(watchedIndexes.length, clipCount);
   return (
     <View style={styles.row}>
       <View

@@ -22,13 +22,13 @@ interface EdgeSelectorProps {
 export function EdgeSelector({ trimming, isCompact }: EdgeSelectorProps): ReactElement {
   const styles = useStyles();
   const [isTyping, setIsTyping] = useState(false);
-  const { selectedEdge, selectEdge, shownRange } = trimming;
+  const { selectedEdge, selectEdge, displayedRange } = trimming;
 
   return (
     <View role="radiogroup" aria-label="Edge to move" style={styles.row}>
       {EDGES.map((edge) => {
         const name = EDGE_NAMES[edge];
-        const time = formatPreciseTime(shownRange[edge]);
+        const time = formatPreciseTime(displayedRange[edge]);
         const isSelected = edge === selectedEdge;
         return (
           <View key={edge} style={[styles.field, isSelected && styles.selected]}>

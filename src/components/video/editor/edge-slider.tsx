@@ -30,12 +30,19 @@ function BoundLabel({ videoMs }: { videoMs: number }): ReactElement {
 /** Moves the selected edge through all the times that it can take. */
 export function EdgeSlider({ trimming }: { trimming: Trimming }): ReactElement {
   const { colors } = useTheme();
-  const { selectedEdge: edge, range, shownRange, sourceMs, previewRange, commitRange } = trimming;
-  const allowedTimes = getAllowedTimes(shownRange, edge, sourceMs);
+  const {
+    selectedEdge: edge,
+    range,
+    displayedRange,
+    sourceMs,
+    previewRange,
+    commitRange,
+  } = trimming;
+  const allowedTimes = getAllowedTimes(displayedRange, edge, sourceMs);
   const isSliding = useRef(false);
 
   // A screen reader changes the value without starting or completing a slide.
-  function slideTo(videoMs: number): void {
+  function slideEdge(videoMs: number): void {
     const applyRange = isSliding.current ? previewRange : commitRange;
     applyRange(setEdge(range, edge, videoMs, sourceMs), edge);
   }
@@ -47,16 +54,16 @@ export function EdgeSlider({ trimming }: { trimming: Trimming }): ReactElement {
         // A native slider clamps its value to its old bounds while new ones are applied one by one.
         key={edge}
         accessibilityLabel={`${EDGE_NAMES[edge]} of the clip`}
-        accessibilityValue={{ text: formatPreciseTime(shownRange[edge]) }}
+        accessibilityValue={{ text: formatPreciseTime(displayedRange[edge]) }}
         minimumValue={allowedTimes.startMs}
         maximumValue={allowedTimes.endMs}
         step={STEP_MS[edge]}
-        value={shownRange[edge]}
+        value={displayedRange[edge]}
         onSlidingStart={() => (isSliding.current = true)}
-        onValueChange={slideTo}
+        onValueChange={slideEdge}
         onSlidingComplete={(videoMs) => {
           isSliding.current = false;
-          slideTo(videoMs);
+          slideEdge(videoMs);
         }}
         minimumTrackTintColor={colors.info}
         maximumTrackTintColor={colors.borderStrong}

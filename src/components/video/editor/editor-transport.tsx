@@ -34,7 +34,7 @@ export function EditorTransport({
   range,
   isCompact,
 }: EditorTransportProps): ReactElement {
-  const stepBy = (offsetMs: number): void =>
+  const stepPlayhead = (offsetMs: number): void =>
     playback.showFrame(clampToClip(range, playback.store.getState().videoMs + offsetMs));
   return (
     <View style={styles.row}>
@@ -45,14 +45,14 @@ export function EditorTransport({
         icon="caret-back"
         label="Previous frame"
         variant="plain"
-        onPress={() => stepBy(-FRAME_STEP_MS)}
+        onPress={() => stepPlayhead(-FRAME_STEP_MS)}
       />
       <PlayButton playback={playback} size={isCompact ? MIN_TOUCH_TARGET : undefined} />
       <IconButton
         icon="caret-forward"
         label="Next frame"
         variant="plain"
-        onPress={() => stepBy(FRAME_STEP_MS)}
+        onPress={() => stepPlayhead(FRAME_STEP_MS)}
       />
       <View style={[styles.side, styles.end]}>
         <RateButton playback={playback} />

@@ -39,7 +39,7 @@ export function Filmstrip({ clip, playback, trimming, isCompact }: FilmstripProp
   const { startMs, endMs } = trimming ? getFilmstripWindow(clip, trimming.sourceMs) : clip;
   const width = size?.width ?? 0;
   const pointsPerMs = width / (endMs - startMs);
-  const toX = useCallback(
+  const convertTimeToX = useCallback(
     (videoMs: number) => clamp((videoMs - startMs) * pointsPerMs, 0, width),
     [startMs, pointsPerMs, width],
   );
@@ -54,17 +54,17 @@ export function Filmstrip({ clip, playback, trimming, isCompact }: FilmstripProp
   const { frames } = useVideoFrames(playback, frameTimesMs, FRAME_PIXEL_WIDTH);
   const playheadStyle = usePlayheadStyle(
     playback,
-    useCallback((state: PlaybackState) => toX(state.videoMs), [toX]),
+    useCallback((state: PlaybackState) => convertTimeToX(state.videoMs), [convertTimeToX]),
   );
   const freezeTimesMs = getFreezeFrames(clip).map(({ atMs }) => clip.startMs + atMs);
   const gesture = useScrubGesture(playback, (x) =>
     playback.showFrame(
-      freezeTimesMs.find((videoMs) => Math.abs(toX(videoMs) - x) <= SNAP_DISTANCE) ??
+      freezeTimesMs.find((videoMs) => Math.abs(convertTimeToX(videoMs) - x) <= SNAP_DISTANCE) ??
         clamp(startMs + x / pointsPerMs, clip.startMs, clip.endMs),
     ),
   );
-  const range = trimming?.shownRange ?? clip;
-  const [startX, endX] = [toX(range.startMs), toX(range.endMs)];
+  const range = trimming?.displayedRange ?? clip;
+  const [startX, endX] = [convertTimeToX(range.startMs), convertTimeToX(range.endMs)];
 
   return (
     <View style={[styles.track, trimming && styles.trackWithHandles]}>
@@ -92,7 +92,10 @@ export function Filmstrip({ clip, playback, trimming, isCompact }: FilmstripProp
         </GestureDetector>
         <Animated.View style={[styles.playhead, playheadStyle]} />
         {freezeTimesMs.map((videoMs) => (
-          <View key={videoMs} style={[styles.mark, { left: toX(videoMs) - MARK_SIZE / 2 }]} />
+          <View
+            key={videoMs}
+            style={[styles.mark, { left: convertTimeToX(videoMs) - MARK_SIZE / 2 }]}
+          />
         ))}
       </View>
       {trimming &&
@@ -101,7 +104,7 @@ export function Filmstrip({ clip, playback, trimming, isCompact }: FilmstripProp
           <TrimHandle
             key={edge}
             edge={edge}
-            x={HANDLE_WIDTH + toX(range[edge])}
+            x={HANDLE_WIDTH + convertTimeToX(range[edge])}
             pointsPerMs={pointsPerMs}
             trimming={trimming}
           />

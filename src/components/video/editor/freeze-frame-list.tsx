@@ -35,12 +35,12 @@ function FreezeFrameCard({
   const timesMs = useMemo(() => [videoMs], [videoMs]);
   const [frame] = useVideoFrames(session.playback, timesMs, FRAME_PIXEL_WIDTH).frames;
   const size = fitSize({ width: aspectRatio ?? DEFAULT_ASPECT_RATIO, height: 1 }, PICTURE_BOX);
-  const [time, hold] = [formatPreciseTime(videoMs), formatSeconds(holdMs)];
+  const [timeLabel, holdLabel] = [formatPreciseTime(videoMs), formatSeconds(holdMs)];
   return (
     <Touchable
       role="radio"
       aria-checked={isSelected}
-      label={`Freeze-frame ${number}, at ${time}, holds ${hold}`}
+      label={`Freeze-frame ${number}, at ${timeLabel}, holds ${holdLabel}`}
       onPress={() => session.playback.showFrame(videoMs)}
     >
       <View style={[styles.outline, isSelected && styles.selected]}>
@@ -55,7 +55,7 @@ function FreezeFrameCard({
         isTabular
         maxFontSizeMultiplier={1.2}
       >
-        {time} · {hold}
+        {timeLabel} · {holdLabel}
       </AppText>
     </Touchable>
   );

@@ -28,16 +28,16 @@ export function TrimHandle({ edge, x, pointsPerMs, trimming }: TrimHandleProps):
   const styles = useStyles();
   const { range, sourceMs, selectedEdge, previewRange, commitRange } = trimming;
   const isStart = edge === 'startMs';
-  const moveBy = (offsetMs: number): TimeRange =>
+  const offsetEdge = (offsetMs: number): TimeRange =>
     moveEdge(range, edge, range[edge] + offsetMs, sourceMs);
-  const dragBy = (distance: number): TimeRange =>
-    moveBy(Math.round(distance / pointsPerMs / DRAG_STEP_MS) * DRAG_STEP_MS);
+  const dragEdge = (distance: number): TimeRange =>
+    offsetEdge(Math.round(distance / pointsPerMs / DRAG_STEP_MS) * DRAG_STEP_MS);
 
   const pan = Gesture.Pan()
     .runOnJS(true)
     .minDistance(0)
-    .onUpdate(({ translationX }) => previewRange(dragBy(translationX), edge))
-    .onEnd(({ translationX }) => commitRange(dragBy(translationX), edge));
+    .onUpdate(({ translationX }) => previewRange(dragEdge(translationX), edge))
+    .onEnd(({ translationX }) => commitRange(dragEdge(translationX), edge));
 
   return (
     <GestureDetector gesture={pan}>
@@ -45,7 +45,7 @@ export function TrimHandle({ edge, x, pointsPerMs, trimming }: TrimHandleProps):
         aria-label={`${EDGE_NAMES[edge]} handle`}
         aria-valuetext={formatPreciseTime(range[edge])}
         {...createSliderProps((direction) =>
-          commitRange(moveBy(ACCESSIBILITY_STEP_MS * direction), edge),
+          commitRange(offsetEdge(ACCESSIBILITY_STEP_MS * direction), edge),
         )}
         style={[
           styles.target,

@@ -118,7 +118,7 @@ export class ChatGateway {
   }
 
   private advanceRooms(positions: ThreadAdvance[]): void {
-    for (const position of positions) this.rooms.get(position.teamId)?.advanceTo(position);
+    for (const position of positions) this.rooms.get(position.teamId)?.advanceCounters(position);
   }
 
   private runHeartbeat(): void {

@@ -33,13 +33,13 @@ export class ChatRoom {
   /** Takes a batch that this process committed, which saves reading it back. */
   deliverBatch(rows: DeliveryRow[]): void {
     this.broadcastMessages(rows);
-    this.advanceTo({ sequenceNumber: rows.at(-1)?.sequenceNumber });
+    this.advanceCounters({ sequenceNumber: rows.at(-1)?.sequenceNumber });
   }
 
-  advanceTo({ sequenceNumber = 0, deletionNumber = 0 }: Partial<Counters>): void {
+  advanceCounters({ sequenceNumber = 0, deletionNumber = 0 }: Partial<Counters>): void {
     this.committed.sequenceNumber = Math.max(this.committed.sequenceNumber, sequenceNumber);
     this.committed.deletionNumber = Math.max(this.committed.deletionNumber, deletionNumber);
-    if (!this.isDelivering) void this.deliverCommitted();
+    if (!this.isDelivering) void this.deliverCommittedChanges();
   }
 
   sendHeartbeat(): void {
@@ -57,7 +57,7 @@ export class ChatRoom {
     }
   }
 
-  private async deliverCommitted(): Promise<void> {
+  private async deliverCommittedChanges(): Promise<void> {
     const { database, teamId, delivered, committed } = this;
     this.isDelivering = true;
     try {

@@ -8,6 +8,7 @@ import { saveItem } from '../dev/api/items';
 import { buildPlanBody } from '../test/support/builders';
 import { waitUntilCached } from './support/cache';
 import { chooseEventOption, getEventPath, openCalendarTab, pickDate } from './support/calendar';
+import { connectChat } from './support/chat';
 import { expect, test } from './support/fixtures';
 import { getItemCard } from './support/library';
 import { goOffline } from './support/network';
@@ -132,7 +133,11 @@ test.describe('a phone in the team’s zone', () => {
 
   test('a coach sees a player’s answer arrive', async ({ openApp }) => {
     const { coach, player, team } = await createNewYorkTeam();
-    const page = await openApp(coach, getEventPath(await createEvent(coach, team)));
+    await createEvent(coach, team);
+    const page = await openApp(coach, `/teams/${team.id}`);
+    await connectChat(page);
+    await page.getByRole('tab', { name: 'Hub' }).click();
+    await page.getByRole('button', { name: /^Next:/ }).click();
     await page.getByRole('button', { name: 'No answer, Pat Rivera' }).waitFor();
 
     const playerPage = await openApp(player);

@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
 
+import { unwrap } from '@/services/api/unwrap';
+
 import { postMessages } from '../dev/api/chat';
 import { publishItem, saveItem } from '../dev/api/items';
 import { addPlayer, createTeam } from '../dev/api/teams';
@@ -22,8 +24,8 @@ async function createChat() {
   await addPlayer(team, author);
   await addPlayer(team, reader);
   await postMessages(coach, team, ['Practice at six']);
-  await postMessages(author, team, ['You are useless']);
-  return { coach, reader, team };
+  const { id: rudeMessageId } = await postMessages(author, team, ['You are useless']);
+  return { coach, reader, team, rudeMessageId };
 }
 
 async function openTab(page: Page, name: string) {
@@ -47,14 +49,8 @@ test('a reported item leaves the feed, and Undo restores it', async ({ openApp }
   await expect(getItemCard(page, title)).toBeVisible();
 });
 
-test('a reported message disappears for the reporter and is flagged in the coach’s open chat', async ({
-  openApp,
-}) => {
-  const { coach, reader, team } = await createChat();
-  const coachPage = await openApp(coach, `/teams/${team.id}`);
-  await openTab(coachPage, 'Chat');
-  await expect(getMessage(coachPage, 'You are useless')).toBeVisible();
-  const page = await openApp(reader);
+test('a reported message disappears for the reporter', async ({ openApp }) => {
+  const page = await openApp((await createChat()).reader);
   await openTab(page, 'Chat');
 
   await getMessage(page, 'You are useless').click();
@@ -63,7 +59,21 @@ test('a reported message disappears for the reporter and is flagged in the coach
   await expect(page.getByText('Reported, and hidden from you')).toBeVisible();
   await expect(getMessage(page, 'Practice at six')).toBeVisible();
   await expect(getMessage(page, 'You are useless')).toHaveCount(0);
-  await expect(coachPage.getByText('Reported', { exact: true })).toBeVisible();
+});
+
+test('a reported message is flagged in the coach’s open chat', async ({ openApp }) => {
+  const { coach, reader, team, rudeMessageId } = await createChat();
+  const page = await openApp(coach, `/teams/${team.id}`);
+  await openTab(page, 'Chat');
+  await getMessage(page, 'You are useless').waitFor();
+
+  await unwrap(
+    reader.api.POST('/reports', {
+      body: { targetType: 'message', targetId: rudeMessageId, reason: 'harassment', details: '' },
+    }),
+  );
+
+  await expect(page.getByText('Reported', { exact: true })).toBeVisible();
 });
 
 test("a blocked teammate's messages are hidden until they are unblocked in Profile", async ({

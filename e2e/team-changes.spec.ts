@@ -8,17 +8,10 @@ import { postMessages } from '../dev/api/chat';
 import { saveItem, shareItem } from '../dev/api/items';
 import { addPlayer, createTeam, removeMember, requireApproval } from '../dev/api/teams';
 import { buildDrawingBody } from '../test/support/builders';
-import { getMessage, openChat, sendMessage } from './support/chat';
+import { connectChat, getMessage } from './support/chat';
 import { createCoach, createPlayer, expect, test } from './support/fixtures';
 import { getItemCard, openLibraryTab } from './support/library';
 import { createTeamWithPlayer, createTeamWithStaff, listTeams } from './support/teams';
-
-/** An acknowledged message shows that the socket is open. */
-async function connectChat(page: Page) {
-  await openChat(page);
-  await sendMessage(page, 'Hello');
-  await page.getByRole('button', { name: /^You: Hello, .*Sent$/ }).waitFor();
-}
 
 async function createTeamRequiringApproval() {
   const [owner, player] = await Promise.all([createCoach(), createPlayer('Pat Rivera')]);

@@ -12,3 +12,10 @@ export async function sendMessage(page: Page, body: string) {
 export function getMessage(page: Page, name: string | RegExp) {
   return page.getByLabel('Messages', { exact: true }).getByRole('button', { name });
 }
+
+/** An acknowledged message shows that the socket is open. */
+export async function connectChat(page: Page) {
+  await openChat(page);
+  await sendMessage(page, 'Hello');
+  await page.getByRole('button', { name: /^You: Hello, .*Sent$/ }).waitFor();
+}

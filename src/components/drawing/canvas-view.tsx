@@ -13,6 +13,7 @@ import {
 } from '@/domain/drawing/shape-elements';
 import { formatViewBox, type SvgElement } from '@/domain/drawing/svg-elements';
 import { createShadeElements } from '@/domain/drawing/symbols/highlights';
+import { getPaddedBounds } from '@/domain/drawing/viewport';
 
 interface ShapeViewProps {
   shape: Shape;
@@ -58,9 +59,7 @@ export const CanvasView = memo(function CanvasView({
       <Svg
         width="100%"
         height="100%"
-        viewBox={formatViewBox(
-          viewBox ?? { x: 0, y: 0, width: canvas.width, height: canvas.height },
-        )}
+        viewBox={formatViewBox(viewBox ?? getPaddedBounds(canvas))}
         preserveAspectRatio="xMidYMid slice"
       >
         {canvas.surfaceLayer && !isOverlay && <SurfaceView {...canvas.surfaceLayer} />}

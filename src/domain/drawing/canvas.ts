@@ -9,6 +9,7 @@ import type { Size, Vector } from '@/domain/drawing/geometry';
 import { getSurfaceDefinition, getSurfaceExtent, type SurfaceSpec } from '@/domain/drawing/surface';
 import { createPath, traceBox, type PathElement } from '@/domain/drawing/svg-elements';
 import { clamp } from '@/domain/math';
+import type { PaddedSize } from '@/domain/drawing/viewport';
 
 /** `upright` puts the length on the vertical axis, with `x` = 1 at the top. */
 export type Orientation = 'upright' | 'sideways';
@@ -20,7 +21,7 @@ interface SurfaceLayer {
 }
 
 /** The space that shapes are drawn in: a playing surface or a video picture, in canvas units. */
-export interface Canvas extends Size {
+export interface Canvas extends PaddedSize {
   sport: Sport;
   orientation: Orientation;
   palette: SymbolPalette;
@@ -39,6 +40,8 @@ interface SurfaceCanvasOptions {
 /** Every canvas has the same area, so symbols look equally large on every surface. */
 const CANVAS_AREA = 400 * 400;
 const MARKING_WIDTH = 1.3;
+/** The room that a player on the centre line of a half surface needs, outline and shadow included. */
+const MIN_HALF_MARGIN = 16;
 const COORDINATE_PRECISION = 10_000;
 
 function getCanvasSize(aspectRatio: number): Size {
@@ -64,13 +67,15 @@ export function createSurfaceCanvas(
   { orientation, scheme, symbolScale = 1 }: SurfaceCanvasOptions,
 ): Canvas {
   const { surface, symbols } = DRAWING_PALETTES[spec.sport][scheme];
-  const { length, createMarkings } = getSurfaceDefinition(spec);
+  const { length, margin, createMarkings } = getSurfaceDefinition(spec);
   const extent = getSurfaceExtent(spec);
   const size = getSurfaceCanvasSize(spec, orientation);
   const scale = Math.sqrt(CANVAS_AREA / (extent.width * extent.height));
+  const padding = spec.surface === 'half' ? Math.max(0, MIN_HALF_MARGIN - margin * scale) : 0;
   const rotation = orientation === 'upright' ? `translate(0 ${size.height}) rotate(-90) ` : '';
   return {
     ...size,
+    padding,
     sport: spec.sport,
     orientation,
     palette: symbols,
@@ -84,7 +89,7 @@ export function createSurfaceCanvas(
         }),
         ...createMarkings(surface, (MARKING_WIDTH * symbolScale) / scale),
         // Fades the half that is not in use, where the view box reaches beyond the canvas.
-        createPath(traceBox(-length, -length, extent.x, length), {
+        createPath(traceBox(-length, -length, extent.x - padding / scale, length), {
           fill: surface.surround,
           fillOpacity: 0.7,
         }),

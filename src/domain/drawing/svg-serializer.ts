@@ -1,7 +1,6 @@
 import { DRAWING_PALETTES, type PaletteScheme } from '@/constants/drawing-palettes';
 import type { Shape, Sport } from '@/contracts/api.gen';
 import type { Canvas } from '@/domain/drawing/canvas';
-import type { Size } from '@/domain/drawing/geometry';
 import { createSampleElements, SAMPLE_SIZE } from '@/domain/drawing/samples';
 import type { ShapeSymbol } from '@/domain/drawing/notation';
 import {
@@ -9,9 +8,10 @@ import {
   getEndInset,
   sortByPaintOrder,
 } from '@/domain/drawing/shape-elements';
-import { formatNumber, type SvgElement } from '@/domain/drawing/svg-elements';
+import { formatNumber, formatViewBox, type SvgElement } from '@/domain/drawing/svg-elements';
 import { createShadeElements } from '@/domain/drawing/symbols/highlights';
 import { escapeMarkup } from '@/domain/escape-markup';
+import { getPaddedBounds, type PaddedSize } from '@/domain/drawing/viewport';
 
 const INHERITED_ATTRIBUTES =
   'fill="none" stroke-linecap="round" stroke-linejoin="round" text-anchor="middle" ' +
@@ -35,12 +35,14 @@ function serializeElement(element: SvgElement): string {
   return `<${kind} ${serializeAttributes(attributes)}/>`;
 }
 
-function serializeDocument({ width, height }: Size, content: string): string {
+function serializeDocument(size: PaddedSize, content: string): string {
+  const bounds = getPaddedBounds(size);
+  const { width, height } = bounds;
   const viewBox = `0 0 ${formatNumber(width)} ${formatNumber(height)}`;
   // The inner element clips a half surface when CSS gives the outer one another aspect ratio.
   return (
     `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${viewBox}" ${INHERITED_ATTRIBUTES}>` +
-    `<svg ${serializeAttributes({ width, height })}>${content}</svg></svg>`
+    `<svg ${serializeAttributes({ width, height })} viewBox="${formatViewBox(bounds)}">${content}</svg></svg>`
   );
 }
 

@@ -34,15 +34,16 @@ export function layOutThumbnail(
   const content = points.length > 0 ? getBounds(points, CONTENT_PADDING) : { x: 0, y: 0, ...size };
   const width = Math.max(fitSize(picture, size).width, content.width, content.height * aspectRatio);
   const height = width / aspectRatio;
+  const canvas = createSurfaceCanvas(spec, {
+    orientation,
+    scheme,
+    symbolScale: Math.max(1, width / REFERENCE_WIDTH),
+  });
   return {
-    canvas: createSurfaceCanvas(spec, {
-      orientation,
-      scheme,
-      symbolScale: Math.max(1, width / REFERENCE_WIDTH),
-    }),
+    canvas,
     viewBox: {
-      x: alignWindow(content.x + content.width / 2, width, size.width),
-      y: alignWindow(content.y + content.height / 2, height, size.height),
+      x: alignWindow(content.x + content.width / 2, width, size.width, canvas.padding),
+      y: alignWindow(content.y + content.height / 2, height, size.height, canvas.padding),
       width,
       height,
     },

@@ -11,24 +11,41 @@ export interface Viewport {
 
 export const FITTED_VIEWPORT: Viewport = { zoom: 1 };
 
-/** Start of a window of `windowLength` around `center`: inside the canvas, or centred on it when larger. */
-export function alignWindow(center: number, windowLength: number, canvasLength: number): number {
+export interface PaddedSize extends Size {
+  /** Shown around the canvas, in canvas units. Coordinates do not reach into it. */
+  padding?: number;
+}
+
+export function getPaddedBounds({ width, height, padding = 0 }: PaddedSize): Rectangle {
+  return { x: -padding, y: -padding, width: width + 2 * padding, height: height + 2 * padding };
+}
+
+/** Start of a window of `windowLength` around `center`: inside the padded canvas, or centred on it when larger. */
+export function alignWindow(
+  center: number,
+  windowLength: number,
+  canvasLength: number,
+  padding = 0,
+): number {
   const excessLength = canvasLength - windowLength;
-  return excessLength < 0 ? excessLength / 2 : clamp(center - windowLength / 2, 0, excessLength);
+  return excessLength + 2 * padding < 0
+    ? excessLength / 2
+    : clamp(center - windowLength / 2 + padding, 0, excessLength + 2 * padding) - padding;
 }
 
 /** The part of `canvas` that fills `container`, which is measured in points. */
 export function getViewBox(
-  canvas: Size,
+  canvas: PaddedSize,
   container: Size,
   { zoom, center }: Viewport = FITTED_VIEWPORT,
 ): Rectangle {
-  const unitsPerPoint = canvas.width / fitSize(canvas, container).width / zoom;
+  const bounds = getPaddedBounds(canvas);
+  const unitsPerPoint = bounds.width / fitSize(bounds, container).width / zoom;
   const width = container.width * unitsPerPoint;
   const height = container.height * unitsPerPoint;
   return {
-    x: alignWindow(center?.x ?? canvas.width / 2, width, canvas.width),
-    y: alignWindow(center?.y ?? canvas.height / 2, height, canvas.height),
+    x: alignWindow(center?.x ?? canvas.width / 2, width, canvas.width, canvas.padding),
+    y: alignWindow(center?.y ?? canvas.height / 2, height, canvas.height, canvas.padding),
     width,
     height,
   };
@@ -42,7 +59,7 @@ export function locateTouch(touch: Vector, viewBox: Rectangle, container: Size):
 
 /** The viewport at `zoom` that shows the canvas position `anchor` under `touch`. */
 function anchorViewport(
-  canvas: Size,
+  canvas: PaddedSize,
   container: Size,
   zoom: number,
   anchor: Vector,
@@ -61,7 +78,7 @@ function anchorViewport(
 
 /** Multiplies the zoom by `factor`. The canvas position under `focalPoint`, in points, stays there. */
 export function zoomViewport(
-  canvas: Size,
+  canvas: PaddedSize,
   container: Size,
   viewport: Viewport,
   factor: number,
@@ -74,7 +91,7 @@ export function zoomViewport(
 
 /** Moves the canvas by `offset`, in points. */
 export function panViewport(
-  canvas: Size,
+  canvas: PaddedSize,
   container: Size,
   viewport: Viewport,
   offset: Vector,

@@ -1,4 +1,7 @@
+import { createSurfaceCanvas, projectPoint } from '@/domain/drawing/canvas';
 import { getDistance } from '@/domain/drawing/geometry';
+import { getSurfaceExtent } from '@/domain/drawing/surface';
+import { PLAYER_RADIUS } from '@/domain/drawing/symbols/player';
 import {
   FITTED_VIEWPORT,
   getViewBox,
@@ -37,3 +40,15 @@ test('panning back from beyond the edge moves the canvas immediately', () => {
   const viewport = panViewport(CANVAS, CONTAINER, atEdge, { x: -10, y: 0 });
   expect(getViewBox(CANVAS, CONTAINER, viewport).x).toBe(10);
 });
+
+test.each(['hockey', 'soccer', 'basketball', 'lacrosse'] as const)(
+  'the view of a half %s surface contains a player on the centre line',
+  (sport) => {
+    const spec = { sport, surface: 'half' } as const;
+    const canvas = createSurfaceCanvas(spec, { orientation: 'sideways', scheme: 'light' });
+    const extent = getSurfaceExtent(spec);
+    const center = projectPoint({ x: -extent.x / extent.width, y: 0.5 }, canvas);
+
+    expect(getViewBox(canvas, canvas).x).toBeLessThan(center.x - PLAYER_RADIUS);
+  },
+);

@@ -6,6 +6,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { TEAM_ROLE_LABELS } from '@/constants/teams';
 import type { Accent } from '@/constants/theme';
 import type { Membership } from '@/contracts/api.gen';
+import { useIsNarrowForText } from '@/hooks/use-is-narrow-for-text';
 
 interface MemberRowProps {
   member: Membership;
@@ -25,17 +26,22 @@ export function MemberRow({
   const isPlayer = role === 'player';
   const roleLabel = TEAM_ROLE_LABELS[role];
   const numberLabel = jerseyNumber !== null && `#${jerseyNumber}`;
+  // With large text, the name takes the whole width, so that a long surname fits on a line.
+  const isTextOnly = useIsNarrowForText();
+  const picture =
+    isPlayer || jerseyNumber !== null ? (
+      <Jersey jerseyNumber={jerseyNumber} accent={accent} />
+    ) : (
+      <Avatar name={displayName} />
+    );
   return (
     <ListRow
-      leading={
-        isPlayer || jerseyNumber !== null ? (
-          <Jersey jerseyNumber={jerseyNumber} accent={accent} />
-        ) : (
-          <Avatar name={displayName} />
-        )
-      }
+      leading={!isTextOnly && picture}
+      trailing={isTextOnly ? null : undefined}
       title={displayName}
-      subtitle={[!isPlayer && roleLabel, isCurrentUser && 'You'].filter(Boolean).join(' · ')}
+      subtitle={[!isPlayer && roleLabel, isTextOnly && numberLabel, isCurrentUser && 'You']
+        .filter(Boolean)
+        .join(' · ')}
       accessibilityLabel={[displayName, roleLabel, numberLabel, isCurrentUser && 'You']
         .filter(Boolean)
         .join(', ')}

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
@@ -8,6 +8,8 @@ import { Touchable } from '@/components/ui/touchable';
 import { MIN_TOUCH_TARGET, SCREEN_GUTTER, SPACING } from '@/constants/theme';
 
 const MAX_TITLE_FONT_SCALE = 1.4;
+/** Multiplied by the font scale. In a narrower window, a short title is cut between the buttons. */
+const MIN_WINDOW_WIDTH = 280;
 
 export interface TopBarProps {
   title: string;
@@ -31,13 +33,15 @@ export function TopBar({
   titleAction,
   action,
 }: TopBarProps): ReactElement {
+  const { width } = useWindowDimensions();
+  const maxTitleScale = Math.max(1, Math.min(MAX_TITLE_FONT_SCALE, width / MIN_WINDOW_WIDTH));
   const titles = (
     <>
       <AppText
         role="heading"
         variant={titleVariant}
         numberOfLines={1}
-        maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+        maxFontSizeMultiplier={maxTitleScale}
       >
         {title}
       </AppText>

@@ -11,6 +11,7 @@ import { createThemedStyles } from '@/context/theme-context';
 import { formatDuration } from '@/domain/format-time';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import type { ClipEditor } from '@/hooks/video/use-clip-editor';
+import { useIsShortWindow } from '@/hooks/video/use-is-short-window';
 import type { RecordingPhase } from '@/hooks/video/use-voiceover-recording';
 
 /** Shows over the picture, where the coach is looking. */
@@ -32,19 +33,19 @@ export function RecordingOverlay({ phase }: { phase: RecordingPhase }): ReactNod
 }
 
 export function RecordingPanel({ editor }: { editor: ClipEditor }): ReactElement {
-  const styles = useStyles();
   const { phase, level, stopTake } = editor.voiceover;
   const { store } = editor.session.playback;
   const position = useStore(store, (state) => formatDuration(state.positionMs));
   const duration = useStore(store, (state) => formatDuration(state.timeline.durationMs));
   const isBuffering = useStore(store, (state) => state.isBuffering);
+  const isCompact = useIsShortWindow();
   const isRecording = phase.name === 'recording';
   const recordingHint = isBuffering
     ? 'Waiting for the video. Recording is paused.'
     : 'Recording stops at the end of the clip.';
 
   return (
-    <View style={styles.panel}>
+    <View style={{ gap: isCompact ? SPACING.sm : SPACING.xl }}>
       <View>
         <AppText variant="display" align="center" isTabular>
           {isRecording ? `${position} / ${duration}` : 'Get ready'}
@@ -69,7 +70,6 @@ export function RecordingPanel({ editor }: { editor: ClipEditor }): ReactElement
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  panel: { gap: SPACING.xl },
   badge: { position: 'absolute', top: SPACING.sm, right: SPACING.sm },
   countdown: {
     position: 'absolute',

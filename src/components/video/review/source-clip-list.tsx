@@ -14,6 +14,7 @@ import type { SourceClip } from '@/contracts/api.gen';
 import { QUICK_CLIP_MS } from '@/domain/video/clip-range';
 import { formatRange } from '@/domain/video/clip-time';
 import { useLocalState } from '@/hooks/library/use-local-states';
+import { useIsNarrowForText } from '@/hooks/use-is-narrow-for-text';
 import { useIsShortWindow } from '@/hooks/video/use-is-short-window';
 import { useThumbnailSource } from '@/hooks/video/use-thumbnail-source';
 import type { QueryState } from '@/types/query-state';
@@ -31,6 +32,7 @@ const SourceClipRow = memo(function SourceClipRow({
   onOpenMenu,
 }: RowCallbacks & { clip: SourceClip }): ReactElement {
   const source = useThumbnailSource(clip);
+  const hasThumbnail = !useIsNarrowForText();
   const localState = useLocalState(clip.id);
   const isDraft = localState !== undefined && localState.edit !== localState.write;
   const subtitle = [formatRange(clip), isDraft && 'Draft'].filter(Boolean).join(' · ');
@@ -41,7 +43,7 @@ const SourceClipRow = memo(function SourceClipRow({
         onPress={() => onEdit(clip)}
         style={styles.clip}
       >
-        <ClipThumbnail source={source} />
+        {hasThumbnail && <ClipThumbnail source={source} />}
         <View style={styles.texts}>
           <AppText variant="smallStrong" numberOfLines={2}>
             {clip.title}

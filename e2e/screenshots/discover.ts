@@ -125,6 +125,7 @@ test('publishing', async ({ openApp }) => {
   const clip = await createPlayableClip(author, 'Winning it back within five seconds');
   await page.goto(`/items/${clip.id}`);
   await openPublishForm(page);
+  await captureScreen(page, 'publish');
   await page.getByRole('button', { name: 'Publish', exact: true }).click();
   await captureScreen(page, 'consent');
   await page.getByRole('switch').click();

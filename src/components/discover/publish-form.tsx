@@ -83,7 +83,6 @@ export function PublishForm({
   }
   return (
     <>
-      <Notice icon="globe-outline" message={describePublishConsequences(sharing).join(' ')} />
       <ChipSelect
         label="Level"
         options={LEVEL_OPTIONS}
@@ -92,6 +91,7 @@ export function PublishForm({
         onChange={setLevel}
         error={isSubmitted && !level ? 'Choose the level that this suits' : undefined}
       />
+      <Notice icon="globe-outline" message={describePublishConsequences(sharing).join(' ')} />
       {needsVideoConsent && (
         <Field
           label="Video consent"

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useIsNarrowForText } from '@/hooks/use-is-narrow-for-text';
@@ -17,13 +17,17 @@ interface ClipSummaryProps {
   index: number;
 }
 
+/** Memoised, because removing or moving one clip renumbers the rows of others. */
+const SummaryThumbnail = memo(function SummaryThumbnail({ clip }: { clip: Clip }): ReactNode {
+  const source = useThumbnailSource(clip);
+  return !useIsNarrowForText() && <ClipThumbnail source={source} />;
+});
+
 /** A clip's picture, number, title and length, to be placed in a row. */
 export function ClipSummary({ clip, index }: ClipSummaryProps): ReactElement {
-  const source = useThumbnailSource(clip);
-  const hasThumbnail = !useIsNarrowForText();
   return (
     <>
-      {hasThumbnail && <ClipThumbnail source={source} />}
+      <SummaryThumbnail clip={clip} />
       <View style={summaryStyles.texts}>
         <AppText variant="smallStrong" numberOfLines={2}>
           {index + 1}. {clip.title}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { createContext, type ReactElement, use } from 'react';
 import { type AccessibilityActionEvent, AccessibilityInfo, StyleSheet, View } from 'react-native';
 import Sortable, { type SortableGridProps } from 'react-native-sortables';
 
@@ -10,18 +10,21 @@ const MOVE_ACTIONS = [
   { name: 'moveDown', label: 'Move down' },
 ];
 
+/** A context, so that a change of the count renders only the handles' icons and not their rows. */
+const RowCountContext = createContext(0);
+
 type MoveHandler = (fromIndex: number, toIndex: number) => void;
 
 interface ReorderHandleProps {
   /** What a row is, as in "Reorder block 2". */
   noun: string;
   index: number;
-  rowCount: number;
   onMove: MoveHandler;
 }
 
-/** Starts the drag of a ReorderList row. Screen readers move the row with its actions. */
-export function ReorderHandle({ noun, index, rowCount, onMove }: ReorderHandleProps): ReactElement {
+function HandleIcon({ noun, index, onMove }: ReorderHandleProps): ReactElement {
+  const rowCount = use(RowCountContext);
+
   function handleAction({ nativeEvent }: AccessibilityActionEvent): void {
     const toIndex = index + (nativeEvent.actionName === 'moveUp' ? -1 : 1);
     if (toIndex < 0 || toIndex >= rowCount) return;
@@ -30,17 +33,24 @@ export function ReorderHandle({ noun, index, rowCount, onMove }: ReorderHandlePr
   }
 
   return (
+    <View
+      accessible
+      role="img"
+      aria-label={`Reorder ${noun} ${index + 1}`}
+      accessibilityActions={MOVE_ACTIONS}
+      onAccessibilityAction={handleAction}
+      style={styles.handle}
+    >
+      <Icon name="reorder-three" size={26} color="textSecondary" />
+    </View>
+  );
+}
+
+/** Starts the drag of a ReorderList row. Screen readers move the row with its actions. */
+export function ReorderHandle(props: ReorderHandleProps): ReactElement {
+  return (
     <Sortable.Handle>
-      <View
-        accessible
-        role="img"
-        aria-label={`Reorder ${noun} ${index + 1}`}
-        accessibilityActions={MOVE_ACTIONS}
-        onAccessibilityAction={handleAction}
-        style={styles.handle}
-      >
-        <Icon name="reorder-three" size={26} color="textSecondary" />
-      </View>
+      <HandleIcon {...props} />
     </Sortable.Handle>
   );
 }
@@ -55,18 +65,20 @@ export interface ReorderListProps extends Pick<
 /** Rows by id. All of them stay mounted, because a drag can pass any. */
 export function ReorderList({ onMove, ...gridProps }: ReorderListProps): ReactElement {
   return (
-    <Sortable.Grid
-      {...gridProps}
-      columns={1}
-      customHandle
-      dragActivationDelay={0}
-      activeItemScale={1.02}
-      activeItemShadowOpacity={0}
-      enableActiveItemSnap={false}
-      overDrag="vertical"
-      hapticsEnabled
-      onDragEnd={({ fromIndex, toIndex }) => onMove(fromIndex, toIndex)}
-    />
+    <RowCountContext value={gridProps.data.length}>
+      <Sortable.Grid
+        {...gridProps}
+        columns={1}
+        customHandle
+        dragActivationDelay={0}
+        activeItemScale={1.02}
+        activeItemShadowOpacity={0}
+        enableActiveItemSnap={false}
+        overDrag="vertical"
+        hapticsEnabled
+        onDragEnd={({ fromIndex, toIndex }) => onMove(fromIndex, toIndex)}
+      />
+    </RowCountContext>
   );
 }
 

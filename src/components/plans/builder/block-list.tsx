@@ -27,15 +27,12 @@ function BlockRow({
   const { store, event } = cardProps;
   const block = useStore(store, ({ blocks }) => blocks.find(({ id }) => id === blockId));
   const startOffset = useStore(store, ({ blocks }) => getStartOffset(blocks, index));
-  const blockCount = useStore(store, ({ blocks }) => blocks.length);
   // The list unmounts a deleted block's row one render later.
   if (!block) return null;
   return (
     <TimelineRow
       time={formatStartTime(startOffset, event)}
-      handle={
-        <ReorderHandle noun="block" index={index} rowCount={blockCount} onMove={store.moveBlock} />
-      }
+      handle={<ReorderHandle noun="block" index={index} onMove={store.moveBlock} />}
     >
       <BlockCard
         {...cardProps}

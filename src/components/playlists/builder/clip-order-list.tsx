@@ -19,20 +19,18 @@ interface OrderRowProps extends RowCallbacks {
   clipId: string;
   clip: Clip | MissingReason;
   index: number;
-  rowCount: number;
 }
 
 const OrderRow = memo(function OrderRow({
   clipId,
   clip,
   index,
-  rowCount,
   onMove,
   onRemove,
 }: OrderRowProps): ReactElement {
   return (
     <Card isPadded={false} style={styles.row}>
-      <ReorderHandle noun="clip" index={index} rowCount={rowCount} onMove={onMove} />
+      <ReorderHandle noun="clip" index={index} onMove={onMove} />
       <View style={styles.summary}>
         {typeof clip === 'object' ? (
           <ClipSummary clip={clip} index={index} />
@@ -65,16 +63,15 @@ export function ClipOrderList({
   onMove,
   onRemove,
 }: ClipOrderListProps): ReactElement {
-  const rowCount = clipIds.length;
   const renderRow = useCallback(
     ({ item, index }: { item: string; index: number }) => (
       <OrderRow
         clipId={item}
         clip={findChild(item, clips, children) ?? 'not_loaded'}
-        {...{ index, rowCount, onMove, onRemove }}
+        {...{ index, onMove, onRemove }}
       />
     ),
-    [clips, children, rowCount, onMove, onRemove],
+    [clips, children, onMove, onRemove],
   );
   return (
     <ReorderList

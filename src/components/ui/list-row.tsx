@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/app-text';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Touchable } from '@/components/ui/touchable';
-import { SPACING } from '@/constants/theme';
+import { MIN_TOUCH_TARGET, SPACING } from '@/constants/theme';
 
 export interface ListRowProps {
   title: string;
@@ -22,6 +22,8 @@ export interface ListRowProps {
   trailing?: ReactNode;
   /** When defined, the row is a radio button that shows a check mark while true. */
   isSelected?: boolean;
+  /** False for a row among other content that already has a margin. */
+  isPadded?: boolean;
   isDestructive?: boolean;
   isDisabled?: boolean;
   onPress?: () => void;
@@ -32,6 +34,7 @@ export interface ListRowProps {
 export function ListRow(props: ListRowProps): ReactElement {
   const { title, subtitle, value, icon, isSelected, isDestructive, accessibilityLabel, onPress } =
     props;
+  const style = [styles.row, props.isPadded !== false && styles.padded];
   const content = (
     <>
       {icon && <IconTile icon={icon} tone={isDestructive ? 'error' : 'neutral'} />}
@@ -64,7 +67,7 @@ export function ListRow(props: ListRowProps): ReactElement {
       <View
         accessible={accessibilityLabel !== undefined}
         aria-label={accessibilityLabel}
-        style={styles.row}
+        style={style}
       >
         {content}
       </View>
@@ -77,7 +80,7 @@ export function ListRow(props: ListRowProps): ReactElement {
       label={accessibilityLabel ?? [title, subtitle, value].filter(Boolean).join(', ')}
       onPress={onPress}
       isDisabled={props.isDisabled}
-      style={styles.row}
+      style={style}
     >
       {content}
     </Touchable>
@@ -95,10 +98,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
-    minHeight: 56,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
+    minHeight: MIN_TOUCH_TARGET,
   },
+  padded: { minHeight: 56, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
   texts: { flex: 1 },
   details: { gap: SPACING.xs, marginTop: SPACING.xs },
   value: { maxWidth: '45%' },

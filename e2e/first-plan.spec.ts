@@ -28,7 +28,7 @@ test('a new coach shares a plan with a new drill, and a new player reads it from
   const { inviteCode } = await (await teamResponse).json();
   await page.getByText('Nothing shared yet').waitFor();
 
-  await tapButton(/^Drill, /);
+  await tapButton(/^Draw a drill, /);
   await tapDrawing(page, [0.4, 0.5]);
   await tapButton('Save');
   await expect(page.getByRole('textbox', { name: 'Title' })).toBeFocused();

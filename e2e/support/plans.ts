@@ -12,7 +12,7 @@ export function getBlockInput(
 }
 
 export async function openNewPlan(page: Page): Promise<void> {
-  await page.getByRole('button', { name: /^Practice plan/ }).click();
+  await page.getByRole('button', { name: /^Plan a practice/ }).click();
 }
 
 /** A practice that starts `startOffsetMinutes` from now. */

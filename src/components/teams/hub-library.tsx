@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { CreateActionList } from '@/components/library/create-action-list';
+import { type CreateAction, CreateActionList } from '@/components/library/create-action-list';
 import { ItemCard } from '@/components/library/item-card';
-import type { MenuAction } from '@/components/ui/action-menu';
+import { AppText } from '@/components/ui/app-text';
 import { ListRow } from '@/components/ui/list-row';
 import { RowGroup } from '@/components/ui/row-group';
 import { Section } from '@/components/ui/section';
@@ -17,7 +17,7 @@ const MAX_CARD_WIDTH_RATIO = 0.7;
 interface HubLibraryProps {
   items: readonly ItemSummary[];
   /** Offered while nothing is shared. Empty for a player. */
-  createActions: readonly MenuAction[];
+  createActions: readonly CreateAction[];
   onOpenItem: (item: ItemSummary) => void;
   onOpenLibrary: () => void;
 }
@@ -31,6 +31,16 @@ export function HubLibrary({
   const { width, fontScale } = useWindowDimensions();
   const cardWidth = width * Math.min(CARD_WIDTH_RATIO * fontScale, MAX_CARD_WIDTH_RATIO);
 
+  if (items.length === 0 && createActions.length > 0) {
+    return (
+      <Section title="Team library">
+        <AppText variant="small" color="textSecondary">
+          Nothing shared yet. Make something, then share it with the team.
+        </AppText>
+        <CreateActionList actions={createActions} />
+      </Section>
+    );
+  }
   if (items.length === 0) {
     return (
       <Section title="Team library">
@@ -42,7 +52,6 @@ export function HubLibrary({
             onPress={onOpenLibrary}
           />
         </RowGroup>
-        {createActions.length > 0 && <CreateActionList actions={createActions} />}
       </Section>
     );
   }

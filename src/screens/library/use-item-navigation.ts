@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 
-import type { MenuAction } from '@/components/ui/action-menu';
+import type { CreateAction } from '@/components/library/create-action-list';
 import type { Item } from '@/contracts/api.gen';
 import { useCurrentTeam } from '@/hooks/teams/use-current-team';
 
@@ -9,7 +9,7 @@ interface ItemNavigation {
   /** Stable, so that cards can be memoised. */
   openItem: (item: Pick<Item, 'id'>) => void;
   editItem: (item: Item) => void;
-  createActions: MenuAction[];
+  createActions: CreateAction[];
 }
 
 /** The screens that show, edit and create each type of item. */
@@ -33,30 +33,35 @@ export function useItemNavigation(): ItemNavigation {
     createActions: [
       {
         label: 'Drill',
-        subtitle: 'Draw an exercise',
+        verbLabel: 'Draw a drill',
+        subtitle: 'An exercise, step by step',
         icon: 'brush-outline',
         onPress: () => navigation.navigate('DrawingEditor', { kind: 'drill', sport }),
       },
       {
         label: 'System',
-        subtitle: 'Draw how the team plays',
+        verbLabel: 'Map out a system',
+        subtitle: 'How the team plays',
         icon: 'git-network-outline',
         onPress: () => navigation.navigate('DrawingEditor', { kind: 'system', sport }),
       },
       {
         label: 'Practice plan',
+        verbLabel: 'Plan a practice',
         subtitle: 'Timed blocks with drills',
         icon: 'clipboard-outline',
         onPress: () => navigation.navigate('PlanBuilder', { sport }),
       },
       {
         label: 'Video clip',
-        subtitle: 'Cut from a game or practice',
+        verbLabel: 'Cut a video clip',
+        subtitle: 'From a game or practice',
         icon: 'film-outline',
         onPress: () => navigation.navigate('Videos'),
       },
       {
         label: 'Playlist',
+        verbLabel: 'Build a playlist',
         subtitle: 'Clips for players to watch',
         icon: 'play-circle-outline',
         onPress: () => navigation.navigate('PlaylistBuilder', { sport }),

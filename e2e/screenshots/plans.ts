@@ -82,6 +82,8 @@ test('a new plan', async ({ openApp }) => {
   await getBlockInput(page, 1, 'minutes').fill('0');
   await pressButton(page, 'Save');
   await captureScreen(page, 'builder-invalid');
+  await pressButton(page, 'Use an outline');
+  await captureScreen(page, 'builder-outline');
   await pressButton(page, 'Add date');
   await captureScreen(page, 'builder-details');
 });

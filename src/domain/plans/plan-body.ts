@@ -13,9 +13,33 @@ export function createBlock(id: string): PlanBlock {
   return { id, name: '', minutes: DEFAULT_BLOCK_MINUTES, notes: '' };
 }
 
-function isBlankBlock(block: PlanBlock): boolean {
+export function isBlankBlock(block: PlanBlock): boolean {
   const { name, notes, drawingId, clipId, leaderName, playerCount } = block;
   return ![name, notes, drawingId, clipId, leaderName, playerCount].some(Boolean);
+}
+
+/** `endRatio` is the part of the practice that has passed when the block ends. */
+const OUTLINE = [
+  { name: 'Warm-up', endRatio: 2 / 12 },
+  { name: 'Skills', endRatio: 5 / 12 },
+  { name: 'Team play', endRatio: 8 / 12 },
+  { name: 'Scrimmage', endRatio: 11 / 12 },
+  { name: 'Cool-down', endRatio: 1 },
+];
+
+/** The blocks of a typical practice of `targetMinutes`. A short one omits those with no time left. */
+export function createOutline(targetMinutes: number, createId: () => string): PlanBlock[] {
+  const stepCount = Math.floor(targetMinutes / MINUTE_STEP);
+  const getEndMinute = (endRatio = 0): number =>
+    endRatio === 1 ? targetMinutes : Math.round(stepCount * endRatio) * MINUTE_STEP;
+  return OUTLINE.map(({ name, endRatio }, index) => ({
+    ...createBlock(createId()),
+    name,
+    minutes: Math.min(
+      getEndMinute(endRatio) - getEndMinute(OUTLINE[index - 1]?.endRatio),
+      LIMITS.blockMaxMinutes,
+    ),
+  })).filter(({ minutes }) => minutes > 0);
 }
 
 export type DrillReference = Pick<Drawing, 'id' | 'title'>;

@@ -153,3 +153,19 @@ test('a plan started from the last one is a new plan, linked to the event', asyn
   await waitFor(() => expect(event.planTitle).toBe('Practice'));
   expect(event.planId).not.toBe(source.id);
 });
+
+test('the outline replaces the blank block of a new plan', async () => {
+  await renderBuilder({ sport: 'soccer' });
+
+  await pressButton('Use an outline');
+
+  expect(await screen.findByLabelText('Block 1 name')).toHaveDisplayValue('Warm-up');
+});
+
+test('the outline is not offered once a block has content', async () => {
+  await renderBuilder({ sport: 'soccer' });
+
+  fireEvent.changeText(screen.getByLabelText('Block 1 name'), 'Rondo');
+
+  expect(screen.queryByText('Use an outline')).toBeNull();
+});

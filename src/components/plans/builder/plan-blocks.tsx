@@ -7,6 +7,7 @@ import { AddBlockRow } from '@/components/plans/builder/add-block-row';
 import type { BlockSheet } from '@/components/plans/builder/block-card';
 import { BlockList } from '@/components/plans/builder/block-list';
 import { BlockSheets } from '@/components/plans/builder/block-sheets';
+import { OutlineOffer } from '@/components/plans/builder/outline-offer';
 import { getBlockChildIds } from '@/domain/library/item-body';
 import { useItemChildren } from '@/hooks/library/use-item-children';
 
@@ -34,10 +35,13 @@ export function PlanBlocks({
   const planChildren = useItemChildren(planId, childIds);
 
   return (
-    <View>
-      <BlockList {...{ store, planChildren, event, scrollableRef }} onOpenSheet={setSheet} />
-      <AddBlockRow store={store} event={event} teamId={teamId} />
-      <BlockSheets {...{ store, planChildren, teamId, sheet }} onChangeSheet={setSheet} />
-    </View>
+    <>
+      <View>
+        <BlockList {...{ store, planChildren, event, scrollableRef }} onOpenSheet={setSheet} />
+        <AddBlockRow store={store} event={event} teamId={teamId} />
+        <BlockSheets {...{ store, planChildren, teamId, sheet }} onChangeSheet={setSheet} />
+      </View>
+      <OutlineOffer store={store} />
+    </>
   );
 }

@@ -9,10 +9,9 @@ import { Notice } from '@/components/ui/notice';
 import { RowGroup } from '@/components/ui/row-group';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { LEVEL_OPTIONS } from '@/constants/teams';
-import { useShowToast } from '@/context/toast-context';
 import type { Item, Level, PublicSharing } from '@/contracts/api.gen';
 import { describePublishConsequences } from '@/domain/library/share-consequences';
-import { type ShareChange, useChangeShare } from '@/hooks/library/use-item-sharing';
+import { useChangeShare } from '@/hooks/library/use-item-sharing';
 import { getCodeMessage } from '@/services/api/error-messages';
 
 interface PublishFormProps {
@@ -30,23 +29,13 @@ export function PublishForm({
   onDone,
 }: PublishFormProps): ReactElement {
   const { share, refusal, needsVideoConsent } = sharing;
-  const showToast = useShowToast();
-  const changeShare = useChangeShare();
+  const { changeShare, submitChange } = useChangeShare(onDone);
   const [level, setLevel] = useState(share?.level ?? defaultLevel);
   const [hasVideoConsent, setHasVideoConsent] = useState(false);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const isConsentMissing = needsVideoConsent && !hasVideoConsent;
   const hasChanges = !share || level !== share.level || needsVideoConsent;
   const isUnpublishing = changeShare.isPending && 'removeShareId' in changeShare.variables;
-
-  function submitChange(change: ShareChange, successMessage: string): void {
-    changeShare.mutate(change, {
-      onSuccess() {
-        showToast(successMessage);
-        onDone();
-      },
-    });
-  }
 
   function publishItem(): void {
     setIsSubmitted(true);

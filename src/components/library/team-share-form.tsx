@@ -6,14 +6,13 @@ import { ErrorNotice } from '@/components/ui/error-notice';
 import { Notice } from '@/components/ui/notice';
 import { SheetFooter } from '@/components/ui/sheet-footer';
 import { SPACING } from '@/constants/theme';
-import { useShowToast } from '@/context/toast-context';
 import type { Item, TeamSharing } from '@/contracts/api.gen';
 import {
   describeShareConsequences,
   getTeamAudience,
   type TeamAudience,
 } from '@/domain/library/share-consequences';
-import { type ShareChange, useChangeShare } from '@/hooks/library/use-item-sharing';
+import { useChangeShare } from '@/hooks/library/use-item-sharing';
 
 const SHARE_LABELS = { staff: 'Share with staff', team: 'Share with the whole team' };
 
@@ -26,7 +25,7 @@ interface TeamShareFormProps {
   onDone: () => void;
 }
 
-/** Says what `audience` changes for `team`, and applies it. */
+/** Displays what `audience` changes for `team`, and applies it. */
 export function TeamShareForm({
   item,
   team,
@@ -35,18 +34,8 @@ export function TeamShareForm({
   onDone,
 }: TeamShareFormProps): ReactElement {
   const { teamId, teamName, share } = team;
-  const showToast = useShowToast();
-  const changeShare = useChangeShare();
+  const { changeShare, submitChange } = useChangeShare(onDone);
   const currentAudience = getTeamAudience(team);
-
-  function submitChange(change: ShareChange, successMessage: string): void {
-    changeShare.mutate(change, {
-      onSuccess() {
-        showToast(successMessage);
-        onDone();
-      },
-    });
-  }
 
   function renderButtons(): ReactElement {
     if (audience === 'none') {

@@ -6,6 +6,7 @@ import {
 } from '@tanstack/react-query';
 
 import { useServices } from '@/context/services-context';
+import { useShowToast } from '@/context/toast-context';
 import type { ItemSharing, ShareBodyInput } from '@/contracts/api.gen';
 import { unwrap } from '@/services/api/unwrap';
 import { invalidateItems } from '@/services/library/item-cache';
@@ -25,12 +26,19 @@ export function useItemSharing(itemId: string, isEnabled = true): UseQueryResult
   });
 }
 
-export type ShareChange = { save: ShareBodyInput } | { removeShareId: string };
+type ShareChange = { save: ShareBodyInput } | { removeShareId: string };
 
-export function useChangeShare(): UseMutationResult<void, Error, ShareChange> {
+interface ShareChanger {
+  changeShare: UseMutationResult<void, Error, ShareChange>;
+  /** On success, shows `successMessage` in a toast and calls `onDone`. */
+  submitChange: (change: ShareChange, successMessage: string) => void;
+}
+
+export function useChangeShare(onDone: () => void): ShareChanger {
   const { api, queryClient } = useServices();
-  return useMutation({
-    async mutationFn(change) {
+  const showToast = useShowToast();
+  const changeShare = useMutation({
+    async mutationFn(change: ShareChange) {
       if ('save' in change) await unwrap(api.POST('/shares', { body: change.save }));
       else
         await unwrap(
@@ -39,4 +47,15 @@ export function useChangeShare(): UseMutationResult<void, Error, ShareChange> {
     },
     onSuccess: () => invalidateItems(queryClient),
   });
+
+  function submitChange(change: ShareChange, successMessage: string): void {
+    changeShare.mutate(change, {
+      onSuccess() {
+        showToast(successMessage);
+        onDone();
+      },
+    });
+  }
+
+  return { changeShare, submitChange };
 }

@@ -53,7 +53,9 @@ test('from a game to a narrated clip', async ({ openApp }) => {
   }
   await expect(page.getByText('Draft')).toHaveCount(0);
   await captureBothOrientations(page, 'game');
-  await getButton(page, /^Options for Clip 3/).click();
+  await getButton(page, /^Options for At /)
+    .first()
+    .click();
   await captureScreen(page, 'game-clip-menu');
   await getButton(page, 'Close').click();
 

@@ -1,15 +1,10 @@
 import { LIMITS } from '@/contracts/limits.gen';
+import { formatDuration } from '@/domain/format-time';
 
-const NUMBERED_TITLE_PATTERN = /^Clip (\d+) · /;
-
-/** As in "Clip 3 · Lakeview away", numbered after the video's other clips. */
-export function createClipTitle(videoTitle: string, otherTitles: readonly string[]): string {
-  const usedNumbers = otherTitles.map((title) =>
-    Number(NUMBERED_TITLE_PATTERN.exec(title)?.[1] ?? 0),
-  );
-  const clipNumber = Math.max(otherTitles.length, ...usedNumbers) + 1;
+/** As in "At 12:40 · Lakeview away". A sequence number would conflict with a playlist's own. */
+export function createClipTitle(videoTitle: string, startMs: number): string {
   // The limit must not split a character that takes two code units.
-  return `Clip ${clipNumber} · ${videoTitle}`
+  return `At ${formatDuration(startMs)} · ${videoTitle}`
     .slice(0, LIMITS.titleMaxLength)
     .replace(/[\ud800-\udbff]$/, '');
 }

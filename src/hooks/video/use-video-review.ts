@@ -48,10 +48,9 @@ export function useVideoReview(
       EDGES.every((edge) => Math.abs(clip[edge] - range[edge]) < DUPLICATE_TOLERANCE_MS),
     );
     if (isDuplicate) return showToast('You already clipped that.', { tone: 'info' });
-    const otherTitles = clips.map(({ title }) => title);
     const body = {
       ...createClipBody(video.id, sport, range),
-      title: createClipTitle(getVideoTitle(video), otherTitles),
+      title: createClipTitle(getVideoTitle(video), range.startMs),
     };
     const edit = { id: createUuid(), body, baseUpdatedAt: null };
     // The draft shows the clip at once, and keeps it if the app closes while its cover is made.

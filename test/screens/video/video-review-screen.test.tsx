@@ -30,14 +30,14 @@ async function renderGame() {
   await waitFor(() => expect(screen.getByRole('button', { name: 'Clip that' })).toBeEnabled());
 }
 
-test('numbers the clips that it makes of the last 10 seconds', async () => {
+test('titles a clip of the last 10 seconds with its start time', async () => {
   await renderGame();
   await pressButton('Clip that');
   await pressButton('Forward 10 seconds');
   await pressButton('Clip that');
 
   expect(
-    await screen.findByRole('button', { name: /^Clip 2 · Final, 1:00–1:10/ }),
+    await screen.findByRole('button', { name: /^At 1:00 · Final, 1:00–1:10/ }),
   ).toBeOnTheScreen();
 });
 
@@ -52,7 +52,7 @@ test('makes one clip from a double tap', async () => {
 test('clips a moment again after its clip is deleted', async () => {
   await renderGame();
   await pressButton('Clip that');
-  await pressButton('Options for Clip 1 · Final');
+  await pressButton(/^Options for At /);
   await pressButton('Delete');
   await pressButton('Delete clip');
   await screen.findByText('No clips yet');

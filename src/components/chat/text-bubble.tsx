@@ -1,7 +1,8 @@
 import { openURL } from 'expo-linking';
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { LinkedText } from '@/components/chat/linked-text';
 import { AppText } from '@/components/ui/app-text';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Touchable } from '@/components/ui/touchable';
@@ -32,11 +33,12 @@ export function TextBubble({ row, onPress }: TextBubbleProps): ReactElement {
   const isFilled = isOwn && body !== '';
   const metaColor = isFilled ? 'onPrimary' : 'textSecondary';
   const label = `${isOwn ? 'You' : row.authorName}: ${summarizeMessage(row)}, ${time}`;
-  const parts = splitLinks(body);
+  const links = splitLinks(body).filter(({ isLink }) => isLink);
   // A screen reader treats the bubble as one element, so it cannot reach the links inside.
-  const linkActions = [
-    ...new Set(parts.filter(({ isLink }) => isLink).map(({ text }) => text)),
-  ].map((url) => ({ name: url, label: `Open ${url}` }));
+  const linkActions = [...new Set(links.map(({ text }) => text))].map((url) => ({
+    name: url,
+    label: `Open ${url}`,
+  }));
 
   return (
     <Touchable
@@ -50,17 +52,9 @@ export function TextBubble({ row, onPress }: TextBubbleProps): ReactElement {
       style={[styles.content, body !== '' && [styles.bubble, isOwn ? styles.own : styles.other]]}
     >
       {body !== '' && (
-        <AppText color={isOwn ? 'onPrimary' : 'text'} style={styles.body}>
-          {parts.map(({ text, isLink }, index) =>
-            isLink ? (
-              <Text key={index} role="link" style={styles.link} onPress={() => void openURL(text)}>
-                {text}
-              </Text>
-            ) : (
-              text
-            ),
-          )}
-        </AppText>
+        <LinkedText color={isOwn ? 'onPrimary' : 'text'} style={styles.body}>
+          {body}
+        </LinkedText>
       )}
       <View style={[styles.meta, isFilled && styles.filledMeta]}>
         <AppText variant="caption" color={metaColor} isTabular>
@@ -91,7 +85,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderWidth: StyleSheet.hairlineWidth,
   },
   body: { flexShrink: 1, maxWidth: '100%' },
-  link: { textDecorationLine: 'underline' },
   meta: { flexDirection: 'row', alignItems: 'center', gap: 2, marginLeft: 'auto' },
   filledMeta: { opacity: 0.72 },
 }));

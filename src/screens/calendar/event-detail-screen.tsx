@@ -7,7 +7,7 @@ import { EventFacts } from '@/components/calendar/event-facts';
 import { EventHero } from '@/components/calendar/event-hero';
 import { EventPlanSection } from '@/components/calendar/event-plan-section';
 import { ActionMenu } from '@/components/ui/action-menu';
-import { AppText } from '@/components/ui/app-text';
+import { LinkedText } from '@/components/chat/linked-text';
 import { Card } from '@/components/ui/card';
 import { Notice } from '@/components/ui/notice';
 import { QueryView } from '@/components/ui/query-view';
@@ -61,7 +61,7 @@ export function EventDetailScreen({
         {event.notes ? (
           <Section title="Notes">
             <Card>
-              <AppText selectable>{event.notes}</AppText>
+              <LinkedText selectable>{event.notes}</LinkedText>
             </Card>
           </Section>
         ) : null}

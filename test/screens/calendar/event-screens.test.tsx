@@ -34,6 +34,11 @@ async function openForm(option: 'Edit event' | 'Duplicate event', fields?: Parti
 }
 
 describe('the event detail', () => {
+  test('renders a web address in the notes as a link', async () => {
+    await openEvent('player', { notes: 'Parking: https://example.com/map.' });
+    expect(screen.getByRole('link', { name: 'https://example.com/map' })).toBeOnTheScreen();
+  });
+
   test('shows a refused answer and keeps the stored one', async () => {
     const { api } = await openEvent('player', { rsvpStatus: 'yes' });
     api.overrideRoute('PUT /events/{id}/rsvp', () =>

@@ -10,6 +10,7 @@ import { Icon, type IconName } from '@/components/ui/icon';
 import type { Tone } from '@/components/ui/tone';
 import { RADIUS, SPACING, TYPOGRAPHY } from '@/constants/theme';
 import type { ItemSummary } from '@/contracts/api.gen';
+import { formatShortDay } from '@/domain/calendar/format-day';
 import { describeItem } from '@/domain/library/item-labels';
 import type { SyncStatus } from '@/domain/library/local-edit';
 import { useLocalState } from '@/hooks/library/use-local-states';
@@ -32,6 +33,12 @@ const SYNC_BADGES: Record<SyncStatus, CardBadge> = {
   refused: { label: 'Not saved', icon: 'alert-circle', tone: 'error' },
 };
 
+/** Plans made from a weekly practice share a title, so only the date distinguishes them. */
+function getDateBadge(item: ItemSummary): CardBadge | undefined {
+  if (item.itemType !== 'plan' || !item.date) return undefined;
+  return { label: formatShortDay(item.date), icon: 'calendar-outline', tone: 'overlay' };
+}
+
 const TITLE_LINE_COUNT = 2;
 const TITLE_LINE_HEIGHT = 20;
 
@@ -40,7 +47,7 @@ interface ItemCardProps<Summary> {
   onPress: (item: Summary) => void;
   /** One more line under the description, such as the author. */
   footnote?: string;
-  /** Shown on the picture, instead of the sync status. */
+  /** Shown on the picture, instead of the sync status or a plan's date. */
   badge?: CardBadge;
   isSelected?: boolean;
   /** Reserves both title lines: FlashList's grid overlaps rows of uneven cards. */
@@ -57,7 +64,7 @@ function PictureCard<Summary extends ItemSummary>({
 }: ItemCardProps<Summary>): ReactElement {
   const { colors } = useTheme();
   const status = useLocalState(item.id)?.status;
-  const badge = badgeOverride ?? (status && SYNC_BADGES[status]);
+  const badge = badgeOverride ?? (status ? SYNC_BADGES[status] : getDateBadge(item));
   const description = describeItem(item);
   const captions = footnote ? [description, footnote] : [description];
   const textHeight =

@@ -33,7 +33,7 @@ async function renderLibrary() {
     user,
     buildDrawingBody({ title: 'Pressão alta', tags: ['defence'] }),
   );
-  storeItem(api.state, user, buildPlanBody({ title: 'Tuesday' }));
+  storeItem(api.state, user, buildPlanBody({ title: 'Tuesday', date: '2027-03-02' }));
   const app = await renderScreen(
     <NavigationContainer>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
@@ -52,6 +52,12 @@ async function renderLibrary() {
   };
   return { ...app, drill, edit };
 }
+
+test("a plan's card shows its date", async () => {
+  await renderLibrary();
+
+  expect(screen.getByText('Tue 2 Mar')).toBeOnTheScreen();
+});
 
 test('a type chip narrows the list', async () => {
   await renderLibrary();

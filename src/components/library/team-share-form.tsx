@@ -74,11 +74,12 @@ export function TeamShareForm({
       );
     }
     const save = { itemType: item.itemType, itemId: item.id, teamId, audience };
+    const recipients = audience === 'staff' ? `${teamName} coaches` : teamName;
     return (
       <Button
         label={SHARE_LABELS[audience]}
         isBusy={changeShare.isPending}
-        onPress={() => submitChange({ save }, `Shared with ${teamName}`)}
+        onPress={() => submitChange({ save }, `Shared with ${recipients}`)}
       />
     );
   }

@@ -41,6 +41,9 @@ export function describeShareConsequences(team: TeamSharing, audience: TeamAudie
   const hiddenChildren = filterChildren('needs_own_share', 'not_publishable');
   const hiddenSentence =
     hiddenChildren.length > 0 && `Not included: ${listTitles(hiddenChildren)}.`;
+  const authorSentence =
+    filterChildren('needs_own_share').length > 0 &&
+    'Each coach has to share their own drills and clips.';
   const teamParents = parents.filter((parent) => parent.audience === 'team');
 
   const sentences = {
@@ -48,11 +51,13 @@ export function describeShareConsequences(team: TeamSharing, audience: TeamAudie
       `Everyone on ${teamName} can see this${describeIncludedChildren(filterChildren('visible'))}. Only coaches can edit.`,
       coachesOnly.length > 0 && `Still for coaches only: ${listTitles(coachesOnly)}.`,
       hiddenSentence,
+      authorSentence,
     ],
     staff: [
       `The coaches of ${teamName} can see and edit this${describeIncludedChildren(filterChildren('visible', 'coaches_only'))}. Players can’t see it.`,
       teamParents.length > 0 && `It is also hidden from players in ${listTitles(teamParents)}.`,
       hiddenSentence,
+      authorSentence,
     ],
     none: [
       `${teamName} will no longer have this in its library.`,

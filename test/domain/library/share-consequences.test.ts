@@ -20,7 +20,8 @@ const parents = [{ title: 'Tuesday', audience: 'team' }];
 test('a team share names what players see and what stays hidden', () => {
   expect(describeShare('team', { children })).toBe(
     'Everyone on U14 Red can see this, with its 1 drill and 1 clip. Only coaches can edit. ' +
-      'Still for coaches only: “Set piece”. Not included: a private item.',
+      'Still for coaches only: “Set piece”. Not included: a private item. ' +
+      'Each coach has to share their own drills and clips.',
   );
 });
 

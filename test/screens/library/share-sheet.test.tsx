@@ -36,7 +36,7 @@ test('shares with the selected team', async () => {
   await pressButton('U12 Blue, not shared', 'radio');
   await pressButton('Share with staff');
 
-  await screen.findByText('Shared with U12 Blue');
+  await screen.findByText('Shared with U12 Blue coaches');
   expect(api.state.shares.at(-1)).toMatchObject({ teamId: otherTeam.id, audience: 'staff' });
 });
 

@@ -33,9 +33,10 @@ describe.each(DIAGRAMS)('$title', (diagram) => {
   const canvas = createSurfaceCanvas(diagram, { orientation: 'upright', scheme: 'light' });
   // The appended frame has the positions at the end of the last frame's arrows.
   const { frames } = compileDiagram({ ...diagram, frames: [...diagram.frames, []] });
+  const motions = frames.map(({ shapes }) => createFrameMotion(shapes, canvas));
 
   function samplePath(frameIndex: number, { id }: Shape) {
-    const { duration, locators } = createFrameMotion(frames[frameIndex].shapes, canvas);
+    const { duration, locators } = motions[frameIndex];
     return Array.from({ length: SAMPLE_COUNT + 1 }, (_, index) =>
       locators.get(id)!((duration * index) / SAMPLE_COUNT),
     );
@@ -66,8 +67,11 @@ describe.each(DIAGRAMS)('$title', (diagram) => {
       const midpoint = samplePolyline(curve, curve.length / 2);
       return !frames[frameIndex].shapes
         .filter(({ type }) => type === (isBallArrow(arrow) ? 'ball' : 'player'))
-        .flatMap((marker) => samplePath(frameIndex, marker))
-        .some((position) => getDistance(position, midpoint) < PLAYER_RADIUS / 2);
+        .some((marker) =>
+          samplePath(frameIndex, marker).some(
+            (position) => getDistance(position, midpoint) < PLAYER_RADIUS / 2,
+          ),
+        );
     });
     expect(unusedArrows).toEqual([]);
   });

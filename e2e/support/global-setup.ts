@@ -1,8 +1,8 @@
 import { once } from 'node:events';
 import { rm } from 'node:fs/promises';
-import { createServer } from 'node:http';
+import { createServer, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { tmpdir } from 'node:os';
+import { availableParallelism, tmpdir } from 'node:os';
 import path from 'node:path';
 
 import sirv from 'sirv';
@@ -32,20 +32,29 @@ async function createRunDatabase(): Promise<URL> {
   return databaseUrl;
 }
 
-async function serveWebExport(): Promise<string> {
+/** Starts the export in a child process. Await the returned function for the exported directory. */
+function startWebExport(): () => Promise<string> {
   const outputDirectory = path.join(ROOT_DIRECTORY, 'dev/dist-web', String(process.pid));
   cleanups.push(() => rm(outputDirectory, { recursive: true, force: true }));
+  // Metro's default is one worker on a two-core machine.
+  const options = ['--no-minify', '--max-workers', String(availableParallelism())];
   const exporter = spawnExpo(
-    ['export', '--platform', 'web', '--no-minify', '--output-dir', outputDirectory, './dev'],
+    ['export', '--platform', 'web', ...options, '--output-dir', outputDirectory, './dev'],
     ['ignore', 'ignore', 'inherit'],
     { EXPO_OFFLINE: '1' },
   );
-  await waitForSuccess(exporter, 'The web export');
+  cleanups.push(() => stopProcess(exporter));
+  return async () => {
+    await waitForSuccess(exporter, 'The web export');
+    return outputDirectory;
+  };
+}
 
-  const server = createServer(sirv(outputDirectory, { single: true, etag: true }));
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-  cleanups.push(() => once(server.close(), 'close'));
-  return `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
+async function startAppServer(): Promise<{ appServer: Server; appUrl: string }> {
+  const appServer = createServer();
+  await once(appServer.listen(0, '127.0.0.1'), 'listening');
+  cleanups.push(() => once(appServer.close(), 'close'));
+  return { appServer, appUrl: `http://127.0.0.1:${(appServer.address() as AddressInfo).port}` };
 }
 
 async function startApiServer(databaseUrl: URL, appUrl: string): Promise<string> {
@@ -75,9 +84,11 @@ export default async function setUpRun(): Promise<Cleanup> {
   }
   try {
     const databaseUrl = await createRunDatabase();
-    const appUrl = await serveWebExport();
+    const waitForWebExport = startWebExport();
+    const { appServer, appUrl } = await startAppServer();
     setAddresses(appUrl, await startApiServer(databaseUrl, appUrl));
     await loadDemoDataOnce(databaseUrl, getApiBaseUrl());
+    appServer.on('request', sirv(await waitForWebExport(), { single: true, etag: true }));
     return runCleanups;
   } catch (error) {
     await runCleanups();

@@ -72,3 +72,12 @@ test('the PDF is shared under the title of its plan', async () => {
     }),
   );
 });
+
+test('the PDF is printed from the blocks of its plan', async () => {
+  const { adapters } = await openPlan();
+  await pressButton('Print or share as PDF');
+
+  await waitFor(() =>
+    expect(adapters.printToFile).toHaveBeenCalledWith(expect.stringContaining('Rondos')),
+  );
+});

@@ -30,7 +30,7 @@ export async function revokeSockets(executor: Executor, filter: SocketFilter): P
 }
 
 /**
- * Makes the team's open apps refetch its settings, roster and calendar, on commit.
+ * Makes the team's open apps refetch its settings, roster, calendar and library, on commit.
  * With `userId`, signals only that member's apps.
  */
 export async function publishTeamChange(

@@ -5,6 +5,7 @@ import type { UserRow } from '../../db/schema/accounts.js';
 import { items, type ItemRow } from '../../db/schema/items.js';
 import { shares, type ShareRow } from '../../db/schema/shares.js';
 import { ApiError, createValidationError } from '../../lib/api-error.js';
+import { publishTeamChange } from '../chat/signals.js';
 import { lockItem, requireItemAccess } from '../items/guards.js';
 import { enqueuePush } from '../notifications/push-job.js';
 import { lockTeam, requireTeamCoach } from '../teams/guards.js';
@@ -25,6 +26,7 @@ async function shareWithTeam(
   if (hasNewReaders) {
     await enqueuePush(transaction, { subject: 'item', teamId, actorId: userId, itemId: item.id });
   }
+  await publishTeamChange(transaction, teamId);
 
   if (item.ownerId === userId) {
     const rows = await transaction
@@ -88,4 +90,5 @@ export async function deleteShare(
     await requireTeamCoach(database, share.teamId, userId);
   }
   await database.delete(shares).where(eq(shares.id, shareId));
+  if (share.teamId !== null) await publishTeamChange(database, share.teamId);
 }

@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { addPlayer, createTeamWithMembers } from '../../../../test/builders.js';
 import { createEvent } from '../../../../test/calendar-builders.js';
 import { openChat } from '../../../../test/chat-socket.js';
+import { createDrawing, shareItem } from '../../../../test/item-builders.js';
 import { setUpTestServer } from '../../../../test/test-server.js';
 
 const server = setUpTestServer();
@@ -10,6 +11,7 @@ const server = setUpTestServer();
 test.each([
   ['a join', ({ team }) => addPlayer(server, team)],
   ['a new event', ({ team, owner }) => createEvent(owner, team)],
+  ['a new share', async ({ team, owner }) => shareItem(owner, await createDrawing(owner), team)],
   ['a new team name', ({ team, owner }) => owner.patch(`/teams/${team.id}`, { name: 'Wolves' })],
   [
     'a jersey number',
@@ -31,6 +33,20 @@ test.each([
   const earlierCount = chat.listFrames('team:changed').length;
 
   await applyChange(members);
+
+  const frames = await chat.waitForFrames('team:changed', earlierCount + 1);
+  expect(frames.at(-1)).toEqual({ type: 'team:changed' });
+});
+
+test('a removed share reaches an open socket as team:changed', async () => {
+  const { team, owner, player } = await createTeamWithMembers(server);
+  const share = await shareItem(owner, await createDrawing(owner), team);
+  const chat = await openChat(server, player, team);
+  // Lets the signal of the share above arrive first.
+  await chat.sendMessage('Hello');
+  const earlierCount = chat.listFrames('team:changed').length;
+
+  await owner.delete(`/shares/${share.id}`);
 
   const frames = await chat.waitForFrames('team:changed', earlierCount + 1);
   expect(frames.at(-1)).toEqual({ type: 'team:changed' });

@@ -155,6 +155,7 @@ test('trimming that is refused', async ({ openApp }) => {
   await getButton(page, 'Edit').click();
   await page.getByRole('radio', { name: 'Trim' }).click();
   await expect(getButton(page, 'Undo the trim')).toBeVisible();
+  await waitForFilmstrip(page);
   await captureScreen(page, 'trim-unsavable');
   await getButton(page, 'Undo the trim').click();
   await expect(page.getByText('The start and end are fixed')).toBeVisible();

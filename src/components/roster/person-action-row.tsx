@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { Avatar } from '@/components/ui/avatar';
 import { SPACING } from '@/constants/theme';
+import { useIsNarrowForText } from '@/hooks/use-is-narrow-for-text';
 
 /** Multiplied by the font scale. With less room than this, the buttons wrap under the name. */
 const MIN_PERSON_WIDTH = 150;
@@ -17,10 +18,11 @@ interface PersonActionRowProps {
 
 export function PersonActionRow({ name, subtitle, children }: PersonActionRowProps): ReactElement {
   const { fontScale } = useWindowDimensions();
+  const hasAvatar = !useIsNarrowForText();
   return (
     <View style={styles.row}>
       <View style={[styles.person, { flexBasis: MIN_PERSON_WIDTH * fontScale }]}>
-        <Avatar name={name} />
+        {hasAvatar && <Avatar name={name} />}
         <View style={styles.texts}>
           <AppText variant="bodyStrong">{name}</AppText>
           {subtitle ? (

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { AppText } from '@/components/ui/app-text';
+import { AppText, MAX_FONT_SCALE } from '@/components/ui/app-text';
 import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { LevelMeter } from '@/components/video/editor/level-meter';
@@ -13,6 +13,9 @@ import { useAnnouncement } from '@/hooks/use-announcement';
 import type { ClipEditor } from '@/hooks/video/use-clip-editor';
 import { useIsShortWindow } from '@/hooks/video/use-is-short-window';
 import type { RecordingPhase } from '@/hooks/video/use-voiceover-recording';
+
+/** Keeps the Stop button in view in a short window. */
+const MAX_COMPACT_HINT_FONT_SCALE = 1.3;
 
 /** Shows over the picture, where the coach is looking. */
 export function RecordingOverlay({ phase }: { phase: RecordingPhase }): ReactNode {
@@ -50,13 +53,24 @@ export function RecordingPanel({ editor }: { editor: ClipEditor }): ReactElement
         <AppText variant="display" align="center" isTabular>
           {isRecording ? `${position} / ${duration}` : 'Get ready'}
         </AppText>
-        <AppText variant="small" color="textSecondary" align="center">
+        <AppText
+          variant="small"
+          color="textSecondary"
+          align="center"
+          maxFontSizeMultiplier={isCompact ? MAX_COMPACT_HINT_FONT_SCALE : MAX_FONT_SCALE}
+        >
           {isRecording ? recordingHint : 'Start speaking when the clip starts.'}
         </AppText>
       </View>
       <LevelMeter level={level} />
       {isRecording ? (
-        <Button label="Stop recording" icon="stop" variant="destructive" onPress={stopTake} />
+        <Button
+          label={isCompact ? 'Stop' : 'Stop recording'}
+          accessibilityLabel="Stop recording"
+          icon="stop"
+          variant="destructive"
+          onPress={stopTake}
+        />
       ) : (
         <Button
           label="Cancel"

@@ -1,8 +1,12 @@
 import type { VideoThumbnails } from '@/types/media-adapters';
 
+/** Chromium garbage-collects an unreferenced video element even while a frame callback is pending. */
+const pendingVideos = new Set<HTMLVideoElement>();
+
 function seekVideo(videoUri: string, timeMs: number): Promise<HTMLVideoElement> {
-  return new Promise((resolve, reject) => {
-    const video = document.createElement('video');
+  const video = document.createElement('video');
+  pendingVideos.add(video);
+  return new Promise<HTMLVideoElement>((resolve, reject) => {
     video.crossOrigin = 'anonymous';
     video.onloadedmetadata = () => {
       if (video.videoWidth === 0) return reject(new Error('The file has no decodable video track'));
@@ -12,7 +16,7 @@ function seekVideo(videoUri: string, timeMs: number): Promise<HTMLVideoElement> 
     };
     video.onerror = () => reject(new Error(`Cannot decode the video: ${video.error?.message}`));
     video.src = videoUri;
-  });
+  }).finally(() => pendingVideos.delete(video));
 }
 
 export const browserVideoThumbnails: VideoThumbnails = {

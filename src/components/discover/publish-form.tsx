@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { SheetFooter } from '@/components/ui/sheet-footer';
 import { Button } from '@/components/ui/button';
@@ -9,6 +10,7 @@ import { Notice } from '@/components/ui/notice';
 import { RowGroup } from '@/components/ui/row-group';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { LEVEL_OPTIONS } from '@/constants/teams';
+import { SPACING } from '@/constants/theme';
 import type { Item, Level, PublicSharing } from '@/contracts/api.gen';
 import { describePublishConsequences } from '@/domain/library/share-consequences';
 import { useChangeShare } from '@/hooks/library/use-item-sharing';
@@ -50,10 +52,11 @@ export function PublishForm({
   const unpublishButton = share && (
     <Button
       label="Unpublish"
-      variant="destructiveGhost"
+      variant="secondary"
       isBusy={isUnpublishing}
       isDisabled={changeShare.isPending}
       onPress={() => submitChange({ removeShareId: share.id }, 'Removed from Discover')}
+      style={styles.button}
     />
   );
 
@@ -64,7 +67,7 @@ export function PublishForm({
         {share && (
           <SheetFooter>
             <ErrorNotice error={changeShare.error} />
-            {unpublishButton}
+            <View style={styles.buttons}>{unpublishButton}</View>
           </SheetFooter>
         )}
       </>
@@ -72,6 +75,7 @@ export function PublishForm({
   }
   return (
     <>
+      <Notice icon="globe-outline" message={describePublishConsequences(sharing).join(' ')} />
       <ChipSelect
         label="Level"
         options={LEVEL_OPTIONS}
@@ -80,7 +84,6 @@ export function PublishForm({
         onChange={setLevel}
         error={isSubmitted && !level ? 'Choose the level that this suits' : undefined}
       />
-      <Notice icon="globe-outline" message={describePublishConsequences(sharing).join(' ')} />
       {needsVideoConsent && (
         <Field
           label="Video consent"
@@ -92,7 +95,7 @@ export function PublishForm({
           <RowGroup>
             <SwitchRow
               title="Everyone in the video agreed"
-              subtitle="They, or their parent or guardian, said yes to publishing it."
+              subtitle="They, or their parent or guardian, said yes to publishing."
               value={hasVideoConsent}
               onChange={setHasVideoConsent}
             />
@@ -101,18 +104,26 @@ export function PublishForm({
       )}
       <SheetFooter>
         <ErrorNotice error={changeShare.error} />
-        {hasChanges ? (
-          <Button
-            label={share ? 'Update in Discover' : 'Publish'}
-            isBusy={changeShare.isPending && !isUnpublishing}
-            isDisabled={changeShare.isPending}
-            onPress={publishItem}
-          />
-        ) : (
-          <Button label="Done" onPress={onDone} />
-        )}
-        {unpublishButton}
+        <View style={styles.buttons}>
+          {unpublishButton}
+          {hasChanges ? (
+            <Button
+              label={share ? 'Update' : 'Publish'}
+              isBusy={changeShare.isPending && !isUnpublishing}
+              isDisabled={changeShare.isPending}
+              onPress={publishItem}
+              style={styles.button}
+            />
+          ) : (
+            <Button label="Done" onPress={onDone} style={styles.button} />
+          )}
+        </View>
       </SheetFooter>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+  button: { flexGrow: 1, minWidth: '45%' },
+});

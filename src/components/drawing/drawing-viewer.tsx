@@ -13,7 +13,7 @@ import { getSurfaceCanvasSize } from '@/domain/drawing/canvas';
 import { fitSize } from '@/domain/drawing/geometry';
 
 /** Leaves the controls in view under the tallest surfaces. */
-const MAX_STAGE_HEIGHT_RATIO = 0.6;
+const MAX_STAGE_HEIGHT_RATIO = 0.57;
 
 interface DrawingViewerProps {
   drawing: TitledDrawing;

@@ -80,7 +80,7 @@ export function DrawingEditorScreen(props: DrawingEditorScreenProps): ReactEleme
   return (
     <Screen
       title={`New ${kind}`}
-      subtitle="Pick a surface to draw on"
+      subtitle="Pick a sport to start"
       backIcon="close"
       onBack={() => navigation.goBack()}
     >

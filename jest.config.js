@@ -25,6 +25,8 @@ const sharedOptions = {
 module.exports = {
   // Jest's default leaves one core unused, which is half of a two-core CI machine.
   maxWorkers: 2,
+  // A worker otherwise grows past 1 GB, and Jest force-exits it when its shutdown exceeds 500 ms.
+  workerIdleMemoryLimit: '512MB',
   // The first render in a file includes transforming React Native when Jest's cache is cold.
   testTimeout: 60_000,
   projects: [

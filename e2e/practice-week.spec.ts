@@ -66,7 +66,7 @@ test('one week: from a clip to a plan, its RSVPs and the timer with no signal', 
     await pressExactButton(page, /^U14 Red/);
     await pressExactButton(page, /^Team practice, Plan .* Available offline/);
     await expect(page.getByText('1 going', { exact: true })).toBeVisible();
-    await expect(page.getByText('Needs 2, 1 going')).toBeVisible();
+    await expect(page.getByText('Needs 2 players, 1 going')).toBeVisible();
     await expect(page.getByRole('button', { name: /^Late press, Clip/ }).last()).toBeVisible();
   });
 

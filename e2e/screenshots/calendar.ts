@@ -57,6 +57,7 @@ test('a staff coach', async ({ openApp }) => {
   await captureScreen(page, 'form');
   await page.getByRole('switch', { name: 'Repeat weekly' }).click();
   await page.getByRole('checkbox', { name: /day$/, checked: false }).nth(2).click();
+  await page.getByText(/^\d+ events, from/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'form-series');
   await page.getByRole('button', { name: 'Link a plan' }).click();
   await page.getByRole('radio', { name: 'Team library' }).click();

@@ -6,11 +6,12 @@ import { unwrap } from '@/services/api/unwrap';
 
 import type { Account } from '../../dev/api/accounts';
 import { createEvent, getTeamDay, setRsvp } from '../../dev/api/calendar';
-import { saveItem } from '../../dev/api/items';
+import { saveItem, shareItem } from '../../dev/api/items';
 import { addPlayer, createTeam } from '../../dev/api/teams';
 import { buildPlanBlock, buildPlanBody } from '../../test/support/builders';
 import { pressButton } from '../support/actions';
 import { createCoach, createPlayer, signInDemoAccount, test } from '../support/fixtures';
+import { goOffline } from '../support/network';
 import { getBlockInput, openNewPlan } from '../support/plans';
 import { captureScreen, getOutputPath } from '../support/screenshot';
 
@@ -83,6 +84,7 @@ test('a new plan', async ({ openApp }) => {
   await pressButton(page, 'Save');
   await captureScreen(page, 'builder-invalid');
   await pressButton(page, 'Use an outline');
+  await page.getByPlaceholder('Name this practice').fill('First practice');
   await captureScreen(page, 'builder-outline');
   await pressButton(page, 'Add date');
   await captureScreen(page, 'builder-details');
@@ -140,6 +142,18 @@ test('a planned practice', async ({ openApp }) => {
   await pressButton(page, /^Drill,/);
   await page.getByRole('button', { name: /Selected$/ }).waitFor();
   await captureScreen(page, 'drill-picker');
+});
+
+test('a plan that a player reads', async ({ openApp }) => {
+  const { coach, team, plan } = await createPlannedPractice();
+  const player = await createPlayer();
+  await addPlayer(team, player);
+  await shareItem(coach, plan, team);
+  const page = await openApp(player, `/items/${plan.id}`);
+  await page.getByText('Available offline').waitFor();
+  await captureScreen(page, 'viewer-player');
+  await goOffline(page);
+  await captureScreen(page, 'viewer-offline');
 });
 
 test('the timer', async ({ openApp }) => {

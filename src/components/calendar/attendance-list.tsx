@@ -132,6 +132,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     paddingHorizontal: SCREEN_GUTTER,
+    paddingTop: SPACING.sm,
     paddingBottom: SPACING.md,
   },
   content: { paddingHorizontal: SCREEN_GUTTER, paddingBottom: SPACING.xl },

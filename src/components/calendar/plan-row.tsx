@@ -18,7 +18,7 @@ export function PlanRow({ plan, ...rowProps }: RowProps & { plan: ItemSummary })
       {...rowProps}
       leading={<ItemThumbnail item={plan} />}
       title={plan.title}
-      subtitle={[describeItem(plan), offlineLabel].filter(Boolean).join(' · ')}
+      subtitle={[describeItem(plan), offlineLabel].filter(Boolean).join('\n')}
     />
   );
 }

@@ -11,7 +11,7 @@ import { summarizeItem } from '@/domain/library/item-summary';
 import type { BlockChild, MissingReason } from '@/domain/plans/block-children';
 
 const MISSING_ICONS: Record<MissingReason, IconName> = {
-  removed: 'trash-outline',
+  removed: 'eye-off-outline',
   coaches_only: 'lock-closed-outline',
   not_shared: 'lock-closed-outline',
   not_loaded: 'cloud-download-outline',

@@ -92,6 +92,7 @@ export function DateField({
                 <AppText
                   variant={isRow ? 'smallStrong' : 'body'}
                   color={value ? 'text' : 'textSecondary'}
+                  isTabular={isRow && partMode === 'time'}
                   style={styles.text}
                 >
                   {text}

@@ -17,7 +17,7 @@ export function parseTags(text: string): string[] {
 
 /** The details that every item has, as typed: `tags` is one comma-separated text. */
 export const itemDetailsSchema = z.object({
-  title: createTextSchema(LIMITS.titleMaxLength).min(1, 'Give it a title'),
+  title: createTextSchema(LIMITS.titleMaxLength).min(1, 'Enter a title'),
   tags: z
     .string()
     .refine(

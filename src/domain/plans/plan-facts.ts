@@ -34,11 +34,12 @@ export function listStaffingFacts(block: PlanBlock, event: CalendarEvent | undef
   const leaderName = block.leaderName?.trim();
   if (leaderName) facts.push({ type: 'leader', text: `Led by ${leaderName}` });
   if (!block.playerCount) return facts;
+  const playerCountText = formatCount(block.playerCount, 'player');
   if (event && isShortOfPlayers(block, event)) {
-    const text = `Needs ${block.playerCount}, ${event.rsvpCounts.yes} going`;
+    const text = `Needs ${playerCountText}, ${event.rsvpCounts.yes} going`;
     return [...facts, { type: 'warning', text }];
   }
-  return [...facts, { type: 'players', text: formatCount(block.playerCount, 'player') }];
+  return [...facts, { type: 'players', text: playerCountText }];
 }
 
 /** How many players go to `event`, and how many of `blocks` need more. */
@@ -52,7 +53,7 @@ export function listAttendanceFacts(blocks: readonly PlanBlock[], event: Calenda
   const facts: Fact[] = [{ type: 'players', text: counts.filter(Boolean).join(' · ') }];
   const shortBlockCount = blocks.filter((block) => isShortOfPlayers(block, event)).length;
   if (shortBlockCount > 0) {
-    const text = `${formatCount(shortBlockCount, 'block')} short of players`;
+    const text = `Too few players for ${formatCount(shortBlockCount, 'block')}`;
     facts.push({ type: 'warning', text });
   }
   return facts;

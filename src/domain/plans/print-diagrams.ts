@@ -33,7 +33,7 @@ export function renderFrames(drawing: Drawing): string {
   const width = getFrameWidth(drawing);
   return drawing.frames
     .map(({ shapes }, index, frames) => {
-      const caption = frames.length > 1 ? `<figcaption>Step ${index + 1}</figcaption>` : '';
+      const caption = frames.length > 1 ? `<figcaption>Frame ${index + 1}</figcaption>` : '';
       return `<figure style="width:${width}px">${serializeFrame(shapes, canvas)}${caption}</figure>`;
     })
     .join('');

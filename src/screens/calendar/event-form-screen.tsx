@@ -110,7 +110,7 @@ export function EventFormScreen({
         isOpen={isScopeOpen}
         onClose={() => setIsScopeOpen(false)}
         title="This event repeats"
-        message="Later events take only what you changed here, and keep the rest."
+        message="Choose which events to change. Following events get only the details that you edited."
         confirmLabel="Save"
         cancelLabel="Keep editing"
         isDestructive={false}

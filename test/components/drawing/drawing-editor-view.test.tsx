@@ -191,7 +191,7 @@ test('saving without a title asks for one', async () => {
   const { itemEditor } = await renderEditor([striker], '');
   fireEvent.press(screen.getByRole('button', { name: 'Save' }));
   fireEvent.press(screen.getByRole('button', { name: 'Save drill' }));
-  expect(await screen.findByText('Give it a title')).toBeOnTheScreen();
+  expect(await screen.findByText('Enter a title')).toBeOnTheScreen();
   expect(itemEditor.saveBody).not.toHaveBeenCalled();
 });
 

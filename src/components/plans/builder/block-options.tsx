@@ -86,7 +86,7 @@ export function BlockOptions({
       />
       <Field
         label="Players needed"
-        hint="The block is flagged when fewer are going. 0 means any number."
+        hint="You’ll see a warning if fewer are going. Leave it at 0 for any number."
         error={playerCountError}
       >
         <Stepper

@@ -61,14 +61,17 @@ export function MessageList({
         data={rows}
         keyExtractor={(row) => row.rowKey}
         getItemType={(row) => (row.itemRef ? 'card' : row.kind)}
-        renderItem={({ item }) => <MessageRow {...item} {...callbacks} />}
+        renderItem={({ item, index }) => (
+          <View style={index === rows.length - 1 && styles.lastRow}>
+            <MessageRow {...item} {...callbacks} />
+          </View>
+        )}
         maintainVisibleContentPosition={SCROLL_BEHAVIOR}
         onStartReached={loadOlderMessages}
         onStartReachedThreshold={1}
         onScroll={({ nativeEvent }) => setIsAtEnd(isNearEnd(nativeEvent))}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
         ListHeaderComponent={
           hasOlderMessages ? (
             <View style={styles.header}>
@@ -105,7 +108,8 @@ export function MessageList({
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
-  content: { paddingBottom: SPACING.md },
+  // FlashList ignores the content container's padding when it aligns a short list to the bottom.
+  lastRow: { paddingBottom: SPACING.md },
   header: { alignItems: 'center', justifyContent: 'center', minHeight: MIN_TOUCH_TARGET },
   jumpButton: { position: 'absolute', right: SCREEN_GUTTER, bottom: SPACING.md },
 });

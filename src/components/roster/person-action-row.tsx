@@ -4,10 +4,11 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { Avatar } from '@/components/ui/avatar';
 import { SPACING } from '@/constants/theme';
-import { useIsNarrowForText } from '@/hooks/use-is-narrow-for-text';
 
 /** Multiplied by the font scale. With less room than this, the buttons wrap under the name. */
 const MIN_PERSON_WIDTH = 150;
+/** Multiplied by the font scale. In a narrower window, the name needs the avatar's width. */
+const MIN_WINDOW_WIDTH_FOR_AVATAR = 360;
 
 interface PersonActionRowProps {
   name: string;
@@ -17,8 +18,8 @@ interface PersonActionRowProps {
 }
 
 export function PersonActionRow({ name, subtitle, children }: PersonActionRowProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
-  const hasAvatar = !useIsNarrowForText();
+  const { width, fontScale } = useWindowDimensions();
+  const hasAvatar = width >= MIN_WINDOW_WIDTH_FOR_AVATAR * fontScale;
   return (
     <View style={styles.row}>
       <View style={[styles.person, { flexBasis: MIN_PERSON_WIDTH * fontScale }]}>

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { HubEvents } from '@/components/calendar/hub-events';
 import { NextEventSkeleton } from '@/components/calendar/next-event-card';
@@ -12,6 +13,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { QueryView } from '@/components/ui/query-view';
 import { RowGroup } from '@/components/ui/row-group';
 import { Screen } from '@/components/ui/screen';
+import { Section } from '@/components/ui/section';
 import { useOpenTeam } from '@/context/open-team-context';
 import { formatCount } from '@/domain/format-count';
 import { describeMemberCount, describePlayerInvite } from '@/domain/teams/describe-team';
@@ -76,18 +78,21 @@ export function HubScreen({ navigation }: TabScreenProps<'Hub'>): ReactElement {
         </RowGroup>
       )}
       {isNewTeam && inviteCard}
-      <QueryView query={hubQuery} skeleton={<NextEventSkeleton />}>
-        {(hub) => (
-          <HubEvents
-            hub={hub}
-            onOpenEvent={openEvent}
-            onOpenPlan={openItem}
-            onCreatePlan={(newPlanEvent) => navigation.navigate('PlanBuilder', { newPlanEvent })}
-            onOpenCalendar={() => navigation.navigate('Calendar')}
-            onAddEvent={() => navigation.navigate('NewEvent', { teamId: team.id })}
-          />
-        )}
-      </QueryView>
+      {/* The wrapper keeps the skeleton from growing into the screen's free height. */}
+      <View>
+        <QueryView query={hubQuery} skeleton={<NextEventSkeleton />}>
+          {(hub) => (
+            <HubEvents
+              hub={hub}
+              onOpenEvent={openEvent}
+              onOpenPlan={openItem}
+              onCreatePlan={(newPlanEvent) => navigation.navigate('PlanBuilder', { newPlanEvent })}
+              onOpenCalendar={() => navigation.navigate('Calendar')}
+              onAddEvent={() => navigation.navigate('NewEvent', { teamId: team.id })}
+            />
+          )}
+        </QueryView>
+      </View>
       <HubChatCard teamId={team.id} onPress={() => navigation.navigate('Chat')} />
       {!isTeamCoach(team) && <HubPlaylists teamId={team.id} onOpen={openItem} />}
       {hubQuery.data && (
@@ -99,14 +104,17 @@ export function HubScreen({ navigation }: TabScreenProps<'Hub'>): ReactElement {
         />
       )}
       {!isCoachAccount && (
-        <RowGroup>
-          <ListRow
-            icon="people-outline"
-            title="Roster"
-            subtitle={describeMemberCount(team.memberCount)}
-            onPress={openRoster}
-          />
-        </RowGroup>
+        <Section title="Your team">
+          {' '}
+          <RowGroup>
+            <ListRow
+              icon="people-outline"
+              title="Roster"
+              subtitle={describeMemberCount(team.memberCount)}
+              onPress={openRoster}
+            />
+          </RowGroup>
+        </Section>
       )}
       {!isNewTeam && inviteCard}
       {switcher}

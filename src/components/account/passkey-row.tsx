@@ -16,7 +16,9 @@ export function PasskeyRow({
 }): ReactElement {
   const removePasskey = useRemovePasskey();
   const [isConfirming, setIsConfirming] = useState(false);
-  const name = passkey.name ?? `Added ${formatDateTime(passkey.createdAt)}`;
+  const creationTime = formatDateTime(passkey.createdAt);
+  const name = passkey.name ?? `Added ${creationTime}`;
+  const description = passkey.name ? `“${passkey.name}”` : `added on ${creationTime}`;
   return (
     <>
       <ListRow
@@ -39,7 +41,7 @@ export function PasskeyRow({
         isOpen={isConfirming}
         onClose={() => setIsConfirming(false)}
         title="Remove this passkey?"
-        message={`The passkey “${name}” will no longer sign you in, on any device.`}
+        message={`The passkey ${description} will no longer sign you in, on any device.`}
         confirmLabel="Remove passkey"
         mutation={removePasskey}
         variables={passkey}

@@ -22,7 +22,7 @@ export function PushPrompt(): ReactNode {
         maxFontSizeMultiplier={MAX_MESSAGE_FONT_SCALE}
         style={styles.message}
       >
-        Get messages and schedule alerts.
+        Get chat and calendar alerts.
       </AppText>
       <Button
         label="Turn on"

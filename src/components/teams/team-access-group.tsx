@@ -25,7 +25,7 @@ export function TeamAccessGroup({ team }: { team: Team }): ReactElement {
         <SwitchRow
           icon="shield-checkmark-outline"
           title="Approve new members"
-          subtitle="A coach lets each player in"
+          subtitle="A coach lets them in"
           value={pendingValue ?? team.requiresApproval}
           onChange={(requiresApproval) =>
             updateTeam.mutate({ requiresApproval }, { onError: showError })

@@ -38,7 +38,7 @@ export function JoinTeamScreen({ navigation, route }: RootScreenProps<'JoinTeam'
         <EmptyView
           icon="hourglass-outline"
           title="Request sent"
-          message={`${joinTeam.data.teamName} approves new members. It will appear among your teams once a coach lets you in.`}
+          message={`${joinTeam.data.teamName} will appear among your teams once a coach approves you.`}
           action={{ label: 'Done', onPress: navigation.goBack }}
         />
       </Screen>

@@ -32,5 +32,5 @@ test('Join Team shows that a request awaits approval', async () => {
   await pressButton('Join with code');
   await typeText('Invite code', 'ABC234');
   await pressButton('Join team');
-  expect(await screen.findByText(/^Wolves approves new members/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Wolves will appear among your teams/)).toBeOnTheScreen();
 });

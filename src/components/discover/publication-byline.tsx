@@ -15,16 +15,15 @@ export function PublicationByline({ item }: { item: DiscoverItem }): ReactElemen
   const { level, saveCount, isStarter } = publication;
   const details = [
     LEVEL_LABELS[level],
-    saveCount === 0 ? 'No saves yet' : formatCount(saveCount, 'save'),
+    saveCount > 0 && formatCount(saveCount, 'save'),
+    isStarter && 'Starter library',
     credit && describeCredit(credit),
   ];
   return (
     <View style={styles.byline}>
       <Avatar name={ownerName} size={36} />
       <View style={styles.texts}>
-        <AppText variant="smallStrong">
-          {isStarter ? `${ownerName} starter library` : ownerName}
-        </AppText>
+        <AppText variant="smallStrong">{ownerName}</AppText>
         <AppText variant="small" color="textSecondary">
           {details.filter(Boolean).join(' · ')}
         </AppText>

@@ -78,7 +78,10 @@ test('editor', async ({ openApp }) => {
 
   await page.getByRole('button', { name: 'Save', exact: true }).tap();
   await expect(page.getByRole('textbox', { name: 'Title' })).toBeFocused();
-  await page.keyboard.type('Wide overload');
+  await page.getByRole('button', { name: 'Save drill' }).tap();
+  await page.getByRole('dialog').getByRole('alert').waitFor();
+  await captureScreen(page, 'editor-details-invalid');
+  await page.getByRole('textbox', { name: 'Title' }).fill('Wide overload');
   await captureScreen(page, 'editor-details');
   await page.getByRole('button', { name: 'Save drill' }).tap();
   await page.getByRole('button', { name: /Wide overload/ }).tap();

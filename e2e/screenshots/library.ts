@@ -7,7 +7,7 @@ import { addStaff, createTeam } from '../../dev/api/teams';
 import { toDrawingBody } from '../../dev/demo-data/drawings/diagram';
 import { GIVE_AND_GO } from '../../dev/demo-data/drawings/soccer';
 import { buildDrawingBody, buildPlanBody } from '../../test/support/builders';
-import { openNewDrill, tapDrawing } from '../support/drawing';
+import { openNewDrill, pickTool, tapDrawing } from '../support/drawing';
 import { createCoach, expect, signInDemoAccount, test } from '../support/fixtures';
 import { getItemCard, openLibraryTab } from '../support/library';
 import { goOffline, goOnline } from '../support/network';
@@ -76,6 +76,8 @@ test('new coach', async ({ openApp }) => {
   await saveItem(coach, buildDrawingBody({ title: 'Rondo, four against two' }), item.id);
   await page.goto(`/teams/${team.id}`);
   await openLibraryTab(page);
+  await page.getByRole('button', { name: 'Choose what to share' }).waitFor();
+  await captureScreen(page, 'team-library-empty');
   await page.getByRole('button', { name: 'Choose what to share' }).click();
   await expect(getItemCard(page, 'Rondo, four against two')).toBeVisible();
   await captureScreen(page, 'picker');
@@ -110,6 +112,7 @@ test('unsynced work', async ({ openApp }) => {
   await openNewDrill(page);
   await tapDrawing(page, [0.4, 0.5], [0.6, 0.4]);
   await page.getByRole('button', { name: 'Close' }).click();
+  await captureScreen(page, 'leave-editor');
   await page.getByRole('button', { name: 'Keep as draft' }).click();
 
   await getItemCard(page, 'Untitled').click();
@@ -119,6 +122,7 @@ test('unsynced work', async ({ openApp }) => {
   await getItemCard(page, title).click();
   await page.getByRole('button', { name: 'Edit', exact: true }).click();
   await goOffline(page);
+  await pickTool(page, 'Players');
   await tapDrawing(page, [0.3, 0.3]);
   await page.getByRole('button', { name: 'Save', exact: true }).click();
   await expect(page.getByRole('button', { name: /Waiting to sync$/ })).toBeVisible();

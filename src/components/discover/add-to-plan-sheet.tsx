@@ -98,7 +98,7 @@ function PlanChooser({ drawing, onClose, onOpenPlan, onNewPlan }: PlanChooserPro
             list={plans}
             onPressItem={choosePlan}
             getFootnote={({ nextEvent }) =>
-              nextEvent ? formatEventStart(nextEvent) : 'Not scheduled'
+              nextEvent ? formatEventStart(nextEvent) : 'No upcoming practice'
             }
             getBadge={({ id }) =>
               addToPlan.isPending && id === addToPlan.variables ? ADDING_BADGE : undefined

@@ -33,7 +33,7 @@ export function ItemDetailsFields({
         control={control}
         name="tags"
         label="Tags"
-        placeholder="warm-up, passing"
+        placeholder="e.g. warm-up, passing"
         hint="Put commas between tags."
         autoCapitalize="none"
         returnKeyType="done"

@@ -37,7 +37,7 @@ export function DetailsSheet({
       <SegmentedControl label="Kind" options={KIND_OPTIONS} value={kind} onChange={setKind} />
       <ItemDetailsFields
         control={form.control}
-        titlePlaceholder={kind === 'drill' ? 'Give and go' : 'High press'}
+        titlePlaceholder={kind === 'drill' ? 'e.g. Give and go' : 'e.g. High press'}
         descriptionPlaceholder="Set-up, how it runs, coaching points"
       />
     </Sheet>

@@ -102,7 +102,7 @@ export function PlaylistBuilderView({
         control={form.control}
         name="title"
         label="Title"
-        placeholder="Saturday’s game"
+        placeholder="e.g. Saturday’s game"
         returnKeyType="done"
       />
       <Field

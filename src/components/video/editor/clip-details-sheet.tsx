@@ -65,7 +65,7 @@ export function ClipDetailsSheet({
     >
       <ItemDetailsFields
         control={editor.form.control}
-        titlePlaceholder="Late press, second half"
+        titlePlaceholder="e.g. Late press, second half"
         descriptionPlaceholder="What players should look for"
       />
       <CoverPicker editor={editor} />

@@ -150,7 +150,7 @@ test('a plan that a player reads', async ({ openApp }) => {
   await addPlayer(team, player);
   await shareItem(coach, plan, team);
   const page = await openApp(player, `/items/${plan.id}`);
-  await page.getByText('Available offline').waitFor();
+  await page.getByText('Available offline', { exact: true }).waitFor();
   await captureScreen(page, 'viewer-player');
   await goOffline(page);
   await captureScreen(page, 'viewer-offline');
@@ -181,6 +181,16 @@ test('the timer', async ({ openApp }) => {
   await pressButton(page, 'Keep going');
   await pressButton(page, 'Skip block');
   await captureScreen(page, 'timer-complete');
+});
+
+test('the timer without the notification permission', async ({ openApp }) => {
+  const coach = await createCoach();
+  const plan = await saveItem(coach, buildPlanBody({ blocks: await buildBlocks(coach) }));
+  const page = await openApp(coach, `/items/${plan.id}`);
+  await page.evaluate(() => localStorage.setItem('dev/push-permission', 'denied'));
+  await pressButton(page, 'Start timer');
+  await page.getByRole('button', { name: 'Open Settings' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'timer-permission-denied');
 });
 
 test('the plan of an event', async ({ openApp }) => {

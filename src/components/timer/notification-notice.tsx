@@ -11,7 +11,7 @@ export function NotificationNotice({ isRefused }: { isRefused: boolean }): React
     return (
       <PermissionNotice
         title="Notifications are off"
-        message="Allow them to hear when a block ends while your phone is locked."
+        message="Turn them on to be alerted at the end of a block while your phone is locked."
       />
     );
   }

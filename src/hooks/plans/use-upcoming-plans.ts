@@ -52,5 +52,5 @@ export function useOfflineLabel(planId: string): string | undefined {
   );
   const { data: item } = useQuery({ ...createItemQuery(api, planId), enabled: false });
   if (!isUpcoming || item?.itemType !== 'plan') return undefined;
-  return item.clips.length > 0 ? 'Available offline, except video' : 'Available offline';
+  return item.clips.length > 0 ? 'Available offline, except\u00a0video' : 'Available offline';
 }

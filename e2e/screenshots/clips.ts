@@ -93,6 +93,7 @@ test('from a game to a narrated clip', async ({ openApp }) => {
   await page.getByRole('radio', { name: 'Voice' }).click();
   await captureScreen(page, 'voice-idle');
   await getButton(page, 'Record voiceover').click();
+  await expect(page.getByText('Get ready')).toBeVisible();
   await captureScreen(page, 'voice-countdown');
   await expect(page.getByText(/^0:0[2-9] \//)).toBeVisible();
   await captureBothOrientations(page, 'voice-recording');

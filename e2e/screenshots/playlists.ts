@@ -31,6 +31,8 @@ test('a player’s playlist', async ({ openApp }) => {
   await page.unroute('**/media/*/*');
   await pressButton(page, /^Download,/);
   await expect(page.getByText(/Plays offline/)).toBeVisible();
+  // On a small phone the toast covers the row.
+  await expect(page.getByText(`Downloaded “${TITLE}”`)).toBeHidden();
   await captureScreen(page, 'downloaded');
   await pressButton(page, /^Back$/);
   await page.getByRole('tab', { name: 'Profile' }).click();

@@ -106,6 +106,6 @@ test('video import without the camera, on mobile data', async ({ openApp }) => {
   await expect(page.getByText('Upload over mobile data?')).toBeVisible();
   await captureScreen(page, 'mobile-data');
   await page.getByRole('button', { name: 'Wait for Wi-Fi' }).click();
-  await expect(page.getByText('Camera is off')).toBeVisible();
+  await expect(page.getByText('The camera is off')).toBeVisible();
   await captureScreen(page, 'videos-waiting');
 });

@@ -41,6 +41,7 @@ function getDateBadge(item: ItemSummary): CardBadge | undefined {
 
 const TITLE_LINE_COUNT = 2;
 const TITLE_LINE_HEIGHT = 20;
+const CHECK_SIZE = 28;
 
 interface ItemCardProps<Summary> {
   item: Summary;
@@ -82,8 +83,8 @@ function PictureCard<Summary extends ItemSummary>({
       <ItemPicture item={item} />
       {badge && <Badge {...badge} style={styles.badge} />}
       {isSelected && (
-        <View style={[styles.check, { backgroundColor: colors.card }]}>
-          <Icon name="checkmark-circle" size={28} color="success" />
+        <View style={[styles.check, { backgroundColor: colors.success, borderColor: colors.card }]}>
+          <Icon name="checkmark" color="onPrimary" />
         </View>
       )}
       <View style={[styles.texts, hasFixedHeight && { minHeight: textHeight }]}>
@@ -106,7 +107,17 @@ export const ItemCard = memo(PictureCard) as typeof PictureCard;
 const styles = StyleSheet.create({
   card: { flexGrow: 1 },
   badge: { position: 'absolute', top: SPACING.sm, left: SPACING.sm, maxWidth: '90%' },
-  check: { position: 'absolute', top: SPACING.sm, right: SPACING.sm, borderRadius: RADIUS.pill },
+  check: {
+    position: 'absolute',
+    top: SPACING.sm,
+    right: SPACING.sm,
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: CHECK_SIZE,
+    height: CHECK_SIZE,
+    borderRadius: RADIUS.pill,
+    borderWidth: 2,
+  },
   texts: { flexGrow: 1, marginHorizontal: SPACING.md, marginVertical: SPACING.sm },
   title: { flexGrow: 1, lineHeight: TITLE_LINE_HEIGHT },
 });

@@ -67,8 +67,8 @@ export function DownloadRow({ playlist }: { playlist: Playlist }): ReactElement 
       return (
         <ListRow
           icon="download-outline"
-          title="Downloading"
-          subtitle={`${Math.floor(progress * 100)}% · Keep the app open`}
+          title={`Downloading ${Math.floor(progress * 100)}%`}
+          subtitle="Keep Drillside open"
           trailing={
             <IconButton
               icon="stop"

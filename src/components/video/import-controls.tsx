@@ -38,7 +38,7 @@ export function ImportControls(): ReactElement {
     }
     return isCameraDenied ? (
       <PermissionNotice
-        title="Camera is off"
+        title="The camera is off"
         message="Allow the camera to record here. You can still import from your gallery."
       />
     ) : null;

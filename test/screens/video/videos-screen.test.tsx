@@ -45,7 +45,7 @@ test('disables only Record when the camera is refused', async () => {
 
   await pressButton('Record');
 
-  expect(await screen.findByText('Camera is off')).toBeOnTheScreen();
+  expect(await screen.findByText('The camera is off')).toBeOnTheScreen();
   await waitFor(() => expect(screen.getByRole('button', { name: 'Import video' })).toBeEnabled());
   expect(screen.getByRole('button', { name: 'Record' })).toBeDisabled();
   expect(app.adapters.mediaPicker.recordVideo).not.toHaveBeenCalled();

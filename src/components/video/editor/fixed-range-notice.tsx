@@ -9,7 +9,7 @@ function describeMissingSource({ clip, source }: ClipEditor): string {
   if (clip.sourceVideoId === null) return 'This is a copy, without the full video.';
   return source.isUnreachable
     ? 'Trimming needs the full video, and there’s no connection to it.'
-    : 'The full video was deleted, or it isn’t open to you.';
+    : 'The full video was deleted, or it isn’t shared with you.';
 }
 
 /** Displays why a clip cannot be trimmed. */

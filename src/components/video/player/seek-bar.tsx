@@ -92,7 +92,7 @@ export function SeekBar({ playback, marks }: SeekBarProps): ReactElement {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   target: { flex: 1, justifyContent: 'center', height: MIN_TOUCH_TARGET },
   track: {
     height: TRACK_HEIGHT,

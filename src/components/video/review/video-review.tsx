@@ -11,6 +11,7 @@ import { VideoWorkspace } from '@/components/video/player/video-workspace';
 import { SourceClipList } from '@/components/video/review/source-clip-list';
 import { SourceClipMenu } from '@/components/video/review/source-clip-menu';
 import { MIN_TOUCH_TARGET, SCREEN_GUTTER, SPACING } from '@/constants/theme';
+import { createThemedStyles } from '@/context/theme-context';
 import type { SourceClip, Sport } from '@/contracts/api.gen';
 import { getRangeFrom } from '@/domain/video/clip-range';
 import type { TimeRange } from '@/domain/video/played-ranges';
@@ -47,6 +48,7 @@ export function VideoReview({
   onEditClip,
   onNarrateClip,
 }: VideoReviewProps): ReactElement {
+  const styles = useStyles();
   const clipsQuery = useSourceClips(video.id);
   const clips = clipsQuery.data ?? [];
   const isCompact = useIsShortWindow();
@@ -119,7 +121,7 @@ export function VideoReview({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   transport: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -127,7 +129,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SCREEN_GUTTER,
     paddingBottom: SPACING.sm,
   },
-  list: { flex: 1 },
+  list: { flex: 1, borderBottomColor: colors.border, borderBottomWidth: StyleSheet.hairlineWidth },
   clipButton: { marginHorizontal: SCREEN_GUTTER, marginTop: SPACING.sm, marginBottom: SPACING.md },
   group: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-});
+}));

@@ -1,12 +1,11 @@
 import type { VideoThumbnails } from '@/types/media-adapters';
 
-/** Chromium garbage-collects an unreferenced video element even while a frame callback is pending. */
-const pendingVideos = new Set<HTMLVideoElement>();
+/** After `seeked`, Chromium sometimes never runs the frame callback of a detached video element. */
+const FRAME_CALLBACK_TIMEOUT_MS = 500;
 
 function seekVideo(videoUri: string, timeMs: number): Promise<HTMLVideoElement> {
-  const video = document.createElement('video');
-  pendingVideos.add(video);
-  return new Promise<HTMLVideoElement>((resolve, reject) => {
+  return new Promise((resolve, reject) => {
+    const video = document.createElement('video');
     video.crossOrigin = 'anonymous';
     video.onloadedmetadata = () => {
       if (video.videoWidth === 0) return reject(new Error('The file has no decodable video track'));
@@ -14,9 +13,10 @@ function seekVideo(videoUri: string, timeMs: number): Promise<HTMLVideoElement> 
       // `seeked` can fire before the frame has arrived, and the canvas would then stay black.
       video.requestVideoFrameCallback(() => resolve(video));
     };
+    video.onseeked = () => setTimeout(() => resolve(video), FRAME_CALLBACK_TIMEOUT_MS);
     video.onerror = () => reject(new Error(`Cannot decode the video: ${video.error?.message}`));
     video.src = videoUri;
-  }).finally(() => pendingVideos.delete(video));
+  });
 }
 
 export const browserVideoThumbnails: VideoThumbnails = {

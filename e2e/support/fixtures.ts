@@ -59,7 +59,7 @@ export const test = baseTest.extend<Fixtures>({
       });
       contexts.push(context);
       const page = await context.newPage();
-      page.on('pageerror', (error) => pageErrors.push(error.stack ?? error.message));
+      page.on('pageerror', (error) => pageErrors.push(error.stack || error.message));
       await applySafeAreaInsets(page);
       await page.goto(path);
       return page;

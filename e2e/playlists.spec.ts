@@ -36,8 +36,7 @@ test('skipping to the end of a clip does not count as watching it', async ({ ope
   const slider = page.getByRole('slider', { name: 'Position' });
   await expect(slider).not.toHaveAttribute('aria-valuetext', /^0:00/);
 
-  // Stops over 1 s early: at the end of a file, a browser's `play()` restarts from 0.
-  await dragTouch(page, [await getPoint(slider, 0.1), await getPoint(slider, 0.95)]);
+  await dragTouch(page, [await getPoint(slider, 0.1), await getPoint(slider, 0.97)]);
 
   await expect(page.getByRole('heading', { name: 'Clip 2 of 2' })).toBeVisible();
   await expect(getClipRow(page, 1)).not.toHaveAccessibleName(/Watched/);

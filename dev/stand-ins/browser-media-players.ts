@@ -1,5 +1,5 @@
 import { mediaPlayers } from '@/adapters/media-players';
-import type { MediaPlayers, VideoFrame } from '@/types/playback-adapters';
+import type { MediaPlayers, VideoFrame, VideoTrack } from '@/types/playback-adapters';
 
 import { browserVideoThumbnails } from './browser-video-thumbnails';
 
@@ -24,13 +24,31 @@ function ignoreRejectedPlay(event: PromiseRejectionEvent): void {
   }
 }
 
+/** At the end of its file, a browser's `play()` restarts from 0 where a phone reports the end. */
+function reportRestartAsEnd(track: VideoTrack): VideoTrack {
+  let hasRestarted = false;
+  return {
+    ...track,
+    hasEnded: () => hasRestarted || track.hasEnded(),
+    play(rate) {
+      const previousTimeMs = track.getTimeMs();
+      track.play(rate);
+      if (track.getTimeMs() < previousTimeMs) hasRestarted = true;
+    },
+    seek(timeMs) {
+      hasRestarted = false;
+      track.seek(timeMs);
+    },
+  };
+}
+
 /** Expo's own players, except that the web one cannot capture frames. */
 export const browserMediaPlayers: MediaPlayers = {
   ...mediaPlayers,
   openVideo(uri) {
     window.addEventListener('unhandledrejection', ignoreRejectedPlay, { capture: true });
     return {
-      ...mediaPlayers.openVideo(uri),
+      ...reportRestartAsEnd(mediaPlayers.openVideo(uri)),
       async captureFrames(timesMs) {
         const frames: VideoFrame[] = [];
         // One at a time: a browser opens only six connections to a host.

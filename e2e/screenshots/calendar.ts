@@ -4,6 +4,7 @@ import type { Page, Route } from '@playwright/test';
 
 import { createEvent, getTeamDay, updateEvent } from '../../dev/api/calendar';
 import { addPlayer, createTeam } from '../../dev/api/teams';
+import { getApiBaseUrl } from '../support/addresses';
 import { chooseEventOption, getEventPath, openCalendarTab, pickDate } from '../support/calendar';
 import { createCoach, createPlayer, signInDemoAccount, test } from '../support/fixtures';
 import { getItemCard } from '../support/library';
@@ -12,6 +13,24 @@ import { captureScreen } from '../support/screenshot';
 
 async function openDemoTeam(page: Page): Promise<void> {
   await page.getByRole('button', { name: /^Riverside U14,/ }).click();
+}
+
+/** Captures `name`-loading while requests to `urlPattern` are pending, then `name`-error. */
+async function captureLoadingAndError(
+  page: Page,
+  name: string,
+  urlPattern: string,
+  openScreen: () => Promise<unknown>,
+): Promise<void> {
+  const request = new Promise<Route>((resolve) => void page.route(urlPattern, resolve));
+  await openScreen();
+  const pendingRoute = await request;
+  await captureScreen(page, `${name}-loading`);
+  await page.route(urlPattern, (route) => route.abort());
+  await pendingRoute.abort();
+  await page.getByRole('button', { name: 'Retry' }).last().waitFor();
+  await captureScreen(page, `${name}-error`);
+  await page.unroute(urlPattern);
 }
 
 test('an owner', async ({ openApp }) => {
@@ -99,15 +118,10 @@ test('an empty calendar', async ({ openApp }) => {
   const coach = await createCoach();
   const team = await createTeam(coach);
   const page = await openApp(coach);
-  const request = new Promise<Route>((resolve) => void page.route('**/events?*', resolve));
-  await page.getByRole('button', { name: new RegExp(`^${team.name},`) }).click();
-  await openCalendarTab(page);
-  await captureScreen(page, 'loading');
-  await page.route('**/events?*', (route) => route.abort());
-  await (await request).abort();
-  await page.getByRole('button', { name: 'Retry' }).waitFor();
-  await captureScreen(page, 'error');
-  await page.unroute('**/events?*');
+  await captureLoadingAndError(page, 'month', '**/events?*', async () => {
+    await page.getByRole('button', { name: new RegExp(`^${team.name},`) }).click();
+    await openCalendarTab(page);
+  });
   await page.getByRole('button', { name: 'Retry' }).click();
   await page.getByRole('button', { name: /^Nothing scheduled/ }).waitFor();
   await openCalendarTab(page, 'Agenda');
@@ -136,4 +150,27 @@ test('a long event in another time zone', async ({ openApp }) => {
   await page.goto(getEventPath({ ...event, id: randomUUID() }));
   await page.getByText('This event was deleted').waitFor();
   await captureScreen(page, 'event-unavailable');
+});
+
+test('an event that fails to load', async ({ openApp }) => {
+  const coach = await createCoach();
+  const event = await createEvent(coach, await createTeam(coach));
+  const page = await openApp(coach);
+  // The event's screen would otherwise start from the calendar's list.
+  await page.route('**/events?*', (route) => route.abort());
+  await captureLoadingAndError(page, 'event', `${getApiBaseUrl()}/events/${event.id}`, () =>
+    page.goto(getEventPath(event)),
+  );
+});
+
+test('attendance that fails to load', async ({ openApp }) => {
+  const coach = await createCoach();
+  const team = await createTeam(coach);
+  await addPlayer(team, await createPlayer());
+  const event = await createEvent(coach, team);
+  const page = await openApp(coach);
+  await captureLoadingAndError(page, 'attendance', '**/rsvps*', async () => {
+    await page.goto(getEventPath(event));
+    await page.getByRole('button', { name: 'See all: Attendance' }).click();
+  });
 });

@@ -140,3 +140,20 @@ test('publishing', async ({ openApp }) => {
   await expect(readerPage.getByText('No longer available')).toBeVisible();
   await captureScreen(readerPage, 'unavailable');
 });
+
+test('an item that cannot be published', async ({ openApp }) => {
+  const author = await createCoach();
+  const drill = await saveItem(author, buildDrawingBody());
+  await publishItem(author, drill);
+  const page = await openApp(author);
+  await page.route('**/sharing', async (route) => {
+    const response = await route.fetch();
+    const sharing = await response.json();
+    sharing.discover.refusal = 'item_taken_down';
+    await route.fulfill({ response, json: sharing });
+  });
+  await page.goto(`/items/${drill.id}`);
+  await openPublishForm(page);
+  await page.getByText('This can’t be published').waitFor();
+  await captureScreen(page, 'publish-refused');
+});
